@@ -1,0 +1,104 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+const prettierConfig = require("eslint-config-prettier/flat");
+const typescriptEslint = require("typescript-eslint");
+
+const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**"];
+const DEVELOPMENT_DIRECTORIES = ["./dev", "./test", "./bench"];
+const DEVICE_MODULES = [
+  "@react-native-async-storage/async-storage",
+  "@react-native-community/netinfo",
+  "expo-camera",
+  "expo-crypto",
+  "expo-file-system",
+  "expo-image-manipulator",
+  "expo-location",
+  "expo-mlkit-ocr",
+  "expo-notifications",
+  "expo-secure-store",
+  "expo-sharing",
+  "expo-task-manager",
+  "react-native-ble-plx",
+  "react-native-maps",
+].map((name) => ({ name, message: "Only client/services/device/ imports device modules." }));
+const REACT_MODULES = ["react", "react-native"].map((name) => ({
+  name,
+  message: "client/lib/ and client/stores/ are plain TypeScript that also runs in Node.",
+}));
+
+module.exports = defineConfig([
+  globalIgnores(["**/dist", "**/.expo", ".data", "coverage", "test-results", "**/expo-env.d.ts"]),
+  expoConfig,
+  prettierConfig,
+  {
+    settings: { "import/resolver": { typescript: { project: "./tsconfig.json" } } },
+    rules: {
+      // TypeScript checks these four, without parsing every dependency again.
+      "import/default": "off",
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+          pathGroups: [{ pattern: "@{,shared,server,dev,test}/**", group: "internal" }],
+          pathGroupsExcludedImportTypes: [],
+          "newlines-between": "always",
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            { target: "./shared", from: ["./client", "./server", "./admin"] },
+            { target: "./client", from: ["./server", "./admin"] },
+            { target: "./server", from: ["./client", "./admin"] },
+            { target: "./admin", from: ["./client", "./server"] },
+            {
+              target: ["./shared", "./client", "./server", "./admin"],
+              from: DEVELOPMENT_DIRECTORIES,
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx,mts}"],
+    ignores: TEST_FILES,
+    extends: [typescriptEslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "no-nested-ternary": "error",
+    },
+  },
+  {
+    files: ["client/**"],
+    ignores: ["client/services/device/**"],
+    rules: { "no-restricted-imports": ["error", { paths: DEVICE_MODULES }] },
+  },
+  {
+    files: ["client/{lib,stores}/**"],
+    rules: { "no-restricted-imports": ["error", { paths: [...DEVICE_MODULES, ...REACT_MODULES] }] },
+  },
+  {
+    files: ["client/**"],
+    ignores: ["client/constants/theme.ts", ...TEST_FILES],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]",
+          message: "Colour literals belong in client/constants/theme.ts.",
+        },
+      ],
+    },
+  },
+  { files: TEST_FILES, rules: { "import/no-restricted-paths": "off" } },
+  { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+]);

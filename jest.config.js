@@ -1,0 +1,63 @@
+/** Packages that Babel must transform: React Native source, and packages that are ES modules only. */
+const TRANSFORMED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@gorhom",
+  "@shopify/flash-list",
+  "p-limit",
+  "yocto-queue",
+  "supercluster",
+  "kdbush",
+];
+
+const commonOptions = {
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/client/$1",
+    "^@(shared|server|dev|test)/(.*)$": "<rootDir>/$1/$2",
+    // The react-native builds of these packages cannot open a socket in Node.
+    "^axios$": require.resolve("axios"),
+    "^ws$": require.resolve("ws"),
+  },
+  modulePathIgnorePatterns: ["<rootDir>/dist", "<rootDir>/.data"],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
+    "/node_modules/react-native-(reanimated|worklets)/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+};
+
+function createNativeProject(platform) {
+  return {
+    ...commonOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: "react-native-worklets/jest/resolver",
+    setupFilesAfterEnv: ["<rootDir>/test/setup/nativeMocks.ts"],
+    testMatch: [
+      "<rootDir>/{client,test}/**/*.test.tsx",
+      "<rootDir>/client/services/device/**/*.test.ts",
+    ],
+  };
+}
+
+module.exports = {
+  globalSetup: "<rootDir>/test/setup/createTestDatabase.ts",
+  globalTeardown: "<rootDir>/test/setup/dropTestDatabase.ts",
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: "1.5GB",
+  projects: [
+    {
+      ...commonOptions,
+      displayName: "node",
+      testEnvironment: "node",
+      testMatch: ["<rootDir>/**/*.test.ts"],
+      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/client/services/device/"],
+    },
+    createNativeProject("ios"),
+    createNativeProject("android"),
+  ],
+};
