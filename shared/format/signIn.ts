@@ -1,0 +1,7 @@
+/** What the user reads for each error code of the sign-in routes. */
+export const SIGN_IN_ERROR_MESSAGES = {
+  account_not_set_up: "Your account is not set up. Contact your operator administrator.",
+  code_incorrect: "That code isn't right. Check the newest email and try again.",
+  code_expired: "That code no longer works. Send a new one.",
+  email_unavailable: "We couldn't send the email. Please try again.",
+};

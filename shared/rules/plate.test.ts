@@ -1,0 +1,28 @@
+import { foldPlate, isValidPlate, normalisePlate } from "./plate";
+
+describe("normalisePlate", () => {
+  it.each([
+    ["lower case and spaces", " kl68 xrt ", "KL68XRT"],
+    ["hyphens and dots", "AB-12.CD", "AB12CD"],
+    ["a combining diaeresis", "go\u0308-ab 12", "GÖAB12"],
+    ["full-width characters", "ＡＢ１２", "AB12"],
+  ])("normalises %s", (_description, typedPlate, expectedPlate) => {
+    expect(normalisePlate(typedPlate)).toBe(expectedPlate);
+  });
+});
+
+describe("isValidPlate", () => {
+  it.each(["A1", "ABCDE12345", "GÖAB12", "А123ВС"])("accepts %s", (plate) => {
+    expect(isValidPlate(plate)).toBe(true);
+  });
+
+  it.each(["", "A", "ABCDE123456", "AB_12", "AB\u000012"])("rejects %j", (plate) => {
+    expect(isValidPlate(plate)).toBe(false);
+  });
+});
+
+describe("foldPlate", () => {
+  it("replaces each confusable letter with its digit", () => {
+    expect(foldPlate("OILBSZX9")).toBe("011852X9");
+  });
+});

@@ -1,0 +1,44 @@
+import { z } from "zod";
+
+import { createTextSchema, currencySchema, emailSchema, idSchema, regionSchema } from "./common";
+
+export const ROLES = ["officer", "supervisor"] as const;
+export const roleSchema = z.enum(ROLES);
+export type Role = z.infer<typeof roleSchema>;
+
+export const nameSchema = createTextSchema(120).min(1, "Enter a name");
+
+export const userSchema = z.object({
+  id: idSchema,
+  operatorId: idSchema,
+  name: nameSchema,
+  email: emailSchema,
+  role: roleSchema.nullable(),
+  /** The assigned zones. A supervisor can use every zone, whatever this lists. */
+  zoneIds: z.array(idSchema),
+  active: z.boolean(),
+  isAdministrator: z.boolean(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const discountPercentSchema = z.int().min(1).max(99);
+export const discountDaysSchema = z.int().min(1).max(365);
+
+export const operatorSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  postalAddress: z.string(),
+  timeZone: z.string(),
+  currency: currencySchema,
+  defaultRegion: regionSchema,
+  /** The operator's own portal, or else its page on this server. */
+  portalUrl: z.string(),
+  paymentUrl: z.string().nullable(),
+  discountPercent: discountPercentSchema.nullable(),
+  discountDays: discountDaysSchema.nullable(),
+  noticeWording: z.string(),
+});
+export type Operator = z.infer<typeof operatorSchema>;
+
+export const profileSchema = z.object({ user: userSchema, operator: operatorSchema });
+export type Profile = z.infer<typeof profileSchema>;

@@ -1,0 +1,47 @@
+import { z } from "zod";
+
+import { createTextSchema, idParamsSchema, idSchema, timestampSchema } from "./common";
+import { defineEndpoint } from "./endpoint";
+
+export const REVIEW_REASONS = [
+  "late_authorisation",
+  "override",
+  "duplicate_charge",
+  "amount_mismatch",
+  "zone_unassigned",
+  "void_request",
+] as const;
+export type ReviewReason = (typeof REVIEW_REASONS)[number];
+
+export const REVIEW_STATUSES = ["open", "confirmed", "cancelled"] as const;
+
+export const chargeReviewSchema = z.object({
+  id: idSchema,
+  chargeId: idSchema,
+  reason: z.enum(REVIEW_REASONS),
+  /** The officer's own words, for `override` and `void_request`. */
+  detail: z.string().nullable(),
+  status: z.enum(REVIEW_STATUSES),
+  openedAt: timestampSchema,
+  decisionId: idSchema.nullable(),
+  decidedBy: idSchema.nullable(),
+  decidedByName: z.string().nullable(),
+  decidedAt: timestampSchema.nullable(),
+  note: z.string().nullable(),
+});
+export type ChargeReview = z.infer<typeof chargeReviewSchema>;
+
+export const voidRequestSchema = z.object({
+  id: idSchema,
+  reason: createTextSchema(500).min(1, "Say why the charge should be voided"),
+});
+
+export const createVoidRequestEndpoint = defineEndpoint({
+  method: "post",
+  path: "/charges/:id/void-requests",
+  summary: "Open a review that asks a supervisor to void a charge",
+  access: "agent",
+  params: idParamsSchema,
+  body: voidRequestSchema,
+  response: chargeReviewSchema,
+});

@@ -1,0 +1,87 @@
+import { z } from "zod";
+
+import { isValidPlate, normalisePlate } from "../rules/plate";
+
+const MAX_TIMESTAMP_MS = Date.UTC(9999, 11, 31, 23, 59, 59, 999);
+export const MAX_AMOUNT_MINOR = 100_000_000;
+
+/** PostgreSQL returns UUIDs in lower case, so ids compare equal only in that form. */
+export const idSchema = z.uuid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+
+function isSupportedTime(isoTime: string): boolean {
+  const epochMs = Date.parse(isoTime);
+  return epochMs >= 0 && epochMs <= MAX_TIMESTAMP_MS;
+}
+
+/** Accepts ISO 8601 with any offset and outputs UTC, so parsed timestamps sort as strings. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true, abort: true, error: "Expected an ISO 8601 time with an offset" })
+  .refine(isSupportedTime, "Expected a year from 1970 to 9999")
+  .overwrite((timestamp) => new Date(timestamp).toISOString());
+
+/** A calendar day in the operator's time zone. */
+export const daySchema = z.iso
+  .date({ abort: true, error: "Expected a date as YYYY-MM-DD" })
+  .refine((day) => day >= "2000" && day < "3000", "Expected a year from 2000 to 2999");
+
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+export const accuracySchema = z.number().min(0).max(1_000_000);
+export const coordinatesSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
+export type Coordinates = z.infer<typeof coordinatesSchema>;
+
+export const nullableCoordinateFields = {
+  lat: latitudeSchema.nullable(),
+  lng: longitudeSchema.nullable(),
+};
+
+export const amountMinorSchema = z.int().min(0).max(MAX_AMOUNT_MINOR);
+export const currencySchema = z.string().regex(/^[A-Z]{3}$/, "Expected an ISO 4217 currency code");
+
+export const plateSchema = z
+  .string()
+  .overwrite(normalisePlate)
+  .refine(isValidPlate, "Enter 2 to 10 letters or digits");
+
+export const regionSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z0-9-]{1,6}$/, "Enter a region code such as GB or US-NY");
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .check(z.email("Enter a valid email address"));
+
+/** PostgreSQL stores neither NUL nor an unpaired surrogate. */
+const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
+
+/** Free text from a user, trimmed. Chain `.min(1, message)` where it is required. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters`)
+    .refine((text) => !UNSTORABLE_CHARACTER.test(text), "Remove the unsupported character");
+}
+
+export const cursorSchema = z.string().max(8000);
+export const pageQuerySchema = z.object({ cursor: cursorSchema.optional() });
+
+const pageFields = { cursor: cursorSchema.nullable(), hasMore: z.boolean() };
+
+export interface Page<Item> {
+  items: Item[];
+  cursor: string | null;
+  hasMore: boolean;
+}
+
+export function createPageSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item> } & typeof pageFields> {
+  return z.object({ items: z.array(itemSchema), ...pageFields });
+}

@@ -1,0 +1,68 @@
+import { z } from "zod";
+
+import {
+  createPageSchema,
+  createTextSchema,
+  idParamsSchema,
+  idSchema,
+  nullableCoordinateFields,
+  pageQuerySchema,
+  plateSchema,
+  timestampSchema,
+} from "./common";
+import { defineEndpoint } from "./endpoint";
+
+export const QUEUE_STATUSES = ["open", "resolved"] as const;
+export const QUEUE_OUTCOMES = ["charged", "gone", "authorised"] as const;
+export type QueueOutcome = (typeof QUEUE_OUTCOMES)[number];
+
+export const queueItemSchema = z.object({
+  id: idSchema,
+  operatorId: idSchema,
+  plate: plateSchema,
+  zoneId: idSchema,
+  zoneName: z.string(),
+  reason: createTextSchema(200).min(1, "Enter a reason"),
+  ...nullableCoordinateFields,
+  flaggedAt: timestampSchema,
+  status: z.enum(QUEUE_STATUSES),
+  resolutionId: idSchema.nullable(),
+  resolvedBy: idSchema.nullable(),
+  resolvedByName: z.string().nullable(),
+  resolvedAt: timestampSchema.nullable(),
+  outcome: z.enum(QUEUE_OUTCOMES).nullable(),
+  chargeId: idSchema.nullable(),
+});
+export type QueueItem = z.infer<typeof queueItemSchema>;
+
+export const resolutionSchema = z
+  .object({
+    id: idSchema,
+    outcome: z.enum(QUEUE_OUTCOMES),
+    chargeId: idSchema.optional(),
+    resolvedAt: timestampSchema,
+  })
+  .refine(({ outcome, chargeId }) => (outcome === "charged") === (chargeId !== undefined), {
+    path: ["chargeId"],
+    error: 'chargeId is required when outcome is "charged", and not allowed otherwise',
+  });
+export type Resolution = z.infer<typeof resolutionSchema>;
+
+export const listQueueItemsEndpoint = defineEndpoint({
+  method: "get",
+  path: "/queue",
+  summary: "List the open items in the user's zones, or those resolved today",
+  access: "agent",
+  query: pageQuerySchema.extend({ status: z.enum(QUEUE_STATUSES).default("open") }),
+  response: createPageSchema(queueItemSchema),
+});
+
+export const resolveQueueItemEndpoint = defineEndpoint({
+  method: "post",
+  path: "/queue/:id/resolve",
+  summary: "Resolve an item; the first resolution wins",
+  access: "agent",
+  params: idParamsSchema,
+  body: resolutionSchema,
+  response: queueItemSchema,
+});

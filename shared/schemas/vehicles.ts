@@ -1,0 +1,47 @@
+import { z } from "zod";
+
+import { authorisationRecordsSchema } from "./authorisations";
+import { chargeSchema } from "./charges";
+import { idSchema, plateSchema, regionSchema } from "./common";
+import { defineEndpoint } from "./endpoint";
+import { observationSchema } from "./observations";
+
+export const vehicleChargeSchema = chargeSchema.pick({
+  id: true,
+  reference: true,
+  plate: true,
+  region: true,
+  make: true,
+  model: true,
+  colour: true,
+  bodyType: true,
+  violationCodeId: true,
+  violationCode: true,
+  violationDescription: true,
+  amountMinor: true,
+  currency: true,
+  zoneId: true,
+  zoneName: true,
+  issuedAt: true,
+  status: true,
+});
+export type VehicleCharge = z.infer<typeof vehicleChargeSchema>;
+
+export const vehicleRecordsSchema = authorisationRecordsSchema.extend({
+  /** Recent charges, newest first. */
+  charges: z.array(vehicleChargeSchema),
+  observations: z.array(observationSchema),
+  /** Valid records of plates that may be this one, mistyped. */
+  nearMatches: authorisationRecordsSchema,
+});
+export type VehicleRecords = z.infer<typeof vehicleRecordsSchema>;
+
+export const getVehicleEndpoint = defineEndpoint({
+  method: "get",
+  path: "/vehicles/:plate",
+  summary: "Get a plate's records in the user's zones",
+  access: "agent",
+  params: z.object({ plate: plateSchema }),
+  query: z.object({ zoneId: idSchema.optional(), region: regionSchema.optional() }),
+  response: vehicleRecordsSchema,
+});
