@@ -1,0 +1,129 @@
+import { type InferInsertModel, type SQL, sql } from "drizzle-orm";
+import type { NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
+import type {
+  PgDeleteBase,
+  PgInsertBase,
+  PgInsertValue,
+  PgSelectBase,
+  PgSelectWithout,
+  PgTable,
+  PgUpdateBase,
+  PgUpdateSetSource,
+  SelectedFields,
+} from "drizzle-orm/pg-core";
+import { Pool, type PoolClient } from "pg";
+
+import {
+  type AccessScope,
+  getScopeCondition,
+  type OperatorTable,
+  type ScopedTable,
+} from "./accessScope";
+import { createOrm, type Database } from "./database";
+import type { Statement } from "./statements";
+
+/** The query types omit `where`, because a second call would replace the scope's condition. */
+export type ScopedSelect<Fields extends SelectedFields, Table extends PgTable> = PgSelectWithout<
+  PgSelectBase<Table["_"]["name"], Fields, "partial">,
+  false,
+  "where"
+>;
+type ScopedUpdate<Table extends PgTable> = Omit<PgUpdateBase<Table, NodePgQueryResultHKT>, "where">;
+type ScopedDelete<Table extends PgTable> = Omit<PgDeleteBase<Table, NodePgQueryResultHKT>, "where">;
+
+export type NewRow<Table extends OperatorTable> = Omit<InferInsertModel<Table>, "operatorId">;
+
+/**
+ * The only database access that an authenticated route receives. Each method adds the condition of
+ * `scope`, so a route cannot forget it. Joins follow foreign keys, which stay within an operator.
+ */
+export class ScopedDatabase {
+  constructor(
+    private readonly database: Database<Pool | PoolClient>,
+    readonly scope: AccessScope,
+  ) {}
+
+  select<Fields extends SelectedFields, Table extends ScopedTable>(
+    fields: Fields,
+    table: Table,
+    condition?: SQL,
+  ): ScopedSelect<Fields, Table> {
+    const query = this.database.select(fields).from<PgTable>(table).$dynamic();
+    // Drizzle's conditional types do not resolve for a generic table.
+    return query.where(this.addScope(table, condition)) as unknown as ScopedSelect<Fields, Table>;
+  }
+
+  insert<Table extends OperatorTable>(
+    table: Table,
+    rows: NewRow<Table> | NewRow<Table>[],
+  ): PgInsertBase<Table, NodePgQueryResultHKT> {
+    const { operatorId } = this.scope;
+    const ownedRows = (Array.isArray(rows) ? rows : [rows]).map((row) => ({ ...row, operatorId }));
+    return this.database.insert(table).values(ownedRows as PgInsertValue<Table>[]);
+  }
+
+  update<Table extends ScopedTable>(
+    table: Table,
+    values: PgUpdateSetSource<Table>,
+    condition: SQL | undefined,
+  ): ScopedUpdate<Table> {
+    const query = this.database.update(table).set(values).$dynamic();
+    return query.where(this.addScope(table, condition)) as unknown as ScopedUpdate<Table>;
+  }
+
+  delete<Table extends OperatorTable>(
+    table: Table,
+    condition: SQL | undefined,
+  ): ScopedDelete<Table> {
+    const query = this.database.delete(table).$dynamic();
+    return query.where(this.addScope(table, condition)) as unknown as ScopedDelete<Table>;
+  }
+
+  /** Runs a statement that reads its tables through `scopeTable`. */
+  execute<Row>(statement: Statement<Row>, values: Record<string, unknown> = {}): Promise<Row[]> {
+    const { operatorId, officer } = this.scope;
+    return statement(this.database.$client, {
+      ...values,
+      scopeOperatorId: operatorId,
+      scopeUserId: officer?.userId ?? null,
+      scopeZoneIds: officer?.zoneIds ?? null,
+    });
+  }
+
+  /** Runs `callback` in a transaction. Inside a transaction, it joins that transaction. */
+  async runTransaction<Result>(callback: (db: ScopedDatabase) => Promise<Result>): Promise<Result> {
+    if (!(this.database.$client instanceof Pool)) return callback(this);
+
+    const client = await this.database.$client.connect();
+    try {
+      const connection = createOrm(client);
+      return await connection.transaction(() =>
+        callback(new ScopedDatabase(connection, this.scope)),
+      );
+    } finally {
+      client.release();
+    }
+  }
+
+  /** Lifts an officer's limits, for server rules that depend on rows the officer cannot read. */
+  widenToOperator(): ScopedDatabase {
+    return scopeToOperator(this.database, this.scope.operatorId);
+  }
+
+  private addScope(table: ScopedTable, condition: SQL = sql`true`): SQL {
+    const { operatorId, officer } = this.scope;
+    const scopeCondition = getScopeCondition(table, {
+      operatorId: sql.param(operatorId),
+      userId: sql.param(officer?.userId ?? null),
+      zoneIds: sql.param(officer?.zoneIds ?? null),
+    });
+    return sql`${scopeCondition} and (${condition})`;
+  }
+}
+
+export function scopeToOperator(
+  database: Database<Pool | PoolClient>,
+  operatorId: string,
+): ScopedDatabase {
+  return new ScopedDatabase(database, { operatorId, officer: null });
+}

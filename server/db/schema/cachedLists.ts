@@ -1,0 +1,144 @@
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { CONFUSABLE_DIGITS, CONFUSABLE_LETTERS } from "@shared/rules/plate";
+import { DEFAULT_GRACE_PERIOD_MINUTES, type ZoneGeometry } from "@shared/schemas/zones";
+
+import {
+  createOperatorForeignKey,
+  CURRENT_TIME,
+  hasValidCoordinates,
+  isoTimestamp,
+  nullableCoordinateColumns,
+} from "./columns";
+import { operatorRowColumns } from "./operators";
+
+/** Phones cache these five tables. Their rows are evidence, so they are archived, never deleted. */
+const cachedRowColumns = {
+  ...operatorRowColumns,
+  createdAt: isoTimestamp().notNull().default(CURRENT_TIME),
+  archivedAt: isoTimestamp(),
+  /** The id of the transaction that last wrote the row. A trigger sets it on every update. */
+  changeXid: bigint({ mode: "number" })
+    .notNull()
+    .default(sql`pg_current_xact_id()::text::bigint`),
+};
+
+const plateColumns = {
+  plate: text().notNull(),
+  /** The result of `foldPlate`, so that one index finds a plate and its near matches. */
+  foldedPlate: text()
+    .notNull()
+    .generatedAlwaysAs(
+      sql.raw(`translate(plate, '${CONFUSABLE_LETTERS}', '${CONFUSABLE_DIGITS}')`),
+    ),
+};
+
+export const zones = pgTable(
+  "zones",
+  {
+    ...cachedRowColumns,
+    name: text().notNull(),
+    polygon: jsonb().$type<ZoneGeometry>().notNull(),
+    violationCodeIds: uuid().array().notNull(),
+    gracePeriodMinutes: integer().notNull().default(DEFAULT_GRACE_PERIOD_MINUTES),
+  },
+  (table) => [
+    unique("zones_operator_key").on(table.operatorId, table.id),
+    uniqueIndex("zones_name_key")
+      .on(table.operatorId, sql`lower(${table.name})`)
+      .where(sql`${table.archivedAt} is null`),
+  ],
+);
+
+export const violationCodes = pgTable(
+  "violation_codes",
+  {
+    ...cachedRowColumns,
+    code: text().notNull(),
+    description: text().notNull(),
+    amountMinor: integer().notNull(),
+    currency: text().notNull(),
+    observationMinutes: integer(),
+  },
+  (table) => [
+    unique("violation_codes_operator_key").on(table.operatorId, table.id),
+    uniqueIndex("violation_codes_code_key")
+      .on(table.operatorId, table.code)
+      .where(sql`${table.archivedAt} is null`),
+    check("violation_codes_amount_check", sql`${table.amountMinor} >= 0`),
+  ],
+);
+
+export const permits = pgTable(
+  "permits",
+  {
+    ...cachedRowColumns,
+    ...plateColumns,
+    ...nullableCoordinateColumns,
+    externalId: text(),
+    region: text().notNull(),
+    zoneIds: uuid().array().notNull(),
+    type: text().notNull(),
+    validFrom: isoTimestamp().notNull(),
+    validTo: isoTimestamp().notNull(),
+  },
+  (table) => [
+    unique("permits_external_key").on(table.operatorId, table.externalId),
+    index("permits_plate_index").on(table.operatorId, table.foldedPlate),
+    index("permits_change_index").on(table.operatorId, table.changeXid, table.id),
+    check("permits_zones_check", sql`cardinality(${table.zoneIds}) > 0`),
+    check("permits_period_check", sql`${table.validFrom} <= ${table.validTo}`),
+    check("permits_coordinates_check", hasValidCoordinates(table)),
+  ],
+);
+
+export const whitelistEntries = pgTable(
+  "whitelist_entries",
+  {
+    ...cachedRowColumns,
+    ...plateColumns,
+    region: text().notNull(),
+    zoneIds: uuid().array().notNull(),
+    reason: text().notNull(),
+    validTo: isoTimestamp(),
+  },
+  (table) => [
+    index("whitelist_entries_plate_index").on(table.operatorId, table.foldedPlate),
+    index("whitelist_entries_change_index").on(table.operatorId, table.changeXid, table.id),
+    check("whitelist_entries_zones_check", sql`cardinality(${table.zoneIds}) > 0`),
+  ],
+);
+
+export const paymentSessions = pgTable(
+  "payment_sessions",
+  {
+    ...cachedRowColumns,
+    ...plateColumns,
+    ...nullableCoordinateColumns,
+    externalId: text(),
+    zoneId: uuid().notNull(),
+    startedAt: isoTimestamp().notNull(),
+    paidUntil: isoTimestamp().notNull(),
+  },
+  (table) => [
+    createOperatorForeignKey(table, table.zoneId, zones),
+    unique("payment_sessions_external_key").on(table.operatorId, table.externalId),
+    index("payment_sessions_plate_index").on(table.operatorId, table.foldedPlate, table.paidUntil),
+    index("payment_sessions_zone_index").on(table.zoneId, table.paidUntil),
+    index("payment_sessions_change_index").on(table.operatorId, table.changeXid, table.id),
+    check("payment_sessions_period_check", sql`${table.startedAt} <= ${table.paidUntil}`),
+    check("payment_sessions_coordinates_check", hasValidCoordinates(table)),
+  ],
+);

@@ -1,0 +1,118 @@
+import { sql } from "drizzle-orm";
+import {
+  check,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import {
+  ADVISORY_TYPES,
+  BODY_TYPES,
+  STORED_CHARGE_STATUSES,
+  VEHICLE_COLOURS,
+  ZONE_SOURCES,
+} from "@shared/schemas/charges";
+
+import { users } from "./accounts";
+import { violationCodes, zones } from "./cachedLists";
+import {
+  coordinateColumns,
+  createOperatorForeignKey,
+  CURRENT_TIME,
+  hasValidCoordinates,
+  isoTimestamp,
+} from "./columns";
+import { operatorRowColumns } from "./operators";
+
+export const chargeStatusEnum = pgEnum("charge_status", STORED_CHARGE_STATUSES);
+
+export const charges = pgTable(
+  "charges",
+  {
+    ...operatorRowColumns,
+    ...coordinateColumns,
+    payloadHash: text(),
+    agentId: uuid().notNull(),
+    /** Not unique: the phone derives it offline, and a collision must not refuse a charge. */
+    reference: text().notNull(),
+    status: chargeStatusEnum().notNull().default("issued"),
+    plate: text().notNull(),
+    region: text().notNull(),
+    make: text().notNull(),
+    model: text(),
+    colour: text({ enum: VEHICLE_COLOURS }).notNull(),
+    bodyType: text({ enum: BODY_TYPES }).notNull(),
+    violationCodeId: uuid().notNull(),
+    violationCode: text().notNull(),
+    violationDescription: text().notNull(),
+    amountMinor: integer().notNull(),
+    currency: text().notNull(),
+    discountPercent: integer(),
+    discountDays: integer(),
+    zoneId: uuid().notNull(),
+    zoneName: text().notNull(),
+    zoneSource: text({ enum: ZONE_SOURCES }),
+    accuracyM: doublePrecision(),
+    positionAt: isoTimestamp(),
+    observedFrom: isoTimestamp(),
+    issuedAt: isoTimestamp().notNull(),
+    receivedAt: isoTimestamp().notNull().default(CURRENT_TIME),
+    notes: text(),
+    overrideReason: text(),
+    advisories: text({ enum: ADVISORY_TYPES }).array().notNull(),
+    photoIds: uuid().array().notNull(),
+  },
+  (table) => [
+    unique("charges_operator_key").on(table.id, table.operatorId),
+    createOperatorForeignKey(table, table.agentId, users),
+    createOperatorForeignKey(table, table.zoneId, zones),
+    createOperatorForeignKey(table, table.violationCodeId, violationCodes),
+    index("charges_agent_index").on(table.agentId, table.issuedAt, table.id),
+    index("charges_plate_index").on(table.operatorId, table.plate, table.issuedAt),
+    index("charges_issued_index").on(table.operatorId, table.issuedAt),
+    index("charges_reference_index").on(table.reference),
+    check("charges_amount_check", sql`${table.amountMinor} >= 0`),
+    check("charges_photos_check", sql`cardinality(${table.photoIds}) between 1 and 6`),
+    check("charges_coordinates_check", hasValidCoordinates(table)),
+  ],
+);
+
+export const chargePhotos = pgTable(
+  "charge_photos",
+  {
+    ...operatorRowColumns,
+    payloadHash: text(),
+    chargeId: uuid().notNull(),
+    remoteKey: text().notNull(),
+    sha256: text().notNull(),
+    mediaType: text().notNull(),
+    takenAt: isoTimestamp().notNull(),
+    receivedAt: isoTimestamp().notNull().default(CURRENT_TIME),
+  },
+  (table) => [
+    createOperatorForeignKey(table, table.chargeId, charges),
+    index("charge_photos_charge_index").on(table.chargeId),
+  ],
+);
+
+export const chargePrints = pgTable(
+  "charge_prints",
+  {
+    ...operatorRowColumns,
+    payloadHash: text(),
+    chargeId: uuid().notNull(),
+    agentId: uuid().notNull(),
+    printedAt: isoTimestamp().notNull(),
+  },
+  (table) => [
+    createOperatorForeignKey(table, table.chargeId, charges),
+    createOperatorForeignKey(table, table.agentId, users),
+    index("charge_prints_charge_index").on(table.chargeId),
+  ],
+);

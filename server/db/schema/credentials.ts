@@ -1,0 +1,70 @@
+import {
+  bigint,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { users } from "./accounts";
+import { createOperatorForeignKey, CURRENT_TIME, isoTimestamp } from "./columns";
+import { operatorRowColumns } from "./operators";
+
+/** A code or a token works only for the client that it was issued to. */
+export const audienceEnum = pgEnum("audience", ["phone", "console"]);
+export type Audience = (typeof audienceEnum.enumValues)[number];
+
+export const signInCodes = pgTable(
+  "sign_in_codes",
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    audience: audienceEnum().notNull(),
+    codeHash: text().notNull(),
+    attemptCount: integer().notNull(),
+    expiresAt: isoTimestamp().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.audience] })],
+);
+
+export const sessions = pgTable(
+  "sessions",
+  {
+    ...operatorRowColumns,
+    userId: uuid().notNull(),
+    audience: audienceEnum().notNull(),
+    tokenHash: text().notNull().unique("sessions_token_key"),
+    createdAt: isoTimestamp().notNull().default(CURRENT_TIME),
+    expiresAt: isoTimestamp().notNull(),
+  },
+  (table) => [
+    createOperatorForeignKey(table, table.userId, users),
+    index("sessions_user_index").on(table.userId),
+  ],
+);
+
+export const apiKeys = pgTable(
+  "api_keys",
+  {
+    ...operatorRowColumns,
+    name: text().notNull(),
+    /** The first characters of the key, by which an administrator recognises it. */
+    keyPrefix: text().notNull(),
+    keyHash: text().notNull().unique("api_keys_hash_key"),
+    createdBy: uuid().notNull(),
+    createdAt: isoTimestamp().notNull().default(CURRENT_TIME),
+    revokedAt: isoTimestamp(),
+  },
+  (table) => [createOperatorForeignKey(table, table.createdBy, users)],
+);
+
+/** rate-limiter-flexible requires these columns, in this order. */
+export const rateLimits = pgTable("rate_limits", {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: "number" }),
+});

@@ -1,0 +1,37 @@
+import { sql } from "drizzle-orm";
+import { check, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+
+import { CURRENT_TIME, isoTimestamp } from "./columns";
+
+export const operators = pgTable(
+  "operators",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    name: text().notNull(),
+    postalAddress: text().notNull().default(""),
+    timeZone: text().notNull(),
+    currency: text().notNull(),
+    defaultRegion: text().notNull(),
+    /** Null selects the operator's portal page on this server. */
+    portalUrl: text(),
+    paymentUrl: text(),
+    discountPercent: integer(),
+    discountDays: integer(),
+    noticeWording: text().notNull(),
+    createdAt: isoTimestamp().notNull().default(CURRENT_TIME),
+  },
+  (table) => [
+    check(
+      "operators_discount_check",
+      sql`(${table.discountPercent} is null) = (${table.discountDays} is null)`,
+    ),
+  ],
+);
+
+/** The primary key and the owner of a row. */
+export const operatorRowColumns = {
+  id: uuid().primaryKey().defaultRandom(),
+  operatorId: uuid()
+    .notNull()
+    .references(() => operators.id),
+};

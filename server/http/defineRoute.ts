@@ -1,0 +1,90 @@
+import { promisify } from "node:util";
+
+import { omit } from "es-toolkit";
+import { json, type Request, type RequestHandler, type Response } from "express";
+
+import type { Access, Endpoint, EndpointRequest, EndpointResponse } from "@shared/schemas/endpoint";
+
+import { parseInput } from "./parseInput";
+import type { Database } from "../db/database";
+import { ScopedDatabase } from "../db/ScopedDatabase";
+import type { Dependencies } from "../dependencies";
+import type { ApiKeyPrincipal, UserPrincipal } from "../features/auth/principals";
+import { authenticateRequest } from "../middleware/authentication";
+
+/** Only a public route receives the unscoped database. */
+type AccessContext<A extends Access> = A extends "public"
+  ? { unscopedDatabase: Database }
+  : { db: ScopedDatabase; principal: A extends "apiKey" ? ApiKeyPrincipal : UserPrincipal };
+
+export type RouteContext<E extends Endpoint> = EndpointRequest<E> &
+  AccessContext<E["access"]> &
+  Omit<Dependencies, "database"> & { request: Request; response: Response };
+
+export interface Route {
+  endpoint: Endpoint;
+  createHandler: (dependencies: Dependencies) => RequestHandler;
+}
+
+interface RouteOptions {
+  /** Replaces the default, which is JSON of at most 100 KB. It runs after authentication. */
+  bodyParser?: RequestHandler;
+}
+
+const parseDefaultBody = json({ limit: "100kb" });
+
+async function getAccessContext(
+  request: Request,
+  access: Access,
+  dependencies: Dependencies,
+): Promise<object> {
+  if (access === "public") return { unscopedDatabase: dependencies.database };
+  const { principal, scope } = await authenticateRequest(request, access, dependencies);
+  return { principal, db: new ScopedDatabase(dependencies.database, scope) };
+}
+
+/**
+ * Implements `endpoint`. The route authenticates the request, validates it against the endpoint's
+ * schemas, calls `handleRequest`, and sends its result as JSON. A handler whose endpoint has a
+ * `responseMediaType` writes to `response` itself.
+ */
+export function defineRoute<E extends Endpoint>(
+  endpoint: E,
+  handleRequest: (context: RouteContext<E>) => Promise<EndpointResponse<E>>,
+  { bodyParser = parseDefaultBody }: RouteOptions = {},
+): Route {
+  const parseBody = promisify(bodyParser);
+
+  function createHandler(dependencies: Dependencies): RequestHandler {
+    const otherDependencies = omit(dependencies, ["database"]);
+
+    return async (request, response) => {
+      const accessContext = await getAccessContext(request, endpoint.access, dependencies);
+      const params = endpoint.params && parseInput(endpoint.params, request.params, "path");
+      const query = endpoint.query && parseInput(endpoint.query, request.query, "query");
+      if (endpoint.body) await parseBody(request, response);
+      const body = endpoint.body && parseInput(endpoint.body, request.body, "body");
+
+      const context = {
+        ...otherDependencies,
+        ...accessContext,
+        params,
+        query,
+        body,
+        request,
+        response,
+      };
+      const result = await handleRequest(context as unknown as RouteContext<E>);
+
+      if (endpoint.response) response.json(result);
+      else if (!endpoint.responseMediaType) response.status(204).end();
+    };
+  }
+
+  return { endpoint, createHandler };
+}
+
+/** 201 for the first write of a client id, and 200 for its replay. */
+export function getWriteStatus(isFirstWrite: boolean): number {
+  return isFirstWrite ? 201 : 200;
+}
