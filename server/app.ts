@@ -1,0 +1,38 @@
+import compression from "compression";
+import express, { type Express } from "express";
+import helmet from "helmet";
+
+import type { Dependencies } from "./dependencies";
+import { createConsoleFileRouter } from "./features/console/staticFiles";
+import { createPortalRouter } from "./features/portal/router";
+import { createErrorHandler, rejectUnknownRoute } from "./middleware/errorResponses";
+import { createRequestLogger } from "./middleware/requestLogging";
+import { setDefaultHeaders } from "./middleware/responseHeaders";
+import { routes } from "./routes";
+
+/** Smaller responses fit in a few packets, and compressing them costs more than it saves. */
+const COMPRESSION_THRESHOLD = "4kb";
+
+export function createApp(dependencies: Dependencies): Express {
+  const { config, logger } = dependencies;
+  const upgradeInsecureRequests = config.PUBLIC_URL.startsWith("https:") ? [] : null;
+
+  const app = express();
+  app.set("trust proxy", config.TRUSTED_PROXIES);
+  app.disable("etag");
+
+  app.use(createRequestLogger(logger));
+  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests } } }));
+  app.use(setDefaultHeaders);
+  app.use(compression({ threshold: COMPRESSION_THRESHOLD }));
+
+  for (const { endpoint, createHandler } of routes) {
+    app[endpoint.method](endpoint.path, createHandler(dependencies));
+  }
+  app.use("/admin", createConsoleFileRouter());
+  app.use("/portal", createPortalRouter(dependencies));
+
+  app.use(rejectUnknownRoute);
+  app.use(createErrorHandler(logger));
+  return app;
+}

@@ -1,0 +1,35 @@
+import { DrizzleQueryError } from "drizzle-orm";
+
+import { configSchema, loadEnvironmentFile, parseEnvironment } from "../config";
+import { connectDatabase, type Database } from "../db/database";
+import { createLogger } from "../logger";
+
+function getErrorMessage(error: unknown): string {
+  if (error instanceof DrizzleQueryError) {
+    return `A query to DATABASE_URL failed: ${getErrorMessage(error.cause)}`;
+  }
+  if (error instanceof AggregateError) return error.errors.map(getErrorMessage).join("; ");
+  return error instanceof Error ? error.message : String(error);
+}
+
+/** Runs a process's `main`. A failure prints its message and exits with status 1. */
+export function runCommand(main: () => Promise<void>): void {
+  loadEnvironmentFile();
+  main().catch((error: unknown) => {
+    console.error(getErrorMessage(error));
+    process.exit(1);
+  });
+}
+
+/** Runs a command that needs `DATABASE_URL` and no other setting. */
+export function runDatabaseCommand(main: (database: Database) => Promise<void>): void {
+  runCommand(async () => {
+    const { DATABASE_URL } = parseEnvironment(
+      configSchema.pick({ DATABASE_URL: true }),
+      process.env,
+    );
+    const database = connectDatabase(DATABASE_URL, createLogger("warn"));
+    await main(database);
+    await database.$client.end();
+  });
+}

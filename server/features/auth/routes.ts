@@ -1,0 +1,24 @@
+import {
+  getProfileEndpoint,
+  signOutEndpoint,
+  startSignInEndpoint,
+  verifySignInEndpoint,
+} from "@shared/schemas/auth";
+
+import { deleteSession, getProfile } from "./queries";
+import { sendSignInCode, verifySignInCode } from "./service";
+import { defineRoute } from "../../http/defineRoute";
+
+export const authRoutes = [
+  defineRoute(startSignInEndpoint, (context) =>
+    sendSignInCode(context, context.body.email, "phone"),
+  ),
+
+  defineRoute(verifySignInEndpoint, (context) => verifySignInCode(context, context.body, "phone")),
+
+  defineRoute(getProfileEndpoint, ({ db, principal, config }) =>
+    getProfile(db, principal.userId, config.PUBLIC_URL),
+  ),
+
+  defineRoute(signOutEndpoint, ({ db, principal }) => deleteSession(db, principal.sessionId)),
+];

@@ -1,0 +1,3 @@
+import type { Route } from "../../http/defineRoute";
+
+export const disputeRoutes: Route[] = [];

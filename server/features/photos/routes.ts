@@ -1,0 +1,3 @@
+import type { Route } from "../../http/defineRoute";
+
+export const photoRoutes: Route[] = [];

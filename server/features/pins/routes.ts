@@ -1,0 +1,20 @@
+import { getDayRange, getLocalDay } from "@shared/rules/time";
+import { createPinEndpoint, listPinsEndpoint } from "@shared/schemas/pins";
+
+import { insertPin, listPins } from "./queries";
+import { defineRoute, getWriteStatus } from "../../http/defineRoute";
+import { requireWritableZone } from "../zones/assignments";
+
+export const pinRoutes = [
+  defineRoute(listPinsEndpoint, ({ db, principal: { timeZone }, query }) => {
+    const todayRange = getDayRange(getLocalDay(Date.now(), timeZone), timeZone);
+    return listPins(db, todayRange, query.cursor);
+  }),
+
+  defineRoute(createPinEndpoint, async ({ db, principal, body, response }) => {
+    await requireWritableZone(db, body.zoneId, body.createdAt);
+    const pin = { ...body, agentId: principal.userId };
+    response.status(getWriteStatus(await insertPin(db, pin)));
+    return { ...pin, agentName: principal.userName };
+  }),
+];

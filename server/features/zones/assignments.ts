@@ -1,0 +1,41 @@
+import { and, eq } from "drizzle-orm";
+
+import { requireRow } from "../../db/requireRow";
+import { zoneAssignments, zones } from "../../db/schema";
+import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { HttpError } from "../../http/HttpError";
+
+interface WritableZone {
+  zone: typeof zones.$inferSelect;
+  /** Whether the zone had been taken from the officer, and not returned, at the record's time. */
+  wasUnassigned: boolean;
+}
+
+/**
+ * Returns the zone of a record that the phone made at the time `recordedAt`. The phone may have
+ * been offline since, so an archived or a formerly assigned zone is accepted. A zone that the
+ * officer never had is 403.
+ */
+export async function requireWritableZone(
+  db: ScopedDatabase,
+  zoneId: string,
+  recordedAt: string,
+): Promise<WritableZone> {
+  const zone = await requireRow(db.widenToOperator(), zones, zoneId);
+  if (db.scope.officer === null) return { zone, wasUnassigned: false };
+
+  const assignments = await db.select(
+    { assignedAt: zoneAssignments.assignedAt, unassignedAt: zoneAssignments.unassignedAt },
+    zoneAssignments,
+    and(eq(zoneAssignments.userId, db.scope.officer.userId), eq(zoneAssignments.zoneId, zoneId)),
+  );
+  if (assignments.length === 0) {
+    throw new HttpError(403, "forbidden", `zoneId ${zoneId} was never assigned to the officer`);
+  }
+
+  const earlierAssignments = assignments.filter(({ assignedAt }) => assignedAt <= recordedAt);
+  const wasUnassigned =
+    earlierAssignments.length > 0 &&
+    earlierAssignments.every(({ unassignedAt }) => unassignedAt && unassignedAt <= recordedAt);
+  return { zone, wasUnassigned };
+}
