@@ -1,0 +1,143 @@
+import type { AxiosRequestConfig, AxiosResponse } from "axios";
+
+import type { Services } from "@/services";
+import type { DownloadSource } from "@/services/files";
+import { SECOND_MS } from "@shared/rules/time";
+import {
+  buildPath,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+} from "@shared/schemas/endpoint";
+import { errorResponseSchema } from "@shared/schemas/errors";
+import { SERVER_TIME_HEADER } from "@shared/schemas/health";
+
+import { ApiError, NetworkError } from "./errors";
+import type { ServerClock } from "../serverClock";
+
+export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+
+interface CallOptions {
+  timeoutMs?: number;
+  /** Adds the `file` part of a multipart endpoint. */
+  appendFile?: (form: FormData) => Promise<void>;
+}
+
+export interface ApiClient {
+  /** Resolves to the validated response. Rejects with `ApiError` or `NetworkError`. */
+  callEndpoint: <E extends Endpoint>(
+    endpoint: E,
+    input: EndpointInput<E>,
+    options?: CallOptions,
+  ) => Promise<EndpointResponse<E>>;
+  /** The address and headers with which an image view or a download requests `endpoint`. */
+  getDownloadSource: <E extends Endpoint>(endpoint: E, input: EndpointInput<E>) => DownloadSource;
+}
+
+export interface ApiCredentials {
+  token: string;
+  /** Aborts every request when the session closes. */
+  signal: AbortSignal;
+  onUnauthenticated: () => void;
+}
+
+interface RequestInput {
+  params?: Record<string, unknown>;
+  query?: object;
+  body?: object;
+}
+
+function parseResponse(endpoint: Endpoint, { status, data }: AxiosResponse<unknown>): unknown {
+  if (status >= 400) {
+    const errorResponse = errorResponseSchema.safeParse(data);
+    if (errorResponse.success) throw new ApiError(status, errorResponse.data.error);
+  } else if (endpoint.response) {
+    const response = endpoint.response.safeParse(data);
+    if (response.success) return response.data;
+  } else if (status === 204) {
+    return undefined;
+  }
+  throw new NetworkError(`The ${status} response to ${endpoint.path} does not match its schema`);
+}
+
+export function createApiClient(
+  { httpClient, deviceClock }: Pick<Services, "httpClient" | "deviceClock">,
+  clock: ServerClock,
+  credentials?: ApiCredentials,
+): ApiClient {
+  const headers: Record<string, string> = credentials
+    ? { Authorization: `Bearer ${credentials.token}` }
+    : {};
+
+  function buildRequest(endpoint: Endpoint, input: RequestInput): AxiosRequestConfig {
+    const url = buildPath(endpoint, input.params);
+    return { method: endpoint.method, url, params: input.query, data: input.body, headers };
+  }
+
+  /** The timeout restarts while an upload progresses, so a photo gets through on a slow link. */
+  async function sendRequest(
+    request: AxiosRequestConfig,
+    timeoutMs: number,
+  ): Promise<AxiosResponse<unknown>> {
+    const controller = new AbortController();
+    const abortRequest = (): void => controller.abort();
+    let cancelTimeout = deviceClock.startTimer(abortRequest, timeoutMs);
+    function restartTimeout(): void {
+      cancelTimeout();
+      cancelTimeout = deviceClock.startTimer(abortRequest, timeoutMs);
+    }
+
+    if (credentials?.signal.aborted) abortRequest();
+    credentials?.signal.addEventListener("abort", abortRequest);
+    try {
+      return await httpClient.request({
+        ...request,
+        signal: controller.signal,
+        validateStatus: null,
+        onUploadProgress: request.data instanceof FormData ? restartTimeout : undefined,
+      });
+    } catch (cause) {
+      const reason = controller.signal.aborted ? `timed out after ${timeoutMs} ms` : "failed";
+      throw new NetworkError(`The request ${reason}`, { cause });
+    } finally {
+      cancelTimeout();
+      credentials?.signal.removeEventListener("abort", abortRequest);
+    }
+  }
+
+  async function callEndpoint(
+    endpoint: Endpoint,
+    input: RequestInput,
+    { timeoutMs = REQUEST_TIMEOUT_MS, appendFile }: CallOptions = {},
+  ): Promise<unknown> {
+    const request = buildRequest(endpoint, input);
+    if (appendFile) {
+      const form = new FormData();
+      for (const [name, value] of Object.entries(input.body ?? {}))
+        form.append(name, String(value));
+      await appendFile(form);
+      request.data = form;
+      // Android's XMLHttpRequest fails without this header.
+      request.headers = { ...headers, "Content-Type": "multipart/form-data" };
+    }
+
+    const startMs = deviceClock.getMonotonicMs();
+    const response = await sendRequest(request, timeoutMs);
+
+    // A response without the header came from a proxy or a captive portal.
+    const serverEpochMs = Number(response.headers[SERVER_TIME_HEADER]);
+    if (serverEpochMs) {
+      clock.recordServerTime(serverEpochMs, deviceClock.getMonotonicMs() - startMs);
+      if (response.status === 401) credentials?.onUnauthenticated();
+    }
+    return parseResponse(endpoint, response);
+  }
+
+  return {
+    callEndpoint: callEndpoint as ApiClient["callEndpoint"],
+    getDownloadSource: (endpoint, input) => ({
+      uri: httpClient.getUri(buildRequest(endpoint, input as RequestInput)),
+      headers,
+    }),
+  };
+}

@@ -1,0 +1,19 @@
+import type { Services } from "@/services";
+import { type AuthStore, createAuthStore } from "@/stores/authStore";
+
+import { type AppCore, createAppCore } from "./appCore";
+
+export interface Runtime extends AppCore {
+  auth: AuthStore;
+}
+
+/**
+ * Starts the app's state and background work outside React, because the system can run the
+ * location task while no screen is mounted.
+ */
+export function startRuntime(services: Services): Runtime {
+  const app = createAppCore(services);
+  const auth = createAuthStore(app);
+  void auth.startApp();
+  return { ...app, auth };
+}

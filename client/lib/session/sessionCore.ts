@@ -1,0 +1,81 @@
+import type { QueryClient } from "@tanstack/react-query";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { Unsubscribe } from "@/services/system";
+import type { Profile } from "@shared/schemas/accounts";
+
+import type { AppCore } from "./appCore";
+import { type ApiClient, type ApiCredentials, createApiClient } from "../api/apiClient";
+import { ApiError, NetworkError } from "../api/errors";
+import { createQueryClient } from "../api/queryClient";
+import { createEmitter } from "../emitter";
+import { createOutbox, type Outbox } from "../outbox/outbox";
+import { createOutboxSenders } from "../outbox/outboxSenders";
+import { createUserStorage, type UserStorage } from "../storage/userStorage";
+
+/** What every feature of a signed-in user builds on. */
+export interface SessionCore extends AppCore {
+  userId: string;
+  profile: StoreApi<Profile>;
+  api: ApiClient;
+  storage: UserStorage;
+  outbox: Outbox;
+  queryClient: QueryClient;
+  /** Aborted when the session closes, at sign-out or when the token is refused. */
+  signal: AbortSignal;
+  /** Runs `cleanUp` when the session closes. */
+  onClose: (cleanUp: () => void) => void;
+  /** Flushes the outbox and runs every `onSync` listener. Never rejects. */
+  syncNow: () => Promise<void>;
+  /** `refreshData` runs at start, on reconnection, on foregrounding and every 15 minutes. */
+  onSync: (refreshData: () => Promise<void>) => Unsubscribe;
+}
+
+export async function createSessionCore(
+  app: AppCore,
+  profile: Profile,
+  credentials: ApiCredentials,
+): Promise<SessionCore> {
+  const { services, clock } = app;
+  const { signal } = credentials;
+  const userId = profile.user.id;
+  const api = createApiClient(services, clock, credentials);
+  const storage = createUserStorage(services.storage, userId);
+  const syncEmitter = createEmitter();
+
+  /** A failed request is expected in the field, and so is any failure after the session closed. */
+  function reportError(error: unknown): void {
+    const isRequestError = error instanceof NetworkError || error instanceof ApiError;
+    if (!isRequestError && !signal.aborted) app.reportError(error);
+  }
+
+  const outbox = await createOutbox({
+    storage,
+    senders: createOutboxSenders(api, services.photoFiles, userId),
+    clock,
+    deviceClock: services.deviceClock,
+    signal,
+    reportError,
+  });
+
+  const queryClient = createQueryClient();
+  syncEmitter.addListener(() => queryClient.invalidateQueries());
+  signal.addEventListener("abort", () => queryClient.clear());
+
+  return {
+    ...app,
+    userId,
+    profile: createStore(() => profile),
+    api,
+    storage,
+    outbox,
+    queryClient,
+    signal,
+    reportError,
+    onClose: (cleanUp) => signal.addEventListener("abort", cleanUp),
+    onSync: (refreshData) => syncEmitter.addListener(() => refreshData().catch(reportError)),
+    syncNow: async () => {
+      await Promise.all([outbox.flushOutbox(), syncEmitter.emitEvent()]);
+    },
+  };
+}

@@ -1,0 +1,8 @@
+export function getPhotoDirectory(userId: string): string {
+  return `photos/${userId}`;
+}
+
+/** The path of a photo for `PhotoFiles`, from capture until the phone deletes it. */
+export function getPhotoPath(userId: string, photoId: string): string {
+  return `${getPhotoDirectory(userId)}/${photoId}.jpg`;
+}

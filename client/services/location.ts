@@ -1,0 +1,22 @@
+import type { Coordinates } from "@shared/schemas/common";
+
+import type { Unsubscribe } from "./system";
+
+export interface DeviceFix extends Coordinates {
+  accuracyM: number;
+  /** The time of the fix by the phone's wall clock. */
+  deviceEpochMs: number;
+}
+
+/** Every method requires the location permission. */
+export interface LocationService {
+  /** The system's most recent fix, of any age. */
+  getLastKnownFix: () => Promise<DeviceFix | null>;
+  /** Reports a fix every few seconds while the app is in the foreground and has a signal. */
+  watchPosition: (listener: (fix: DeviceFix) => void) => Promise<Unsubscribe>;
+  /** Starts updates that continue while the screen is locked. Does nothing if they are running. */
+  startBackgroundUpdates: () => Promise<void>;
+  stopBackgroundUpdates: () => Promise<void>;
+  /** The system keeps the app awake until the promise of `listener` settles. */
+  onBackgroundFixes: (listener: (fixes: DeviceFix[]) => Promise<void>) => Unsubscribe;
+}

@@ -1,0 +1,58 @@
+import type { Ref } from "react";
+
+import type { Tone } from "@/constants/theme";
+import type { Bounds } from "@shared/rules/geometry";
+import type { Coordinates } from "@shared/schemas/common";
+import type { ZoneGeometry } from "@shared/schemas/zones";
+
+export interface MapZone {
+  id: string;
+  name: string;
+  polygon: ZoneGeometry;
+}
+
+export interface MapLine {
+  id: string;
+  points: Coordinates[];
+  tone: Tone;
+}
+
+export interface MapMarker {
+  id: string;
+  position: Coordinates;
+  tone: Tone;
+  /** `dot` is 14 points wide, `badge` is 32 and shows `label`, and `self` is a dot with a halo. */
+  shape: "dot" | "badge" | "self";
+  /** At most three characters: a count, an event number, initials or "!". */
+  label?: string;
+  /** Draws the marker larger, and above the others. */
+  isSelected?: boolean;
+  accessibilityLabel: string;
+}
+
+export interface MapViewport {
+  bounds: Bounds;
+  /** The Web Mercator zoom level, for 256-point tiles. */
+  zoom: number;
+}
+
+export interface MapHandle {
+  /** Animates to show `bounds`. The view never closes in beyond street level. */
+  fitBounds: (bounds: Bounds) => void;
+}
+
+/** The view fills its parent, and follows the app's colour scheme. */
+export interface MapViewProps {
+  ref?: Ref<MapHandle>;
+  initialBounds: Bounds;
+  zones?: MapZone[];
+  lines?: MapLine[];
+  markers?: MapMarker[];
+  /** The points at each edge that overlays cover. Bounds are fitted between them. */
+  insets?: { top: number; bottom: number };
+  /** False disables panning and zooming, for a map inside a scroll view. */
+  isInteractive?: boolean;
+  onMarkerPress?: (markerId: string) => void;
+  /** Called once the map is ready, and after each pan or zoom. */
+  onViewportChange?: (viewport: MapViewport) => void;
+}

@@ -1,0 +1,56 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { SessionCore } from "@/lib/session/sessionCore";
+import { createStoredValue } from "@/lib/storage/storedValue";
+import type { DeviceFix } from "@/services/location";
+import type { Unsubscribe } from "@/services/system";
+import { MINUTE_MS, toTimestamp } from "@shared/rules/time";
+import { type AgentLocation, agentLocationSchema } from "@shared/schemas/locations";
+
+/** An older fix does not select a zone. */
+const MAX_FRESH_FIX_AGE_MS = 2 * MINUTE_MS;
+const STORAGE_INTERVAL_MS = MINUTE_MS;
+
+export function isFreshFix(fix: AgentLocation | null, nowMs: number): fix is AgentLocation {
+  return fix !== null && Math.abs(nowMs - Date.parse(fix.at)) <= MAX_FRESH_FIX_AGE_MS;
+}
+
+/** The last known position. It is stored, because the system forgets its own after a reboot. */
+export interface PositionStore extends StoreApi<{ fix: AgentLocation | null }> {
+  /** Makes `deviceFix` the last known position, and returns it with its time corrected. */
+  recordFix: (deviceFix: DeviceFix) => AgentLocation;
+  /** Records fixes until the returned function is called. Requires the location permission. */
+  watchPosition: () => Unsubscribe;
+}
+
+export async function createPositionStore(core: SessionCore): Promise<PositionStore> {
+  const { location } = core.services;
+  const storedFix = createStoredValue(core.storage, "lastFix", agentLocationSchema);
+  const initialFix = await storedFix.readValue();
+  const store = createStore(() => ({ fix: initialFix }));
+  let storedAtMs = 0;
+
+  function recordFix({ deviceEpochMs, ...position }: DeviceFix): AgentLocation {
+    const atMs = core.clock.correctDeviceTime(deviceEpochMs);
+    const fix = { ...position, at: toTimestamp(atMs) };
+    store.setState({ fix });
+    if (Math.abs(atMs - storedAtMs) >= STORAGE_INTERVAL_MS) {
+      storedAtMs = atMs;
+      storedFix.writeValue(fix).catch(core.reportError);
+    }
+    return fix;
+  }
+
+  async function subscribeToFixes(): Promise<Unsubscribe> {
+    const lastKnownFix = await location.getLastKnownFix();
+    if (lastKnownFix) recordFix(lastKnownFix);
+    return location.watchPosition(recordFix);
+  }
+
+  function watchPosition(): Unsubscribe {
+    const subscription = subscribeToFixes().catch(core.reportError);
+    return () => void subscription.then((unsubscribe) => unsubscribe?.());
+  }
+
+  return { ...store, recordFix, watchPosition };
+}
