@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { type ColourName, MIN_TOUCH_SIZE, RADIUS } from "@/constants/theme";
+import { usePalette } from "@/context/ColourSchemeContext";
+
+import { Icon, type IconName } from "./Icon";
+import { SpringPressable } from "./SpringPressable";
+
+interface IconButtonProps {
+  icon: IconName;
+  accessibilityLabel: string;
+  onPress: () => void;
+  /** `floating` stands on a map, and `scrim` on a camera preview or a photo. */
+  variant?: "plain" | "tile" | "floating" | "scrim";
+  colour?: ColourName;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  accessibilityLabel,
+  onPress,
+  variant = "plain",
+  colour,
+  isDisabled = false,
+}: IconButtonProps): ReactNode {
+  const palette = usePalette();
+  const variantStyle = {
+    plain: null,
+    tile: { backgroundColor: palette.surfaceRaised, borderRadius: RADIUS.tile },
+    floating: { backgroundColor: palette.surface, borderColor: palette.outline, borderWidth: 1 },
+    scrim: { backgroundColor: palette.scrim },
+  }[variant];
+  const defaultColour = variant === "scrim" ? "onHero" : "foreground";
+
+  return (
+    <SpringPressable
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.button, variantStyle, isDisabled && styles.disabled]}
+    >
+      <Icon name={icon} size={variant === "plain" ? 24 : 22} colour={colour ?? defaultColour} />
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.pill,
+  },
+  disabled: { opacity: 0.35 },
+});

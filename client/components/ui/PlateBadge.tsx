@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { FONT_FAMILIES, RADIUS } from "@/constants/theme";
+import { usePalette } from "@/context/ColourSchemeContext";
+
+import { Text } from "./Text";
+
+const FONT_SIZES = { small: 14, medium: 18, large: 24 };
+
+interface PlateBadgeProps {
+  plate: string;
+  size?: keyof typeof FONT_SIZES;
+}
+
+export function PlateBadge({ plate, size = "medium" }: PlateBadgeProps): ReactNode {
+  const fontSize = FONT_SIZES[size];
+  const badgeStyle = { backgroundColor: usePalette().plate, paddingHorizontal: fontSize / 2 };
+  const textStyle = { fontSize, lineHeight: fontSize * 1.5, letterSpacing: fontSize / 16 };
+
+  return (
+    <View style={[styles.badge, badgeStyle]}>
+      <Text colour="onPlate" numberOfLines={1} style={[styles.text, textStyle]}>
+        {plate}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { paddingVertical: 2, borderRadius: RADIUS.badge },
+  text: { fontFamily: FONT_FAMILIES.plate },
+});

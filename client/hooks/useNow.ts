@@ -1,0 +1,26 @@
+import { useEffect, useState } from "react";
+
+import { useRuntime } from "@/context/RuntimeContext";
+import { SECOND_MS } from "@shared/rules/time";
+
+/** Returns the corrected time in milliseconds, and renders again every `intervalMs`. */
+export function useNow(intervalMs = 15 * SECOND_MS): number {
+  const { clock, services } = useRuntime();
+  const [nowMs, setNowMs] = useState(clock.getEpochMs);
+
+  useEffect(() => {
+    let cancelTimer = services.deviceClock.startTimer(updateTime, intervalMs);
+    function updateTime(): void {
+      cancelTimer();
+      cancelTimer = services.deviceClock.startTimer(updateTime, intervalMs);
+      setNowMs(clock.getEpochMs());
+    }
+    const unsubscribe = services.appLifecycle.onForeground(updateTime);
+    return () => {
+      cancelTimer();
+      unsubscribe();
+    };
+  }, [clock, services, intervalMs]);
+
+  return nowMs;
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { useStore } from "zustand";
+
+import { useRuntime } from "@/context/RuntimeContext";
+import SignInScreen from "@/screens/auth/SignInScreen";
+import FailureScreen from "@/screens/FailureScreen";
+
+import { SignedInApp } from "./SignedInApp";
+
+export function AuthSwitch(): ReactNode {
+  const state = useStore(useRuntime().auth);
+
+  switch (state.status) {
+    case "starting":
+      return null;
+    case "startFailed":
+      return <FailureScreen title="Kerbline couldn't start" />;
+    case "signedOut":
+      return (
+        <SignInScreen
+          hasSessionExpired={state.hasSessionExpired}
+          hasUnsyncedItems={state.hasUnsyncedItems}
+        />
+      );
+    case "signedIn":
+      return <SignedInApp session={state.session} />;
+  }
+}

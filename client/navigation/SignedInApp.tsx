@@ -1,0 +1,43 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { QueryClientProvider } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+
+import { FlagNotificationRouter } from "@/components/queue/FlagNotificationRouter";
+import { IdleShiftGuard } from "@/components/shift/IdleShiftGuard";
+import { useColourScheme, usePalette } from "@/context/ColourSchemeContext";
+import { SessionContext } from "@/context/SessionContext";
+import type { Session } from "@/lib/session/session";
+
+import { AppStack } from "./AppStack";
+
+export function SignedInApp({ session }: { session: Session }): ReactNode {
+  const palette = usePalette();
+  const navigationTheme: Theme = {
+    dark: useColourScheme() === "dark",
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: palette.primary,
+      background: palette.background,
+      card: palette.surface,
+      text: palette.foreground,
+      border: palette.outline,
+      notification: palette.warning,
+    },
+  };
+
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={session.queryClient}>
+        <NavigationContainer theme={navigationTheme}>
+          <IdleShiftGuard>
+            <BottomSheetModalProvider>
+              <AppStack />
+            </BottomSheetModalProvider>
+          </IdleShiftGuard>
+          <FlagNotificationRouter />
+        </NavigationContainer>
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}

@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabRoutes = {
+  Home: undefined;
+  Sweep: undefined;
+  Queue: undefined;
+  History: undefined;
+  Supervisor: undefined;
+};
+
+/** What the issue flow already knows when it opens. */
+export interface ChargePrefill {
+  plate: string;
+  region?: string;
+  zoneId?: string;
+  queueItemId?: string;
+  observationId?: string;
+}
+
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  IssueCharge: ChargePrefill | undefined;
+  PrintTicket: { chargeId: string; isJustIssued: boolean };
+  ChargeDetail: { chargeId: string };
+  VoidRequest: { chargeId: string };
+  PhotoViewer: { chargeId: string; photoId: string };
+  Lookup: { plate?: string; opensScanner?: boolean } | undefined;
+  QueueItem: { queueItemId: string };
+  ShiftSummary: { startedAt: string; endedAt: string };
+  Printer: undefined;
+  SyncStatus: undefined;
+  Settings: undefined;
+  DataCollection: undefined;
+  AgentTimeline: { agentId: string; agentName: string };
+  AgentRoute: { agentId: string; agentName: string; day: string; at?: string };
+  Disputes: undefined;
+  DisputeDetail: { disputeId: string };
+  Reviews: undefined;
+  ReviewDetail: { reviewId: string };
+  Reports: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
