@@ -1,0 +1,133 @@
+import { omit } from "es-toolkit";
+
+import {
+  apiKeys,
+  charges,
+  operators,
+  users,
+  violationCodes,
+  zoneAssignments,
+  zones,
+} from "@server/db/schema";
+import { type NewRow, type ScopedDatabase, scopeToOperator } from "@server/db/ScopedDatabase";
+import { generateToken, hashSecret } from "@server/features/auth/secrets";
+import { createSession } from "@server/features/auth/service";
+import { CONSOLE_COOKIE_NAME } from "@server/middleware/authentication";
+import { getChargeReference } from "@shared/rules/chargeReference";
+import { DAY_MS } from "@shared/rules/time";
+import type { Operator, User } from "@shared/schemas/accounts";
+import type { ChargeNotice } from "@shared/schemas/charges";
+import type { ViolationCode } from "@shared/schemas/violationCodes";
+import type { Zone } from "@shared/schemas/zones";
+
+import {
+  buildChargeNotice,
+  buildOperator,
+  buildUser,
+  buildViolationCode,
+  buildZone,
+  getTimestampFromNow,
+} from "./entities";
+import { createTestClient, type TestClient } from "../support/testClient";
+import type { TestServer } from "../support/testServer";
+
+export const OTHER_ZONE_CENTRE = { lat: 50.73, lng: -1.97 };
+
+/** A signed-in user. An administrator's client sends the console cookie. */
+export interface TestUser extends User, TestClient {
+  token: string;
+}
+
+export interface TestOperator extends Operator {
+  /** Every row of this operator. */
+  db: ScopedDatabase;
+  violationCode: ViolationCode;
+  zone: Zone;
+  /** A zone that is not assigned to `officer`. */
+  otherZone: Zone;
+  officer: TestUser;
+  supervisor: TestUser;
+  administrator: TestUser;
+  createUser: (overrides?: Partial<User>) => Promise<TestUser>;
+  createIngestClient: () => Promise<TestClient>;
+  /** Builds a notice for `violationCode` in `zone`. */
+  buildNotice: (overrides?: Partial<ChargeNotice>) => ChargeNotice;
+  /** Inserts a charge of `officer` directly, without its activity event or reviews. */
+  insertCharge: (overrides?: Partial<NewRow<typeof charges>>) => Promise<ChargeNotice>;
+}
+
+export async function createTestOperator(
+  { database, url }: Pick<TestServer, "database" | "url">,
+  overrides: Partial<Operator> = {},
+): Promise<TestOperator> {
+  const operator = buildOperator(overrides);
+  const db = scopeToOperator(database, operator.id);
+  const violationCode = buildViolationCode({ currency: operator.currency });
+  const zoneFields = { operatorId: operator.id, violationCodeIds: [violationCode.id] };
+  const zone = buildZone(zoneFields);
+  const otherZone = buildZone({ ...zoneFields, name: "Station Road" }, OTHER_ZONE_CENTRE);
+
+  await database.insert(operators).values({ ...omit(operator, ["portalUrl"]), ...overrides });
+  await db.insert(violationCodes, violationCode);
+  await db.insert(zones, [zone, otherZone]);
+
+  async function createUser(userOverrides: Partial<User> = {}): Promise<TestUser> {
+    const user = buildUser({ operatorId: operator.id, zoneIds: [zone.id], ...userOverrides });
+    await db.insert(users, user);
+    for (const zoneId of user.zoneIds) {
+      const assignedAt = getTimestampFromNow(-365 * DAY_MS);
+      await db.insert(zoneAssignments, { userId: user.id, zoneId, assignedAt });
+    }
+    const token = await createSession(db, user.id, user.isAdministrator ? "console" : "phone");
+    const headers: Record<string, string> = user.isAdministrator
+      ? { Cookie: `${CONSOLE_COOKIE_NAME}=${token}` }
+      : { Authorization: `Bearer ${token}` };
+    return { ...user, token, ...createTestClient(url, headers) };
+  }
+
+  const [officer, supervisor, administrator] = await Promise.all([
+    createUser(),
+    createUser({ name: "Sam Okafor", role: "supervisor", zoneIds: [] }),
+    createUser({ name: "Helen Marsh", role: null, isAdministrator: true, zoneIds: [] }),
+  ]);
+
+  function buildNotice(noticeOverrides: Partial<ChargeNotice> = {}): ChargeNotice {
+    return buildChargeNotice({
+      zoneId: zone.id,
+      violationCodeId: violationCode.id,
+      currency: operator.currency,
+      ...noticeOverrides,
+    });
+  }
+
+  return {
+    ...operator,
+    db,
+    violationCode,
+    zone,
+    otherZone,
+    officer,
+    supervisor,
+    administrator,
+    createUser,
+    buildNotice,
+
+    createIngestClient: async () => {
+      const apiKey = generateToken();
+      await db.insert(apiKeys, {
+        name: "Payment provider",
+        keyPrefix: apiKey.slice(0, 8),
+        keyHash: hashSecret(apiKey),
+        createdBy: administrator.id,
+      });
+      return createTestClient(url, { Authorization: `Bearer ${apiKey}` });
+    },
+
+    insertCharge: async (chargeOverrides = {}) => {
+      const notice = buildNotice(chargeOverrides);
+      const reference = getChargeReference(notice.id);
+      await db.insert(charges, { agentId: officer.id, reference, ...notice });
+      return notice;
+    },
+  };
+}

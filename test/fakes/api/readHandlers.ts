@@ -1,0 +1,99 @@
+import { orderBy } from "es-toolkit";
+
+import { HttpError } from "@server/http/HttpError";
+import { foldPlate, normalisePlate } from "@shared/rules/plate";
+import { getLocalDay } from "@shared/rules/time";
+import { getProfileEndpoint } from "@shared/schemas/auth";
+import type { AuthorisationRecords } from "@shared/schemas/authorisations";
+import * as cachedLists from "@shared/schemas/cachedLists";
+import { getChargeEndpoint, listChargesEndpoint } from "@shared/schemas/charges";
+import type { Page } from "@shared/schemas/common";
+import { listObservationsEndpoint } from "@shared/schemas/observations";
+import { listPinsEndpoint } from "@shared/schemas/pins";
+import { listQueueItemsEndpoint } from "@shared/schemas/queue";
+import { getVehicleEndpoint } from "@shared/schemas/vehicles";
+
+import type { FakeApi } from "./FakeApi";
+
+const CHARGE_PAGE_SIZE = 50;
+
+export function requireRecord<Item extends { id: string }>(records: Item[], id: string): Item {
+  const record = records.find((candidate) => candidate.id === id);
+  if (!record) throw new HttpError(404, "not_found", `No record has id ${id}`);
+  return record;
+}
+
+export function buildPage<Item>(items: Item[], cursor = "0", pageSize = Infinity): Page<Item> {
+  const endIndex = Number(cursor) + pageSize;
+  const hasMore = endIndex < items.length;
+  return {
+    items: items.slice(Number(cursor), endIndex),
+    cursor: hasMore ? String(endIndex) : null,
+    hasMore,
+  };
+}
+
+/** The fake answers every refresh with a complete download. */
+function buildChangePage<Item>(items: Item[]) {
+  return { items, deletedIds: [], cursor: "end", hasMore: false, isReset: true };
+}
+
+function filterRecords(
+  records: AuthorisationRecords,
+  isMatch: (record: { plate: string }) => boolean,
+): AuthorisationRecords {
+  return {
+    permits: records.permits.filter(isMatch),
+    whitelistEntries: records.whitelistEntries.filter(isMatch),
+    paymentSessions: records.paymentSessions.filter(isMatch),
+  };
+}
+
+export function addReadHandlers(api: FakeApi): void {
+  const { data } = api;
+  const listCharges = () => orderBy(data.charges, ["issuedAt"], ["desc"]);
+  const listObservations = () => data.observations.filter(({ endedAt }) => endedAt === null);
+
+  api.setHandler(getProfileEndpoint, () => ({ user: data.user, operator: data.operator }));
+  api.setHandler(cachedLists.listZonesEndpoint, () => buildChangePage(data.zones));
+  api.setHandler(cachedLists.listViolationCodesEndpoint, () =>
+    buildChangePage(data.violationCodes),
+  );
+  api.setHandler(cachedLists.listPermitsEndpoint, () => buildChangePage(data.permits));
+  api.setHandler(cachedLists.listWhitelistEntriesEndpoint, () =>
+    buildChangePage(data.whitelistEntries),
+  );
+  api.setHandler(cachedLists.listPaymentSessionsEndpoint, () =>
+    buildChangePage(data.paymentSessions),
+  );
+  api.setHandler(listPinsEndpoint, () => buildPage(data.pins));
+  api.setHandler(listObservationsEndpoint, () => buildPage(listObservations()));
+  api.setHandler(getChargeEndpoint, ({ params }) => requireRecord(data.charges, params.id));
+
+  api.setHandler(listQueueItemsEndpoint, ({ query }) =>
+    buildPage(data.queueItems.filter(({ status }) => status === query.status)),
+  );
+
+  api.setHandler(listChargesEndpoint, ({ query }) => {
+    const searchText = normalisePlate(query.search ?? "");
+    const charges = listCharges().filter(({ issuedAt, status, plate, reference }) => {
+      const day = getLocalDay(issuedAt, data.operator.timeZone);
+      const isInRange = day >= (query.from ?? day) && day <= (query.to ?? day);
+      const isMatch = plate.includes(searchText) || reference.includes(searchText);
+      return isInRange && isMatch && status === (query.status ?? status);
+    });
+    return buildPage(charges, query.cursor, CHARGE_PAGE_SIZE);
+  });
+
+  api.setHandler(getVehicleEndpoint, ({ params }) => {
+    const isExact = ({ plate }: { plate: string }) => plate === params.plate;
+    const isNear = ({ plate }: { plate: string }) =>
+      plate !== params.plate && foldPlate(plate) === foldPlate(params.plate);
+    return {
+      ...filterRecords(data, isExact),
+      nearMatches: filterRecords(data, isNear),
+      charges: listCharges().filter(isExact),
+      observations: listObservations().filter(isExact),
+    };
+  });
+}

@@ -1,0 +1,43 @@
+import { act, cleanup, fireEvent, render, screen } from "@testing-library/react-native";
+
+import { App } from "@/App";
+import type { Services } from "@/services";
+
+import { getSession, startTestRuntime } from "./testRuntime";
+import type { FakeServices } from "../fakes/fakeServices";
+import { FakeCameraView, FakeMapView } from "../fakes/FakeViews";
+
+interface RenderOptions {
+  isOnDuty?: boolean;
+  MapView?: Services["MapView"];
+}
+
+/**
+ * Starts the whole app, lets a signed-in session attempt its first sync, and renders the first
+ * screen. A second call with the same `services` is a restart.
+ */
+export async function renderApp(
+  services: FakeServices,
+  { isOnDuty = false, MapView = FakeMapView }: RenderOptions = {},
+) {
+  cleanup();
+  const runtime = await startTestRuntime({ ...services, CameraView: FakeCameraView, MapView });
+  if (isOnDuty) await getSession(runtime).shift.startShift();
+  if (runtime.auth.getState().status === "signedIn") await getSession(runtime).syncNow();
+
+  render(<App runtime={runtime} />);
+  await screen.findAllByRole("heading");
+  return runtime;
+}
+
+/** Waits for an enabled control and presses it. */
+export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+/** Waits for a text field and replaces its text. */
+export async function enterText(label: string | RegExp, text: string): Promise<void> {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
