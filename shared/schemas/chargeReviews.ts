@@ -35,6 +35,7 @@ export const voidRequestSchema = z.object({
   id: idSchema,
   reason: createTextSchema(500).min(1, "Say why the charge should be voided"),
 });
+export type VoidRequest = z.infer<typeof voidRequestSchema>;
 
 export const createVoidRequestEndpoint = defineEndpoint({
   method: "post",

@@ -71,6 +71,7 @@ CREATE TABLE "audit_entries" (
 	"entity_id" uuid,
 	"action" text NOT NULL,
 	"summary" text NOT NULL,
+	"changed_fields" text[] DEFAULT '{}' NOT NULL,
 	"at" timestamp (3) with time zone DEFAULT date_trunc('milliseconds', now()) NOT NULL
 );
 --> statement-breakpoint
@@ -445,6 +446,7 @@ CREATE INDEX "charge_prints_charge_index" ON "charge_prints" USING btree ("charg
 CREATE INDEX "charges_agent_index" ON "charges" USING btree ("agent_id","issued_at","id");--> statement-breakpoint
 CREATE INDEX "charges_plate_index" ON "charges" USING btree ("operator_id","plate","issued_at");--> statement-breakpoint
 CREATE INDEX "charges_issued_index" ON "charges" USING btree ("operator_id","issued_at");--> statement-breakpoint
+CREATE INDEX "charges_received_index" ON "charges" USING btree ("operator_id","received_at");--> statement-breakpoint
 CREATE INDEX "charges_reference_index" ON "charges" USING btree ("reference");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "dispute_statements_dispute_index" ON "dispute_statements" USING btree ("dispute_id","submitted_at");--> statement-breakpoint

@@ -76,6 +76,7 @@ export const charges = pgTable(
     index("charges_agent_index").on(table.agentId, table.issuedAt, table.id),
     index("charges_plate_index").on(table.operatorId, table.plate, table.issuedAt),
     index("charges_issued_index").on(table.operatorId, table.issuedAt),
+    index("charges_received_index").on(table.operatorId, table.receivedAt),
     index("charges_reference_index").on(table.reference),
     check("charges_amount_check", sql`${table.amountMinor} >= 0`),
     check("charges_photos_check", sql`cardinality(${table.photoIds}) between 1 and 6`),

@@ -1,3 +1,30 @@
-import type { Route } from "../../http/defineRoute";
+import { createVoidRequestEndpoint } from "@shared/schemas/chargeReviews";
+import {
+  createChargeEndpoint,
+  getChargeEndpoint,
+  listChargesEndpoint,
+} from "@shared/schemas/charges";
 
-export const chargeRoutes: Route[] = [];
+import { getCharge, listOwnCharges, requireOwnCharge } from "./queries";
+import { createCharge } from "./service";
+import { defineRoute, getWriteStatus } from "../../http/defineRoute";
+import { getReview, insertVoidRequest } from "../reviews/queries";
+
+export const chargeRoutes = [
+  defineRoute(createChargeEndpoint, async ({ db, principal, body, response }) => {
+    response.status(getWriteStatus(await createCharge(db, principal.userId, body)));
+    return getCharge(db, body.id);
+  }),
+
+  defineRoute(listChargesEndpoint, ({ db, principal, query }) =>
+    listOwnCharges(db, principal, query),
+  ),
+
+  defineRoute(getChargeEndpoint, ({ db, params }) => getCharge(db, params.id)),
+
+  defineRoute(createVoidRequestEndpoint, async ({ db, principal, params, body, response }) => {
+    await requireOwnCharge(db, params.id, principal.userId);
+    response.status(getWriteStatus(await insertVoidRequest(db, params.id, body)));
+    return getReview(db, body.id);
+  }),
+];

@@ -1,0 +1,33 @@
+import { eq, getTableColumns, type SQL, sql } from "drizzle-orm";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import { omit, pick } from "es-toolkit";
+
+import { aggregateJson } from "../../db/json";
+import { chargePhotos, chargePrints, charges, reviews, users } from "../../db/schema";
+import { reviewFields } from "../reviews/fields";
+
+const photoFields = pick(chargePhotos, ["id", "chargeId", "takenAt", "remoteKey", "sha256"]);
+const printFields = pick(chargePrints, ["id", "chargeId", "printedAt"]);
+
+const photoOrder = sql`array_position(${charges.photoIds}, ${chargePhotos.id})`;
+const printOrder = sql`${chargePrints.printedAt}, ${chargePrints.id}`;
+const reviewOrder = sql`${reviews.openedAt}, ${reviews.reason}`;
+const isIssuer = eq(users.id, charges.agentId);
+
+/** A subquery that applies `aggregate` to the rows of `table` that belong to the selected charge. */
+function aggregateChargeRows<Result>(
+  table: PgTable & { chargeId: PgColumn },
+  aggregate: SQL<Result>,
+): SQL<Result> {
+  return sql<Result>`(select ${aggregate} from ${table} where ${eq(table.chargeId, charges.id)})`;
+}
+
+/** Selects a `Charge` from `charges`. */
+export const chargeFields = {
+  ...omit(getTableColumns(charges), ["payloadHash"]),
+  agentName: sql<string>`(select ${users.name} from ${users} where ${isIssuer})`,
+  printCount: aggregateChargeRows(chargePrints, sql<number>`count(*)::int`),
+  prints: aggregateChargeRows(chargePrints, aggregateJson(printFields, printOrder)),
+  photos: aggregateChargeRows(chargePhotos, aggregateJson(photoFields, photoOrder)),
+  reviews: aggregateChargeRows(reviews, aggregateJson(reviewFields, reviewOrder)),
+};

@@ -1,0 +1,71 @@
+import { and, eq, gte, lt, type SQL, sql } from "drizzle-orm";
+
+import { normaliseReference } from "@shared/rules/chargeReference";
+import { normalisePlate } from "@shared/rules/plate";
+import { getDayRange } from "@shared/rules/time";
+import type { Charge, listChargesEndpoint } from "@shared/schemas/charges";
+import type { Page } from "@shared/schemas/common";
+import type { EndpointRequest } from "@shared/schemas/endpoint";
+
+import { chargeFields } from "./fields";
+import { createKeyset } from "../../db/pagination";
+import { getMissingRowError, requireRow } from "../../db/requireRow";
+import { charges } from "../../db/schema";
+import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { HttpError } from "../../http/HttpError";
+import type { UserPrincipal } from "../auth/principals";
+
+export type ChargeRow = typeof charges.$inferSelect;
+type ChargeQuery = EndpointRequest<typeof listChargesEndpoint>["query"];
+
+const PAGE_SIZE = 50;
+
+/** Returns the charge `id`, or throws 403 or 404. */
+export async function getCharge(db: ScopedDatabase, id: string): Promise<Charge> {
+  const [charge] = await db.select(chargeFields, charges, eq(charges.id, id));
+  if (!charge) throw await getMissingRowError(db, charges, id);
+  return charge;
+}
+
+/** Returns the charge `id` if `agentId` issued it, or throws 403 or 404. */
+export async function requireOwnCharge(
+  db: ScopedDatabase,
+  id: string,
+  agentId: string,
+): Promise<ChargeRow> {
+  const charge = await requireRow(db, charges, id);
+  if (charge.agentId === agentId) return charge;
+  throw new HttpError(403, "forbidden", `Charge ${id} was issued by another user`);
+}
+
+/** Unlike LIKE, `strpos` gives `%` and `_` no special meaning. */
+function matchesSearch(search: string): SQL {
+  return sql`(strpos(${charges.plate}, ${normalisePlate(search)}) > 0
+    or strpos(${charges.reference}, ${normaliseReference(search)}) > 0)`;
+}
+
+export async function listOwnCharges(
+  db: ScopedDatabase,
+  { userId, timeZone }: UserPrincipal,
+  { from, to, status, search, cursor }: ChargeQuery,
+): Promise<Page<Charge>> {
+  const keyset = createKeyset({
+    columns: [charges.issuedAt, charges.id],
+    direction: "desc",
+    pageSize: PAGE_SIZE,
+    cursor,
+  });
+  const condition = and(
+    eq(charges.agentId, userId),
+    from ? gte(charges.issuedAt, getDayRange(from, timeZone).start) : undefined,
+    to ? lt(charges.issuedAt, getDayRange(to, timeZone).end) : undefined,
+    status ? eq(charges.status, status) : undefined,
+    search ? matchesSearch(search) : undefined,
+    keyset.condition,
+  );
+  const rows = await db
+    .select(chargeFields, charges, condition)
+    .orderBy(...keyset.order)
+    .limit(keyset.limit);
+  return keyset.toPage(rows, (charge) => [charge.issuedAt, charge.id]);
+}

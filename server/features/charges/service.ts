@@ -1,0 +1,55 @@
+import { getChargeReference } from "@shared/rules/chargeReference";
+import type { CreateCharge } from "@shared/schemas/charges";
+
+import { insertOnce } from "../../db/insertOnce";
+import { requireRow } from "../../db/requireRow";
+import { activityEvents, charges, operators, violationCodes } from "../../db/schema";
+import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { openReceiptReviews } from "../reviews/receiptReviews";
+import { requireWritableZone } from "../zones/assignments";
+
+/**
+ * Stores `charge` with its activity event and reviews, and returns whether this was its first write.
+ *
+ * The ticket may already be on a windscreen. Anything that changed while the phone was offline
+ * therefore opens a review at most, and never refuses the charge.
+ */
+export async function createCharge(
+  db: ScopedDatabase,
+  agentId: string,
+  charge: CreateCharge,
+): Promise<boolean> {
+  const { zone, wasUnassigned } = await requireWritableZone(db, charge.zoneId, charge.issuedAt);
+  const violationCode = await requireRow(db, violationCodes, charge.violationCodeId);
+  const operator = await requireRow(db, operators, db.scope.operatorId);
+
+  const defaults = {
+    violationCode: violationCode.code,
+    violationDescription: violationCode.description,
+    currency: violationCode.currency,
+    zoneName: zone.name,
+    discountPercent: operator.discountPercent,
+    discountDays: operator.discountDays,
+    advisories: [],
+  };
+  const payload = { ...charge, agentId };
+  const row = { ...defaults, ...payload, reference: getChargeReference(charge.id) };
+
+  return db.runTransaction(async (transaction) => {
+    const isFirstWrite = await insertOnce(transaction, charges, row, payload);
+    if (!isFirstWrite) return false;
+
+    await transaction.insert(activityEvents, {
+      agentId,
+      type: "charge",
+      refId: charge.id,
+      at: charge.issuedAt,
+    });
+    await openReceiptReviews(transaction, charge, {
+      timeZone: operator.timeZone,
+      currentAmountMinor: violationCode.amountMinor,
+      wasZoneUnassigned: wasUnassigned,
+    });
+    return true;
+  });
+}

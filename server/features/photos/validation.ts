@@ -1,0 +1,30 @@
+import sharp from "sharp";
+
+import { createFieldError } from "../../http/HttpError";
+
+/** A small file can declare a huge image. sharp checks this limit against the header alone. */
+const MAX_PIXEL_COUNT = 50_000_000;
+
+/** Checked before decoding, so that sharp's other decoders, such as SVG, never read an upload. */
+const IMAGE_FORMATS = [
+  { mediaType: "image/jpeg", extension: "jpg", signature: Buffer.from("ffd8ff", "hex") },
+  { mediaType: "image/png", extension: "png", signature: Buffer.from("89504e470d0a1a0a", "hex") },
+];
+type ImageFormat = (typeof IMAGE_FORMATS)[number];
+
+/** Decodes every pixel of `content` and returns its format, or throws 400. */
+export async function validateImage(content: Buffer): Promise<ImageFormat> {
+  const format = IMAGE_FORMATS.find(({ signature }) =>
+    signature.equals(content.subarray(0, signature.length)),
+  );
+  if (!format) throw createFieldError({ file: "Expected a JPEG or PNG image" });
+
+  try {
+    await sharp(content, { limitInputPixels: MAX_PIXEL_COUNT }).extractChannel(0).raw().toBuffer();
+  } catch {
+    throw createFieldError({
+      file: `Expected a complete image of at most ${MAX_PIXEL_COUNT} pixels`,
+    });
+  }
+  return format;
+}

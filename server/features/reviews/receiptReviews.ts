@@ -1,0 +1,83 @@
+import { and, eq, gte, lt, ne } from "drizzle-orm";
+
+import { isAuthorised } from "@shared/rules/authorisation";
+import { getDayRange, getLocalDay, toTimestamp } from "@shared/rules/time";
+import type { CreateCharge } from "@shared/schemas/charges";
+
+import { loadAuthorisationHistory } from "./authorisationHistory";
+import { lockPlate } from "./locks";
+import { charges, reviews } from "../../db/schema";
+import type { NewRow, ScopedDatabase } from "../../db/ScopedDatabase";
+
+/** What the server knows when it receives a charge. */
+interface ReceiptContext {
+  timeZone: string;
+  currentAmountMinor: number;
+  wasZoneUnassigned: boolean;
+}
+
+async function hasAuthorisation(
+  db: ScopedDatabase,
+  { plate, zoneId, issuedAt }: CreateCharge,
+): Promise<boolean> {
+  const issuedAtMs = Date.parse(issuedAt);
+  const nowMs = Date.now();
+  const since = toTimestamp(Math.min(issuedAtMs, nowMs));
+  const history = await loadAuthorisationHistory(db, [plate], since);
+
+  // Paying after the ticket was issued does not excuse it.
+  const currentRecords = { ...history.getRecords(plate, nowMs), paymentSessions: [] };
+  return (
+    isAuthorised(history.getRecords(plate, issuedAtMs), zoneId, issuedAtMs) ||
+    isAuthorised(currentRecords, zoneId, nowMs)
+  );
+}
+
+async function hasDuplicate(
+  db: ScopedDatabase,
+  charge: CreateCharge,
+  timeZone: string,
+): Promise<boolean> {
+  const dayRange = getDayRange(getLocalDay(charge.issuedAt, timeZone), timeZone);
+  const isDuplicate = and(
+    ne(charges.id, charge.id),
+    ne(charges.status, "cancelled"),
+    eq(charges.plate, charge.plate),
+    eq(charges.zoneId, charge.zoneId),
+    eq(charges.violationCodeId, charge.violationCodeId),
+    gte(charges.issuedAt, dayRange.start),
+    lt(charges.issuedAt, dayRange.end),
+  );
+  const duplicates = await db.select({ id: charges.id }, charges, isDuplicate).limit(1);
+  return duplicates.length > 0;
+}
+
+/** Opens the reviews that `charge` needs, in the transaction that inserts it. */
+export async function openReceiptReviews(
+  transaction: ScopedDatabase,
+  charge: CreateCharge,
+  { timeZone, currentAmountMinor, wasZoneUnassigned }: ReceiptContext,
+): Promise<void> {
+  // The officer may have lost access to the zone's records since issuing the charge.
+  const db = transaction.widenToOperator();
+  await lockPlate(db, charge.plate);
+
+  const chargeId = charge.id;
+  const newReviews: NewRow<typeof reviews>[] = [];
+  if (charge.overrideReason) {
+    newReviews.push({ chargeId, reason: "override", detail: charge.overrideReason });
+  } else if (await hasAuthorisation(db, charge)) {
+    newReviews.push({ chargeId, reason: "late_authorisation" });
+  }
+  if (await hasDuplicate(db, charge, timeZone)) {
+    newReviews.push({ chargeId, reason: "duplicate_charge" });
+  }
+  if (charge.amountMinor !== currentAmountMinor) {
+    newReviews.push({ chargeId, reason: "amount_mismatch" });
+  }
+  if (wasZoneUnassigned) {
+    newReviews.push({ chargeId, reason: "zone_unassigned" });
+  }
+
+  if (newReviews.length > 0) await db.insert(reviews, newReviews);
+}
