@@ -5,6 +5,7 @@ import type { AddressInfo } from "node:net";
 import { SECOND_MS } from "@shared/rules/time";
 
 import { closeDependencies, type Dependencies } from "./dependencies";
+import { startEventServer } from "./features/events/eventServer";
 
 const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -21,10 +22,11 @@ export async function startServer(
   const server = createServer(app);
   server.listen(dependencies.config.PORT, dependencies.config.HOST);
   await once(server, "listening");
+  const { stopEventServer } = await startEventServer(server, dependencies);
 
   async function stopServer(): Promise<void> {
     const shutdownTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    await once(server.close(), "close");
+    await Promise.all([stopEventServer(), once(server.close(), "close")]);
     clearTimeout(shutdownTimer);
     await closeDependencies(dependencies);
   }

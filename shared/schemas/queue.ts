@@ -16,6 +16,9 @@ export const QUEUE_STATUSES = ["open", "resolved"] as const;
 export const QUEUE_OUTCOMES = ["charged", "gone", "authorised"] as const;
 export type QueueOutcome = (typeof QUEUE_OUTCOMES)[number];
 
+/** `POST /locations` returns at most this many open items, newest first. */
+export const MAX_POLLED_ITEM_COUNT = 20;
+
 export const queueItemSchema = z.object({
   id: idSchema,
   operatorId: idSchema,
@@ -55,6 +58,15 @@ export const listQueueItemsEndpoint = defineEndpoint({
   access: "agent",
   query: pageQuerySchema.extend({ status: z.enum(QUEUE_STATUSES).default("open") }),
   response: createPageSchema(queueItemSchema),
+});
+
+export const getQueueItemEndpoint = defineEndpoint({
+  method: "get",
+  path: "/queue/:id",
+  summary: "Get an item, open or resolved",
+  access: "agent",
+  params: idParamsSchema,
+  response: queueItemSchema,
 });
 
 export const resolveQueueItemEndpoint = defineEndpoint({

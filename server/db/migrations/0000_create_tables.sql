@@ -304,6 +304,7 @@ CREATE TABLE "devices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"operator_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
 	"platform" text NOT NULL,
 	"app_version" text,
 	"registered_at" timestamp (3) with time zone DEFAULT date_trunc('milliseconds', now()) NOT NULL
@@ -416,6 +417,7 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_operator_id_operators_id_fk" FOREI
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_charge_id_operator_id_charges_id_operator_id_fk" FOREIGN KEY ("charge_id","operator_id") REFERENCES "public"."charges"("id","operator_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_decided_by_operator_id_users_id_operator_id_fk" FOREIGN KEY ("decided_by","operator_id") REFERENCES "public"."users"("id","operator_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_operator_id_users_id_operator_id_fk" FOREIGN KEY ("user_id","operator_id") REFERENCES "public"."users"("id","operator_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diagnostic_reports" ADD CONSTRAINT "diagnostic_reports_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "observations" ADD CONSTRAINT "observations_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -429,7 +431,7 @@ ALTER TABLE "queue_items" ADD CONSTRAINT "queue_items_charge_id_operator_id_char
 CREATE INDEX "zone_assignments_user_index" ON "zone_assignments" USING btree ("user_id","zone_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "zone_assignments_current_key" ON "zone_assignments" USING btree ("user_id","zone_id") WHERE "zone_assignments"."unassigned_at" is null;--> statement-breakpoint
 CREATE INDEX "activity_events_agent_index" ON "activity_events" USING btree ("agent_id","at");--> statement-breakpoint
-CREATE INDEX "activity_events_shift_index" ON "activity_events" USING btree ("agent_id","at") WHERE "activity_events"."type" in ('shift_start', 'shift_end');--> statement-breakpoint
+CREATE INDEX "activity_events_shift_index" ON "activity_events" USING btree ("agent_id","at","received_at") WHERE "activity_events"."type" in ('shift_start', 'shift_end');--> statement-breakpoint
 CREATE INDEX "sweep_pins_created_index" ON "sweep_pins" USING btree ("operator_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_time_index" ON "audit_entries" USING btree ("operator_id","at","id");--> statement-breakpoint
 CREATE INDEX "payment_sessions_plate_index" ON "payment_sessions" USING btree ("operator_id","folded_plate","paid_until");--> statement-breakpoint
@@ -454,6 +456,7 @@ CREATE INDEX "disputes_status_index" ON "disputes" USING btree ("operator_id","s
 CREATE INDEX "reviews_charge_index" ON "reviews" USING btree ("charge_id");--> statement-breakpoint
 CREATE INDEX "reviews_status_index" ON "reviews" USING btree ("operator_id","status","opened_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_automatic_reason_key" ON "reviews" USING btree ("charge_id","reason") WHERE "reviews"."reason" <> 'void_request';--> statement-breakpoint
+CREATE INDEX "devices_session_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "diagnostic_reports_received_index" ON "diagnostic_reports" USING btree ("received_at");--> statement-breakpoint
 CREATE INDEX "observations_started_index" ON "observations" USING btree ("operator_id","started_at");--> statement-breakpoint
 CREATE INDEX "observations_plate_index" ON "observations" USING btree ("operator_id","plate","started_at");--> statement-breakpoint

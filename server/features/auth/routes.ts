@@ -8,6 +8,7 @@ import {
 import { deleteSession, getProfile } from "./queries";
 import { sendSignInCode, verifySignInCode } from "./service";
 import { defineRoute } from "../../http/defineRoute";
+import { publishAccessChange } from "../events/databaseEvents";
 
 export const authRoutes = [
   defineRoute(startSignInEndpoint, (context) =>
@@ -20,5 +21,10 @@ export const authRoutes = [
     getProfile(db, principal.userId, config.PUBLIC_URL),
   ),
 
-  defineRoute(signOutEndpoint, ({ db, principal }) => deleteSession(db, principal.sessionId)),
+  defineRoute(signOutEndpoint, ({ db, principal }) =>
+    db.runTransaction(async (transaction) => {
+      await deleteSession(transaction, principal.sessionId);
+      await publishAccessChange(transaction, principal.userId);
+    }),
+  ),
 ];

@@ -1,3 +1,24 @@
-import type { Route } from "../../http/defineRoute";
+import { getDayRange, getLocalDay } from "@shared/rules/time";
+import {
+  getQueueItemEndpoint,
+  listQueueItemsEndpoint,
+  resolveQueueItemEndpoint,
+} from "@shared/schemas/queue";
 
-export const queueRoutes: Route[] = [];
+import { getQueueItem, listOpenItems, listResolvedItems } from "./queries";
+import { resolveQueueItem } from "./service";
+import { defineRoute } from "../../http/defineRoute";
+
+export const queueRoutes = [
+  defineRoute(listQueueItemsEndpoint, ({ db, principal: { timeZone }, query }) => {
+    if (query.status === "open") return listOpenItems(db, query.cursor);
+    const todayRange = getDayRange(getLocalDay(Date.now(), timeZone), timeZone);
+    return listResolvedItems(db, todayRange, query.cursor);
+  }),
+
+  defineRoute(getQueueItemEndpoint, ({ db, params }) => getQueueItem(db, params.id)),
+
+  defineRoute(resolveQueueItemEndpoint, ({ db, principal, params, body }) =>
+    resolveQueueItem(db, { queueItemId: params.id, agentId: principal.userId }, body),
+  ),
+];
