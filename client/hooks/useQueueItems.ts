@@ -1,9 +1,47 @@
+import { useQuery } from "@tanstack/react-query";
+import { orderBy } from "es-toolkit";
 import { useStore } from "zustand";
 
-import { useSession } from "@/context/SessionContext";
-import type { QueueItem } from "@shared/schemas/queue";
+import { useProfile, useSession } from "@/context/SessionContext";
+import { getDayRange } from "@shared/rules/time";
+import { getQueueItemEndpoint, type QueueItem } from "@shared/schemas/queue";
 
+import { useToday } from "./useToday";
+
+/** Returns the open flags in the user's zones, without those that the user has just resolved. */
 export function useOpenQueueItems(): QueueItem[] {
-  const items = useStore(useSession().queue, (state) => state.items);
-  return items.filter((item) => item.status === "open");
+  return useStore(useSession().queue, (state) => state.openItems);
+}
+
+/** Returns the items that any user resolved today, latest first. */
+export function useResolvedQueueItems(): QueueItem[] {
+  const items = useStore(useSession().queue, (state) => state.resolvedItems);
+  const { start } = getDayRange(useToday(), useProfile().operator.timeZone);
+  const todayItems = items.filter(({ resolvedAt }) => resolvedAt !== null && resolvedAt >= start);
+  return orderBy(todayItems, ["resolvedAt"], ["desc"]);
+}
+
+interface QueueItemResult {
+  item: QueueItem | undefined;
+  error: unknown;
+  refetchItem: () => Promise<unknown>;
+}
+
+/** Returns the phone's copy of an item, or fetches one that it lacks, as after an old alert. */
+export function useQueueItem(id: string): QueueItemResult {
+  const { api, queue } = useSession();
+  const localItem = useStore(queue, ({ openItems, resolvedItems }) =>
+    [...openItems, ...resolvedItems].find((item) => item.id === id),
+  );
+  const { data, error, refetch } = useQuery({
+    queryKey: ["queueItem", id],
+    enabled: localItem === undefined,
+    staleTime: 0,
+    queryFn: async () => {
+      const item = await api.callEndpoint(getQueueItemEndpoint, { params: { id } });
+      await queue.upsertItems([item]);
+      return item;
+    },
+  });
+  return { item: localItem ?? (error ? undefined : data), error, refetchItem: refetch };
 }

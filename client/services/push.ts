@@ -1,10 +1,35 @@
+import type { ApiClient } from "@/lib/api/apiClient";
+import type { DeviceRegistration } from "@shared/schemas/devices";
 import type { QueueItem } from "@shared/schemas/queue";
 
-import type { Unsubscribe } from "./system";
+import type { TokenStorage } from "./storage";
+import type { DeviceClock, Unsubscribe } from "./system";
 
 export interface PushChannel {
+  /**
+   * Registers the phone and connects, unless the connection is healthy. It never rejects: after a
+   * failure, the channel tries again by itself.
+   */
   registerDevice: () => Promise<void>;
-  onFlag: (handler: (item: QueueItem) => void) => Unsubscribe;
+  /** Reports the items that were flagged or resolved in the user's zones. */
+  onFlag: (handler: (items: QueueItem[]) => Promise<void>) => Unsubscribe;
+  /** Reports each connection. The channel does not repeat the events from before it. */
+  onConnect: (handler: () => Promise<void>) => Unsubscribe;
+  /** Reports that the user's session, role or zones may have changed. */
+  onAccessChange: (handler: () => Promise<void>) => Unsubscribe;
 }
 
-export type CreatePushChannel = () => PushChannel;
+export interface PushChannelOptions {
+  api: ApiClient;
+  /** The address of the WebSocket. */
+  eventsUrl: string;
+  device: DeviceRegistration;
+  readToken: TokenStorage["readToken"];
+  deviceClock: DeviceClock;
+  /** Closes the channel permanently. */
+  signal: AbortSignal;
+  reportError: (error: unknown) => void;
+}
+
+/** Each session creates its own channel. */
+export type CreatePushChannel = (options: PushChannelOptions) => PushChannel;

@@ -1,0 +1,92 @@
+import pLimit from "p-limit";
+
+import type { PushChannel, PushChannelOptions } from "@/services/push";
+import { SECOND_MS } from "@shared/rules/time";
+import { registerDeviceEndpoint } from "@shared/schemas/devices";
+import { CLOSE_CODES, type ServerMessage } from "@shared/schemas/events";
+import type { QueueItem } from "@shared/schemas/queue";
+
+import { type EventConnection, type EventSocket, startEventConnection } from "./eventConnection";
+import { createEmitter } from "../emitter";
+
+export const INITIAL_RECONNECT_DELAY_MS = SECOND_MS;
+export const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
+
+/** Exponential, with jitter so that phones do not all reconnect together after a server restart. */
+export function getReconnectDelayMs(failureCount: number): number {
+  const limitMs = Math.min(INITIAL_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
+  return (limitMs * (1 + Math.random())) / 2;
+}
+
+/** A `PushChannel` over `POST /devices` and the API's WebSocket. */
+export function createSocketPushChannel(
+  { api, eventsUrl, device, readToken, deviceClock, signal, reportError }: PushChannelOptions,
+  openSocket: (url: string) => EventSocket,
+): PushChannel {
+  const flagEmitter = createEmitter<QueueItem[]>();
+  const connectEmitter = createEmitter();
+  const accessChangeEmitter = createEmitter();
+  const limitAttempts = pLimit(1);
+  let connection: EventConnection | undefined;
+  let cancelReconnect: (() => void) | undefined;
+  let isRegistered = false;
+  let failureCount = 0;
+
+  function handleMessage(message: ServerMessage): void {
+    if (message.type === "queueItems") {
+      flagEmitter.emitEvent(message.items).catch(reportError);
+    } else if (message.type === "ready") {
+      failureCount = 0;
+      connectEmitter.emitEvent().catch(reportError);
+    }
+  }
+
+  function handleDisconnect(closeCode?: number): void {
+    if (signal.aborted) return;
+    if (closeCode === CLOSE_CODES.accessChanged || closeCode === CLOSE_CODES.unauthenticated) {
+      accessChangeEmitter.emitEvent().catch(reportError);
+    }
+    const delayMs = getReconnectDelayMs(failureCount++);
+    cancelReconnect = deviceClock.startTimer(() => void registerDevice(), delayMs);
+  }
+
+  function closeConnection(): void {
+    cancelReconnect?.();
+    connection?.closeConnection();
+  }
+
+  async function openConnection(): Promise<void> {
+    if (!isRegistered) await api.callEndpoint(registerDeviceEndpoint, { body: device });
+    isRegistered = true;
+    const token = await readToken();
+    if (token === null || signal.aborted) return;
+    connection = startEventConnection(openSocket(eventsUrl), {
+      token,
+      deviceClock,
+      onMessage: handleMessage,
+      onDisconnect: handleDisconnect,
+    });
+  }
+
+  function registerDevice(): Promise<void> {
+    return limitAttempts(async () => {
+      if (connection?.isHealthy()) return;
+      closeConnection();
+      try {
+        await openConnection();
+      } catch (error) {
+        reportError(error);
+        handleDisconnect();
+      }
+    });
+  }
+
+  signal.addEventListener("abort", closeConnection);
+
+  return {
+    registerDevice,
+    onFlag: flagEmitter.addListener,
+    onConnect: connectEmitter.addListener,
+    onAccessChange: accessChangeEmitter.addListener,
+  };
+}

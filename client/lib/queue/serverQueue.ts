@@ -1,0 +1,43 @@
+import { differenceBy } from "es-toolkit";
+
+import { createSyncedList, type SyncedList } from "@/stores/syncedList";
+import { listQueueItemsEndpoint, type QueueItem, queueItemSchema } from "@shared/schemas/queue";
+
+import { fetchAllPages } from "../api/fetchAllPages";
+import type { SessionCore } from "../session/sessionCore";
+
+/** The open items and those resolved today, as the server last reported them. */
+export async function createServerQueue(core: SessionCore): Promise<SyncedList<QueueItem>> {
+  function fetchItems(status: QueueItem["status"]): Promise<QueueItem[]> {
+    return fetchAllPages((cursor) =>
+      core.api.callEndpoint(listQueueItemsEndpoint, { query: { status, cursor } }),
+    );
+  }
+
+  const list = await createSyncedList(core, {
+    storageKey: "queue",
+    itemSchema: queueItemSchema,
+    maxStoredItemCount: 1000,
+    fetchItems: async () => {
+      // In this order, an item that is resolved between the requests is in both responses.
+      const openItems = await fetchItems("open");
+      const resolvedItems = await fetchItems("resolved");
+      return [...differenceBy(openItems, resolvedItems, ({ id }) => id), ...resolvedItems];
+    },
+  });
+
+  // Includes items that have left the list since, so that a delayed copy cannot bring one back.
+  const knownIds = new Set(list.getState().items.map(({ id }) => id));
+  list.subscribe(({ items }) => items.forEach(({ id }) => knownIds.add(id)));
+
+  return {
+    ...list,
+    // An item changes only by being resolved, so an open copy of a known item is never newer.
+    upsertItems: async (items) => {
+      const newerItems = items.filter(
+        ({ id, status }) => status === "resolved" || !knownIds.has(id),
+      );
+      if (newerItems.length > 0) await list.upsertItems(newerItems);
+    },
+  };
+}

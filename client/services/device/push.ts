@@ -1,0 +1,6 @@
+import { createSocketPushChannel } from "@/lib/push/socketPushChannel";
+
+import type { CreatePushChannel } from "../push";
+
+export const createDevicePushChannel: CreatePushChannel = (options) =>
+  createSocketPushChannel(options, (url) => new WebSocket(url));
