@@ -5,8 +5,12 @@ import { createElement } from "react";
 import { App } from "./App";
 import { startRuntime } from "./lib/session/runtime";
 import { createDeviceServices } from "./services/device";
+import { defineLocationTask } from "./services/device/location";
+import { applyNativeAppearance } from "./services/device/system";
 
 void preventAutoHideAsync();
 
 const runtime = startRuntime(createDeviceServices());
+defineLocationTask(runtime);
+runtime.preferences.subscribe(applyNativeAppearance);
 registerRootComponent(() => createElement(App, { runtime }));

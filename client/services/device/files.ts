@@ -1,0 +1,51 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+import type { FileSharing, PhotoFiles } from "../files";
+
+const DOWNLOAD_DIRECTORY_NAME = "downloads";
+
+function deleteIfPresent(entry: File | Directory): Promise<void> {
+  // The executor turns an exception of the synchronous `delete` into a rejection.
+  return new Promise((resolve) => {
+    if (entry.exists) entry.delete();
+    resolve();
+  });
+}
+
+export const devicePhotoFiles: PhotoFiles = {
+  savePhoto: async (temporaryUri, path) => {
+    const destination = new File(Paths.document, path);
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(temporaryUri).move(destination);
+  },
+  getPhotoUri: (path) => new File(Paths.document, path).uri,
+  appendPhoto: (form, path) => {
+    const { exists, uri, name } = new File(Paths.document, path);
+    // XMLHttpRequest would report a missing file as a network error, which hides the cause.
+    if (!exists) return Promise.reject(new Error(`The photo file ${path} does not exist`));
+    // React Native's FormData streams a `{ uri }` part from disk; the DOM types allow only a Blob.
+    form.append("file", { uri, name, type: "image/jpeg" } as unknown as Blob);
+    return Promise.resolve();
+  },
+  deletePhoto: (path) => deleteIfPresent(new File(Paths.document, path)),
+  deleteDirectory: (path) => deleteIfPresent(new Directory(Paths.document, path)),
+};
+
+export const deviceFileSharing: FileSharing = {
+  downloadFile: async ({ uri, headers }, { fileName, signal, onProgress }) => {
+    // A report holds plates and can be large, so only the newest download stays on the phone.
+    const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
+    await deleteIfPresent(directory);
+    directory.create();
+
+    const file = await File.downloadFileAsync(uri, new File(directory, fileName), {
+      headers,
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    });
+    return file.uri;
+  },
+  shareCsvFile: (fileUri) =>
+    shareAsync(fileUri, { mimeType: "text/csv", UTI: "public.comma-separated-values-text" }),
+};

@@ -1,0 +1,143 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { createRef } from "react";
+
+import { PALETTES } from "@/constants/theme";
+import { ColourSchemeContext } from "@/context/ColourSchemeContext";
+import type { MapHandle, MapMarker, MapViewProps } from "@/services/map";
+import type { ZoneGeometry } from "@shared/schemas/zones";
+
+import { DeviceMapView } from "./DeviceMapView";
+
+const mockAnimateToRegion = jest.fn();
+
+jest.mock("react-native-maps", () => {
+  const { useImperativeHandle } = jest.requireActual("react");
+  const { View } = jest.requireActual("react-native");
+  return {
+    __esModule: true,
+    default: function MapView({ ref, ...mapProps }: { ref: unknown }) {
+      useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
+      return <View testID="map" {...mapProps} />;
+    },
+    Marker: View,
+    Polygon: (polygonProps: object) => <View testID="polygon" {...polygonProps} />,
+  };
+});
+
+const STALE_AGENT: MapMarker = {
+  id: "agent-1",
+  position: { lat: 51, lng: -2 },
+  tone: "foregroundMuted",
+  shape: "badge",
+  label: "PN",
+  accessibilityLabel: "Priya Nair",
+};
+
+function buildRing(lng: number, lat: number): [number, number][] {
+  return [
+    [lng, lat],
+    [lng + 1, lat],
+    [lng, lat + 1],
+    [lng, lat],
+  ];
+}
+
+function renderMap(mapProps: Partial<MapViewProps> = {}) {
+  const ref = createRef<MapHandle>();
+  render(
+    <ColourSchemeContext value="dark">
+      <DeviceMapView ref={ref} initialBounds={[-3, 50, -1, 52]} {...mapProps} />
+    </ColourSchemeContext>,
+  );
+  return ref;
+}
+
+function renderZone(polygon: ZoneGeometry): void {
+  renderMap({ zones: [{ id: "zone-1", name: "Market Square", polygon }] });
+}
+
+function emitMapEvent(eventName: string, event?: object): void {
+  fireEvent(screen.getByTestId("map"), eventName, event);
+}
+
+it("draws the inner ring of a zone as a hole", () => {
+  renderZone({ type: "Polygon", coordinates: [buildRing(-3, 50), buildRing(-2, 51)] });
+
+  const { coordinates, holes } = screen.getByTestId("polygon").props;
+  expect(coordinates[0]).toEqual({ longitude: -3, latitude: 50 });
+  expect(holes[0][0]).toEqual({ longitude: -2, latitude: 51 });
+});
+
+it("draws each part of a MultiPolygon", () => {
+  renderZone({ type: "MultiPolygon", coordinates: [[buildRing(-3, 50)], [buildRing(0, 50)]] });
+
+  expect(screen.getAllByTestId("polygon")).toHaveLength(2);
+});
+
+it("draws a grey marker as a view, because a pin would be red on Android", () => {
+  renderMap({ markers: [STALE_AGENT] });
+
+  const [circle] = screen.getByLabelText("Priya Nair").children;
+  expect(circle).toHaveProperty("props.style.1.backgroundColor", PALETTES.dark.foregroundMuted);
+});
+
+it("reports the id of a pressed marker", () => {
+  const onMarkerPress = jest.fn();
+  renderMap({ markers: [STALE_AGENT], onMarkerPress });
+
+  fireEvent.press(screen.getByText("PN"));
+
+  expect(onMarkerPress).toHaveBeenCalledWith("agent-1");
+});
+
+it("uses the app's colour scheme instead of the system's", () => {
+  renderMap();
+
+  expect(screen.getByTestId("map")).toHaveProp("userInterfaceStyle", "dark");
+});
+
+it("fits a single point at street level", () => {
+  const ref = renderMap();
+  emitMapEvent("mapReady");
+
+  ref.current?.fitBounds([-2.5, 51.5, -2.5, 51.5]);
+
+  expect(mockAnimateToRegion.mock.lastCall[0]).toMatchObject({
+    longitude: -2.5,
+    longitudeDelta: 0.0022,
+  });
+});
+
+it("applies a fit that was requested before the map was ready", () => {
+  const ref = renderMap();
+  act(() => ref.current?.fitBounds([10, 40, 12, 42]));
+
+  emitMapEvent("mapReady");
+
+  expect(mockAnimateToRegion.mock.lastCall[0]).toMatchObject({ longitude: 11, latitude: 41 });
+});
+
+it("keeps its position when Android repeats the ready event", () => {
+  renderMap();
+  emitMapEvent("mapReady");
+  mockAnimateToRegion.mockClear();
+
+  emitMapEvent("mapReady");
+
+  expect(mockAnimateToRegion).not.toHaveBeenCalled();
+});
+
+it("reports the bounds and zoom level after a pan", () => {
+  const onViewportChange = jest.fn();
+  renderMap({ onViewportChange });
+  emitMapEvent("layout", { nativeEvent: { layout: { width: 512 } } });
+
+  emitMapEvent("regionChangeComplete", {
+    longitude: 0,
+    latitude: 50,
+    longitudeDelta: 90,
+    latitudeDelta: 20,
+  });
+
+  expect(onViewportChange).toHaveBeenCalledWith({ bounds: [-45, 40, 45, 60], zoom: 3 });
+});

@@ -1,0 +1,58 @@
+import type { LatLng, Region } from "react-native-maps";
+
+import type { MapViewport, MapZone } from "@/services/map";
+import type { Bounds } from "@shared/rules/geometry";
+import type { Coordinates } from "@shared/schemas/common";
+
+const TILE_SIZE_POINTS = 256;
+
+/** A fitted region is this much larger than its bounds, so that markers at the edge are whole. */
+const FIT_MARGIN_FACTOR = 1.25;
+
+/** On a map 390 points wide this is zoom level 18, which shows a few streets. */
+const MIN_LONGITUDE_DELTA = 0.0022;
+const MIN_LATITUDE_DELTA = 0.0005;
+
+export interface ZonePolygon {
+  key: string;
+  outline: LatLng[];
+  holes: LatLng[][];
+}
+
+export function toLatLng({ lat, lng }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+/** Returns one polygon for each part of `zone`, because the library draws no MultiPolygon. */
+export function toZonePolygons({ id, polygon }: MapZone): ZonePolygon[] {
+  const parts = polygon.type === "Polygon" ? [polygon.coordinates] : polygon.coordinates;
+  return parts.map((rings, partIndex) => {
+    const [outline = [], ...holes] = rings.map((ring) =>
+      ring.map(([lng, lat]) => toLatLng({ lat, lng })),
+    );
+    return { key: `${id}:${partIndex}`, outline, holes };
+  });
+}
+
+export function toFittedRegion([west, south, east, north]: Bounds): Region {
+  return {
+    latitude: (south + north) / 2,
+    longitude: (west + east) / 2,
+    latitudeDelta: Math.max((north - south) * FIT_MARGIN_FACTOR, MIN_LATITUDE_DELTA),
+    longitudeDelta: Math.max((east - west) * FIT_MARGIN_FACTOR, MIN_LONGITUDE_DELTA),
+  };
+}
+
+/** The zoom level is derived from `mapWidth`, in points, because Apple Maps reports none. */
+export function toViewport(region: Region, mapWidth: number): MapViewport {
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
+  return {
+    bounds: [
+      longitude - longitudeDelta / 2,
+      latitude - latitudeDelta / 2,
+      longitude + longitudeDelta / 2,
+      latitude + latitudeDelta / 2,
+    ],
+    zoom: Math.log2((360 / longitudeDelta) * (mapWidth / TILE_SIZE_POINTS)),
+  };
+}

@@ -1,0 +1,62 @@
+import * as ExpoNotifications from "expo-notifications";
+import { Platform } from "react-native";
+
+import type { LocalNotification, Notifications } from "../notifications";
+
+const CHANNEL_NAMES: Record<LocalNotification["channel"], string> = {
+  flags: "Flagged vehicles",
+  shift: "Shift reminders",
+};
+
+async function createAndroidChannels(): Promise<void> {
+  if (Platform.OS !== "android") return;
+  for (const [channelId, name] of Object.entries(CHANNEL_NAMES)) {
+    await ExpoNotifications.setNotificationChannelAsync(channelId, {
+      name,
+      importance: ExpoNotifications.AndroidImportance.HIGH,
+    });
+  }
+}
+
+export function createDeviceNotifications(): Notifications {
+  // Without a handler, a notification is discarded while the app is in the foreground.
+  ExpoNotifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+  });
+  const channelCreation = createAndroidChannels();
+
+  return {
+    showNotification: async ({ id, channel, title, body }) => {
+      const { granted } = await ExpoNotifications.getPermissionsAsync();
+      if (!granted) return;
+      await channelCreation;
+      await ExpoNotifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: true },
+        // A trigger with only a channel delivers at once.
+        trigger: { channelId: channel },
+      });
+    },
+
+    dismissNotification: (id) => ExpoNotifications.dismissNotificationAsync(id),
+
+    onPress: (listener) => {
+      function deliverPress(response: ExpoNotifications.NotificationResponse): void {
+        // Otherwise the next listener would receive the same press as its launch press.
+        ExpoNotifications.clearLastNotificationResponse();
+        listener(response.notification.request.identifier);
+      }
+
+      const subscription = ExpoNotifications.addNotificationResponseReceivedListener(deliverPress);
+      const launchResponse = ExpoNotifications.getLastNotificationResponse();
+      if (launchResponse) deliverPress(launchResponse);
+      return () => subscription.remove();
+    },
+  };
+}
