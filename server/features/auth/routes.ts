@@ -8,7 +8,7 @@ import {
 import { deleteSession, getProfile } from "./queries";
 import { sendSignInCode, verifySignInCode } from "./service";
 import { defineRoute } from "../../http/defineRoute";
-import { publishAccessChange } from "../events/databaseEvents";
+import { publishAccessChange } from "../events/publish";
 
 export const authRoutes = [
   defineRoute(startSignInEndpoint, (context) =>
