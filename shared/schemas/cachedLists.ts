@@ -15,6 +15,7 @@ const changePageSchema = z.object({
   /** True on the first page of a complete download, which replaces the phone's copy. */
   isReset: z.boolean(),
 });
+export type ChangePage<Item> = z.infer<typeof changePageSchema> & { items: Item[] };
 
 const cachedListOptions = { method: "get", access: "agent", query: pageQuerySchema } as const;
 

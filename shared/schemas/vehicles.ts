@@ -30,6 +30,9 @@ export type VehicleCharge = z.infer<typeof vehicleChargeSchema>;
 export const vehicleRecordsSchema = authorisationRecordsSchema.extend({
   /** Recent charges, newest first. */
   charges: z.array(vehicleChargeSchema),
+  /** The number of the plate's charges, including those too old to be in `charges`. */
+  chargeCount: z.int(),
+  /** Active observations. */
   observations: z.array(observationSchema),
   /** Valid records of plates that may be this one, mistyped. */
   nearMatches: authorisationRecordsSchema,
@@ -42,6 +45,11 @@ export const getVehicleEndpoint = defineEndpoint({
   summary: "Get a plate's records in the user's zones",
   access: "agent",
   params: z.object({ plate: plateSchema }),
-  query: z.object({ zoneId: idSchema.optional(), region: regionSchema.optional() }),
+  query: z.object({
+    /** Limits the search for mistyped payments to one zone. */
+    zoneId: idSchema.optional(),
+    /** Never narrows the result, because records match by plate alone. */
+    region: regionSchema.optional(),
+  }),
   response: vehicleRecordsSchema,
 });

@@ -1,10 +1,10 @@
 import { orderBy } from "es-toolkit";
 
 import { HttpError } from "@server/http/HttpError";
-import { foldPlate, normalisePlate } from "@shared/rules/plate";
+import { matchPlateRecords } from "@shared/rules/nearMatch";
+import { normalisePlate } from "@shared/rules/plate";
 import { getLocalDay } from "@shared/rules/time";
 import { getProfileEndpoint } from "@shared/schemas/auth";
-import type { AuthorisationRecords } from "@shared/schemas/authorisations";
 import * as cachedLists from "@shared/schemas/cachedLists";
 import { getChargeEndpoint, listChargesEndpoint } from "@shared/schemas/charges";
 import type { Page } from "@shared/schemas/common";
@@ -36,17 +36,6 @@ export function buildPage<Item>(items: Item[], cursor = "0", pageSize = Infinity
 /** The fake answers every refresh with a complete download. */
 function buildChangePage<Item>(items: Item[]) {
   return { items, deletedIds: [], cursor: "end", hasMore: false, isReset: true };
-}
-
-function filterRecords(
-  records: AuthorisationRecords,
-  isMatch: (record: { plate: string }) => boolean,
-): AuthorisationRecords {
-  return {
-    permits: records.permits.filter(isMatch),
-    whitelistEntries: records.whitelistEntries.filter(isMatch),
-    paymentSessions: records.paymentSessions.filter(isMatch),
-  };
 }
 
 export function addReadHandlers(api: FakeApi): void {
@@ -87,12 +76,11 @@ export function addReadHandlers(api: FakeApi): void {
 
   api.setHandler(getVehicleEndpoint, ({ params }) => {
     const isExact = ({ plate }: { plate: string }) => plate === params.plate;
-    const isNear = ({ plate }: { plate: string }) =>
-      plate !== params.plate && foldPlate(plate) === foldPlate(params.plate);
+    const charges = listCharges().filter(isExact);
     return {
-      ...filterRecords(data, isExact),
-      nearMatches: filterRecords(data, isNear),
-      charges: listCharges().filter(isExact),
+      ...matchPlateRecords(data, params.plate, api.getEpochMs()),
+      charges,
+      chargeCount: charges.length,
       observations: listObservations().filter(isExact),
     };
   });

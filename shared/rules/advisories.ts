@@ -1,0 +1,84 @@
+import { maxBy } from "es-toolkit";
+
+import { findAuthorisingRecords, hasRecords } from "./authorisation";
+import { getLocalDay, MINUTE_MS } from "./time";
+import type { AuthorisationRecords, PaymentSession } from "../schemas/authorisations";
+import type { VehicleCharge, VehicleRecords } from "../schemas/vehicles";
+import type { Zone } from "../schemas/zones";
+
+const MAX_CACHE_AGE_MS = 60 * MINUTE_MS;
+
+/** A reason to look again before charging. It never changes the verdict. */
+export type Advisory =
+  | { type: "near_match"; records: AuthorisationRecords }
+  | { type: "unverified"; checkedAt: string | null }
+  | { type: "grace_period"; payment: PaymentSession; zone: Zone }
+  | { type: "duplicate_charge"; charge: VehicleCharge };
+
+export interface AdvisoryInput {
+  records: VehicleRecords;
+  /** When the server supplied `records`, or null if they are incomplete. */
+  checkedAt: string | null;
+  /** Null for a check across all of the user's zones. */
+  zone: Zone | null;
+  violationCodeId?: string | null;
+  timeZone: string;
+  nowMs: number;
+}
+
+/** Whether data from the time `syncedAt` is absent or older than 60 minutes. */
+export function isCacheStale(syncedAt: string | null, nowMs: number): boolean {
+  return syncedAt === null || nowMs - Date.parse(syncedAt) > MAX_CACHE_AGE_MS;
+}
+
+/** Of the payments in `zoneId` that have started by `nowMs`, returns the one that ends last. */
+export function findLatestPayment(
+  payments: PaymentSession[],
+  zoneId: string,
+  nowMs: number,
+): PaymentSession | undefined {
+  return maxBy(
+    payments.filter(
+      (payment) => payment.zoneId === zoneId && Date.parse(payment.startedAt) <= nowMs,
+    ),
+    (payment) => Date.parse(payment.paidUntil),
+  );
+}
+
+function findNearMatch({ records: { nearMatches }, zone, nowMs }: AdvisoryInput): Advisory | null {
+  const records = zone ? findAuthorisingRecords(nearMatches, zone.id, nowMs) : nearMatches;
+  return hasRecords(records) ? { type: "near_match", records } : null;
+}
+
+function findUnverified({ checkedAt, nowMs }: AdvisoryInput): Advisory | null {
+  return isCacheStale(checkedAt, nowMs) ? { type: "unverified", checkedAt } : null;
+}
+
+function findGracePeriod({ records, zone, nowMs }: AdvisoryInput): Advisory | null {
+  const payment = zone && findLatestPayment(records.paymentSessions, zone.id, nowMs);
+  if (!payment) return null;
+  const overstayMs = nowMs - Date.parse(payment.paidUntil);
+  const isInGracePeriod = overstayMs >= 0 && overstayMs <= zone.gracePeriodMinutes * MINUTE_MS;
+  return isInGracePeriod ? { type: "grace_period", payment, zone } : null;
+}
+
+function findDuplicateCharge(input: AdvisoryInput): Advisory | null {
+  const { records, zone, timeZone, nowMs } = input;
+  const charge = records.charges.find(
+    ({ zoneId, violationCodeId, status, issuedAt }) =>
+      zoneId === zone?.id &&
+      violationCodeId === input.violationCodeId &&
+      status !== "cancelled" &&
+      getLocalDay(issuedAt, timeZone) === getLocalDay(nowMs, timeZone),
+  );
+  return charge ? { type: "duplicate_charge", charge } : null;
+}
+
+export function findAdvisories(input: AdvisoryInput): Advisory[] {
+  return [
+    findNearMatch(input),
+    findUnverified(input),
+    findGracePeriod(input),
+    findDuplicateCharge(input),
+  ].filter((advisory) => advisory !== null);
+}

@@ -1,0 +1,19 @@
+import type { AuthorisationRecords } from "@shared/schemas/authorisations";
+import type { VehicleRecords } from "@shared/schemas/vehicles";
+
+export function buildAuthorisationRecords(
+  overrides: Partial<AuthorisationRecords> = {},
+): AuthorisationRecords {
+  return { permits: [], whitelistEntries: [], paymentSessions: [], ...overrides };
+}
+
+export function buildVehicleRecords(overrides: Partial<VehicleRecords> = {}): VehicleRecords {
+  return {
+    ...buildAuthorisationRecords(),
+    nearMatches: buildAuthorisationRecords(),
+    charges: [],
+    chargeCount: overrides.charges?.length ?? 0,
+    observations: [],
+    ...overrides,
+  };
+}
