@@ -83,6 +83,7 @@ CREATE TABLE "payment_sessions" (
 	"change_xid" bigint DEFAULT pg_current_xact_id()::text::bigint NOT NULL,
 	"plate" text NOT NULL,
 	"folded_plate" text GENERATED ALWAYS AS (translate(plate, 'OILBSZ', '011852')) STORED NOT NULL,
+	"former_zone_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"lat" double precision,
 	"lng" double precision,
 	"external_id" text,
@@ -102,6 +103,7 @@ CREATE TABLE "permits" (
 	"change_xid" bigint DEFAULT pg_current_xact_id()::text::bigint NOT NULL,
 	"plate" text NOT NULL,
 	"folded_plate" text GENERATED ALWAYS AS (translate(plate, 'OILBSZ', '011852')) STORED NOT NULL,
+	"former_zone_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"lat" double precision,
 	"lng" double precision,
 	"external_id" text,
@@ -139,6 +141,7 @@ CREATE TABLE "whitelist_entries" (
 	"change_xid" bigint DEFAULT pg_current_xact_id()::text::bigint NOT NULL,
 	"plate" text NOT NULL,
 	"folded_plate" text GENERATED ALWAYS AS (translate(plate, 'OILBSZ', '011852')) STORED NOT NULL,
+	"former_zone_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"region" text NOT NULL,
 	"zone_ids" uuid[] NOT NULL,
 	"reason" text NOT NULL,
@@ -262,10 +265,9 @@ CREATE TABLE "dispute_statements" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"operator_id" uuid NOT NULL,
 	"dispute_id" uuid NOT NULL,
-	"external_id" text,
 	"statement" text NOT NULL,
-	"submitted_at" timestamp (3) with time zone DEFAULT date_trunc('milliseconds', now()) NOT NULL,
-	CONSTRAINT "dispute_statements_external_key" UNIQUE("operator_id","external_id")
+	"motorist_email" text,
+	"submitted_at" timestamp (3) with time zone DEFAULT date_trunc('milliseconds', now()) NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "disputes" (
@@ -276,7 +278,6 @@ CREATE TABLE "disputes" (
 	"decided_at" timestamp (3) with time zone,
 	"note" text,
 	"charge_id" uuid NOT NULL,
-	"motorist_email" text,
 	"status" "dispute_status" DEFAULT 'open' NOT NULL,
 	"submitted_at" timestamp (3) with time zone DEFAULT date_trunc('milliseconds', now()) NOT NULL,
 	CONSTRAINT "disputes_charge_key" UNIQUE("charge_id"),

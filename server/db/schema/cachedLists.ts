@@ -35,7 +35,7 @@ const cachedRowColumns = {
     .default(sql`pg_current_xact_id()::text::bigint`),
 };
 
-const plateColumns = {
+const authorisationColumns = {
   plate: text().notNull(),
   /** The result of `foldPlate`, so that one index finds a plate and its near matches. */
   foldedPlate: text()
@@ -43,6 +43,8 @@ const plateColumns = {
     .generatedAlwaysAs(
       sql.raw(`translate(plate, '${CONFUSABLE_LETTERS}', '${CONFUSABLE_DIGITS}')`),
     ),
+  /** The zones that the row has left, whose phones must remove it. A trigger maintains it. */
+  formerZoneIds: uuid().array().notNull().default([]),
 };
 
 export const zones = pgTable(
@@ -85,7 +87,7 @@ export const permits = pgTable(
   "permits",
   {
     ...cachedRowColumns,
-    ...plateColumns,
+    ...authorisationColumns,
     ...nullableCoordinateColumns,
     externalId: text(),
     region: text().notNull(),
@@ -108,7 +110,7 @@ export const whitelistEntries = pgTable(
   "whitelist_entries",
   {
     ...cachedRowColumns,
-    ...plateColumns,
+    ...authorisationColumns,
     region: text().notNull(),
     zoneIds: uuid().array().notNull(),
     reason: text().notNull(),
@@ -125,7 +127,7 @@ export const paymentSessions = pgTable(
   "payment_sessions",
   {
     ...cachedRowColumns,
-    ...plateColumns,
+    ...authorisationColumns,
     ...nullableCoordinateColumns,
     externalId: text(),
     zoneId: uuid().notNull(),

@@ -1,3 +1,10 @@
-import type { Route } from "../../http/defineRoute";
+import { getVehicleEndpoint } from "@shared/schemas/vehicles";
 
-export const vehicleRoutes: Route[] = [];
+import { getVehicleRecords } from "./queries";
+import { defineRoute } from "../../http/defineRoute";
+
+export const vehicleRoutes = [
+  defineRoute(getVehicleEndpoint, ({ db, params, query }) =>
+    getVehicleRecords(db, params.plate, query.zoneId ?? null),
+  ),
+];
