@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+
+import { useProfile } from "@/context/SessionContext";
+import { formatDateTime, formatTime } from "@shared/format/time";
+import type { Advisory } from "@shared/rules/advisories";
+
+import { NearMatchRows } from "./NearMatchRows";
+import { Banner, type BannerProps } from "../ui/Banner";
+
+function describeAdvisory(advisory: Advisory, timeZone: string): Omit<BannerProps, "tone"> {
+  switch (advisory.type) {
+    case "near_match":
+      return {
+        icon: "eye",
+        title: "A similar plate is authorised",
+        message: "Check the plate. It may have been mistyped.",
+        children: <NearMatchRows records={advisory.records} />,
+      };
+    case "unverified":
+      return {
+        icon: "wifi-off",
+        title: "Not verified",
+        message: advisory.checkedAt
+          ? `Permits and payments since ${formatDateTime(advisory.checkedAt, timeZone)} are missing.`
+          : "The vehicle may have a permit or payment that is not on this phone.",
+      };
+    case "grace_period": {
+      const { payment, zone } = advisory;
+      return {
+        icon: "clock",
+        title: "Within the grace period",
+        message: `Payment ended at ${formatTime(payment.paidUntil, timeZone)}. ${zone.name} allows ${zone.gracePeriodMinutes} min to leave.`,
+      };
+    }
+    case "duplicate_charge": {
+      const { violationCode, issuedAt } = advisory.charge;
+      return {
+        icon: "copy",
+        title: "Already charged today",
+        message: `Code ${violationCode} was issued in this zone at ${formatTime(issuedAt, timeZone)}.`,
+      };
+    }
+  }
+}
+
+export function AdvisoryList({ advisories }: { advisories: Advisory[] }): ReactNode {
+  const { timeZone } = useProfile().operator;
+  return advisories.map((advisory) => (
+    <Banner key={advisory.type} tone="warning" {...describeAdvisory(advisory, timeZone)} />
+  ));
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+
+import type { VehicleCheck } from "@/lib/vehicle/vehicleCheck";
+
+import { AdvisoryList } from "./AdvisoryList";
+import { AuthorisationRows } from "./AuthorisationRows";
+import { VerdictBanner } from "./VerdictBanner";
+import { Card } from "../ui/Card";
+import { Column } from "../ui/Layout";
+import { Skeleton } from "../ui/Skeleton";
+
+/** Everything that is known about a plate. `check` is null while the cache is being read. */
+export function VehicleDetails({ check }: { check: VehicleCheck | null }): ReactNode {
+  if (!check) return <Skeleton height={66} count={3} />;
+  return (
+    <Column gap="md">
+      <VerdictBanner check={check} />
+      <AdvisoryList advisories={check.advisories} />
+      <Card>
+        <AuthorisationRows check={check} />
+      </Card>
+    </Column>
+  );
+}

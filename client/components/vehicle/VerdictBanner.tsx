@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+
+import type { VehicleCheck } from "@/lib/vehicle/vehicleCheck";
+
+import {
+  formatCheckSource,
+  formatRegionMismatch,
+  formatVerdictTitle,
+  VERDICT_STYLES,
+} from "./verdictText";
+import { Banner } from "../ui/Banner";
+import { Icon } from "../ui/Icon";
+import { Row } from "../ui/Layout";
+import { Text } from "../ui/Text";
+
+export function VerdictBanner({ check }: { check: VehicleCheck }): ReactNode {
+  const { tone, icon } = VERDICT_STYLES[check.verdict];
+  const isAuthorised = check.verdict === "authorised";
+  const regionMismatch = formatRegionMismatch(check);
+
+  return (
+    <Banner
+      tone={tone}
+      icon={isAuthorised ? "shield" : icon}
+      title={formatVerdictTitle(check)}
+      message={formatCheckSource(check)}
+      isBlocking={isAuthorised}
+    >
+      {regionMismatch !== null && (
+        <Row gap="md">
+          <Icon name="globe" size={24} colour="warning" />
+          <Text variant="detailStrong">{regionMismatch}</Text>
+        </Row>
+      )}
+    </Banner>
+  );
+}

@@ -1,0 +1,43 @@
+import { useStore } from "zustand";
+
+import { useProfile, useSession } from "@/context/SessionContext";
+import {
+  buildVehicleCheck,
+  type VehicleCheck,
+  type VehicleQuery,
+} from "@/lib/vehicle/vehicleCheck";
+import { refetchVehicleSources } from "@/lib/vehicle/vehicleSources";
+import { normalisePlate } from "@shared/rules/plate";
+
+import { useRecentCharges } from "./useCharges";
+import { useNow } from "./useNow";
+import { useVehicleSources } from "./useVehicleSources";
+
+export interface VehicleCheckResult {
+  /** Null for an invalid plate, and until the cache has been read. */
+  check: VehicleCheck | null;
+  isCheckingLive: boolean;
+  /** Checks again, waiting at most 2 seconds before it falls back to the freshest data held. */
+  recheckVehicle: () => Promise<VehicleCheck>;
+}
+
+/** Checks a plate as it is typed: against the cache at once, and then against the server. */
+export function useVehicleCheck(typedQuery: VehicleQuery): VehicleCheckResult {
+  const session = useSession();
+  const query = { ...typedQuery, plate: normalisePlate(typedQuery.plate) };
+  const { sources, isCheckingLive } = useVehicleSources(query, 0);
+  const context = {
+    zones: useStore(session.referenceCache, (state) => state.zones),
+    ownCharges: useRecentCharges(),
+    timeZone: useProfile().operator.timeZone,
+    nowMs: useNow(),
+  };
+
+  async function recheckVehicle(): Promise<VehicleCheck> {
+    const newSources = await refetchVehicleSources(session, query);
+    return buildVehicleCheck(query, newSources, { ...context, nowMs: session.clock.getEpochMs() });
+  }
+
+  const check = sources && buildVehicleCheck(query, sources, context);
+  return { check, isCheckingLive, recheckVehicle };
+}

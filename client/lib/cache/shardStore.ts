@@ -1,0 +1,123 @@
+import { groupBy, isPlainObject, omit, union } from "es-toolkit";
+import { z } from "zod";
+
+import type { ChunkedStorage } from "./chunkedStorage";
+import { deserializeValue, serializeValue } from "../storage/storedValue";
+
+const ITEMS_PREFIX = "items:";
+const INDEX_PREFIX = "index:";
+const MAX_LOADED_SHARD_COUNT = 16;
+
+/** The generation of each record in a shard, by id. It is far smaller than the records. */
+type ShardIndex = Record<string, number>;
+
+export class UnreadableShardError extends Error {}
+
+export interface ShardLayout<Item> {
+  getShardKey: (item: Item) => string;
+  /** Such a record is dropped when its shard is next written. */
+  isExpired?: (item: Item) => boolean;
+}
+
+export interface ShardChanges<Item> {
+  /** The new version of each changed record by id, or null for a removed record. */
+  itemsById: Map<string, Item | null>;
+  /** The number of the complete download that the records belong to. */
+  generation: number;
+  /** Removes the records that the download `generation` did not contain. */
+  removesOlderGenerations: boolean;
+}
+
+export interface ShardStore<Item> {
+  listShardKeys: () => string[];
+  readShard: (shardKey: string) => Promise<Item[]>;
+  /** Writes one shard at a time. After an interruption, applying `changes` again is harmless. */
+  applyChanges: (changes: ShardChanges<Item>) => Promise<void>;
+  removeAllShards: () => Promise<void>;
+}
+
+export function createShardStore<Item extends { id: string }>(
+  storage: ChunkedStorage,
+  { getShardKey, isExpired = () => false }: ShardLayout<Item>,
+): ShardStore<Item> {
+  // The API client validated each record, and doing so again would dominate a lookup.
+  const itemsSchema = z.custom<Item[]>(Array.isArray);
+  const indexSchema = z.custom<ShardIndex>(isPlainObject);
+  const loadedShards = new Map<string, Promise<Item[]>>();
+
+  async function readValue<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | null> {
+    const text = await storage.readText(name);
+    const value = deserializeValue(text, schema);
+    if (text && !value) throw new UnreadableShardError(`Cannot parse the cached value ${name}`);
+    return value;
+  }
+
+  async function readItems(shardKey: string): Promise<Item[]> {
+    return (await readValue(ITEMS_PREFIX + shardKey, itemsSchema)) ?? [];
+  }
+
+  /** Consecutive checks in a zone share its payments, so recent shards stay in memory. */
+  async function readShard(shardKey: string): Promise<Item[]> {
+    if (loadedShards.size > MAX_LOADED_SHARD_COUNT) loadedShards.clear();
+    const items = loadedShards.get(shardKey) ?? readItems(shardKey);
+    loadedShards.set(shardKey, items);
+    try {
+      return await items;
+    } catch (error) {
+      loadedShards.delete(shardKey);
+      throw error;
+    }
+  }
+
+  async function writeShard(shardKey: string, items: Item[], index: ShardIndex): Promise<void> {
+    const currentItems = items.filter((item) => !isExpired(item));
+    const expiredIds = items.filter(isExpired).map((item) => item.id);
+    const isEmpty = currentItems.length === 0;
+    await storage.writeTexts({
+      [ITEMS_PREFIX + shardKey]: isEmpty ? "" : serializeValue(currentItems),
+      [INDEX_PREFIX + shardKey]: isEmpty ? "" : serializeValue(omit(index, expiredIds)),
+    });
+    loadedShards.delete(shardKey);
+  }
+
+  async function updateShard(
+    shardKey: string,
+    newItems: Item[],
+    { itemsById, generation, removesOlderGenerations }: ShardChanges<Item>,
+  ): Promise<void> {
+    const index = (await readValue(INDEX_PREFIX + shardKey, indexSchema)) ?? {};
+    const isOutdated = (id: string): boolean =>
+      itemsById.has(id) || (removesOlderGenerations && index[id] !== generation);
+    const outdatedIds = Object.keys(index).filter(isOutdated);
+    if (outdatedIds.length === 0 && newItems.length === 0) return;
+
+    const unchangedItems = (await readItems(shardKey)).filter((item) => !isOutdated(item.id));
+    const newIndex: ShardIndex = omit(index, outdatedIds);
+    for (const { id } of newItems) newIndex[id] = generation;
+    await writeShard(shardKey, [...unchangedItems, ...newItems], newIndex);
+  }
+
+  function listShardKeys(): string[] {
+    const indexNames = storage.listNames().filter((name) => name.startsWith(INDEX_PREFIX));
+    return indexNames.map((name) => name.slice(INDEX_PREFIX.length));
+  }
+
+  return {
+    listShardKeys,
+    readShard,
+
+    applyChanges: async (changes) => {
+      const newItems = [...changes.itemsById.values()].filter((item) => item !== null);
+      const newItemsByShard = groupBy(newItems, getShardKey);
+      // A removed record, or the old version of one with a new plate, can be in any shard.
+      for (const shardKey of union(Object.keys(newItemsByShard), listShardKeys())) {
+        await updateShard(shardKey, newItemsByShard[shardKey] ?? [], changes);
+      }
+    },
+
+    removeAllShards: async () => {
+      await storage.removeAllTexts();
+      loadedShards.clear();
+    },
+  };
+}

@@ -1,0 +1,141 @@
+import { orderBy, unionBy } from "es-toolkit";
+
+import { type Advisory, findAdvisories } from "@shared/rules/advisories";
+import { isAuthorised } from "@shared/rules/authorisation";
+import type { VehicleCharge, VehicleRecords } from "@shared/schemas/vehicles";
+import type { Zone } from "@shared/schemas/zones";
+
+import type { CachedRecords, PlateQuery } from "../cache/cachedRecords";
+
+/** `unknown` means that the zone's records are incomplete and none of them authorises the plate. */
+export type Verdict = "authorised" | "not_authorised" | "unknown";
+
+export interface VehicleQuery extends PlateQuery {
+  region?: string;
+  /** The chosen violation, for the `duplicate_charge` advisory. */
+  violationCodeId?: string | null;
+}
+
+export interface LiveRecords {
+  records: VehicleRecords;
+  checkedAt: string;
+}
+
+export interface VehicleSources {
+  cached: CachedRecords | undefined;
+  /** The last answer of the server, of any age. */
+  live: LiveRecords | undefined;
+  /** Whether the server has failed to answer since `live`. */
+  hasLiveCheckFailed: boolean;
+}
+
+export interface VehicleCheckContext {
+  /** The user's zones. */
+  zones: Zone[];
+  /** The user's queued and recent charges, of any plate. */
+  ownCharges: VehicleCharge[];
+  timeZone: string;
+  nowMs: number;
+}
+
+export interface VehicleCheck extends VehicleQuery {
+  /** Without a `zoneId`, `authorised` means in at least one of the user's zones. */
+  verdict: Verdict;
+  /** The verdict in the zone `zoneId`, or else in each of the user's zones. */
+  zoneVerdicts: { zone: Zone; verdict: Verdict }[];
+  advisories: Advisory[];
+  records: VehicleRecords;
+  source: "live" | "cached";
+  /** When the server supplied `records`, or null if they are incomplete. */
+  checkedAt: string | null;
+  /** The time to which the verdict applies. */
+  nowMs: number;
+}
+
+const NO_AUTHORISATIONS = { permits: [], whitelistEntries: [], paymentSessions: [] };
+const NO_RECORDS: VehicleRecords = {
+  ...NO_AUTHORISATIONS,
+  nearMatches: NO_AUTHORISATIONS,
+  charges: [],
+  chargeCount: 0,
+  observations: [],
+};
+
+interface SelectedSource extends Pick<VehicleCheck, "records" | "source" | "checkedAt"> {
+  coversZone: (zoneId: string) => boolean;
+}
+
+function selectFreshestSource(
+  { cached, live, hasLiveCheckFailed }: VehicleSources,
+  zoneIds: string[],
+): SelectedSource {
+  const syncedAt = cached?.coverage?.syncedAt ?? null;
+  const coversZone = (zoneId: string): boolean =>
+    cached?.coverage?.zoneIds.includes(zoneId) ?? false;
+  const isCacheComplete = syncedAt !== null && zoneIds.every(coversZone);
+
+  if (!live || (isCacheComplete && syncedAt > live.checkedAt)) {
+    const records = { ...NO_RECORDS, ...live?.records, ...cached?.records };
+    return { records, source: "cached", checkedAt: syncedAt, coversZone };
+  }
+  return { ...live, source: hasLiveCheckFailed ? "cached" : "live", coversZone: () => true };
+}
+
+/** Adds the charges that the server did not have, or could not be asked for. */
+function addOwnCharges(records: VehicleRecords, ownCharges: VehicleCharge[]): VehicleRecords {
+  const isTruncated = records.chargeCount > records.charges.length;
+  const oldestListedAt = records.charges.at(-1)?.issuedAt ?? "";
+  const uncountedCharges = ownCharges.filter(
+    ({ status, issuedAt }) =>
+      !isTruncated || status === "queued_offline" || issuedAt > oldestListedAt,
+  );
+  const charges = unionBy(records.charges, uncountedCharges, (charge) => charge.id);
+  return {
+    ...records,
+    charges: orderBy(charges, ["issuedAt"], ["desc"]),
+    chargeCount: records.chargeCount + charges.length - records.charges.length,
+  };
+}
+
+/** Derives the verdict and the advisories for `query` from the freshest of `sources`. */
+export function buildVehicleCheck(
+  query: VehicleQuery,
+  sources: VehicleSources,
+  context: VehicleCheckContext,
+): VehicleCheck {
+  const { plate, zoneId, violationCodeId } = query;
+  const zones = context.zones.filter(({ id }) => zoneId === null || id === zoneId);
+  const zoneIds = zones.map(({ id }) => id);
+  const { source, coversZone, ...selected } = selectFreshestSource(sources, zoneIds);
+  const ownCharges = context.ownCharges.filter((charge) => charge.plate === plate);
+  const records = addOwnCharges(selected.records, ownCharges);
+
+  // The server sends no records for a zone that is not the user's, so that zone is never complete.
+  const isComplete = (ids: string[]): boolean => ids.length > 0 && ids.every(coversZone);
+  const checkedAt = isComplete(zoneIds) ? selected.checkedAt : null;
+  // A payment that started a moment before the response must count, though the clock tick is older.
+  const nowMs = Math.max(context.nowMs, selected.checkedAt ? Date.parse(selected.checkedAt) : 0);
+
+  function getVerdict(ids: string[]): Verdict {
+    if (ids.some((id) => isAuthorised(records, id, nowMs))) return "authorised";
+    return isComplete(ids) ? "not_authorised" : "unknown";
+  }
+
+  return {
+    ...query,
+    verdict: getVerdict(zoneIds),
+    zoneVerdicts: zones.map((zone) => ({ zone, verdict: getVerdict([zone.id]) })),
+    advisories: findAdvisories({
+      records,
+      checkedAt,
+      zone: zones.find(({ id }) => id === zoneId) ?? null,
+      violationCodeId,
+      timeZone: context.timeZone,
+      nowMs,
+    }),
+    records,
+    source,
+    checkedAt,
+    nowMs,
+  };
+}
