@@ -1,0 +1,47 @@
+import type { ConfirmationRequest } from "@/services/system";
+import { buildTestTicket, buildTicket } from "@shared/rules/ticket";
+import type { Charge } from "@shared/schemas/charges";
+
+import type { Session } from "../session/session";
+
+function buildOutcomeQuestion(plate: string): ConfirmationRequest {
+  return {
+    title: "Did the ticket print?",
+    message: `The printer didn't confirm it. Check that the whole ticket for ${plate} came out.`,
+    confirmLabel: "Yes, it printed",
+    cancelLabel: "No",
+  };
+}
+
+/**
+ * Prints the ticket of `charge`, and resolves to whether the print was confirmed and recorded. It
+ * depends on no screen, so a print also counts if the officer has moved on meanwhile.
+ */
+export async function printCharge(session: Session, charge: Charge): Promise<boolean> {
+  const { printer, charges, profile, services, toasts } = session;
+  if (printer.getState().isPrinting) return false;
+
+  const outcome = await printer.printTicket(buildTicket(charge, profile.getState().operator));
+  const isPrinted =
+    outcome === "unknown"
+      ? await services.dialogs.askConfirmation(buildOutcomeQuestion(charge.plate))
+      : outcome === "confirmed";
+
+  if (isPrinted) {
+    await charges.recordPrint(charge.id);
+    toasts.showToast({ tone: "success", message: "Ticket printed" });
+  } else {
+    toasts.showToast({ tone: "danger", message: "Ticket not printed. The charge still stands." });
+  }
+  return isPrinted;
+}
+
+export async function printTestTicket({ printer, profile, clock, toasts }: Session): Promise<void> {
+  const ticket = buildTestTicket(profile.getState().operator, clock.getTimestamp());
+  const outcome = await printer.printTicket(ticket);
+  toasts.showToast(
+    outcome === "confirmed"
+      ? { tone: "success", message: "Test ticket printed" }
+      : { tone: "danger", message: "The test print didn't finish" },
+  );
+}

@@ -1,0 +1,54 @@
+import { sumBy } from "es-toolkit";
+
+/** Upper bounds for the widths of font 0's glyphs, as fractions of the font size. */
+const GLYPH_WIDTHS = [
+  { width: 0.28, glyphs: " '/:;Ifijlt{|}" },
+  { width: 0.34, glyphs: '!"(),.[]`r·' },
+  { width: 0.45, glyphs: "Jcksvxyz" },
+  { width: 0.51, glyphs: "#$*+0123456789<=>?EFLTZ^_abdeghnopqu~£€" },
+  { width: 0.62, glyphs: "ABCDGHKNOPQRSUVXY" },
+  { width: 0.84, glyphs: "%&-@MWmw" },
+];
+const MAX_GLYPH_WIDTH = 1.12;
+
+function getGlyphWidth(glyph: string): number {
+  return GLYPH_WIDTHS.find(({ glyphs }) => glyphs.includes(glyph))?.width ?? MAX_GLYPH_WIDTH;
+}
+
+/** Returns a width in dots that `text` does not exceed. */
+export function measureText(text: string, fontSize: number): number {
+  return Math.ceil(sumBy(Array.from(text), getGlyphWidth) * fontSize);
+}
+
+/** Joins consecutive `parts` with `separator` for as long as `isFitting` accepts the result. */
+function fillLines(
+  parts: string[],
+  separator: string,
+  isFitting: (line: string) => boolean,
+): string[] {
+  const lines: string[] = [];
+  for (const part of parts) {
+    const lastLine = lines.pop();
+    if (lastLine === undefined) lines.push(part);
+    else if (isFitting(lastLine + separator + part)) lines.push(lastLine + separator + part);
+    else lines.push(lastLine, part);
+  }
+  return lines;
+}
+
+/**
+ * Splits `text` into lines of at most `maxWidth` dots. The printer's own wrapping overprints excess
+ * lines, and adds a hyphen to a long word, which would corrupt a URL.
+ */
+export function wrapText(text: string, fontSize: number, maxWidth: number): string[] {
+  const isFitting = (line: string): boolean => measureText(line, fontSize) <= maxWidth;
+  return text
+    .normalize("NFC")
+    .split("\n")
+    .flatMap((paragraph) => {
+      const words = paragraph
+        .split(/\s+/)
+        .flatMap((word) => fillLines(Array.from(word), "", isFitting));
+      return fillLines(words, " ", isFitting);
+    });
+}

@@ -1,0 +1,15 @@
+import { formatInstant } from "./time";
+import { getLocalDay } from "../rules/time";
+import type { ChargeNotice } from "../schemas/charges";
+
+/** `11:31 to 11:42`, with dates if it spans midnight, or null without an observation. */
+export function formatObservationPeriod(
+  { observedFrom, issuedAt }: Pick<ChargeNotice, "observedFrom" | "issuedAt">,
+  timeZone: string,
+): string | null {
+  if (observedFrom === null) return null;
+  const isSameDay = getLocalDay(observedFrom, timeZone) === getLocalDay(issuedAt, timeZone);
+  return [observedFrom, issuedAt]
+    .map((instant) => formatInstant(instant, timeZone, isSameDay ? "HH:mm" : "d MMM HH:mm"))
+    .join(" to ");
+}
