@@ -2,6 +2,7 @@ import { unionBy } from "es-toolkit";
 
 import { getChargeReference } from "@shared/rules/chargeReference";
 import type { User } from "@shared/schemas/accounts";
+import type { ChargeReview } from "@shared/schemas/chargeReviews";
 import type { Charge, ChargeNotice } from "@shared/schemas/charges";
 
 import { type OutboxItem, selectPayloads } from "../outbox/outboxItem";
@@ -47,7 +48,30 @@ export function toQueuedCharge(
   };
 }
 
-/** Joins the server's charges with the charges and prints in the outbox, newest first. */
+/** The review that a void request in the outbox will open. A refused request opens none. */
+function toPendingReviews(item: OutboxItem): ChargeReview[] {
+  if (item.entity !== "voidRequest" || item.refusalCode !== null) return [];
+  return [
+    {
+      id: item.id,
+      chargeId: item.payload.chargeId,
+      reason: "void_request",
+      detail: item.payload.reason,
+      status: "open",
+      openedAt: item.createdAt,
+      decisionId: null,
+      decidedBy: null,
+      decidedByName: null,
+      decidedAt: null,
+      note: null,
+    },
+  ];
+}
+
+/**
+ * Joins the server's charges with the charges, prints and void requests in the outbox, newest
+ * first. Of two `serverCharges` with one id, the first is kept.
+ */
 export function mergePendingCharges(
   serverCharges: Charge[],
   outboxItems: OutboxItem[],
@@ -57,11 +81,14 @@ export function mergePendingCharges(
     toQueuedCharge(notice, user),
   );
   const pendingPrints = selectPayloads(outboxItems, "print");
+  const pendingReviews = outboxItems.flatMap(toPendingReviews);
 
   return unionBy(serverCharges, queuedCharges, getId)
     .map((charge) => {
       const prints = pendingPrints.filter((print) => print.chargeId === charge.id);
-      return prints.length > 0 ? addChargeRecords(charge, { prints }) : charge;
+      const reviews = pendingReviews.filter((review) => review.chargeId === charge.id);
+      const hasPendingRecords = prints.length > 0 || reviews.length > 0;
+      return hasPendingRecords ? addChargeRecords(charge, { prints, reviews }) : charge;
     })
     .sort((first, second) => Date.parse(second.issuedAt) - Date.parse(first.issuedAt));
 }

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+
+import { ErrorState } from "@/components/ui/ErrorState";
+import { Screen } from "@/components/ui/Screen";
+import { StackHeader } from "@/components/ui/ScreenHeader";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { useCharge } from "@/hooks/useCharges";
+import type { Charge } from "@shared/schemas/charges";
+
+interface ChargeLoaderProps {
+  chargeId: string;
+  /** The title of the loading and error screens. */
+  title: string;
+  children: (charge: Charge, refetchCharge: () => Promise<unknown>) => ReactNode;
+}
+
+/** Renders the screen that `children` returns once the charge is available. */
+export function ChargeLoader({ chargeId, title, children }: ChargeLoaderProps): ReactNode {
+  const { charge, error, refetchCharge } = useCharge(chargeId);
+  if (charge) return children(charge, refetchCharge);
+
+  return (
+    <Screen header={<StackHeader title={title} />}>
+      {error ? (
+        <ErrorState title="Couldn't load this charge" error={error} onRetry={refetchCharge} />
+      ) : (
+        <Skeleton height={140} count={3} />
+      )}
+    </Screen>
+  );
+}

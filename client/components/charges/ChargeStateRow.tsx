@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Badge } from "@/components/ui/Badge";
+import { Icon } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Layout";
+import { Text } from "@/components/ui/Text";
+import { useOutboxItems } from "@/hooks/useOutboxItems";
+import { getReviewStatus } from "@/lib/charges/chargeRules";
+import { hasRefusedWrite } from "@/lib/charges/chargeSync";
+import { REVIEW_STATUS_LABELS } from "@shared/format/review";
+import { formatCount } from "@shared/format/text";
+import type { Charge } from "@shared/schemas/charges";
+
+import { ChargeStatusBadge } from "./ChargeStatusBadge";
+import { REVIEW_APPEARANCES } from "./reviewAppearances";
+
+/** The status, review state, sync problem and print count of a charge. */
+export function ChargeStateRow({ charge }: { charge: Charge }): ReactNode {
+  const isRefused = hasRefusedWrite(charge.id, useOutboxItems());
+  const reviewStatus = getReviewStatus(charge);
+
+  return (
+    <Row canWrap>
+      {reviewStatus !== "cancelled" && <ChargeStatusBadge status={charge.status} />}
+      {reviewStatus && (
+        <Badge label={REVIEW_STATUS_LABELS[reviewStatus]} {...REVIEW_APPEARANCES[reviewStatus]} />
+      )}
+      {isRefused && <Badge label="Sync refused" tone="danger" icon="alert-triangle" />}
+      <Row gap="xs" style={styles.printCount}>
+        <Icon name="printer" size={14} colour="foregroundMuted" />
+        <Text variant="detail" colour="foregroundMuted">
+          {charge.printCount === 0 ? "Not printed" : formatCount(charge.printCount, "print")}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ printCount: { marginLeft: "auto" } });

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+
+import type { BadgeProps } from "@/components/ui/Badge";
+import { Icon } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Layout";
+import { Text } from "@/components/ui/Text";
+import type { UploadState } from "@/lib/charges/chargeSync";
+
+export const UPLOAD_STATE_APPEARANCES: Record<UploadState, Required<BadgeProps>> = {
+  pending: { label: "Pending", tone: "warning", icon: "clock" },
+  uploaded: { label: "Uploaded", tone: "success", icon: "check" },
+  failed: { label: "Upload failed", tone: "danger", icon: "alert-circle" },
+};
+
+export function UploadStateLabel({ uploadState }: { uploadState: UploadState }): ReactNode {
+  const { label, tone, icon } = UPLOAD_STATE_APPEARANCES[uploadState];
+  return (
+    <Row gap="xs" justify="center">
+      <Icon name={icon} size={14} colour={tone} />
+      <Text variant="badge" colour={tone}>
+        {label}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { ChargeStateRow } from "@/components/charges/ChargeStateRow";
+import { Card } from "@/components/ui/Card";
+import { Column, Row } from "@/components/ui/Layout";
+import { PlateBadge } from "@/components/ui/PlateBadge";
+import { Text } from "@/components/ui/Text";
+import { useProfile } from "@/context/SessionContext";
+import { formatViolation } from "@shared/format/charge";
+import { formatMoney } from "@shared/format/money";
+import { joinDetails } from "@shared/format/text";
+import { formatTime } from "@shared/format/time";
+import { formatReference } from "@shared/rules/chargeReference";
+import type { Charge } from "@shared/schemas/charges";
+
+export function ChargeCard({ charge }: { charge: Charge }): ReactNode {
+  const navigation = useNavigation();
+  const time = formatTime(charge.issuedAt, useProfile().operator.timeZone);
+
+  return (
+    <Card onPress={() => navigation.navigate("ChargeDetail", { chargeId: charge.id })}>
+      <Row canWrap justify="space-between">
+        <PlateBadge plate={charge.plate} />
+        <Text variant="title">{formatMoney(charge.amountMinor, charge.currency)}</Text>
+      </Row>
+      <Column>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {formatViolation(charge)}
+        </Text>
+        <Text variant="detail" colour="foregroundMuted">
+          {joinDetails(time, charge.zoneName, formatReference(charge.reference))}
+        </Text>
+      </Column>
+      <ChargeStateRow charge={charge} />
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Layout";
+import { Text } from "@/components/ui/Text";
+import { useProfile, useSession } from "@/context/SessionContext";
+import { useAction } from "@/hooks/useAction";
+import { useRecentCharges } from "@/hooks/useCharges";
+import { usePrintCharge, usePrinterState } from "@/hooks/usePrinter";
+import { canPrintCharge } from "@/lib/charges/chargeRules";
+import { printTestTicket } from "@/lib/printer/printJobs";
+import { joinDetails } from "@shared/format/text";
+import { formatDateTime } from "@shared/format/time";
+
+export function PrinterActions(): ReactNode {
+  const session = useSession();
+  const { timeZone } = useProfile().operator;
+  const { isPrinting } = usePrinterState();
+  const lastCharge = useRecentCharges().find(canPrintCharge);
+  const printCharge = usePrintCharge();
+  const [printTest] = useAction(() => printTestTicket(session));
+
+  return (
+    <>
+      <Row canWrap>
+        <Button
+          label="Test print"
+          variant="secondary"
+          size="small"
+          flexGrow={1}
+          isDisabled={isPrinting}
+          onPress={printTest}
+        />
+        <Button
+          label="Reprint last"
+          variant="secondary"
+          size="small"
+          flexGrow={1}
+          isDisabled={isPrinting || !lastCharge}
+          onPress={() => lastCharge && printCharge(lastCharge)}
+        />
+      </Row>
+      <Text variant="detail" colour="foregroundMuted" align="center">
+        {lastCharge
+          ? `Last charge: ${joinDetails(lastCharge.plate, formatDateTime(lastCharge.issuedAt, timeZone))}`
+          : "You have no charge to reprint yet."}
+      </Text>
+    </>
+  );
+}

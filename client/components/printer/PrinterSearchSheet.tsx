@@ -1,0 +1,83 @@
+import { type ReactNode, useState } from "react";
+import { ActivityIndicator } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Layout";
+import { ListRow } from "@/components/ui/ListRow";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import { usePalette } from "@/context/ColourSchemeContext";
+import { usePrinterScan } from "@/hooks/usePrinterScan";
+import type { PairedPrinter } from "@/stores/printerStore";
+
+import { FaultBanner } from "./PrinterBanners";
+
+interface ScanResultsProps {
+  onSelect: (printer: PairedPrinter) => void;
+  onRetry: () => void;
+}
+
+function ScanResults({ onSelect, onRetry }: ScanResultsProps): ReactNode {
+  const { primary } = usePalette();
+  const { devices, isScanning, fault } = usePrinterScan();
+  const hasFoundNothing = !isScanning && !fault && devices.length === 0;
+
+  return (
+    <>
+      <Row justify="space-between">
+        <Text role="heading" variant="title">
+          {hasFoundNothing ? "No printers found" : "Nearby printers"}
+        </Text>
+        {isScanning && <ActivityIndicator aria-label="Searching" color={primary} />}
+      </Row>
+      {fault ? (
+        <FaultBanner fault={fault} />
+      ) : (
+        <Text variant="detail" colour="foregroundMuted">
+          Turn the printer on and hold it close. It may be listed by the serial number on its label.
+        </Text>
+      )}
+      {devices.map(({ id, name, isZebra }) => (
+        <ListRow
+          key={id}
+          icon={isZebra ? "printer" : "bluetooth"}
+          tone={isZebra ? "primary" : "foregroundMuted"}
+          title={name}
+          subtitle={isZebra ? "Zebra printer" : "Bluetooth device"}
+          onPress={() => onSelect({ id, name })}
+        />
+      ))}
+      <Button
+        label={isScanning ? "Searching…" : "Search again"}
+        variant="secondary"
+        isDisabled={isScanning}
+        onPress={onRetry}
+      />
+    </>
+  );
+}
+
+interface PrinterSearchSheetProps {
+  onSelect: (printer: PairedPrinter) => void;
+  /** Called after `onSelect`, and when the user closes the sheet. */
+  onClose: () => void;
+}
+
+export function PrinterSearchSheet({ onSelect, onClose }: PrinterSearchSheetProps): ReactNode {
+  const [scanIndex, setScanIndex] = useState(0);
+
+  function selectPrinter(printer: PairedPrinter): void {
+    onSelect(printer);
+    onClose();
+  }
+
+  return (
+    <Sheet onClose={onClose}>
+      <ScanResults
+        key={scanIndex}
+        onSelect={selectPrinter}
+        onRetry={() => setScanIndex(scanIndex + 1)}
+      />
+    </Sheet>
+  );
+}

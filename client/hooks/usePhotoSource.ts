@@ -1,0 +1,41 @@
+import type { ImageSource } from "expo-image";
+import { useState } from "react";
+import { useStore } from "zustand";
+
+import { useSession } from "@/context/SessionContext";
+import type { EvidencePhoto } from "@/lib/charges/chargeSync";
+import { getPhotoPath } from "@/lib/storage/photoPaths";
+import { getPhotoEndpoint, type PhotoVariant } from "@shared/schemas/chargePhotos";
+
+import { useRecentCharges } from "./useCharges";
+
+interface PhotoSource {
+  /** Null when neither the phone nor the server can supply the photo. */
+  source: ImageSource | null;
+  handleLoadError: () => void;
+}
+
+/**
+ * Returns the phone's file for a photo of a queued or recent charge, and otherwise the server's
+ * `variant`. The file is absent if another phone issued the charge, which shows as a load error.
+ */
+export function usePhotoSource(photo: EvidencePhoto, variant: PhotoVariant): PhotoSource {
+  const { api, charges, services, userId } = useSession();
+  const isRecent = useRecentCharges().some(({ id }) => id === photo.chargeId);
+  const refreshedAt = useStore(charges, (state) => state.refreshedAt);
+  const [isFileAbsent, setIsFileAbsent] = useState(false);
+  // A failed download is tried again after the next successful refresh.
+  const [refreshedAtOnFailure, setRefreshedAtOnFailure] = useState<string | null>();
+
+  if (isRecent && !isFileAbsent) {
+    const uri = services.photoFiles.getPhotoUri(getPhotoPath(userId, photo.id));
+    return { source: { uri }, handleLoadError: () => setIsFileAbsent(true) };
+  }
+
+  const canDownload = photo.uploadState === "uploaded" && refreshedAtOnFailure !== refreshedAt;
+  const input = { params: { id: photo.chargeId, photoId: photo.id }, query: { variant } };
+  return {
+    source: canDownload ? api.getDownloadSource(getPhotoEndpoint, input) : null,
+    handleLoadError: () => setRefreshedAtOnFailure(refreshedAt),
+  };
+}

@@ -1,0 +1,34 @@
+import { useEffect } from "react";
+import { useStore } from "zustand";
+
+import { playSuccessHaptic, playWarningHaptic } from "@/components/ui/haptics";
+import { useSession } from "@/context/SessionContext";
+import { printCharge } from "@/lib/printer/printJobs";
+import type { PrinterState } from "@/stores/printerStore";
+import type { Charge } from "@shared/schemas/charges";
+
+import { useAction } from "./useAction";
+
+export function usePrinterState(): PrinterState {
+  return useStore(useSession().printer);
+}
+
+/** The printer does not announce changes, so a screen that depends on it asks when it opens. */
+export function useRefreshPrinterOnMount(): void {
+  const { printer } = useSession();
+  useEffect(() => void printer.refreshStatus(), [printer]);
+}
+
+/** Returns a press handler that prints a charge's ticket. */
+export function usePrintCharge(onPrinted?: () => void): (charge: Charge) => void {
+  const session = useSession();
+  const [startPrint] = useAction(async (charge: Charge) => {
+    if (await printCharge(session, charge)) {
+      playSuccessHaptic();
+      onPrinted?.();
+    } else {
+      playWarningHaptic();
+    }
+  }, "Couldn't record the print. Check the printer before you try again.");
+  return startPrint;
+}

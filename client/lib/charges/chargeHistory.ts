@@ -1,0 +1,56 @@
+import { groupBy } from "es-toolkit";
+
+import type { DayRange } from "@shared/format/dayRange";
+import { normaliseReference } from "@shared/rules/chargeReference";
+import { normalisePlate } from "@shared/rules/plate";
+import { getLocalDay } from "@shared/rules/time";
+import { type Charge, STORED_CHARGE_STATUSES } from "@shared/schemas/charges";
+
+export const HISTORY_STATUSES = ["queued_offline", ...STORED_CHARGE_STATUSES] as const;
+
+export interface ChargeFilter {
+  /** Part of a plate or of a reference. */
+  searchText: string;
+  status: (typeof HISTORY_STATUSES)[number] | null;
+  dayRange: DayRange | null;
+}
+
+export const EMPTY_CHARGE_FILTER: ChargeFilter = { searchText: "", status: null, dayRange: null };
+
+export function isFilterActive({ searchText, status, dayRange }: ChargeFilter): boolean {
+  return searchText.trim() !== "" || status !== null || dayRange !== null;
+}
+
+/** Applies the filters of `GET /charges` on the phone. */
+export function filterCharges(
+  charges: Charge[],
+  { searchText, status, dayRange }: ChargeFilter,
+  timeZone: string,
+): Charge[] {
+  const platePart = normalisePlate(searchText);
+  const referencePart = normaliseReference(searchText);
+
+  function isInDayRange({ issuedAt }: Charge): boolean {
+    if (!dayRange) return true;
+    const day = getLocalDay(issuedAt, timeZone);
+    return day >= dayRange.from && day <= dayRange.to;
+  }
+
+  return charges
+    .filter((charge) => status === null || charge.status === status)
+    .filter(
+      ({ plate, reference }) => plate.includes(platePart) || reference.includes(referencePart),
+    )
+    .filter(isInDayRange);
+}
+
+export type HistoryEntry = { type: "day"; day: string } | { type: "charge"; charge: Charge };
+
+/** Puts a heading before the charges of each local day, and keeps their order. */
+export function buildHistoryEntries(charges: Charge[], timeZone: string): HistoryEntry[] {
+  const chargesByDay = groupBy(charges, ({ issuedAt }) => getLocalDay(issuedAt, timeZone));
+  return Object.entries(chargesByDay).flatMap(([day, dayCharges]): HistoryEntry[] => [
+    { type: "day", day },
+    ...dayCharges.map((charge) => ({ type: "charge" as const, charge })),
+  ]);
+}

@@ -1,0 +1,25 @@
+import type { ChargeReview } from "@shared/schemas/chargeReviews";
+import type { Charge } from "@shared/schemas/charges";
+
+type ReviewStatus = ChargeReview["status"];
+
+/** A cancellation is final, whatever other reviews are still open. */
+const REVIEW_STATUS_PRECEDENCE: ReviewStatus[] = ["cancelled", "open", "confirmed"];
+
+/** Returns the status that sums up all reviews of a charge, or undefined if it has none. */
+export function getReviewStatus({ reviews }: Pick<Charge, "reviews">): ReviewStatus | undefined {
+  return REVIEW_STATUS_PRECEDENCE.find((status) =>
+    reviews.some((review) => review.status === status),
+  );
+}
+
+export function canPrintCharge(charge: Charge): boolean {
+  return charge.status !== "cancelled";
+}
+
+export function canRequestVoid(charge: Charge, userId: string): boolean {
+  const hasOpenRequest = charge.reviews.some(
+    ({ reason, status }) => reason === "void_request" && status === "open",
+  );
+  return charge.agentId === userId && charge.status !== "cancelled" && !hasOpenRequest;
+}

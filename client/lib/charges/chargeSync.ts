@@ -1,0 +1,53 @@
+import { formatCount } from "@shared/format/text";
+import type { Charge } from "@shared/schemas/charges";
+
+import { getDependencyId, type OutboxItem, selectPayloads } from "../outbox/outboxItem";
+
+export type UploadState = "pending" | "uploaded" | "failed";
+
+export interface EvidencePhoto {
+  id: string;
+  chargeId: string;
+  /** Null for a photo that another phone has not uploaded yet. */
+  takenAt: string | null;
+  uploadState: UploadState;
+}
+
+/** Returns the photos of `charge` in the order of capture. */
+export function getEvidencePhotos(charge: Charge, outboxItems: OutboxItem[]): EvidencePhoto[] {
+  const uploads = outboxItems.filter((item) => item.entity === "photo");
+
+  return charge.photoIds.map((id) => {
+    const chargeId = charge.id;
+    const storedPhoto = charge.photos.find((photo) => photo.id === id);
+    if (storedPhoto) return { id, chargeId, takenAt: storedPhoto.takenAt, uploadState: "uploaded" };
+
+    const upload = uploads.find((item) => item.id === id);
+    const uploadState = upload?.lastError ? "failed" : "pending";
+    return { id, chargeId, takenAt: upload?.payload.takenAt ?? null, uploadState };
+  });
+}
+
+/** Whether the server refused the charge, or a photo, print or request that belongs to it. */
+export function hasRefusedWrite(chargeId: string, outboxItems: OutboxItem[]): boolean {
+  return outboxItems.some(
+    (item) => item.refusalCode !== null && [item.id, getDependencyId(item)].includes(chargeId),
+  );
+}
+
+/** `Saved · uploading 2 photos` */
+export function formatSyncState(
+  charge: Charge,
+  outboxItems: OutboxItem[],
+  isOnline: boolean,
+): string {
+  if (hasRefusedWrite(charge.id, outboxItems)) return "Saved on this phone · couldn't sync";
+  if (charge.status === "queued_offline") return "Saved on this phone · waiting to sync";
+
+  const uploads = selectPayloads(outboxItems, "photo").filter(
+    ({ chargeId }) => chargeId === charge.id,
+  );
+  if (uploads.length === 0) return "Saved and synced";
+  const photos = formatCount(uploads.length, "photo");
+  return isOnline ? `Saved · uploading ${photos}` : `Saved · ${photos} waiting to upload`;
+}

@@ -1,0 +1,16 @@
+import type { ChargeReview, ReviewReason } from "../schemas/chargeReviews";
+
+export const REVIEW_REASON_LABELS: Record<ReviewReason, string> = {
+  late_authorisation: "Vehicle may have been authorised",
+  override: "Authorisation overridden",
+  duplicate_charge: "Possible duplicate charge",
+  amount_mismatch: "Amount differs from the current one",
+  zone_unassigned: "Zone was no longer assigned",
+  void_request: "Void requested",
+};
+
+export const REVIEW_STATUS_LABELS: Record<ChargeReview["status"], string> = {
+  open: "Under review",
+  confirmed: "Confirmed on review",
+  cancelled: "Cancelled on review",
+};
