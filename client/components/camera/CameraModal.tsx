@@ -1,0 +1,120 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { IconButton } from "@/components/ui/IconButton";
+import { Column, Row } from "@/components/ui/Layout";
+import { OpenSettingsButton } from "@/components/ui/OpenSettingsButton";
+import { FieldError } from "@/components/ui/Section";
+import { SPACE } from "@/constants/theme";
+import { useServices } from "@/context/RuntimeContext";
+import { useCamera } from "@/hooks/useCamera";
+import { usePermissionStatus } from "@/hooks/usePermissionStatus";
+
+import { FullScreenModal } from "./FullScreenModal";
+import { ShutterButton } from "./ShutterButton";
+
+interface CameraModalProps {
+  title: string;
+  shutterLabel: string;
+  /** Shown when the camera permission is denied. */
+  deniedMessage: string;
+  /** Shown when taking the picture, or `onPicture`, fails. */
+  failureMessage: string;
+  onPicture: (pictureUri: string) => Promise<void>;
+  onClose: () => void;
+  beforeShutter?: ReactNode;
+  /** Adds a button beside the shutter that calls `onClose`. */
+  hasDoneButton?: boolean;
+  /** Drawn over the preview, from its bottom edge. */
+  children: ReactNode;
+}
+
+export function CameraModal({
+  title,
+  shutterLabel,
+  deniedMessage,
+  failureMessage,
+  onPicture,
+  onClose,
+  beforeShutter,
+  hasDoneButton = false,
+  children,
+}: CameraModalProps): ReactNode {
+  const { CameraView } = useServices();
+  const permissionStatus = usePermissionStatus("camera");
+  const { cameraRef, ...camera } = useCamera(onPicture);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const hasPreview = permissionStatus === "granted" && camera.status !== "failed";
+
+  const torchButton = (
+    <IconButton
+      icon={isTorchOn ? "zap" : "zap-off"}
+      colour={isTorchOn ? "plate" : "foreground"}
+      accessibilityLabel={isTorchOn ? "Turn torch off" : "Turn torch on"}
+      onPress={() => setIsTorchOn(!isTorchOn)}
+    />
+  );
+  const controls = (
+    <Row>
+      <Row isFlexible>{beforeShutter}</Row>
+      <ShutterButton
+        accessibilityLabel={shutterLabel}
+        isDisabled={camera.status !== "ready"}
+        isBusy={camera.isCapturing}
+        onPress={camera.capturePicture}
+      />
+      <Row isFlexible justify="flex-end">
+        {hasDoneButton && <Button label="Done" isDisabled={camera.isCapturing} onPress={onClose} />}
+      </Row>
+    </Row>
+  );
+
+  return (
+    <FullScreenModal
+      title={title}
+      closeLabel="Close camera"
+      onClose={onClose}
+      trailing={hasPreview && torchButton}
+      footer={hasPreview && controls}
+    >
+      {hasPreview && (
+        <>
+          <CameraView
+            ref={cameraRef}
+            isTorchOn={isTorchOn}
+            onReady={camera.handleReady}
+            onError={camera.handleError}
+          />
+          <Column gap="md" justify="flex-end" style={[StyleSheet.absoluteFill, styles.overlay]}>
+            {children}
+            {camera.hasCaptureFailed && (
+              <Card>
+                <FieldError message={failureMessage} />
+              </Card>
+            )}
+          </Column>
+        </>
+      )}
+      {permissionStatus === "denied" && (
+        <EmptyState icon="camera-off" title="Camera access is off" message={deniedMessage}>
+          <OpenSettingsButton />
+        </EmptyState>
+      )}
+      {camera.status === "failed" && (
+        <EmptyState
+          icon="camera-off"
+          tone="warning"
+          title="The camera didn't start"
+          message="Close any other app that is using it, then try again."
+        >
+          <Button label="Try again" icon="refresh-cw" onPress={camera.restartCamera} />
+        </EmptyState>
+      )}
+    </FullScreenModal>
+  );
+}
+
+const styles = StyleSheet.create({ overlay: { padding: SPACE.lg } });

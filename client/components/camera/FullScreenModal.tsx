@@ -1,0 +1,61 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { Modal, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { Column } from "@/components/ui/Layout";
+import { StackHeader } from "@/components/ui/ScreenHeader";
+import { SPACE } from "@/constants/theme";
+import { ColourSchemeContext, usePalette } from "@/context/ColourSchemeContext";
+
+interface FullScreenModalProps {
+  title: string;
+  closeLabel: string;
+  onClose: () => void;
+  /** A control at the end of the header. */
+  trailing?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Shows a camera preview or a photo on black, in both colour schemes, while it is mounted. */
+export function FullScreenModal({
+  title,
+  closeLabel,
+  onClose,
+  trailing,
+  footer,
+  children,
+}: FullScreenModalProps): ReactNode {
+  const backgroundColor = usePalette().viewfinder;
+  const { top, bottom } = useSafeAreaInsets();
+
+  return (
+    <Modal
+      aria-label={title}
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <ColourSchemeContext value="dark">
+        <StatusBar style="light" />
+        <Column isFlexible style={{ backgroundColor, paddingTop: top, paddingBottom: bottom }}>
+          <StackHeader
+            title={title}
+            leading={<IconButton icon="x" accessibilityLabel={closeLabel} onPress={onClose} />}
+            trailing={trailing}
+          />
+          <View style={styles.body}>{children}</View>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Column>
+      </ColourSchemeContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, justifyContent: "center", overflow: "hidden" },
+  footer: { padding: SPACE.lg },
+});

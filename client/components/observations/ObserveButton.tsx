@@ -1,0 +1,72 @@
+import { type ReactNode, useState } from "react";
+
+import { Button, type ButtonProps } from "@/components/ui/Button";
+import { PickerSheet } from "@/components/ui/PickerSheet";
+import { useProfile } from "@/context/SessionContext";
+import { useVehicleObservations } from "@/hooks/useObservations";
+import { useReferenceData } from "@/hooks/useReferenceData";
+import { useStartObservation } from "@/hooks/useStartObservation";
+import { listZoneCodes } from "@/lib/issue/choiceRanking";
+import { getRemainingMs, getRequiredMs } from "@/lib/observations/activeObservations";
+import { joinDetails } from "@shared/format/text";
+import { formatDuration } from "@shared/format/time";
+
+import { CountdownBadge } from "./CountdownBadge";
+
+interface ObserveButtonProps extends Pick<ButtonProps, "flexGrow" | "size"> {
+  plate: string;
+  zoneId: string;
+  /** By default, the operator's region. */
+  region?: string;
+}
+
+/** Starts an observation, then shows its countdown. Absent if no code of the zone needs one. */
+export function ObserveButton({
+  plate,
+  zoneId,
+  region,
+  ...layoutProps
+}: ObserveButtonProps): ReactNode {
+  const { defaultRegion } = useProfile().operator;
+  const { zones, violationCodes } = useReferenceData();
+  const [observation] = useVehicleObservations(plate, zoneId);
+  const startObservation = useStartObservation();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  if (observation) return <CountdownBadge remainingMs={getRemainingMs(observation)} />;
+
+  const zone = zones.find(({ id }) => id === zoneId);
+  const timedCodes = listZoneCodes(zone, violationCodes).filter((code) => getRequiredMs(code) > 0);
+  const [firstCode] = timedCodes;
+  if (!firstCode) return null;
+
+  const observeForCode = (violationCodeId: string): void =>
+    startObservation({ plate, zoneId, violationCodeId, region: region ?? defaultRegion });
+  const chooseCode = (): void =>
+    timedCodes.length === 1 ? observeForCode(firstCode.id) : setIsPickerOpen(true);
+
+  return (
+    <>
+      <Button
+        {...layoutProps}
+        label="Observe"
+        icon="clock"
+        variant="secondary"
+        onPress={chooseCode}
+      />
+      {isPickerOpen && (
+        <PickerSheet
+          title={`Observe ${plate} for`}
+          options={timedCodes.map((code) => ({
+            value: code.id,
+            label: joinDetails(code.code, code.description),
+            detail: `${formatDuration(getRequiredMs(code))} observation`,
+          }))}
+          selectedValue={undefined}
+          onSelect={observeForCode}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,138 @@
+import { type ReactNode, type Ref, useState } from "react";
+import { Keyboard, StyleSheet, TextInput, useWindowDimensions } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { Column, Row } from "@/components/ui/Layout";
+import { FieldError } from "@/components/ui/Section";
+import { SpringPressable } from "@/components/ui/SpringPressable";
+import { FONT_FAMILIES, getTint, RADIUS, SPACE } from "@/constants/theme";
+import { useColourScheme, usePalette } from "@/context/ColourSchemeContext";
+import { useProfile } from "@/context/SessionContext";
+import { normalisePlate } from "@shared/rules/plate";
+
+import { PlateScanner } from "./PlateScanner";
+
+const FIELD_HEIGHT = 76;
+const MAX_FONT_SIZE = 38;
+const PLACEHOLDER_FONT_SIZE = 22;
+/** The width of a character and its spacing, relative to the font size. */
+const CHARACTER_WIDTH_RATIO = 0.7;
+/** The screen's gutters, the scan button with its gap, and the input's padding. */
+const RESERVED_WIDTH = 2 * SPACE.lg + FIELD_HEIGHT + 3 * SPACE.sm;
+/** Longer than a plate, so that pasted text with separators is not truncated. */
+const MAX_INPUT_LENGTH = 16;
+
+interface PlateFieldProps {
+  ref?: Ref<TextInput>;
+  value: string;
+  /** Receives the normalised text, typed or scanned. It can be an invalid plate. */
+  onChange: (plate: string) => void;
+  onSubmit?: () => void;
+  /** Helps the scanner to rank plates. By default, the operator's region. */
+  region?: string;
+  error?: string;
+  autoFocus?: boolean;
+  /** Opens the scanner when the field mounts. */
+  opensScanner?: boolean;
+}
+
+function getFontSize(plate: string, windowWidth: number): number {
+  if (plate === "") return PLACEHOLDER_FONT_SIZE;
+  const characterWidth = (windowWidth - RESERVED_WIDTH) / plate.length;
+  return Math.min(MAX_FONT_SIZE, characterWidth / CHARACTER_WIDTH_RATIO);
+}
+
+export function PlateField({
+  ref,
+  value,
+  onChange,
+  onSubmit,
+  region,
+  error,
+  autoFocus = false,
+  opensScanner = false,
+}: PlateFieldProps): ReactNode {
+  const palette = usePalette();
+  const colourScheme = useColourScheme();
+  const { defaultRegion } = useProfile().operator;
+  const fontSize = getFontSize(value, useWindowDimensions().width);
+  const [isScanning, setIsScanning] = useState(opensScanner);
+
+  function openScanner(): void {
+    Keyboard.dismiss();
+    setIsScanning(true);
+  }
+
+  function confirmPlate(plate: string): void {
+    setIsScanning(false);
+    onChange(plate);
+  }
+
+  return (
+    <Column gap="sm">
+      <Row>
+        <TextInput
+          ref={ref}
+          aria-label="Plate"
+          value={value}
+          onChangeText={(text) => onChange(normalisePlate(text))}
+          onSubmitEditing={() => onSubmit?.()}
+          placeholder="Enter plate"
+          placeholderTextColor={palette.onPaperMuted}
+          cursorColor={palette.onPlate}
+          maxLength={MAX_INPUT_LENGTH}
+          autoFocus={autoFocus && !opensScanner}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          allowFontScaling={false}
+          enterKeyHint="done"
+          keyboardAppearance={colourScheme}
+          style={[
+            styles.input,
+            { fontSize, backgroundColor: palette.plate, color: palette.onPlate },
+          ]}
+        />
+        <SpringPressable
+          aria-label="Scan plate"
+          onPress={openScanner}
+          style={[styles.scanButton, { backgroundColor: getTint(palette, "primary") }]}
+        >
+          <Icon name="camera" size={28} colour="primary" />
+        </SpringPressable>
+      </Row>
+      {error !== undefined && <FieldError message={error} />}
+      {isScanning && (
+        <PlateScanner
+          region={region ?? defaultRegion}
+          onConfirm={confirmPlate}
+          onClose={() => setIsScanning(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    height: FIELD_HEIGHT,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 0,
+    borderRadius: RADIUS.field,
+    fontFamily: FONT_FAMILIES.plate,
+    letterSpacing: 2,
+    textAlign: "center",
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  scanButton: {
+    width: FIELD_HEIGHT,
+    height: FIELD_HEIGHT,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.field,
+  },
+});

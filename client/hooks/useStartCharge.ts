@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useProfile, useSession } from "@/context/SessionContext";
+import type { ChargeDraft } from "@/lib/issue/chargeDraft";
+import type { ChargePrefill } from "@/navigation/routes";
+import { selectUnfinishedDraft } from "@/stores/draftStore";
+
+import { useAction } from "./useAction";
+import { useDuty } from "./useDuty";
+
+/** Returns the function that opens the issue flow. A draft of the prefilled plate is resumed. */
+export function useStartCharge(): (prefill?: ChargePrefill) => void {
+  const navigation = useNavigation();
+  const session = useSession();
+  const { defaultRegion } = useProfile().operator;
+  const { ensureOnDuty } = useDuty();
+
+  function confirmReplacement({ plate, detailsPlate }: ChargeDraft): Promise<boolean> {
+    return session.services.dialogs.askConfirmation({
+      title: "Replace the unfinished charge?",
+      message: `You haven't issued the charge for ${plate || detailsPlate}. Starting a new one discards it.`,
+      confirmLabel: "Start new",
+      cancelLabel: "Resume it",
+      isDestructive: true,
+    });
+  }
+
+  async function prepareDraft(prefill: ChargePrefill | undefined): Promise<void> {
+    const draft = selectUnfinishedDraft(session.draft.getState());
+    if (draft && draft.plate === prefill?.plate) {
+      const queueItemId = prefill.queueItemId ?? draft.queueItemId;
+      await session.draft.saveDraft({ ...draft, queueItemId }).catch(session.reportError);
+    } else if (!draft || (await confirmReplacement(draft))) {
+      await session.draft.startDraft({
+        plate: prefill?.plate ?? "",
+        region: prefill?.region ?? defaultRegion,
+        zoneId: prefill?.zoneId ?? null,
+        queueItemId: prefill?.queueItemId ?? null,
+      });
+    }
+  }
+
+  const [startCharge] = useAction(async (prefill?: ChargePrefill) => {
+    if (!(await ensureOnDuty())) return;
+    await prepareDraft(prefill);
+    // A notification can open a flag above the flow; `pop` avoids a second copy of the flow.
+    navigation.navigate("IssueCharge", undefined, { pop: true });
+  });
+  return startCharge;
+}

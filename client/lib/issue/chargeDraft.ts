@@ -1,0 +1,103 @@
+import { z } from "zod";
+
+import { chargePhotoSchema } from "@shared/schemas/chargePhotos";
+import { chargeNoticeSchema } from "@shared/schemas/charges";
+import { idSchema } from "@shared/schemas/common";
+import { agentLocationSchema } from "@shared/schemas/locations";
+
+export const ISSUE_STEPS = ["plate", "vehicle", "violation", "evidence"] as const;
+export type IssueStep = (typeof ISSUE_STEPS)[number];
+
+const noticeFields = chargeNoticeSchema.shape;
+
+/** The issue form as it is stored: any field can be incomplete. `chargeFormSchema` validates it. */
+export const chargeDraftSchema = z.object({
+  /** Becomes the id of the charge. */
+  id: idSchema,
+  step: z.enum(ISSUE_STEPS),
+  plate: z.string(),
+  region: z.string(),
+  zoneId: idSchema.nullable(),
+  /** Null for a zone that came with a flag or an observation, until GPS confirms it. */
+  zoneSource: noticeFields.zoneSource,
+  /** The fix that selected the zone. */
+  zoneFix: agentLocationSchema.nullable(),
+  queueItemId: idSchema.nullable(),
+  overrideReason: z.string(),
+  acknowledgedAdvisories: noticeFields.advisories,
+  /** The observation since whose start the officer confirmed that the vehicle has not moved. */
+  confirmedObservationId: idSchema.nullable(),
+  /** The plate for which the fields below were entered. */
+  detailsPlate: z.string(),
+  make: z.string(),
+  model: z.string(),
+  colour: noticeFields.colour.nullable(),
+  bodyType: noticeFields.bodyType,
+  violationCodeId: idSchema.nullable(),
+  notes: z.string(),
+  photos: z.array(chargePhotoSchema.pick({ id: true, takenAt: true })),
+});
+export type ChargeDraft = z.infer<typeof chargeDraftSchema>;
+export type DraftChanges = Partial<Omit<ChargeDraft, "id">>;
+
+/** The officer's decisions apply to one plate in one zone, and are reset when either changes. */
+export const EMPTY_DECISIONS = {
+  overrideReason: "",
+  acknowledgedAdvisories: [],
+  confirmedObservationId: null,
+} satisfies DraftChanges;
+
+export const EMPTY_DETAILS = {
+  detailsPlate: "",
+  make: "",
+  model: "",
+  colour: null,
+  bodyType: "car",
+  violationCodeId: null,
+  notes: "",
+  photos: [],
+} satisfies DraftChanges;
+
+export const EMPTY_ZONE = { zoneId: null, zoneSource: null, zoneFix: null } satisfies DraftChanges;
+
+export function createEmptyDraft(id: string, region: string): ChargeDraft {
+  return {
+    id,
+    step: "plate",
+    plate: "",
+    region,
+    queueItemId: null,
+    ...EMPTY_ZONE,
+    ...EMPTY_DECISIONS,
+    ...EMPTY_DETAILS,
+  };
+}
+
+/** Whether anything has been entered after the plate step. */
+export function hasDetails(draft: ChargeDraft): boolean {
+  const { make, model, colour, bodyType, violationCodeId, notes, photos } = draft;
+  const hasValue = [make, model, colour, violationCodeId, notes].some(Boolean);
+  return hasValue || bodyType !== EMPTY_DETAILS.bodyType || photos.length > 0;
+}
+
+export function hasContent(draft: ChargeDraft): boolean {
+  return draft.plate !== "" || hasDetails(draft);
+}
+
+/** The officer must then say whether the plate was corrected or the vehicle is another one. */
+export function hasDetailsOfOtherPlate(draft: ChargeDraft): boolean {
+  return hasDetails(draft) && draft.detailsPlate !== draft.plate;
+}
+
+export function getPlateChanges(draft: ChargeDraft, plate: string): DraftChanges {
+  return plate === draft.plate ? {} : { plate, ...EMPTY_DECISIONS };
+}
+
+/** `duplicate_charge` is about one violation code, so another code needs a new acknowledgement. */
+export function getViolationChanges(draft: ChargeDraft, violationCodeId: string): DraftChanges {
+  if (violationCodeId === draft.violationCodeId) return {};
+  const acknowledgedAdvisories = draft.acknowledgedAdvisories.filter(
+    (type) => type !== "duplicate_charge",
+  );
+  return { violationCodeId, acknowledgedAdvisories };
+}

@@ -1,0 +1,80 @@
+import { sortBy, unionBy } from "es-toolkit";
+
+import { OBSERVATION_EXPIRY_MINUTES } from "@shared/rules/observation";
+import { MINUTE_MS } from "@shared/rules/time";
+import type { User } from "@shared/schemas/accounts";
+import type { Charge } from "@shared/schemas/charges";
+import type { Observation } from "@shared/schemas/observations";
+import type { ViolationCode } from "@shared/schemas/violationCodes";
+
+import { type OutboxItem, selectPayloads } from "../outbox/outboxItem";
+
+const EXPIRY_MS = OBSERVATION_EXPIRY_MINUTES * MINUTE_MS;
+
+/** An observation with the durations that `ObservationTimer` measured. */
+export interface MeasuredObservation extends Observation {
+  elapsedMs: number;
+  ageMs: number;
+}
+
+export interface ActiveObservation extends MeasuredObservation {
+  violationCode: ViolationCode;
+}
+
+export function getRequiredMs(violationCode: ViolationCode): number {
+  return (violationCode.observationMinutes ?? 0) * MINUTE_MS;
+}
+
+/** Returns how much longer `observation` must last before `violationCode` can be issued. */
+export function getRemainingMs(
+  observation: ActiveObservation,
+  violationCode = observation.violationCode,
+): number {
+  return Math.max(0, getRequiredMs(violationCode) - observation.elapsedMs);
+}
+
+/** Joins the server's observations with those in the outbox, and omits any that was marked gone. */
+export function mergePendingObservations(
+  serverObservations: Observation[],
+  outboxItems: OutboxItem[],
+  user: User,
+): Observation[] {
+  const pendingObservations = selectPayloads(outboxItems, "observation").map((payload) => ({
+    ...payload,
+    agentId: user.id,
+    agentName: user.name,
+    endedAt: null,
+  }));
+  const endedIds = selectPayloads(outboxItems, "observationEnd").map((end) => end.observationId);
+  return unionBy(serverObservations, pendingObservations, ({ id }) => id).filter(
+    ({ id, endedAt }) => endedAt === null && !endedIds.includes(id),
+  );
+}
+
+/** Omits the observations that have expired or that a charge has ended. The next due is first. */
+export function selectActiveObservations(
+  observations: MeasuredObservation[],
+  violationCodes: ViolationCode[],
+  charges: Pick<Charge, "plate" | "issuedAt">[],
+): ActiveObservation[] {
+  const activeObservations = observations.flatMap((observation) => {
+    const violationCode = violationCodes.find(({ id }) => id === observation.violationCodeId);
+    if (!violationCode || observation.ageMs >= getRequiredMs(violationCode) + EXPIRY_MS) return [];
+    const isCharged = charges.some(
+      ({ plate, issuedAt }) => plate === observation.plate && issuedAt >= observation.startedAt,
+    );
+    return isCharged ? [] : [{ ...observation, violationCode }];
+  });
+  return sortBy(activeObservations, [(observation) => getRemainingMs(observation), "startedAt"]);
+}
+
+/** Returns the longest of one vehicle's `observations` that can last as long as the code needs. */
+export function findObservationForCode(
+  observations: ActiveObservation[],
+  violationCode: ViolationCode,
+): ActiveObservation | undefined {
+  return sortBy(observations, ["startedAt"]).find(
+    (observation) =>
+      getRequiredMs(violationCode) < getRequiredMs(observation.violationCode) + EXPIRY_MS,
+  );
+}
