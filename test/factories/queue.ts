@@ -1,0 +1,66 @@
+import { randomUUID } from "node:crypto";
+
+import { FakePushChannel } from "@dev/standIns/FakePushChannel";
+import { createFlags, type NewFlag } from "@server/features/queue/service";
+import { HOUR_MS } from "@shared/rules/time";
+import type { QueueItem, Resolution } from "@shared/schemas/queue";
+
+import { buildQueueItem, getTimestampFromNow, TEST_PLATE } from "./entities";
+import type { TestOperator } from "./testOperator";
+import type { FakeApi } from "../fakes/api/FakeApi";
+import type { FakeServices } from "../fakes/fakeServices";
+
+export function buildResolution(overrides: Partial<Resolution> = {}): Resolution {
+  return { id: randomUUID(), outcome: "gone", resolvedAt: getTimestampFromNow(0), ...overrides };
+}
+
+/** Flags a plate in the officer's zone on the real server. */
+export async function createFlag(
+  { db, zone }: TestOperator,
+  overrides: Partial<NewFlag> = {},
+): Promise<QueueItem> {
+  const flag = { plate: TEST_PLATE, zoneId: zone.id, reason: "Possible overstay", ...overrides };
+  const [item] = await createFlags(db, [flag]);
+  if (!item) throw new Error(`externalId ${flag.externalId} is already stored`);
+  return item;
+}
+
+/** Adds an open item to the fake API. By default, it is older than any sign-in of the test. */
+export function addQueueItem({ data }: FakeApi, overrides: Partial<QueueItem> = {}): QueueItem {
+  const item = buildQueueItem({
+    zoneId: data.zone.id,
+    flaggedAt: getTimestampFromNow(-HOUR_MS),
+    ...overrides,
+  });
+  data.queueItems.push(item);
+  return { ...item };
+}
+
+/** Resolves `item` in the fake API as Sam Okafor, and returns the resolved item. */
+export function resolveAsOtherUser({ data }: FakeApi, item: QueueItem): QueueItem {
+  const resolvedItem: QueueItem = {
+    ...item,
+    status: "resolved",
+    resolutionId: randomUUID(),
+    resolvedBy: randomUUID(),
+    resolvedByName: "Sam Okafor",
+    resolvedAt: getTimestampFromNow(0),
+    outcome: "gone",
+  };
+  data.queueItems = data.queueItems.map((storedItem) =>
+    storedItem.id === item.id ? resolvedItem : storedItem,
+  );
+  return { ...resolvedItem };
+}
+
+export function attachFakePushChannel(services: FakeServices): FakePushChannel {
+  const channel = new FakePushChannel();
+  services.createPushChannel = () => channel;
+  return channel;
+}
+
+/** A time zone in which it is now about noon, so that "today" cannot change during a test. */
+export function getNoonTimeZone(): string {
+  const hoursWest = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursWest < 0 ? "" : "+"}${hoursWest}`;
+}
