@@ -1,5 +1,42 @@
-import type { ReactNode } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { type ReactNode, useEffect, useState } from "react";
+
+import { OpenQueueList } from "@/components/queue/OpenQueueList";
+import { QueueFilters, type QueueView } from "@/components/queue/QueueFilters";
+import { ResolvedQueueList } from "@/components/queue/ResolvedQueueList";
+import { Badge } from "@/components/ui/Badge";
+import { ScreenFrame } from "@/components/ui/Screen";
+import { TabHeader } from "@/components/ui/ScreenHeader";
+import { useSession } from "@/context/SessionContext";
+import { useOpenQueueItems } from "@/hooks/useQueueItems";
+import { useReferenceData } from "@/hooks/useReferenceData";
 
 export default function QueueScreen(): ReactNode {
-  return null;
+  const { queue } = useSession();
+  const isFocused = useIsFocused();
+  const openCount = useOpenQueueItems().length;
+  const [view, setView] = useState<QueueView>("nearest");
+  const [zoneId, setZoneId] = useState<string | null>(null);
+  const zone = useReferenceData().zones.find(({ id }) => id === zoneId);
+
+  useEffect(() => {
+    if (isFocused) void queue.refreshItems();
+  }, [isFocused, queue]);
+
+  const countBadge = <Badge label={`${openCount} open`} tone="warning" />;
+  return (
+    <ScreenFrame header={<TabHeader title="Queue" trailing={openCount > 0 && countBadge} />}>
+      <QueueFilters
+        view={view}
+        onViewChange={setView}
+        zoneId={zone?.id ?? null}
+        onZoneChange={setZoneId}
+      />
+      {view === "resolved" ? (
+        <ResolvedQueueList key={zoneId} zone={zone} />
+      ) : (
+        <OpenQueueList key={`${view}:${zoneId}`} order={view} zone={zone} />
+      )}
+    </ScreenFrame>
+  );
 }

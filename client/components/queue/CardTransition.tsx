@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+
+import { CARD_TRANSITION_MS } from "./useCardTransitions";
+
+const EXIT_OFFSET = 120;
+const EXIT_TIMING = { duration: CARD_TRANSITION_MS };
+
+interface CardTransitionProps {
+  isExiting: boolean;
+  isPressLocked: boolean;
+  children: ReactNode;
+}
+
+/** The style depends only on the props, because the list reuses this view for other items. */
+export function CardTransition({
+  isExiting,
+  isPressLocked,
+  children,
+}: CardTransitionProps): ReactNode {
+  const exitStyle = useAnimatedStyle(() => ({
+    opacity: isExiting ? withTiming(0, EXIT_TIMING) : 1,
+    transform: [{ translateX: isExiting ? withTiming(EXIT_OFFSET, EXIT_TIMING) : 0 }],
+  }));
+
+  return (
+    <Animated.View style={[exitStyle, (isExiting || isPressLocked) && styles.locked]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({ locked: { pointerEvents: "none" } });

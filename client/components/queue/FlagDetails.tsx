@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+
+import { useProfile } from "@/context/SessionContext";
+import { useNow } from "@/hooks/useNow";
+import { useReferenceData } from "@/hooks/useReferenceData";
+import { useVehicleCheck } from "@/hooks/useVehicleCheck";
+import { createDistanceMeasure, formatItemDistance } from "@/lib/queue/queueOrder";
+import { joinDetails } from "@shared/format/text";
+import { formatAge, formatDateTime } from "@shared/format/time";
+import { getCoordinates } from "@shared/rules/geometry";
+import type { QueueItem } from "@shared/schemas/queue";
+
+import { FlagMap } from "./FlagMap";
+import { useFreshPosition } from "./useQueueDistances";
+import { Badge } from "../ui/Badge";
+import { Card } from "../ui/Card";
+import { Row } from "../ui/Layout";
+import { ListRow } from "../ui/ListRow";
+import { PlateBadge } from "../ui/PlateBadge";
+import { VehicleDetails } from "../vehicle/VehicleDetails";
+
+/** The flag, its map, and the vehicle's permits, payments and charges. */
+export function FlagDetails({ item }: { item: QueueItem }): ReactNode {
+  const { plate, zoneId, zoneName, reason, flaggedAt } = item;
+  const { timeZone } = useProfile().operator;
+  const { zones } = useReferenceData();
+  const { check } = useVehicleCheck({ plate, zoneId });
+  const userPosition = useFreshPosition();
+  const nowMs = useNow();
+
+  const measureDistance = createDistanceMeasure(userPosition, zones);
+  const positionText = joinDetails(
+    formatItemDistance(item, measureDistance(item)),
+    !getCoordinates(item) && "No exact position",
+  );
+
+  return (
+    <>
+      <Card>
+        <Row canWrap justify="space-between">
+          <PlateBadge plate={plate} size="large" />
+          {item.status === "open" && (
+            <Badge label={formatAge(flaggedAt, nowMs)} tone="warning" icon="clock" />
+          )}
+        </Row>
+        <ListRow
+          icon="flag"
+          tone="warning"
+          title={reason}
+          subtitle={`Flagged ${formatDateTime(flaggedAt, timeZone)}`}
+        />
+        <ListRow icon="map-pin" title={zoneName} subtitle={positionText || undefined} />
+      </Card>
+      <FlagMap
+        item={item}
+        zone={zones.find(({ id }) => id === zoneId)}
+        userPosition={userPosition}
+      />
+      <VehicleDetails check={check} />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { useServices } from "@/context/RuntimeContext";
+import type { MapMarker } from "@/services/map";
+import { getBounds, getCoordinates } from "@shared/rules/geometry";
+import type { Coordinates } from "@shared/schemas/common";
+import type { QueueItem } from "@shared/schemas/queue";
+import type { Zone } from "@shared/schemas/zones";
+
+import { Card } from "../ui/Card";
+
+interface FlagMapProps {
+  item: QueueItem;
+  zone: Zone | undefined;
+  userPosition: Coordinates | null;
+}
+
+/** Shows the flag in its zone. A flag without a position has no marker. */
+export function FlagMap({ item, zone, userPosition }: FlagMapProps): ReactNode {
+  const { MapView } = useServices();
+  const flagPosition = getCoordinates(item);
+  const bounds = getBounds(zone ? [zone.polygon] : [], flagPosition ? [flagPosition] : []);
+  if (!MapView || !bounds) return null;
+
+  const markers: MapMarker[] = [];
+  if (userPosition) {
+    markers.push({
+      id: "self",
+      position: userPosition,
+      tone: "primary",
+      shape: "self",
+      accessibilityLabel: "Your position",
+    });
+  }
+  if (flagPosition) {
+    markers.push({
+      id: item.id,
+      position: flagPosition,
+      tone: "warning",
+      shape: "badge",
+      label: "!",
+      accessibilityLabel: `Position of ${item.plate}`,
+    });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <MapView
+        initialBounds={bounds}
+        zones={zone && [zone]}
+        markers={markers}
+        isInteractive={false}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { height: 180, padding: 0, overflow: "hidden" } });

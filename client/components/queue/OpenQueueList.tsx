@@ -1,0 +1,70 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { unionBy } from "es-toolkit";
+import { type ReactNode, useRef } from "react";
+import { LayoutAnimation } from "react-native";
+
+import { useSession } from "@/context/SessionContext";
+import { useNow } from "@/hooks/useNow";
+import { useOpenQueueItems } from "@/hooks/useQueueItems";
+import { formatItemDistance, type QueueOrder, sortQueueItems } from "@/lib/queue/queueOrder";
+import { formatAge } from "@shared/format/time";
+import type { QueueItem } from "@shared/schemas/queue";
+import type { Zone } from "@shared/schemas/zones";
+
+import { CardTransition } from "./CardTransition";
+import { QueueCard } from "./QueueCard";
+import { QueueEmptyState } from "./QueueEmptyState";
+import { QueueNotices } from "./QueueNotices";
+import { CARD_TRANSITION_MS, useExitingItems, useIsPressLocked } from "./useCardTransitions";
+import { useQueueDistances } from "./useQueueDistances";
+import { List } from "../ui/List";
+
+interface OpenQueueListProps {
+  order: QueueOrder;
+  /** Undefined lists every zone. */
+  zone: Zone | undefined;
+}
+
+export function OpenQueueList({ order, zone }: OpenQueueListProps): ReactNode {
+  const { syncNow } = useSession();
+  const listRef = useRef<FlashListRef<QueueItem>>(null);
+  const nowMs = useNow();
+  const measureDistance = useQueueDistances();
+  const openItems = useOpenQueueItems();
+  const isPressLocked = useIsPressLocked();
+  const exitingItems = useExitingItems(() => {
+    listRef.current?.prepareForLayoutAnimationRender();
+    LayoutAnimation.configureNext({ duration: CARD_TRANSITION_MS, update: { type: "easeOut" } });
+  });
+
+  const items = unionBy(openItems, exitingItems, ({ id }) => id).filter(
+    ({ zoneId }) => !zone || zoneId === zone.id,
+  );
+
+  return (
+    <List
+      ref={listRef}
+      data={sortQueueItems(items, order, measureDistance)}
+      keyExtractor={({ id }) => id}
+      onRefresh={syncNow}
+      ListHeaderComponent={QueueNotices}
+      ListEmptyComponent={
+        <QueueEmptyState
+          icon="check-circle"
+          tone="success"
+          title="Queue clear"
+          message={`No vehicles are flagged in ${zone?.name ?? "your zones"}.`}
+        />
+      }
+      renderItem={({ item }) => (
+        <CardTransition isExiting={!openItems.includes(item)} isPressLocked={isPressLocked}>
+          <QueueCard
+            item={item}
+            distanceText={formatItemDistance(item, measureDistance(item))}
+            ageText={formatAge(item.flaggedAt, nowMs)}
+          />
+        </CardTransition>
+      )}
+    />
+  );
+}

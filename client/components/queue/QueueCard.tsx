@@ -1,0 +1,83 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { SPACE } from "@/constants/theme";
+import { joinDetails } from "@shared/format/text";
+import type { QueueItem } from "@shared/schemas/queue";
+
+import { useResolveItem } from "./useResolveItem";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { Column, Row } from "../ui/Layout";
+import { PlateBadge } from "../ui/PlateBadge";
+import { SpringPressable } from "../ui/SpringPressable";
+import { Text } from "../ui/Text";
+import { VerdictBadge } from "../vehicle/VerdictBadge";
+
+interface QueueCardProps {
+  item: QueueItem;
+  distanceText: string | null;
+  ageText: string;
+}
+
+/** Memoised, because the list calls `renderItem` for every visible card when one is resolved. */
+export const QueueCard = memo(function QueueCard({
+  item,
+  distanceText,
+  ageText,
+}: QueueCardProps): ReactNode {
+  const navigation = useNavigation();
+  const resolveItem = useResolveItem(item);
+  const { id, plate, zoneId, zoneName, reason } = item;
+
+  return (
+    <Card>
+      <SpringPressable
+        accessibilityHint="Opens the flag"
+        onPress={() => navigation.navigate("QueueItem", { queueItemId: id })}
+        style={styles.summary}
+      >
+        <Row canWrap justify="space-between">
+          <PlateBadge plate={plate} />
+          <VerdictBadge plate={plate} zoneId={zoneId} />
+        </Row>
+        <Column>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {reason}
+          </Text>
+          <Text variant="detail" colour="foregroundMuted">
+            {joinDetails(zoneName, distanceText, ageText)}
+          </Text>
+        </Column>
+      </SpringPressable>
+      <Row canWrap>
+        <Button
+          label="Charge"
+          accessibilityLabel={`Charge ${plate}`}
+          size="small"
+          flexGrow={2}
+          onPress={() => resolveItem("charged")}
+        />
+        <Button
+          label="Gone"
+          accessibilityLabel={`Mark ${plate} as gone`}
+          variant="secondary"
+          size="small"
+          flexGrow={3}
+          onPress={() => resolveItem("gone")}
+        />
+        <Button
+          label="Authorised"
+          accessibilityLabel={`Mark ${plate} as authorised`}
+          variant="secondary"
+          size="small"
+          flexGrow={1}
+          onPress={() => resolveItem("authorised")}
+        />
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ summary: { gap: SPACE.md } });

@@ -1,0 +1,41 @@
+import type { ComponentProps, ReactNode } from "react";
+import { useStore } from "zustand";
+
+import { useSession } from "@/context/SessionContext";
+import { useReferenceData } from "@/hooks/useReferenceData";
+
+import { EmptyState } from "../ui/EmptyState";
+import { ErrorState } from "../ui/ErrorState";
+import { Skeleton } from "../ui/Skeleton";
+
+const CARD_HEIGHT = 176;
+
+/** Shows the given empty state only once the queue is known to have no such items. */
+export function QueueEmptyState(emptyStateProps: ComponentProps<typeof EmptyState>): ReactNode {
+  const { queue } = useSession();
+  const { refreshedAt, refreshError } = useStore(queue);
+  const { zones, hasZoneList } = useReferenceData();
+
+  if (refreshedAt === null && refreshError === null)
+    return <Skeleton height={CARD_HEIGHT} count={3} />;
+  if (refreshedAt === null) {
+    return (
+      <ErrorState
+        title="Couldn't load the queue"
+        error={refreshError}
+        onRetry={queue.refreshItems}
+      />
+    );
+  }
+  if (hasZoneList && zones.length === 0) {
+    return (
+      <EmptyState
+        icon="map"
+        tone="warning"
+        title="No zones assigned – contact your administrator"
+        message="The queue lists the vehicles flagged in your zones."
+      />
+    );
+  }
+  return <EmptyState {...emptyStateProps} />;
+}

@@ -1,0 +1,73 @@
+import { countBy } from "es-toolkit";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACE } from "@/constants/theme";
+import { useOpenQueueItems } from "@/hooks/useQueueItems";
+import { useReferenceData } from "@/hooks/useReferenceData";
+import type { QueueOrder } from "@/lib/queue/queueOrder";
+
+import { Chip, ChipScroller } from "../ui/Chip";
+import { PickerChip } from "../ui/PickerChip";
+import type { PickerOption } from "../ui/PickerSheet";
+
+export type QueueView = QueueOrder | "resolved";
+
+interface QueueFiltersProps {
+  view: QueueView;
+  onViewChange: (view: QueueView) => void;
+  /** Null selects every zone. */
+  zoneId: string | null;
+  onZoneChange: (zoneId: string | null) => void;
+}
+
+export function QueueFilters({
+  view,
+  onViewChange,
+  zoneId,
+  onZoneChange,
+}: QueueFiltersProps): ReactNode {
+  const { zones } = useReferenceData();
+  const openItems = useOpenQueueItems();
+  const countsByZoneId = countBy(openItems, (item) => item.zoneId);
+  const zoneOptions: PickerOption<string | null>[] = [
+    { value: null, label: "All zones", detail: `${openItems.length} open` },
+    ...zones.map(({ id, name }) => ({
+      value: id,
+      label: name,
+      detail: `${countsByZoneId[id] ?? 0} open`,
+    })),
+  ];
+
+  return (
+    <View style={styles.container}>
+      <ChipScroller>
+        <Chip
+          label="Nearest"
+          isSelected={view === "nearest"}
+          onPress={() => onViewChange("nearest")}
+        />
+        <Chip
+          label="Oldest"
+          isSelected={view === "oldest"}
+          onPress={() => onViewChange("oldest")}
+        />
+        <PickerChip
+          title="Zone"
+          options={zoneOptions}
+          selectedValue={zoneId}
+          isSelected={zoneId !== null}
+          onSelect={onZoneChange}
+        />
+        <Chip
+          label="Done"
+          accessibilityLabel="Done today"
+          isSelected={view === "resolved"}
+          onPress={() => onViewChange("resolved")}
+        />
+      </ChipScroller>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { paddingHorizontal: SPACE.lg } });

@@ -1,0 +1,62 @@
+import { differenceBy } from "es-toolkit";
+import { useEffect, useEffectEvent, useState } from "react";
+
+import { useSession } from "@/context/SessionContext";
+import type { QueueState } from "@/stores/queueStore";
+import type { QueueItem } from "@shared/schemas/queue";
+
+export const CARD_TRANSITION_MS = 220;
+/** Covers one card's exit and the next card's move into its position. */
+export const PRESS_LOCK_MS = 3 * CARD_TRANSITION_MS;
+
+/** Returns the items that have just left the queue, for as long as their cards animate out. */
+export function useExitingItems(onBeforeRemoval: () => void): QueueItem[] {
+  const { queue, services } = useSession();
+  const [exitingItems, setExitingItems] = useState<QueueItem[]>([]);
+
+  const removeExitingItems = useEffectEvent(() => {
+    onBeforeRemoval();
+    setExitingItems([]);
+  });
+
+  useEffect(
+    () =>
+      queue.subscribe((state, previousState) => {
+        const removedItems = differenceBy(previousState.openItems, state.openItems, ({ id }) => id);
+        if (removedItems.length > 0) setExitingItems(removedItems);
+      }),
+    [queue],
+  );
+
+  useEffect(() => {
+    if (exitingItems.length === 0) return;
+    return services.deviceClock.startTimer(() => removeExitingItems(), CARD_TRANSITION_MS);
+  }, [exitingItems, services]);
+
+  return exitingItems;
+}
+
+/** True just after the user resolves or undoes, when a second tap would land on another card. */
+export function useIsPressLocked(): boolean {
+  const { queue, services, userId } = useSession();
+  const [isLocked, setIsLocked] = useState(false);
+
+  useEffect(() => {
+    const countOwnResolutions = ({ resolvedItems }: QueueState): number =>
+      resolvedItems.filter(({ resolvedBy }) => resolvedBy === userId).length;
+
+    let cancelTimer: (() => void) | undefined;
+    const unsubscribe = queue.subscribe((state, previousState) => {
+      if (countOwnResolutions(state) === countOwnResolutions(previousState)) return;
+      setIsLocked(true);
+      cancelTimer?.();
+      cancelTimer = services.deviceClock.startTimer(() => setIsLocked(false), PRESS_LOCK_MS);
+    });
+    return () => {
+      unsubscribe();
+      cancelTimer?.();
+    };
+  }, [queue, services, userId]);
+
+  return isLocked;
+}

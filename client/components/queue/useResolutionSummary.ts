@@ -1,0 +1,34 @@
+import { useStore } from "zustand";
+
+import { useProfile, useSession } from "@/context/SessionContext";
+import { useToday } from "@/hooks/useToday";
+import { joinDetails } from "@shared/format/text";
+import { formatDateTime, formatTime } from "@shared/format/time";
+import { getLocalDay } from "@shared/rules/time";
+import type { QueueItem } from "@shared/schemas/queue";
+
+/** `By Sam Okafor · 11:42`, or `By you · 11:42 · Waiting to sync` */
+export function useResolutionSummary({
+  resolutionId,
+  resolvedBy,
+  resolvedByName,
+  resolvedAt,
+}: QueueItem): string {
+  const {
+    user,
+    operator: { timeZone },
+  } = useProfile();
+  const today = useToday();
+  const isUnsynced = useStore(useSession().outbox, ({ items }) =>
+    items.some(({ id }) => id === resolutionId),
+  );
+
+  const name = resolvedBy === user.id ? "you" : resolvedByName;
+  const isToday = resolvedAt !== null && getLocalDay(resolvedAt, timeZone) === today;
+  const formatResolvedAt = isToday ? formatTime : formatDateTime;
+  return joinDetails(
+    name && `By ${name}`,
+    resolvedAt && formatResolvedAt(resolvedAt, timeZone),
+    isUnsynced && "Waiting to sync",
+  );
+}

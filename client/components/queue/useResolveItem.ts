@@ -1,0 +1,27 @@
+import { useSession } from "@/context/SessionContext";
+import { useAction } from "@/hooks/useAction";
+import { useStartCharge } from "@/hooks/useStartCharge";
+import type { OneTapOutcome } from "@/stores/queueStore";
+import type { QueueItem, QueueOutcome } from "@shared/schemas/queue";
+
+import { playSuccessHaptic } from "../ui/haptics";
+
+/** Returns the handler of an outcome. "charged" only opens the issue flow, which resolves `item`. */
+export function useResolveItem(
+  item: QueueItem,
+  onResolved?: () => void,
+): (outcome: QueueOutcome) => void {
+  const { queue } = useSession();
+  const startCharge = useStartCharge();
+
+  const [resolveNow] = useAction(async (outcome: OneTapOutcome) => {
+    await queue.resolveItem(item, outcome);
+    playSuccessHaptic();
+    onResolved?.();
+  }, `Couldn't save that. ${item.plate} is still in the queue.`);
+
+  return (outcome) => {
+    if (outcome !== "charged") return resolveNow(outcome);
+    startCharge({ plate: item.plate, zoneId: item.zoneId, queueItemId: item.id });
+  };
+}

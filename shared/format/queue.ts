@@ -1,0 +1,7 @@
+import type { QueueOutcome } from "../schemas/queue";
+
+export const QUEUE_OUTCOME_LABELS: Record<QueueOutcome, string> = {
+  charged: "Charged",
+  gone: "Vehicle gone",
+  authorised: "Authorised",
+};
