@@ -5,6 +5,7 @@ CREATE TYPE "public"."audience" AS ENUM('phone', 'console');--> statement-breakp
 CREATE TYPE "public"."dispute_status" AS ENUM('open', 'upheld', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."review_reason" AS ENUM('late_authorisation', 'override', 'duplicate_charge', 'amount_mismatch', 'zone_unassigned', 'void_request');--> statement-breakpoint
 CREATE TYPE "public"."review_status" AS ENUM('open', 'confirmed', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."ingest_entity" AS ENUM('payment_session', 'permit', 'flag', 'dispute');--> statement-breakpoint
 CREATE TYPE "public"."queue_outcome" AS ENUM('charged', 'gone', 'authorised');--> statement-breakpoint
 CREATE TYPE "public"."queue_status" AS ENUM('open', 'resolved');--> statement-breakpoint
 CREATE TABLE "users" (
@@ -322,6 +323,14 @@ CREATE TABLE "diagnostic_reports" (
 	"received_at" timestamp (3) with time zone DEFAULT date_trunc('milliseconds', now()) NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ingest_receipts" (
+	"operator_id" uuid NOT NULL,
+	"entity" "ingest_entity" NOT NULL,
+	"external_id" text NOT NULL,
+	"payload_hash" text NOT NULL,
+	CONSTRAINT "ingest_receipts_operator_id_entity_external_id_pk" PRIMARY KEY("operator_id","entity","external_id")
+);
+--> statement-breakpoint
 CREATE TABLE "observations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"operator_id" uuid NOT NULL,
@@ -421,6 +430,7 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_operator_id_operators_id_fk" FOREI
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_operator_id_users_id_operator_id_fk" FOREIGN KEY ("user_id","operator_id") REFERENCES "public"."users"("id","operator_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diagnostic_reports" ADD CONSTRAINT "diagnostic_reports_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ingest_receipts" ADD CONSTRAINT "ingest_receipts_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "observations" ADD CONSTRAINT "observations_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "observations" ADD CONSTRAINT "observations_agent_id_operator_id_users_id_operator_id_fk" FOREIGN KEY ("agent_id","operator_id") REFERENCES "public"."users"("id","operator_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "observations" ADD CONSTRAINT "observations_zone_id_operator_id_zones_id_operator_id_fk" FOREIGN KEY ("zone_id","operator_id") REFERENCES "public"."zones"("id","operator_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

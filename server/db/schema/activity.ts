@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 import { check, index, pgEnum, pgTable, primaryKey, real, text, uuid } from "drizzle-orm/pg-core";
 
-import { SHIFT_EVENT_TYPES } from "@shared/schemas/shifts";
+import { ACTIVITY_TYPES } from "@shared/schemas/timeline";
 
 import { users } from "./accounts";
 import { zones } from "./cachedLists";
@@ -14,13 +14,7 @@ import {
 } from "./columns";
 import { operatorRowColumns } from "./operators";
 
-export const activityTypeEnum = pgEnum("activity_type", [
-  ...SHIFT_EVENT_TYPES,
-  "pin",
-  "charge",
-  "print",
-  "resolve",
-]);
+export const activityTypeEnum = pgEnum("activity_type", ACTIVITY_TYPES);
 
 export const activityEvents = pgTable(
   "activity_events",
@@ -39,7 +33,7 @@ export const activityEvents = pgTable(
     createOperatorForeignKey(table, table.agentId, users),
     index("activity_events_agent_index").on(table.agentId, table.at),
     index("activity_events_shift_index")
-      .on(table.agentId, table.at)
+      .on(table.agentId, table.at, table.receivedAt)
       .where(sql`${table.type} in ('shift_start', 'shift_end')`),
   ],
 );

@@ -1,3 +1,10 @@
-import type { Route } from "../../http/defineRoute";
+import { createLocationsEndpoint } from "@shared/schemas/locations";
 
-export const locationRoutes: Route[] = [];
+import { storeFixes } from "./queries";
+import { defineRoute } from "../../http/defineRoute";
+
+export const locationRoutes = [
+  defineRoute(createLocationsEndpoint, async ({ db, principal, body }) => ({
+    queueItems: await storeFixes(db, principal.userId, body.locations),
+  })),
+];

@@ -1,0 +1,67 @@
+import { round, sumBy } from "es-toolkit";
+
+import { findPositionAt, getElapsedMs, splitRoute } from "@shared/rules/agentRoute";
+import { getCoordinates } from "@shared/rules/geometry";
+import type { TimeRange } from "@shared/rules/time";
+import type { Coordinates } from "@shared/schemas/common";
+import type { AgentLocation } from "@shared/schemas/locations";
+import type { Timeline, TimelineEvent } from "@shared/schemas/timeline";
+
+import { type AgentRecord, getDutyPeriods } from "./dutyPeriods";
+import { getEventTotals, getHourlyActivity } from "./eventMetrics";
+import { findGaps, getRouteDistanceM, getZoneTimes } from "./routeMetrics";
+import { createZoneLocator, type FindZoneName, type ZoneArea } from "./zoneLocator";
+
+/** About 0.1 m. Further digits are noise, which does not compress. */
+const COORDINATE_DIGIT_COUNT = 6;
+
+interface DayRecords {
+  /** In time order. */
+  events: TimelineEvent[];
+  /** In time order. */
+  fixes: AgentLocation[];
+  /** The records before and after the day that `getDutyPeriods` requires. */
+  adjacentRecords: AgentRecord[];
+  zones: ZoneArea[];
+}
+
+function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
+  return { lat: round(lat, COORDINATE_DIGIT_COUNT), lng: round(lng, COORDINATE_DIGIT_COUNT) };
+}
+
+function roundFix(fix: AgentLocation): AgentLocation {
+  return { ...roundCoordinates(fix), accuracyM: Math.round(fix.accuracyM), at: fix.at };
+}
+
+function locateEvent(
+  event: TimelineEvent,
+  segments: AgentLocation[][],
+  findZoneName: FindZoneName,
+): TimelineEvent {
+  const position = getCoordinates(event) ?? findPositionAt(segments, event.at);
+  if (!position) return event;
+  const zoneName = event.zoneName ?? findZoneName(position);
+  return { ...event, ...roundCoordinates(position), zoneName };
+}
+
+export function buildTimeline(records: DayRecords, day: TimeRange, nowMs: number): Timeline {
+  const { events, fixes, adjacentRecords, zones } = records;
+  const findZoneName = createZoneLocator(zones);
+  const dutyPeriods = getDutyPeriods([...adjacentRecords, ...events, ...fixes], day, nowMs);
+  const segments = splitRoute(fixes.map(roundFix), dutyPeriods);
+  const route = segments.flat();
+
+  return {
+    events: events.map((event) => locateEvent(event, segments, findZoneName)),
+    route,
+    dutyPeriods,
+    gaps: findGaps(route, dutyPeriods, findZoneName),
+    summary: {
+      ...getEventTotals(events),
+      onDutyMs: sumBy(dutyPeriods, ({ start, end }) => getElapsedMs(start, end)),
+      distanceM: getRouteDistanceM(segments),
+      zoneTimes: getZoneTimes(segments, findZoneName),
+      hours: getHourlyActivity(events, dutyPeriods, day),
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import { and, eq, lte, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+
+import {
+  activityEvents,
+  chargePrints,
+  charges,
+  queueItems,
+  reviews,
+  sweepPins,
+  zones,
+} from "../../db/schema";
+
+function buildJsonObject(fields: Record<string, SQLWrapper>): SQL {
+  const pairs = Object.entries(fields).map(([key, field]) => sql`${sql.raw(`'${key}'`)}, ${field}`);
+  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+}
+
+const pinJson = buildJsonObject({ lat: sweepPins.lat, lng: sweepPins.lng, zoneName: zones.name });
+
+const isOpenReview = and(eq(reviews.chargeId, charges.id), eq(reviews.status, "open"));
+const chargeJson = buildJsonObject({
+  chargeId: charges.id,
+  lat: charges.lat,
+  lng: charges.lng,
+  zoneName: charges.zoneName,
+  plate: charges.plate,
+  violationCode: charges.violationCode,
+  violationDescription: charges.violationDescription,
+  amountMinor: charges.amountMinor,
+  currency: charges.currency,
+  status: charges.status,
+  overrideReason: charges.overrideReason,
+  isUnderReview: sql`exists (select from ${reviews} where ${isOpenReview})`,
+});
+
+const countedPrints = alias(chargePrints, "counted_prints");
+const isSameOrEarlierPrint = and(
+  eq(countedPrints.chargeId, chargePrints.chargeId),
+  lte(countedPrints.printedAt, chargePrints.printedAt),
+);
+const printJson = buildJsonObject({
+  chargeId: charges.id,
+  plate: charges.plate,
+  printNumber: sql`(select count(*) from ${chargePrints} ${countedPrints} where ${isSameOrEarlierPrint})`,
+});
+
+const resolutionJson = buildJsonObject({
+  chargeId: queueItems.chargeId,
+  zoneName: zones.name,
+  plate: queueItems.plate,
+  reason: queueItems.reason,
+  flaggedAt: queueItems.flaggedAt,
+  outcome: queueItems.outcome,
+});
+
+/** The fields that a `TimelineEvent` has for its type, from one primary key lookup of `refId`. */
+export const eventDetails = sql`case ${activityEvents.type}
+  when 'pin' then (
+    select ${pinJson} from ${sweepPins} join ${zones} on ${zones.id} = ${sweepPins.zoneId}
+    where ${sweepPins.id} = ${activityEvents.refId})
+  when 'charge' then (
+    select ${chargeJson} from ${charges} where ${charges.id} = ${activityEvents.refId})
+  when 'print' then (
+    select ${printJson} from ${chargePrints} join ${charges} on ${charges.id} = ${chargePrints.chargeId}
+    where ${chargePrints.id} = ${activityEvents.refId})
+  when 'resolve' then (
+    select ${resolutionJson} from ${queueItems} join ${zones} on ${zones.id} = ${queueItems.zoneId}
+    where ${queueItems.id} = ${activityEvents.refId})
+  end`;

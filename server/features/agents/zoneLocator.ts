@@ -1,0 +1,26 @@
+import { findZonesContainingPoint, getBounds } from "@shared/rules/geometry";
+import type { Coordinates } from "@shared/schemas/common";
+import type { Zone } from "@shared/schemas/zones";
+
+export type ZoneArea = Pick<Zone, "name" | "polygon">;
+
+/** Returns the name of the smallest zone that contains `position`, or null. */
+export type FindZoneName = (position: Coordinates | null) => string | null;
+
+/** Compares bounding boxes first, because one request locates thousands of fixes. */
+export function createZoneLocator(zones: ZoneArea[]): FindZoneName {
+  const boundedZones = zones.flatMap((zone) => {
+    const bounds = getBounds([zone.polygon]);
+    return bounds ? [{ ...zone, bounds }] : [];
+  });
+
+  return (position) => {
+    if (!position) return null;
+    const { lat, lng } = position;
+    const candidates = boundedZones.filter(
+      ({ bounds: [west, south, east, north] }) =>
+        lng >= west && lng <= east && lat >= south && lat <= north,
+    );
+    return findZonesContainingPoint(candidates, position)[0]?.name ?? null;
+  };
+}

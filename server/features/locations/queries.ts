@@ -1,0 +1,43 @@
+import { sql } from "drizzle-orm";
+
+import type { AgentLocation } from "@shared/schemas/locations";
+import type { QueueItem } from "@shared/schemas/queue";
+
+import { LATEST_VALID_TIME, selectLastShiftEvent } from "./shiftState";
+import { agentLocations } from "../../db/schema";
+import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { defineStatement } from "../../db/statements";
+import { openQueueItemsJson } from "../queue/queries";
+
+const agentIdParameter = sql`${sql.placeholder("agentId")}::uuid`;
+
+/** One statement, because every agent on duty calls it at least twice a minute. */
+const insertFixesAndSelectOpenItems = defineStatement<{ queueItems: QueueItem[] }>(
+  "insert_fixes_and_select_open_items",
+  sql`with inserted_fixes as (
+      insert into ${agentLocations} (operator_id, agent_id, at, lat, lng, accuracy_m)
+      select ${sql.placeholder("scopeOperatorId")}::uuid, ${agentIdParameter},
+        fix.at, fix.lat, fix.lng, fix."accuracyM"
+      from json_to_recordset(${sql.placeholder("fixesJson")})
+        as fix(at timestamptz, lat double precision, lng double precision, "accuracyM" numeric(8, 1))
+      join lateral ${selectLastShiftEvent(agentIdParameter, sql`fix.at`)} shift_event
+        on shift_event.type = 'shift_start'
+      where fix.at <= ${LATEST_VALID_TIME} and (fix.lat, fix.lng) <> (0, 0)
+      on conflict do nothing
+    )
+    select ${openQueueItemsJson} as "queueItems"`,
+);
+
+/**
+ * Stores `fixes`, and returns the open queue items in scope. A fix that is already stored, in the
+ * future, at (0, 0) or outside a shift is discarded.
+ */
+export async function storeFixes(
+  db: ScopedDatabase,
+  agentId: string,
+  fixes: AgentLocation[],
+): Promise<QueueItem[]> {
+  const fixesJson = JSON.stringify(fixes);
+  const [row] = await db.execute(insertFixesAndSelectOpenItems, { agentId, fixesJson });
+  return row?.queueItems ?? [];
+}

@@ -1,0 +1,97 @@
+import { DAY_MS, HOUR_MS } from "@shared/rules/time";
+import { createLocationsEndpoint, MAX_LOCATION_BATCH_SIZE } from "@shared/schemas/locations";
+import { buildFix, buildFixes, getTimestampAt, insertShift } from "@test/factories/activity";
+import { getTimestampFromNow } from "@test/factories/entities";
+import { createTestOperator } from "@test/factories/testOperator";
+import { setUpTestServer } from "@test/support/setUpTestServer";
+
+import { agentLocations, queueItems } from "../../db/schema";
+
+const server = setUpTestServer();
+
+function postFixes(user, locations) {
+  return user.callEndpoint(createLocationsEndpoint, { body: { locations } });
+}
+
+function listStoredFixes(db) {
+  const { lat, lng, accuracyM, at } = agentLocations;
+  return db.select({ lat, lng, accuracyM, at }, agentLocations);
+}
+
+async function createOperatorOnDuty() {
+  const operator = await createTestOperator(server);
+  await insertShift(operator.db, operator.officer.id, getTimestampFromNow(-HOUR_MS));
+  return operator;
+}
+
+describe("POST /locations", () => {
+  it("stores a fix once when its batch is sent twice", async () => {
+    const { officer, db } = await createOperatorOnDuty();
+    const fix = buildFix(getTimestampFromNow(0));
+
+    await Promise.all([postFixes(officer, [fix]), postFixes(officer, [fix])]);
+
+    expect(await listStoredFixes(db)).toEqual([fix]);
+  });
+
+  it.each([
+    ["dated tomorrow", () => buildFix(getTimestampFromNow(DAY_MS))],
+    ["at (0, 0)", () => buildFix(getTimestampFromNow(-1000), { lat: 0, lng: 0 })],
+    ["from before the shift", () => buildFix(getTimestampFromNow(-2 * HOUR_MS))],
+  ])("discards a fix %s and stores the rest of the batch", async (_case, buildInvalidFix) => {
+    const { officer, db } = await createOperatorOnDuty();
+    const validFix = buildFix(getTimestampFromNow(0), { lng: 0 });
+
+    await postFixes(officer, [buildInvalidFix(), validFix]);
+
+    expect(await listStoredFixes(db)).toEqual([validFix]);
+  });
+
+  it("stores the late fixes of an ended shift, up to its end", async () => {
+    const { officer, db } = await createTestOperator(server);
+    await insertShift(db, officer.id, getTimestampAt("08:00"), getTimestampAt("16:00"));
+    const onDutyFix = buildFix(getTimestampAt("15:59"));
+
+    await postFixes(officer, [onDutyFix, buildFix(getTimestampAt("16:01"))]);
+
+    expect(await listStoredFixes(db)).toEqual([onDutyFix]);
+  });
+
+  it("discards a supervisor's fix during another agent's shift", async () => {
+    const { supervisor, db } = await createOperatorOnDuty();
+
+    await postFixes(supervisor, [buildFix(getTimestampFromNow(0))]);
+
+    expect(await listStoredFixes(db)).toEqual([]);
+  });
+
+  it("accepts a full batch", async () => {
+    const { officer, db } = await createTestOperator(server);
+    await insertShift(db, officer.id, getTimestampAt("08:00"));
+    const fixes = buildFixes(getTimestampAt("08:00"), getTimestampAt("20:00"), 70);
+
+    await postFixes(officer, fixes.slice(0, MAX_LOCATION_BATCH_SIZE));
+
+    expect(await listStoredFixes(db)).toHaveLength(MAX_LOCATION_BATCH_SIZE);
+  });
+
+  it("returns the open flags in the officer's zones", async () => {
+    const { officer, zone, otherZone, db } = await createTestOperator(server);
+    await db.insert(queueItems, [
+      { plate: "YE19KPD", zoneId: zone.id, reason: "Overstay" },
+      { plate: "RV22OLM", zoneId: otherZone.id, reason: "Overstay" },
+    ]);
+
+    const response = await postFixes(officer, []);
+
+    expect(response.body.queueItems).toMatchObject([{ plate: "YE19KPD" }]);
+  });
+
+  it("returns 400 for a latitude out of range", async () => {
+    const { officer } = await createOperatorOnDuty();
+
+    const response = await postFixes(officer, [buildFix(getTimestampFromNow(0), { lat: 91 })]);
+
+    expect(response.status).toBe(400);
+  });
+});

@@ -1,0 +1,118 @@
+import { z } from "zod";
+
+import { chargeSchema } from "./charges";
+import {
+  daySchema,
+  idParamsSchema,
+  idSchema,
+  nullableCoordinateFields,
+  plateSchema,
+  timestampSchema,
+} from "./common";
+import { defineEndpoint } from "./endpoint";
+import { agentLocationSchema } from "./locations";
+import { QUEUE_OUTCOMES, queueItemSchema } from "./queue";
+import { SHIFT_EVENT_TYPES } from "./shifts";
+
+export const ACTIVITY_TYPES = [...SHIFT_EVENT_TYPES, "pin", "charge", "print", "resolve"] as const;
+export type ActivityType = (typeof ACTIVITY_TYPES)[number];
+
+const eventFields = {
+  id: idSchema,
+  agentId: idSchema,
+  /** The id of the pin, the charge, the print or the queue item. Null for a shift event. */
+  refId: idSchema.nullable(),
+  at: timestampSchema,
+  receivedAt: timestampSchema,
+  /** The position that a pin or a charge recorded, or else the position on the route at `at`. */
+  ...nullableCoordinateFields,
+  zoneName: z.string().nullable(),
+};
+
+const timelineEventSchema = z.discriminatedUnion("type", [
+  z.object({ ...eventFields, type: z.enum([...SHIFT_EVENT_TYPES, "pin"]) }),
+  chargeSchema
+    .pick({
+      plate: true,
+      violationCode: true,
+      violationDescription: true,
+      amountMinor: true,
+      currency: true,
+      status: true,
+      overrideReason: true,
+    })
+    .extend({
+      ...eventFields,
+      type: z.literal("charge"),
+      chargeId: idSchema,
+      isUnderReview: z.boolean(),
+    }),
+  z.object({
+    ...eventFields,
+    type: z.literal("print"),
+    chargeId: idSchema,
+    plate: plateSchema,
+    /** 1 for the first print of the charge. */
+    printNumber: z.int(),
+  }),
+  queueItemSchema
+    .pick({ plate: true, reason: true, flaggedAt: true, chargeId: true })
+    .extend({ ...eventFields, type: z.literal("resolve"), outcome: z.enum(QUEUE_OUTCOMES) }),
+]);
+export type TimelineEvent = z.infer<typeof timelineEventSchema>;
+
+const timeRangeSchema = z.object({ start: timestampSchema, end: timestampSchema });
+
+/** The part of a shift that falls on the day. */
+const dutyPeriodSchema = timeRangeSchema.extend({
+  /**
+   * What `end` is: the end event (`ended`), midnight (`overnight`), or the last record of a shift
+   * that is still running (`ongoing`) or was never ended (`abandoned`).
+   */
+  status: z.enum(["ended", "overnight", "ongoing", "abandoned"]),
+});
+export type DutyPeriod = z.infer<typeof dutyPeriodSchema>;
+
+/** Time on duty without a location. The position and the zone are those of the fix before it. */
+const locationGapSchema = timeRangeSchema.extend({
+  ...nullableCoordinateFields,
+  zoneName: z.string().nullable(),
+});
+export type LocationGap = z.infer<typeof locationGapSchema>;
+
+const daySummarySchema = z.object({
+  onDutyMs: z.int(),
+  chargeCount: z.int(),
+  /** Cancelled charges add nothing. */
+  chargeAmountMinor: z.int(),
+  resolutionCount: z.int(),
+  /** The median time from a flag to its resolution. */
+  medianResponseMs: z.int().nullable(),
+  pinCount: z.int(),
+  printCount: z.int(),
+  distanceM: z.int(),
+  /** Longest first. A null `zoneName` is the time outside every zone. */
+  zoneTimes: z.array(z.object({ zoneName: z.string().nullable(), durationMs: z.int() })),
+  /** The charges, resolutions and pins of each hour, from the first active hour to the last. */
+  hours: z.array(timeRangeSchema.extend({ actionCount: z.int() })),
+});
+export type DaySummary = z.infer<typeof daySummarySchema>;
+
+const timelineSchema = z.object({
+  events: z.array(timelineEventSchema),
+  route: z.array(agentLocationSchema),
+  dutyPeriods: z.array(dutyPeriodSchema),
+  gaps: z.array(locationGapSchema),
+  summary: daySummarySchema,
+});
+export type Timeline = z.infer<typeof timelineSchema>;
+
+export const getTimelineEndpoint = defineEndpoint({
+  method: "get",
+  path: "/agents/:id/timeline",
+  summary: "Get an agent's events, route and totals for one of the operator's days",
+  access: "supervisor",
+  params: idParamsSchema,
+  query: z.object({ day: daySchema }),
+  response: timelineSchema,
+});

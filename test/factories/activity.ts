@@ -1,0 +1,128 @@
+import { randomUUID } from "node:crypto";
+
+import { range } from "es-toolkit";
+
+import { activityEvents } from "@server/db/schema";
+import type { ScopedDatabase } from "@server/db/ScopedDatabase";
+import { buildTimeline } from "@server/features/agents/buildTimeline";
+import { getDayRange, MINUTE_MS, toTimestamp } from "@shared/rules/time";
+import type { Agent, AgentActivity, LiveAgent } from "@shared/schemas/agents";
+import type { Coordinates } from "@shared/schemas/common";
+import type { AgentLocation } from "@shared/schemas/locations";
+import type { ActivityType, Timeline, TimelineEvent } from "@shared/schemas/timeline";
+
+import { buildZone, getTimestampFromNow, TEST_PLATE, ZONE_CENTRE } from "./entities";
+
+/** A past day on which Europe/London, the test operator's time zone, equals UTC. */
+export const TEST_DAY = "2026-01-15";
+export const TEST_DAY_RANGE = getDayRange(TEST_DAY, "UTC");
+
+const METRES_PER_DEGREE = 111_195;
+
+/** `10:40` becomes that time in UTC on `day`. */
+export function getTimestampAt(time: string, day = TEST_DAY): string {
+  return toTimestamp(`${day}T${time}Z`);
+}
+
+/** A time zone in which it is now between 12:00 and 13:00, so that "today" cannot change. */
+export function getMiddayTimeZone(): string {
+  const offsetHours = new Date().getUTCHours() - 12;
+  return `Etc/GMT${offsetHours < 0 ? "" : "+"}${offsetHours}`;
+}
+
+/** The test zone ends 222 m north of its centre. */
+export function getPositionNorth(metres: number): Coordinates {
+  return { lat: ZONE_CENTRE.lat + metres / METRES_PER_DEGREE, lng: ZONE_CENTRE.lng };
+}
+
+export function buildFix(at: string, overrides: Partial<AgentLocation> = {}): AgentLocation {
+  return { ...ZONE_CENTRE, accuracyM: 6, at, ...overrides };
+}
+
+/** One fix a minute from `start` to `end`, moving north from the zone's centre. */
+export function buildFixes(start: string, end: string, metresPerMinute = 0): AgentLocation[] {
+  return range(Date.parse(start), Date.parse(end) + 1, MINUTE_MS).map((atMs, index) =>
+    buildFix(toTimestamp(atMs), getPositionNorth(index * metresPerMinute)),
+  );
+}
+
+export function buildEvent(type: ActivityType, at: string, overrides: object = {}): TimelineEvent {
+  const chargeFields = { chargeId: randomUUID(), plate: TEST_PLATE };
+  const detailsByType: Partial<Record<ActivityType, object>> = {
+    pin: ZONE_CENTRE,
+    charge: {
+      ...ZONE_CENTRE,
+      ...chargeFields,
+      violationCode: "05",
+      violationDescription: "Paid time expired",
+      amountMinor: 7000,
+      currency: "GBP",
+      status: "issued",
+      overrideReason: null,
+      isUnderReview: false,
+    },
+    print: { ...chargeFields, printNumber: 1 },
+    resolve: {
+      plate: TEST_PLATE,
+      chargeId: null,
+      reason: "Overstay",
+      flaggedAt: at,
+      outcome: "gone",
+    },
+  };
+  return {
+    id: randomUUID(),
+    agentId: randomUUID(),
+    refId: null,
+    type,
+    at,
+    receivedAt: at,
+    lat: null,
+    lng: null,
+    zoneName: null,
+    ...detailsByType[type],
+    ...overrides,
+  } as TimelineEvent;
+}
+
+/** The server's response for `events` and `fixes` on `TEST_DAY`, in the test zone. */
+export function buildTestTimeline(events: TimelineEvent[], fixes: AgentLocation[] = []): Timeline {
+  const records = { events, fixes, adjacentRecords: [], zones: [buildZone()] };
+  return buildTimeline(records, TEST_DAY_RANGE, Date.now());
+}
+
+function buildAgentActivity(): AgentActivity {
+  return {
+    name: "Tom Reilly",
+    lastActivityType: null,
+    lastActivityAt: null,
+    today: { chargeCount: 0, resolutionCount: 0, pinCount: 0 },
+  };
+}
+
+export function buildAgent(overrides: Partial<Agent> = {}): Agent {
+  return { ...buildAgentActivity(), id: randomUUID(), role: "officer", active: true, ...overrides };
+}
+
+export function buildLiveAgent(overrides: Partial<LiveAgent> = {}): LiveAgent {
+  return {
+    ...buildAgentActivity(),
+    ...buildFix(getTimestampFromNow(0)),
+    agentId: randomUUID(),
+    onDuty: true,
+    shiftStartedAt: getTimestampFromNow(0),
+    zoneName: "Market Square",
+    ...overrides,
+  };
+}
+
+/** Inserts the events of a shift, which is open unless `endedAt` is given. */
+export async function insertShift(
+  db: ScopedDatabase,
+  agentId: string,
+  startedAt: string,
+  endedAt?: string,
+): Promise<void> {
+  await db.insert(activityEvents, { agentId, type: "shift_start", at: startedAt });
+  if (endedAt) await db.insert(activityEvents, { agentId, type: "shift_end", at: endedAt });
+}
