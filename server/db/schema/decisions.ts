@@ -59,7 +59,6 @@ export const disputes = pgTable(
     ...operatorRowColumns,
     ...decisionColumns,
     chargeId: uuid().notNull().unique("disputes_charge_key"),
-    motoristEmail: text(),
     status: disputeStatusEnum().notNull().default("open"),
     submittedAt: isoTimestamp().notNull().default(CURRENT_TIME),
   },
@@ -80,13 +79,13 @@ export const disputeStatements = pgTable(
   {
     ...operatorRowColumns,
     disputeId: uuid().notNull(),
-    externalId: text(),
     statement: text().notNull(),
+    /** Kept per statement, so that nobody who scans the ticket can replace the motorist's address. */
+    motoristEmail: text(),
     submittedAt: isoTimestamp().notNull().default(CURRENT_TIME),
   },
   (table) => [
     createOperatorForeignKey(table, table.disputeId, disputes),
-    unique("dispute_statements_external_key").on(table.operatorId, table.externalId),
     index("dispute_statements_dispute_index").on(table.disputeId, table.submittedAt),
   ],
 );

@@ -15,14 +15,19 @@ import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { HttpError } from "../../http/HttpError";
 import type { UserPrincipal } from "../auth/principals";
 
-export type ChargeRow = typeof charges.$inferSelect;
+type ChargeRow = typeof charges.$inferSelect;
 type ChargeQuery = EndpointRequest<typeof listChargesEndpoint>["query"];
 
 const PAGE_SIZE = 50;
 
+export async function findCharge(db: ScopedDatabase, id: string): Promise<Charge | undefined> {
+  const [charge] = await db.select(chargeFields, charges, eq(charges.id, id));
+  return charge;
+}
+
 /** Returns the charge `id`, or throws 403 or 404. */
 export async function getCharge(db: ScopedDatabase, id: string): Promise<Charge> {
-  const [charge] = await db.select(chargeFields, charges, eq(charges.id, id));
+  const charge = await findCharge(db, id);
   if (!charge) throw await getMissingRowError(db, charges, id);
   return charge;
 }
@@ -36,6 +41,16 @@ export async function requireOwnCharge(
   const charge = await requireRow(db, charges, id);
   if (charge.agentId === agentId) return charge;
   throw new HttpError(403, "forbidden", `Charge ${id} was issued by another user`);
+}
+
+/** Finds a charge by what its ticket shows. The reference alone is not unique. */
+export async function findChargeId(
+  db: ScopedDatabase,
+  { reference, plate }: Pick<Charge, "reference" | "plate">,
+): Promise<string | undefined> {
+  const matchesTicket = and(eq(charges.reference, reference), eq(charges.plate, plate));
+  const [charge] = await db.select({ id: charges.id }, charges, matchesTicket);
+  return charge?.id;
 }
 
 /** Unlike LIKE, `strpos` gives `%` and `_` no special meaning. */

@@ -1,7 +1,48 @@
-import { Router } from "express";
+import { type RequestHandler, Router, urlencoded } from "express";
 
+import { createAssetRouter } from "./assets";
+import { showCharge, showStampedPhoto, withCharge } from "./chargePages";
+import { showDisputeConfirmation, showDisputeForm, submitDisputeForm } from "./disputePages";
+import { createErrorPageHandler } from "./errorPages";
+import { showLookupForm, submitLookupForm } from "./lookupPages";
+import { createPageContext, type PageContext } from "./pageContext";
+import { PAGE_LIMIT } from "./rateLimits";
 import type { Dependencies } from "../../dependencies";
+import { rejectUnknownRoute } from "../../middleware/errorResponses";
 
-export function createPortalRouter(_dependencies: Dependencies): Router {
-  return Router();
+const CHARGE_ROUTE = "/:operatorId/charges/:chargeId";
+
+/** A header, because photos cannot have a meta tag. */
+const forbidIndexing: RequestHandler = (_request, response, next) => {
+  response.setHeader("X-Robots-Tag", "noindex, nofollow");
+  next();
+};
+
+/** The motorist's pages. They are public: whoever has the ticket can open its charge. */
+export function createPortalRouter(dependencies: Dependencies): Router {
+  function createHandler(
+    handlePage: (context: PageContext) => Promise<void> | void,
+  ): RequestHandler {
+    return async (request, response) => {
+      await dependencies.rateLimiter.countRequest(PAGE_LIMIT, String(request.ip));
+      await handlePage(await createPageContext(dependencies, request, response));
+    };
+  }
+
+  const router = Router();
+  router.use(forbidIndexing);
+  router.use("/assets", createAssetRouter());
+  router.use(urlencoded());
+
+  router.get("/:operatorId", createHandler(showLookupForm));
+  router.post("/:operatorId", createHandler(submitLookupForm));
+  router.get(CHARGE_ROUTE, createHandler(withCharge(showCharge)));
+  router.get(`${CHARGE_ROUTE}/photos/:photoId`, createHandler(showStampedPhoto));
+  router.get(`${CHARGE_ROUTE}/dispute`, createHandler(withCharge(showDisputeForm)));
+  router.post(`${CHARGE_ROUTE}/dispute`, createHandler(withCharge(submitDisputeForm)));
+  router.get(`${CHARGE_ROUTE}/dispute/sent`, createHandler(withCharge(showDisputeConfirmation)));
+
+  router.use(rejectUnknownRoute);
+  router.use(createErrorPageHandler(dependencies.logger));
+  return router;
 }

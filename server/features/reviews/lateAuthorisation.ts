@@ -56,19 +56,24 @@ async function reviewAuthorisedCharges(
  * Opens a review for each charge of `plates` whose vehicle turns out to have been authorised. Call
  * it last in the transaction that writes permits, whitelist entries or payments: new charges wait
  * from its return until that transaction commits.
+ *
+ * `earliestStart` is a time before which none of the new records is valid. It saves a frequent
+ * caller from checking each plate's whole history.
  */
 export async function openLateAuthorisationReviews(
   db: ScopedDatabase,
   plates: string[],
+  earliestStart?: string,
 ): Promise<void> {
   if (plates.length === 0) return;
   const plateSet = new Set(plates);
+  const isInPeriod = earliestStart ? gte(charges.issuedAt, earliestStart) : undefined;
 
   await db.runTransaction(async (transaction) => {
     // The older charges are nearly all of the work, and need no lock.
     for (const batch of chunk([...plateSet], BATCH_SIZE)) {
       const hasPlate = sql`${charges.plate} = any(${sql.param(batch)})`;
-      const condition = and(hasPlate, lt(charges.receivedAt, RECENT_CHARGE_CUTOFF));
+      const condition = and(hasPlate, isInPeriod, lt(charges.receivedAt, RECENT_CHARGE_CUTOFF));
       await reviewAuthorisedCharges(
         transaction,
         await listCandidateCharges(transaction, condition),

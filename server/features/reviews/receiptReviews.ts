@@ -1,7 +1,7 @@
 import { and, eq, gte, lt, ne } from "drizzle-orm";
 
 import { isAuthorised } from "@shared/rules/authorisation";
-import { getDayRange, getLocalDay, toTimestamp } from "@shared/rules/time";
+import { getLocalDayRange, toTimestamp } from "@shared/rules/time";
 import type { CreateCharge } from "@shared/schemas/charges";
 
 import { loadAuthorisationHistory } from "./authorisationHistory";
@@ -38,7 +38,7 @@ async function hasDuplicate(
   charge: CreateCharge,
   timeZone: string,
 ): Promise<boolean> {
-  const dayRange = getDayRange(getLocalDay(charge.issuedAt, timeZone), timeZone);
+  const dayRange = getLocalDayRange(charge.issuedAt, timeZone);
   const isDuplicate = and(
     ne(charges.id, charge.id),
     ne(charges.status, "cancelled"),

@@ -1,0 +1,47 @@
+import type { Charge } from "@shared/schemas/charges";
+import { disputeFormSchema } from "@shared/schemas/portal";
+
+import { buildChargeView } from "./chargeView";
+import { EMPTY_FORM, parseForm } from "./forms";
+import { MESSAGES } from "./messages";
+import type { PageContext } from "./pageContext";
+import { getChargePath } from "./paths";
+import { DISPUTE_LIMIT } from "./rateLimits";
+import { sendMessagePage, sendPage } from "./sendPage";
+import { RateLimitError } from "../../http/HttpError";
+import { submitDispute } from "../disputes/submitDispute";
+
+export function showDisputeForm(context: PageContext, charge: Charge): void {
+  const view = buildChargeView(charge, context.operator.timeZone);
+  if (!view.isDisputable) return context.response.redirect(303, view.path);
+
+  sendPage(context, 200, "dispute", { charge: view, form: EMPTY_FORM });
+}
+
+export async function submitDisputeForm(context: PageContext, charge: Charge): Promise<void> {
+  const { db, operator, rateLimiter, request, response } = context;
+  const view = buildChargeView(charge, operator.timeZone);
+  const { form, data } = parseForm(disputeFormSchema, request.body);
+  if (!data) return sendPage(context, 400, "dispute", { charge: view, form });
+
+  try {
+    await rateLimiter.countRequest(DISPUTE_LIMIT, String(request.ip));
+  } catch (error) {
+    if (!(error instanceof RateLimitError)) throw error;
+    // The general error page would lose the motorist's statement.
+    return sendPage(context, 429, "dispute", { charge: view, form, banner: MESSAGES.rateLimited });
+  }
+
+  const isAccepted = await submitDispute(db, { ...data, chargeId: charge.id });
+  if (isAccepted) return response.redirect(303, `${view.path}/dispute/sent`);
+
+  const links = [{ label: "View the decision", path: view.path }];
+  sendMessagePage(context, 409, MESSAGES.disputeClosed, links);
+}
+
+export function showDisputeConfirmation(context: PageContext, charge: Charge): void {
+  const path = getChargePath(charge.operatorId, charge.id);
+  if (charge.status !== "disputed") return context.response.redirect(303, path);
+
+  sendMessagePage(context, 200, MESSAGES.disputeReceived, [{ label: "Back to the charge", path }]);
+}

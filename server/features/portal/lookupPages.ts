@@ -1,0 +1,24 @@
+import { lookupFormSchema } from "@shared/schemas/portal";
+
+import { EMPTY_FORM, parseForm } from "./forms";
+import type { PageContext } from "./pageContext";
+import { getChargePath } from "./paths";
+import { LOOKUP_LIMIT } from "./rateLimits";
+import { sendPage } from "./sendPage";
+import { findChargeId } from "../charges/queries";
+
+export function showLookupForm(context: PageContext): void {
+  sendPage(context, 200, "lookup", { form: EMPTY_FORM });
+}
+
+export async function submitLookupForm(context: PageContext): Promise<void> {
+  const { db, operator, rateLimiter, request, response } = context;
+  const { form, data } = parseForm(lookupFormSchema, request.body);
+  if (!data) return sendPage(context, 400, "lookup", { form });
+
+  await rateLimiter.countRequest(LOOKUP_LIMIT, String(request.ip));
+  const chargeId = await findChargeId(db, data);
+  if (!chargeId) return sendPage(context, 404, "lookup", { form, isNotFound: true });
+
+  response.redirect(303, getChargePath(operator.id, chargeId));
+}

@@ -1,0 +1,7 @@
+export function getPortalPath(operatorId: string): string {
+  return `/portal/${operatorId}`;
+}
+
+export function getChargePath(operatorId: string, chargeId: string): string {
+  return `${getPortalPath(operatorId)}/charges/${chargeId}`;
+}

@@ -1,0 +1,39 @@
+import type { Response } from "express";
+
+import type { Operator } from "@shared/schemas/accounts";
+
+import type { Message } from "./messages";
+import { getPortalPath } from "./paths";
+import { renderTemplate } from "../../renderTemplate";
+
+interface PageTarget {
+  response: Response;
+  /** Absent on an error page, where the operator may be unknown. */
+  operator?: Operator;
+}
+
+interface Link {
+  label: string;
+  path: string;
+}
+
+export function sendPage(
+  { response, operator }: PageTarget,
+  status: number,
+  templateName: "lookup" | "charge" | "dispute" | "message",
+  data: object,
+): void {
+  const portalPath = operator && getPortalPath(operator.id);
+  const html = renderTemplate(`portal/${templateName}`, { ...data, operator, portalPath });
+  response.status(status).send(html);
+}
+
+/** The first of `links` is the page's main action. */
+export function sendMessagePage(
+  target: PageTarget,
+  status: number,
+  message: Message,
+  links: Link[] = [],
+): void {
+  sendPage(target, status, "message", { message, links });
+}
