@@ -1,5 +1,62 @@
 import type { ReactNode } from "react";
 
-export default function ShiftSummaryScreen(): ReactNode {
-  return null;
+import { ChargesByZone } from "@/components/shift/ChargesByZone";
+import { ShiftSyncCard } from "@/components/shift/ShiftSyncCard";
+import { Button } from "@/components/ui/Button";
+import { HeroCard, HeroFigure } from "@/components/ui/HeroCard";
+import { Column, Row } from "@/components/ui/Layout";
+import { Screen } from "@/components/ui/Screen";
+import { StackHeader } from "@/components/ui/ScreenHeader";
+import { StatCard } from "@/components/ui/StatCard";
+import { Text } from "@/components/ui/Text";
+import { useProfile } from "@/context/SessionContext";
+import { useShiftTotals } from "@/hooks/useShiftTotals";
+import type { ScreenProps } from "@/navigation/routes";
+import { formatMoney } from "@shared/format/money";
+import { joinDetails } from "@shared/format/text";
+import { formatDate, formatDuration, formatTime } from "@shared/format/time";
+import { getElapsedMs } from "@shared/rules/agentRoute";
+
+export default function ShiftSummaryScreen({
+  route,
+  navigation,
+}: ScreenProps<"ShiftSummary">): ReactNode {
+  const { startedAt, endedAt } = route.params;
+  const { timeZone, currency } = useProfile().operator;
+  const { charges, chargeAmountMinor, resolutionCount, pinCount } = useShiftTotals(
+    startedAt,
+    endedAt,
+  );
+
+  return (
+    <Screen
+      header={<StackHeader title="Shift summary" />}
+      footer={<Button label="Done" flexGrow={1} onPress={() => navigation.goBack()} />}
+    >
+      <HeroCard>
+        <Column>
+          <Text variant="title" colour="onHero">
+            Shift complete
+          </Text>
+          <Text variant="detail" colour="onHeroMuted">
+            {joinDetails(
+              formatDate(startedAt, timeZone),
+              `${formatTime(startedAt, timeZone)}–${formatTime(endedAt, timeZone)}`,
+            )}
+          </Text>
+        </Column>
+        <Row canWrap gap="md">
+          <HeroFigure label="On duty" value={formatDuration(getElapsedMs(startedAt, endedAt))} />
+          <HeroFigure label="Charges" value={charges.length} />
+          <HeroFigure label="Value" value={formatMoney(chargeAmountMinor, currency)} />
+        </Row>
+      </HeroCard>
+      <Row align="stretch">
+        <StatCard icon="flag" tone="success" label="Resolved" value={resolutionCount} />
+        <StatCard icon="map-pin" tone="primary" label="Sweep pins" value={pinCount} />
+      </Row>
+      <ShiftSyncCard />
+      <ChargesByZone charges={charges} />
+    </Screen>
+  );
 }

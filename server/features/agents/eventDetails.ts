@@ -1,6 +1,7 @@
-import { and, eq, lte, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { and, eq, lte, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
+import { buildJsonObject } from "../../db/json";
 import {
   activityEvents,
   chargePrints,
@@ -10,11 +11,6 @@ import {
   sweepPins,
   zones,
 } from "../../db/schema";
-
-function buildJsonObject(fields: Record<string, SQLWrapper>): SQL {
-  const pairs = Object.entries(fields).map(([key, field]) => sql`${sql.raw(`'${key}'`)}, ${field}`);
-  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
-}
 
 const pinJson = buildJsonObject({ lat: sweepPins.lat, lng: sweepPins.lng, zoneName: zones.name });
 

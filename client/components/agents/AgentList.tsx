@@ -1,0 +1,112 @@
+import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { FlatList, StyleSheet } from "react-native";
+
+import { SPACE } from "@/constants/theme";
+import type { AgentRoster } from "@/hooks/useAgents";
+import { useBottomInset } from "@/hooks/useBottomInset";
+import { matchesSearch } from "@/lib/matchesSearch";
+import type { Agent, LiveAgent } from "@shared/schemas/agents";
+
+import { OffDutyAgentRow, OnDutyAgentRow } from "./AgentRow";
+import { SupervisorShortcuts } from "../decisions/SupervisorShortcuts";
+import { ErrorState } from "../ui/ErrorState";
+import { Column } from "../ui/Layout";
+import { PullToRefresh } from "../ui/PullToRefresh";
+import { SearchField } from "../ui/SearchField";
+import { SectionTitle } from "../ui/Section";
+import { Skeleton } from "../ui/Skeleton";
+import { Text } from "../ui/Text";
+
+/** A longer list has a search field. */
+const MAX_UNSEARCHABLE_AGENT_COUNT = 12;
+
+type ListItem =
+  | { key: string; type: "heading" | "message"; text: string }
+  | { key: string; type: "onDuty"; agent: LiveAgent }
+  | { key: string; type: "offDuty"; agent: Agent };
+
+function buildSection(title: string, rows: ListItem[], emptyMessage: string): ListItem[] {
+  const heading: ListItem = { key: title, type: "heading", text: `${title} · ${rows.length}` };
+  const message: ListItem = { key: `${title} message`, type: "message", text: emptyMessage };
+  return rows.length > 0 ? [heading, ...rows] : [heading, message];
+}
+
+function buildItems({ onDutyAgents, offDutyAgents }: AgentRoster, searchText: string): ListItem[] {
+  if (!onDutyAgents) return [];
+  const onDutyRows = onDutyAgents
+    .filter((agent) => matchesSearch(`${agent.name} ${agent.zoneName ?? ""}`, searchText))
+    .map((agent): ListItem => ({ key: agent.agentId, type: "onDuty", agent }));
+  const offDutyRows = offDutyAgents
+    .filter((agent) => matchesSearch(agent.name, searchText))
+    .map((agent): ListItem => ({ key: agent.id, type: "offDuty", agent }));
+
+  const searchMessage = searchText === "" ? null : "Nobody matches your search.";
+  return [
+    ...buildSection(
+      "On duty",
+      onDutyRows,
+      searchMessage ?? "Agents appear here when they start a shift.",
+    ),
+    ...buildSection("Off duty", offDutyRows, searchMessage ?? "Agents appear here between shifts."),
+  ];
+}
+
+function renderItem(item: ListItem, nowMs: number): ReactElement {
+  switch (item.type) {
+    case "heading":
+      return <SectionTitle title={item.text} />;
+    case "message":
+      return <Text colour="foregroundMuted">{item.text}</Text>;
+    case "onDuty":
+      return <OnDutyAgentRow agent={item.agent} nowMs={nowMs} />;
+    case "offDuty":
+      return <OffDutyAgentRow agent={item.agent} nowMs={nowMs} />;
+  }
+}
+
+interface AgentListProps {
+  roster: AgentRoster;
+  nowMs: number;
+  /** In a sheet, pulling down moves the sheet instead of refreshing. */
+  isInSheet?: boolean;
+}
+
+export function AgentList({ roster, nowMs, isInSheet = false }: AgentListProps): ReactNode {
+  const { onDutyAgents = [], offDutyAgents, error, refreshRoster } = roster;
+  const paddingBottom = useBottomInset() + SPACE.lg;
+  const [searchText, setSearchText] = useState("");
+  const isSearchable = onDutyAgents.length + offDutyAgents.length > MAX_UNSEARCHABLE_AGENT_COUNT;
+
+  const listProps = {
+    data: buildItems(roster, isSearchable ? searchText : ""),
+    renderItem: ({ item }: { item: ListItem }) => renderItem(item, nowMs),
+    keyboardShouldPersistTaps: "handled" as const,
+    keyboardDismissMode: "on-drag" as const,
+    contentContainerStyle: [styles.content, { paddingBottom }],
+    ListHeaderComponent: (
+      <Column gap="md">
+        <SupervisorShortcuts />
+        {isSearchable && (
+          <SearchField
+            label="Search by name or zone"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        )}
+      </Column>
+    ),
+    ListEmptyComponent: error ? (
+      <ErrorState title="Couldn't load agents" error={error} onRetry={refreshRoster} />
+    ) : (
+      <Skeleton height={68} count={3} />
+    ),
+  };
+
+  if (isInSheet) return <BottomSheetFlatList {...listProps} />;
+  return <FlatList {...listProps} refreshControl={<PullToRefresh onRefresh={refreshRoster} />} />;
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+});

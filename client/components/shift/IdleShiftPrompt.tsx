@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { RADIUS, SPACE } from "@/constants/theme";
+import { usePalette } from "@/context/ColourSchemeContext";
+import { useProfile, useSession } from "@/context/SessionContext";
+import { useAction } from "@/hooks/useAction";
+import { formatTime } from "@shared/format/time";
+
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { IconTile } from "../ui/IconTile";
+import { Column } from "../ui/Layout";
+import { Text } from "../ui/Text";
+
+/** Not a system dialog, which the app could not close when the shift ends unanswered. */
+export function IdleShiftPrompt({ deadlineMs }: { deadlineMs: number }): ReactNode {
+  const { shift, idleShiftMonitor } = useSession();
+  const deadline = formatTime(deadlineMs, useProfile().operator.timeZone);
+  const backgroundColor = usePalette().scrim;
+  const [endShift, isEnding] = useAction(
+    () => shift.endShift(),
+    "Couldn't end your shift. Try again.",
+  );
+
+  return (
+    <Column
+      role="alertdialog"
+      aria-label="Still on duty?"
+      justify="center"
+      style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor }]}
+    >
+      <Card style={styles.card}>
+        <Column gap="md" align="center">
+          <IconTile icon="clock" tone="warning" size={56} />
+          <Text role="heading" variant="title" align="center">
+            Still on duty?
+          </Text>
+          <Text colour="foregroundMuted" align="center">
+            {`You haven't used Kerbline for 2 hours. Your shift and location sharing will end at ${deadline}.`}
+          </Text>
+        </Column>
+        <Button label="Stay on duty" onPress={idleShiftMonitor.recordUserAction} />
+        <Button label="End shift now" variant="secondary" isLoading={isEnding} onPress={endShift} />
+      </Card>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { padding: SPACE.xl },
+  card: { alignSelf: "center", maxWidth: 360, padding: SPACE.xl, borderRadius: RADIUS.sheet },
+});

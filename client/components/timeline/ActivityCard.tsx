@@ -1,0 +1,93 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
+import { usePalette } from "@/context/ColourSchemeContext";
+import { useProfile } from "@/context/SessionContext";
+import { formatMoney } from "@shared/format/money";
+import { formatCount, joinDetails } from "@shared/format/text";
+import { formatDuration, formatInstant, formatTime } from "@shared/format/time";
+import type { TimeRange } from "@shared/rules/time";
+import type { Timeline } from "@shared/schemas/timeline";
+
+import { DaySummarySheet } from "./DaySummarySheet";
+import { BarChart } from "../ui/BarChart";
+import { Card } from "../ui/Card";
+import { Icon } from "../ui/Icon";
+import { SpringPressable } from "../ui/SpringPressable";
+import { Text } from "../ui/Text";
+
+const CHART_HEIGHT = 32;
+
+interface ActivityCardProps {
+  timeline: Timeline;
+  selectedHour: TimeRange | null;
+  onHourPress: (hour: TimeRange) => void;
+}
+
+/** The chart of activity by hour, above the totals that open the full summary. */
+export function ActivityCard({
+  timeline,
+  selectedHour,
+  onHourPress,
+}: ActivityCardProps): ReactNode {
+  const { timeZone, currency } = useProfile().operator;
+  const borderColor = usePalette().outline;
+  const [isSummaryOpen, setIsSummaryOpen] = useState(false);
+  const { hours, chargeAmountMinor, pinCount, medianResponseMs } = timeline.summary;
+
+  const bars = hours.map(({ actionCount, ...hour }) => ({
+    hour,
+    key: hour.start,
+    value: actionCount,
+    label: formatInstant(hour.start, timeZone, "HH"),
+    accessibilityLabel: `Hour from ${formatTime(hour.start, timeZone)}, ${formatCount(actionCount, "action")}`,
+  }));
+  const totals = joinDetails(
+    formatMoney(chargeAmountMinor, currency),
+    formatCount(pinCount, "pin"),
+    medianResponseMs !== null && `${formatDuration(medianResponseMs)} response`,
+  );
+
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="label" colour="foregroundMuted">
+        Activity by hour
+      </Text>
+      <BarChart
+        bars={bars}
+        height={CHART_HEIGHT}
+        selectedKey={selectedHour?.start}
+        onBarPress={(bar) => onHourPress(bar.hour)}
+      />
+      <SpringPressable
+        aria-label={`Day summary: ${totals}`}
+        onPress={() => setIsSummaryOpen(true)}
+        style={[styles.totals, { borderColor }]}
+      >
+        <Text variant="detail" style={styles.totalsText}>
+          {totals}
+        </Text>
+        <Text variant="detailStrong" colour="primary">
+          Summary
+        </Text>
+        <Icon name="chevron-right" size={16} colour="primary" />
+      </SpringPressable>
+      {isSummaryOpen && (
+        <DaySummarySheet timeline={timeline} onClose={() => setIsSummaryOpen(false)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.xs, paddingTop: SPACE.md, paddingBottom: 0 },
+  totals: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.xxs,
+    minHeight: MIN_TOUCH_SIZE,
+    borderTopWidth: 1,
+  },
+  totalsText: { flex: 1 },
+});

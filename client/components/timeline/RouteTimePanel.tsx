@@ -1,0 +1,141 @@
+import Slider from "@react-native-community/slider";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { MIN_TOUCH_SIZE, RADIUS, SPACE } from "@/constants/theme";
+import { usePalette } from "@/context/ColourSchemeContext";
+import { useProfile } from "@/context/SessionContext";
+import { useBottomInset } from "@/hooks/useBottomInset";
+import type { RouteMoment } from "@/lib/timeline/routeMoment";
+import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
+import { formatTime } from "@shared/format/time";
+import { getElapsedMs } from "@shared/rules/agentRoute";
+import { MINUTE_MS, type TimeRange, toTimestamp } from "@shared/rules/time";
+
+import { EntrySummary } from "./EntrySummary";
+import { IconButton } from "../ui/IconButton";
+import { Column, Row } from "../ui/Layout";
+import { SpringPressable } from "../ui/SpringPressable";
+import { Text } from "../ui/Text";
+
+/** Without the bottom safe area, and with an entry of two lines. */
+export const ROUTE_PANEL_HEIGHT = 196;
+
+function LatestEntry({ entry }: { entry: TimelineEntry | undefined }): ReactNode {
+  const navigation = useNavigation();
+  if (!entry) {
+    return (
+      <Text colour="foregroundMuted" align="center">
+        None up to this time
+      </Text>
+    );
+  }
+  const { chargeId } = entry;
+  if (chargeId === undefined) return <EntrySummary entry={entry} />;
+  return (
+    <SpringPressable
+      accessibilityHint="Opens the charge"
+      onPress={() => navigation.navigate("ChargeDetail", { chargeId })}
+    >
+      <EntrySummary entry={entry} />
+    </SpringPressable>
+  );
+}
+
+interface RouteTimePanelProps {
+  range: TimeRange;
+  at: string;
+  moment: RouteMoment;
+  entries: TimelineEntry[];
+  onTimeChange: (at: string) => void;
+}
+
+/** The time slider, with where the agent was at that time and what they had last done. */
+export function RouteTimePanel({
+  range,
+  at,
+  moment,
+  entries,
+  onTimeChange,
+}: RouteTimePanelProps): ReactNode {
+  const palette = usePalette();
+  const { timeZone } = useProfile().operator;
+  const paddingBottom = useBottomInset() + SPACE.xs;
+  const previousEntry = entries.findLast((entry) => entry.at < at);
+  const nextEntry = entries.find((entry) => entry.at > at);
+  const timeLabel = formatTime(at, timeZone);
+
+  // The native sliders hold 32-bit floats, which are too coarse for epoch milliseconds.
+  const toSliderValue = (time: string): number =>
+    Math.ceil(getElapsedMs(range.start, time) / MINUTE_MS);
+  const toTime = (minutes: number): string =>
+    toTimestamp(Date.parse(range.start) + minutes * MINUTE_MS);
+
+  return (
+    <Column style={[styles.panel, { backgroundColor: palette.surface, paddingBottom }]}>
+      <Column justify="center" style={[styles.entry, { borderColor: palette.outline }]}>
+        <LatestEntry entry={entries.findLast((entry) => entry.at <= at)} />
+      </Column>
+      <Row>
+        <IconButton
+          icon="skip-back"
+          variant="tile"
+          accessibilityLabel="Previous event"
+          isDisabled={!previousEntry}
+          onPress={() => onTimeChange(previousEntry?.at ?? at)}
+        />
+        <Column isFlexible align="center">
+          <Text role="heading" variant="display">
+            {timeLabel}
+          </Text>
+          <Text
+            variant="detailStrong"
+            colour={moment.isLocated ? "primary" : "warning"}
+            numberOfLines={1}
+          >
+            {moment.label}
+          </Text>
+        </Column>
+        <IconButton
+          icon="skip-forward"
+          variant="tile"
+          accessibilityLabel="Next event"
+          isDisabled={!nextEntry}
+          onPress={() => onTimeChange(nextEntry?.at ?? at)}
+        />
+      </Row>
+      <Row>
+        <Text variant="caption" colour="foregroundMuted">
+          {formatTime(range.start, timeZone)}
+        </Text>
+        <Slider
+          aria-label="Time of day"
+          aria-valuetext={timeLabel}
+          step={1}
+          maximumValue={Math.max(1, toSliderValue(range.end))}
+          value={toSliderValue(at)}
+          onValueChange={(minutes) => onTimeChange(toTime(minutes))}
+          minimumTrackTintColor={palette.primary}
+          maximumTrackTintColor={palette.switchTrackOff}
+          thumbTintColor={palette.primary}
+          style={styles.slider}
+        />
+        <Text variant="caption" colour="foregroundMuted">
+          {formatTime(range.end, timeZone)}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.sm,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  entry: { minHeight: 68, marginBottom: SPACE.md, borderBottomWidth: 1 },
+  slider: { flex: 1, height: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,121 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, useRef } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+
+import { SPACE } from "@/constants/theme";
+import type { AgentDay } from "@/hooks/useAgentDay";
+import { useTimelineSelection } from "@/hooks/useTimelineSelection";
+import { getRouteBounds } from "@/lib/timeline/routeLayers";
+import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
+import type { TimeRange } from "@shared/rules/time";
+
+import { ActivityCard } from "./ActivityCard";
+import { TimelineFilters } from "./TimelineFilters";
+import { TimelineMap } from "./TimelineMap";
+import { TimelineRow } from "./TimelineRow";
+import { playSelectionHaptic } from "../ui/haptics";
+import { Column } from "../ui/Layout";
+import { List } from "../ui/List";
+import { Text } from "../ui/Text";
+
+const MAP_HEIGHT_RATIO = 0.2;
+
+interface TimelineContentProps {
+  agentName: string;
+  agentDay: AgentDay;
+  /** Scrolls with the list, above the chart. */
+  listHeader: ReactNode;
+  onRefresh: () => Promise<unknown>;
+  /** `at` is the time of the selection, if there is one. */
+  onOpenRoute: (at: string | undefined) => void;
+}
+
+/** The map stays in view while the chart and the entries scroll below it. */
+export function TimelineContent({
+  agentName,
+  agentDay,
+  listHeader,
+  onRefresh,
+  onOpenRoute,
+}: TimelineContentProps): ReactNode {
+  const { height } = useWindowDimensions();
+  const listRef = useRef<FlashListRef<TimelineEntry>>(null);
+  const selection = useTimelineSelection(agentDay.entries);
+  const { visibleEntries, selectedEntry, selectedHour } = selection;
+  const dayBounds = getRouteBounds(agentDay.route, agentDay.entries);
+
+  function scrollToFirstEntry(isMatch: (entry: TimelineEntry) => boolean): void {
+    const item = visibleEntries.find(isMatch) ?? visibleEntries.at(-1);
+    if (item) listRef.current?.scrollToItem({ item, animated: true });
+  }
+
+  function handleMarkerPress(entryId: string): void {
+    selection.selectEntry(entryId);
+    scrollToFirstEntry((entry) => entry.id === entryId);
+  }
+
+  function handleHourPress(hour: TimeRange): void {
+    playSelectionHaptic();
+    selection.selectHour(hour);
+    scrollToFirstEntry((entry) => entry.at >= hour.start);
+  }
+
+  function handleRowPress(entryId: string): void {
+    playSelectionHaptic();
+    if (entryId === selectedEntry?.id) selection.clearSelection();
+    else selection.selectEntry(entryId);
+  }
+
+  return (
+    <>
+      {dayBounds && (
+        <TimelineMap
+          agentName={agentName}
+          agentDay={agentDay}
+          dayBounds={dayBounds}
+          selection={selection}
+          height={Math.round(height * MAP_HEIGHT_RATIO)}
+          onMarkerPress={handleMarkerPress}
+          onExpand={() => onOpenRoute(selectedEntry?.at ?? selectedHour?.start)}
+        />
+      )}
+      <List
+        ref={listRef}
+        data={visibleEntries}
+        keyExtractor={(entry) => entry.id}
+        getItemType={(entry) => entry.type}
+        onRefresh={onRefresh}
+        ItemSeparatorComponent={null}
+        ListHeaderComponent={
+          <Column gap="sm" style={styles.listHeader}>
+            {listHeader}
+            <ActivityCard
+              timeline={agentDay}
+              selectedHour={selectedHour}
+              onHourPress={handleHourPress}
+            />
+            <TimelineFilters selectedFilter={selection.filter} onSelect={selection.setFilter} />
+          </Column>
+        }
+        ListEmptyComponent={
+          <Text colour="foregroundMuted" align="center" style={styles.emptyMessage}>
+            None on this day. Choose All to see everything.
+          </Text>
+        }
+        renderItem={({ item, index }) => (
+          <TimelineRow
+            entry={item}
+            isSelected={item.id === selectedEntry?.id}
+            isLast={index === visibleEntries.length - 1}
+            onPress={() => handleRowPress(item.id)}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { paddingBottom: SPACE.xs },
+  emptyMessage: { padding: SPACE.xl },
+});

@@ -1,0 +1,110 @@
+import { type ReactNode, useEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { RADIUS, SPACE } from "@/constants/theme";
+import { useServices } from "@/context/RuntimeContext";
+import { useProfile } from "@/context/SessionContext";
+import type { AgentDay } from "@/hooks/useAgentDay";
+import type { TimelineSelection } from "@/hooks/useTimelineSelection";
+import { buildEntryMarkers, buildRouteLines, getRouteBounds } from "@/lib/timeline/routeLayers";
+import type { MapHandle } from "@/services/map";
+import { formatTime } from "@shared/format/time";
+import { type Bounds, getBounds } from "@shared/rules/geometry";
+
+import { Chip } from "../ui/Chip";
+import { IconButton } from "../ui/IconButton";
+import { joinDetails } from "@shared/format/text";
+
+/** Null without a selection, and for one that has no position. */
+function getSelectionBounds(agentDay: AgentDay, selection: TimelineSelection): Bounds | null {
+  const { selectedEntry, selectedHour } = selection;
+  if (selectedHour) return getRouteBounds(agentDay.route, agentDay.entries, selectedHour);
+  return selectedEntry?.position ? getBounds([], [selectedEntry.position]) : null;
+}
+
+/** `10:40` or `10:00–11:00` */
+function formatSelectionTime(
+  { selectedEntry, selectedHour }: TimelineSelection,
+  timeZone: string,
+): string | null {
+  if (selectedEntry) return formatTime(selectedEntry.at, timeZone);
+  if (!selectedHour) return null;
+  return `${formatTime(selectedHour.start, timeZone)}–${formatTime(selectedHour.end, timeZone)}`;
+}
+
+interface TimelineMapProps {
+  agentName: string;
+  agentDay: AgentDay;
+  dayBounds: Bounds;
+  selection: TimelineSelection;
+  height: number;
+  onMarkerPress: (entryId: string) => void;
+  onExpand: () => void;
+}
+
+/** The map above the timeline. It shows the selected entry or hour, or else the whole day. */
+export function TimelineMap({
+  agentName,
+  agentDay,
+  dayBounds,
+  selection,
+  height,
+  onMarkerPress,
+  onExpand,
+}: TimelineMapProps): ReactNode {
+  const { MapView } = useServices();
+  const { timeZone } = useProfile().operator;
+  const mapRef = useRef<MapHandle>(null);
+  const { filter, visibleEntries, selectedEntry, selectedHour } = selection;
+  const selectionBounds = getSelectionBounds(agentDay, selection);
+  const selectionTime = formatSelectionTime(selection, timeZone);
+  const markerOptions = { agentName, timeZone, filter, selectedEntryId: selectedEntry?.id };
+
+  const [west, south, east, north] = selectionBounds ?? dayBounds;
+  useEffect(() => {
+    mapRef.current?.fitBounds([west, south, east, north]);
+  }, [west, south, east, north]);
+
+  if (!MapView) return null;
+  return (
+    <View style={[styles.frame, { height }]}>
+      <MapView
+        ref={mapRef}
+        initialBounds={dayBounds}
+        isInteractive={false}
+        lines={buildRouteLines(agentDay.segments, selectedHour)}
+        markers={buildEntryMarkers(visibleEntries, markerOptions)}
+        onMarkerPress={onMarkerPress}
+      />
+      {selectionTime !== null && (
+        <View style={styles.selection}>
+          <Chip
+            icon="x"
+            label={joinDetails(selectionTime, !selectionBounds && "No location")}
+            accessibilityLabel="Show the whole day"
+            onPress={selection.clearSelection}
+          />
+        </View>
+      )}
+      <View style={styles.expand}>
+        <IconButton
+          icon="maximize-2"
+          variant="floating"
+          accessibilityLabel="Open the route"
+          onPress={onExpand}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    marginHorizontal: SPACE.lg,
+    marginVertical: SPACE.xs,
+    borderRadius: RADIUS.card,
+    overflow: "hidden",
+  },
+  selection: { position: "absolute", top: SPACE.xxs, start: SPACE.sm },
+  expand: { position: "absolute", bottom: SPACE.xs, end: SPACE.xs },
+});

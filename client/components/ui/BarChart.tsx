@@ -1,0 +1,107 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { RADIUS, SPACE } from "@/constants/theme";
+import { usePalette } from "@/context/ColourSchemeContext";
+
+import { SpringPressable } from "./SpringPressable";
+import { Text } from "./Text";
+
+const MIN_BAR_HEIGHT = 3;
+
+export interface ChartBar {
+  key: string;
+  value: number;
+  /** A few characters, below the bar. */
+  label: string;
+  /** The bar's full meaning, with its value: "10:00 to 11:00, 4 actions". */
+  accessibilityLabel: string;
+}
+
+interface BarChartProps<Bar extends ChartBar> {
+  bars: Bar[];
+  /** The height of the tallest bar. */
+  height: number;
+  /** The other bars are dimmed. */
+  selectedKey?: string;
+  onBarPress?: (bar: Bar) => void;
+}
+
+/** Vertical bars with their values. They scroll sideways when they do not fit. */
+export function BarChart<Bar extends ChartBar>({
+  bars,
+  height,
+  selectedKey,
+  onBarPress,
+}: BarChartProps<Bar>): ReactNode {
+  const palette = usePalette();
+  const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
+
+  function renderBar({ key, value, label }: Bar): ReactNode {
+    const isSelected = key === selectedKey;
+    const isDimmed = value === 0 || (selectedKey !== undefined && !isSelected);
+    const barHeight = Math.max(MIN_BAR_HEIGHT, (height * value) / maxValue);
+    return (
+      <>
+        <Text variant="badge">{value > 0 ? value : ""}</Text>
+        <View
+          style={[
+            styles.bar,
+            isDimmed && styles.dimmed,
+            { height: barHeight, backgroundColor: palette.primary },
+          ]}
+        />
+        <Text
+          variant="caption"
+          colour={isSelected ? "primary" : "foregroundMuted"}
+          numberOfLines={1}
+        >
+          {label}
+        </Text>
+      </>
+    );
+  }
+
+  return (
+    <ScrollView horizontal style={styles.scroller} contentContainerStyle={styles.columns}>
+      {bars.map((bar) =>
+        onBarPress ? (
+          <SpringPressable
+            key={bar.key}
+            aria-label={bar.accessibilityLabel}
+            aria-selected={bar.key === selectedKey}
+            onPress={() => onBarPress(bar)}
+            style={styles.column}
+          >
+            {renderBar(bar)}
+          </SpringPressable>
+        ) : (
+          <View
+            key={bar.key}
+            accessible
+            role="img"
+            aria-label={bar.accessibilityLabel}
+            style={styles.column}
+          >
+            {renderBar(bar)}
+          </View>
+        ),
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0 },
+  columns: { flexGrow: 1 },
+  column: {
+    flexGrow: 1,
+    minWidth: 28,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: SPACE.xxs,
+    paddingHorizontal: SPACE.xxs,
+  },
+  bar: { width: 22, borderRadius: RADIUS.badge },
+  dimmed: { opacity: 0.3 },
+});

@@ -1,0 +1,55 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { useProfile, useSession } from "@/context/SessionContext";
+import { buildEntries } from "@/lib/timeline/buildEntries";
+import { buildRouteSegments, type RouteSegment } from "@/lib/timeline/routeLayers";
+import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
+import { SECOND_MS } from "@shared/rules/time";
+import { getTimelineEndpoint, type Timeline } from "@shared/schemas/timeline";
+
+import { useNow } from "./useNow";
+import { usePolling } from "./usePolling";
+import { useToday } from "./useToday";
+
+export const TIMELINE_POLL_INTERVAL_MS = 30 * SECOND_MS;
+
+export interface AgentDay extends Timeline {
+  segments: RouteSegment[];
+  entries: TimelineEntry[];
+}
+
+interface AgentDayResult {
+  /** Undefined until the first response. */
+  agentDay: AgentDay | undefined;
+  /** The error of the last request. The day of an earlier response remains. */
+  error: Error | null;
+  syncedAtMs: number;
+  refreshDay: () => Promise<unknown>;
+}
+
+function addSegments(timeline: Timeline): Omit<AgentDay, "entries"> {
+  return { ...timeline, segments: buildRouteSegments(timeline) };
+}
+
+/** Returns an agent's timeline for `day`. Today's is kept current while the screen is visible. */
+export function useAgentDay(agentId: string, day: string): AgentDayResult {
+  const { api, clock } = useSession();
+  const { timeZone } = useProfile().operator;
+  const nowMs = useNow(TIMELINE_POLL_INTERVAL_MS);
+  const isToday = day === useToday();
+
+  const { data, error, dataUpdatedAt, refetch } = useQuery({
+    queryKey: ["timeline", agentId, day],
+    queryFn: () =>
+      api.callEndpoint(getTimelineEndpoint, { params: { id: agentId }, query: { day } }),
+    select: addSegments,
+  });
+  usePolling(refetch, isToday ? TIMELINE_POLL_INTERVAL_MS : null);
+
+  return {
+    agentDay: data && { ...data, entries: buildEntries(data, timeZone, nowMs) },
+    error,
+    syncedAtMs: clock.correctDeviceTime(dataUpdatedAt),
+    refreshDay: refetch,
+  };
+}

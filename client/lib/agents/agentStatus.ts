@@ -1,0 +1,59 @@
+import type { Tone } from "@/constants/theme";
+import type { MapMarker } from "@/services/map";
+import { formatCount, getInitials, joinDetails } from "@shared/format/text";
+import { formatAge } from "@shared/format/time";
+import { getCoordinates } from "@shared/rules/geometry";
+import { MINUTE_MS } from "@shared/rules/time";
+import type { AgentActivity, LiveAgent } from "@shared/schemas/agents";
+import type { ActivityType } from "@shared/schemas/timeline";
+
+export const OUTSIDE_ZONES_LABEL = "Outside zones";
+
+const STALE_AGE_MS = 5 * MINUTE_MS;
+
+const ACTIVITY_LABELS: Record<ActivityType, string> = {
+  shift_start: "Shift started",
+  shift_end: "Shift ended",
+  pin: "Pin",
+  charge: "Charge",
+  print: "Print",
+  resolve: "Flag resolved",
+};
+
+export function isStale(lastSeenAt: string | null, nowMs: number): boolean {
+  return lastSeenAt === null || nowMs - Date.parse(lastSeenAt) > STALE_AGE_MS;
+}
+
+export function getAgentTone(lastSeenAt: string | null, nowMs: number): Tone {
+  return isStale(lastSeenAt, nowMs) ? "foregroundMuted" : "primary";
+}
+
+/** `Charge 4 min ago` */
+export function formatLastActivity(agent: AgentActivity, nowMs: number): string {
+  if (!agent.lastActivityType || !agent.lastActivityAt) return "No activity yet";
+  return `${ACTIVITY_LABELS[agent.lastActivityType]} ${formatAge(agent.lastActivityAt, nowMs)}`;
+}
+
+/** `12 charges · 4 resolved · 9 pins` */
+export function formatTodayCounts({ today }: AgentActivity): string {
+  return joinDetails(
+    formatCount(today.chargeCount, "charge"),
+    `${today.resolutionCount} resolved`,
+    formatCount(today.pinCount, "pin"),
+  );
+}
+
+export function buildAgentMarkers(agents: LiveAgent[], nowMs: number): MapMarker[] {
+  return agents.flatMap((agent) => {
+    const position = getCoordinates(agent);
+    if (!position || !agent.at) return [];
+    return {
+      id: agent.agentId,
+      position,
+      shape: "badge",
+      tone: getAgentTone(agent.at, nowMs),
+      label: getInitials(agent.name),
+      accessibilityLabel: `${agent.name}, last seen ${formatAge(agent.at, nowMs)}`,
+    };
+  });
+}

@@ -1,0 +1,119 @@
+import { sortBy } from "es-toolkit";
+
+import { formatAge, formatDuration } from "@shared/format/time";
+import { getElapsedMs, selectFixes } from "@shared/rules/agentRoute";
+import { getCoordinates } from "@shared/rules/geometry";
+import type { AgentLocation } from "@shared/schemas/locations";
+import type {
+  ActivityType,
+  DutyPeriod,
+  LocationGap,
+  Timeline,
+  TimelineEvent,
+} from "@shared/schemas/timeline";
+
+import { describeEvent } from "./eventContent";
+import type { EntryContent, TimelineEntry } from "./timelineEntry";
+import { getAgentTone } from "../agents/agentStatus";
+
+const NUMBERED_TYPES: ActivityType[] = ["charge", "resolve", "pin"];
+
+const SHIFT_NOTES = {
+  carriedOver: {
+    icon: "moon",
+    tone: "success",
+    title: "Already on duty",
+    subtitle: "The shift started before midnight",
+  },
+  overnight: {
+    icon: "moon",
+    tone: "success",
+    title: "Shift continues",
+    subtitle: "See the next day for the rest",
+  },
+  abandoned: {
+    icon: "alert-triangle",
+    tone: "warning",
+    title: "Shift never ended",
+    subtitle: "Counted up to its last record",
+  },
+} satisfies Record<string, EntryContent>;
+
+function buildEventEntries(events: TimelineEvent[], timeZone: string): TimelineEntry[] {
+  const countsByType = new Map<ActivityType, number>();
+  return events.map((event) => {
+    const count = (countsByType.get(event.type) ?? 0) + 1;
+    countsByType.set(event.type, count);
+    return {
+      ...describeEvent(event, timeZone),
+      id: event.id,
+      type: event.type,
+      at: event.at,
+      position: getCoordinates(event),
+      sequenceNumber: NUMBERED_TYPES.includes(event.type) ? count : undefined,
+    };
+  });
+}
+
+function buildGapEntry(gap: LocationGap): TimelineEntry {
+  const position = getCoordinates(gap);
+  const lastSeenText = gap.zoneName ? `Last seen in ${gap.zoneName}` : "Last seen outside zones";
+  return {
+    id: `gap-${gap.start}`,
+    type: "gap",
+    at: gap.start,
+    position,
+    icon: "wifi-off",
+    tone: "warning",
+    title: `No location for ${formatDuration(getElapsedMs(gap.start, gap.end))}`,
+    subtitle: position ? lastSeenText : "No earlier position",
+  };
+}
+
+function buildShiftNote(name: keyof typeof SHIFT_NOTES, at: string): TimelineEntry {
+  return { ...SHIFT_NOTES[name], id: `${name}-${at}`, type: "shift_note", at, position: null };
+}
+
+function buildLastSeenEntry(
+  period: DutyPeriod,
+  route: AgentLocation[],
+  nowMs: number,
+): TimelineEntry {
+  const lastFix = selectFixes(route, period).at(-1);
+  return {
+    id: "last-seen",
+    type: "last_seen",
+    at: period.end,
+    position: lastFix ? getCoordinates(lastFix) : null,
+    icon: "navigation",
+    tone: getAgentTone(lastFix?.at ?? null, nowMs),
+    title: "Still on duty",
+    subtitle: lastFix ? `Last seen ${formatAge(lastFix.at, nowMs)}` : "No location yet",
+  };
+}
+
+/** Explains a start or an end of `period` that has no shift event. */
+function buildPeriodEntries(
+  period: DutyPeriod,
+  timeline: Timeline,
+  nowMs: number,
+): TimelineEntry[] {
+  const { start, end, status } = period;
+  const hasStartEvent = timeline.events.some(
+    ({ type, at }) => type === "shift_start" && at === start,
+  );
+  const entries = hasStartEvent ? [] : [buildShiftNote("carriedOver", start)];
+  if (status === "ongoing") entries.push(buildLastSeenEntry(period, timeline.route, nowMs));
+  else if (status !== "ended") entries.push(buildShiftNote(status, end));
+  return entries;
+}
+
+/** Returns the events, gaps and shift notes of `timeline`, in time order. */
+export function buildEntries(timeline: Timeline, timeZone: string, nowMs: number): TimelineEntry[] {
+  const entries = [
+    ...buildEventEntries(timeline.events, timeZone),
+    ...timeline.dutyPeriods.flatMap((period) => buildPeriodEntries(period, timeline, nowMs)),
+    ...timeline.gaps.map(buildGapEntry),
+  ];
+  return sortBy(entries, ["at"]);
+}

@@ -1,0 +1,98 @@
+import { compact } from "es-toolkit";
+
+import type { BadgeProps } from "@/components/ui/Badge";
+import { CHARGE_STATUS_LABELS } from "@shared/format/charge";
+import { formatMoney } from "@shared/format/money";
+import { joinDetails } from "@shared/format/text";
+import { formatDay, formatDuration, formatTime } from "@shared/format/time";
+import { getElapsedMs } from "@shared/rules/agentRoute";
+import { getLocalDay, MINUTE_MS } from "@shared/rules/time";
+import type { QueueOutcome } from "@shared/schemas/queue";
+import type { TimelineEvent } from "@shared/schemas/timeline";
+
+import type { EntryContent } from "./timelineEntry";
+
+/** A shorter delay is an ordinary retry or an undo period, and is not worth mentioning. */
+const MIN_LATE_SYNC_MS = 2 * MINUTE_MS;
+
+const OUTCOME_TITLES: Record<QueueOutcome, string> = {
+  charged: "Vehicle charged",
+  gone: "Vehicle gone",
+  authorised: "Vehicle authorised",
+};
+
+const SIMPLE_EVENT_CONTENT = {
+  shift_start: { icon: "play", tone: "success", title: "Shift started" },
+  shift_end: { icon: "square", tone: "foregroundMuted", title: "Shift ended" },
+  pin: { icon: "map-pin", tone: "primary", title: "Sweep pin" },
+} as const;
+
+type EventOfType<Type> = Extract<TimelineEvent, { type: Type }>;
+
+function describeCharge(charge: EventOfType<"charge">): EntryContent {
+  const { status, overrideReason } = charge;
+  return {
+    icon: "file-text",
+    tone: "danger",
+    title: joinDetails("Charge", formatMoney(charge.amountMinor, charge.currency)),
+    subtitle: joinDetails(charge.violationDescription, charge.zoneName),
+    note: overrideReason === null ? undefined : `Override reason: ${overrideReason}`,
+    badges: compact<BadgeProps | false>([
+      status !== "issued" && { label: CHARGE_STATUS_LABELS[status], tone: "foregroundMuted" },
+      overrideReason !== null && { label: "Override", tone: "warning" },
+      charge.isUnderReview && { label: "Under review", tone: "warning" },
+    ]),
+    plate: charge.plate,
+    chargeId: charge.chargeId,
+  };
+}
+
+function describePrint({ printNumber, plate, chargeId }: EventOfType<"print">): EntryContent {
+  const isReprint = printNumber > 1;
+  return {
+    icon: "printer",
+    tone: "foregroundMuted",
+    title: isReprint ? "Ticket reprinted" : "Ticket printed",
+    subtitle: joinDetails(isReprint ? `Print ${printNumber}` : "First print", plate),
+    chargeId,
+  };
+}
+
+function describeResolution(resolution: EventOfType<"resolve">): EntryContent {
+  const responseTime = formatDuration(getElapsedMs(resolution.flaggedAt, resolution.at));
+  return {
+    icon: "flag",
+    tone: "success",
+    title: OUTCOME_TITLES[resolution.outcome],
+    subtitle: resolution.zoneName ?? "",
+    note: `Flagged ${responseTime} earlier: ${resolution.reason}`,
+    plate: resolution.plate,
+    chargeId: resolution.chargeId ?? undefined,
+  };
+}
+
+function describeAction(event: TimelineEvent): EntryContent {
+  switch (event.type) {
+    case "charge":
+      return describeCharge(event);
+    case "print":
+      return describePrint(event);
+    case "resolve":
+      return describeResolution(event);
+    default:
+      return { ...SIMPLE_EVENT_CONTENT[event.type], subtitle: event.zoneName ?? "" };
+  }
+}
+
+/** `Synced at 09:20`, `Synced at 09:20 on 8 January`, or null for an event that arrived on time. */
+function formatLateSync({ at, receivedAt }: TimelineEvent, timeZone: string): string | null {
+  if (getElapsedMs(at, receivedAt) < MIN_LATE_SYNC_MS) return null;
+  const text = `Synced at ${formatTime(receivedAt, timeZone)}`;
+  const syncDay = getLocalDay(receivedAt, timeZone);
+  return syncDay === getLocalDay(at, timeZone) ? text : `${text} on ${formatDay(syncDay)}`;
+}
+
+export function describeEvent(event: TimelineEvent, timeZone: string): EntryContent {
+  const content = describeAction(event);
+  return { ...content, subtitle: joinDetails(content.subtitle, formatLateSync(event, timeZone)) };
+}

@@ -1,0 +1,41 @@
+import type { BadgeProps } from "@/components/ui/Badge";
+import type { IconName } from "@/components/ui/Icon";
+import type { Tone } from "@/constants/theme";
+import type { TimeRange } from "@shared/rules/time";
+import type { Coordinates } from "@shared/schemas/common";
+import type { ActivityType } from "@shared/schemas/timeline";
+
+export interface EntryContent {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  subtitle: string;
+  /** Shown only while the entry is selected. */
+  note?: string;
+  badges?: BadgeProps[];
+  plate?: string;
+  chargeId?: string;
+}
+
+/** One row of the timeline, and its marker on the map. */
+export interface TimelineEntry extends EntryContent {
+  id: string;
+  /** `shift_note` bounds a duty period without an event, and `last_seen` ends a running one. */
+  type: ActivityType | "gap" | "shift_note" | "last_seen";
+  at: string;
+  position: Coordinates | null;
+  /** Charges, resolutions and pins are each numbered from 1. */
+  sequenceNumber?: number;
+}
+
+export type TimelineFilter = "all" | "charge" | "resolve" | "pin" | "print" | "gap";
+
+export function filterEntries(entries: TimelineEntry[], filter: TimelineFilter): TimelineEntry[] {
+  return filter === "all" ? entries : entries.filter((entry) => entry.type === filter);
+}
+
+/** Returns the times of the first and the last of `entries`, or null when there are none. */
+export function getEntryRange(entries: TimelineEntry[]): TimeRange | null {
+  const [first, last] = [entries[0], entries.at(-1)];
+  return first && last ? { start: first.at, end: last.at } : null;
+}
