@@ -1,5 +1,7 @@
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
+import type { AuditAction, AuditEntity } from "@shared/schemas/console/auditEntries";
+
 import { users } from "./accounts";
 import { createOperatorForeignKey, CURRENT_TIME, isoTimestamp } from "./columns";
 import { operatorRowColumns } from "./operators";
@@ -10,10 +12,11 @@ export const auditEntries = pgTable(
   {
     ...operatorRowColumns,
     userId: uuid().notNull(),
-    entity: text().notNull(),
+    entity: text().$type<AuditEntity>().notNull(),
     entityId: uuid(),
-    action: text().notNull(),
+    action: text().$type<AuditAction>().notNull(),
     summary: text().notNull(),
+    changedFields: text().array().notNull().default([]),
     at: isoTimestamp().notNull().default(CURRENT_TIME),
   },
   (table) => [

@@ -1,4 +1,5 @@
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, isNull, type SQL, sql } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 
 import { users, zoneAssignments } from "../../db/schema";
 
@@ -21,3 +22,8 @@ export const userFields = {
   active: users.active,
   isAdministrator: users.isAdministrator,
 };
+
+/** Selects the name of the user whose id is in `userIdColumn`, without a join. */
+export function selectUserName(userIdColumn: PgColumn): SQL<string> {
+  return sql`(select ${users.name} from ${users} where ${eq(users.id, userIdColumn)})`;
+}

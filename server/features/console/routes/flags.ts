@@ -1,0 +1,71 @@
+import assert from "node:assert";
+
+import { and, desc, eq } from "drizzle-orm";
+import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
+
+import { flagEndpoints } from "@shared/schemas/console/flags";
+
+import { queueItems } from "../../../db/schema";
+import { CURRENT_TIME } from "../../../db/schema/columns";
+import type { ScopedDatabase } from "../../../db/ScopedDatabase";
+import { createFieldError, HttpError } from "../../../http/HttpError";
+import { publishQueueItems } from "../../events/publish";
+import { queueItemFields } from "../../queue/queries";
+import { createFlags } from "../../queue/service";
+import { defineCollectionRoutes } from "../collection";
+import { createTableReader, matchPlate, matchText, matchZone } from "../tables";
+
+/** An officer may have resolved the flag offline, for the vehicle that these fields identify. */
+const IMMUTABLE_FIELDS = ["plate", "zoneId"] as const;
+
+async function updateOpenFlag(
+  db: ScopedDatabase,
+  id: string,
+  values: PgUpdateSetSource<typeof queueItems>,
+): Promise<void> {
+  const isOpenFlag = and(eq(queueItems.id, id), eq(queueItems.status, "open"));
+  const items = await db.update(queueItems, values, isOpenFlag).returning(queueItemFields);
+  if (items.length === 0) {
+    throw new HttpError(409, "already_resolved", `Flag ${id} is already resolved`);
+  }
+  await publishQueueItems(db, items);
+}
+
+export const flagRoutes = defineCollectionRoutes({
+  entity: "flag",
+  endpoints: flagEndpoints,
+  reader: createTableReader({
+    table: queueItems,
+    fields: queueItemFields,
+    matchSearch: (search, operatorId) => [
+      matchPlate(queueItems.plate, search),
+      matchText(queueItems.reason, search),
+      matchZone(queueItems.zoneId, search, operatorId),
+    ],
+    order: [queueItems.status, desc(queueItems.flaggedAt)],
+  }),
+  describeItem: (flag) => flag.plate,
+
+  insertItem: async ({ db }, values) => {
+    const [flag] = await createFlags(db, [values]);
+    assert(flag, "createFlags skipped a flag that has no externalId");
+    return flag.id;
+  },
+
+  updateItem: async ({ db }, flag, values) => {
+    const changedField = IMMUTABLE_FIELDS.find((field) => values[field] !== flag[field]);
+    if (changedField) {
+      throw createFieldError({ [changedField]: "Withdraw this flag and add a new one instead" });
+    }
+    await updateOpenFlag(db, flag.id, values);
+  },
+
+  // Phones know only three outcomes. A withdrawal is the one resolution without a resolutionId.
+  archiveItem: ({ db, principal }, flag) =>
+    updateOpenFlag(db, flag.id, {
+      status: "resolved",
+      outcome: "gone",
+      resolvedBy: principal.userId,
+      resolvedAt: CURRENT_TIME,
+    }),
+});

@@ -1,0 +1,46 @@
+import { desc, eq, isNull } from "drizzle-orm";
+import { difference } from "es-toolkit";
+
+import { toTimestamp } from "@shared/rules/time";
+import { paymentSessionEndpoints } from "@shared/schemas/console/authorisations";
+
+import { paymentSessions, zones } from "../../../db/schema";
+import { paymentSessionFields } from "../../cachedLists/fields";
+import { openLateAuthorisationReviews } from "../../reviews/lateAuthorisation";
+import { defineCollectionRoutes } from "../collection";
+import { archiveRow, insertRow, requireCurrentRows } from "../rows";
+import { createTableReader, matchPlate, matchZone } from "../tables";
+
+export const paymentSessionRoutes = defineCollectionRoutes({
+  entity: "payment_session",
+  endpoints: paymentSessionEndpoints,
+  reader: createTableReader({
+    table: paymentSessions,
+    fields: paymentSessionFields,
+    isListed: isNull(paymentSessions.archivedAt),
+    matchSearch: (search, operatorId) => [
+      matchPlate(paymentSessions.plate, search),
+      matchZone(paymentSessions.zoneId, search, operatorId),
+    ],
+    // Last written first: this table grows without limit, and only that order has an index.
+    order: [desc(paymentSessions.changeXid), desc(paymentSessions.startedAt)],
+  }),
+  describeItem: (payment) => payment.plate,
+
+  insertItem: async ({ db }, values) => {
+    await requireCurrentRows(db, zones, "zoneId", [values.zoneId]);
+    const startedAt =
+      values.startedAt ?? toTimestamp(Math.min(Date.now(), Date.parse(values.paidUntil)));
+    const id = await insertRow(db, paymentSessions, { ...values, startedAt });
+    await openLateAuthorisationReviews(db, [values.plate]);
+    return id;
+  },
+
+  updateItem: async ({ db }, payment, values) => {
+    await requireCurrentRows(db, zones, "zoneId", difference([values.zoneId], [payment.zoneId]));
+    await db.update(paymentSessions, values, eq(paymentSessions.id, payment.id));
+    await openLateAuthorisationReviews(db, [values.plate]);
+  },
+
+  archiveItem: ({ db }, payment) => archiveRow(db, paymentSessions, payment.id),
+});

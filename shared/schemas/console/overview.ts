@@ -1,0 +1,41 @@
+import { z } from "zod";
+
+import { CONSOLE_API_PATH } from "./collection";
+import { defineEndpoint } from "../endpoint";
+import { violationCodeSchema } from "../violationCodes";
+import { zoneSchema } from "../zones";
+
+const overviewSchema = z.object({
+  zoneCount: z.int(),
+  violationCodeCount: z.int(),
+  /** Active supervisors, and active officers who have a zone. */
+  agentCount: z.int(),
+  /** Permits that have not expired. */
+  permitCount: z.int(),
+  openFlagCount: z.int(),
+  apiKeyCount: z.int(),
+});
+export type Overview = z.infer<typeof overviewSchema>;
+
+export const getOverviewEndpoint = defineEndpoint({
+  method: "get",
+  path: `${CONSOLE_API_PATH}/overview`,
+  summary: "Count the operator's current records",
+  access: "administrator",
+  response: overviewSchema,
+});
+
+const referenceDataSchema = z.object({
+  /** Includes archived zones, which older records still name. */
+  zones: z.array(zoneSchema.pick({ id: true, name: true }).extend({ isArchived: z.boolean() })),
+  violationCodes: z.array(violationCodeSchema.pick({ id: true, code: true, description: true })),
+});
+export type ReferenceData = z.infer<typeof referenceDataSchema>;
+
+export const getReferenceDataEndpoint = defineEndpoint({
+  method: "get",
+  path: `${CONSOLE_API_PATH}/reference-data`,
+  summary: "List the names of all zones and violation codes",
+  access: "administrator",
+  response: referenceDataSchema,
+});
