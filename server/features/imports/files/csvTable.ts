@@ -1,0 +1,85 @@
+import { isUtf8 } from "node:buffer";
+import { pipeline } from "node:stream/promises";
+import { setImmediate } from "node:timers/promises";
+
+import { CsvError, parse } from "csv-parse";
+
+import { formatCount } from "@shared/format/text";
+import { MAX_IMPORT_ROW_COUNT } from "@shared/schemas/console/imports";
+
+import { CSV_OPTIONS, type CsvLayout, findCsvLayout } from "./csvLayout";
+import { cleanText, type SourceRow, type SourceTable } from "./sourceTable";
+import { createFieldError } from "../../../http/HttpError";
+
+const CHUNK_BYTES = 16 * 1024;
+const MAX_ROW_CHARACTERS = 16 * 1024;
+
+/** A spreadsheet can save blank rows down to its last one. */
+const SPREADSHEET_ROW_COUNT = 1_048_576;
+
+async function* readChunks(file: Buffer): AsyncGenerator<Buffer> {
+  for (let offset = 0; offset < file.length; offset += CHUNK_BYTES) {
+    yield file.subarray(offset, offset + CHUNK_BYTES);
+    await setImmediate();
+  }
+}
+
+/** An unquoted delimiter in a value, as in 1,250.50, would move every later cell. */
+function requireHeaderWidth({ rowNumber, cells }: SourceRow, { header }: CsvLayout): void {
+  const namedColumnCount = header.findLastIndex(Boolean) + 1;
+  if (cells.length >= namedColumnCount && cells.length <= header.length) return;
+  throw createFieldError({
+    [`Row ${rowNumber}`]:
+      `It has ${formatCount(cells.length, "column")}, but the header has ${header.length}. ` +
+      "Complete or remove the row, and put quotes around any value that contains the separator",
+  });
+}
+
+async function readRows(file: Buffer, layout: CsvLayout): Promise<SourceRow[]> {
+  const rows: SourceRow[] = [];
+  let rowNumber = 0;
+
+  function collectRow(cells: string[]): undefined {
+    rowNumber += 1;
+    if (rowNumber > layout.headerIndex + 1 && cells.some(Boolean)) {
+      const row = { rowNumber, cells };
+      requireHeaderWidth(row, layout);
+      rows.push(row);
+    }
+    if (rows.length > MAX_IMPORT_ROW_COUNT || rowNumber > SPREADSHEET_ROW_COUNT) {
+      throw createFieldError({
+        file: `The file has more than ${formatCount(MAX_IMPORT_ROW_COUNT, "row")}. Split it into smaller files`,
+      });
+    }
+  }
+
+  const parser = parse({
+    ...CSV_OPTIONS,
+    delimiter: layout.delimiter,
+    max_record_size: MAX_ROW_CHARACTERS,
+    on_record: collectRow,
+  });
+  try {
+    await pipeline(readChunks(file), parser.resume());
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw createFieldError({
+      [`Row ${rowNumber + 1}`]: `It is not valid CSV. Check its quotes (${error.message})`,
+    });
+  }
+  return rows;
+}
+
+export async function readCsvTable(file: Buffer, knownColumnNames: string[]): Promise<SourceTable> {
+  if (!isUtf8(file)) {
+    throw createFieldError({
+      file: "The file is not UTF-8 text. In your spreadsheet, choose Save As, then CSV UTF-8",
+    });
+  }
+  const layout = findCsvLayout(file, knownColumnNames);
+  if (!layout) throw createFieldError({ file: "The file is empty, or has no header row" });
+
+  const rows = await readRows(file, layout);
+  if (rows.length === 0) throw createFieldError({ file: "The file has no rows below its header" });
+  return { terms: { row: "Row", column: "column" }, columns: layout.header.map(cleanText), rows };
+}

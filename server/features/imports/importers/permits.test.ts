@@ -1,0 +1,140 @@
+import { permitEndpoints, whitelistEndpoints } from "@shared/schemas/console/authorisations";
+import { importContent } from "@test/factories/console";
+import { createTestOperator } from "@test/factories/testOperator";
+import { setUpTestServer } from "@test/support/setUpTestServer";
+import { isAuthorised } from "@shared/rules/authorisation";
+import { getVehicleEndpoint } from "@shared/schemas/vehicles";
+
+import { reviews } from "../../../db/schema";
+
+const server = setUpTestServer();
+
+const CURRENT_PERMIT_ROW = "AB12 CDE,Market Square,Resident,2020-01-01,2999-12-31";
+const AMBIGUOUS_PERMIT_ROW = "AB12CDE,Market Square,Resident,01/02/2027,01/02/2028";
+
+function buildCsv(...rows) {
+  return ["Plate,Zone,Type,Valid From,Valid To", ...rows].join("\n");
+}
+
+async function listPermits(administrator) {
+  return (await administrator.callEndpoint(permitEndpoints.list)).body.items;
+}
+
+describe("importing permits", () => {
+  it("authorises the vehicle at once", async () => {
+    const { administrator, officer, zone } = await createTestOperator(server);
+
+    await importContent(administrator, "permits", buildCsv(CURRENT_PERMIT_ROW));
+
+    const { body } = await officer.callEndpoint(getVehicleEndpoint, {
+      params: { plate: "AB12CDE" },
+      query: { zoneId: zone.id },
+    });
+    expect(isAuthorised(body, zone.id, Date.now())).toBe(true);
+  });
+
+  it("opens a review of an earlier charge", async () => {
+    const { administrator, db, insertCharge } = await createTestOperator(server);
+    const { id } = await insertCharge({ plate: "AB12CDE" });
+
+    await importContent(administrator, "permits", buildCsv(CURRENT_PERMIT_ROW));
+
+    expect(await db.select({ chargeId: reviews.chargeId }, reviews)).toEqual([{ chargeId: id }]);
+  });
+
+  it("stores one permit when a file is imported twice at once", async () => {
+    const { administrator } = await createTestOperator(server);
+
+    await Promise.all(
+      [1, 2].map(() => importContent(administrator, "permits", buildCsv(CURRENT_PERMIT_ROW))),
+    );
+
+    expect(await listPermits(administrator)).toHaveLength(1);
+  });
+
+  it("skips a row that the file repeats", async () => {
+    const { administrator } = await createTestOperator(server);
+
+    const response = await importContent(
+      administrator,
+      "permits",
+      buildCsv(CURRENT_PERMIT_ROW, CURRENT_PERMIT_ROW),
+    );
+
+    expect(response.body).toMatchObject({ importedCount: 1, unchangedCount: 1 });
+  });
+
+  it("names the row and column of an error, and imports nothing", async () => {
+    const { administrator } = await createTestOperator(server);
+    const csv = buildCsv(CURRENT_PERMIT_ROW, "XY99ZZZ,Harbour,Resident,2027-01-01,2027-12-31");
+
+    const response = await importContent(administrator, "permits", csv);
+
+    expect(response.error.fields).toEqual({
+      "Row 3, column Zone": expect.stringContaining("No zone is named “Harbour”"),
+    });
+    expect(await listPermits(administrator)).toEqual([]);
+  });
+
+  it("reads several zones from one cell", async () => {
+    const { administrator, zone, otherZone } = await createTestOperator(server);
+    const csv = buildCsv("AB12CDE,market square; Station Road,Resident,2027-01-01,2027-12-31");
+
+    await importContent(administrator, "permits", csv);
+
+    expect(await listPermits(administrator)).toMatchObject([{ zoneIds: [zone.id, otherZone.id] }]);
+  });
+
+  it("asks for an ambiguous day and month order", async () => {
+    const { administrator } = await createTestOperator(server);
+
+    const response = await importContent(administrator, "permits", buildCsv(AMBIGUOUS_PERMIT_ROW));
+
+    expect(response.error.fields.dateOrder).toContain("Row 2, column Valid From");
+  });
+
+  it("uses the given day and month order", async () => {
+    const { administrator } = await createTestOperator(server);
+
+    await importContent(administrator, "permits", buildCsv(AMBIGUOUS_PERMIT_ROW), {
+      dateOrder: "month_first",
+    });
+
+    expect(await listPermits(administrator)).toMatchObject([
+      { validFrom: "2027-01-02T00:00:00.000Z" },
+    ]);
+  });
+
+  it("takes the order from a date that has only one reading", async () => {
+    const { administrator } = await createTestOperator(server);
+
+    await importContent(
+      administrator,
+      "permits",
+      buildCsv("AB12CDE,Market Square,Resident,01/02/2027,12/31/2027"),
+    );
+
+    expect(await listPermits(administrator)).toMatchObject([
+      { validFrom: "2027-01-02T00:00:00.000Z" },
+    ]);
+  });
+});
+
+describe("importing whitelist entries", () => {
+  it("completes a list of plates with fixed values", async () => {
+    const { administrator, zone, defaultRegion } = await createTestOperator(server);
+    const fixedValues = { zoneIds: zone.name, reason: "Council fleet" };
+
+    await importContent(administrator, "whitelist", "VRM\nAB12CDE", { fixedValues });
+
+    expect((await administrator.callEndpoint(whitelistEndpoints.list)).body.items).toMatchObject([
+      {
+        plate: "AB12CDE",
+        region: defaultRegion,
+        zoneIds: [zone.id],
+        reason: "Council fleet",
+        validTo: null,
+      },
+    ]);
+  });
+});
