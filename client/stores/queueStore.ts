@@ -2,9 +2,13 @@ import { partition } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 
-import type { ResolutionConflict } from "@/lib/outbox/outbox";
-import { type OutboxWrite, selectPayloads } from "@/lib/outbox/outboxItem";
+import type { OutboxWrite } from "@/lib/outbox/outboxItem";
 import { applyPendingResolutions } from "@/lib/queue/pendingResolutions";
+import {
+  buildConflictToast,
+  handleResolutionResults,
+  selectRefusedResolutions,
+} from "@/lib/queue/resolutionResults";
 import { createServerQueue } from "@/lib/queue/serverQueue";
 import type { SessionCore } from "@/lib/session/sessionCore";
 import { foldPlate } from "@shared/rules/plate";
@@ -64,21 +68,6 @@ export async function createQueueStore(core: SessionCore): Promise<QueueStore> {
     };
   }
 
-  function showConflict(resolvedByName: string | null): void {
-    const message = `Already resolved by ${resolvedByName ?? "another officer"}`;
-    toasts.showToast({ tone: "warning", message });
-  }
-
-  async function handleConflict({ resolution, resolvedByName }: ResolutionConflict): Promise<void> {
-    const winner = { resolvedByName: resolvedByName ?? null, resolvedAt: resolution.resolvedAt };
-    showConflict(winner.resolvedByName);
-    const item = serverQueue.getState().items.find(({ id }) => id === resolution.queueItemId);
-    if (item?.status !== "open") return;
-    // The item must stay resolved even if the refresh, which fetches its outcome, fails.
-    await serverQueue.upsertItems([{ ...item, ...winner, status: "resolved" }]);
-    void serverQueue.refreshItems();
-  }
-
   async function undoResolution(resolutionId: string, plate: string): Promise<void> {
     const isWithdrawn = await outbox.withdrawItem(resolutionId).catch(core.reportError);
     if (!isWithdrawn)
@@ -87,14 +76,15 @@ export async function createQueueStore(core: SessionCore): Promise<QueueStore> {
 
   /** A new resolution replaces any of the same item that the server refused. */
   async function withdrawRefusedResolutions(item: QueueItem): Promise<void> {
-    for (const { id, queueItemId } of selectPayloads(outbox.getState().items, "resolution")) {
+    for (const { id, queueItemId } of selectRefusedResolutions(outbox.getState())) {
       if (queueItemId === item.id) await outbox.withdrawItem(id);
     }
   }
 
   async function resolveItem(item: QueueItem, outcome: OneTapOutcome): Promise<void> {
     const resolvedItem = store.getState().resolvedItems.find(({ id }) => id === item.id);
-    if (resolvedItem) return showConflict(resolvedItem.resolvedByName);
+    if (resolvedItem?.resolvedBy === core.userId) return;
+    if (resolvedItem) return toasts.showToast(buildConflictToast(resolvedItem.resolvedByName));
 
     await withdrawRefusedResolutions(item);
     const write = buildWrite(item, { outcome, resolvedAt: clock.getTimestamp() });
@@ -125,8 +115,7 @@ export async function createQueueStore(core: SessionCore): Promise<QueueStore> {
 
   serverQueue.subscribe(() => store.setState(deriveState));
   outbox.subscribe(() => store.setState(deriveState));
-  outbox.onConfirmed("resolution", (item) => serverQueue.upsertItems([item]));
-  outbox.onResolutionConflict(handleConflict);
+  handleResolutionResults(core, serverQueue);
 
   const { refreshItems, upsertItems } = serverQueue;
   return { ...store, refreshItems, upsertItems, resolveItem, buildChargeResolutions };

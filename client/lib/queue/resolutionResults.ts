@@ -1,0 +1,47 @@
+import { differenceBy } from "es-toolkit";
+
+import type { SyncedList } from "@/stores/syncedList";
+import type { Toast } from "@/stores/toastStore";
+import type { QueueItem } from "@shared/schemas/queue";
+
+import { type OutboxPayloads, selectPayloads } from "../outbox/outboxItem";
+import type { OutboxState } from "../outbox/outboxStore";
+import type { SessionCore } from "../session/sessionCore";
+
+export function buildConflictToast(resolvedByName: string | null): Toast {
+  return { tone: "warning", message: `Already resolved by ${resolvedByName ?? "another officer"}` };
+}
+
+export function selectRefusedResolutions({ items }: OutboxState): OutboxPayloads["resolution"][] {
+  const refusedItems = items.filter(({ refusalCode }) => refusalCode !== null);
+  return selectPayloads(refusedItems, "resolution");
+}
+
+/** Applies the server's answers to the user's resolutions, and shows those that failed. */
+export function handleResolutionResults(
+  { outbox, toasts }: SessionCore,
+  serverQueue: SyncedList<QueueItem>,
+): void {
+  outbox.onConfirmed("resolution", (item) => serverQueue.upsertItems([item]));
+
+  outbox.onResolutionConflict(async ({ resolution, resolvedByName = null }) => {
+    const { queueItemId, resolvedAt } = resolution;
+    toasts.showToast(buildConflictToast(resolvedByName));
+    const item = serverQueue.getState().items.find(({ id }) => id === queueItemId);
+    if (item?.status !== "open") return;
+    // The item must stay resolved even if the refresh, which fetches the winner's outcome, fails.
+    await serverQueue.upsertItems([{ ...item, status: "resolved", resolvedByName, resolvedAt }]);
+    void serverQueue.refreshItems();
+  });
+
+  outbox.subscribe((state, previousState) => {
+    const [refusedResolution] = differenceBy(
+      selectRefusedResolutions(state),
+      selectRefusedResolutions(previousState),
+      ({ id }) => id,
+    );
+    if (!refusedResolution) return;
+    const message = `Couldn't resolve ${refusedResolution.plate}. See Sync status.`;
+    toasts.showToast({ tone: "danger", message });
+  });
+}

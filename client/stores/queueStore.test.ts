@@ -1,0 +1,177 @@
+import { randomUUID } from "node:crypto";
+
+import { createChargeEndpoint } from "@shared/schemas/charges";
+import { listQueueItemsEndpoint, resolveQueueItemEndpoint } from "@shared/schemas/queue";
+import { buildChargeNotice } from "@test/factories/entities";
+import { addQueueItem, resolveAsOtherUser } from "@test/factories/queue";
+import { createFakeApiDevice } from "@test/support/testDevice";
+import { startTestSession } from "@test/support/testRuntime";
+
+import { UNDO_INTERVAL_MS } from "./queueStore";
+
+const REFUSAL = { type: "errorResponse", status: 403, code: "forbidden" };
+
+async function startSessionWithItem() {
+  const { api, services } = createFakeApiDevice();
+  const item = addQueueItem(api);
+  const session = await startTestSession(services);
+
+  async function endUndoInterval() {
+    services.deviceClock.advanceTime(UNDO_INTERVAL_MS);
+    await session.outbox.flushOutbox();
+  }
+  return { ...session, api, services, item, endUndoInterval };
+}
+
+describe("resolveItem", () => {
+  it("removes the item from the open items at once", async () => {
+    const { queue, item } = await startSessionWithItem();
+
+    await queue.resolveItem(item, "gone");
+
+    expect(queue.getState().openItems).toEqual([]);
+  });
+
+  it("sends nothing during the undo interval", async () => {
+    const { api, queue, outbox, item } = await startSessionWithItem();
+    await queue.resolveItem(item, "gone");
+
+    await outbox.flushOutbox();
+
+    expect(api.countRequests(resolveQueueItemEndpoint)).toBe(0);
+  });
+
+  it("sends the resolution after the undo interval", async () => {
+    const { api, queue, item, endUndoInterval } = await startSessionWithItem();
+    await queue.resolveItem(item, "authorised");
+
+    await endUndoInterval();
+
+    expect(api.data.queueItems).toMatchObject([{ outcome: "authorised" }]);
+  });
+
+  it("sends the resolution after a restart during the undo interval", async () => {
+    const { api, services, queue, item } = await startSessionWithItem();
+    await queue.resolveItem(item, "gone");
+
+    await startTestSession(services);
+
+    expect(api.data.queueItems).toMatchObject([{ outcome: "gone" }]);
+  });
+
+  it("keeps an unsent resolution's item out of a refreshed queue", async () => {
+    const { api, queue, item, endUndoInterval } = await startSessionWithItem();
+    api.setFault(resolveQueueItemEndpoint, { type: "unreachable" });
+    await queue.resolveItem(item, "gone");
+    await endUndoInterval();
+
+    await queue.refreshItems();
+
+    expect(queue.getState().openItems).toEqual([]);
+  });
+
+  it("reopens the item when the server refuses the resolution", async () => {
+    const { api, queue, item, endUndoInterval } = await startSessionWithItem();
+    api.setFault(resolveQueueItemEndpoint, REFUSAL);
+    await queue.resolveItem(item, "gone");
+
+    await endUndoInterval();
+
+    expect(queue.getState().openItems).toEqual([item]);
+  });
+
+  it("tells the user when the server refuses the resolution", async () => {
+    const { api, queue, toasts, item, endUndoInterval } = await startSessionWithItem();
+    api.setFault(resolveQueueItemEndpoint, REFUSAL);
+    await queue.resolveItem(item, "gone");
+
+    await endUndoInterval();
+
+    expect(toasts.getState().toast.message).toBe("Couldn't resolve KL68XRT. See Sync status.");
+  });
+
+  it("replaces a refused resolution of the item", async () => {
+    const { api, queue, outbox, item, endUndoInterval } = await startSessionWithItem();
+    api.setFault(resolveQueueItemEndpoint, REFUSAL);
+    await queue.resolveItem(item, "gone");
+    await endUndoInterval();
+
+    await queue.resolveItem(item, "authorised");
+
+    expect(outbox.getState().items).toMatchObject([{ payload: { outcome: "authorised" } }]);
+  });
+});
+
+describe("when another user resolves first", () => {
+  it("names that user in a toast", async () => {
+    const { api, queue, toasts, item, endUndoInterval } = await startSessionWithItem();
+    await queue.resolveItem(item, "gone");
+    resolveAsOtherUser(api, item);
+
+    await endUndoInterval();
+
+    expect(toasts.getState().toast.message).toBe("Already resolved by Sam Okafor");
+  });
+
+  it("keeps the item resolved although the queue cannot refresh", async () => {
+    const { api, queue, item, endUndoInterval } = await startSessionWithItem();
+    await queue.resolveItem(item, "gone");
+    resolveAsOtherUser(api, item);
+    api.setFault(listQueueItemsEndpoint, { type: "unreachable" });
+
+    await endUndoInterval();
+
+    expect(queue.getState().openItems).toEqual([]);
+  });
+
+  it("ignores a delayed open copy of the item", async () => {
+    const { api, queue, item } = await startSessionWithItem();
+    await queue.upsertItems([resolveAsOtherUser(api, item)]);
+
+    await queue.upsertItems([item]);
+
+    expect(queue.getState().openItems).toEqual([]);
+  });
+});
+
+describe("buildChargeResolutions", () => {
+  it("resolves the flag of the charge's plate and zone with its chargeId", async () => {
+    const { queue, item } = await startSessionWithItem();
+    const notice = buildChargeNotice({ zoneId: item.zoneId });
+
+    expect(queue.buildChargeResolutions(notice)).toMatchObject([
+      { payload: { queueItemId: item.id, outcome: "charged", chargeId: notice.id } },
+    ]);
+  });
+
+  it("leaves the plate's flag in another zone open", async () => {
+    const { queue } = await startSessionWithItem();
+
+    expect(queue.buildChargeResolutions(buildChargeNotice({ zoneId: randomUUID() }))).toEqual([]);
+  });
+
+  it("resolves the flag that started the charge when the officer corrects the zone", async () => {
+    const { queue, item } = await startSessionWithItem();
+    const notice = buildChargeNotice({ zoneId: randomUUID() });
+
+    expect(queue.buildChargeResolutions(notice, item.id)).toHaveLength(1);
+  });
+
+  it("leaves the flag that started the charge open when another vehicle is charged", async () => {
+    const { queue, item } = await startSessionWithItem();
+    const notice = buildChargeNotice({ zoneId: item.zoneId, plate: "YE19KPD" });
+
+    expect(queue.buildChargeResolutions(notice, item.id)).toEqual([]);
+  });
+
+  it("leaves the flag open when the server refuses the charge", async () => {
+    const { api, queue, charges, outbox, item } = await startSessionWithItem();
+    api.setFault(createChargeEndpoint, REFUSAL);
+    const notice = buildChargeNotice({ zoneId: item.zoneId });
+    await charges.issueCharge(notice, [], queue.buildChargeResolutions(notice));
+
+    await outbox.flushOutbox();
+
+    expect(queue.getState().openItems).toEqual([item]);
+  });
+});
