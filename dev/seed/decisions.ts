@@ -1,0 +1,142 @@
+import { randomUUID } from "node:crypto";
+
+import { desc, eq, getTableColumns, lt } from "drizzle-orm";
+
+import { charges, disputes, disputeStatements, paymentSessions, reviews } from "@server/db/schema";
+import type { ScopedDatabase } from "@server/db/ScopedDatabase";
+import { HOUR_MS, MINUTE_MS, toTimestamp } from "@shared/rules/time";
+import type { ReviewReason } from "@shared/schemas/chargeReviews";
+
+import { getUserId, SUPERVISOR } from "./staff";
+
+type ChargeRow = typeof charges.$inferSelect;
+
+interface DisputeCase {
+  statement: string;
+  /** The motorist paid, but keyed the plate's last character wrongly. */
+  hasMistypedPayment?: true;
+  decision?: { status: "upheld" | "cancelled"; note: string };
+}
+
+interface ReviewCase {
+  reason: ReviewReason;
+  detail?: string;
+  hasPayment?: true;
+  decision?: { status: "confirmed" | "cancelled"; note: string };
+}
+
+const DISPUTE_CASES: DisputeCase[] = [
+  {
+    statement:
+      "I paid at the machine before I left the car and still have the receipt. I may have mistyped one letter of the registration.",
+    hasMistypedPayment: true,
+  },
+  {
+    statement:
+      "I stopped for a few minutes to help my mother into the surgery. Her Blue Badge had slipped off the dashboard.",
+  },
+  {
+    statement: "I did not see any signs.",
+    decision: { status: "upheld", note: "A sign stands beside the bay." },
+  },
+  {
+    statement: "Both machines were out of order.",
+    decision: { status: "cancelled", note: "The fault log confirms it." },
+  },
+];
+
+const REVIEW_CASES: ReviewCase[] = [
+  { reason: "late_authorisation", hasPayment: true },
+  { reason: "override", detail: "Paid, but parked across the fire exit.", hasPayment: true },
+  { reason: "void_request", detail: "The driver returned and showed a delivery note." },
+  {
+    reason: "void_request",
+    detail: "I chose the wrong violation.",
+    decision: { status: "cancelled", note: "Voided as requested." },
+  },
+];
+
+function getTimeAfterIssue(charge: ChargeRow, offsetMs: number): string {
+  return toTimestamp(Date.parse(charge.issuedAt) + offsetMs);
+}
+
+function buildDecisionFields(charge: ChargeRow): {
+  decisionId: string;
+  decidedBy: string;
+  decidedAt: string;
+} {
+  return {
+    decisionId: randomUUID(),
+    decidedBy: getUserId(SUPERVISOR),
+    decidedAt: getTimeAfterIssue(charge, 3 * HOUR_MS),
+  };
+}
+
+async function insertPayment(db: ScopedDatabase, charge: ChargeRow, plate: string): Promise<void> {
+  await db.insert(paymentSessions, {
+    plate,
+    zoneId: charge.zoneId,
+    startedAt: getTimeAfterIssue(charge, -25 * MINUTE_MS),
+    paidUntil: getTimeAfterIssue(charge, 95 * MINUTE_MS),
+  });
+}
+
+async function insertDispute(
+  db: ScopedDatabase,
+  charge: ChargeRow,
+  { statement, hasMistypedPayment, decision }: DisputeCase,
+): Promise<void> {
+  const disputeId = randomUUID();
+  const submittedAt = getTimeAfterIssue(charge, 2 * HOUR_MS);
+  await db.insert(disputes, {
+    id: disputeId,
+    chargeId: charge.id,
+    submittedAt,
+    ...(decision && { ...decision, ...buildDecisionFields(charge) }),
+  });
+  await db.insert(disputeStatements, { disputeId, statement, submittedAt });
+  await db.update(charges, { status: decision?.status ?? "disputed" }, eq(charges.id, charge.id));
+  if (hasMistypedPayment) await insertPayment(db, charge, `${charge.plate.slice(0, -1)}Q`);
+}
+
+async function insertReview(
+  db: ScopedDatabase,
+  charge: ChargeRow,
+  { reason, detail, hasPayment, decision }: ReviewCase,
+): Promise<void> {
+  const openedAt = getTimeAfterIssue(charge, 5 * MINUTE_MS);
+  await db.insert(reviews, {
+    chargeId: charge.id,
+    reason,
+    detail,
+    openedAt,
+    ...(decision && { ...decision, ...buildDecisionFields(charge) }),
+  });
+  if (hasPayment) await insertPayment(db, charge, charge.plate);
+  if (reason === "override")
+    await db.update(charges, { overrideReason: detail }, eq(charges.id, charge.id));
+  if (decision?.status === "cancelled")
+    await db.update(charges, { status: "cancelled" }, eq(charges.id, charge.id));
+}
+
+/** Adds disputes and reviews to recent charges, unless the operator has a dispute. */
+export async function seedDecisions(db: ScopedDatabase): Promise<void> {
+  const [existingDispute] = await db.select({ id: disputes.id }, disputes).limit(1);
+  if (existingDispute) return;
+
+  const recentCharges = await db
+    .select(
+      getTableColumns(charges),
+      charges,
+      lt(charges.issuedAt, toTimestamp(Date.now() - 5 * HOUR_MS)),
+    )
+    .orderBy(desc(charges.issuedAt))
+    .limit(REVIEW_CASES.length + DISPUTE_CASES.length);
+
+  for (const [index, charge] of recentCharges.entries()) {
+    const reviewCase = REVIEW_CASES[index];
+    const disputeCase = DISPUTE_CASES[index - REVIEW_CASES.length];
+    if (reviewCase) await insertReview(db, charge, reviewCase);
+    if (disputeCase) await insertDispute(db, charge, disputeCase);
+  }
+}

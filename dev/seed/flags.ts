@@ -1,0 +1,63 @@
+import { and, eq, like } from "drizzle-orm";
+import { sample } from "es-toolkit";
+
+import { queueItems } from "@server/db/schema";
+import type { ScopedDatabase } from "@server/db/ScopedDatabase";
+import { MINUTE_MS, toTimestamp } from "@shared/rules/time";
+import type { Coordinates } from "@shared/schemas/common";
+
+import { generatePlate, pickKerbPosition } from "./random";
+import { getZoneId } from "./zones";
+import type { ZoneName } from "../town";
+
+const FLAG_REASONS = [
+  "Blocking the loading bay",
+  "Possible overstay",
+  "Reported by a resident",
+  "Parked across two bays",
+  "No badge in a disabled bay",
+];
+
+interface Flag extends Coordinates {
+  plate: string;
+  zoneId: string;
+  reason: string;
+}
+
+export function buildRandomFlag(zoneName: ZoneName): Flag {
+  return {
+    plate: generatePlate(),
+    zoneId: getZoneId(zoneName),
+    reason: sample(FLAG_REASONS),
+    ...pickKerbPosition(zoneName),
+  };
+}
+
+const OPEN_FLAGS: { plate: string; zoneName: ZoneName; reason: string; ageMinutes: number }[] = [
+  {
+    plate: "YE19KPD",
+    zoneName: "Market Square",
+    reason: "Blocking the loading bay",
+    ageMinutes: 4,
+  },
+  { plate: "RV22OLM", zoneName: "Station Road", reason: "Possible overstay", ageMinutes: 18 },
+  { plate: "SN65TUV", zoneName: "Quay Garage", reason: "Parked across two bays", ageMinutes: 31 },
+  { plate: "LC23DWP", zoneName: "Harbour View", reason: "Reported by a resident", ageMinutes: 12 },
+];
+
+/** Replaces the seeded flags that are still open with ones that were raised minutes ago. */
+export async function seedOpenFlags(db: ScopedDatabase): Promise<void> {
+  await db.delete(
+    queueItems,
+    and(eq(queueItems.status, "open"), like(queueItems.externalId, "seed %")),
+  );
+  await db.insert(
+    queueItems,
+    OPEN_FLAGS.map(({ zoneName, ageMinutes, ...flag }) => ({
+      ...buildRandomFlag(zoneName),
+      ...flag,
+      externalId: `seed ${flag.plate} ${Date.now()}`,
+      flaggedAt: toTimestamp(Date.now() - ageMinutes * MINUTE_MS),
+    })),
+  );
+}

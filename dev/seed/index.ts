@@ -1,0 +1,25 @@
+import { type ScopedDatabase, scopeToOperator } from "@server/db/ScopedDatabase";
+import type { Dependencies } from "@server/dependencies";
+
+import { seedAuthorisations } from "./authorisations";
+import { seedDecisions } from "./decisions";
+import { seedOpenFlags } from "./flags";
+import { OPERATOR_ID, seedOperators } from "./operators";
+import { seedShifts } from "./shifts";
+
+/**
+ * Brings the invented data up to the present, and keeps whatever a developer has entered.
+ * Returns the database of the main operator.
+ */
+export async function seedDatabase({
+  database,
+  photoStorage,
+}: Dependencies): Promise<ScopedDatabase> {
+  await seedOperators(database);
+  const db = scopeToOperator(database, OPERATOR_ID);
+  await seedAuthorisations(db);
+  await seedShifts(db, photoStorage);
+  await seedDecisions(db);
+  await seedOpenFlags(db);
+  return db;
+}

@@ -1,0 +1,106 @@
+import type { Database } from "@server/db/database";
+import { operators, users, violationCodes, zoneAssignments, zones } from "@server/db/schema";
+import { type ScopedDatabase, scopeToOperator } from "@server/db/ScopedDatabase";
+import { DEFAULT_NOTICE_WORDING } from "@server/features/operators/service";
+import { DAY_MS, toTimestamp } from "@shared/rules/time";
+
+import { deriveId } from "./random";
+import { getEmail, getUserId, STAFF, TEST_LOGINS } from "./staff";
+import { buildZonePolygon, getZoneId, VIOLATION_CODES, ZONE_NAMES } from "./zones";
+import { ZONE_AREAS } from "../town";
+
+export const OPERATOR_ID = deriveId("operator Harbourside");
+const SECOND_OPERATOR_ID = deriveId("operator Northgate");
+
+export const OPERATOR_SETTINGS = {
+  timeZone: "Europe/London",
+  currency: "GBP",
+  defaultRegion: "GB",
+  discountPercent: 40,
+  discountDays: 14,
+  noticeWording: DEFAULT_NOTICE_WORDING,
+};
+
+async function seedHarbourside(db: ScopedDatabase): Promise<void> {
+  const violationCodeIds = VIOLATION_CODES.map(({ id }) => id);
+  const assignedAt = toTimestamp(Date.now() - 90 * DAY_MS);
+
+  await db.insert(violationCodes, VIOLATION_CODES);
+  await db.insert(
+    zones,
+    ZONE_NAMES.map((name) => ({
+      id: getZoneId(name),
+      name,
+      polygon: buildZonePolygon(ZONE_AREAS[name]),
+      violationCodeIds,
+    })),
+  );
+  await db.insert(
+    users,
+    STAFF.map((member) => ({
+      ...member,
+      id: getUserId(member),
+      email: getEmail(member),
+      isAdministrator: member.role === null,
+    })),
+  );
+  await db.insert(
+    zoneAssignments,
+    STAFF.flatMap((member) =>
+      member.zoneNames.map((name) => ({
+        userId: getUserId(member),
+        zoneId: getZoneId(name),
+        assignedAt,
+      })),
+    ),
+  );
+}
+
+/** A small second operator, which shows that neither can see the other's data. */
+async function seedNorthgate(db: ScopedDatabase): Promise<void> {
+  const codeId = deriveId("Northgate code");
+  await db.insert(violationCodes, {
+    id: codeId,
+    code: "N1",
+    description: "No valid ticket",
+    amountMinor: 8500,
+    currency: "GBP",
+  });
+  await db.insert(zones, {
+    name: "Northgate Retail Park",
+    polygon: buildZonePolygon({ west: 4, south: -3, east: 6, north: -1 }),
+    violationCodeIds: [codeId],
+  });
+  await db.insert(users, {
+    name: "Nia Hughes",
+    email: TEST_LOGINS["Another operator"],
+    role: "supervisor",
+    isAdministrator: true,
+  });
+}
+
+/** Creates both operators with their codes, zones and staff, unless they exist. */
+export async function seedOperators(database: Database): Promise<void> {
+  const { rowCount } = await database
+    .insert(operators)
+    .values([
+      {
+        ...OPERATOR_SETTINGS,
+        id: OPERATOR_ID,
+        name: "Harbourside Parking",
+        postalAddress: "4 Custom House Quay, Westhaven WH1 3QD",
+        paymentUrl: "https://pay.harbourside.test",
+      },
+      {
+        ...OPERATOR_SETTINGS,
+        id: SECOND_OPERATOR_ID,
+        name: "Northgate Car Parks",
+        postalAddress: "Unit 9, Northgate, Westhaven WH4 7LP",
+      },
+    ])
+    .onConflictDoNothing();
+  if (rowCount === 0) return;
+
+  await seedHarbourside(scopeToOperator(database, OPERATOR_ID));
+  await seedNorthgate(scopeToOperator(database, SECOND_OPERATOR_ID));
+}

@@ -1,0 +1,161 @@
+import { randomUUID } from "node:crypto";
+
+import { randomInt, range, sample } from "es-toolkit";
+
+import type * as schema from "@server/db/schema";
+import type { NewRow } from "@server/db/ScopedDatabase";
+import { getChargeReference } from "@shared/rules/chargeReference";
+import { MINUTE_MS, SECOND_MS, toTimestamp } from "@shared/rules/time";
+import type { Coordinates } from "@shared/schemas/common";
+
+import { buildRandomFlag } from "./flags";
+import { OPERATOR_SETTINGS } from "./operators";
+import { createPatrol, findZoneAt } from "./patrol";
+import { generateVehicle, occursWithProbability } from "./random";
+import { getUserId, type StaffMember } from "./staff";
+import { getZoneId, VIOLATION_CODES } from "./zones";
+import { toCoordinates, type ZoneName } from "../town";
+
+/** The order in which an agent's actions repeat, about 25 minutes apart. */
+const ACTION_CYCLE = [addPin, addCharge, addResolution, addPin, addCharge, addPin];
+const COMMON_VIOLATION_CODES = VIOLATION_CODES.slice(0, 4);
+
+/** Each shift loses its signal for these minutes, and syncs when it returns. */
+const OUTAGE = { startMinute: 95, endMinute: 117 };
+
+export type SeedCharge = NewRow<typeof schema.charges> & { id: string };
+
+export interface ShiftRecords {
+  locations: NewRow<typeof schema.agentLocations>[];
+  events: NewRow<typeof schema.activityEvents>[];
+  pins: NewRow<typeof schema.sweepPins>[];
+  charges: SeedCharge[];
+  prints: NewRow<typeof schema.chargePrints>[];
+  queueItems: NewRow<typeof schema.queueItems>[];
+}
+
+interface ActionContext {
+  agentId: string;
+  zoneName: ZoneName;
+  position: Coordinates;
+  at: string;
+  receivedAt: string;
+}
+
+function addPin(records: ShiftRecords, { zoneName, position, ...event }: ActionContext): void {
+  const id = randomUUID();
+  records.pins.push({
+    id,
+    agentId: event.agentId,
+    zoneId: getZoneId(zoneName),
+    createdAt: event.at,
+    ...position,
+  });
+  records.events.push({ ...event, type: "pin", refId: id });
+}
+
+function addCharge(records: ShiftRecords, { zoneName, position, ...event }: ActionContext): void {
+  const { agentId, at, receivedAt } = event;
+  const [id, printId] = [randomUUID(), randomUUID()];
+  const violation = sample(occursWithProbability(0.7) ? COMMON_VIOLATION_CODES : VIOLATION_CODES);
+  const printedAt = toTimestamp(Date.parse(at) + 20 * SECOND_MS);
+  const observedMs = (violation.observationMinutes ?? 0) * MINUTE_MS;
+
+  records.charges.push({
+    ...generateVehicle(),
+    ...position,
+    id,
+    agentId,
+    reference: getChargeReference(id),
+    region: OPERATOR_SETTINGS.defaultRegion,
+    violationCodeId: violation.id,
+    violationCode: violation.code,
+    violationDescription: violation.description,
+    amountMinor: violation.amountMinor,
+    currency: violation.currency,
+    discountPercent: OPERATOR_SETTINGS.discountPercent,
+    discountDays: OPERATOR_SETTINGS.discountDays,
+    zoneId: getZoneId(zoneName),
+    zoneName,
+    zoneSource: "gps",
+    accuracyM: randomInt(4, 12),
+    positionAt: at,
+    observedFrom: observedMs > 0 ? toTimestamp(Date.parse(at) - observedMs) : null,
+    issuedAt: at,
+    receivedAt,
+    advisories: [],
+    photoIds: [randomUUID(), randomUUID()],
+  });
+  records.prints.push({ id: printId, chargeId: id, agentId, printedAt });
+  records.events.push(
+    { ...event, type: "charge", refId: id },
+    { ...event, type: "print", refId: printId, at: printedAt },
+  );
+}
+
+function addResolution(
+  records: ShiftRecords,
+  { zoneName, position, ...event }: ActionContext,
+): void {
+  const id = randomUUID();
+  records.queueItems.push({
+    ...buildRandomFlag(zoneName),
+    ...position,
+    id,
+    flaggedAt: toTimestamp(Date.parse(event.at) - randomInt(4, 22) * MINUTE_MS),
+    status: "resolved",
+    outcome: occursWithProbability(0.7) ? "gone" : "authorised",
+    resolutionId: randomUUID(),
+    resolvedBy: event.agentId,
+    resolvedAt: event.at,
+  });
+  records.events.push({ ...event, type: "resolve", refId: id });
+}
+
+/** Simulates `durationMinutes` on patrol from `startMs`, minute by minute. The shift stays open. */
+export function simulateShift(
+  member: StaffMember,
+  startMs: number,
+  durationMinutes: number,
+): ShiftRecords {
+  const agentId = getUserId(member);
+  const getTimestamp = (minute: number): string => toTimestamp(startMs + minute * MINUTE_MS);
+  const records: ShiftRecords = {
+    locations: [],
+    events: [],
+    pins: [],
+    charges: [],
+    prints: [],
+    queueItems: [],
+  };
+  records.events.push({
+    agentId,
+    type: "shift_start",
+    at: getTimestamp(0),
+    receivedAt: getTimestamp(0),
+  });
+
+  const patrol = createPatrol(member.zoneNames);
+  let gridPoint = patrol.takeStep();
+  let actionCount = 0;
+  let nextActionMinute = randomInt(8, 20);
+
+  for (const minute of range(durationMinutes)) {
+    // Between steps, the agent stands and checks vehicles.
+    if (occursWithProbability(0.6)) gridPoint = patrol.takeStep();
+    const position = toCoordinates(gridPoint);
+    const at = getTimestamp(minute);
+    const hasSignal = minute < OUTAGE.startMinute || minute >= OUTAGE.endMinute;
+    if (hasSignal)
+      records.locations.push({ agentId, at, accuracyM: randomInt(4, 12), ...position });
+
+    const zoneName = findZoneAt(gridPoint, member.zoneNames);
+    if (zoneName && minute >= nextActionMinute) {
+      const receivedAt = getTimestamp(hasSignal ? minute + 0.5 : OUTAGE.endMinute);
+      const addAction = ACTION_CYCLE[actionCount++ % ACTION_CYCLE.length];
+      addAction?.(records, { agentId, zoneName, position, at, receivedAt });
+      nextActionMinute = minute + randomInt(12, 38);
+    }
+  }
+  return records;
+}

@@ -1,0 +1,53 @@
+import { toGeoJsonPosition } from "@shared/rules/geometry";
+import type { ViolationCode } from "@shared/schemas/violationCodes";
+import type { ZoneGeometry } from "@shared/schemas/zones";
+
+import { deriveId } from "./random";
+import { type GridArea, type GridPoint, toCoordinates, ZONE_AREAS, type ZoneName } from "../town";
+
+/** A zone includes both kerbs of the streets on its edge. */
+const ZONE_MARGIN_BLOCKS = 0.25;
+
+export const ZONE_NAMES = Object.keys(ZONE_AREAS) as ZoneName[];
+
+function buildViolationCode(
+  code: string,
+  description: string,
+  pounds: number,
+  observationMinutes: number | null = null,
+): ViolationCode {
+  const id = deriveId(`code ${code}`);
+  return { id, code, description, amountMinor: pounds * 100, currency: "GBP", observationMinutes };
+}
+
+export const VIOLATION_CODES = [
+  buildViolationCode("01", "Parked on a yellow line", 100),
+  buildViolationCode("05", "Paid time expired", 70),
+  buildViolationCode("06", "No valid payment", 70),
+  buildViolationCode("12", "No permit in a permit bay", 100),
+  buildViolationCode("21", "Suspended bay", 100),
+  buildViolationCode("24", "Not within the bay markings", 60),
+  buildViolationCode("25", "Loading bay, not loading", 100, 5),
+  buildViolationCode("27", "Blocking a dropped kerb", 100),
+  buildViolationCode("30", "Stayed longer than permitted", 70, 30),
+  buildViolationCode("40", "Disabled bay without a badge", 100),
+  buildViolationCode("62", "Parked on the footway", 100),
+  buildViolationCode("71", "Charging bay, not charging", 70),
+];
+
+export function getZoneId(zoneName: ZoneName): string {
+  return deriveId(`zone ${zoneName}`);
+}
+
+export function buildZonePolygon(area: GridArea): ZoneGeometry {
+  const [west, south] = [area.west - ZONE_MARGIN_BLOCKS, area.south - ZONE_MARGIN_BLOCKS];
+  const [east, north] = [area.east + ZONE_MARGIN_BLOCKS, area.north + ZONE_MARGIN_BLOCKS];
+  const corners: GridPoint[] = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+  return { type: "Polygon", coordinates: [corners.map(toCoordinates).map(toGeoJsonPosition)] };
+}

@@ -1,0 +1,46 @@
+import { once } from "node:events";
+import type { AddressInfo } from "node:net";
+
+import { simpleParser } from "mailparser";
+import { SMTPServer } from "smtp-server";
+
+export interface ReceivedEmail {
+  to: string;
+  subject: string;
+  text: string;
+  signInCode: string | undefined;
+}
+
+export interface Inbox {
+  smtpUrl: string;
+  /** Newest first. */
+  emails: ReceivedEmail[];
+  closeInbox: () => Promise<void>;
+}
+
+/** Starts an SMTP server on a free loopback port. It keeps every email and delivers none. */
+export async function startInbox(onEmail?: (email: ReceivedEmail) => void): Promise<Inbox> {
+  const emails: ReceivedEmail[] = [];
+  const smtpServer = new SMTPServer({
+    disabledCommands: ["AUTH", "STARTTLS"],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onData: (stream, { envelope }, callback) => {
+      simpleParser(stream).then(({ subject = "", text = "" }) => {
+        const to = envelope.rcptTo.map(({ address }) => address).join(", ");
+        const email = { to, subject, text, signInCode: /^\d{6}$/m.exec(text)?.[0] };
+        emails.unshift(email);
+        onEmail?.(email);
+        callback();
+      }, callback);
+    },
+  });
+
+  const listener = smtpServer.listen(0, "127.0.0.1");
+  await once(listener, "listening");
+  return {
+    smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    emails,
+    closeInbox: () => new Promise((resolve) => smtpServer.close(() => resolve())),
+  };
+}

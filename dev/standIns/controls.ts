@@ -1,0 +1,54 @@
+import { createStore } from "zustand/vanilla";
+
+import type { LocalNotification } from "@/services/notifications";
+import type { PermissionName, PermissionStatus } from "@/services/permissions";
+import type { ConfirmationRequest } from "@/services/system";
+
+import type { GridPoint } from "../town";
+
+export const POSITIONS = {
+  "Market Square": [-1, -0.4],
+  "Station Road": [1, 4.3],
+  "Quay Garage": [0, -4],
+  "Harbour View": [-4, 1.5],
+  "Outside every zone": [5, -2],
+  "No GPS signal": null,
+} satisfies Record<string, GridPoint | null>;
+
+export const PRINTER_CONDITIONS = [
+  "ready",
+  "off",
+  "paperOut",
+  "headOpen",
+  "lowBattery",
+  "disconnectsWhilePrinting",
+] as const;
+
+export interface Controls extends Record<PermissionName, PermissionStatus> {
+  network: "online" | "offline";
+  position: keyof typeof POSITIONS;
+  printer: (typeof PRINTER_CONDITIONS)[number];
+}
+
+/** The state of the simulated phone, which the dev panel changes and the stand-ins read. */
+export const controlsStore = createStore<Controls>(() => ({
+  network: "online",
+  position: "Market Square",
+  printer: "ready",
+  location: "granted",
+  camera: "granted",
+  notifications: "granted",
+}));
+
+interface Outputs {
+  dialog: (ConfirmationRequest & { onAnswer: (isConfirmed: boolean) => void }) | null;
+  notification: (LocalNotification & { onPress: () => void }) | null;
+  ticketZpl: string | null;
+}
+
+/** What the simulated system and printer show outside the app. */
+export const outputsStore = createStore<Outputs>(() => ({
+  dialog: null,
+  notification: null,
+  ticketZpl: null,
+}));

@@ -1,0 +1,40 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+import { defineConfig } from "@playwright/test";
+
+import { PREVIEW_URL } from "./test/e2e/support/addresses";
+
+const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+
+/** Undefined selects the browser that `npx playwright install chromium` downloads. */
+function findChromium(): string | undefined {
+  const candidatePaths = (process.env.PATH ?? "")
+    .split(path.delimiter)
+    .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => path.join(directory, command)));
+  return process.env.CHROMIUM_PATH ?? candidatePaths.find((candidate) => existsSync(candidate));
+}
+
+export default defineConfig({
+  testDir: "test/e2e",
+  testMatch: "*.spec.ts",
+  tsconfig: "./tsconfig.json",
+  // The tests share one seeded database.
+  workers: 1,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: "list",
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 30_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: "npm run build && npm run build:preview && tsx test/e2e/support/previewServer.ts",
+    url: `${PREVIEW_URL}/health`,
+    timeout: 900_000,
+    gracefulShutdown: { signal: "SIGTERM", timeout: 20_000 },
+  },
+});

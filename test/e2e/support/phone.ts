@@ -1,0 +1,42 @@
+import { expect, type Page } from "@playwright/test";
+
+import type { ReceivedEmail } from "@dev/server/inbox";
+import type { Controls } from "@dev/standIns/controls";
+
+/** Returns the newest code that the development server's inbox has for `email`. */
+export async function readSignInCode(page: Page, email: string): Promise<string> {
+  const response = await page.request.get("/dev/inbox", {
+    headers: { Accept: "application/json" },
+  });
+  const emails: ReceivedEmail[] = await response.json();
+  return emails.find(({ to }) => to === email)?.signInCode ?? "";
+}
+
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole("button", { name, exact: true }).click();
+}
+
+/** Signs in on the phone app, which must be open. */
+export async function signIn(page: Page, email: string, readCode = readSignInCode): Promise<void> {
+  await page.getByRole("textbox", { name: "Email" }).fill(email);
+  await pressButton(page, "Continue");
+  const codeField = page.getByRole("textbox", { name: "Code" });
+  await codeField.waitFor();
+  await codeField.fill(await readCode(page, email));
+  await expect(page.getByRole("switch", { name: "On duty" })).toBeVisible();
+}
+
+export async function goOnDuty(page: Page): Promise<void> {
+  const dutySwitch = page.getByRole("switch", { name: "On duty" });
+  await dutySwitch.click();
+  await expect(dutySwitch).toBeChecked();
+}
+
+/** Sets one of the dev panel's controls, without opening the panel. */
+export async function setControl<Name extends keyof Controls>(
+  page: Page,
+  name: Name,
+  value: Controls[Name],
+): Promise<void> {
+  await page.locator(`select[name="${name}"]`).selectOption(value, { force: true });
+}
