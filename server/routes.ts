@@ -4,6 +4,7 @@ import { cachedListRoutes } from "./features/cachedLists/routes";
 import { chargeRoutes } from "./features/charges/routes";
 import { consoleRoutes } from "./features/console/routes";
 import { deviceRoutes } from "./features/devices/routes";
+import { diagnosticRoutes } from "./features/diagnostics/routes";
 import { disputeRoutes } from "./features/disputes/routes";
 import { healthRoutes } from "./features/health/routes";
 import { importRoutes } from "./features/imports/routes";
@@ -35,6 +36,7 @@ export const routes: Route[] = [
   ...queueRoutes,
   ...deviceRoutes,
   ...locationRoutes,
+  ...diagnosticRoutes,
   ...agentRoutes,
   ...disputeRoutes,
   ...reviewRoutes,

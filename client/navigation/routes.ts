@@ -15,12 +15,11 @@ export interface ChargePrefill {
   region?: string;
   zoneId?: string;
   queueItemId?: string;
-  observationId?: string;
 }
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  IssueCharge: ChargePrefill | undefined;
+  IssueCharge: undefined;
   PrintTicket: { chargeId: string; isJustIssued: boolean };
   ChargeDetail: { chargeId: string };
   VoidRequest: { chargeId: string };

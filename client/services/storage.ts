@@ -4,7 +4,7 @@ export interface KeyValueStorage {
   listKeys: () => Promise<readonly string[]>;
   /** Returns the value of each of `keys`, in order, or null for an absent key. */
   readValues: (keys: string[]) => Promise<(string | null)[]>;
-  /** Writes all of `entries` or none. Rejects when the storage is full. */
+  /** Writes `entries` in order, on Android in one transaction. Rejects when the storage is full. */
   writeEntries: (entries: StorageEntry[]) => Promise<void>;
   removeKeys: (keys: string[]) => Promise<void>;
 }

@@ -13,8 +13,8 @@ export type Shift = z.infer<typeof shiftSchema>;
 export interface ShiftStore extends StoreApi<{ shift: Shift | null }> {
   /** Does nothing on duty. */
   startShift: () => Promise<void>;
-  /** Does nothing off duty. */
-  endShift: () => Promise<void>;
+  /** Does nothing off duty. `endedAt` defaults to now. */
+  endShift: (endedAt?: string) => Promise<void>;
 }
 
 export async function createShiftStore(core: SessionCore): Promise<ShiftStore> {
@@ -23,8 +23,11 @@ export async function createShiftStore(core: SessionCore): Promise<ShiftStore> {
   const store = createStore(() => ({ shift: initialShift }));
   const limitChanges = pLimit(1);
 
-  async function enqueueShiftEvent(type: ShiftEvent["type"]): Promise<ShiftEvent> {
-    const payload = { id: core.services.generateUuid(), type, at: core.clock.getTimestamp() };
+  async function enqueueShiftEvent(
+    type: ShiftEvent["type"],
+    at = core.clock.getTimestamp(),
+  ): Promise<ShiftEvent> {
+    const payload = { id: core.services.generateUuid(), type, at };
     await core.outbox.enqueueWrites([{ entity: "shiftEvent", payload }]);
     return payload;
   }
@@ -41,10 +44,10 @@ export async function createShiftStore(core: SessionCore): Promise<ShiftStore> {
         await storedShift.writeValue(shift);
       }),
 
-    endShift: () =>
+    endShift: (endedAt) =>
       limitChanges(async () => {
         if (!store.getState().shift) return;
-        await enqueueShiftEvent("shift_end");
+        await enqueueShiftEvent("shift_end", endedAt);
         store.setState({ shift: null });
         await storedShift.removeValue();
       }),

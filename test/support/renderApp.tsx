@@ -1,6 +1,8 @@
 import { act, cleanup, fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { App } from "@/App";
+import type { TabRoutes } from "@/navigation/routes";
 import type { Services } from "@/services";
 
 import { getSession, startTestRuntime } from "./testRuntime";
@@ -40,4 +42,9 @@ export async function pressControl(name: string | RegExp, role = "button"): Prom
 export async function enterText(label: string | RegExp, text: string): Promise<void> {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
+}
+
+/** React Navigation gives a tab the role `button` on iOS. */
+export function pressTab(name: keyof TabRoutes): Promise<void> {
+  return pressControl(new RegExp(`^${name}(,|$)`), Platform.OS === "ios" ? "button" : "tab");
 }

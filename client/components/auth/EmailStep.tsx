@@ -33,7 +33,7 @@ export function EmailStep({ initialEmail, onCodeSent, children }: EmailStepProps
   return (
     <SignInLayout
       title="Sign in"
-      message="Enter your work email and we'll send you a code."
+      message="We'll send a code to your work email."
       error={codeRequest.error}
       footer={
         <Button

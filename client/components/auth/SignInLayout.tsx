@@ -1,16 +1,14 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
 import { Icon } from "@/components/ui/Icon";
 import { Column, Row } from "@/components/ui/Layout";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
-import { SPACE } from "@/constants/theme";
 import { getErrorMessage } from "@/lib/api/errors";
 import { SIGN_IN_ERROR_MESSAGES } from "@shared/format/signIn";
 
-import { Logo } from "./Logo";
+import { BrandHero } from "./BrandHero";
 
 interface SignInLayoutProps {
   title: string;
@@ -30,14 +28,8 @@ export function SignInLayout({
 }: SignInLayoutProps): ReactNode {
   return (
     <Screen footer={footer}>
-      <Column isFlexible gap="lg" style={styles.content}>
-        <Row gap="lg" style={styles.brand}>
-          <Logo size={64} />
-          <Column isFlexible>
-            <Text variant="figure">Kerbline</Text>
-            <Text colour="foregroundMuted">Parking enforcement</Text>
-          </Column>
-        </Row>
+      <Column isFlexible gap="lg">
+        <BrandHero />
         <Column gap="xs">
           <Text role="heading" variant="display">
             {title}
@@ -53,7 +45,7 @@ export function SignInLayout({
         )}
         {children}
       </Column>
-      <Row gap="md" style={styles.content}>
+      <Row gap="md">
         <Icon name="info" colour="foregroundMuted" />
         <Text variant="detail" colour="foregroundMuted">
           Received a parking charge? To view, pay or dispute it, use the portal address on your
@@ -63,8 +55,3 @@ export function SignInLayout({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.sm },
-  brand: { paddingVertical: SPACE.xl },
-});

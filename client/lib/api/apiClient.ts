@@ -69,6 +69,11 @@ export function createApiClient(
     ? { Authorization: `Bearer ${credentials.token}` }
     : {};
 
+  const activeControllers = new Set<AbortController>();
+  credentials?.signal.addEventListener("abort", () => {
+    for (const controller of activeControllers) controller.abort();
+  });
+
   function buildRequest(endpoint: Endpoint, input: RequestInput): AxiosRequestConfig {
     const url = buildPath(endpoint, input.params);
     return { method: endpoint.method, url, params: input.query, data: input.body, headers };
@@ -88,7 +93,7 @@ export function createApiClient(
     }
 
     if (credentials?.signal.aborted) abortRequest();
-    credentials?.signal.addEventListener("abort", abortRequest);
+    activeControllers.add(controller);
     try {
       return await httpClient.request({
         ...request,
@@ -101,7 +106,7 @@ export function createApiClient(
       throw new NetworkError(`The request ${reason}`, { cause });
     } finally {
       cancelTimeout();
-      credentials?.signal.removeEventListener("abort", abortRequest);
+      activeControllers.delete(controller);
     }
   }
 
@@ -117,7 +122,7 @@ export function createApiClient(
         form.append(name, String(value));
       await appendFile(form);
       request.data = form;
-      // Android's XMLHttpRequest fails without this header.
+      // Without this header, axios can fall back to a form-urlencoded type, which Android refuses.
       request.headers = { ...headers, "Content-Type": "multipart/form-data" };
     }
 

@@ -1,10 +1,12 @@
 import { type ChargeStore, createChargeStore } from "@/stores/chargeStore";
+import { createDiagnosticsStore, type DiagnosticsStore } from "@/stores/diagnosticsStore";
 import { createDraftStore, type DraftStore } from "@/stores/draftStore";
 import { createObservationStore, type ObservationStore } from "@/stores/observationStore";
 import { createPinStore, type PinStore } from "@/stores/pinStore";
 import { createPositionStore, type PositionStore } from "@/stores/positionStore";
 import { createPrinterStore, type PrinterStore } from "@/stores/printerStore";
 import { createQueueStore, type QueueStore } from "@/stores/queueStore";
+import { createShiftActionStore, type ShiftActionStore } from "@/stores/shiftActionStore";
 import { createShiftStore, type ShiftStore } from "@/stores/shiftStore";
 
 import type { SessionCore } from "./sessionCore";
@@ -16,6 +18,7 @@ import { type FlagAlerts, startFlagAlerts } from "../push/flagAlerts";
 /** The stores and background work of the signed-in user. Each sign-in builds a new session. */
 export interface Session extends SessionCore {
   shift: ShiftStore;
+  shiftActions: ShiftActionStore;
   position: PositionStore;
   queue: QueueStore;
   flagAlerts: FlagAlerts;
@@ -25,29 +28,34 @@ export interface Session extends SessionCore {
   observations: ObservationStore;
   pins: PinStore;
   printer: PrinterStore;
+  diagnostics: DiagnosticsStore;
   idleShiftMonitor: IdleShiftMonitor;
   locationSharing: LocationSharing;
 }
 
 export async function createSession(core: SessionCore): Promise<Session> {
-  const shift = await createShiftStore(core);
-  const position = await createPositionStore(core);
-  const queue = await createQueueStore(core);
-  const flagAlerts = await startFlagAlerts(core, queue);
-
-  return {
-    ...core,
-    shift,
-    position,
-    queue,
-    flagAlerts,
+  const stores = {
+    shift: await createShiftStore(core),
+    shiftActions: await createShiftActionStore(core),
+    position: await createPositionStore(core),
+    queue: await createQueueStore(core),
     referenceCache: await createReferenceCache(core),
     charges: await createChargeStore(core),
     draft: await createDraftStore(core),
     observations: await createObservationStore(core),
     pins: await createPinStore(core),
     printer: await createPrinterStore(core),
-    idleShiftMonitor: await startIdleShiftMonitor(core, shift),
-    locationSharing: await startLocationSharing(core, { shift, position, flagAlerts }),
+    diagnostics: await createDiagnosticsStore(core),
   };
+
+  // Background work can send the outbox, so it starts once every store listens for confirmations.
+  const flagAlerts = await startFlagAlerts(core, stores.queue);
+  const idleShiftMonitor = await startIdleShiftMonitor(core, stores.shift);
+  const locationSharing = await startLocationSharing(core, {
+    ...stores,
+    flagAlerts,
+    idleShiftMonitor,
+  });
+
+  return { ...core, ...stores, flagAlerts, idleShiftMonitor, locationSharing };
 }

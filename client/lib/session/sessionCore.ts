@@ -60,7 +60,10 @@ export async function createSessionCore(
 
   const queryClient = createQueryClient();
   syncEmitter.addListener(() => queryClient.invalidateQueries());
-  signal.addEventListener("abort", () => queryClient.clear());
+
+  const closeEmitter = createEmitter();
+  closeEmitter.addListener(() => queryClient.clear());
+  signal.addEventListener("abort", () => void closeEmitter.emitEvent().catch(app.reportError));
 
   return {
     ...app,
@@ -72,7 +75,7 @@ export async function createSessionCore(
     queryClient,
     signal,
     reportError,
-    onClose: (cleanUp) => signal.addEventListener("abort", cleanUp),
+    onClose: closeEmitter.addListener,
     onSync: (refreshData) => syncEmitter.addListener(() => refreshData().catch(reportError)),
     syncNow: async () => {
       await Promise.all([outbox.flushOutbox(), syncEmitter.emitEvent()]);

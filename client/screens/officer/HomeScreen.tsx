@@ -1,5 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import { HomeCounts } from "@/components/home/HomeCounts";
+import { HomeNotices } from "@/components/home/HomeNotices";
+import { LookupShortcut } from "@/components/home/LookupShortcut";
+import { ShiftCard } from "@/components/home/ShiftCard";
+import { DraftBanner } from "@/components/issue/DraftBanner";
+import { ObservationList } from "@/components/observations/ObservationList";
+import { PrinterCard } from "@/components/printer/PrinterCard";
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { Screen } from "@/components/ui/Screen";
+import { TabHeader } from "@/components/ui/ScreenHeader";
+import { useProfile, useSession } from "@/context/SessionContext";
+import { useNow } from "@/hooks/useNow";
+import { useStartCharge } from "@/hooks/useStartCharge";
+import { formatInstant } from "@shared/format/time";
+import { MINUTE_MS } from "@shared/rules/time";
+
+function getGreeting(localHour: number): string {
+  if (localHour < 12) return "Good morning";
+  return localHour < 18 ? "Good afternoon" : "Good evening";
+}
+
 export default function HomeScreen(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const { syncNow } = useSession();
+  const { user, operator } = useProfile();
+  const startCharge = useStartCharge();
+  const localHour = Number(formatInstant(useNow(MINUTE_MS), operator.timeZone, "H"));
+  const [firstName] = user.name.split(" ");
+
+  return (
+    <Screen
+      onRefresh={syncNow}
+      header={
+        <TabHeader
+          caption={operator.name}
+          title={`${getGreeting(localHour)}, ${firstName}`}
+          trailing={
+            <IconButton
+              icon="settings"
+              variant="tile"
+              colour="foregroundMuted"
+              accessibilityLabel="Settings"
+              onPress={() => navigation.navigate("Settings")}
+            />
+          }
+        />
+      }
+    >
+      <ShiftCard />
+      <Button label="Issue charge" icon="file-plus" size="large" onPress={() => startCharge()} />
+      <DraftBanner />
+      <HomeNotices />
+      <LookupShortcut />
+      <HomeCounts />
+      <PrinterCard />
+      <ObservationList />
+    </Screen>
+  );
 }

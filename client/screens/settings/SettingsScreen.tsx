@@ -1,5 +1,58 @@
 import type { ReactNode } from "react";
 
-export default function SettingsScreen(): ReactNode {
-  return null;
+import { PrinterCard } from "@/components/printer/PrinterCard";
+import { AppearanceSection } from "@/components/settings/AppearanceSection";
+import { PermissionsSection } from "@/components/settings/PermissionsSection";
+import { PrivacySection } from "@/components/settings/PrivacySection";
+import { ProfileCard } from "@/components/settings/ProfileCard";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { Screen } from "@/components/ui/Screen";
+import { StackHeader } from "@/components/ui/ScreenHeader";
+import { Section } from "@/components/ui/Section";
+import { Text } from "@/components/ui/Text";
+import { useRuntime } from "@/context/RuntimeContext";
+import { useSession } from "@/context/SessionContext";
+import { useAction } from "@/hooks/useAction";
+import { useSyncSummary } from "@/hooks/useSyncSummary";
+import { endShiftAndSignOut } from "@/lib/session/signOut";
+import type { ScreenProps } from "@/navigation/routes";
+
+export default function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
+  const session = useSession();
+  const { auth, services } = useRuntime();
+  const sync = useSyncSummary();
+  const [signOut, isSigningOut] = useAction(() => endShiftAndSignOut(session, auth));
+
+  return (
+    <Screen header={<StackHeader title="Settings" />}>
+      <ProfileCard />
+      <AppearanceSection />
+      <Section title="This phone">
+        <PrinterCard />
+        <Card>
+          <ListRow
+            icon={sync.icon}
+            tone={sync.tone}
+            title="Sync status"
+            subtitle={sync.title}
+            onPress={() => navigation.navigate("SyncStatus")}
+          />
+        </Card>
+      </Section>
+      <PermissionsSection />
+      <PrivacySection />
+      <Button
+        label="Sign out"
+        icon="log-out"
+        variant="danger"
+        isLoading={isSigningOut}
+        onPress={signOut}
+      />
+      <Text variant="detail" colour="foregroundMuted" align="center">
+        Kerbline {services.appLifecycle.appVersion}
+      </Text>
+    </Screen>
+  );
 }

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/ui/Banner";
+import { OpenSettingsButton } from "@/components/ui/OpenSettingsButton";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { usePermissionStatus } from "@/hooks/usePermissionStatus";
+import { useReferenceData } from "@/hooks/useReferenceData";
+
+/** The conditions that change what an officer can do. */
+export function HomeNotices(): ReactNode {
+  const isOnline = useIsOnline();
+  const locationStatus = usePermissionStatus("location");
+  const { zones, hasZoneList } = useReferenceData();
+
+  return (
+    <>
+      {(locationStatus === "denied" || locationStatus === "approximate") && (
+        <Banner
+          tone="danger"
+          icon="map-pin"
+          title="Precise location is off"
+          message="You can't go on duty or issue charges without it."
+        >
+          <OpenSettingsButton variant="secondary" size="small" />
+        </Banner>
+      )}
+      {hasZoneList && zones.length === 0 && (
+        <Banner tone="warning" icon="map" title="No zones assigned – contact your administrator" />
+      )}
+      {!isOnline && (
+        <Banner
+          tone="warning"
+          icon="wifi-off"
+          title="Offline"
+          message="Keep working. It all syncs when signal returns."
+        />
+      )}
+    </>
+  );
+}

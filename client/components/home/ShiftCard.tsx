@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useStore } from "zustand";
+
+import { HeroCard, HeroFigure } from "@/components/ui/HeroCard";
+import { Column, Row } from "@/components/ui/Layout";
+import { Text } from "@/components/ui/Text";
+import { Toggle } from "@/components/ui/Toggle";
+import { useProfile, useSession } from "@/context/SessionContext";
+import { useAction } from "@/hooks/useAction";
+import { useRecentCharges } from "@/hooks/useCharges";
+import { useDuty } from "@/hooks/useDuty";
+import { useNow } from "@/hooks/useNow";
+import { useToday } from "@/hooks/useToday";
+import { useTodayPins } from "@/hooks/useTodayPins";
+import type { Shift } from "@/stores/shiftStore";
+import { joinDetails } from "@shared/format/text";
+import { formatDuration, formatTime } from "@shared/format/time";
+import { getDayRange } from "@shared/rules/time";
+
+export function ShiftCard(): ReactNode {
+  const navigation = useNavigation();
+  const session = useSession();
+  const { user, operator } = useProfile();
+  const { shift, goOnDuty } = useDuty();
+  const isSharing = useStore(session.shift, (state) => state.shift !== null);
+  const nowMs = useNow();
+
+  const todayStart = getDayRange(useToday(), operator.timeZone).start;
+  const chargeCount = useRecentCharges().filter(({ issuedAt }) => issuedAt >= todayStart).length;
+  const pinCount = useTodayPins().filter(({ agentId }) => agentId === user.id).length;
+
+  async function goOffDuty({ startedAt }: Shift): Promise<void> {
+    await session.shift.endShift();
+    navigation.navigate("ShiftSummary", { startedAt, endedAt: session.clock.getTimestamp() });
+  }
+  const [toggleShift] = useAction(
+    () => (shift ? goOffDuty(shift) : goOnDuty()),
+    "Couldn't save that. Please try again.",
+  );
+
+  return (
+    <HeroCard gradient={shift ? "green" : "navy"}>
+      <Row gap="md">
+        <Column isFlexible>
+          <Text variant="title" colour="onHero">
+            {shift ? "On duty" : "Off duty"}
+          </Text>
+          <Text variant="detail" colour="onHeroMuted">
+            {shift
+              ? joinDetails(
+                  `Since ${formatTime(shift.startedAt, operator.timeZone)}`,
+                  isSharing ? "sharing location" : "location not shared",
+                )
+              : "Switch on to start your shift"}
+          </Text>
+        </Column>
+        <Toggle accessibilityLabel="On duty" isOn={shift !== null} onChange={toggleShift} />
+      </Row>
+      <Row gap="md" canWrap>
+        <HeroFigure
+          label="Shift"
+          value={shift ? formatDuration(nowMs - Date.parse(shift.startedAt)) : "–"}
+        />
+        <HeroFigure label="Charges" value={chargeCount} />
+        <HeroFigure label="Pins" value={pinCount} />
+      </Row>
+    </HeroCard>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useStore } from "zustand";
+
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { Section } from "@/components/ui/Section";
+import { Toggle } from "@/components/ui/Toggle";
+import { useSession } from "@/context/SessionContext";
+import { useAction } from "@/hooks/useAction";
+
+export function PrivacySection(): ReactNode {
+  const navigation = useNavigation();
+  const { diagnostics } = useSession();
+  const isEnabled = useStore(diagnostics, (state) => state.isEnabled);
+  const [setEnabled] = useAction(diagnostics.setEnabled);
+
+  return (
+    <Section title="Privacy">
+      <Card>
+        <ListRow
+          icon="shield"
+          title="Data we collect"
+          subtitle="What, when and who sees it"
+          onPress={() => navigation.navigate("DataCollection")}
+        />
+        <ListRow
+          icon="activity"
+          title="Share diagnostics"
+          subtitle="Error reports, without plates or positions"
+          trailing={
+            <Toggle accessibilityLabel="Share diagnostics" isOn={isEnabled} onChange={setEnabled} />
+          }
+        />
+      </Card>
+    </Section>
+  );
+}

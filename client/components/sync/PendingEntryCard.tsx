@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { PlateBadge } from "@/components/ui/PlateBadge";
+import { useSession } from "@/context/SessionContext";
+import { useAction } from "@/hooks/useAction";
+import { useNow } from "@/hooks/useNow";
+import type { PendingEntry } from "@/lib/outbox/pendingEntries";
+import { formatCount, joinDetails } from "@shared/format/text";
+import { formatAge } from "@shared/format/time";
+
+export function PendingEntryCard({ entry }: { entry: PendingEntry }): ReactNode {
+  const { outbox, services } = useSession();
+  const age = formatAge(entry.createdAt, useNow());
+  const isRefused = entry.refusalReason !== undefined;
+
+  const [discardEntry] = useAction(async () => {
+    const isConfirmed = await services.dialogs.askConfirmation({
+      title: "Discard this item?",
+      message: "It will be deleted from this phone and never reach the server.",
+      confirmLabel: "Discard",
+      cancelLabel: "Keep",
+      isDestructive: true,
+    });
+    if (isConfirmed) await outbox.withdrawItem(entry.id);
+  });
+
+  return (
+    <Card>
+      <ListRow
+        icon={isRefused ? "alert-triangle" : "clock"}
+        tone={isRefused ? "danger" : "warning"}
+        title={entry.title}
+        subtitle={joinDetails(
+          `Saved ${age}`,
+          entry.attachments,
+          entry.attempts > 1 && formatCount(entry.attempts, "try", "tries"),
+        )}
+        trailing={entry.plate && <PlateBadge plate={entry.plate} size="small" />}
+      />
+      {isRefused && (
+        <Banner
+          tone="danger"
+          icon="x-circle"
+          title="Refused by the server"
+          message={`${entry.refusalReason} It stays on this phone. Tell your supervisor, then retry.`}
+        />
+      )}
+      {isRefused && entry.isDiscardable && (
+        <Button label="Discard" variant="secondary" size="small" onPress={discardEntry} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import type { AuthStore } from "@/stores/authStore";
+import { formatCount } from "@shared/format/text";
+import { SECOND_MS } from "@shared/rules/time";
+
+import type { Session } from "./session";
+import { selectPendingItemCount } from "../outbox/outboxStore";
+
+const FLUSH_TIMEOUT_MS = 5 * SECOND_MS;
+
+/** Flushes the outbox for at most `FLUSH_TIMEOUT_MS`, and returns how many items remain. */
+async function countItemsAfterFlush({ outbox, services }: Session): Promise<number> {
+  await Promise.race([
+    outbox.flushOutbox(),
+    new Promise<void>((resolve) => services.deviceClock.startTimer(resolve, FLUSH_TIMEOUT_MS)),
+  ]);
+  return selectPendingItemCount(outbox.getState());
+}
+
+/** Resolves to true if nothing is unsynced, or if the user accepts losing what is. */
+async function confirmLoss(session: Session, itemCount: number): Promise<boolean> {
+  if (itemCount === 0) return true;
+  return session.services.dialogs.askConfirmation({
+    title: `${formatCount(itemCount, "item")} not synced`,
+    message:
+      "Signing out deletes unsynced work from this phone for good, including any charges and photos.",
+    confirmLabel: "Delete and sign out",
+    cancelLabel: "Stay signed in",
+    isDestructive: true,
+  });
+}
+
+/** Ends the shift and signs out, unless work is unsynced and the user chooses to keep it. */
+export async function endShiftAndSignOut(session: Session, auth: AuthStore): Promise<void> {
+  const unsyncedItemCount = await countItemsAfterFlush(session);
+  if (!(await confirmLoss(session, unsyncedItemCount))) return;
+
+  // The shift's end is a write too, and offline it is the only one that would be lost.
+  await session.shift.endShift();
+  const remainingItemCount = await countItemsAfterFlush(session);
+  const isLossAccepted = unsyncedItemCount > 0;
+  if (isLossAccepted || (await confirmLoss(session, remainingItemCount))) await auth.signOut();
+}

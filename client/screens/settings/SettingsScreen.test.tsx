@@ -1,0 +1,86 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+
+import { PALETTES } from "@/constants/theme";
+import { createChargeEndpoint } from "@shared/schemas/charges";
+import { issueTestCharge } from "@test/factories/issuedCharge";
+import { pressControl, renderApp } from "@test/support/renderApp";
+import { createFakeApiDevice } from "@test/support/testDevice";
+import { getSession } from "@test/support/testRuntime";
+
+/** With `chargeFault`, the outbox holds a charge whose first attempt met that fault. */
+async function openSettings({ chargeFault } = {}) {
+  const { api, services } = createFakeApiDevice();
+  const session = getSession(await renderApp(services, { isOnDuty: true }));
+  if (chargeFault) {
+    api.setFault(createChargeEndpoint, chargeFault);
+    await act(() => issueTestCharge(session).then(session.outbox.sendDueItems));
+  }
+  await pressControl("Settings");
+  return { api, services, session };
+}
+
+describe("appearance", () => {
+  it("keeps the chosen colour scheme after a restart", async () => {
+    const { services } = await openSettings();
+
+    await pressControl("Dark");
+    await renderApp(services);
+
+    expect(screen.getByRole("heading", { name: /Priya/ })).toHaveStyle({
+      color: PALETTES.dark.foreground,
+    });
+  });
+});
+
+describe("sign-out", () => {
+  it("ends the shift and returns to sign-in", async () => {
+    const { api } = await openSettings();
+
+    await pressControl("Sign out");
+
+    expect(await screen.findByRole("heading", { name: "Sign in" })).toBeOnTheScreen();
+    expect(api.data.shiftEvents.at(-1).type).toBe("shift_end");
+  });
+
+  it("is blocked while a charge is unsynced and the user declines the loss", async () => {
+    const { services, session } = await openSettings({ chargeFault: { type: "unreachable" } });
+    services.dialogs.answer = false;
+
+    await pressControl("Sign out");
+
+    await waitFor(() =>
+      expect(services.dialogs.requests).toMatchObject([{ title: "1 item not synced" }]),
+    );
+    expect(session.signal.aborted).toBe(false);
+  });
+
+  it("proceeds with an unsynced charge when the user confirms the loss", async () => {
+    await openSettings({ chargeFault: { type: "unreachable" } });
+
+    await pressControl("Sign out");
+
+    expect(await screen.findByRole("heading", { name: "Sign in" })).toBeOnTheScreen();
+  });
+});
+
+describe("Sync status", () => {
+  const chargeFault = { type: "errorResponse", status: 403, code: "forbidden" };
+
+  it("explains a refusal in plain words", async () => {
+    await openSettings({ chargeFault });
+
+    await pressControl(/^Sync status/);
+
+    expect(await screen.findByText(/isn't assigned to you/)).toBeOnTheScreen();
+  });
+
+  it("retries a refused charge", async () => {
+    const { api } = await openSettings({ chargeFault });
+    await pressControl(/^Sync status/);
+    api.clearFaults();
+
+    await pressControl("Retry refused");
+
+    expect(await screen.findByText("Everything is synced")).toBeOnTheScreen();
+  });
+});

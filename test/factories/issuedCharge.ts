@@ -1,0 +1,31 @@
+import { randomUUID } from "node:crypto";
+
+import { range } from "es-toolkit";
+
+import type { Session } from "@/lib/session/session";
+import { getPhotoPath } from "@/lib/storage/photoPaths";
+import type { ChargeNotice } from "@shared/schemas/charges";
+
+import { buildChargeNotice } from "./entities";
+
+/** Saves photo files and puts a charge in the session's outbox, as the issue flow does. */
+export async function issueTestCharge(
+  session: Session,
+  { photoCount = 1, ...overrides }: Partial<ChargeNotice> & { photoCount?: number } = {},
+): Promise<ChargeNotice> {
+  const notice = buildChargeNotice({
+    photoIds: range(photoCount).map(() => randomUUID()),
+    ...overrides,
+  });
+  for (const photoId of notice.photoIds) {
+    await session.services.photoFiles.savePhoto(
+      `file:///cache/${photoId}.jpg`,
+      getPhotoPath(session.userId, photoId),
+    );
+  }
+  await session.charges.issueCharge(
+    notice,
+    notice.photoIds.map((id) => ({ id, takenAt: notice.issuedAt })),
+  );
+  return notice;
+}
