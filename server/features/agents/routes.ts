@@ -1,4 +1,4 @@
-import { getLocalDayRange } from "@shared/rules/time";
+import { getDayRange, getLocalDayRange } from "@shared/rules/time";
 import { listAgentsEndpoint, listLiveAgentsEndpoint } from "@shared/schemas/agents";
 import type { Page } from "@shared/schemas/common";
 import { getTimelineEndpoint } from "@shared/schemas/timeline";
