@@ -26,6 +26,17 @@ const REACT_MODULES = ["react", "react-native"].map((name) => ({
   message: "client/lib/ and client/stores/ are plain TypeScript that also runs in Node.",
 }));
 
+/** Node and Chromium have these, so no test would notice that the phone's runtime does not. */
+const MISSING_FROM_HERMES = [
+  { property: "toSorted" },
+  { property: "throwIfAborted" },
+  { property: "formatToParts" },
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+  { object: "Array", property: "fromAsync" },
+  { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
+].map((restriction) => ({ ...restriction, message: "It is not available on the phone." }));
+
 module.exports = defineConfig([
   globalIgnores(["**/dist", "**/.expo", ".data", "coverage", "test-results", "**/expo-env.d.ts"]),
   expoConfig,
@@ -98,6 +109,11 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ["client/**", "shared/**"],
+    ignores: TEST_FILES,
+    rules: { "no-restricted-properties": ["error", ...MISSING_FROM_HERMES] },
   },
   { files: TEST_FILES, rules: { "import/no-restricted-paths": "off" } },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },

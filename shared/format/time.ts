@@ -1,4 +1,3 @@
-import { TZDate } from "@date-fns/tz";
 import { format } from "date-fns/format";
 
 import { formatCount } from "./text";
@@ -9,11 +8,12 @@ import {
   type Instant,
   MINUTE_MS,
   toEpochMs,
+  toZonedDate,
 } from "../rules/time";
 
 /** Formats `instant` in `timeZone` with a date-fns `pattern`. */
 export function formatInstant(instant: Instant, timeZone: string, pattern: string): string {
-  return format(new TZDate(toEpochMs(instant), timeZone), pattern);
+  return format(toZonedDate(instant, timeZone), pattern);
 }
 
 /** `11:42` */

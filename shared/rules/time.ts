@@ -1,5 +1,6 @@
-import { TZDate } from "@date-fns/tz";
+import { TZDate, tzOffset } from "@date-fns/tz";
 import { lightFormat } from "date-fns/lightFormat";
+import { memoize } from "es-toolkit";
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -17,9 +18,21 @@ export function toTimestamp(instant: Instant): string {
   return new Date(instant).toISOString();
 }
 
+/**
+ * Hermes on iOS rejects some IANA aliases, such as Asia/Kolkata. Undefined then selects the phone's
+ * own time zone, which for an officer on patrol is the operator's.
+ */
+const resolveTimeZone = memoize((timeZone: string) =>
+  Number.isNaN(tzOffset(timeZone, new Date())) ? undefined : timeZone,
+);
+
+export function toZonedDate(instant: Instant, timeZone: string): TZDate {
+  return new TZDate(toEpochMs(instant), resolveTimeZone(timeZone));
+}
+
 /** Returns the calendar day, as YYYY-MM-DD, on which `instant` falls in `timeZone`. */
 export function getLocalDay(instant: Instant, timeZone: string): string {
-  return lightFormat(new TZDate(toEpochMs(instant), timeZone), "yyyy-MM-dd");
+  return lightFormat(toZonedDate(instant, timeZone), "yyyy-MM-dd");
 }
 
 export function addCalendarDays(day: string, dayCount: number): string {
@@ -43,7 +56,12 @@ export function getDayRange(day: string, timeZone: string): TimeRange {
   const date = new Date(day);
   const [year, month, dayOfMonth] = [date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate()];
   return {
-    start: toTimestamp(new TZDate(year, month, dayOfMonth, timeZone).getTime()),
-    end: toTimestamp(new TZDate(year, month, dayOfMonth + 1, timeZone).getTime()),
+    start: toTimestamp(new TZDate(year, month, dayOfMonth, resolveTimeZone(timeZone)).getTime()),
+    end: toTimestamp(new TZDate(year, month, dayOfMonth + 1, resolveTimeZone(timeZone)).getTime()),
   };
+}
+
+/** Returns the range of the day on which `instant` falls in `timeZone`. */
+export function getLocalDayRange(instant: Instant, timeZone: string): TimeRange {
+  return getDayRange(getLocalDay(instant, timeZone), timeZone);
 }

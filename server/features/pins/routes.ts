@@ -1,4 +1,4 @@
-import { getDayRange, getLocalDay } from "@shared/rules/time";
+import { getLocalDayRange } from "@shared/rules/time";
 import { createPinEndpoint, listPinsEndpoint } from "@shared/schemas/pins";
 
 import { insertPin, listPins } from "./queries";
@@ -6,10 +6,9 @@ import { defineRoute, getWriteStatus } from "../../http/defineRoute";
 import { requireWritableZone } from "../zones/assignments";
 
 export const pinRoutes = [
-  defineRoute(listPinsEndpoint, ({ db, principal: { timeZone }, query }) => {
-    const todayRange = getDayRange(getLocalDay(Date.now(), timeZone), timeZone);
-    return listPins(db, todayRange, query.cursor);
-  }),
+  defineRoute(listPinsEndpoint, ({ db, principal, query }) =>
+    listPins(db, getLocalDayRange(Date.now(), principal.timeZone), query.cursor),
+  ),
 
   defineRoute(createPinEndpoint, async ({ db, principal, body, response }) => {
     await requireWritableZone(db, body.zoneId, body.createdAt);
