@@ -9,7 +9,8 @@ import { HttpError } from "../http/HttpError";
 
 type ClientWrittenTable = OperatorTable & { id: PgColumn; payloadHash: PgColumn };
 
-function hashPayload(payload: object): string {
+/** `payload` is a flat object. The order of its keys does not affect the digest. */
+export function hashPayload(payload: object): string {
   return hash("sha256", JSON.stringify(payload, Object.keys(payload).sort()), "base64url");
 }
 

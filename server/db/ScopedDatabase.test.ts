@@ -1,0 +1,85 @@
+import { eq, sql } from "drizzle-orm";
+
+import { buildPermit } from "@test/factories/entities";
+import { createTestOperator } from "@test/factories/testOperator";
+import { setUpTestServer } from "@test/support/setUpTestServer";
+
+import { requireRow } from "./requireRow";
+import { apiKeys, permits, zones } from "./schema";
+import { ScopedDatabase } from "./ScopedDatabase";
+import { defineStatement, scopeTable } from "./statements";
+
+const server = setUpTestServer();
+
+function scopeToOfficer({ operatorId, id, zoneIds }) {
+  return new ScopedDatabase(server.database, { operatorId, officer: { userId: id, zoneIds } });
+}
+
+describe("ScopedDatabase", () => {
+  it("keeps the scope around a condition with OR", async () => {
+    const { officer, zone, otherZone } = await createTestOperator(server);
+    const condition = sql`${eq(zones.id, zone.id)} or ${eq(zones.id, otherZone.id)}`;
+
+    const rows = await scopeToOfficer(officer).select({ id: zones.id }, zones, condition);
+
+    expect(rows).toEqual([{ id: zone.id }]);
+  });
+
+  it("scopes the tables of a prepared statement", async () => {
+    const { officer, zone } = await createTestOperator(server);
+    const statement = defineStatement("select_zone_ids", sql`select id from ${scopeTable(zones)}`);
+
+    expect(await scopeToOfficer(officer).execute(statement)).toEqual([{ id: zone.id }]);
+  });
+
+  it("gives an officer no rows of a table without an officer condition", async () => {
+    const { officer, createIngestClient } = await createTestOperator(server);
+    await createIngestClient();
+
+    expect(await scopeToOfficer(officer).select({ id: apiKeys.id }, apiKeys)).toEqual([]);
+  });
+
+  it("does not update another operator's row", async () => {
+    const { db } = await createTestOperator(server);
+    const otherOperator = await createTestOperator(server);
+
+    const { rowCount } = await db.update(
+      zones,
+      { name: "Renamed" },
+      eq(zones.id, otherOperator.zone.id),
+    );
+
+    expect(rowCount).toBe(0);
+  });
+
+  it("rolls a transaction back when its callback throws", async () => {
+    const { db } = await createTestOperator(server);
+
+    const result = db.runTransaction(async (transaction) => {
+      await transaction.insert(permits, buildPermit());
+      throw new Error("Callback failed");
+    });
+
+    await expect(result).rejects.toThrow("Callback failed");
+    expect(await db.select({ id: permits.id }, permits)).toEqual([]);
+  });
+});
+
+describe("requireRow", () => {
+  it("throws 403 for a row of the same operator outside the officer's zones", async () => {
+    const { officer, otherZone } = await createTestOperator(server);
+
+    await expect(requireRow(scopeToOfficer(officer), zones, otherZone.id)).rejects.toMatchObject({
+      status: 403,
+    });
+  });
+
+  it("throws 404 for another operator's row", async () => {
+    const { db } = await createTestOperator(server);
+    const otherOperator = await createTestOperator(server);
+
+    await expect(requireRow(db, zones, otherOperator.zone.id)).rejects.toMatchObject({
+      status: 404,
+    });
+  });
+});
