@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { omit, range } from "es-toolkit";
 
+import { formatReference, getChargeReference } from "@shared/rules/chargeReference";
 import { DAY_MS, HOUR_MS } from "@shared/rules/time";
 import type { Endpoint } from "@shared/schemas/endpoint";
 import {
@@ -12,7 +13,6 @@ import {
   listIngestZonesEndpoint,
   MAX_BATCH_SIZE,
 } from "@shared/schemas/ingest";
-import { formatReference, getChargeReference } from "@shared/rules/chargeReference";
 import { listQueueItemsEndpoint } from "@shared/schemas/queue";
 import {
   buildPaymentSession,
