@@ -4,22 +4,19 @@ import Svg, { Path } from "react-native-svg";
 
 import { SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
-import { encodeQrCode } from "@/lib/printer/qrCode";
+import { drawQrCode } from "@shared/rules/qrCode";
 
 const MODULE_SIZE = 3;
 
 /** Stands on paper, whose white margin a scanner needs. */
 export function QrCode({ url }: { url: string }): ReactNode {
   const { onPaper } = usePalette();
-  const rows = encodeQrCode(url);
-  const size = rows.length * MODULE_SIZE;
-  const path = rows
-    .flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : "")))
-    .join("");
+  const { path, moduleCount } = drawQrCode(url);
+  const size = moduleCount * MODULE_SIZE;
 
   return (
     <View accessible role="img" aria-label="QR code for the portal" style={styles.frame}>
-      <Svg width={size} height={size} viewBox={`0 0 ${rows.length} ${rows.length}`}>
+      <Svg width={size} height={size} viewBox={`0 0 ${moduleCount} ${moduleCount}`}>
         <Path d={path} fill={onPaper} />
       </Svg>
     </View>

@@ -49,6 +49,6 @@ export function wrapText(text: string, fontSize: number, maxWidth: number): stri
       const words = paragraph
         .split(/\s+/)
         .flatMap((word) => fillLines(Array.from(word), "", isFitting));
-      return fillLines(words, " ", isFitting);
+      return words.length === 0 ? [""] : fillLines(words, " ", isFitting);
     });
 }

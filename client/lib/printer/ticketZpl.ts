@@ -1,12 +1,12 @@
 import type { PaperWidthMm } from "@/services/printer";
+import { drawQrCode } from "@shared/rules/qrCode";
 import type { Ticket, TicketBlock, TicketTextStyle } from "@shared/rules/ticket";
 
 import { buildFieldData } from "./fieldData";
-import { encodeQrCode } from "./qrCode";
 import { measureText, wrapText } from "./textLayout";
 
 // Every length in this file is in printer dots.
-export const DOTS_PER_MM = 8;
+const DOTS_PER_MM = 8;
 const SIDE_MARGIN = 16;
 const TOP_MARGIN = 40;
 const BOTTOM_MARGIN = 56;
@@ -87,7 +87,7 @@ function layOutField(block: Extract<TicketBlock, { label: string }>, area: Area)
 }
 
 function layOutQrCode(url: string, { top, width }: Area): Layout {
-  const size = encodeQrCode(url).length * QR_CODE.moduleSize;
+  const size = drawQrCode(url).moduleCount * QR_CODE.moduleSize;
   const origin = `^FO${SIDE_MARGIN + Math.round((width - size) / 2)},${top}`;
   // `MA,` selects error correction level M and automatic encoding.
   const field = `^BQN,2,${QR_CODE.moduleSize}${buildFieldData(`MA,${url}`)}`;
