@@ -17,6 +17,8 @@ export interface VehicleCheckResult {
   /** Null for an invalid plate, and until the cache has been read. */
   check: VehicleCheck | null;
   isCheckingLive: boolean;
+  /** Narrows a check of all zones to one of them, without another request. */
+  getZoneCheck: (zoneId: string | null) => VehicleCheck | null;
   /** Checks again, waiting at most 2 seconds before it falls back to the freshest data held. */
   recheckVehicle: () => Promise<VehicleCheck>;
 }
@@ -38,6 +40,9 @@ export function useVehicleCheck(typedQuery: VehicleQuery): VehicleCheckResult {
     return buildVehicleCheck(query, newSources, { ...context, nowMs: session.clock.getEpochMs() });
   }
 
-  const check = sources && buildVehicleCheck(query, sources, context);
-  return { check, isCheckingLive, recheckVehicle };
+  function getZoneCheck(zoneId: string | null): VehicleCheck | null {
+    return sources && buildVehicleCheck({ ...query, zoneId }, sources, context);
+  }
+
+  return { check: getZoneCheck(query.zoneId), isCheckingLive, getZoneCheck, recheckVehicle };
 }

@@ -1,5 +1,72 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef, useState } from "react";
+import { Keyboard, type TextInput } from "react-native";
 
-export default function LookupScreen(): ReactNode {
-  return null;
+import { LookupResult } from "@/components/lookup/LookupResult";
+import { RecentLookupList } from "@/components/lookup/RecentLookupList";
+import { useDefaultZoneId } from "@/components/lookup/useDefaultZoneId";
+import { ObserveButton } from "@/components/observations/ObserveButton";
+import { PlateField } from "@/components/plate/PlateField";
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { Screen } from "@/components/ui/Screen";
+import { StackHeader } from "@/components/ui/ScreenHeader";
+import { useRecentLookups } from "@/hooks/useRecentLookups";
+import { useStartCharge } from "@/hooks/useStartCharge";
+import type { ScreenProps } from "@/navigation/routes";
+import { plateSchema } from "@shared/schemas/common";
+
+export default function LookupScreen({ route: { params } }: ScreenProps<"Lookup">): ReactNode {
+  const inputRef = useRef<TextInput>(null);
+  const [plate, setPlate] = useState(params?.plate ?? "");
+  const [chosenZoneId, setChosenZoneId] = useState<string | null>();
+  const defaultZoneId = useDefaultZoneId();
+  const { lookups, clearLookups } = useRecentLookups(plate);
+  const startCharge = useStartCharge();
+
+  const zoneId = chosenZoneId === undefined ? defaultZoneId : chosenZoneId;
+  const { success: isValid, error } = plateSchema.safeParse(plate);
+
+  function clearPlate(): void {
+    setPlate("");
+    inputRef.current?.focus();
+  }
+
+  function selectRecentPlate(recentPlate: string): void {
+    setPlate(recentPlate);
+    Keyboard.dismiss();
+  }
+
+  const clearButton = (
+    <IconButton icon="delete" accessibilityLabel="Clear plate" onPress={clearPlate} />
+  );
+  const actions = (
+    <>
+      {zoneId !== null && <ObserveButton plate={plate} zoneId={zoneId} flexGrow={1} />}
+      <Button
+        label="Issue charge"
+        flexGrow={3}
+        onPress={() => startCharge({ plate, zoneId: chosenZoneId ?? undefined })}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<StackHeader title="Lookup" trailing={plate !== "" && clearButton} />}
+      footer={isValid && actions}
+    >
+      <PlateField
+        ref={inputRef}
+        value={plate}
+        onChange={setPlate}
+        error={plate.length > 1 ? error?.issues[0]?.message : undefined}
+        autoFocus={!params?.plate}
+        opensScanner={params?.opensScanner}
+      />
+      {isValid && <LookupResult plate={plate} zoneId={zoneId} onSelectZone={setChosenZoneId} />}
+      {!isValid && lookups && (
+        <RecentLookupList lookups={lookups} onSelect={selectRecentPlate} onClear={clearLookups} />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
+import { useNow } from "@/hooks/useNow";
+import type { RecentLookup } from "@/lib/vehicle/recentLookups";
+import { formatAge } from "@shared/format/time";
+
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { EmptyState } from "../ui/EmptyState";
+import { Icon } from "../ui/Icon";
+import { Row } from "../ui/Layout";
+import { PlateBadge } from "../ui/PlateBadge";
+import { Section } from "../ui/Section";
+import { SpringPressable } from "../ui/SpringPressable";
+import { Text } from "../ui/Text";
+
+interface RecentLookupListProps {
+  lookups: RecentLookup[];
+  onSelect: (plate: string) => void;
+  onClear: () => void;
+}
+
+export function RecentLookupList({ lookups, onSelect, onClear }: RecentLookupListProps): ReactNode {
+  const nowMs = useNow();
+
+  if (lookups.length === 0) {
+    return (
+      <EmptyState
+        icon="search"
+        title="Check any vehicle"
+        message="Type or scan a plate to see its permits, payments and charges, with or without signal."
+      />
+    );
+  }
+  return (
+    <Section title="Recent lookups">
+      <Card style={styles.card}>
+        {lookups.map(({ plate, at }) => (
+          <SpringPressable
+            key={plate}
+            aria-label={`Look up ${plate}`}
+            onPress={() => onSelect(plate)}
+          >
+            <Row style={styles.row}>
+              <PlateBadge plate={plate} />
+              <Text variant="detail" colour="foregroundMuted" align="right" style={styles.age}>
+                {formatAge(at, nowMs)}
+              </Text>
+              <Icon name="chevron-right" colour="foregroundMuted" />
+            </Row>
+          </SpringPressable>
+        ))}
+      </Card>
+      <Button label="Clear recent lookups" variant="plain" size="small" onPress={onClear} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: SPACE.sm },
+  row: { minHeight: MIN_TOUCH_SIZE },
+  age: { flex: 1 },
+});
