@@ -10,6 +10,40 @@ import { SPACE } from "@/constants/theme";
 import { ColourSchemeContext, usePalette } from "@/context/ColourSchemeContext";
 
 interface FullScreenModalProps {
+  accessibilityLabel: string;
+  /** Android's back button was pressed. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Covers the app in black, in both colour schemes, for as long as it is mounted. */
+export function FullScreenModal({
+  accessibilityLabel,
+  onClose,
+  children,
+}: FullScreenModalProps): ReactNode {
+  const backgroundColor = usePalette().viewfinder;
+  const { top, bottom } = useSafeAreaInsets();
+
+  return (
+    <Modal
+      aria-label={accessibilityLabel}
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <ColourSchemeContext value="dark">
+        <StatusBar style="light" />
+        <Column isFlexible style={{ backgroundColor, paddingTop: top, paddingBottom: bottom }}>
+          {children}
+        </Column>
+      </ColourSchemeContext>
+    </Modal>
+  );
+}
+
+interface FullScreenLayoutProps {
   title: string;
   closeLabel: string;
   onClose: () => void;
@@ -19,39 +53,25 @@ interface FullScreenModalProps {
   children: ReactNode;
 }
 
-/** Shows a camera preview or a photo on black, in both colour schemes, while it is mounted. */
-export function FullScreenModal({
+/** The content of a `FullScreenModal`: a camera preview or a photo, between its controls. */
+export function FullScreenLayout({
   title,
   closeLabel,
   onClose,
   trailing,
   footer,
   children,
-}: FullScreenModalProps): ReactNode {
-  const backgroundColor = usePalette().viewfinder;
-  const { top, bottom } = useSafeAreaInsets();
-
+}: FullScreenLayoutProps): ReactNode {
   return (
-    <Modal
-      aria-label={title}
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <ColourSchemeContext value="dark">
-        <StatusBar style="light" />
-        <Column isFlexible style={{ backgroundColor, paddingTop: top, paddingBottom: bottom }}>
-          <StackHeader
-            title={title}
-            leading={<IconButton icon="x" accessibilityLabel={closeLabel} onPress={onClose} />}
-            trailing={trailing}
-          />
-          <View style={styles.body}>{children}</View>
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </Column>
-      </ColourSchemeContext>
-    </Modal>
+    <>
+      <StackHeader
+        title={title}
+        leading={<IconButton icon="x" accessibilityLabel={closeLabel} onPress={onClose} />}
+        trailing={trailing}
+      />
+      <View style={styles.body}>{children}</View>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </>
   );
 }
 

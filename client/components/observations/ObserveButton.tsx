@@ -8,8 +8,8 @@ import { useReferenceData } from "@/hooks/useReferenceData";
 import { useStartObservation } from "@/hooks/useStartObservation";
 import { listZoneCodes } from "@/lib/issue/choiceRanking";
 import { getRemainingMs, getRequiredMs } from "@/lib/observations/activeObservations";
+import { formatRequiredObservation } from "@/lib/observations/observationText";
 import { joinDetails } from "@shared/format/text";
-import { formatDuration } from "@shared/format/time";
 
 import { CountdownBadge } from "./CountdownBadge";
 
@@ -60,7 +60,7 @@ export function ObserveButton({
           options={timedCodes.map((code) => ({
             value: code.id,
             label: joinDetails(code.code, code.description),
-            detail: `${formatDuration(getRequiredMs(code))} observation`,
+            detail: formatRequiredObservation(code),
           }))}
           selectedValue={undefined}
           onSelect={observeForCode}

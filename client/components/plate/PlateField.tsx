@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useState } from "react";
 import { Keyboard, StyleSheet, TextInput, useWindowDimensions } from "react-native";
 
+import { FullScreenModal } from "@/components/camera/FullScreenModal";
 import { Icon } from "@/components/ui/Icon";
 import { Column, Row } from "@/components/ui/Layout";
 import { FieldError } from "@/components/ui/Section";
@@ -57,6 +58,7 @@ export function PlateField({
   const { defaultRegion } = useProfile().operator;
   const fontSize = getFontSize(value, useWindowDimensions().width);
   const [isScanning, setIsScanning] = useState(opensScanner);
+  const closeScanner = (): void => setIsScanning(false);
 
   function openScanner(): void {
     Keyboard.dismiss();
@@ -64,7 +66,7 @@ export function PlateField({
   }
 
   function confirmPlate(plate: string): void {
-    setIsScanning(false);
+    closeScanner();
     onChange(plate);
   }
 
@@ -104,11 +106,13 @@ export function PlateField({
       </Row>
       {error !== undefined && <FieldError message={error} />}
       {isScanning && (
-        <PlateScanner
-          region={region ?? defaultRegion}
-          onConfirm={confirmPlate}
-          onClose={() => setIsScanning(false)}
-        />
+        <FullScreenModal accessibilityLabel="Scanner" onClose={closeScanner}>
+          <PlateScanner
+            region={region ?? defaultRegion}
+            onConfirm={confirmPlate}
+            onClose={closeScanner}
+          />
+        </FullScreenModal>
       )}
     </Column>
   );

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CameraHint } from "@/components/camera/CameraHint";
-import { CameraModal } from "@/components/camera/CameraModal";
+import { Viewfinder } from "@/components/camera/Viewfinder";
 import { Column, Row } from "@/components/ui/Layout";
 import { PlateBadge } from "@/components/ui/PlateBadge";
 import { SpringPressable } from "@/components/ui/SpringPressable";
@@ -35,10 +35,9 @@ export function PlateScanner({ region, onConfirm, onClose }: PlateScannerProps):
   }
 
   return (
-    <CameraModal
+    <Viewfinder
       title="Scan plate"
       shutterLabel="Read plate"
-      deniedMessage="Allow the camera in Settings to scan plates, or type the plate instead."
       failureMessage="Couldn't read the picture. Try again, or type the plate."
       onPicture={readPlate}
       onClose={onClose}
@@ -62,7 +61,7 @@ export function PlateScanner({ region, onConfirm, onClose }: PlateScannerProps):
           </Row>
         )}
       </CameraHint>
-    </CameraModal>
+    </Viewfinder>
   );
 }
 

@@ -73,11 +73,14 @@ export function createEmptyDraft(id: string, region: string): ChargeDraft {
   };
 }
 
+export function hasVehicleDetails({ make, model, colour, bodyType }: ChargeDraft): boolean {
+  return make !== "" || model !== "" || colour !== null || bodyType !== EMPTY_DETAILS.bodyType;
+}
+
 /** Whether anything has been entered after the plate step. */
 export function hasDetails(draft: ChargeDraft): boolean {
-  const { make, model, colour, bodyType, violationCodeId, notes, photos } = draft;
-  const hasValue = [make, model, colour, violationCodeId, notes].some(Boolean);
-  return hasValue || bodyType !== EMPTY_DETAILS.bodyType || photos.length > 0;
+  const { violationCodeId, notes, photos } = draft;
+  return hasVehicleDetails(draft) || violationCodeId !== null || notes !== "" || photos.length > 0;
 }
 
 export function hasContent(draft: ChargeDraft): boolean {

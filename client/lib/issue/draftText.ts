@@ -1,7 +1,18 @@
 import type { ConfirmationRequest } from "@/services/system";
+import { isFreshFix } from "@/stores/positionStore";
+import { BODY_TYPE_LABELS, formatVehicle } from "@shared/format/charge";
 import { formatCount, joinDetails } from "@shared/format/text";
+import { formatAge } from "@shared/format/time";
+import type { AgentLocation } from "@shared/schemas/locations";
 
 import { type ChargeDraft, ISSUE_STEPS, type IssueStep } from "./chargeDraft";
+
+export const STEP_TITLES: Record<IssueStep, string> = {
+  plate: "Plate",
+  vehicle: "Vehicle",
+  violation: "Violation",
+  evidence: "Evidence and review",
+};
 
 export const DISCARD_CONFIRMATION: ConfirmationRequest = {
   title: "Discard this charge?",
@@ -20,4 +31,20 @@ export function formatStepNumber(step: IssueStep): string {
 export function formatDraftSummary({ plate, step, photos }: ChargeDraft): string {
   const photoCount = photos.length > 0 && formatCount(photos.length, "photo");
   return joinDetails(plate, formatStepNumber(step), photoCount);
+}
+
+/** `Blue Volkswagen Golf` or `White Ford Transit · Van` */
+export function formatDraftVehicle({ colour, make, model, bodyType }: ChargeDraft): string {
+  return joinDetails(
+    colour && formatVehicle({ colour, make, model: model.trim() }),
+    bodyType !== "car" && BODY_TYPE_LABELS[bodyType],
+  );
+}
+
+/** `GPS, within 6 m` or `Last known, 12 min ago` */
+export function formatFix(fix: AgentLocation, nowMs: number): string {
+  const { at, accuracyM } = fix;
+  return isFreshFix(fix, nowMs)
+    ? `GPS, within ${Math.ceil(accuracyM)} m`
+    : `Last known, ${formatAge(at, nowMs)}`;
 }

@@ -13,14 +13,13 @@ import { useServices } from "@/context/RuntimeContext";
 import { useCamera } from "@/hooks/useCamera";
 import { usePermissionStatus } from "@/hooks/usePermissionStatus";
 
-import { FullScreenModal } from "./FullScreenModal";
+import { CameraDeniedState } from "./CameraDeniedState";
+import { FullScreenLayout } from "./FullScreenModal";
 import { ShutterButton } from "./ShutterButton";
 
-interface CameraModalProps {
+interface ViewfinderProps {
   title: string;
   shutterLabel: string;
-  /** Shown when the camera permission is denied. */
-  deniedMessage: string;
   /** Shown when taking the picture, or `onPicture`, fails. */
   failureMessage: string;
   onPicture: (pictureUri: string) => Promise<void>;
@@ -32,17 +31,16 @@ interface CameraModalProps {
   children: ReactNode;
 }
 
-export function CameraModal({
+export function Viewfinder({
   title,
   shutterLabel,
-  deniedMessage,
   failureMessage,
   onPicture,
   onClose,
   beforeShutter,
   hasDoneButton = false,
   children,
-}: CameraModalProps): ReactNode {
+}: ViewfinderProps): ReactNode {
   const { CameraView } = useServices();
   const permissionStatus = usePermissionStatus("camera");
   const { cameraRef, ...camera } = useCamera(onPicture);
@@ -73,7 +71,7 @@ export function CameraModal({
   );
 
   return (
-    <FullScreenModal
+    <FullScreenLayout
       title={title}
       closeLabel="Close camera"
       onClose={onClose}
@@ -98,11 +96,7 @@ export function CameraModal({
           </Column>
         </>
       )}
-      {permissionStatus === "denied" && (
-        <EmptyState icon="camera-off" title="Camera access is off" message={deniedMessage}>
-          <OpenSettingsButton />
-        </EmptyState>
-      )}
+      {permissionStatus === "denied" && <CameraDeniedState />}
       {camera.status === "failed" && (
         <EmptyState
           icon="camera-off"
@@ -113,7 +107,7 @@ export function CameraModal({
           <Button label="Try again" icon="refresh-cw" onPress={camera.restartCamera} />
         </EmptyState>
       )}
-    </FullScreenModal>
+    </FullScreenLayout>
   );
 }
 

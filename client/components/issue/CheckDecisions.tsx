@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+
+import { Badge } from "@/components/ui/Badge";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Row } from "@/components/ui/Layout";
+import { TextField } from "@/components/ui/TextField";
+import { AdvisoryList } from "@/components/vehicle/AdvisoryList";
+import { AuthorisationRows } from "@/components/vehicle/AuthorisationRows";
+import { VerdictBanner } from "@/components/vehicle/VerdictBanner";
+import type { IssueFlow } from "@/hooks/useIssueFlow";
+import { listPendingAdvisories } from "@/lib/issue/issueRequirements";
+import { MIN_OVERRIDE_REASON_LENGTH, overrideReasonSchema } from "@shared/schemas/charges";
+
+interface CheckDecisionsProps {
+  flow: IssueFlow;
+  /** By default, the verdict and its records show only for an authorised vehicle. */
+  showsEveryVerdict?: boolean;
+}
+
+/** The result of the vehicle check, with the acknowledgement and the override that it needs. */
+export function CheckDecisions({
+  flow,
+  showsEveryVerdict = false,
+}: CheckDecisionsProps): ReactNode {
+  const { check, draft, updateDraft } = flow;
+  if (!check) return null;
+
+  const isAuthorised = check.verdict === "authorised";
+  const showsVerdict = showsEveryVerdict || isAuthorised;
+  const pendingAdvisories = listPendingAdvisories(draft, check);
+  const acknowledgeAdvisories = (): void =>
+    updateDraft({
+      acknowledgedAdvisories: [...draft.acknowledgedAdvisories, ...pendingAdvisories],
+    });
+
+  return (
+    <>
+      {showsVerdict && <VerdictBanner check={check} />}
+      <AdvisoryList advisories={check.advisories} />
+      {pendingAdvisories.length > 0 && (
+        <Button label="Acknowledge" icon="check" size="small" onPress={acknowledgeAdvisories} />
+      )}
+      {pendingAdvisories.length === 0 && check.advisories.length > 0 && (
+        <Row>
+          <Badge label="Acknowledged" tone="success" icon="check" />
+        </Row>
+      )}
+      {showsVerdict && (
+        <Card>
+          <AuthorisationRows check={check} />
+        </Card>
+      )}
+      {isAuthorised && (
+        <TextField
+          label="Override reason"
+          placeholder="Why does this vehicle need a charge?"
+          hint={`At least ${MIN_OVERRIDE_REASON_LENGTH} characters. A supervisor will review it.`}
+          value={draft.overrideReason}
+          onChangeText={(overrideReason) => updateDraft({ overrideReason })}
+          maxLength={overrideReasonSchema.maxLength ?? undefined}
+          multiline
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { CameraHint } from "@/components/camera/CameraHint";
+import { Viewfinder } from "@/components/camera/Viewfinder";
+import { playSelectionHaptic } from "@/components/ui/haptics";
+import { Text } from "@/components/ui/Text";
+import { RADIUS } from "@/constants/theme";
+import { useSession } from "@/context/SessionContext";
+import { getEvidenceShot } from "@/lib/issue/evidenceShots";
+import { getPhotoPath } from "@/lib/storage/photoPaths";
+import type { CapturedPhoto } from "@/stores/chargeStore";
+import { MAX_PHOTO_COUNT } from "@shared/schemas/charges";
+
+import { DraftPhoto } from "./DraftPhoto";
+
+interface EvidenceCameraProps {
+  photos: CapturedPhoto[];
+  /** The photo that the next picture replaces. Without it, pictures are added. */
+  retakenPhoto?: CapturedPhoto;
+  onChange: (photos: CapturedPhoto[]) => void;
+  onClose: () => void;
+}
+
+export function EvidenceCamera({
+  photos,
+  retakenPhoto,
+  onChange,
+  onClose,
+}: EvidenceCameraProps): ReactNode {
+  const { services, clock, userId } = useSession();
+  const photoIndex = retakenPhoto ? photos.indexOf(retakenPhoto) : photos.length;
+  const thumbnailPhoto = retakenPhoto ?? photos.at(-1);
+
+  async function savePicture(pictureUri: string): Promise<void> {
+    const photo = { id: services.generateUuid(), takenAt: clock.getTimestamp() };
+    await services.photoFiles.savePhoto(pictureUri, getPhotoPath(userId, photo.id));
+    playSelectionHaptic();
+    const newPhotos = [...photos.slice(0, photoIndex), photo, ...photos.slice(photoIndex + 1)];
+    onChange(newPhotos);
+    if (retakenPhoto || newPhotos.length === MAX_PHOTO_COUNT) onClose();
+  }
+
+  return (
+    <Viewfinder
+      title={retakenPhoto ? `Retake photo ${photoIndex + 1}` : `Photo ${photoIndex + 1}`}
+      shutterLabel="Take photo"
+      failureMessage="Couldn't save the photo. Check the phone's storage and try again."
+      onPicture={savePicture}
+      onClose={onClose}
+      hasDoneButton={!retakenPhoto && photos.length > 0}
+      beforeShutter={
+        thumbnailPhoto && (
+          <>
+            <DraftPhoto photoId={thumbnailPhoto.id} style={styles.thumbnail} />
+            <Text variant="detailStrong">{`${photos.length} of ${MAX_PHOTO_COUNT}`}</Text>
+          </>
+        )
+      }
+    >
+      <CameraHint message={getEvidenceShot(photoIndex).hint} />
+    </Viewfinder>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 52, height: 52, borderRadius: RADIUS.tile },
+});

@@ -1,0 +1,71 @@
+import type { ReactNode } from "react";
+
+import { CameraDeniedState } from "@/components/camera/CameraDeniedState";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { VerdictCard } from "@/components/vehicle/VerdictCard";
+import type { IssueFlow } from "@/hooks/useIssueFlow";
+import { useIssueSubmission } from "@/hooks/useIssueSubmission";
+import { useLatch } from "@/hooks/useLatch";
+import { usePermissionStatus } from "@/hooks/usePermissionStatus";
+
+import { ChargeSummary } from "./ChargeSummary";
+import { CheckDecisions } from "./CheckDecisions";
+import { LocationBanner } from "./LocationBanner";
+import { ObservationPanel } from "./ObservationPanel";
+import { PhotoField } from "./PhotoField";
+import { StepLayout } from "./StepLayout";
+
+export function EvidenceStep({ flow }: { flow: IssueFlow }): ReactNode {
+  const { canIssue, issueCharge, isIssuing, blockedAttemptCount } = useIssueSubmission(flow);
+  const isCameraDenied = usePermissionStatus("camera") === "denied";
+  const showsCheck = useLatch(flow.isCheckBlocking);
+  const { draft, errors, check, fix } = flow;
+  const hasVerdictAbove = showsCheck && check?.verdict === "authorised";
+
+  if (isCameraDenied) {
+    return (
+      <StepLayout flow={flow}>
+        <CameraDeniedState />
+      </StepLayout>
+    );
+  }
+
+  return (
+    <StepLayout
+      // A new key returns the scroll position to the top, where the reason for a block appears.
+      key={blockedAttemptCount}
+      flow={flow}
+      isLocked={isIssuing}
+      footer={
+        <Button
+          label="Issue"
+          flexGrow={1}
+          isDisabled={!canIssue}
+          isLoading={isIssuing}
+          onPress={issueCharge}
+        />
+      }
+    >
+      <LocationBanner />
+      {!fix && (
+        <Banner
+          tone="warning"
+          icon="crosshair"
+          title="Waiting for your position"
+          message="A charge records where it was issued. Move into the open for a moment."
+          isBlocking
+        />
+      )}
+      {showsCheck && <CheckDecisions flow={flow} />}
+      <ObservationPanel flow={flow} />
+      <PhotoField
+        photos={draft.photos}
+        error={errors.photos?.message}
+        onChange={(photos) => flow.updateDraft({ photos })}
+      />
+      <ChargeSummary flow={flow} />
+      {check && !hasVerdictAbove && <VerdictCard check={check} />}
+    </StepLayout>
+  );
+}

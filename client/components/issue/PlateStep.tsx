@@ -1,0 +1,114 @@
+import { type ReactNode, useRef } from "react";
+import type { TextInput } from "react-native";
+
+import { ObservationRow } from "@/components/observations/ObservationRow";
+import { ObserveButton } from "@/components/observations/ObserveButton";
+import { PlateField } from "@/components/plate/PlateField";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { useServices } from "@/context/RuntimeContext";
+import { useProfile } from "@/context/SessionContext";
+import { useAction } from "@/hooks/useAction";
+import type { IssueFlow } from "@/hooks/useIssueFlow";
+import {
+  createEmptyDraft,
+  getPlateChanges,
+  hasContent,
+  hasDetails,
+  hasDetailsOfOtherPlate,
+} from "@/lib/issue/chargeDraft";
+import { DISCARD_CONFIRMATION } from "@/lib/issue/draftText";
+import { getNextVehicleZone } from "@/lib/issue/zoneSelection";
+import { getRemainingMs } from "@/lib/observations/activeObservations";
+
+import { CheckDecisions } from "./CheckDecisions";
+import { ContinueButton } from "./ContinueButton";
+import { LocationBanner } from "./LocationBanner";
+import { PlateChangeBanner } from "./PlateChangeBanner";
+import { RegionChip } from "./RegionChip";
+import { StepLayout } from "./StepLayout";
+import { ZoneField } from "./ZoneField";
+
+interface PlateActionsProps {
+  flow: IssueFlow;
+  onNextVehicle: () => void;
+}
+
+/** For an authorised vehicle, the main action is to move on. */
+function PlateActions({ flow, onNextVehicle }: PlateActionsProps): ReactNode {
+  const isDisabled = flow.isCheckBlocking || hasDetailsOfOtherPlate(flow.draft);
+  const continueProps = { isDisabled, onPress: flow.submitStep };
+  const nextVehicleProps = { label: "Next vehicle", flexGrow: 1, onPress: onNextVehicle };
+
+  if (flow.check?.verdict === "authorised") {
+    return (
+      <>
+        <Button {...continueProps} label="Continue" variant="secondary" flexGrow={1} />
+        <Button {...nextVehicleProps} />
+      </>
+    );
+  }
+  return (
+    <>
+      {hasContent(flow.draft) && <Button {...nextVehicleProps} variant="secondary" />}
+      <ContinueButton {...continueProps} />
+    </>
+  );
+}
+
+export function PlateStep({ flow }: { flow: IssueFlow }): ReactNode {
+  const { dialogs } = useServices();
+  const { defaultRegion } = useProfile().operator;
+  const plateInputRef = useRef<TextInput>(null);
+  const { draft, updateDraft, check, zone } = flow;
+  const [observation] = flow.observations;
+
+  const [startNextVehicle] = useAction(async () => {
+    if (hasDetails(draft) && !(await dialogs.askConfirmation(DISCARD_CONFIRMATION))) return;
+    updateDraft({
+      ...createEmptyDraft(draft.id, defaultRegion),
+      ...getNextVehicleZone(draft, flow.zoneDetection),
+    });
+    plateInputRef.current?.focus();
+  });
+
+  return (
+    <StepLayout flow={flow} footer={<PlateActions flow={flow} onNextVehicle={startNextVehicle} />}>
+      <PlateField
+        ref={plateInputRef}
+        value={draft.plate}
+        region={draft.region}
+        error={flow.errors.plate?.message}
+        autoFocus={draft.plate === ""}
+        onChange={(plate) => updateDraft(getPlateChanges(draft, plate))}
+      />
+      <ZoneField
+        flow={flow}
+        leading={
+          <RegionChip region={draft.region} onChange={(region) => updateDraft({ region })} />
+        }
+      />
+      <LocationBanner />
+      {hasDetailsOfOtherPlate(draft) && <PlateChangeBanner flow={flow} />}
+      <CheckDecisions flow={flow} showsEveryVerdict />
+      {!check && (
+        <Card>
+          <ListRow
+            icon="search"
+            title={zone ? "Type or scan the plate" : "Enter the plate and its zone"}
+            subtitle="Permits, the whitelist and payments are checked as you type."
+          />
+        </Card>
+      )}
+      {observation && (
+        <Card>
+          <ObservationRow observation={observation} remainingMs={getRemainingMs(observation)} />
+        </Card>
+      )}
+      {!observation && zone && check && check.verdict !== "authorised" && (
+        <ObserveButton plate={draft.plate} region={draft.region} zoneId={zone.id} size="small" />
+      )}
+    </StepLayout>
+  );
+}

@@ -1,0 +1,91 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { Column, Row } from "@/components/ui/Layout";
+import { PlateBadge } from "@/components/ui/PlateBadge";
+import { Screen } from "@/components/ui/Screen";
+import { StackHeader } from "@/components/ui/ScreenHeader";
+import { Text } from "@/components/ui/Text";
+import { SPACE } from "@/constants/theme";
+import type { ChargeForm } from "@/hooks/useChargeForm";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
+import { hasContent, ISSUE_STEPS } from "@/lib/issue/chargeDraft";
+import { STEP_TITLES } from "@/lib/issue/draftText";
+
+import { LeaveSheet } from "./LeaveSheet";
+import { StepIndicator } from "./StepIndicator";
+
+interface StepLayoutProps {
+  flow: ChargeForm;
+  hasPlateBadge?: boolean;
+  /** Ignores touches and the back button, so that the draft cannot change while it is issued. */
+  isLocked?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function StepLayout({
+  flow: { draft, updateDraft },
+  hasPlateBadge = false,
+  isLocked = false,
+  footer,
+  children,
+}: StepLayoutProps): ReactNode {
+  const navigation = useNavigation();
+  const [isLeaveSheetOpen, setIsLeaveSheetOpen] = useState(false);
+  const previousStep = ISSUE_STEPS[ISSUE_STEPS.indexOf(draft.step) - 1];
+
+  function leaveFlow(): void {
+    setIsLeaveSheetOpen(false);
+    navigation.goBack();
+  }
+
+  function requestLeave(): void {
+    if (hasContent(draft)) setIsLeaveSheetOpen(true);
+    else leaveFlow();
+  }
+
+  function goBack(): void {
+    if (isLocked) return;
+    if (previousStep) updateDraft({ step: previousStep });
+    else requestLeave();
+  }
+  useHardwareBack(useIsFocused(), goBack);
+
+  const backButton = <IconButton icon="chevron-left" accessibilityLabel="Back" onPress={goBack} />;
+  const closeButton = <IconButton icon="x" accessibilityLabel="Close" onPress={requestLeave} />;
+  const header = (
+    <>
+      <StackHeader
+        title="Issue charge"
+        leading={previousStep ? backButton : closeButton}
+        trailing={previousStep && closeButton}
+      />
+      <StepIndicator currentStep={draft.step} onSelect={(step) => updateDraft({ step })} />
+    </>
+  );
+
+  return (
+    <Column isFlexible style={isLocked && styles.locked}>
+      <Screen header={header} footer={footer}>
+        <Row canWrap justify="space-between" style={styles.titleRow}>
+          <Text role="heading" variant="display">
+            {STEP_TITLES[draft.step]}
+          </Text>
+          {hasPlateBadge && <PlateBadge plate={draft.plate} />}
+        </Row>
+        {children}
+      </Screen>
+      {isLeaveSheetOpen && (
+        <LeaveSheet onLeave={leaveFlow} onClose={() => setIsLeaveSheetOpen(false)} />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  locked: { pointerEvents: "none" },
+  titleRow: { marginTop: -SPACE.xs },
+});

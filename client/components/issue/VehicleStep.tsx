@@ -1,0 +1,74 @@
+import { type ReactNode, useEffect } from "react";
+
+import { Banner } from "@/components/ui/Banner";
+import { Chip, ChipGroup } from "@/components/ui/Chip";
+import { Section } from "@/components/ui/Section";
+import { TextField } from "@/components/ui/TextField";
+import type { IssueFlow } from "@/hooks/useIssueFlow";
+import { hasVehicleDetails } from "@/lib/issue/chargeDraft";
+import { BODY_TYPE_LABELS, formatVehicle } from "@shared/format/charge";
+import { BODY_TYPES } from "@shared/schemas/charges";
+
+import { ColourField } from "./ColourField";
+import { ContinueButton } from "./ContinueButton";
+import { MakeField } from "./MakeField";
+import { StepLayout } from "./StepLayout";
+
+export function VehicleStep({ flow }: { flow: IssueFlow }): ReactNode {
+  const { draft, errors, updateDraft } = flow;
+  // The same plate from another region is another vehicle.
+  const lastCharge = flow.check?.records.charges.find(({ region }) => region === draft.region);
+  const isEmpty = !hasVehicleDetails(draft);
+
+  // The live check can deliver the last charge after this step has opened.
+  useEffect(() => {
+    if (!lastCharge || !isEmpty) return;
+    const { make, model, colour, bodyType } = lastCharge;
+    updateDraft({ make, model: model ?? "", colour, bodyType });
+  }, [lastCharge, isEmpty, updateDraft]);
+
+  function changeMake(make: string): void {
+    const hasModelOfOtherMake = draft.model === lastCharge?.model && make !== lastCharge.make;
+    updateDraft(hasModelOfOtherMake ? { make, model: "" } : { make });
+  }
+
+  return (
+    <StepLayout flow={flow} hasPlateBadge footer={<ContinueButton onPress={flow.submitStep} />}>
+      {lastCharge && (
+        <Banner
+          tone="primary"
+          icon="rotate-ccw"
+          title={formatVehicle(lastCharge)}
+          message="From the last charge. Check that it matches."
+        />
+      )}
+      <MakeField value={draft.make} error={errors.make?.message} onChange={changeMake} />
+      <ColourField
+        value={draft.colour}
+        error={errors.colour?.message}
+        onChange={(colour) => updateDraft({ colour })}
+      />
+      <Section title="Body type">
+        <ChipGroup>
+          {BODY_TYPES.map((bodyType) => (
+            <Chip
+              key={bodyType}
+              label={BODY_TYPE_LABELS[bodyType]}
+              isSelected={bodyType === draft.bodyType}
+              onPress={() => updateDraft({ bodyType })}
+            />
+          ))}
+        </ChipGroup>
+      </Section>
+      <TextField
+        label="Model (optional)"
+        value={draft.model}
+        error={errors.model?.message}
+        onChangeText={(model) => updateDraft({ model })}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+    </StepLayout>
+  );
+}

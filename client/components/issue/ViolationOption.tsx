@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { playSelectionHaptic } from "@/components/ui/haptics";
+import { Icon } from "@/components/ui/Icon";
+import { Column, Row } from "@/components/ui/Layout";
+import { SpringPressable } from "@/components/ui/SpringPressable";
+import { Text } from "@/components/ui/Text";
+import { getTint, RADIUS, SPACE } from "@/constants/theme";
+import { usePalette } from "@/context/ColourSchemeContext";
+import { formatRequiredObservation } from "@/lib/observations/observationText";
+import { formatMoney } from "@shared/format/money";
+import { joinDetails } from "@shared/format/text";
+import type { ViolationCode } from "@shared/schemas/violationCodes";
+
+interface ViolationOptionProps {
+  violationCode: ViolationCode;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+export function ViolationOption({
+  violationCode,
+  isSelected,
+  onSelect,
+}: ViolationOptionProps): ReactNode {
+  const palette = usePalette();
+  const { code, description, amountMinor, currency } = violationCode;
+  const colourStyle = isSelected
+    ? { backgroundColor: getTint(palette, "primary"), borderColor: palette.primary }
+    : { backgroundColor: palette.surface, borderColor: palette.outline };
+
+  function handlePress(): void {
+    playSelectionHaptic();
+    onSelect();
+  }
+
+  return (
+    <SpringPressable role="radio" aria-checked={isSelected} onPress={handlePress}>
+      <Row gap="md" style={[styles.option, colourStyle]}>
+        <Icon
+          name={isSelected ? "check-circle" : "circle"}
+          size={22}
+          colour={isSelected ? "primary" : "foregroundMuted"}
+        />
+        <Column isFlexible>
+          <Text variant="bodyStrong" numberOfLines={isSelected ? undefined : 2}>
+            {description}
+          </Text>
+          <Text variant="detail" colour="foregroundMuted">
+            {joinDetails(`Code ${code}`, formatRequiredObservation(violationCode))}
+          </Text>
+        </Column>
+        <Text variant="button" colour={isSelected ? "primary" : "foreground"}>
+          {formatMoney(amountMinor, currency)}
+        </Text>
+      </Row>
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/ui/Banner";
+import { TextField } from "@/components/ui/TextField";
+import type { IssueFlow } from "@/hooks/useIssueFlow";
+import { useLatch } from "@/hooks/useLatch";
+
+import { CheckDecisions } from "./CheckDecisions";
+import { ContinueButton } from "./ContinueButton";
+import { StepLayout } from "./StepLayout";
+import { ViolationField } from "./ViolationField";
+import { ZoneField } from "./ZoneField";
+
+export function ViolationStep({ flow }: { flow: IssueFlow }): ReactNode {
+  const { draft, errors, zone, zoneCodes, isCheckBlocking } = flow;
+  // The override field must not disappear when its text becomes long enough.
+  const showsCheck = useLatch(isCheckBlocking);
+  const isBlocked = isCheckBlocking || flow.observationRequirement?.status === "not_started";
+
+  return (
+    <StepLayout
+      flow={flow}
+      hasPlateBadge
+      footer={<ContinueButton isDisabled={isBlocked} onPress={flow.submitStep} />}
+    >
+      <ZoneField flow={flow} />
+      {showsCheck && <CheckDecisions flow={flow} />}
+      {zone && zoneCodes.length > 0 && <ViolationField key={zone.id} flow={flow} />}
+      {zone && zoneCodes.length === 0 && (
+        <Banner
+          tone="warning"
+          icon="alert-triangle"
+          title={`${zone.name} has no violation codes`}
+          message="Choose another zone, or contact your administrator."
+        />
+      )}
+      <TextField
+        label="Notes (optional)"
+        placeholder="Bay number, signs, anything the driver said"
+        value={draft.notes}
+        error={errors.notes?.message}
+        onChangeText={(notes) => flow.updateDraft({ notes })}
+        multiline
+      />
+    </StepLayout>
+  );
+}

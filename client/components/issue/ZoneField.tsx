@@ -1,0 +1,78 @@
+import { sortBy, union } from "es-toolkit";
+import type { ReactNode } from "react";
+
+import { Chip, ChipGroup } from "@/components/ui/Chip";
+import { Column } from "@/components/ui/Layout";
+import { PickerChip } from "@/components/ui/PickerChip";
+import { FieldError } from "@/components/ui/Section";
+import { Text } from "@/components/ui/Text";
+import type { IssueFlow } from "@/hooks/useIssueFlow";
+import { useReferenceData } from "@/hooks/useReferenceData";
+import { getPickedZoneChanges, type ZoneDetection } from "@/lib/issue/zoneSelection";
+import type { Zone } from "@shared/schemas/zones";
+
+interface ZoneFieldProps {
+  flow: IssueFlow;
+  /** A chip that shares the first row. */
+  leading?: ReactNode;
+}
+
+/** Returns null when GPS shows `zone` and no other. Any other detected zones follow the hint. */
+function getHint(
+  zone: Zone | undefined,
+  { freshFix, detectedZones }: ZoneDetection,
+): string | null {
+  const instruction = zone ? "Check the zone." : "Choose where the vehicle is.";
+  if (!freshFix) return `No recent GPS position. ${instruction}`;
+  if (detectedZones.length === 0) return `You are outside your zones. ${instruction}`;
+  if (zone && !detectedZones.includes(zone)) return "You are now in";
+  return detectedZones.length > 1 ? "You are also in" : null;
+}
+
+export function ZoneField({ flow, leading }: ZoneFieldProps): ReactNode {
+  const { zones } = useReferenceData();
+  const { draft, zone, zoneDetection } = flow;
+  const { detectedZones } = zoneDetection;
+  const hint = getHint(zone, zoneDetection);
+  const error = flow.errors.zoneId?.message;
+  const pickZone = (zoneId: string): void => flow.updateDraft(getPickedZoneChanges(draft, zoneId));
+
+  return (
+    <Column gap="xs">
+      <ChipGroup>
+        {leading}
+        <PickerChip
+          title="Zone"
+          label={zone?.name ?? "Choose zone"}
+          icon={draft.zoneSource === "gps" ? "navigation" : "map-pin"}
+          options={union(detectedZones, sortBy(zones, ["name"])).map((option) => ({
+            value: option.id,
+            label: option.name,
+            detail: detectedZones.includes(option) ? "You are here" : undefined,
+          }))}
+          selectedValue={zone?.id}
+          onSelect={pickZone}
+        />
+      </ChipGroup>
+      {hint !== null && (
+        <ChipGroup>
+          <Text variant="detail" colour="foregroundMuted">
+            {hint}
+          </Text>
+          {detectedZones
+            .filter((detectedZone) => detectedZone !== zone)
+            .map(({ id, name }) => (
+              <Chip
+                key={id}
+                label={name}
+                accessibilityLabel={`Switch to ${name}`}
+                icon="repeat"
+                onPress={() => pickZone(id)}
+              />
+            ))}
+        </ChipGroup>
+      )}
+      {error !== undefined && <FieldError message={error} />}
+    </Column>
+  );
+}

@@ -1,0 +1,48 @@
+import { useEffect } from "react";
+
+import { EMPTY_ZONE } from "@/lib/issue/chargeDraft";
+import { listZoneCodes } from "@/lib/issue/choiceRanking";
+import {
+  detectZones,
+  getDetectedZoneChanges,
+  selectChargeFix,
+  type ZoneDetection,
+} from "@/lib/issue/zoneSelection";
+import type { AgentLocation } from "@shared/schemas/locations";
+import type { ViolationCode } from "@shared/schemas/violationCodes";
+import type { Zone } from "@shared/schemas/zones";
+
+import type { ChargeForm } from "./useChargeForm";
+import { useNow } from "./useNow";
+import { usePosition } from "./usePosition";
+import { useReferenceData } from "./useReferenceData";
+
+export interface DraftZone {
+  zone: Zone | undefined;
+  zoneDetection: ZoneDetection;
+  /** The codes that `zone` allows. */
+  zoneCodes: ViolationCode[];
+  violationCode: ViolationCode | undefined;
+  /** The position that the charge records. Null if the phone has never had one. */
+  fix: AgentLocation | null;
+}
+
+/** Selects the draft's zone from GPS, and clears a zone or a code that is no longer available. */
+export function useDraftZone({ draft, updateDraft }: ChargeForm): DraftZone {
+  const { zones, violationCodes } = useReferenceData();
+  const lastFix = usePosition();
+  const zoneDetection = detectZones(zones, lastFix, useNow());
+  const zone = zones.find(({ id }) => id === draft.zoneId);
+  const zoneCodes = listZoneCodes(zone, violationCodes);
+  const violationCode = zoneCodes.find(({ id }) => id === draft.violationCodeId);
+
+  useEffect(() => {
+    const isZoneRemoved = draft.zoneId !== null && !zone;
+    const zoneChanges = isZoneRemoved ? EMPTY_ZONE : getDetectedZoneChanges(draft, zoneDetection);
+    if (zoneChanges) updateDraft(zoneChanges);
+    if (draft.violationCodeId !== null && !violationCode) updateDraft({ violationCodeId: null });
+  }, [draft, zone, zoneDetection, violationCode, updateDraft]);
+
+  const fix = selectChargeFix(draft, zone, lastFix);
+  return { zone, zoneDetection, zoneCodes, violationCode, fix };
+}

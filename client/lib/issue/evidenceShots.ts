@@ -1,0 +1,20 @@
+interface EvidenceShot {
+  label: string;
+  hint: string;
+}
+
+const SUGGESTED_SHOTS: EvidenceShot[] = [
+  { label: "Plate", hint: "Plate: get close, so that it is easy to read" },
+  { label: "Vehicle", hint: "Vehicle: step back to show where it is parked" },
+  { label: "Signage", hint: "Signage: show the nearest sign or road marking" },
+];
+
+const FURTHER_SHOT: EvidenceShot = {
+  label: "Add photo",
+  hint: "Add anything else, such as the windscreen",
+};
+
+/** Returns what the photo at `photoIndex` should show. */
+export function getEvidenceShot(photoIndex: number): EvidenceShot {
+  return SUGGESTED_SHOTS[photoIndex] ?? FURTHER_SHOT;
+}

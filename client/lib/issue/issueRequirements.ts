@@ -1,0 +1,50 @@
+import { difference, uniq } from "es-toolkit";
+
+import { type AdvisoryType, overrideReasonSchema } from "@shared/schemas/charges";
+import type { ViolationCode } from "@shared/schemas/violationCodes";
+
+import type { ChargeDraft } from "./chargeDraft";
+import {
+  type ActiveObservation,
+  findObservationForCode,
+  getRemainingMs,
+} from "../observations/activeObservations";
+import type { VehicleCheck } from "../vehicle/vehicleCheck";
+
+type CheckResult = Pick<VehicleCheck, "verdict" | "advisories">;
+
+export function listPendingAdvisories(draft: ChargeDraft, check: CheckResult): AdvisoryType[] {
+  return difference(uniq(check.advisories.map(({ type }) => type)), draft.acknowledgedAdvisories);
+}
+
+/** Whether `check` still needs an override reason or an acknowledgement from the officer. */
+export function isBlockedByCheck(draft: ChargeDraft, check: CheckResult): boolean {
+  const hasOverrideReason = overrideReasonSchema.safeParse(draft.overrideReason).success;
+  if (check.verdict === "authorised" && !hasOverrideReason) return true;
+  return listPendingAdvisories(draft, check).length > 0;
+}
+
+export type ObservationRequirement =
+  | { status: "not_started" }
+  | {
+      /** `unconfirmed`: the time has passed, and the officer must say that the vehicle has not moved. */
+      status: "running" | "unconfirmed" | "met";
+      observation: ActiveObservation;
+      remainingMs: number;
+    };
+
+/** `observations` are those of the draft's plate and zone. Returns null if the code needs none. */
+export function getObservationRequirement(
+  draft: ChargeDraft,
+  violationCode: ViolationCode | undefined,
+  observations: ActiveObservation[],
+): ObservationRequirement | null {
+  if (!violationCode?.observationMinutes) return null;
+  const observation = findObservationForCode(observations, violationCode);
+  if (!observation) return { status: "not_started" };
+
+  const remainingMs = getRemainingMs(observation, violationCode);
+  if (remainingMs > 0) return { status: "running", observation, remainingMs };
+  const isConfirmed = draft.confirmedObservationId === observation.id;
+  return { status: isConfirmed ? "met" : "unconfirmed", observation, remainingMs };
+}

@@ -1,0 +1,243 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { MINUTE_MS } from "@shared/rules/time";
+import { createChargeEndpoint } from "@shared/schemas/charges";
+import { buildCharge, buildPaymentSession, getTimestampFromNow } from "@test/factories/entities";
+import { buildObservation } from "@test/factories/issuing";
+import {
+  continueToCamera,
+  continueToViolationStep,
+  issueCharge,
+  openPlateStep,
+  openReview,
+  takePhotos,
+} from "@test/support/issueFlow";
+import { enterText, pressControl, renderApp } from "@test/support/renderApp";
+import { createFakeApiDevice } from "@test/support/testDevice";
+
+let api;
+let services;
+
+beforeEach(() => {
+  ({ api, services } = createFakeApiDevice());
+});
+
+const renderOnDuty = () => renderApp(services, { isOnDuty: true });
+const listPhotoPaths = () => [...services.photoFiles.files.keys()];
+
+function addPayment(overrides = {}) {
+  api.data.paymentSessions.push(buildPaymentSession({ zoneId: api.data.zone.id, ...overrides }));
+}
+
+function waitForCharge(expectedFields) {
+  return waitFor(() => expect(api.data.charges).toMatchObject([expectedFields]));
+}
+
+describe("plate step", () => {
+  it("enters a scanned plate when the officer confirms it", async () => {
+    const boundingBox = { x: 0, y: 0, width: 400, height: 80 };
+    services.textRecogniser.lines = [{ text: "GB KL68 XRT", boundingBox }];
+    await renderOnDuty();
+    await pressControl("Issue charge");
+    await pressControl("Scan plate");
+    await pressControl("Read plate");
+
+    await pressControl("Use KL68XRT");
+
+    expect(await screen.findByText("Not authorised in Market Square")).toBeOnTheScreen();
+  });
+
+  it("clears the plate on Next vehicle", async () => {
+    await renderOnDuty();
+    await openPlateStep();
+
+    await pressControl("Next vehicle");
+
+    expect(screen.getByLabelText("Plate")).toHaveDisplayValue("");
+  });
+
+  it("records an acknowledged advisory on the charge", async () => {
+    addPayment({ plate: "KL6BXRT" });
+    await renderOnDuty();
+    await openPlateStep();
+
+    await pressControl("Acknowledge");
+    await continueToViolationStep();
+    await continueToCamera();
+    await takePhotos();
+    await issueCharge();
+
+    await waitForCharge({ advisories: ["near_match"] });
+  });
+
+  it("stops at a changed plate until the officer decides about the earlier details", async () => {
+    await renderOnDuty();
+    await openReview();
+    await pressControl("Step 1 of 4: Plate");
+
+    await enterText("Plate", "MT70WFA");
+
+    expect(await screen.findByText(/details and 1 photo of KL68XRT/)).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+  });
+});
+
+describe("vehicle step", () => {
+  it("is prefilled from the plate's last charge", async () => {
+    api.data.charges.push(buildCharge({ make: "Škoda" }));
+    await renderOnDuty();
+    await openPlateStep();
+
+    await pressControl("Continue");
+
+    expect(await screen.findByRole("button", { name: "Škoda", selected: true })).toBeOnTheScreen();
+  });
+});
+
+describe("a code that needs observation", () => {
+  beforeEach(() => {
+    api.data.violationCode.observationMinutes = 5;
+  });
+
+  it("disables Issue and shows the remaining time for a vehicle first seen just now", async () => {
+    await renderOnDuty();
+    await openPlateStep();
+    await pressControl("Observe");
+
+    await continueToViolationStep();
+    await continueToCamera();
+    await takePhotos();
+
+    expect(screen.getByRole("button", { name: "Issue" })).toBeDisabled();
+    expect(screen.getByText(/^\d:\d\d left$/)).toBeOnTheScreen();
+  });
+
+  it("continues a colleague's finished observation from Home into a charge", async () => {
+    const { zone, violationCode, observations } = api.data;
+    const startedAt = getTimestampFromNow(-6 * MINUTE_MS);
+    observations.push(
+      buildObservation({ zoneId: zone.id, violationCodeId: violationCode.id, startedAt }),
+    );
+    await renderOnDuty();
+    await pressControl(/Time is up/);
+    await pressControl("Charge vehicle");
+    await continueToViolationStep();
+    await continueToCamera();
+    await takePhotos();
+
+    await pressControl(/The vehicle has not moved/, "checkbox");
+    await issueCharge();
+
+    await waitForCharge({ observedFrom: startedAt });
+  });
+});
+
+describe("evidence step", () => {
+  it("replaces the file of a retaken photo", async () => {
+    await renderOnDuty();
+    await openReview();
+    const [originalPath] = listPhotoPaths();
+
+    await pressControl("View photo 1");
+    await pressControl("Retake");
+    await pressControl("Take photo");
+
+    await waitFor(() =>
+      expect(listPhotoPaths()).toEqual([expect.not.stringContaining(originalPath)]),
+    );
+  });
+
+  it.each(["camera", "location"])(
+    "blocks Issue and links to Settings without %s access",
+    async (name) => {
+      await renderOnDuty();
+      await openReview();
+
+      services.permissions.statuses[name] = "denied";
+      await act(() => services.appLifecycle.enterForeground());
+
+      expect(await screen.findByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
+      expect(screen.queryByRole("button", { name: "Issue", disabled: false })).toBeNull();
+    },
+  );
+});
+
+describe("Issue", () => {
+  it("raises the authorisation banner when the motorist paid during step 3", async () => {
+    await renderOnDuty();
+    await openPlateStep();
+    await screen.findByText(/Checked live/);
+    await continueToViolationStep();
+    addPayment({ startedAt: getTimestampFromNow(-MINUTE_MS) });
+    await continueToCamera();
+    await takePhotos();
+
+    await pressControl("Issue");
+
+    expect(await screen.findByText("Vehicle has valid authorisation")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Issue" })).toBeDisabled();
+  });
+
+  it("makes one charge from a double tap", async () => {
+    await renderOnDuty();
+    await openReview();
+    const issueButton = screen.getByRole("button", { name: "Issue" });
+
+    await act(async () => {
+      fireEvent.press(issueButton);
+      fireEvent.press(issueButton);
+    });
+
+    await waitForCharge({ photos: [expect.anything()] });
+    expect(api.countRequests(createChargeEndpoint)).toBe(1);
+  });
+
+  it("succeeds on a second attempt after a failed save", async () => {
+    jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
+    await renderOnDuty();
+    await openReview();
+    services.storage.capacityBytes = 0;
+    await pressControl("Issue");
+    await screen.findByText(/the charge couldn't be saved/);
+    services.storage.capacityBytes = Infinity;
+
+    await issueCharge();
+
+    await waitForCharge({ make: "Volkswagen", photos: [expect.anything()] });
+  });
+});
+
+describe("draft", () => {
+  it("is restored with its 3 photos and issued after the app is killed at step 4", async () => {
+    await renderOnDuty();
+    await openReview(3);
+
+    await renderApp(services);
+    await pressControl("Resume");
+    await issueCharge();
+
+    await waitFor(() => expect(api.data.charges[0]?.photos).toHaveLength(3));
+  });
+
+  it("loses its photo files when the officer leaves and discards it", async () => {
+    await renderOnDuty();
+    await openReview();
+    await pressControl("Close");
+
+    await pressControl("Discard");
+
+    await waitFor(() => expect(listPhotoPaths()).toEqual([]));
+  });
+
+  it("is resumed when the officer declines to replace it", async () => {
+    await renderOnDuty();
+    await openPlateStep();
+    await pressControl("Close");
+    await pressControl("Save draft");
+    services.dialogs.answer = false;
+
+    await pressControl("Issue charge");
+
+    expect(await screen.findByLabelText("Plate")).toHaveDisplayValue("KL68XRT");
+  });
+});

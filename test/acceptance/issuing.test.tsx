@@ -1,0 +1,118 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+
+import { getRetryDelayMs } from "@/lib/outbox/retrySchedule";
+import { permits } from "@server/db/schema";
+import { listChargesEndpoint } from "@shared/schemas/charges";
+
+import { buildPermit } from "../factories/entities";
+import { createTestOperator } from "../factories/testOperator";
+import {
+  continueToCamera,
+  continueToViolationStep,
+  issueCharge,
+  openPlateStep,
+  openReview,
+  takePhotos,
+} from "../support/issueFlow";
+import { enterText, pressControl, renderApp } from "../support/renderApp";
+import { setUpTestServer } from "../support/setUpTestServer";
+import { createRealApiDevice } from "../support/testDevice";
+import { getSession } from "../support/testRuntime";
+
+const server = setUpTestServer();
+
+async function renderOfficerApp(operator) {
+  const services = createRealApiDevice(server, operator, operator.officer);
+  return { services, session: getSession(await renderApp(services, { isOnDuty: true })) };
+}
+
+async function enterPlateWithPermit() {
+  const operator = await createTestOperator(server);
+  await operator.db.insert(permits, buildPermit({ zoneIds: [operator.zone.id] }));
+  await renderOfficerApp(operator);
+  await openPlateStep();
+  return operator;
+}
+
+async function issueChargeOffline() {
+  const operator = await createTestOperator(server);
+  const { services, session } = await renderOfficerApp(operator);
+  await act(async () => services.connectivity.setOnline(false));
+  await openReview();
+  await issueCharge();
+  await pressControl("Skip");
+  return { operator, services, session };
+}
+
+function waitForServerCharge({ officer }, expectedFields) {
+  return waitFor(async () => {
+    const { items } = (await officer.callEndpoint(listChargesEndpoint)).body;
+    expect(items).toMatchObject([{ ...expectedFields, photos: [expect.anything()] }]);
+  });
+}
+
+it("acceptance check 3: a valid permit blocks the flow while the override reason has 9 characters", async () => {
+  await enterPlateWithPermit();
+
+  await enterText("Override reason", "Wrong bay");
+
+  expect(screen.getByText("Vehicle has valid authorisation")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+});
+
+it("acceptance check 3: an override reason of 10 characters allows Issue", async () => {
+  const operator = await enterPlateWithPermit();
+
+  await enterText("Override reason", "In the way");
+  await continueToViolationStep();
+  await continueToCamera();
+  await takePhotos();
+  await issueCharge();
+
+  await waitForServerCharge(operator, { overrideReason: "In the way" });
+});
+
+it("acceptance check 4: Issue without a photo shows an error that requires one", async () => {
+  await renderOfficerApp(await createTestOperator(server));
+  await openPlateStep();
+  await continueToViolationStep();
+  await continueToCamera();
+  await pressControl("Close camera");
+
+  await pressControl("Issue");
+
+  expect(await screen.findByText("Take at least one photo")).toBeOnTheScreen();
+});
+
+it("acceptance check 5: a charge issued offline is pending on Home and queued in History", async () => {
+  await issueChargeOffline();
+
+  expect(await screen.findByLabelText("Pending sync: 1")).toBeOnTheScreen();
+  await pressControl(/^History/, "tab");
+  expect(await screen.findByRole("button", { name: /KL68XRT.*Waiting to sync/ })).toBeOnTheScreen();
+});
+
+it("acceptance check 5: on reconnection the charge becomes issued and its photo uploads", async () => {
+  const { operator, services } = await issueChargeOffline();
+  await pressControl(/^History/, "tab");
+
+  await act(async () => services.connectivity.setOnline(true));
+
+  expect(await screen.findByRole("button", { name: /KL68XRT.*Issued/ })).toBeOnTheScreen();
+  await waitForServerCharge(operator, { status: "issued" });
+});
+
+it("acceptance check 5: reconnection syncs at once during the 10-minute backoff", async () => {
+  const { operator, services, session } = await issueChargeOffline();
+  for (const failedAttemptCount of [1, 2, 3]) {
+    await act(async () => {
+      services.deviceClock.advanceTime(getRetryDelayMs(failedAttemptCount));
+      await session.outbox.sendDueItems();
+    });
+  }
+  expect(session.outbox.getState().items[0]).toMatchObject({ entity: "charge", attempts: 4 });
+
+  await act(async () => services.connectivity.setOnline(true));
+
+  await waitForServerCharge(operator, { status: "issued" });
+});
