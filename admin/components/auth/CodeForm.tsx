@@ -1,0 +1,69 @@
+import { Button, Group, Stack, Text, Title } from "@mantine/core";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+
+import { SIGN_IN_CODE_LENGTH } from "@shared/schemas/auth";
+import {
+  startConsoleSignInEndpoint,
+  verifyConsoleSignInEndpoint,
+} from "@shared/schemas/console/auth";
+
+import { useServerForm } from "../../hooks/useServerForm";
+import { callEndpoint } from "../../lib/api";
+import { showError, showSuccess } from "../../lib/notifications";
+import { Form } from "../form/Form";
+import { TextField } from "../form/inputFields";
+import { ErrorAlert } from "../ui/ErrorAlert";
+
+export function CodeForm({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
+  const queryClient = useQueryClient();
+  const { form, submitForm, isSaving, formError } = useServerForm({
+    schema: verifyConsoleSignInEndpoint.body,
+    defaultValues: { email, code: "" },
+    saveValues: (body) => {
+      // The previous administrator in this tab may belong to another operator.
+      queryClient.removeQueries({ type: "inactive" });
+      return callEndpoint(verifyConsoleSignInEndpoint, { body });
+    },
+  });
+  const resend = useMutation({
+    mutationFn: () => callEndpoint(startConsoleSignInEndpoint, { body: { email } }),
+    onSuccess: () => showSuccess("We sent you a new code"),
+    onError: showError,
+  });
+
+  return (
+    <Form form={form} onSubmit={submitForm}>
+      <Stack gap={4}>
+        <Title>Check your email</Title>
+        <Text c="dimmed">
+          We sent a {SIGN_IN_CODE_LENGTH}-digit code to {email}.
+        </Text>
+      </Stack>
+      <TextField
+        name="code"
+        label="Code"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+      />
+      <ErrorAlert error={formError} />
+      <Button type="submit" loading={isSaving}>
+        Sign in
+      </Button>
+      <Group justify="space-between" gap={0}>
+        <Button variant="subtle" size="sm" onClick={onBack}>
+          Use another email
+        </Button>
+        <Button
+          variant="subtle"
+          size="sm"
+          loading={resend.isPending}
+          onClick={() => resend.mutate()}
+        >
+          Send a new code
+        </Button>
+      </Group>
+    </Form>
+  );
+}

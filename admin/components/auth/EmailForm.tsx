@@ -1,0 +1,33 @@
+import { Button, Stack, Text, Title } from "@mantine/core";
+import type { ReactNode } from "react";
+
+import { startConsoleSignInEndpoint } from "@shared/schemas/console/auth";
+
+import { useServerForm } from "../../hooks/useServerForm";
+import { callEndpoint } from "../../lib/api";
+import { Form } from "../form/Form";
+import { TextField } from "../form/inputFields";
+import { ErrorAlert } from "../ui/ErrorAlert";
+
+export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactNode {
+  const { form, submitForm, isSaving, formError } = useServerForm({
+    schema: startConsoleSignInEndpoint.body,
+    defaultValues: { email: "" },
+    saveValues: (body) => callEndpoint(startConsoleSignInEndpoint, { body }),
+    onSaved: (_result, { email }) => onCodeSent(email),
+  });
+
+  return (
+    <Form form={form} onSubmit={submitForm}>
+      <Stack gap={4}>
+        <Title>Sign in</Title>
+        <Text c="dimmed">Enter your work email and we will send you a code.</Text>
+      </Stack>
+      <TextField name="email" label="Email" type="email" autoComplete="email" autoFocus />
+      <ErrorAlert error={formError} />
+      <Button type="submit" loading={isSaving}>
+        Continue
+      </Button>
+    </Form>
+  );
+}

@@ -1,0 +1,58 @@
+import { isEqual, pickBy } from "es-toolkit";
+import type { ReactNode } from "react";
+import type { FieldValues } from "react-hook-form";
+
+import type { CollectionEndpoints } from "@shared/schemas/console/collection";
+
+import { callEndpoint } from "../../lib/api";
+import { showSuccess } from "../../lib/notifications";
+import { FormDrawer } from "../form/FormDrawer";
+
+export interface ItemFormProps<Item, Values> {
+  endpoints: CollectionEndpoints<Item, Values>;
+  addLabel: string;
+  /** Names the item after a verb, as in "Edit the permit for AB12CDE". */
+  describeItem: (item: Item) => string;
+  getNewValues: () => NoInfer<Partial<Values>>;
+  /** `item` is undefined in the form for a new item. */
+  renderFields: (item: Item | undefined) => ReactNode;
+}
+
+interface ItemDrawerProps<Item, Values> extends ItemFormProps<Item, Values> {
+  item: Item | undefined;
+  onClose: () => void;
+}
+
+export function ItemDrawer<Item extends Values & { id: string }, Values extends FieldValues>({
+  endpoints,
+  addLabel,
+  describeItem,
+  getNewValues,
+  renderFields,
+  item,
+  onClose,
+}: ItemDrawerProps<Item, Values>): ReactNode {
+  function saveValues(values: Values): Promise<Item> {
+    if (!item) return callEndpoint(endpoints.create, { body: values });
+    // Sending only the changes keeps another administrator's edit of a different field.
+    const body = pickBy(values, (value, name) => !isEqual(value, item[name]));
+    return callEndpoint(endpoints.update, { params: { id: item.id }, body });
+  }
+
+  return (
+    <FormDrawer
+      title={item ? `Edit ${describeItem(item)}` : addLabel}
+      submitLabel={item ? "Save" : addLabel}
+      schema={endpoints.create.body}
+      defaultValues={item ?? getNewValues()}
+      saveValues={saveValues}
+      onSaved={(savedItem) => {
+        showSuccess(`${item ? "Saved" : "Added"} ${describeItem(savedItem)}`);
+        onClose();
+      }}
+      onClose={onClose}
+    >
+      {renderFields(item)}
+    </FormDrawer>
+  );
+}

@@ -1,0 +1,25 @@
+import { Button, Group, Text } from "@mantine/core";
+import type { ReactNode } from "react";
+
+import { Dialog } from "../ui/Dialog";
+
+interface DiscardModalProps {
+  onDiscard: () => void;
+  onCancel: () => void;
+}
+
+export function DiscardModal({ onDiscard, onCancel }: DiscardModalProps): ReactNode {
+  return (
+    <Dialog title="Discard your changes?" onClose={onCancel}>
+      <Text c="dimmed">What you entered has not been saved.</Text>
+      <Group justify="flex-end" gap="xs" mt="lg">
+        <Button variant="default" onClick={onCancel} data-autofocus>
+          Keep editing
+        </Button>
+        <Button color="danger" onClick={onDiscard}>
+          Discard
+        </Button>
+      </Group>
+    </Dialog>
+  );
+}

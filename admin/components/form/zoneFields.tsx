@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+
+import { SelectField } from "./inputFields";
+import { MultiSelectField } from "./MultiSelectField";
+import type { FieldProps } from "./useField";
+import { useZoneOptions } from "../../hooks/useZoneOptions";
+
+export function ZoneField({ disabled }: Pick<FieldProps, "disabled">): ReactNode {
+  const zoneId = useWatch<{ zoneId?: string }>({ name: "zoneId" });
+  const options = useZoneOptions(zoneId ? [zoneId] : []);
+  return <SelectField name="zoneId" label="Zone" data={options} disabled={disabled} />;
+}
+
+export function ZonesField({ description }: Pick<FieldProps, "description">): ReactNode {
+  const options = useZoneOptions(useWatch<{ zoneIds: string[] }, "zoneIds">({ name: "zoneIds" }));
+  return (
+    <MultiSelectField name="zoneIds" label="Zones" description={description} options={options} />
+  );
+}

@@ -1,0 +1,63 @@
+import { Group, Paper, Radio } from "@mantine/core";
+import type { ReactNode } from "react";
+
+import { getFieldErrors } from "../../lib/errors";
+import type { ImportChoices } from "../../lib/imports";
+
+const QUESTIONS = [
+  {
+    optionName: "dateOrder",
+    label: "Order of day and month",
+    answers: {
+      day_first: "Day first: 01/02 is 1 February",
+      month_first: "Month first: 01/02 is 2 January",
+    },
+  },
+  {
+    optionName: "decimalSeparator",
+    label: "Decimal separator",
+    answers: { point: "Point, as in 1,234.50", comma: "Comma, as in 1.234,50" },
+  },
+] as const;
+
+export function isNotationQuestion(error: Error | null): boolean {
+  return QUESTIONS.some(({ optionName }) => optionName in getFieldErrors(error));
+}
+
+interface NotationQuestionsProps {
+  error: Error | null;
+  choices: ImportChoices;
+  onChange: (changes: Partial<ImportChoices>) => void;
+}
+
+/** Shows each question that the server asks in `error`, or that has been answered. */
+export function NotationQuestions({ error, choices, onChange }: NotationQuestionsProps): ReactNode {
+  const serverQuestions = getFieldErrors(error);
+  const questions = QUESTIONS.filter(
+    ({ optionName }) => serverQuestions[optionName] ?? choices[optionName],
+  );
+
+  return questions.map(({ optionName, label, answers }) => (
+    <Paper
+      key={optionName}
+      role="alert"
+      p="md"
+      withBorder={false}
+      bg="var(--mantine-color-warning-light)"
+    >
+      <Radio.Group
+        size="md"
+        label={label}
+        description={serverQuestions[optionName]}
+        value={choices[optionName] ?? null}
+        onChange={(answer) => onChange({ [optionName]: answer })}
+      >
+        <Group mt="sm" gap="xl">
+          {Object.entries(answers).map(([value, text]) => (
+            <Radio key={value} size="sm" value={value} label={text} />
+          ))}
+        </Group>
+      </Radio.Group>
+    </Paper>
+  ));
+}

@@ -1,0 +1,80 @@
+import { Button, Group, Paper, Stack, Text } from "@mantine/core";
+import { useMutation } from "@tanstack/react-query";
+import { type ReactNode, useState } from "react";
+import { CheckCircle } from "react-feather";
+
+import { formatCount, joinDetails } from "@shared/format/text";
+import { IMPORT_NOUNS } from "@shared/schemas/console/importFields";
+import type { ImportProgress, ImportResult } from "@shared/schemas/console/imports";
+
+import { ImportErrors } from "./ImportErrors";
+import { ImportProgressBar } from "./ImportProgressBar";
+import { PreviewTable } from "./PreviewTable";
+import { type ImportDraft, runImport } from "../../lib/imports";
+import { showSuccess } from "../../lib/notifications";
+import { DetailText } from "../ui/DetailText";
+import { IconTile } from "../ui/IconTile";
+
+interface PreviewStepProps {
+  draft: ImportDraft;
+  preview: ImportResult;
+  onImported: () => void;
+  onBack: () => void;
+}
+
+export function PreviewStep({ draft, preview, onImported, onBack }: PreviewStepProps): ReactNode {
+  const { importedCount, unchangedCount, ignoredColumns, previewRows } = preview;
+  const countRecords = (count: number): string => formatCount(count, ...IMPORT_NOUNS[draft.entity]);
+  const [progress, setProgress] = useState<ImportProgress | null>(null);
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => runImport(draft, setProgress),
+    onError: () => setProgress(null),
+    onSuccess: (result) => {
+      showSuccess(`Imported ${countRecords(result.importedCount)}`);
+      onImported();
+    },
+  });
+
+  return (
+    <Stack>
+      <Group gap="sm" wrap="nowrap">
+        <IconTile icon={CheckCircle} tone="success" />
+        <DetailText
+          title={
+            importedCount > 0
+              ? `${countRecords(importedCount)} ready to import`
+              : "You already have everything in this file"
+          }
+          detail={joinDetails(
+            "No errors found",
+            unchangedCount > 0 && `${formatCount(unchangedCount, "duplicate")} will be skipped`,
+            importedCount + unchangedCount > previewRows.length &&
+              `Showing the first ${previewRows.length}`,
+          )}
+        />
+      </Group>
+      <Paper>
+        <PreviewTable entity={draft.entity} rows={previewRows} />
+      </Paper>
+      {ignoredColumns.length > 0 && (
+        <Text size="sm" c="dimmed">
+          Columns that are not imported: {ignoredColumns.join(", ")}
+        </Text>
+      )}
+      <ImportErrors error={error} />
+      <Group justify="space-between" gap="lg">
+        <Button variant="default" disabled={isPending} onClick={onBack}>
+          Back
+        </Button>
+        {isPending && <ImportProgressBar progress={progress} />}
+        {importedCount > 0 ? (
+          <Button loading={isPending} onClick={() => mutate()}>
+            Import {countRecords(importedCount)}
+          </Button>
+        ) : (
+          <Button onClick={onImported}>Done</Button>
+        )}
+      </Group>
+    </Stack>
+  );
+}

@@ -1,0 +1,56 @@
+import { Group, Menu, UnstyledButton, useMantineColorScheme } from "@mantine/core";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { Check, ChevronUp, LogOut, Monitor, Moon, Sun } from "react-feather";
+
+import { signOutOfConsoleEndpoint } from "@shared/schemas/console/auth";
+
+import { useSession } from "../../hooks/useSession";
+import { callEndpoint } from "../../lib/api";
+import { showError } from "../../lib/notifications";
+import { PersonSummary } from "../ui/PersonSummary";
+
+const COLOUR_SCHEMES = [
+  { scheme: "auto", label: "Match this device", icon: Monitor },
+  { scheme: "light", label: "Light", icon: Sun },
+  { scheme: "dark", label: "Dark", icon: Moon },
+] as const;
+
+export function AccountMenu(): ReactNode {
+  const { user } = useSession();
+  const { colorScheme, setColorScheme } = useMantineColorScheme();
+  const signOut = useMutation({
+    mutationFn: () => callEndpoint(signOutOfConsoleEndpoint, {}),
+    onError: showError,
+  });
+
+  return (
+    <Menu position="top" width="target" shadow="md">
+      <Menu.Target>
+        <UnstyledButton mt="auto" p={8} bdrs="md">
+          <Group gap={4} justify="space-between" wrap="nowrap">
+            <PersonSummary name={user.name} detail="Administrator" />
+            <ChevronUp size={16} aria-hidden />
+          </Group>
+        </UnstyledButton>
+      </Menu.Target>
+      <Menu.Dropdown>
+        <Menu.Label>Appearance</Menu.Label>
+        {COLOUR_SCHEMES.map(({ scheme, label, icon: SchemeIcon }) => (
+          <Menu.Item
+            key={scheme}
+            leftSection={<SchemeIcon size={16} aria-hidden />}
+            rightSection={scheme === colorScheme && <Check size={16} aria-label="Selected" />}
+            onClick={() => setColorScheme(scheme)}
+          >
+            {label}
+          </Menu.Item>
+        ))}
+        <Menu.Divider />
+        <Menu.Item leftSection={<LogOut size={16} aria-hidden />} onClick={() => signOut.mutate()}>
+          Sign out
+        </Menu.Item>
+      </Menu.Dropdown>
+    </Menu>
+  );
+}

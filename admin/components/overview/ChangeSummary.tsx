@@ -1,0 +1,26 @@
+import { Group } from "@mantine/core";
+import type { ReactNode } from "react";
+import { Archive, Edit2, type Icon, Plus, Upload } from "react-feather";
+
+import type { AuditAction, AuditEntry } from "@shared/schemas/console/auditEntries";
+
+import { describeChange } from "../../lib/auditText";
+import type { Tone } from "../../theme/theme";
+import { DetailText } from "../ui/DetailText";
+import { IconTile } from "../ui/IconTile";
+
+const ACTION_TILES: Record<AuditAction, { icon: Icon; tone: Tone }> = {
+  created: { icon: Plus, tone: "success" },
+  updated: { icon: Edit2, tone: "primary" },
+  archived: { icon: Archive, tone: "danger" },
+  imported: { icon: Upload, tone: "warning" },
+};
+
+export function ChangeSummary({ entry, detail }: { entry: AuditEntry; detail: string }): ReactNode {
+  return (
+    <Group gap="sm" wrap="nowrap">
+      <IconTile {...ACTION_TILES[entry.action]} />
+      <DetailText title={describeChange(entry)} detail={detail} />
+    </Group>
+  );
+}

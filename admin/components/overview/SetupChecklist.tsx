@@ -1,0 +1,116 @@
+import { NavLink, Stack } from "@mantine/core";
+import type { ReactNode } from "react";
+import {
+  Award,
+  Check,
+  ChevronRight,
+  FileText,
+  type Icon,
+  Key,
+  Map,
+  Settings,
+  Users,
+} from "react-feather";
+import { Link } from "react-router";
+
+import { formatCount } from "@shared/format/text";
+import type { Operator } from "@shared/schemas/accounts";
+import type { Overview } from "@shared/schemas/console/overview";
+
+import { useSession } from "../../hooks/useSession";
+import { DetailText } from "../ui/DetailText";
+import { IconTile } from "../ui/IconTile";
+import { SectionCard } from "../ui/SectionCard";
+import { StatusBadge } from "../ui/StatusBadge";
+
+interface SetupStep {
+  title: string;
+  hint: string;
+  path: string;
+  icon: Icon;
+  isOptional?: true;
+  isDone: (overview: Overview, operator: Operator) => boolean;
+}
+
+const STEPS: SetupStep[] = [
+  {
+    title: "Add your zones",
+    hint: "Import their outlines from a GeoJSON file",
+    path: "/zones",
+    icon: Map,
+    isDone: ({ zoneCount }) => zoneCount > 0,
+  },
+  {
+    title: "Add violation codes",
+    hint: "What officers can charge for, and how much",
+    path: "/violation-codes",
+    icon: FileText,
+    isDone: ({ violationCodeCount }) => violationCodeCount > 0,
+  },
+  {
+    title: "Complete your ticket",
+    hint: "Enter your postal address and check the wording",
+    path: "/settings",
+    icon: Settings,
+    isDone: (_overview, { postalAddress }) => postalAddress !== "",
+  },
+  {
+    title: "Invite your staff",
+    hint: "Give each officer at least one zone",
+    path: "/staff",
+    icon: Users,
+    isDone: ({ agentCount }) => agentCount > 0,
+  },
+  {
+    title: "Import permits",
+    hint: "Optional: if you issue permits",
+    path: "/permits",
+    icon: Award,
+    isOptional: true,
+    isDone: ({ permitCount }) => permitCount > 0,
+  },
+  {
+    title: "Connect your payment provider",
+    hint: "Optional: if motorists pay to park",
+    path: "/api-keys",
+    icon: Key,
+    isOptional: true,
+    isDone: ({ apiKeyCount }) => apiKeyCount > 0,
+  },
+];
+
+export function SetupChecklist({ overview }: { overview: Overview }): ReactNode {
+  const { operator } = useSession();
+  const steps = STEPS.map((step) => ({ ...step, isDone: step.isDone(overview, operator) }));
+  const remainingCount = steps.filter(({ isDone, isOptional }) => !isDone && !isOptional).length;
+
+  return (
+    <SectionCard
+      title="Set-up"
+      accessory={
+        remainingCount === 0 ? (
+          <StatusBadge tone="success" label="Ready to issue" />
+        ) : (
+          <StatusBadge tone="warning" label={`${formatCount(remainingCount, "step")} to go`} />
+        )
+      }
+    >
+      <Stack gap={0} m={-8}>
+        {steps.map(({ title, hint, path, icon, isDone }) => (
+          <NavLink
+            key={path}
+            component={Link}
+            to={path}
+            p={8}
+            bdrs="md"
+            leftSection={
+              isDone ? <IconTile icon={Check} tone="success" /> : <IconTile icon={icon} />
+            }
+            label={<DetailText title={title} detail={isDone ? "Done" : hint} />}
+            rightSection={<ChevronRight size={18} aria-hidden />}
+          />
+        ))}
+      </Stack>
+    </SectionCard>
+  );
+}

@@ -1,0 +1,67 @@
+import { Group, Text } from "@mantine/core";
+import type { ReactNode } from "react";
+
+import { formatDay } from "@shared/format/time";
+import { toEpochMs } from "@shared/rules/time";
+
+import { useNow } from "../../hooks/useNow";
+import { useSession } from "../../hooks/useSession";
+import { useZoneOptions } from "../../hooks/useZoneOptions";
+import { type PeriodBoundary, toDateTimeInput } from "../../lib/dateTimeInput";
+import { PlateBadge } from "../ui/PlateBadge";
+import { StatusBadge } from "../ui/StatusBadge";
+
+const MAX_VISIBLE_ZONE_COUNT = 2;
+
+export function MutedText({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Text span inherit c="dimmed">
+      {children}
+    </Text>
+  );
+}
+
+export function PlateCell({ plate, region }: { plate: string; region: string }): ReactNode {
+  return (
+    <Group gap={8} wrap="nowrap">
+      <PlateBadge plate={plate} />
+      <MutedText>{region}</MutedText>
+    </Group>
+  );
+}
+
+export function ZonesCell({ zoneIds }: { zoneIds: string[] }): ReactNode {
+  const names = useZoneOptions(zoneIds)
+    .filter(({ value }) => zoneIds.includes(value))
+    .map(({ label }) => label);
+  const hiddenCount = names.length - MAX_VISIBLE_ZONE_COUNT;
+  return (
+    <span title={names.join(", ")}>
+      {names.slice(0, MAX_VISIBLE_ZONE_COUNT).join(", ")}
+      {hiddenCount > 0 && <MutedText> +{hiddenCount}&nbsp;more</MutedText>}
+    </span>
+  );
+}
+
+interface TimeCellProps {
+  timestamp: string;
+  /** The time is omitted when `timestamp` is this boundary of a day. */
+  boundary?: PeriodBoundary;
+}
+
+export function TimeCell({ timestamp, boundary = "start" }: TimeCellProps): ReactNode {
+  const { day, time } = toDateTimeInput(timestamp, boundary, useSession().operator.timeZone);
+  return (
+    <time dateTime={timestamp}>
+      <span style={{ whiteSpace: "nowrap" }}>{formatDay(day, "d MMM yyyy")}</span>{" "}
+      <MutedText>{time}</MutedText>
+    </time>
+  );
+}
+
+export function ValidityCell({ start, end }: { start?: string; end: string | null }): ReactNode {
+  const nowMs = useNow();
+  if (start && toEpochMs(start) > nowMs) return <StatusBadge tone="warning" label="Upcoming" />;
+  if (end && toEpochMs(end) < nowMs) return <StatusBadge tone="muted" label="Expired" />;
+  return <StatusBadge tone="success" label="Valid" />;
+}

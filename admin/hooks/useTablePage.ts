@@ -1,0 +1,47 @@
+import { useDebouncedValue } from "@mantine/hooks";
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useState } from "react";
+
+import {
+  TABLE_PAGE_SIZE,
+  type TableEndpoint,
+  type TablePage,
+} from "@shared/schemas/console/collection";
+
+import { callEndpoint } from "../lib/api";
+
+const SEARCH_DELAY_MS = 250;
+
+interface TableState<Item> {
+  /** Its data includes the search that it answers, which lags behind `searchText`. */
+  pageQuery: UseQueryResult<TablePage<Item> & { search: string }>;
+  searchText: string;
+  changeSearchText: (text: string) => void;
+  pageNumber: number;
+  pageCount: number;
+  setPageNumber: (pageNumber: number) => void;
+}
+
+export function useTablePage<Item>(endpoint: TableEndpoint<Item>): TableState<Item> {
+  const [searchText, setSearchText] = useState("");
+  const [search] = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const [pageNumber, setPageNumber] = useState(1);
+
+  const query = { search, cursor: String((pageNumber - 1) * TABLE_PAGE_SIZE) };
+  const pageQuery = useQuery({
+    queryKey: [endpoint.path, query],
+    queryFn: async () => ({ ...(await callEndpoint(endpoint, { query })), search }),
+    placeholderData: keepPreviousData,
+  });
+
+  const pageCount = Math.max(1, Math.ceil((pageQuery.data?.totalCount ?? 0) / TABLE_PAGE_SIZE));
+  // Archiving the only row of the last page removes that page.
+  if (pageQuery.data && pageNumber > pageCount) setPageNumber(pageCount);
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    setPageNumber(1);
+  }
+
+  return { pageQuery, searchText, changeSearchText, pageNumber, pageCount, setPageNumber };
+}

@@ -1,0 +1,52 @@
+import {
+  buildPath,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+} from "@shared/schemas/endpoint";
+import { type ErrorDetails, errorResponseSchema } from "@shared/schemas/errors";
+
+export class ApiError extends Error {
+  constructor(readonly details: ErrorDetails) {
+    super(details.message);
+  }
+}
+
+interface RequestInput {
+  params?: Record<string, unknown>;
+  query?: Record<string, string>;
+  body?: object;
+}
+
+function buildBody(body: object | undefined, file: File | undefined): RequestInit {
+  if (!file) return { body: JSON.stringify(body), headers: { "Content-Type": "application/json" } };
+  const form = new FormData();
+  for (const [name, value] of Object.entries(body ?? {})) form.append(name, String(value));
+  form.append("file", file);
+  return { body: form };
+}
+
+/** Resolves to a successful response, and rejects with `ApiError` when the server refuses. */
+export async function sendRequest<E extends Endpoint>(
+  endpoint: E,
+  input: EndpointInput<E>,
+  file?: File,
+): Promise<Response> {
+  const { params, query, body } = input as RequestInput;
+  const queryString = query ? `?${new URLSearchParams(query)}` : "";
+  const response = await fetch(buildPath(endpoint, params) + queryString, {
+    method: endpoint.method.toUpperCase(),
+    ...buildBody(body, file),
+  });
+  if (response.ok) return response;
+  throw new ApiError(errorResponseSchema.parse(await response.json()).error);
+}
+
+export async function callEndpoint<E extends Endpoint>(
+  endpoint: E,
+  input: EndpointInput<E>,
+  file?: File,
+): Promise<EndpointResponse<E>> {
+  const response = await sendRequest(endpoint, input, file);
+  return endpoint.response?.parse(await response.json()) as EndpointResponse<E>;
+}

@@ -1,0 +1,57 @@
+import { lowerCase, upperFirst } from "es-toolkit";
+
+import type { AuditAction, AuditEntity, AuditEntry } from "@shared/schemas/console/auditEntries";
+
+const ENTITY_NOUNS: Record<AuditEntity, string> = {
+  user: "staff member",
+  zone: "zone",
+  violation_code: "violation code",
+  permit: "a permit for",
+  whitelist_entry: "a whitelist entry for",
+  payment_session: "a payment for",
+  flag: "a flag for",
+  operator: "the settings of",
+  api_key: "API key",
+};
+
+const ACTION_VERBS: Record<AuditAction, string> = {
+  created: "Added",
+  updated: "Changed",
+  archived: "Archived",
+  imported: "Imported",
+};
+
+const SPECIFIC_VERBS: Partial<Record<`${AuditEntity} ${AuditAction}`, string>> = {
+  "user created": "Invited",
+  "user archived": "Deactivated",
+  "flag archived": "Withdrew",
+  "api_key archived": "Revoked",
+};
+
+const FIELD_NAMES: Record<string, string> = {
+  amountMinor: "amount",
+  isAdministrator: "administrator access",
+  lat: "latitude",
+  lng: "longitude",
+  paymentUrl: "payment page",
+  polygon: "shape",
+  portalUrl: "motorist portal",
+  violationCodeIds: "violation codes",
+  zoneId: "zone",
+  zoneIds: "zones",
+};
+
+/** `Added a permit for AB12CDE` */
+export function describeChange({ entity, action, summary }: AuditEntry): string {
+  const verb = SPECIFIC_VERBS[`${entity} ${action}`] ?? ACTION_VERBS[action];
+  return action === "imported"
+    ? `${verb} ${summary}`
+    : `${verb} ${ENTITY_NOUNS[entity]} ${summary}`;
+}
+
+/** `Zones, valid to` */
+export function describeChangedFields({ changedFields }: AuditEntry): string {
+  return upperFirst(
+    changedFields.map((field) => FIELD_NAMES[field] ?? lowerCase(field)).join(", "),
+  );
+}

@@ -1,0 +1,29 @@
+import { SIGN_IN_ERROR_MESSAGES } from "@shared/format/signIn";
+
+import { ApiError } from "./api";
+
+const ERROR_MESSAGES: Record<string, string> = {
+  ...SIGN_IN_ERROR_MESSAGES,
+  account_not_set_up:
+    "This email has no administrator account. Officers and supervisors sign in on the phone app.",
+  already_resolved: "This flag has already been resolved.",
+  last_administrator: "This is the only administrator. Make someone else an administrator first.",
+  not_found: "This record is no longer available. Someone may have archived it.",
+  rate_limited: "Too many attempts. Wait a while, then try again.",
+};
+
+export function isUnauthenticatedError(error: unknown): boolean {
+  return error instanceof ApiError && error.details.code === "unauthenticated";
+}
+
+/** Returns the server's message for each invalid field, row or cell. */
+export function getFieldErrors(error: unknown): Record<string, string> {
+  return error instanceof ApiError ? (error.details.fields ?? {}) : {};
+}
+
+export function getErrorMessage(error: unknown): string {
+  if (!(error instanceof ApiError))
+    return "We couldn't reach the server. Check your connection and try again.";
+  const { code, fields, message } = error.details;
+  return ERROR_MESSAGES[code] ?? (fields ? message : "Something went wrong. Please try again.");
+}

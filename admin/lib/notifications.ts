@@ -1,0 +1,13 @@
+import { notifications } from "@mantine/notifications";
+
+import { getErrorMessage } from "./errors";
+
+const NOTIFICATION_OPTIONS = { withBorder: true, withCloseButton: false };
+
+export function showSuccess(message: string): void {
+  notifications.show({ ...NOTIFICATION_OPTIONS, color: "success", message });
+}
+
+export function showError(error: Error): void {
+  notifications.show({ ...NOTIFICATION_OPTIONS, color: "danger", message: getErrorMessage(error) });
+}

@@ -1,0 +1,67 @@
+import type { ComponentType } from "react";
+import {
+  Award,
+  Clock,
+  CreditCard,
+  FileText,
+  Flag,
+  Home,
+  type Icon,
+  Key,
+  Map,
+  Settings,
+  Shield,
+  Users,
+} from "react-feather";
+
+import { ApiKeysPage } from "./pages/ApiKeysPage";
+import { ChangeLogPage } from "./pages/ChangeLogPage";
+import { FlagsPage } from "./pages/FlagsPage";
+import { OverviewPage } from "./pages/OverviewPage";
+import { PaymentsPage } from "./pages/PaymentsPage";
+import { PermitsPage } from "./pages/PermitsPage";
+import { SettingsPage } from "./pages/SettingsPage";
+import { StaffPage } from "./pages/StaffPage";
+import { ViolationCodesPage } from "./pages/ViolationCodesPage";
+import { WhitelistPage } from "./pages/WhitelistPage";
+import { ZonesPage } from "./pages/ZonesPage";
+
+interface NavigationSection {
+  title: string;
+  pages: { path: string; label: string; icon: Icon; Component: ComponentType }[];
+}
+
+/** The routes and the sidebar are both built from this list. */
+export const NAVIGATION_SECTIONS: NavigationSection[] = [
+  {
+    title: "Enforcement",
+    pages: [
+      { path: "/", label: "Overview", icon: Home, Component: OverviewPage },
+      { path: "/staff", label: "Staff", icon: Users, Component: StaffPage },
+      { path: "/zones", label: "Zones", icon: Map, Component: ZonesPage },
+      {
+        path: "/violation-codes",
+        label: "Violation codes",
+        icon: FileText,
+        Component: ViolationCodesPage,
+      },
+    ],
+  },
+  {
+    title: "Vehicles",
+    pages: [
+      { path: "/flags", label: "Flags", icon: Flag, Component: FlagsPage },
+      { path: "/permits", label: "Permits", icon: Award, Component: PermitsPage },
+      { path: "/whitelist", label: "Whitelist", icon: Shield, Component: WhitelistPage },
+      { path: "/payments", label: "Payments", icon: CreditCard, Component: PaymentsPage },
+    ],
+  },
+  {
+    title: "Operator",
+    pages: [
+      { path: "/settings", label: "Settings", icon: Settings, Component: SettingsPage },
+      { path: "/api-keys", label: "API keys", icon: Key, Component: ApiKeysPage },
+      { path: "/change-log", label: "Change log", icon: Clock, Component: ChangeLogPage },
+    ],
+  },
+];

@@ -1,0 +1,123 @@
+import { Button, Text } from "@mantine/core";
+import { type ReactNode, useState } from "react";
+import { Key, Plus, Slash } from "react-feather";
+
+import {
+  type ApiKey,
+  createApiKeyEndpoint,
+  listApiKeysEndpoint,
+  revokeApiKeyEndpoint,
+} from "@shared/schemas/console/apiKeys";
+
+import { NewKeyModal } from "../components/apiKeys/NewKeyModal";
+import { ArchiveModal } from "../components/collection/ArchiveModal";
+import { FormDrawer } from "../components/form/FormDrawer";
+import { TextField } from "../components/form/inputFields";
+import { PageLayout } from "../components/layout/PageLayout";
+import { TimeCell } from "../components/table/cells";
+import type { Column } from "../components/table/ItemTable";
+import { ServerTable } from "../components/table/ServerTable";
+import { DetailText } from "../components/ui/DetailText";
+import { IconButton } from "../components/ui/IconButton";
+import { StatusBadge } from "../components/ui/StatusBadge";
+import { callEndpoint } from "../lib/api";
+
+const COLUMNS: Column<ApiKey>[] = [
+  {
+    header: "Name",
+    renderCell: (key) => <DetailText title={key.name} detail={`Created by ${key.createdByName}`} />,
+  },
+  {
+    header: "Key",
+    renderCell: (key) => (
+      <Text inherit ff="monospace">
+        {key.keyPrefix}…
+      </Text>
+    ),
+  },
+  { header: "Created", renderCell: (key) => <TimeCell timestamp={key.createdAt} /> },
+  {
+    header: "Status",
+    renderCell: ({ revokedAt }) =>
+      revokedAt ? (
+        <StatusBadge tone="muted" label="Revoked" />
+      ) : (
+        <StatusBadge tone="success" label="Active" />
+      ),
+  },
+];
+
+type OpenDialog =
+  { type: "form" } | { type: "newKey"; key: string } | { type: "revoke"; apiKey: ApiKey };
+
+export function ApiKeysPage(): ReactNode {
+  const [dialog, setDialog] = useState<OpenDialog | null>(null);
+  const closeDialog = (): void => setDialog(null);
+
+  return (
+    <PageLayout
+      title="API keys"
+      description="Let other systems send you payments, permits, flags and disputes."
+      actions={
+        <Button
+          leftSection={<Plus size={18} aria-hidden />}
+          onClick={() => setDialog({ type: "form" })}
+        >
+          Create key
+        </Button>
+      }
+    >
+      <ServerTable
+        label="API keys"
+        endpoint={listApiKeysEndpoint}
+        columns={COLUMNS}
+        searchLabel="Search by name"
+        emptyState={{
+          icon: Key,
+          title: "No API keys yet",
+          message:
+            "Create one key for each system, so that you can revoke it without affecting the others.",
+        }}
+        renderActions={(apiKey) =>
+          !apiKey.revokedAt && (
+            <IconButton
+              icon={Slash}
+              label={`Revoke ${apiKey.name}`}
+              onClick={() => setDialog({ type: "revoke", apiKey })}
+            />
+          )
+        }
+      />
+      {dialog?.type === "form" && (
+        <FormDrawer
+          title="Create key"
+          submitLabel="Create key"
+          schema={createApiKeyEndpoint.body}
+          defaultValues={{ name: "" }}
+          saveValues={(body) => callEndpoint(createApiKeyEndpoint, { body })}
+          onSaved={({ key }) => setDialog({ type: "newKey", key })}
+          onClose={closeDialog}
+        >
+          <TextField
+            name="name"
+            label="Name"
+            description="The system that will use this key."
+            data-autofocus
+          />
+        </FormDrawer>
+      )}
+      {dialog?.type === "newKey" && <NewKeyModal apiKey={dialog.key} onClose={closeDialog} />}
+      {dialog?.type === "revoke" && (
+        <ArchiveModal
+          verb="Revoke"
+          itemName={dialog.apiKey.name}
+          consequence="Requests with this key will be refused from now on. This cannot be undone."
+          archiveItem={() =>
+            callEndpoint(revokeApiKeyEndpoint, { params: { id: dialog.apiKey.id } })
+          }
+          onClose={closeDialog}
+        />
+      )}
+    </PageLayout>
+  );
+}

@@ -1,0 +1,102 @@
+import { Group, Stack, Text } from "@mantine/core";
+import type { ReactNode } from "react";
+import { Flag, XCircle } from "react-feather";
+
+import { flagEndpoints } from "@shared/schemas/console/flags";
+import type { QueueItem, QueueOutcome } from "@shared/schemas/queue";
+
+import { CollectionPage } from "../components/collection/CollectionPage";
+import { NumberField, TextField } from "../components/form/inputFields";
+import { PlateField } from "../components/form/plateFields";
+import { ZoneField } from "../components/form/zoneFields";
+import { TimeCell } from "../components/table/cells";
+import type { Column } from "../components/table/ItemTable";
+import { DetailText } from "../components/ui/DetailText";
+import { PlateBadge } from "../components/ui/PlateBadge";
+import { StatusBadge } from "../components/ui/StatusBadge";
+import type { Tone } from "../theme/theme";
+
+const OUTCOME_BADGES: Record<QueueOutcome, { tone: Tone; label: string }> = {
+  charged: { tone: "danger", label: "Charged" },
+  gone: { tone: "primary", label: "Vehicle gone" },
+  authorised: { tone: "success", label: "Authorised" },
+};
+
+function isOpenFlag(flag: QueueItem): boolean {
+  return flag.status === "open";
+}
+
+function renderOutcome({ outcome, resolutionId }: QueueItem): ReactNode {
+  if (outcome === null) return <StatusBadge tone="warning" label="Open" />;
+  if (resolutionId === null) return <StatusBadge tone="muted" label="Withdrawn" />;
+  return <StatusBadge {...OUTCOME_BADGES[outcome]} />;
+}
+
+function renderResolver({ resolvedByName, resolvedAt }: QueueItem): ReactNode {
+  if (resolvedAt === null) return null;
+  return (
+    <Stack gap={0}>
+      <Text inherit fw={600}>
+        {resolvedByName}
+      </Text>
+      <TimeCell timestamp={resolvedAt} />
+    </Stack>
+  );
+}
+
+const COLUMNS: Column<QueueItem>[] = [
+  { header: "Plate", renderCell: (flag) => <PlateBadge plate={flag.plate} /> },
+  {
+    header: "Reason",
+    renderCell: (flag) => <DetailText title={flag.reason} detail={flag.zoneName} />,
+  },
+  { header: "Flagged", renderCell: (flag) => <TimeCell timestamp={flag.flaggedAt} /> },
+  { header: "Outcome", renderCell: renderOutcome },
+  { header: "Resolved by", renderCell: renderResolver },
+];
+
+function renderFields(flag: QueueItem | undefined): ReactNode {
+  return (
+    <>
+      <PlateField disabled={flag !== undefined} />
+      <ZoneField disabled={flag !== undefined} />
+      <TextField
+        name="reason"
+        label="Reason"
+        description="Officers see this in their alert and their queue."
+      />
+      <Group grow align="flex-start" gap="sm">
+        <NumberField name="lat" label="Latitude (optional)" allowDecimal allowNegative />
+        <NumberField name="lng" label="Longitude (optional)" allowDecimal allowNegative />
+      </Group>
+    </>
+  );
+}
+
+export function FlagsPage(): ReactNode {
+  return (
+    <CollectionPage
+      title="Flags"
+      description="Vehicles that you asked officers to check, and what they found."
+      endpoints={flagEndpoints}
+      columns={COLUMNS}
+      searchLabel="Search by plate, reason or zone"
+      emptyState={{
+        icon: Flag,
+        title: "No flags yet",
+        message: "Flag a vehicle and the officers in its zone are alerted at once.",
+      }}
+      addLabel="Flag vehicle"
+      describeItem={(flag) => `the flag for ${flag.plate}`}
+      getNewValues={() => ({ plate: "", zoneId: undefined, reason: "", lat: null, lng: null })}
+      renderFields={renderFields}
+      canEdit={isOpenFlag}
+      canArchive={isOpenFlag}
+      archiveAction={{
+        verb: "Withdraw",
+        icon: XCircle,
+        consequence: "It will leave the queue of every officer.",
+      }}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { SimpleGrid } from "@mantine/core";
+import { useQuery } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+
+import { joinDetails } from "@shared/format/text";
+import { formatInstant } from "@shared/format/time";
+import { getOverviewEndpoint } from "@shared/schemas/console/overview";
+
+import { PageLayout } from "../components/layout/PageLayout";
+import { OverviewFigures } from "../components/overview/OverviewFigures";
+import { RecentChanges } from "../components/overview/RecentChanges";
+import { SetupChecklist } from "../components/overview/SetupChecklist";
+import { QueryContent } from "../components/ui/QueryContent";
+import { useNow } from "../hooks/useNow";
+import { useSession } from "../hooks/useSession";
+import { callEndpoint } from "../lib/api";
+
+export function OverviewPage(): ReactNode {
+  const { name, timeZone } = useSession().operator;
+  const today = formatInstant(useNow(), timeZone, "EEEE, d MMMM");
+  const query = useQuery({
+    queryKey: [getOverviewEndpoint.path],
+    queryFn: () => callEndpoint(getOverviewEndpoint, {}),
+  });
+
+  return (
+    <PageLayout title={name} description={joinDetails(today, timeZone)}>
+      <QueryContent query={query}>
+        {(overview) => (
+          <>
+            <OverviewFigures overview={overview} />
+            <SimpleGrid cols={{ base: 1, lg: 2 }} spacing="lg">
+              <SetupChecklist overview={overview} />
+              <RecentChanges />
+            </SimpleGrid>
+          </>
+        )}
+      </QueryContent>
+    </PageLayout>
+  );
+}

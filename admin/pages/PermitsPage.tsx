@@ -1,0 +1,80 @@
+import type { ReactNode } from "react";
+import { Award } from "react-feather";
+
+import { getDayRange, getLocalDay } from "@shared/rules/time";
+import type { Operator } from "@shared/schemas/accounts";
+import type { Permit } from "@shared/schemas/authorisations";
+import { permitEndpoints, type PermitValues } from "@shared/schemas/console/authorisations";
+
+import { CollectionPage } from "../components/collection/CollectionPage";
+import { DateTimeField } from "../components/form/DateTimeField";
+import { TextField } from "../components/form/inputFields";
+import { PlateAndRegionFields } from "../components/form/plateFields";
+import { TimeZoneNote } from "../components/form/TimeZoneNote";
+import { ZonesField } from "../components/form/zoneFields";
+import { PlateCell, TimeCell, ValidityCell, ZonesCell } from "../components/table/cells";
+import type { Column } from "../components/table/ItemTable";
+import { useSession } from "../hooks/useSession";
+
+const COLUMNS: Column<Permit>[] = [
+  {
+    header: "Plate",
+    renderCell: ({ plate, region }) => <PlateCell plate={plate} region={region} />,
+  },
+  { header: "Type", renderCell: (permit) => permit.type },
+  { header: "Zones", renderCell: (permit) => <ZonesCell zoneIds={permit.zoneIds} /> },
+  { header: "Valid from", renderCell: (permit) => <TimeCell timestamp={permit.validFrom} /> },
+  {
+    header: "Valid to",
+    renderCell: (permit) => <TimeCell timestamp={permit.validTo} boundary="end" />,
+  },
+  {
+    header: "Status",
+    renderCell: (permit) => <ValidityCell start={permit.validFrom} end={permit.validTo} />,
+  },
+];
+
+function getNewPermit({ defaultRegion, timeZone }: Operator): Partial<PermitValues> {
+  const validFrom = getDayRange(getLocalDay(Date.now(), timeZone), timeZone).start;
+  return { plate: "", region: defaultRegion, type: "", zoneIds: [], validFrom, validTo: undefined };
+}
+
+export function PermitsPage(): ReactNode {
+  const { operator } = useSession();
+  return (
+    <CollectionPage
+      title="Permits"
+      description="Vehicles that may park in certain zones for a period."
+      endpoints={permitEndpoints}
+      importEntity="permits"
+      columns={COLUMNS}
+      searchLabel="Search by plate, type or zone"
+      emptyState={{
+        icon: Award,
+        title: "No permits yet",
+        message:
+          "Import a CSV file or add a permit, so that officers do not charge permit holders.",
+      }}
+      addLabel="Add permit"
+      describeItem={(permit) => `the permit for ${permit.plate}`}
+      getNewValues={() => getNewPermit(operator)}
+      renderFields={() => (
+        <>
+          <PlateAndRegionFields />
+          <TextField
+            name="type"
+            label="Type"
+            description="For example Resident, Business or Visitor."
+          />
+          <ZonesField />
+          <DateTimeField name="validFrom" label="Valid from" boundary="start" />
+          <DateTimeField name="validTo" label="Valid to" boundary="end" />
+          <TimeZoneNote />
+        </>
+      )}
+      archiveAction={{
+        consequence: "It will stop authorising the vehicle. The record is kept as evidence.",
+      }}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { Box, Center, Flex, Stack, Text } from "@mantine/core";
+import { useDocumentTitle } from "@mantine/hooks";
+import { type ReactNode, useState } from "react";
+
+import { CodeForm } from "../components/auth/CodeForm";
+import { EmailForm } from "../components/auth/EmailForm";
+import { Brand } from "../components/ui/Brand";
+
+export function SignInPage(): ReactNode {
+  useDocumentTitle("Sign in · Kerbline");
+  const [email, setEmail] = useState<string | null>(null);
+
+  return (
+    <Flex component="main" mih="100dvh">
+      <Stack visibleFrom="md" flex={1} justify="flex-end" gap={56} pb={72} bg="var(--hero)">
+        <Stack gap="xs" px={56} maw={560}>
+          <Text fz={44} fw={700} lh={1.1} c="var(--on-hero)">
+            Operator console
+          </Text>
+          <Text size="lg" c="var(--on-hero-muted)">
+            Manage the staff, zones and permits that your officers rely on in the street.
+          </Text>
+        </Stack>
+        <Box style={{ borderTop: "30px double var(--plate)" }} />
+      </Stack>
+      <Center flex={1} p="lg">
+        <Stack gap="xl" w="100%" maw={380}>
+          <Brand />
+          {email ? (
+            <CodeForm email={email} onBack={() => setEmail(null)} />
+          ) : (
+            <EmailForm onCodeSent={setEmail} />
+          )}
+        </Stack>
+      </Center>
+    </Flex>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from "react";
+import { Shield } from "react-feather";
+
+import type { WhitelistEntry } from "@shared/schemas/authorisations";
+import { whitelistEndpoints } from "@shared/schemas/console/authorisations";
+
+import { CollectionPage } from "../components/collection/CollectionPage";
+import { DateTimeField } from "../components/form/DateTimeField";
+import { TextField } from "../components/form/inputFields";
+import { PlateAndRegionFields } from "../components/form/plateFields";
+import { TimeZoneNote } from "../components/form/TimeZoneNote";
+import { ZonesField } from "../components/form/zoneFields";
+import { MutedText, PlateCell, TimeCell, ValidityCell, ZonesCell } from "../components/table/cells";
+import type { Column } from "../components/table/ItemTable";
+import { useSession } from "../hooks/useSession";
+
+const COLUMNS: Column<WhitelistEntry>[] = [
+  {
+    header: "Plate",
+    renderCell: ({ plate, region }) => <PlateCell plate={plate} region={region} />,
+  },
+  { header: "Reason", renderCell: (entry) => entry.reason },
+  { header: "Zones", renderCell: (entry) => <ZonesCell zoneIds={entry.zoneIds} /> },
+  {
+    header: "Valid to",
+    renderCell: ({ validTo }) =>
+      validTo ? (
+        <TimeCell timestamp={validTo} boundary="end" />
+      ) : (
+        <MutedText>No end date</MutedText>
+      ),
+  },
+  { header: "Status", renderCell: (entry) => <ValidityCell end={entry.validTo} /> },
+];
+
+export function WhitelistPage(): ReactNode {
+  const { defaultRegion } = useSession().operator;
+  return (
+    <CollectionPage
+      title="Whitelist"
+      description="Vehicles that need no permit or payment."
+      endpoints={whitelistEndpoints}
+      importEntity="whitelist"
+      columns={COLUMNS}
+      searchLabel="Search by plate, reason or zone"
+      emptyState={{
+        icon: Shield,
+        title: "No whitelisted vehicles",
+        message:
+          "Add emergency, maintenance and other exempt vehicles, or import them from a CSV file.",
+      }}
+      addLabel="Add vehicle"
+      describeItem={(entry) => `the entry for ${entry.plate}`}
+      getNewValues={() => ({
+        plate: "",
+        region: defaultRegion,
+        reason: "",
+        zoneIds: [],
+        validTo: null,
+      })}
+      renderFields={() => (
+        <>
+          <PlateAndRegionFields />
+          <TextField
+            name="reason"
+            label="Reason"
+            description="Officers see this when they check the plate."
+          />
+          <ZonesField />
+          <DateTimeField name="validTo" label="Valid to (optional)" boundary="end" />
+          <TimeZoneNote />
+        </>
+      )}
+      archiveAction={{
+        consequence: "The vehicle will no longer be exempt. The record is kept as evidence.",
+      }}
+    />
+  );
+}
