@@ -1,10 +1,12 @@
 import compression from "compression";
+import { once } from "es-toolkit";
 import express, { type Express } from "express";
 import helmet from "helmet";
 
 import type { Dependencies } from "./dependencies";
 import { createConsoleFileRouter } from "./features/console/staticFiles";
 import { createPortalRouter } from "./features/portal/router";
+import { buildOpenApiDocument } from "./http/openApi";
 import { createErrorHandler, rejectUnknownRoute } from "./middleware/errorResponses";
 import { createRequestLogger } from "./middleware/requestLogging";
 import { setDefaultHeaders } from "./middleware/responseHeaders";
@@ -16,6 +18,8 @@ const COMPRESSION_THRESHOLD = "4kb";
 export function createApp(dependencies: Dependencies): Express {
   const { config, logger } = dependencies;
   const upgradeInsecureRequests = config.PUBLIC_URL.startsWith("https:") ? [] : null;
+  const endpoints = routes.map((route) => route.endpoint);
+  const getOpenApiDocument = once(() => buildOpenApiDocument(endpoints, config.PUBLIC_URL));
 
   const app = express();
   app.set("trust proxy", config.TRUSTED_PROXIES);
@@ -29,6 +33,7 @@ export function createApp(dependencies: Dependencies): Express {
   for (const { endpoint, createHandler } of routes) {
     app[endpoint.method](endpoint.path, createHandler(dependencies));
   }
+  app.get("/openapi.json", (_request, response) => response.json(getOpenApiDocument()));
   app.use("/admin", createConsoleFileRouter());
   app.use("/portal", createPortalRouter(dependencies));
 
