@@ -5,7 +5,7 @@ import type { AxiosInstance } from "axios";
 
 import type { DownloadOptions, DownloadSource, FileSharing, PhotoFiles } from "@/services/files";
 
-const DEFAULT_PICTURE = readFileSync(join(__dirname, "picture.jpg"));
+export const DEFAULT_PICTURE = readFileSync(join(__dirname, "picture.jpg"));
 
 export class FakePhotoFiles implements PhotoFiles {
   /** The content of each temporary URI. Any other URI holds a default JPEG. */

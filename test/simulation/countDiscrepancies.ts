@@ -1,0 +1,100 @@
+import { hash } from "node:crypto";
+
+import { eq } from "drizzle-orm";
+import { compact, difference, keyBy, uniq } from "es-toolkit";
+
+import {
+  activityEvents,
+  chargePhotos,
+  chargePrints,
+  charges,
+  queueItems,
+  sweepPins,
+} from "@server/db/schema";
+import type { ScopedDatabase } from "@server/db/ScopedDatabase";
+import { chargeFields } from "@server/features/charges/fields";
+import type { PhotoStorage } from "@server/features/photos/photoStorage";
+
+import type { Job } from "./workload";
+
+export const NO_DISCREPANCIES = {
+  lostRecords: 0,
+  duplicatedRecords: 0,
+  lostActivityEvents: 0,
+  duplicatedActivityEvents: 0,
+  wrongPhotoHashes: 0,
+  wrongPrintCounts: 0,
+};
+
+/** Lists the ids of the charges, prints, pins and resolved queue items that `jobs` recorded. */
+function listExpectedIds(jobs: Job[]): string[] {
+  const recordIds = jobs
+    .flatMap((job) => job.writes)
+    .filter(({ entity }) => ["charge", "print", "pin"].includes(entity))
+    .map(({ payload }) => payload.id);
+  return [...recordIds, ...uniq(compact(jobs.map((job) => job.queueItemId)))];
+}
+
+async function listStoredIds(db: ScopedDatabase): Promise<string[]> {
+  const rowLists = await Promise.all([
+    db.select({ id: charges.id }, charges),
+    db.select({ id: chargePrints.id }, chargePrints),
+    db.select({ id: sweepPins.id }, sweepPins),
+    db.select({ id: queueItems.id }, queueItems, eq(queueItems.status, "resolved")),
+  ]);
+  return rowLists.flat().map(({ id }) => id);
+}
+
+function compareIds(
+  expectedIds: string[],
+  actualIds: (string | null)[],
+): { lost: number; duplicated: number } {
+  const lost = difference(expectedIds, actualIds).length;
+  return { lost, duplicated: actualIds.length - (expectedIds.length - lost) };
+}
+
+/** Compares each photo on the phones with the server's recorded digest and with its file. */
+async function countWrongPhotos(
+  db: ScopedDatabase,
+  photoStorage: PhotoStorage,
+  jobs: Job[],
+): Promise<number> {
+  const { id, sha256, remoteKey } = chargePhotos;
+  const rowsById = keyBy(await db.select({ id, sha256, remoteKey }, chargePhotos), (row) => row.id);
+
+  let wrongPhotoCount = 0;
+  for (const [photoId, content] of jobs.flatMap((job) => [...job.photos])) {
+    const row = rowsById[photoId];
+    const storedContent = row && (await photoStorage.readPhoto(row.remoteKey));
+    if (row?.sha256 !== hash("sha256", content) || !storedContent?.equals(content))
+      wrongPhotoCount++;
+  }
+  return wrongPhotoCount;
+}
+
+/** Compares what the phones recorded with what the server holds. */
+export async function countDiscrepancies(
+  db: ScopedDatabase,
+  photoStorage: PhotoStorage,
+  jobs: Job[],
+): Promise<typeof NO_DISCREPANCIES> {
+  const expectedIds = listExpectedIds(jobs);
+  const eventRows = await db.select({ refId: activityEvents.refId }, activityEvents);
+  const records = compareIds(expectedIds, await listStoredIds(db));
+  const events = compareIds(
+    expectedIds,
+    eventRows.map(({ refId }) => refId),
+  );
+  const chargesById = keyBy(await db.select(chargeFields, charges), (charge) => charge.id);
+
+  return {
+    lostRecords: records.lost,
+    duplicatedRecords: records.duplicated,
+    lostActivityEvents: events.lost,
+    duplicatedActivityEvents: events.duplicated,
+    wrongPhotoHashes: await countWrongPhotos(db, photoStorage, jobs),
+    wrongPrintCounts: jobs.filter(
+      (job) => chargesById[job.notice.id]?.printCount !== job.printCount,
+    ).length,
+  };
+}

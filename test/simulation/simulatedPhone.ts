@@ -1,0 +1,103 @@
+import { eq } from "drizzle-orm";
+
+import { createApiClient, REQUEST_TIMEOUT_MS } from "@/lib/api/apiClient";
+import { createOutbox, type Outbox } from "@/lib/outbox/outbox";
+import type { OutboxWrite } from "@/lib/outbox/outboxItem";
+import { createOutboxSenders } from "@/lib/outbox/outboxSenders";
+import { createServerClock } from "@/lib/serverClock";
+import { getPhotoPath } from "@/lib/storage/photoPaths";
+import { sessions } from "@server/db/schema";
+import { createSession } from "@server/features/auth/service";
+import { DAY_MS } from "@shared/rules/time";
+
+import { createFaultyHttpClient, type FaultEffects } from "./faultyNetwork";
+import { getTimestampFromNow } from "../factories/entities";
+import type { TestOperator } from "../factories/testOperator";
+import { FakeClock } from "../fakes/FakeClock";
+import { FakePhotoFiles } from "../fakes/FakeFiles";
+import { FakeStorage } from "../fakes/FakeStorage";
+
+export interface SimulatedPhone {
+  /** Saves `photos` and puts `writes` in the outbox, as the app does before it shows success. */
+  recordWrites: (writes: OutboxWrite[], photos: Map<string, Buffer>) => Promise<void>;
+  /** Flushes once, and returns the number of items that remain and were not refused. */
+  flushOutbox: () => Promise<number>;
+}
+
+function rethrowError(error: unknown): never {
+  throw error;
+}
+
+/** A new officer's phone: the real outbox and API client, on storage that outlasts the app. */
+export async function createSimulatedPhone(
+  operator: TestOperator,
+  getApiUrl: () => string,
+  pickFault: FaultEffects["pickFault"],
+): Promise<SimulatedPhone> {
+  const officer = await operator.createUser();
+  const [storage, photoFiles, deviceClock] = [
+    new FakeStorage(),
+    new FakePhotoFiles(),
+    new FakeClock(),
+  ];
+  let token: string | null = officer.token;
+  let app: { outbox: Outbox; controller: AbortController } | null = null;
+
+  function killApp(): void {
+    app?.controller.abort();
+    app = null;
+  }
+
+  function handleUnauthenticated(): void {
+    token = null;
+    killApp();
+  }
+
+  const httpClient = createFaultyHttpClient(getApiUrl, {
+    pickFault,
+    killApp,
+    exceedTimeout: () => deviceClock.advanceTime(REQUEST_TIMEOUT_MS),
+    expireToken: async () => {
+      const expiresAt = getTimestampFromNow(-DAY_MS);
+      await operator.db.update(sessions, { expiresAt }, eq(sessions.userId, officer.id));
+    },
+  });
+
+  /** Starts the app if it was killed, and signs in again if the token has expired. */
+  async function openApp(): Promise<Outbox> {
+    if (app) return app.outbox;
+    token ??= await createSession(operator.db, officer.id, "phone");
+    const controller = new AbortController();
+    const { signal } = controller;
+    const clock = createServerClock({ deviceClock, storage }, rethrowError);
+    const api = createApiClient({ httpClient, deviceClock }, clock, {
+      token,
+      signal,
+      onUnauthenticated: handleUnauthenticated,
+    });
+    const senders = createOutboxSenders(api, photoFiles, officer.id);
+    const outbox = await createOutbox({
+      storage,
+      senders,
+      clock,
+      deviceClock,
+      signal,
+      reportError: rethrowError,
+    });
+    app = { outbox, controller };
+    return outbox;
+  }
+
+  return {
+    recordWrites: async (writes, photos) => {
+      for (const [id, content] of photos)
+        photoFiles.files.set(getPhotoPath(officer.id, id), content);
+      await (await openApp()).enqueueWrites(writes);
+    },
+    flushOutbox: async () => {
+      const outbox = await openApp();
+      await outbox.flushOutbox();
+      return outbox.getState().items.filter((item) => item.refusalCode === null).length;
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import { randomUUID } from "node:crypto";
+import { setTimeout } from "node:timers/promises";
+
+import { range } from "es-toolkit";
+
+import type { OutboxWrite } from "@/lib/outbox/outboxItem";
+import type { ChargeNotice } from "@shared/schemas/charges";
+
+import type { SimulatedPhone } from "./simulatedPhone";
+import { ZONE_CENTRE } from "../factories/entities";
+import type { TestOperator } from "../factories/testOperator";
+import { DEFAULT_PICTURE } from "../fakes/FakeFiles";
+
+const FLUSH_INTERVAL_MS = 20;
+
+export interface JobPlan {
+  photoCount: number;
+  printCount: number;
+  hasPin: boolean;
+  /** The flag that the charge resolves. Several jobs can compete for one. */
+  queueItemId: string | undefined;
+}
+
+/** One charge, with everything that an officer records around it. */
+export interface Job extends JobPlan {
+  notice: ChargeNotice;
+  photos: Map<string, Buffer>;
+  writes: OutboxWrite[];
+}
+
+export function buildJob(operator: TestOperator, plan: JobPlan): Job {
+  const photoIds = range(plan.photoCount).map(() => randomUUID());
+  const notice = operator.buildNotice({ photoIds, plate: randomUUID().slice(0, 8).toUpperCase() });
+  const { id: chargeId, issuedAt: at, plate, zoneId } = notice;
+
+  const writes: OutboxWrite[] = [{ entity: "charge", payload: notice }];
+  for (const id of photoIds)
+    writes.push({ entity: "photo", payload: { id, chargeId, takenAt: at } });
+  for (const id of range(plan.printCount).map(() => randomUUID())) {
+    writes.push({ entity: "print", payload: { id, chargeId, printedAt: at } });
+  }
+  if (plan.hasPin) {
+    writes.push({
+      entity: "pin",
+      payload: { id: randomUUID(), zoneId, createdAt: at, ...ZONE_CENTRE },
+    });
+  }
+  if (plan.queueItemId) {
+    const { queueItemId } = plan;
+    writes.push({
+      entity: "resolution",
+      payload: {
+        id: randomUUID(),
+        queueItemId,
+        plate,
+        outcome: "charged",
+        chargeId,
+        resolvedAt: at,
+      },
+    });
+  }
+
+  // Bytes after a JPEG's end marker are ignored by decoders, and give each photo its own digest.
+  const photos = new Map<string, Buffer>(
+    photoIds.map((id) => [id, Buffer.concat([DEFAULT_PICTURE, Buffer.from(id)])]),
+  );
+  return { ...plan, notice, photos, writes };
+}
+
+/** Records each job on `phone`, then flushes until the outbox has nothing more to send. */
+export async function runJobs(phone: SimulatedPhone, jobs: Job[]): Promise<void> {
+  for (const { writes, photos } of jobs) {
+    await phone.recordWrites(writes, photos);
+    await phone.flushOutbox();
+  }
+  while ((await phone.flushOutbox()) > 0) await setTimeout(FLUSH_INTERVAL_MS);
+}
