@@ -32,7 +32,7 @@ export function HomeNotices(): ReactNode {
           tone="warning"
           icon="wifi-off"
           title="Offline"
-          message="Keep working. It all syncs when signal returns."
+          message="Your work syncs when signal returns."
         />
       )}
     </>

@@ -8,26 +8,22 @@ import { Text } from "@/components/ui/Text";
 import { Toggle } from "@/components/ui/Toggle";
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useAction } from "@/hooks/useAction";
-import { useRecentCharges } from "@/hooks/useCharges";
 import { useDuty } from "@/hooks/useDuty";
 import { useNow } from "@/hooks/useNow";
-import { useToday } from "@/hooks/useToday";
+import { useTodayCharges } from "@/hooks/useTodayCharges";
 import { useTodayPins } from "@/hooks/useTodayPins";
 import type { Shift } from "@/stores/shiftStore";
 import { joinDetails } from "@shared/format/text";
 import { formatDuration, formatTime } from "@shared/format/time";
-import { getDayRange } from "@shared/rules/time";
 
 export function ShiftCard(): ReactNode {
   const navigation = useNavigation();
   const session = useSession();
   const { user, operator } = useProfile();
   const { shift, goOnDuty } = useDuty();
-  const isSharing = useStore(session.shift, (state) => state.shift !== null);
+  const isSharing = useStore(session.locationSharing, (state) => state.isSharing);
   const nowMs = useNow();
-
-  const todayStart = getDayRange(useToday(), operator.timeZone).start;
-  const chargeCount = useRecentCharges().filter(({ issuedAt }) => issuedAt >= todayStart).length;
+  const chargeCount = useTodayCharges().length;
   const pinCount = useTodayPins().filter(({ agentId }) => agentId === user.id).length;
 
   async function goOffDuty({ startedAt }: Shift): Promise<void> {

@@ -18,7 +18,17 @@ export function Card({ children, onPress, accessibilityLabel, style }: CardProps
   const { surface, outline } = usePalette();
   const cardStyle = [styles.card, { backgroundColor: surface, borderColor: outline }, style];
 
-  if (!onPress) return <View style={cardStyle}>{children}</View>;
+  if (!onPress) {
+    return (
+      <View
+        accessible={accessibilityLabel !== undefined}
+        aria-label={accessibilityLabel}
+        style={cardStyle}
+      >
+        {children}
+      </View>
+    );
+  }
   return (
     <SpringPressable aria-label={accessibilityLabel} onPress={onPress} style={cardStyle}>
       {children}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { HomeCounts } from "@/components/home/HomeCounts";
 import { HomeNotices } from "@/components/home/HomeNotices";
+import { LastCharge } from "@/components/home/LastCharge";
 import { LookupShortcut } from "@/components/home/LookupShortcut";
 import { ShiftCard } from "@/components/home/ShiftCard";
 import { DraftBanner } from "@/components/issue/DraftBanner";
@@ -58,6 +59,7 @@ export default function HomeScreen(): ReactNode {
       <HomeCounts />
       <PrinterCard />
       <ObservationList />
+      <LastCharge />
     </Screen>
   );
 }

@@ -1,0 +1,12 @@
+import { useProfile } from "@/context/SessionContext";
+import { getDayRange } from "@shared/rules/time";
+import type { Charge } from "@shared/schemas/charges";
+
+import { useRecentCharges } from "./useCharges";
+import { useToday } from "./useToday";
+
+/** Returns the charges that the user issued today, newest first. */
+export function useTodayCharges(): Charge[] {
+  const { start } = getDayRange(useToday(), useProfile().operator.timeZone);
+  return useRecentCharges().filter((charge) => charge.issuedAt >= start);
+}
