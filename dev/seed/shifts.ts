@@ -23,7 +23,7 @@ import { getUserId, STAFF, type StaffMember } from "./staff";
 import { drawVehiclePicture } from "../vehiclePicture";
 
 const HISTORY_DAY_COUNT = 14;
-const STALE_MINUTES = 17;
+const MINUTES_SINCE_LAST_FIX = { moving: 0, stale: 17, ended: 40 };
 const limitPhotoWork = pLimit(4);
 
 async function storeChargePhotos(
@@ -94,9 +94,8 @@ function planShifts(
   if (!member.today) return pastShifts;
 
   const durationMinutes = randomInt(200, 250);
-  const silentMinutes = member.today === "stale" ? STALE_MINUTES : 0;
-  const startMs = Date.now() - (durationMinutes + silentMinutes) * MINUTE_MS;
-  return [...pastShifts, { startMs, durationMinutes, isOpen: true }];
+  const startMs = Date.now() - (durationMinutes + MINUTES_SINCE_LAST_FIX[member.today]) * MINUTE_MS;
+  return [...pastShifts, { startMs, durationMinutes, isOpen: member.today !== "ended" }];
 }
 
 async function seedAgentShifts(

@@ -8,14 +8,15 @@ export interface StaffMember {
   /** Null makes the member the console's administrator. */
   role: Role | null;
   zoneNames: ZoneName[];
-  /** Set for a member who is on duty when the server starts. A stale one has stopped reporting. */
-  today?: "moving" | "stale";
+  /** The state of the member's shift when the server starts. A stale one has stopped reporting. */
+  today?: "moving" | "stale" | "ended";
 }
 
 const OFFICER: StaffMember = {
   name: "Priya Nair",
   role: "officer",
   zoneNames: ["Market Square", "Station Road", "Quay Garage"],
+  today: "ended",
 };
 export const SUPERVISOR: StaffMember = { name: "Sam Okafor", role: "supervisor", zoneNames: [] };
 const ADMINISTRATOR: StaffMember = { name: "Helen Marsh", role: null, zoneNames: [] };
@@ -29,7 +30,7 @@ export const STAFF: StaffMember[] = [
   {
     name: "Tom Reilly",
     role: "officer",
-    zoneNames: ["Market Square", "Quay Garage"],
+    zoneNames: ["Market Square"],
     today: "moving",
   },
   {

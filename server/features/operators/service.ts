@@ -4,9 +4,8 @@ import type { Database } from "../../db/database";
 import { operators, users } from "../../db/schema";
 
 export const DEFAULT_NOTICE_WORDING =
-  "The driver must pay this charge because the vehicle was parked in breach of the terms " +
-  "displayed at this location. The charge has not been paid. If you dispute it and your dispute " +
-  "is rejected, we will tell you how to appeal.";
+  "The vehicle was parked in breach of the terms displayed at this location. " +
+  "The driver must pay this charge, which is unpaid.";
 
 type NewOperator = Omit<typeof operators.$inferInsert, "id" | "noticeWording">;
 
