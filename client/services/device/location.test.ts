@@ -119,6 +119,14 @@ describe("the location task", () => {
     expect(await isTaskRunning()).toBe(false);
   });
 
+  it("does not report a temporary loss of signal", async () => {
+    const { reportError } = setUpTask("signedIn");
+
+    await runTask({ code: 0, message: "location unknown" });
+
+    expect(reportError).not.toHaveBeenCalled();
+  });
+
   it("reports an error from the system", async () => {
     const { reportError } = setUpTask("signedIn");
 

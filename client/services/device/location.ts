@@ -17,6 +17,9 @@ const TASK_NAME = "shift-location";
 /** Reported for a fix that has no accuracy, so that it counts as imprecise. */
 const UNKNOWN_ACCURACY_M = 1000;
 
+/** Core Location's `kCLErrorLocationUnknown`, which is routine indoors. Updates continue. */
+const NO_SIGNAL_ERROR_CODE = 0;
+
 /** Android requires both intervals to pass, so any distance would silence a stationary phone. */
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.High,
@@ -104,8 +107,11 @@ export function defineLocationTask({ auth, reportError }: LocationTaskDependenci
   }
 
   defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
-    if (error) reportError(new Error(`The location task failed: ${error.message}`));
-    else await handleLocations(data.locations).catch(reportError);
+    if (!error) {
+      await handleLocations(data.locations).catch(reportError);
+    } else if (error.code !== NO_SIGNAL_ERROR_CODE) {
+      reportError(new Error(`The location task failed: ${error.message}`));
+    }
   });
 
   // Android restores a killed task without its foreground service. Another start restores that too.

@@ -29,8 +29,6 @@ function PlatformMap({
   const [mapWidth, setMapWidth] = useState(useWindowDimensions().width);
   const [isReady, setIsReady] = useState(false);
   const [startBounds, setStartBounds] = useState(initialBounds);
-  // Android throws if `mapPadding` changes between the first layout and `onMapReady`.
-  const [initialInsets] = useState(insets);
 
   useImperativeHandle(ref, () => ({
     fitBounds: (bounds) => {
@@ -61,7 +59,7 @@ function PlatformMap({
       <MapView
         ref={mapRef}
         initialRegion={toFittedRegion(startBounds)}
-        mapPadding={{ ...(isReady ? insets : initialInsets), left: 0, right: 0 }}
+        mapPadding={{ ...insets, left: 0, right: 0 }}
         userInterfaceStyle={colourScheme}
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
