@@ -1,5 +1,41 @@
 import type { ReactNode } from "react";
 
+import { NoZonesState } from "@/components/sweep/NoZonesState";
+import { SweepList } from "@/components/sweep/SweepList";
+import { SweepMap } from "@/components/sweep/SweepMap";
+import { VehicleSheet } from "@/components/sweep/VehicleSheet";
+import { Screen } from "@/components/ui/Screen";
+import { TabHeader } from "@/components/ui/ScreenHeader";
+import { useSession } from "@/context/SessionContext";
+import { useReferenceData } from "@/hooks/useReferenceData";
+import { useSheetState } from "@/hooks/useSheetState";
+import type { SweepVehicle } from "@/lib/sweep/sweepVehicles";
+import { getBounds } from "@shared/rules/geometry";
+
 export default function SweepScreen(): ReactNode {
-  return null;
+  const { services, syncNow } = useSession();
+  const { zones } = useReferenceData();
+  const [selectedVehicle, setSelectedVehicle] = useSheetState<SweepVehicle>();
+  const zoneBounds = getBounds(zones.map(({ polygon }) => polygon));
+
+  if (!zoneBounds) {
+    return (
+      <Screen header={<TabHeader title="Sweep" />} onRefresh={syncNow}>
+        <NoZonesState />
+      </Screen>
+    );
+  }
+
+  return (
+    <>
+      {services.MapView ? (
+        <SweepMap zones={zones} initialBounds={zoneBounds} onSelectVehicle={setSelectedVehicle} />
+      ) : (
+        <SweepList zones={zones} onSelectVehicle={setSelectedVehicle} />
+      )}
+      {selectedVehicle && (
+        <VehicleSheet vehicle={selectedVehicle} onClose={() => setSelectedVehicle(null)} />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,49 @@
+import { sortBy } from "es-toolkit";
+import type { ReactNode } from "react";
+
+import { useDropPin } from "@/hooks/useDropPin";
+import { formatDistance } from "@shared/format/text";
+import { getDistanceToZoneMetres } from "@shared/rules/zoneDistance";
+import type { Coordinates } from "@shared/schemas/common";
+import type { Zone } from "@shared/schemas/zones";
+
+import { Button } from "../ui/Button";
+import { type PickerOption, PickerSheet } from "../ui/PickerSheet";
+
+function listZoneOptions(zones: Zone[], position: Coordinates): PickerOption<Zone>[] {
+  const zoneDistances = zones.map((zone) => ({
+    zone,
+    metres: getDistanceToZoneMetres(position, zone.polygon),
+  }));
+  return sortBy(zoneDistances, ["metres"]).map(({ zone, metres }) => ({
+    value: zone,
+    label: zone.name,
+    detail: `${formatDistance(metres)} away`,
+  }));
+}
+
+export function DropPinButton({ zones }: { zones: Zone[] }): ReactNode {
+  const { dropPin, isDropping, outsidePosition, clearOutsidePosition, dropPinInZone } =
+    useDropPin(zones);
+
+  return (
+    <>
+      <Button
+        label="Drop pin"
+        icon="map-pin"
+        isLoading={isDropping}
+        flexGrow={1}
+        onPress={dropPin}
+      />
+      {outsidePosition && (
+        <PickerSheet
+          title="You're outside your zones. Which one did you sweep?"
+          options={listZoneOptions(zones, outsidePosition)}
+          selectedValue={undefined}
+          onSelect={(zone) => dropPinInZone(zone, outsidePosition)}
+          onClose={clearOutsidePosition}
+        />
+      )}
+    </>
+  );
+}

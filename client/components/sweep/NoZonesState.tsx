@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+
+import { useSession } from "@/context/SessionContext";
+import { useReferenceData } from "@/hooks/useReferenceData";
+
+import { Button } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
+import { Skeleton } from "../ui/Skeleton";
+
+/** Tells a user without zones apart from one whose zones have not been downloaded. */
+export function NoZonesState(): ReactNode {
+  const { syncNow } = useSession();
+  const { hasZoneList, isRefreshing } = useReferenceData();
+
+  if (hasZoneList) {
+    return (
+      <EmptyState
+        icon="map"
+        title="No zones assigned – contact your administrator"
+        message="Your zones appear here as soon as they are assigned to you."
+      />
+    );
+  }
+  if (isRefreshing) return <Skeleton height={360} />;
+  return (
+    <EmptyState
+      icon="wifi-off"
+      tone="warning"
+      title="Couldn't load your zones"
+      message="Connect once to download them. After that, Sweep works offline."
+    >
+      <Button
+        label="Try again"
+        icon="refresh-cw"
+        variant="secondary"
+        onPress={() => void syncNow()}
+      />
+    </EmptyState>
+  );
+}

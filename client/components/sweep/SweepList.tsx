@@ -1,0 +1,96 @@
+import { orderBy } from "es-toolkit";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { SPACE } from "@/constants/theme";
+import { useProfile, useSession } from "@/context/SessionContext";
+import { usePosition } from "@/hooks/usePosition";
+import { useSweepVehicles } from "@/hooks/useSweepVehicles";
+import { useToday } from "@/hooks/useToday";
+import { useTodayPins } from "@/hooks/useTodayPins";
+import { searchVehicles, type SweepFilter, type SweepVehicle } from "@/lib/sweep/sweepVehicles";
+import { joinDetails } from "@shared/format/text";
+import { formatTime } from "@shared/format/time";
+import type { SweepPin } from "@shared/schemas/pins";
+import type { Zone } from "@shared/schemas/zones";
+
+import { DropPinButton } from "./DropPinButton";
+import { SweepFilterChips } from "./SweepFilterChips";
+import { SyncStatusPill } from "./SyncStatusPill";
+import { VehicleRow } from "./VehicleRow";
+import { ZoneSweepCards } from "./ZoneSweepCards";
+import { EmptyState } from "../ui/EmptyState";
+import { Column, Row } from "../ui/Layout";
+import { List } from "../ui/List";
+import { ListRow } from "../ui/ListRow";
+import { ScreenFrame } from "../ui/Screen";
+import { TabHeader } from "../ui/ScreenHeader";
+import { SearchField } from "../ui/SearchField";
+
+const NO_PINS = {
+  icon: "map-pin",
+  title: "No pins today",
+  message: "Drop a pin to mark where you have patrolled.",
+} as const;
+
+const NO_VEHICLES = {
+  icon: "search",
+  title: "No vehicles found",
+  message: "Flagged vehicles and those with a valid permit or payment are listed here.",
+} as const;
+
+interface SweepListProps {
+  zones: Zone[];
+  onSelectVehicle: (vehicle: SweepVehicle) => void;
+}
+
+/** Sweep for a build without a map. */
+export function SweepList({ zones, onSelectVehicle }: SweepListProps): ReactNode {
+  const { syncNow } = useSession();
+  const { timeZone } = useProfile().operator;
+  const today = useToday();
+  const [filter, setFilter] = useState<SweepFilter>("all");
+  const [searchText, setSearchText] = useState("");
+  const fix = usePosition();
+  const pins = useTodayPins();
+  const { vehicles, cacheStatus } = useSweepVehicles(filter);
+  const isPinList = filter === "pin";
+
+  function renderRow({ item }: { item: SweepVehicle | SweepPin }): ReactElement {
+    if ("plate" in item)
+      return <VehicleRow vehicle={item} today={today} onSelect={onSelectVehicle} />;
+    const zoneName = zones.find(({ id }) => id === item.zoneId)?.name;
+    const title = `Swept at ${formatTime(item.createdAt, timeZone)}`;
+    return (
+      <ListRow icon="map-pin" title={title} subtitle={joinDetails(zoneName, item.agentName)} />
+    );
+  }
+
+  return (
+    <ScreenFrame header={<TabHeader title="Sweep" />} footer={<DropPinButton zones={zones} />}>
+      <List
+        data={
+          isPinList ? orderBy(pins, ["createdAt"], ["desc"]) : searchVehicles(vehicles, searchText)
+        }
+        keyExtractor={({ id }) => id}
+        renderItem={renderRow}
+        onRefresh={syncNow}
+        ListEmptyComponent={<EmptyState {...(isPinList ? NO_PINS : NO_VEHICLES)} />}
+        ListHeaderComponent={
+          <Column gap="sm" style={styles.header}>
+            <Row>
+              <SyncStatusPill cacheStatus={cacheStatus} />
+            </Row>
+            <ZoneSweepCards zones={zones} pins={pins} fix={fix} />
+            <SweepFilterChips filter={filter} onChange={setFilter} />
+            {!isPinList && (
+              <SearchField label="Search plates" value={searchText} onChangeText={setSearchText} />
+            )}
+          </Column>
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: SPACE.md } });

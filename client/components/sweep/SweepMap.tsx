@@ -1,0 +1,130 @@
+import { type ReactNode, useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { SPACE } from "@/constants/theme";
+import { useProfile, useSession } from "@/context/SessionContext";
+import { useBottomInset } from "@/hooks/useBottomInset";
+import { usePosition } from "@/hooks/usePosition";
+import { useSheetState } from "@/hooks/useSheetState";
+import { useSweepMarkers } from "@/hooks/useSweepMarkers";
+import { useSweepVehicles } from "@/hooks/useSweepVehicles";
+import { useTodayPins } from "@/hooks/useTodayPins";
+import { isKindShown, type SweepFilter, type SweepVehicle } from "@/lib/sweep/sweepVehicles";
+import type { ClusterContents } from "@/lib/sweep/vehicleClusters";
+import type { MapHandle } from "@/services/map";
+import { formatTime } from "@shared/format/time";
+import { type Bounds, getBounds } from "@shared/rules/geometry";
+import type { SweepPin } from "@shared/schemas/pins";
+import type { Zone } from "@shared/schemas/zones";
+
+import { DropPinButton } from "./DropPinButton";
+import { LocateButton } from "./LocateButton";
+import { SweepFilterChips } from "./SweepFilterChips";
+import { SyncStatusPill } from "./SyncStatusPill";
+import { VehicleListSheet } from "./VehicleListSheet";
+import { ZoneSweepCards } from "./ZoneSweepCards";
+import { MapLayout } from "../map/MapLayout";
+import { IconButton } from "../ui/IconButton";
+import { Column, Row } from "../ui/Layout";
+
+const BOTTOM_CONTROLS_HEIGHT = 128;
+
+interface SweepMapProps {
+  zones: Zone[];
+  initialBounds: Bounds;
+  onSelectVehicle: (vehicle: SweepVehicle) => void;
+}
+
+export function SweepMap({ zones, initialBounds, onSelectVehicle }: SweepMapProps): ReactNode {
+  const { toasts } = useSession();
+  const { timeZone } = useProfile().operator;
+  const tabBarHeight = useBottomInset();
+  const mapRef = useRef<MapHandle>(null);
+  const [filter, setFilter] = useState<SweepFilter>("all");
+  const [listedVehicles, setListedVehicles] = useSheetState<SweepVehicle[]>();
+  const fix = usePosition();
+  const pins = useTodayPins();
+  const { vehicles, cacheStatus } = useSweepVehicles(filter);
+  const { markers, setViewport, findClusterContents } = useSweepMarkers({
+    zones,
+    vehicles,
+    fix,
+    pins: isKindShown("pin", filter) ? pins : [],
+  });
+
+  function fitBounds(bounds: Bounds | null): void {
+    if (bounds) mapRef.current?.fitBounds(bounds);
+  }
+
+  function openCluster(contents: ClusterContents): void {
+    const [vehicle] = contents.vehicles;
+    if (contents.splitBounds) fitBounds(contents.splitBounds);
+    else if (vehicle && contents.vehicles.length === 1) onSelectVehicle(vehicle);
+    else setListedVehicles(contents.vehicles);
+  }
+
+  function showPinDetails({ agentName, createdAt }: SweepPin): void {
+    const message = `Swept by ${agentName} at ${formatTime(createdAt, timeZone)}`;
+    toasts.showToast({ tone: "primary", message });
+  }
+
+  function handleMarkerPress(markerId: string): void {
+    const contents = findClusterContents(markerId);
+    const pin = pins.find(({ id }) => id === markerId);
+    if (contents) openCluster(contents);
+    if (pin) showPinDetails(pin);
+  }
+
+  return (
+    <MapLayout
+      ref={mapRef}
+      initialBounds={initialBounds}
+      zones={zones}
+      markers={markers}
+      onMarkerPress={handleMarkerPress}
+      onViewportChange={setViewport}
+      bottomInset={tabBarHeight + BOTTOM_CONTROLS_HEIGHT}
+      topBar={
+        <>
+          <SyncStatusPill cacheStatus={cacheStatus} />
+          <LocateButton onLocate={(position) => fitBounds(getBounds([], [position]))} />
+        </>
+      }
+      filters={<SweepFilterChips filter={filter} onChange={setFilter} />}
+    >
+      <Column gap="sm" style={[styles.bottomControls, { marginBottom: tabBarHeight }]}>
+        <ZoneSweepCards
+          zones={zones}
+          pins={pins}
+          fix={fix}
+          onSelect={({ polygon }) => fitBounds(getBounds([polygon]))}
+        />
+        <Row>
+          <DropPinButton zones={zones} />
+          <IconButton
+            icon="list"
+            variant="floating"
+            accessibilityLabel="List vehicles"
+            isDisabled={vehicles.length === 0}
+            onPress={() => setListedVehicles(vehicles)}
+          />
+        </Row>
+      </Column>
+      {listedVehicles && (
+        <VehicleListSheet
+          vehicles={listedVehicles}
+          onSelect={onSelectVehicle}
+          onClose={() => setListedVehicles(null)}
+        />
+      )}
+    </MapLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  bottomControls: {
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.md,
+    pointerEvents: "box-none",
+  },
+});

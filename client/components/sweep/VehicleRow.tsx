@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+
+import { useProfile } from "@/context/SessionContext";
+import { formatTimeWithDay } from "@/lib/sweep/formatTimeWithDay";
+import type { SweepVehicle } from "@/lib/sweep/sweepVehicles";
+import { joinDetails } from "@shared/format/text";
+import { formatInstant } from "@shared/format/time";
+
+import { ListRow, type ListRowProps } from "../ui/ListRow";
+import { PlateBadge } from "../ui/PlateBadge";
+import { SpringPressable } from "../ui/SpringPressable";
+
+function describeVehicle(
+  { kind, record }: SweepVehicle,
+  today: string,
+  timeZone: string,
+): ListRowProps {
+  switch (kind) {
+    case "flag":
+      return { icon: "flag", tone: "warning", title: "Flagged", subtitle: record.reason };
+    case "payment": {
+      const subtitle = `Until ${formatTimeWithDay(record.paidUntil, today, timeZone)}`;
+      return { icon: "credit-card", tone: "success", title: "Paid", subtitle };
+    }
+    case "permit": {
+      const subtitle = `Until ${formatInstant(record.validTo, timeZone, "d MMM yyyy")}`;
+      return { icon: "award", tone: "success", title: record.type, subtitle };
+    }
+  }
+}
+
+interface VehicleRowProps {
+  vehicle: SweepVehicle;
+  /** The operator's current day, as YYYY-MM-DD. */
+  today: string;
+  onSelect: (vehicle: SweepVehicle) => void;
+}
+
+export function VehicleRow({ vehicle, today, onSelect }: VehicleRowProps): ReactNode {
+  const rowProps = describeVehicle(vehicle, today, useProfile().operator.timeZone);
+  return (
+    <SpringPressable
+      aria-label={joinDetails(vehicle.plate, rowProps.title, rowProps.subtitle)}
+      onPress={() => onSelect(vehicle)}
+    >
+      <ListRow {...rowProps} trailing={<PlateBadge plate={vehicle.plate} size="small" />} />
+    </SpringPressable>
+  );
+}

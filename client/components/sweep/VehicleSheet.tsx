@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { useNow } from "@/hooks/useNow";
+import { useStartCharge } from "@/hooks/useStartCharge";
+import { useVehicleCheck } from "@/hooks/useVehicleCheck";
+import type { SweepVehicle } from "@/lib/sweep/sweepVehicles";
+import { formatAge } from "@shared/format/time";
+
+import { ObserveButton } from "../observations/ObserveButton";
+import { Badge } from "../ui/Badge";
+import { Button } from "../ui/Button";
+import { Row } from "../ui/Layout";
+import { ListRow } from "../ui/ListRow";
+import { PlateBadge } from "../ui/PlateBadge";
+import { Sheet } from "../ui/Sheet";
+import { VehicleDetails } from "../vehicle/VehicleDetails";
+
+interface VehicleSheetProps {
+  vehicle: SweepVehicle;
+  onClose: () => void;
+}
+
+export function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): ReactNode {
+  const { plate, zoneId, zoneName, kind, record } = vehicle;
+  const region = kind === "permit" ? record.region : undefined;
+  const flag = kind === "flag" ? record : undefined;
+  const { check } = useVehicleCheck({ plate, zoneId, region });
+  const navigation = useNavigation();
+  const startCharge = useStartCharge();
+  const nowMs = useNow();
+
+  return (
+    <Sheet onClose={onClose}>
+      <Row canWrap justify="space-between">
+        <PlateBadge plate={plate} size="large" />
+        <Badge label={zoneName} tone="primary" icon="map-pin" />
+      </Row>
+      {flag && (
+        <ListRow
+          icon="flag"
+          tone="warning"
+          title={flag.reason}
+          subtitle={`Flagged ${formatAge(flag.flaggedAt, nowMs)}`}
+          onPress={() => navigation.navigate("QueueItem", { queueItemId: flag.id })}
+        />
+      )}
+      <VehicleDetails check={check} />
+      <Row canWrap>
+        <ObserveButton plate={plate} zoneId={zoneId} region={region} />
+        <Button
+          label="Issue charge"
+          flexGrow={1}
+          onPress={() => startCharge({ plate, zoneId, region, queueItemId: flag?.id })}
+        />
+      </Row>
+    </Sheet>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactNode } from "react";
+import { FlatList, StyleSheet } from "react-native";
+
+import { SPACE } from "@/constants/theme";
+import { useNow } from "@/hooks/useNow";
+import { listZoneSweeps, type ZoneSweep } from "@/lib/sweep/zoneSweeps";
+import { isFreshFix } from "@/stores/positionStore";
+import { joinDetails } from "@shared/format/text";
+import { formatAge } from "@shared/format/time";
+import { HOUR_MS } from "@shared/rules/time";
+import type { AgentLocation } from "@shared/schemas/locations";
+import type { SweepPin } from "@shared/schemas/pins";
+import type { Zone } from "@shared/schemas/zones";
+
+import { Card } from "../ui/Card";
+import { Icon } from "../ui/Icon";
+import { Column, Row } from "../ui/Layout";
+import { Text } from "../ui/Text";
+
+/** A zone whose newest pin is older than this is highlighted as due. */
+const RECENT_SWEEP_AGE_MS = HOUR_MS;
+
+interface ZoneSweepCardProps extends ZoneSweep {
+  nowMs: number;
+  onPress?: () => void;
+}
+
+function ZoneSweepCard({
+  zone,
+  lastSweptAt,
+  isCurrent,
+  nowMs,
+  onPress,
+}: ZoneSweepCardProps): ReactNode {
+  const isRecent = lastSweptAt !== null && nowMs - Date.parse(lastSweptAt) < RECENT_SWEEP_AGE_MS;
+  const tone = isRecent ? "success" : "warning";
+  const sweepText = lastSweptAt ? `Swept ${formatAge(lastSweptAt, nowMs)}` : "Not swept today";
+
+  return (
+    <Card
+      onPress={onPress}
+      accessibilityLabel={joinDetails(zone.name, isCurrent && "You are here", sweepText)}
+      style={styles.card}
+    >
+      <Column gap="xxs">
+        <Row>
+          <Text variant="detailStrong" numberOfLines={1}>
+            {zone.name}
+          </Text>
+          {isCurrent && <Icon name="navigation" size={14} colour="primary" />}
+        </Row>
+        <Row gap="xs">
+          <Icon name={isRecent ? "check" : "clock"} size={14} colour={tone} />
+          <Text variant="badge" colour={tone}>
+            {sweepText}
+          </Text>
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+interface ZoneSweepCardsProps {
+  zones: Zone[];
+  pins: SweepPin[];
+  fix: AgentLocation | null;
+  onSelect?: (zone: Zone) => void;
+}
+
+/** The time since each zone was last swept, in one line that scrolls sideways. */
+export function ZoneSweepCards({ zones, pins, fix, onSelect }: ZoneSweepCardsProps): ReactNode {
+  const nowMs = useNow();
+  return (
+    <FlatList
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      data={listZoneSweeps(zones, pins, isFreshFix(fix, nowMs) ? fix : null)}
+      keyExtractor={({ zone }) => zone.id}
+      renderItem={({ item }) => (
+        <ZoneSweepCard {...item} nowMs={nowMs} onPress={onSelect && (() => onSelect(item.zone))} />
+      )}
+      style={styles.list}
+      contentContainerStyle={styles.listContent}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0, marginHorizontal: -SPACE.lg },
+  listContent: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  card: { maxWidth: 240, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+});

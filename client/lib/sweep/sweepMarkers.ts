@@ -1,0 +1,105 @@
+import { orderBy } from "es-toolkit";
+
+import type { MapMarker } from "@/services/map";
+import { isFreshFix } from "@/stores/positionStore";
+import { formatCount } from "@shared/format/text";
+import type { Bounds } from "@shared/rules/geometry";
+import type { Coordinates } from "@shared/schemas/common";
+import type { AgentLocation } from "@shared/schemas/locations";
+import type { SweepPin } from "@shared/schemas/pins";
+
+import type { SweepVehicle } from "./sweepVehicles";
+import type { VehicleCluster } from "./vehicleClusters";
+
+const MAX_MARKER_COUNT = 200;
+
+const KIND_DESCRIPTIONS: Record<SweepVehicle["kind"], string> = {
+  flag: "flagged",
+  payment: "paid",
+  permit: "permit",
+};
+
+/** A marker's label holds three characters: `999`, `1k` or `99k`. */
+function formatMarkerCount(count: number): string {
+  return count < 1000 ? String(count) : `${Math.min(Math.floor(count / 1000), 99)}k`;
+}
+
+function formatClusterDescription(cluster: VehicleCluster): string {
+  const vehicleCountText = formatCount(cluster.vehicleCount, "vehicle");
+  const flagSuffix = cluster.flagCount > 0 ? `, ${cluster.flagCount} flagged` : "";
+  if (!("vehicles" in cluster)) return `${vehicleCountText}${flagSuffix}`;
+
+  const {
+    vehicles: [vehicle],
+    zoneName,
+  } = cluster;
+  if (vehicle && zoneName === null) return `${vehicle.plate}, ${KIND_DESCRIPTIONS[vehicle.kind]}`;
+  return `${vehicleCountText} without a position in ${zoneName}${flagSuffix}`;
+}
+
+function buildClusterMarker(cluster: VehicleCluster): MapMarker {
+  const { id, position, vehicleCount, flagCount } = cluster;
+  const isSingleFlag = vehicleCount === 1 && flagCount === 1;
+  return {
+    id,
+    position,
+    shape: "badge",
+    tone: flagCount > 0 ? "warning" : "success",
+    label: isSingleFlag ? "!" : formatMarkerCount(vehicleCount),
+    accessibilityLabel: formatClusterDescription(cluster),
+  };
+}
+
+function buildPinMarker({ id, lat, lng, agentId, agentName }: SweepPin, userId: string): MapMarker {
+  const isOwn = agentId === userId;
+  return {
+    id,
+    position: { lat, lng },
+    shape: "dot",
+    tone: isOwn ? "primary" : "foregroundMuted",
+    accessibilityLabel: isOwn ? "Your sweep pin" : `Sweep pin by ${agentName}`,
+  };
+}
+
+function buildSelfMarker(fix: AgentLocation, nowMs: number): MapMarker {
+  const position = { lat: fix.lat, lng: fix.lng };
+  const isFresh = isFreshFix(fix, nowMs);
+  return {
+    id: "self",
+    position,
+    shape: "self",
+    tone: isFresh ? "primary" : "foregroundMuted",
+    accessibilityLabel: isFresh ? "Your position" : "Your last known position",
+  };
+}
+
+function isInBounds({ lat, lng }: Coordinates, [west, south, east, north]: Bounds): boolean {
+  return west <= lng && lng <= east && south <= lat && lat <= north;
+}
+
+/** Adds half of the size on every side, so that a pan reveals markers that are already drawn. */
+export function expandBounds([west, south, east, north]: Bounds): Bounds {
+  const [lngMargin, latMargin] = [(east - west) / 2, (north - south) / 2];
+  return [west - lngMargin, south - latMargin, east + lngMargin, north + latMargin];
+}
+
+interface MarkerSources {
+  clusters: VehicleCluster[];
+  pins: SweepPin[];
+  fix: AgentLocation | null;
+  userId: string;
+  nowMs: number;
+}
+
+/** Returns at most 200 markers. The oldest pins in `bounds` are the ones that are left out. */
+export function buildSweepMarkers(
+  { clusters, pins, fix, userId, nowMs }: MarkerSources,
+  bounds: Bounds,
+): MapMarker[] {
+  const selfMarkers = fix ? [buildSelfMarker(fix, nowMs)] : [];
+  const visiblePins = pins.filter((pin) => isInBounds(pin, bounds));
+  const pinMarkers = orderBy(visiblePins, ["createdAt"], ["desc"])
+    .slice(0, MAX_MARKER_COUNT - clusters.length - selfMarkers.length)
+    .map((pin) => buildPinMarker(pin, userId));
+  return [...pinMarkers, ...selfMarkers, ...clusters.map(buildClusterMarker)];
+}

@@ -1,0 +1,83 @@
+import { HOUR_MS } from "@shared/rules/time";
+import {
+  buildPaymentSession,
+  buildPermit,
+  buildQueueItem,
+  buildZone,
+  getTimestampFromNow,
+} from "@test/factories/entities";
+import { buildSweepVehicles } from "@test/factories/sweep";
+
+import { searchVehicles } from "./sweepVehicles";
+
+const OTHER_CENTRE = { lat: 50.73, lng: -1.97 };
+const zone = buildZone();
+const otherZone = buildZone({}, OTHER_CENTRE);
+const zoneIds = [zone.id, otherZone.id];
+
+describe("listSweepVehicles", () => {
+  it("omits expired permits and payments", () => {
+    const hourAgo = getTimestampFromNow(-HOUR_MS);
+    const permits = [buildPermit({ zoneIds, validTo: hourAgo })];
+    const paymentSessions = [buildPaymentSession({ zoneId: zone.id, paidUntil: hourAgo })];
+
+    expect(buildSweepVehicles({ permits, paymentSessions }, [zone])).toEqual([]);
+  });
+
+  it("omits a record of a zone that is not assigned", () => {
+    const paymentSessions = [buildPaymentSession({ zoneId: otherZone.id })];
+
+    expect(buildSweepVehicles({ paymentSessions }, [zone])).toEqual([]);
+  });
+
+  it("lists a flagged vehicle with a permit once, as flagged", () => {
+    const records = {
+      flags: [buildQueueItem({ plate: "AB12CDE", zoneId: zone.id })],
+      permits: [buildPermit({ plate: "AB12CDE", zoneIds })],
+    };
+
+    expect(buildSweepVehicles(records, [zone])).toMatchObject([{ kind: "flag" }]);
+  });
+
+  it("uses the extension of an extended payment", () => {
+    const paymentSessions = [HOUR_MS, 2 * HOUR_MS].map((offsetMs) =>
+      buildPaymentSession({ zoneId: zone.id, paidUntil: getTimestampFromNow(offsetMs) }),
+    );
+
+    expect(buildSweepVehicles({ paymentSessions }, [zone])).toMatchObject([
+      { record: paymentSessions[1] },
+    ]);
+  });
+
+  it("counts a permit without a position in each zone that it covers", () => {
+    const vehicles = buildSweepVehicles({ permits: [buildPermit({ zoneIds })] }, [zone, otherZone]);
+
+    expect(vehicles.map(({ zoneId }) => zoneId)).toEqual(zoneIds);
+  });
+
+  it("puts a permit with a position in the zone that contains it", () => {
+    const permits = [buildPermit({ zoneIds, ...OTHER_CENTRE })];
+
+    expect(buildSweepVehicles({ permits }, [zone, otherZone])).toMatchObject([
+      { zoneId: otherZone.id },
+    ]);
+  });
+});
+
+describe("searchVehicles", () => {
+  const permits = ["KL68XRT", "AB12CDE"].map((plate) => buildPermit({ plate, zoneIds }));
+  const flags = [buildQueueItem({ plate: "YE19KPD", zoneId: zone.id })];
+  const vehicles = buildSweepVehicles({ permits, flags }, [zone]);
+
+  it("finds a part of a plate however it is typed", () => {
+    expect(searchVehicles(vehicles, "68 x")).toMatchObject([{ plate: "KL68XRT" }]);
+  });
+
+  it("orders flagged vehicles first, and then by plate", () => {
+    expect(searchVehicles(vehicles, "").map(({ plate }) => plate)).toEqual([
+      "YE19KPD",
+      "AB12CDE",
+      "KL68XRT",
+    ]);
+  });
+});

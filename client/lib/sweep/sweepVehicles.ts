@@ -1,0 +1,82 @@
+import { orderBy, sortBy, uniqBy } from "es-toolkit";
+
+import { isPaymentValid, isPermitValid } from "@shared/rules/authorisation";
+import { findZonesContainingPoint, getCoordinates } from "@shared/rules/geometry";
+import { normalisePlate } from "@shared/rules/plate";
+import type { PaymentSession, Permit } from "@shared/schemas/authorisations";
+import type { Coordinates } from "@shared/schemas/common";
+import type { QueueItem } from "@shared/schemas/queue";
+import type { Zone } from "@shared/schemas/zones";
+
+type VehicleSource =
+  | { kind: "flag"; record: QueueItem }
+  | { kind: "payment"; record: PaymentSession }
+  | { kind: "permit"; record: Permit };
+
+/** One plate in one zone, with the record that puts it on the map. */
+export type SweepVehicle = VehicleSource & {
+  id: string;
+  plate: string;
+  zoneId: string;
+  zoneName: string;
+  position: Coordinates | null;
+};
+
+export type SweepFilter = "all" | SweepVehicle["kind"] | "pin";
+
+export interface SweepRecords {
+  flags: QueueItem[];
+  paymentSessions: PaymentSession[];
+  permits: Permit[];
+}
+
+/** A permit with a position is in one zone. One without is counted in each zone that it covers. */
+function findSourceZones({ kind, record }: VehicleSource, zonesById: Map<string, Zone>): Zone[] {
+  const zoneIds = kind === "permit" ? record.zoneIds : [record.zoneId];
+  const coveredZones = zoneIds.flatMap((zoneId) => zonesById.get(zoneId) ?? []);
+  const position = getCoordinates(record);
+  if (!position || coveredZones.length < 2) return coveredZones;
+  return [...findZonesContainingPoint(coveredZones, position), ...coveredZones].slice(0, 1);
+}
+
+function buildVehicle(source: VehicleSource, { id: zoneId, name: zoneName }: Zone): SweepVehicle {
+  const { plate } = source.record;
+  const position = getCoordinates(source.record);
+  return { ...source, id: `${zoneId}:${plate}`, plate, zoneId, zoneName, position };
+}
+
+/** Of several records for one plate and zone, a flag takes precedence, then the longest payment. */
+export function listSweepVehicles(
+  { flags, paymentSessions, permits }: SweepRecords,
+  zones: Zone[],
+  nowMs: number,
+): SweepVehicle[] {
+  const validPayments = orderBy(
+    paymentSessions.filter((payment) => isPaymentValid(payment, nowMs)),
+    ["paidUntil"],
+    ["desc"],
+  );
+  const validPermits = permits.filter((permit) => isPermitValid(permit, nowMs));
+  const sources = [
+    ...flags.map((record): VehicleSource => ({ kind: "flag", record })),
+    ...validPayments.map((record): VehicleSource => ({ kind: "payment", record })),
+    ...validPermits.map((record): VehicleSource => ({ kind: "permit", record })),
+  ];
+
+  const zonesById = new Map(zones.map((zone) => [zone.id, zone]));
+  const vehicles = sources.flatMap((source) =>
+    findSourceZones(source, zonesById).map((zone) => buildVehicle(source, zone)),
+  );
+  return uniqBy(vehicles, ({ id }) => id);
+}
+
+export function isKindShown(kind: Exclude<SweepFilter, "all">, filter: SweepFilter): boolean {
+  return filter === "all" || filter === kind;
+}
+
+/** Returns the vehicles whose plate contains `searchText`: flagged ones first, then by plate. */
+export function searchVehicles(vehicles: SweepVehicle[], searchText: string): SweepVehicle[] {
+  const plateFragment = normalisePlate(searchText);
+  const matches = vehicles.filter(({ plate }) => plate.includes(plateFragment));
+  return sortBy(matches, [({ kind }) => kind !== "flag", "plate"]);
+}

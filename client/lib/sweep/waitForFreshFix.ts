@@ -1,0 +1,33 @@
+import { isFreshFix } from "@/stores/positionStore";
+import { SECOND_MS } from "@shared/rules/time";
+import type { AgentLocation } from "@shared/schemas/locations";
+
+import type { Session } from "../session/session";
+
+export const FIX_TIMEOUT_MS = 8 * SECOND_MS;
+export const NO_FIX_MESSAGE = "No position yet. Move into the open and try again.";
+
+/** Resolves to a fix at most 2 minutes old, or to null if none arrives within `FIX_TIMEOUT_MS`. */
+export function waitForFreshFix({
+  position,
+  clock,
+  services,
+}: Pick<Session, "position" | "clock" | "services">): Promise<AgentLocation | null> {
+  return new Promise((resolve) => {
+    const cancelTimeout = services.deviceClock.startTimer(() => finishWait(null), FIX_TIMEOUT_MS);
+    const unsubscribe = position.subscribe(checkFix);
+
+    function finishWait(fix: AgentLocation | null): void {
+      cancelTimeout();
+      unsubscribe();
+      resolve(fix);
+    }
+
+    function checkFix(): void {
+      const { fix } = position.getState();
+      if (isFreshFix(fix, clock.getEpochMs())) finishWait(fix);
+    }
+
+    checkFix();
+  });
+}

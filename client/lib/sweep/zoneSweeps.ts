@@ -1,0 +1,33 @@
+import { sortBy } from "es-toolkit";
+
+import { findZonesContainingPoint } from "@shared/rules/geometry";
+import type { Coordinates } from "@shared/schemas/common";
+import type { SweepPin } from "@shared/schemas/pins";
+import type { Zone } from "@shared/schemas/zones";
+
+export interface ZoneSweep {
+  zone: Zone;
+  /** The time of the zone's newest pin, by any agent. */
+  lastSweptAt: string | null;
+  /** Whether the user is in this zone. */
+  isCurrent: boolean;
+}
+
+/** Returns the user's current zone, and then the others with the longest unswept first. */
+export function listZoneSweeps(
+  zones: Zone[],
+  pins: SweepPin[],
+  position: Coordinates | null,
+): ZoneSweep[] {
+  const [currentZone] = position ? findZonesContainingPoint(zones, position) : [];
+  const newestPinsByZoneId = new Map(sortBy(pins, ["createdAt"]).map((pin) => [pin.zoneId, pin]));
+  const zoneSweeps = zones.map((zone) => ({
+    zone,
+    lastSweptAt: newestPinsByZoneId.get(zone.id)?.createdAt ?? null,
+    isCurrent: zone === currentZone,
+  }));
+  return sortBy(zoneSweeps, [
+    ({ isCurrent }) => !isCurrent,
+    ({ lastSweptAt }) => lastSweptAt ?? "",
+  ]);
+}
