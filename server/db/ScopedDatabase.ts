@@ -1,3 +1,5 @@
+import type { Readable } from "node:stream";
+
 import { type InferInsertModel, type SQL, sql } from "drizzle-orm";
 import type { NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
 import type {
@@ -12,6 +14,7 @@ import type {
   SelectedFields,
 } from "drizzle-orm/pg-core";
 import { Pool, type PoolClient } from "pg";
+import { to as copyTo } from "pg-copy-streams";
 
 import {
   type AccessScope,
@@ -19,6 +22,7 @@ import {
   type OperatorTable,
   type ScopedTable,
 } from "./accessScope";
+import { buildCopyCommand } from "./copyCommand";
 import { createOrm, type Database } from "./database";
 import type { Statement } from "./statements";
 
@@ -88,6 +92,22 @@ export class ScopedDatabase {
       scopeUserId: officer?.userId ?? null,
       scopeZoneIds: officer?.zoneIds ?? null,
     });
+  }
+
+  /** Streams a query from `select` as CSV, on a connection that is held until `readCsv` settles. */
+  async streamCsv(query: SQL, readCsv: (csv: Readable) => Promise<void>): Promise<void> {
+    const pool = this.database.$client;
+    if (!(pool instanceof Pool)) throw new Error("streamCsv cannot run inside a transaction");
+
+    const client = await pool.connect();
+    try {
+      await readCsv(client.query(copyTo(buildCopyCommand(query))));
+    } catch (error) {
+      // Destroying the connection stops an unfinished COPY, and keeps it out of the pool.
+      client.release(true);
+      throw error;
+    }
+    client.release();
   }
 
   /** Runs `callback` in a transaction. Inside a transaction, it joins that transaction. */

@@ -283,6 +283,7 @@ CREATE TABLE "disputes" (
 	"submitted_at" timestamp (3) with time zone DEFAULT date_trunc('milliseconds', now()) NOT NULL,
 	CONSTRAINT "disputes_charge_key" UNIQUE("charge_id"),
 	CONSTRAINT "disputes_operator_key" UNIQUE("id","operator_id"),
+	CONSTRAINT "disputes_decision_key" UNIQUE("operator_id","decision_id"),
 	CONSTRAINT "disputes_decision_check" CHECK (("disputes"."status" = 'open') = ("disputes"."decided_at" is null))
 );
 --> statement-breakpoint
@@ -299,6 +300,7 @@ CREATE TABLE "reviews" (
 	"detail" text,
 	"status" "review_status" DEFAULT 'open' NOT NULL,
 	"opened_at" timestamp (3) with time zone DEFAULT date_trunc('milliseconds', now()) NOT NULL,
+	CONSTRAINT "reviews_decision_key" UNIQUE("operator_id","decision_id"),
 	CONSTRAINT "reviews_decision_check" CHECK (("reviews"."status" = 'open') = ("reviews"."decided_at" is null))
 );
 --> statement-breakpoint
@@ -464,8 +466,10 @@ CREATE INDEX "charges_reference_index" ON "charges" USING btree ("reference");--
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "dispute_statements_dispute_index" ON "dispute_statements" USING btree ("dispute_id","submitted_at");--> statement-breakpoint
 CREATE INDEX "disputes_status_index" ON "disputes" USING btree ("operator_id","status","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "disputes_decided_index" ON "disputes" USING btree ("operator_id","decided_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_charge_index" ON "reviews" USING btree ("charge_id");--> statement-breakpoint
 CREATE INDEX "reviews_status_index" ON "reviews" USING btree ("operator_id","status","opened_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_decided_index" ON "reviews" USING btree ("operator_id","decided_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_automatic_reason_key" ON "reviews" USING btree ("charge_id","reason") WHERE "reviews"."reason" <> 'void_request';--> statement-breakpoint
 CREATE INDEX "devices_session_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "diagnostic_reports_received_index" ON "diagnostic_reports" USING btree ("received_at");--> statement-breakpoint

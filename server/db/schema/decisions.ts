@@ -11,6 +11,7 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { REVIEW_REASONS, REVIEW_STATUSES } from "@shared/schemas/chargeReviews";
+import { DISPUTE_STATUSES } from "@shared/schemas/disputes";
 
 import { users } from "./accounts";
 import { charges } from "./charges";
@@ -44,6 +45,8 @@ export const reviews = pgTable(
     createOperatorForeignKey(table, table.decidedBy, users),
     index("reviews_charge_index").on(table.chargeId),
     index("reviews_status_index").on(table.operatorId, table.status, table.openedAt, table.id),
+    index("reviews_decided_index").on(table.operatorId, table.decidedAt, table.id),
+    unique("reviews_decision_key").on(table.operatorId, table.decisionId),
     uniqueIndex("reviews_automatic_reason_key")
       .on(table.chargeId, table.reason)
       .where(sql`${table.reason} <> 'void_request'`),
@@ -51,7 +54,7 @@ export const reviews = pgTable(
   ],
 );
 
-export const disputeStatusEnum = pgEnum("dispute_status", ["open", "upheld", "cancelled"]);
+export const disputeStatusEnum = pgEnum("dispute_status", DISPUTE_STATUSES);
 
 export const disputes = pgTable(
   "disputes",
@@ -67,6 +70,8 @@ export const disputes = pgTable(
     createOperatorForeignKey(table, table.chargeId, charges),
     createOperatorForeignKey(table, table.decidedBy, users),
     index("disputes_status_index").on(table.operatorId, table.status, table.submittedAt, table.id),
+    index("disputes_decided_index").on(table.operatorId, table.decidedAt, table.id),
+    unique("disputes_decision_key").on(table.operatorId, table.decisionId),
     check(
       "disputes_decision_check",
       sql`(${table.status} = 'open') = (${table.decidedAt} is null)`,

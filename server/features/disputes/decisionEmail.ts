@@ -9,7 +9,7 @@ import type { Dependencies } from "../../dependencies";
 import { getCharge } from "../charges/queries";
 import { getOperator } from "../operators/queries";
 
-type DecisionEmailContext = Pick<Dependencies, "config" | "logger" | "mailer"> & {
+export type DecisionEmailContext = Pick<Dependencies, "config" | "logger" | "mailer"> & {
   db: ScopedDatabase;
 };
 

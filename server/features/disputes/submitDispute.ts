@@ -4,9 +4,9 @@ import { and, eq } from "drizzle-orm";
 
 import type { ChargeStatus } from "@shared/schemas/charges";
 
-import { getMissingRowError } from "../../db/requireRow";
 import { charges, disputes, disputeStatements } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { lockCharge } from "../decisions/lockCharge";
 
 interface DisputeSubmission {
   chargeId: string;
@@ -65,12 +65,8 @@ async function insertStatementOnce(
 export function submitDispute(db: ScopedDatabase, submission: DisputeSubmission): Promise<boolean> {
   const { chargeId } = submission;
   return db.runTransaction(async (transaction) => {
-    // The row lock serialises this with other submissions and with decisions.
-    const [charge] = await transaction
-      .select({ status: charges.status }, charges, eq(charges.id, chargeId))
-      .for("no key update");
-    if (!charge) throw await getMissingRowError(transaction, charges, chargeId);
-    if (!isDisputable(charge.status)) return false;
+    const status = await lockCharge(transaction, chargeId);
+    if (!isDisputable(status)) return false;
 
     const disputeId = await ensureDispute(transaction, submission);
     await insertStatementOnce(transaction, disputeId, submission);

@@ -1,0 +1,56 @@
+import { PassThrough, type Readable } from "node:stream";
+import { pipeline } from "node:stream/promises";
+import { constants, createGzip } from "node:zlib";
+
+import type { SQL } from "drizzle-orm";
+import type { Response } from "express";
+import pLimit from "p-limit";
+import { z } from "zod";
+
+import { SECOND_MS } from "@shared/rules/time";
+
+import type { ScopedDatabase } from "../../db/ScopedDatabase";
+
+/** An export holds one of the pool's 10 connections for as long as its client takes to read it. */
+export const MAX_CONCURRENT_EXPORT_COUNT = 3;
+const IDLE_TIMEOUT_MS = 30 * SECOND_MS;
+
+/** Without it, Excel does not read the file as UTF-8. */
+const BYTE_ORDER_MARK = "\uFEFF";
+
+const limitExports = pLimit(MAX_CONCURRENT_EXPORT_COUNT);
+
+const disconnectionErrorSchema = z.object({
+  code: z.enum(["ERR_STREAM_PREMATURE_CLOSE", "ERR_STREAM_UNABLE_TO_PIPE"]),
+});
+
+/** After an error, `pipeline` destroys the socket, so a partial file cannot pass as complete. */
+function writeCsv(csv: Readable, response: Response, fileName: string): Promise<void> {
+  response.attachment(fileName).setTimeout(IDLE_TIMEOUT_MS);
+
+  // The compression middleware skips an encoded response. Its own level is slower than the query.
+  const acceptsGzip = response.req.acceptsEncodings("gzip") !== false;
+  if (acceptsGzip) response.set("Content-Encoding", "gzip");
+  const encoder = acceptsGzip ? createGzip({ level: constants.Z_BEST_SPEED }) : new PassThrough();
+
+  encoder.write(BYTE_ORDER_MARK);
+  return pipeline(csv, encoder, response);
+}
+
+/** Streams the rows of `query` to `response`, at the speed at which the client reads them. */
+export async function sendCsv(
+  db: ScopedDatabase,
+  query: SQL,
+  response: Response,
+  fileName: string,
+): Promise<void> {
+  try {
+    await limitExports(async () => {
+      // The client can disconnect while the export waits in the queue.
+      if (response.destroyed) return;
+      await db.streamCsv(query, (csv) => writeCsv(csv, response, fileName));
+    });
+  } catch (error) {
+    if (!disconnectionErrorSchema.safeParse(error).success) throw error;
+  }
+}

@@ -1,0 +1,78 @@
+import { count, desc, sql, sum } from "drizzle-orm";
+import { groupBy, mapValues, orderBy, pick, range, sumBy, uniqBy } from "es-toolkit";
+
+import { addCalendarDays, countCalendarDays } from "@shared/rules/time";
+import type { ReportFilter, ReportSummary } from "@shared/schemas/reports";
+
+import { getLocalIssueTime, matchesReportFilter } from "./conditions";
+import { charges } from "../../db/schema";
+import type { ScopedDatabase } from "../../db/ScopedDatabase";
+
+const GROUP_KEYS = ["status", "currency", "violationCode", "violationDescription"] as const;
+
+interface ChargeGroup extends Pick<typeof charges.$inferSelect, (typeof GROUP_KEYS)[number]> {
+  day: string;
+  chargeCount: number;
+  amountMinor: number;
+}
+
+/** One query, so that all totals describe the same charges. The newest day comes first. */
+function listChargeGroups(
+  db: ScopedDatabase,
+  filter: ReportFilter,
+  timeZone: string,
+): Promise<ChargeGroup[]> {
+  const groupColumns = pick(charges, GROUP_KEYS);
+  const day = sql<string>`${getLocalIssueTime(timeZone)}::date`.as("day");
+  const totals = { chargeCount: count(), amountMinor: sum(charges.amountMinor).mapWith(Number) };
+  return db
+    .select({ ...groupColumns, ...totals, day }, charges, matchesReportFilter(filter, timeZone))
+    .groupBy(day, ...Object.values(groupColumns))
+    .orderBy(desc(day));
+}
+
+function countCharges(groups: ChargeGroup[] = []): number {
+  return sumBy(groups, (group) => group.chargeCount);
+}
+
+function sumAmounts(groups: ChargeGroup[]): ReportSummary["amounts"] {
+  const payableGroups = groups.filter(({ status }) => status !== "cancelled");
+  const groupsByCurrency = groupBy(payableGroups, (group) => group.currency);
+  return Object.entries(groupsByCurrency).map(([currency, currencyGroups]) => ({
+    currency,
+    amountMinor: sumBy(currencyGroups, (group) => group.amountMinor),
+  }));
+}
+
+function countByDay(groups: ChargeGroup[], { from, to }: ReportFilter): ReportSummary["days"] {
+  const groupsByDay = groupBy(groups, (group) => group.day);
+  return range(countCalendarDays(from, to))
+    .map((dayIndex) => addCalendarDays(from, dayIndex))
+    .map((day) => ({ day, chargeCount: countCharges(groupsByDay[day]) }));
+}
+
+/** A code whose description was edited appears once, with the description of its first group. */
+function countByViolation(groups: ChargeGroup[]): ReportSummary["violations"] {
+  const groupsByCode = groupBy(groups, (group) => group.violationCode);
+  const violations = uniqBy(groups, (group) => group.violationCode).map((group) => ({
+    ...pick(group, ["violationCode", "violationDescription"]),
+    chargeCount: countCharges(groupsByCode[group.violationCode]),
+  }));
+  return orderBy(violations, ["chargeCount", "violationCode"], ["desc", "asc"]);
+}
+
+export async function getReportSummary(
+  db: ScopedDatabase,
+  filter: ReportFilter,
+  timeZone: string,
+): Promise<ReportSummary> {
+  const groups = await listChargeGroups(db, filter, timeZone);
+  const groupsByStatus = groupBy(groups, (group) => group.status);
+  return {
+    chargeCount: countCharges(groups),
+    countsByStatus: mapValues(groupsByStatus, countCharges),
+    amounts: sumAmounts(groups),
+    days: countByDay(groups, filter),
+    violations: countByViolation(groups),
+  };
+}
