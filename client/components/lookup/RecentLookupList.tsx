@@ -30,7 +30,7 @@ export function RecentLookupList({ lookups, onSelect, onClear }: RecentLookupLis
       <EmptyState
         icon="search"
         title="Check any vehicle"
-        message="Type or scan a plate to see its permits, payments and charges, with or without signal."
+        message="Type or scan a plate to see its permits, payments and charges. It works offline too."
       />
     );
   }

@@ -77,20 +77,36 @@ function describePayment(payment: PaymentSession, context: RowContext): RecordRo
     const subtitle = joinDetails(paidUntil, zoneName);
     return { ...row, tone: "danger", title: "Payment expired", subtitle };
   }
+  if (zoneId !== null && zoneId !== payment.zoneId) {
+    const title = `Paid in ${formatZoneNames([payment.zoneId], zones)}`;
+    return { ...row, tone: "warning", title, subtitle: "Not valid in this zone" };
+  }
   const timeLeft = `${formatDuration(Date.parse(payment.paidUntil) - nowMs)} left`;
   return { ...row, tone: "success", title: paidUntil, subtitle: joinDetails(timeLeft, zoneName) };
 }
 
-/** One row for each permit and whitelist entry, and for the latest payment in each checked zone. */
+/** The latest payment in each checked zone, and any current one in a zone paid for by mistake. */
+function listRelevantPayments(
+  payments: PaymentSession[],
+  { zoneId, zones, nowMs }: RowContext,
+): PaymentSession[] {
+  return zones
+    .flatMap((zone) => findLatestPayment(payments, zone.id, nowMs) ?? [])
+    .filter(
+      (payment) => zoneId === null || payment.zoneId === zoneId || isPaymentValid(payment, nowMs),
+    );
+}
+
+/** One row for each permit, whitelist entry and relevant payment. Those that authorise come first. */
 export function buildRecordRows(check: VehicleCheck, context: RowContext): RecordRow[] {
-  const { records, zoneVerdicts, zoneId, nowMs } = check;
+  const { records, zoneId } = check;
   const permitRows = [
     ...records.permits.map((permit) => describePermit(permit, context)),
     ...records.whitelistEntries.map((entry) => describeWhitelistEntry(entry, context)),
   ];
-  const paymentRows = zoneVerdicts
-    .flatMap(({ zone }) => findLatestPayment(records.paymentSessions, zone.id, nowMs) ?? [])
-    .map((payment) => describePayment(payment, context));
+  const paymentRows = listRelevantPayments(records.paymentSessions, context).map((payment) =>
+    describePayment(payment, context),
+  );
   const rows = orderBy(
     [...permitRows, ...paymentRows],
     [({ tone }) => tone === "success"],

@@ -32,9 +32,9 @@ function checkRecords(records) {
   return buildVehicleCheck({ plate: TEST_PLATE, zoneId: zone.id, region: "GB" }, { live }, context);
 }
 
-function buildPaymentsUntil(paidUntil: string) {
+function buildPaymentsUntil(paidUntil: string, zoneId = zone.id) {
   const startedAt = "2027-01-07T09:00:00Z";
-  return { paymentSessions: [buildPaymentSession({ zoneId: zone.id, startedAt, paidUntil })] };
+  return { paymentSessions: [buildPaymentSession({ zoneId, startedAt, paidUntil })] };
 }
 
 describe("formatVerdictLabel", () => {
@@ -82,6 +82,12 @@ describe("buildRecordRows", () => {
     );
 
     expect(row).toMatchObject({ title: "Payment expired", subtitle: "Paid until 10:45" });
+  });
+
+  it("describes a current payment in another zone", () => {
+    const records = buildPaymentsUntil("2027-01-07T12:30:00Z", otherZone.id);
+
+    expect(buildRecordRows(checkRecords(records), context)[0].title).toBe("Paid in Station Road");
   });
 
   it("does not claim that a permit is absent from incomplete records", () => {

@@ -190,8 +190,17 @@ describe("a reset", () => {
   });
 });
 
-describe("an unreadable shard", () => {
-  it("makes the list incomplete", async () => {
+describe("damaged storage", () => {
+  it("discards shards that have no state", async () => {
+    const { deviceStorage } = await openDownloadedList();
+    deviceStorage.values.delete("user:user:cache:items:state");
+
+    const list = await openList(deviceStorage);
+
+    expect(await list.readShard("a")).toEqual([]);
+  });
+
+  it("makes the list incomplete when a shard is unreadable", async () => {
     const list = await openDownloadedList();
     list.deviceStorage.values.set("user:user:cache:items:shards:items:a#0", "{");
 

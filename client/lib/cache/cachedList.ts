@@ -53,6 +53,8 @@ export async function createCachedList<Item extends { id: string }>(
   );
   const runExclusively = pLimit(1);
   let state = (await storedState.readValue()) ?? EMPTY_STATE;
+  // An interrupted `clearList` leaves shards whose generation numbers would be used again.
+  if (state === EMPTY_STATE) await shards.removeAllShards();
 
   async function saveState(changes: Partial<ListState>): Promise<void> {
     await storedState.writeValue({ ...state, ...changes });

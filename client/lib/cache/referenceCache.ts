@@ -85,8 +85,7 @@ export async function createReferenceCache(core: SessionCore): Promise<Reference
   }
 
   /** Zones must succeed first: a list that is downloaded after them is complete for each of them. */
-  async function refreshLists(): Promise<void> {
-    const deviceStartMs = deviceClock.getEpochMs();
+  async function refreshLists(deviceStartMs: number): Promise<void> {
     // Evaluated after a response, which may have corrected the clock.
     const buildCoverage = (): Coverage => ({
       zoneIds: store.getState().zones.map((zone) => zone.id),
@@ -102,13 +101,13 @@ export async function createReferenceCache(core: SessionCore): Promise<Reference
     await publishChanges();
   }
 
-  function refreshCache(): Promise<void> {
+  function refreshCache(deviceStartMs: number): Promise<void> {
     store.setState({ isRefreshing: true });
-    return refreshLists().finally(() => store.setState({ isRefreshing: false }));
+    return refreshLists(deviceStartMs).finally(() => store.setState({ isRefreshing: false }));
   }
 
   await loadState();
-  core.onSync(() => limitRefreshes(refreshCache));
+  core.onSync(() => limitRefreshes(refreshCache, deviceClock.getEpochMs()));
   // Zones and codes stay, because issuing is impossible without them.
   core.storage.onStorageFull(async () => {
     await Promise.all(authorisationLists.map((list) => list.clearList()));

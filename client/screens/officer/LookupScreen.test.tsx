@@ -1,0 +1,125 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+
+import { HOUR_MS } from "@shared/rules/time";
+import { listPermitsEndpoint } from "@shared/schemas/cachedLists";
+import { getVehicleEndpoint } from "@shared/schemas/vehicles";
+import {
+  buildCharge,
+  buildPaymentSession,
+  buildPermit,
+  buildZone,
+  TEST_PLATE,
+} from "@test/factories/entities";
+import { enterText, pressControl, renderApp } from "@test/support/renderApp";
+import { createFakeApiDevice } from "@test/support/testDevice";
+
+async function lookUpPlate(plate = TEST_PLATE): Promise<void> {
+  await pressControl("Look up a plate");
+  await enterText("Plate", plate);
+}
+
+describe("Lookup", () => {
+  it("replaces the cached verdict with the live one", async () => {
+    const { api, services } = createFakeApiDevice();
+    await renderApp(services);
+    api.data.permits.push(buildPermit({ zoneIds: [api.data.zone.id] }));
+
+    await lookUpPlate();
+
+    expect(await screen.findByText("Vehicle has valid authorisation")).toBeOnTheScreen();
+    expect(screen.getByText(/^Checked live/)).toBeOnTheScreen();
+  });
+
+  it("labels an offline result as cached", async () => {
+    const { api, services } = createFakeApiDevice();
+    api.data.permits.push(buildPermit({ plate: "GÖAB12", zoneIds: [api.data.zone.id] }));
+    await renderApp(services);
+    act(() => services.connectivity.setOnline(false));
+
+    await lookUpPlate("go\u0308-ab 12");
+
+    expect(await screen.findByText("Cached")).toBeOnTheScreen();
+    expect(screen.getByText("Vehicle has valid authorisation")).toBeOnTheScreen();
+  });
+
+  it("warns when the cache is older than 60 minutes", async () => {
+    const { services } = createFakeApiDevice();
+    await renderApp(services);
+    act(() => services.connectivity.setOnline(false));
+    await act(async () => services.deviceClock.advanceTime(1.5 * HOUR_MS));
+
+    await lookUpPlate();
+
+    expect(await screen.findByText("Not verified")).toBeOnTheScreen();
+  });
+
+  it("could not check without a live result or a complete download", async () => {
+    const { api, services } = createFakeApiDevice();
+    api.setFault(listPermitsEndpoint, { type: "unreachable" });
+    api.setFault(getVehicleEndpoint, { type: "unreachable" });
+    await renderApp(services);
+
+    await lookUpPlate();
+
+    expect(await screen.findByText("Could not check")).toBeOnTheScreen();
+  });
+
+  it("shows the verdict in each assigned zone", async () => {
+    const { api, services } = createFakeApiDevice();
+    const otherZone = buildZone({ name: "Station Road" });
+    api.data.zones.push(otherZone);
+    api.data.permits.push(buildPermit({ zoneIds: [otherZone.id] }));
+    await renderApp(services);
+
+    await lookUpPlate();
+
+    expect(await screen.findByLabelText("Station Road: Valid permit")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Market Square: Not authorised")).toBeOnTheScreen();
+  });
+
+  it("shows a payment for a similar plate", async () => {
+    const { api, services } = createFakeApiDevice();
+    api.data.paymentSessions.push(
+      buildPaymentSession({ plate: "A012XYZ", zoneId: api.data.zone.id }),
+    );
+    await renderApp(services);
+
+    await lookUpPlate("AO12XYZ");
+
+    expect(await screen.findByText("A012XYZ")).toBeOnTheScreen();
+  });
+
+  it("expands the count of earlier charges into a list", async () => {
+    const { api, services } = createFakeApiDevice();
+    api.data.charges.push(buildCharge());
+    await renderApp(services);
+    await lookUpPlate();
+
+    await pressControl(/1 earlier charge/);
+
+    expect(screen.getByText("05 · Paid time expired")).toBeOnTheScreen();
+  });
+
+  it("lists a recent lookup after a restart", async () => {
+    const { services } = createFakeApiDevice();
+    await renderApp(services);
+    await lookUpPlate();
+    await waitFor(() => expect([...services.storage.values.values()].join()).toContain(TEST_PLATE));
+
+    await renderApp(services);
+    await pressControl("Look up a plate");
+
+    expect(await screen.findByRole("button", { name: `Look up ${TEST_PLATE}` })).toBeOnTheScreen();
+  });
+
+  it("opens the issue flow with the plate", async () => {
+    const { services } = createFakeApiDevice();
+    await renderApp(services, { isOnDuty: true });
+    await lookUpPlate();
+
+    await pressControl("Issue charge");
+
+    expect(await screen.findByRole("heading", { name: "Issue charge" })).toBeOnTheScreen();
+    expect(screen.getByLabelText("Plate")).toHaveDisplayValue(TEST_PLATE);
+  });
+});
