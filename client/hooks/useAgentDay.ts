@@ -2,8 +2,14 @@ import { useQuery } from "@tanstack/react-query";
 
 import { useProfile, useSession } from "@/context/SessionContext";
 import { buildEntries } from "@/lib/timeline/buildEntries";
-import { buildRouteSegments, type RouteSegment } from "@/lib/timeline/routeLayers";
+import {
+  buildRouteSegments,
+  getRouteBounds,
+  getRoutePaths,
+  type RouteSegment,
+} from "@/lib/timeline/routeLayers";
 import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
+import type { Bounds } from "@shared/rules/geometry";
 import { SECOND_MS } from "@shared/rules/time";
 import { getTimelineEndpoint, type Timeline } from "@shared/schemas/timeline";
 
@@ -13,9 +19,14 @@ import { useToday } from "./useToday";
 
 export const TIMELINE_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
-export interface AgentDay extends Timeline {
+interface SegmentedTimeline extends Timeline {
   segments: RouteSegment[];
+}
+
+export interface AgentDay extends SegmentedTimeline {
   entries: TimelineEntry[];
+  /** Null for a day without any position. */
+  bounds: Bounds | null;
 }
 
 interface AgentDayResult {
@@ -27,8 +38,17 @@ interface AgentDayResult {
   refreshDay: () => Promise<unknown>;
 }
 
-function addSegments(timeline: Timeline): Omit<AgentDay, "entries"> {
+function addSegments(timeline: Timeline): SegmentedTimeline {
   return { ...timeline, segments: buildRouteSegments(timeline) };
+}
+
+function addEntries(timeline: SegmentedTimeline, timeZone: string, nowMs: number): AgentDay {
+  const entries = buildEntries(timeline, timeZone, nowMs);
+  return {
+    ...timeline,
+    entries,
+    bounds: getRouteBounds(getRoutePaths(timeline.segments), entries),
+  };
 }
 
 /** Returns an agent's timeline for `day`. Today's is kept current while the screen is visible. */
@@ -47,7 +67,7 @@ export function useAgentDay(agentId: string, day: string): AgentDayResult {
   usePolling(refetch, isToday ? TIMELINE_POLL_INTERVAL_MS : null);
 
   return {
-    agentDay: data && { ...data, entries: buildEntries(data, timeZone, nowMs) },
+    agentDay: data && addEntries(data, timeZone, nowMs),
     error,
     syncedAtMs: clock.correctDeviceTime(dataUpdatedAt),
     refreshDay: refetch,

@@ -24,12 +24,6 @@ export function getTimestampAt(time: string, day = TEST_DAY): string {
   return toTimestamp(`${day}T${time}Z`);
 }
 
-/** A time zone in which it is now between 12:00 and 13:00, so that "today" cannot change. */
-export function getMiddayTimeZone(): string {
-  const offsetHours = new Date().getUTCHours() - 12;
-  return `Etc/GMT${offsetHours < 0 ? "" : "+"}${offsetHours}`;
-}
-
 /** The test zone ends 222 m north of its centre. */
 export function getPositionNorth(metres: number): Coordinates {
   return { lat: ZONE_CENTRE.lat + metres / METRES_PER_DEGREE, lng: ZONE_CENTRE.lng };

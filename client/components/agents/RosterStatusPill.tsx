@@ -30,7 +30,7 @@ export function RosterStatusPill({
   const staleCount = onDutyAgents.filter((agent) => isStale(agent.at, nowMs)).length;
   const label = joinDetails(
     `${onDutyAgents.length} on duty`,
-    staleCount > 0 && `${staleCount} not seen recently`,
+    staleCount > 0 && `${staleCount} out of touch`,
   );
   return <MapStatusPill icon="radio" label={label} />;
 }

@@ -18,6 +18,8 @@ import { SpringPressable } from "../ui/SpringPressable";
 import { Text } from "../ui/Text";
 
 const CHART_HEIGHT = 32;
+/** With more bars than this, a label has room for "09" but not for "09:00". */
+const MAX_FULLY_LABELLED_BAR_COUNT = 6;
 
 interface ActivityCardProps {
   timeline: Timeline;
@@ -36,11 +38,12 @@ export function ActivityCard({
   const [isSummaryOpen, setIsSummaryOpen] = useState(false);
   const { hours, chargeAmountMinor, pinCount, medianResponseMs } = timeline.summary;
 
+  const labelPattern = hours.length > MAX_FULLY_LABELLED_BAR_COUNT ? "HH" : "HH:mm";
   const bars = hours.map(({ actionCount, ...hour }) => ({
     hour,
     key: hour.start,
     value: actionCount,
-    label: formatInstant(hour.start, timeZone, "HH"),
+    label: formatInstant(hour.start, timeZone, labelPattern),
     accessibilityLabel: `Hour from ${formatTime(hour.start, timeZone)}, ${formatCount(actionCount, "action")}`,
   }));
   const totals = joinDetails(

@@ -1,8 +1,8 @@
+import { sumBy } from "es-toolkit";
 import type { ReactNode } from "react";
 
 import { useProfile } from "@/context/SessionContext";
 import { OUTSIDE_ZONES_LABEL } from "@/lib/agents/agentStatus";
-import { sumBy } from "es-toolkit";
 import { formatMoney } from "@shared/format/money";
 import { formatDistance, joinDetails } from "@shared/format/text";
 import { formatDuration } from "@shared/format/time";

@@ -6,7 +6,7 @@ import { useProfile } from "@/context/SessionContext";
 import type { AgentDay } from "@/hooks/useAgentDay";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useReferenceData } from "@/hooks/useReferenceData";
-import { buildEntryMarkers, buildRouteLines } from "@/lib/timeline/routeLayers";
+import { buildEntryMarkers, buildRouteLines, getRoutePaths } from "@/lib/timeline/routeLayers";
 import { getRouteMoment, type RouteMoment } from "@/lib/timeline/routeMoment";
 import { filterEntries, type TimelineFilter } from "@/lib/timeline/timelineEntry";
 import type { MapHandle, MapMarker } from "@/services/map";
@@ -71,7 +71,10 @@ export function RouteReplay({
     ({ type }) => type !== "last_seen",
   );
   const entryMarkers = buildEntryMarkers(entries, { agentName, timeZone, filter });
+  const dayLines = buildRouteLines(getRoutePaths(agentDay.segments), "foregroundMuted");
+
   const at = clampTime(selectedAt ?? range.end, range);
+  const travelledPaths = getRoutePaths(agentDay.segments, { start: range.start, end: at });
   const moment = getRouteMoment(agentDay, zones, at);
 
   return (
@@ -79,7 +82,7 @@ export function RouteReplay({
       ref={mapRef}
       initialBounds={bounds}
       zones={zones}
-      lines={buildRouteLines(agentDay.segments, { start: range.start, end: at })}
+      lines={[...dayLines, ...buildRouteLines(travelledPaths, "primary")]}
       markers={addAgentMarker(entryMarkers, agentName, moment)}
       onMarkerPress={(markerId) =>
         setSelectedAt(entries.find(({ id }) => id === markerId)?.at ?? at)

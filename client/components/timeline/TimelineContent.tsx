@@ -5,7 +5,6 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { SPACE } from "@/constants/theme";
 import type { AgentDay } from "@/hooks/useAgentDay";
 import { useTimelineSelection } from "@/hooks/useTimelineSelection";
-import { getRouteBounds } from "@/lib/timeline/routeLayers";
 import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
 import type { TimeRange } from "@shared/rules/time";
 
@@ -42,7 +41,6 @@ export function TimelineContent({
   const listRef = useRef<FlashListRef<TimelineEntry>>(null);
   const selection = useTimelineSelection(agentDay.entries);
   const { visibleEntries, selectedEntry, selectedHour } = selection;
-  const dayBounds = getRouteBounds(agentDay.route, agentDay.entries);
 
   function scrollToFirstEntry(isMatch: (entry: TimelineEntry) => boolean): void {
     const item = visibleEntries.find(isMatch) ?? visibleEntries.at(-1);
@@ -60,6 +58,11 @@ export function TimelineContent({
     scrollToFirstEntry((entry) => entry.at >= hour.start);
   }
 
+  function showWholeDay(): void {
+    selection.clearSelection();
+    listRef.current?.scrollToTop({ animated: true });
+  }
+
   function handleRowPress(entryId: string): void {
     playSelectionHaptic();
     if (entryId === selectedEntry?.id) selection.clearSelection();
@@ -68,14 +71,15 @@ export function TimelineContent({
 
   return (
     <>
-      {dayBounds && (
+      {agentDay.bounds && (
         <TimelineMap
           agentName={agentName}
           agentDay={agentDay}
-          dayBounds={dayBounds}
+          dayBounds={agentDay.bounds}
           selection={selection}
           height={Math.round(height * MAP_HEIGHT_RATIO)}
           onMarkerPress={handleMarkerPress}
+          onShowWholeDay={showWholeDay}
           onExpand={() => onOpenRoute(selectedEntry?.at ?? selectedHour?.start)}
         />
       )}

@@ -6,21 +6,19 @@ import { useServices } from "@/context/RuntimeContext";
 import { useProfile } from "@/context/SessionContext";
 import type { AgentDay } from "@/hooks/useAgentDay";
 import type { TimelineSelection } from "@/hooks/useTimelineSelection";
-import { buildEntryMarkers, buildRouteLines, getRouteBounds } from "@/lib/timeline/routeLayers";
+import {
+  buildEntryMarkers,
+  buildRouteLines,
+  getRouteBounds,
+  getRoutePaths,
+} from "@/lib/timeline/routeLayers";
 import type { MapHandle } from "@/services/map";
+import { joinDetails } from "@shared/format/text";
 import { formatTime } from "@shared/format/time";
-import { type Bounds, getBounds } from "@shared/rules/geometry";
+import type { Bounds } from "@shared/rules/geometry";
 
 import { Chip } from "../ui/Chip";
 import { IconButton } from "../ui/IconButton";
-import { joinDetails } from "@shared/format/text";
-
-/** Null without a selection, and for one that has no position. */
-function getSelectionBounds(agentDay: AgentDay, selection: TimelineSelection): Bounds | null {
-  const { selectedEntry, selectedHour } = selection;
-  if (selectedHour) return getRouteBounds(agentDay.route, agentDay.entries, selectedHour);
-  return selectedEntry?.position ? getBounds([], [selectedEntry.position]) : null;
-}
 
 /** `10:40` or `10:00–11:00` */
 function formatSelectionTime(
@@ -39,6 +37,7 @@ interface TimelineMapProps {
   selection: TimelineSelection;
   height: number;
   onMarkerPress: (entryId: string) => void;
+  onShowWholeDay: () => void;
   onExpand: () => void;
 }
 
@@ -50,13 +49,20 @@ export function TimelineMap({
   selection,
   height,
   onMarkerPress,
+  onShowWholeDay,
   onExpand,
 }: TimelineMapProps): ReactNode {
   const { MapView } = useServices();
   const { timeZone } = useProfile().operator;
   const mapRef = useRef<MapHandle>(null);
   const { filter, visibleEntries, selectedEntry, selectedHour } = selection;
-  const selectionBounds = getSelectionBounds(agentDay, selection);
+  const paths = getRoutePaths(agentDay.segments, selectedHour);
+  const entries = visibleEntries.filter(
+    ({ at }) => !selectedHour || (at >= selectedHour.start && at < selectedHour.end),
+  );
+  const selectionBounds = selectedEntry
+    ? getRouteBounds([], [selectedEntry])
+    : getRouteBounds(paths, entries);
   const selectionTime = formatSelectionTime(selection, timeZone);
   const markerOptions = { agentName, timeZone, filter, selectedEntryId: selectedEntry?.id };
 
@@ -72,8 +78,8 @@ export function TimelineMap({
         ref={mapRef}
         initialBounds={dayBounds}
         isInteractive={false}
-        lines={buildRouteLines(agentDay.segments, selectedHour)}
-        markers={buildEntryMarkers(visibleEntries, markerOptions)}
+        lines={buildRouteLines(paths, "primary")}
+        markers={buildEntryMarkers(entries, markerOptions)}
         onMarkerPress={onMarkerPress}
       />
       {selectionTime !== null && (
@@ -82,7 +88,7 @@ export function TimelineMap({
             icon="x"
             label={joinDetails(selectionTime, !selectionBounds && "No location")}
             accessibilityLabel="Show the whole day"
-            onPress={selection.clearSelection}
+            onPress={onShowWholeDay}
           />
         </View>
       )}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACE } from "@/constants/theme";
@@ -24,6 +24,8 @@ interface BarChartProps<Bar extends ChartBar> {
   height: number;
   /** The other bars are dimmed. */
   selectedKey?: string;
+  /** Shows the last bars first, when they do not all fit. */
+  startsAtEnd?: boolean;
   onBarPress?: (bar: Bar) => void;
 }
 
@@ -32,9 +34,11 @@ export function BarChart<Bar extends ChartBar>({
   bars,
   height,
   selectedKey,
+  startsAtEnd = false,
   onBarPress,
 }: BarChartProps<Bar>): ReactNode {
   const palette = usePalette();
+  const scrollRef = useRef<ScrollView>(null);
   const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
 
   function renderBar({ key, value, label }: Bar): ReactNode {
@@ -63,7 +67,13 @@ export function BarChart<Bar extends ChartBar>({
   }
 
   return (
-    <ScrollView horizontal style={styles.scroller} contentContainerStyle={styles.columns}>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      onContentSizeChange={() => startsAtEnd && scrollRef.current?.scrollToEnd({ animated: false })}
+      style={styles.scroller}
+      contentContainerStyle={styles.columns}
+    >
       {bars.map((bar) =>
         onBarPress ? (
           <SpringPressable

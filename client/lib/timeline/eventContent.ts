@@ -3,23 +3,17 @@ import { compact } from "es-toolkit";
 import type { BadgeProps } from "@/components/ui/Badge";
 import { CHARGE_STATUS_LABELS } from "@shared/format/charge";
 import { formatMoney } from "@shared/format/money";
+import { QUEUE_OUTCOME_LABELS } from "@shared/format/queue";
 import { joinDetails } from "@shared/format/text";
 import { formatDay, formatDuration, formatTime } from "@shared/format/time";
 import { getElapsedMs } from "@shared/rules/agentRoute";
 import { getLocalDay, MINUTE_MS } from "@shared/rules/time";
-import type { QueueOutcome } from "@shared/schemas/queue";
 import type { TimelineEvent } from "@shared/schemas/timeline";
 
 import type { EntryContent } from "./timelineEntry";
 
 /** A shorter delay is an ordinary retry or an undo period, and is not worth mentioning. */
 const MIN_LATE_SYNC_MS = 2 * MINUTE_MS;
-
-const OUTCOME_TITLES: Record<QueueOutcome, string> = {
-  charged: "Vehicle charged",
-  gone: "Vehicle gone",
-  authorised: "Vehicle authorised",
-};
 
 const SIMPLE_EVENT_CONTENT = {
   shift_start: { icon: "play", tone: "success", title: "Shift started" },
@@ -63,7 +57,7 @@ function describeResolution(resolution: EventOfType<"resolve">): EntryContent {
   return {
     icon: "flag",
     tone: "success",
-    title: OUTCOME_TITLES[resolution.outcome],
+    title: QUEUE_OUTCOME_LABELS[resolution.outcome],
     subtitle: resolution.zoneName ?? "",
     note: `Flagged ${responseTime} earlier: ${resolution.reason}`,
     plate: resolution.plate,

@@ -24,7 +24,7 @@ export function buildRouteSegments({ route, dutyPeriods }: Timeline): RouteSegme
   return splitRoute(route, dutyPeriods).map((fixes) => ({ fixes, path: removeJitter(fixes) }));
 }
 
-function buildLines(paths: Coordinates[][], tone: Tone): MapLine[] {
+export function buildRouteLines(paths: Coordinates[][], tone: Tone): MapLine[] {
   return paths
     .map((points, index) => ({ id: `${tone}-${index}`, points, tone }))
     .filter((line) => line.points.length > 1);
@@ -38,15 +38,12 @@ function clipPath({ fixes, path }: RouteSegment, range: TimeRange): Coordinates[
   ]);
 }
 
-/** With `highlightedRange`, the rest of the route is grey. */
-export function buildRouteLines(
+/** Returns one path for each segment: all of it, or only its part in `range`. */
+export function getRoutePaths(
   segments: RouteSegment[],
-  highlightedRange: TimeRange | null,
-): MapLine[] {
-  const paths = segments.map((segment) => segment.path);
-  if (!highlightedRange) return buildLines(paths, "primary");
-  const highlightedPaths = segments.map((segment) => clipPath(segment, highlightedRange));
-  return [...buildLines(paths, "foregroundMuted"), ...buildLines(highlightedPaths, "primary")];
+  range: TimeRange | null = null,
+): Coordinates[][] {
+  return segments.map((segment) => (range ? clipPath(segment, range) : segment.path));
 }
 
 interface MarkerOptions {
@@ -88,14 +85,7 @@ export function buildEntryMarkers(entries: TimelineEntry[], options: MarkerOptio
   });
 }
 
-/** Returns the box around the fixes and the entries in `range`, or null when it has none. */
-export function getRouteBounds(
-  route: AgentLocation[],
-  entries: TimelineEntry[],
-  range: TimeRange | null = null,
-): Bounds | null {
-  const isInRange = ({ at }: { at: string }): boolean =>
-    !range || (at >= range.start && at < range.end);
-  const entryPositions = entries.filter(isInRange).flatMap((entry) => entry.position ?? []);
-  return getBounds([], [...route.filter(isInRange), ...entryPositions]);
+/** Returns the box around `paths` and `entries`, or null when they have no position. */
+export function getRouteBounds(paths: Coordinates[][], entries: TimelineEntry[]): Bounds | null {
+  return getBounds([], [...paths.flat(), ...entries.flatMap((entry) => entry.position ?? [])]);
 }

@@ -3,17 +3,18 @@ import type { ReactNode } from "react";
 import { ChargesByZone } from "@/components/shift/ChargesByZone";
 import { ShiftSyncCard } from "@/components/shift/ShiftSyncCard";
 import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { HeroCard, HeroFigure } from "@/components/ui/HeroCard";
 import { Column, Row } from "@/components/ui/Layout";
+import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
-import { StatCard } from "@/components/ui/StatCard";
 import { Text } from "@/components/ui/Text";
 import { useProfile } from "@/context/SessionContext";
 import { useShiftTotals } from "@/hooks/useShiftTotals";
 import type { ScreenProps } from "@/navigation/routes";
 import { formatMoney } from "@shared/format/money";
-import { joinDetails } from "@shared/format/text";
+import { formatCount, joinDetails } from "@shared/format/text";
 import { formatDate, formatDuration, formatTime } from "@shared/format/time";
 import { getElapsedMs } from "@shared/rules/agentRoute";
 
@@ -51,10 +52,14 @@ export default function ShiftSummaryScreen({
           <HeroFigure label="Value" value={formatMoney(chargeAmountMinor, currency)} />
         </Row>
       </HeroCard>
-      <Row align="stretch">
-        <StatCard icon="flag" tone="success" label="Resolved" value={resolutionCount} />
-        <StatCard icon="map-pin" tone="primary" label="Sweep pins" value={pinCount} />
-      </Row>
+      <Card>
+        <ListRow
+          icon="flag"
+          tone="success"
+          title={`${formatCount(resolutionCount, "flag")} resolved`}
+        />
+        <ListRow icon="map-pin" title={`${formatCount(pinCount, "sweep pin")} dropped`} />
+      </Card>
       <ShiftSyncCard />
       <ChargesByZone charges={charges} />
     </Screen>

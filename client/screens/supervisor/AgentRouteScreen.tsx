@@ -7,23 +7,21 @@ import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useAgentDay } from "@/hooks/useAgentDay";
-import { getRouteBounds } from "@/lib/timeline/routeLayers";
 import { getEntryRange } from "@/lib/timeline/timelineEntry";
 import type { ScreenProps } from "@/navigation/routes";
 
 export default function AgentRouteScreen({ route }: ScreenProps<"AgentRoute">): ReactNode {
   const { agentId, agentName, day, at } = route.params;
   const { agentDay, error, refreshDay } = useAgentDay(agentId, day);
-  const bounds = agentDay && getRouteBounds(agentDay.route, agentDay.entries);
   const range = agentDay && getEntryRange(agentDay.entries);
 
-  if (agentDay && bounds && range) {
+  if (agentDay?.bounds && range) {
     return (
       <RouteReplay
         agentName={agentName}
         day={day}
         agentDay={agentDay}
-        bounds={bounds}
+        bounds={agentDay.bounds}
         range={range}
         initialAt={at}
       />

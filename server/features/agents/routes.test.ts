@@ -3,8 +3,9 @@ import { eq } from "drizzle-orm";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@shared/rules/time";
 import { listAgentsEndpoint, listLiveAgentsEndpoint } from "@shared/schemas/agents";
 import { createLocationsEndpoint } from "@shared/schemas/locations";
-import { buildFix, buildFixes, getMiddayTimeZone, insertShift } from "@test/factories/activity";
+import { buildFix, buildFixes, insertShift } from "@test/factories/activity";
 import { getTimestampFromNow } from "@test/factories/entities";
+import { getNoonTimeZone } from "@test/factories/queue";
 import { createTestOperator, OTHER_ZONE_CENTRE } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
@@ -21,7 +22,7 @@ async function listLiveAgents(supervisor) {
 }
 
 async function createOperatorOnDuty(shiftAgeMs = 2 * HOUR_MS) {
-  const operator = await createTestOperator(server, { timeZone: getMiddayTimeZone() });
+  const operator = await createTestOperator(server, { timeZone: getNoonTimeZone() });
   await insertShift(operator.db, operator.officer.id, getTimestampFromNow(-shiftAgeMs));
   return operator;
 }

@@ -1,7 +1,7 @@
+import { getCoordinates } from "@shared/rules/geometry";
 import { type TimeRange, toTimestamp } from "@shared/rules/time";
 import type { LiveAgent } from "@shared/schemas/agents";
 import type { Timeline } from "@shared/schemas/timeline";
-import { getCoordinates } from "@shared/rules/geometry";
 
 import { buildTimeline } from "./buildTimeline";
 import { OPEN_SHIFT_TIMEOUT_MS } from "./dutyPeriods";
