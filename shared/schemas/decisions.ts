@@ -63,7 +63,6 @@ export const caseEvidenceSchema = z.object({
 export type CaseEvidence = z.infer<typeof caseEvidenceSchema>;
 
 const openCaseCountsSchema = z.object({ disputeCount: z.int(), reviewCount: z.int() });
-export type OpenCaseCounts = z.infer<typeof openCaseCountsSchema>;
 
 export const countOpenCasesEndpoint = defineEndpoint({
   method: "get",

@@ -1,5 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { SPACE } from "@/constants/theme";
+import { useOpenCaseCounts } from "@/hooks/useCases";
+
+import { CASE_ICONS } from "./caseAppearances";
+import { Card } from "../ui/Card";
+import type { IconName } from "../ui/Icon";
+import { IconTile } from "../ui/IconTile";
+import { Row } from "../ui/Layout";
+import { Text } from "../ui/Text";
+
+const MAX_SHOWN_COUNT = 99;
+
+interface ShortcutProps {
+  route: "Disputes" | "Reviews" | "Reports";
+  icon: IconName;
+  openCount?: number;
+}
+
+function Shortcut({ route, icon, openCount = 0 }: ShortcutProps): ReactNode {
+  const navigation = useNavigation();
+  const hasOpenCases = openCount > 0;
+  return (
+    <Card
+      accessibilityLabel={hasOpenCases ? `${route}, ${openCount} open` : route}
+      onPress={() => navigation.navigate(route)}
+      style={styles.card}
+    >
+      <Row gap="xs" justify="space-between">
+        <IconTile icon={icon} tone={hasOpenCases ? "warning" : "primary"} size={30} />
+        {hasOpenCases && (
+          <Text variant="title" colour="warning" numberOfLines={1} adjustsFontSizeToFit>
+            {openCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : openCount}
+          </Text>
+        )}
+      </Row>
+      <Text variant="detailStrong" numberOfLines={1} adjustsFontSizeToFit>
+        {route}
+      </Text>
+    </Card>
+  );
+}
 
 export function SupervisorShortcuts(): ReactNode {
-  return null;
+  const openCounts = useOpenCaseCounts();
+  return (
+    <Row align="stretch">
+      <Shortcut route="Disputes" icon={CASE_ICONS.dispute} openCount={openCounts.dispute} />
+      <Shortcut route="Reviews" icon={CASE_ICONS.review} openCount={openCounts.review} />
+      <Shortcut route="Reports" icon="bar-chart-2" />
+    </Row>
+  );
 }
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: SPACE.xs, padding: 10, paddingBottom: SPACE.sm },
+});

@@ -1,5 +1,8 @@
 import type { ReactNode } from "react";
 
-export default function DisputeDetailScreen(): ReactNode {
-  return null;
+import { CaseDetailLayout } from "@/components/decisions/CaseDetailLayout";
+import type { ScreenProps } from "@/navigation/routes";
+
+export default function DisputeDetailScreen({ route }: ScreenProps<"DisputeDetail">): ReactNode {
+  return <CaseDetailLayout kind="dispute" caseId={route.params.disputeId} title="Dispute" />;
 }

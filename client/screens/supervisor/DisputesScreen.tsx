@@ -1,5 +1,14 @@
 import type { ReactNode } from "react";
 
-export default function DisputesScreen(): ReactNode {
-  return null;
+import { CaseListLayout } from "@/components/decisions/CaseListLayout";
+import type { ScreenProps } from "@/navigation/routes";
+
+export default function DisputesScreen({ navigation }: ScreenProps<"Disputes">): ReactNode {
+  return (
+    <CaseListLayout
+      kind="dispute"
+      title="Disputes"
+      onOpenCase={(disputeId) => navigation.navigate("DisputeDetail", { disputeId })}
+    />
+  );
 }

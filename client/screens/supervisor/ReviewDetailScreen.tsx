@@ -1,5 +1,8 @@
 import type { ReactNode } from "react";
 
-export default function ReviewDetailScreen(): ReactNode {
-  return null;
+import { CaseDetailLayout } from "@/components/decisions/CaseDetailLayout";
+import type { ScreenProps } from "@/navigation/routes";
+
+export default function ReviewDetailScreen({ route }: ScreenProps<"ReviewDetail">): ReactNode {
+  return <CaseDetailLayout kind="review" caseId={route.params.reviewId} title="Review" />;
 }

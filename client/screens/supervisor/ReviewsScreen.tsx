@@ -1,5 +1,14 @@
 import type { ReactNode } from "react";
 
-export default function ReviewsScreen(): ReactNode {
-  return null;
+import { CaseListLayout } from "@/components/decisions/CaseListLayout";
+import type { ScreenProps } from "@/navigation/routes";
+
+export default function ReviewsScreen({ navigation }: ScreenProps<"Reviews">): ReactNode {
+  return (
+    <CaseListLayout
+      kind="review"
+      title="Reviews"
+      onOpenCase={(reviewId) => navigation.navigate("ReviewDetail", { reviewId })}
+    />
+  );
 }

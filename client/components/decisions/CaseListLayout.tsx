@@ -1,0 +1,45 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { SPACE } from "@/constants/theme";
+import { useOpenCaseCounts } from "@/hooks/useCases";
+import type { CaseKind } from "@/lib/decisions/caseRequests";
+import { joinDetails } from "@shared/format/text";
+import type { CaseListStatus } from "@shared/schemas/decisions";
+
+import { CaseList } from "./CaseList";
+import { Chip } from "../ui/Chip";
+import { Row } from "../ui/Layout";
+import { ScreenFrame } from "../ui/Screen";
+import { StackHeader } from "../ui/ScreenHeader";
+
+interface CaseListLayoutProps {
+  kind: CaseKind;
+  title: string;
+  onOpenCase: (caseId: string) => void;
+}
+
+export function CaseListLayout({ kind, title, onOpenCase }: CaseListLayoutProps): ReactNode {
+  const [status, setStatus] = useState<CaseListStatus>("open");
+  const openCount = useOpenCaseCounts()[kind];
+
+  return (
+    <ScreenFrame header={<StackHeader title={title} />}>
+      <Row style={styles.filters}>
+        <Chip
+          label={joinDetails("Open", openCount > 0 && String(openCount))}
+          isSelected={status === "open"}
+          onPress={() => setStatus("open")}
+        />
+        <Chip
+          label="Decided"
+          isSelected={status === "decided"}
+          onPress={() => setStatus("decided")}
+        />
+      </Row>
+      <CaseList key={status} kind={kind} status={status} onOpenCase={onOpenCase} />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { paddingHorizontal: SPACE.lg } });

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+
+import { useProfile } from "@/context/SessionContext";
+import type { CaseDetail } from "@/lib/decisions/caseRequests";
+import { joinDetails } from "@shared/format/text";
+import { formatDateTime } from "@shared/format/time";
+
+import { CASE_STATUS_APPEARANCES } from "./caseAppearances";
+import { Banner } from "../ui/Banner";
+import { Text } from "../ui/Text";
+
+/** Who decided the case, when and why. An open case has no outcome. */
+export function CaseOutcome({ detail }: { detail: CaseDetail }): ReactNode {
+  const { timeZone } = useProfile().operator;
+  const { status, decidedAt, decidedByName, note } = detail;
+  if (decidedAt === null) return null;
+
+  const { tone, icon } = CASE_STATUS_APPEARANCES[status];
+  return (
+    <Banner
+      tone={tone}
+      icon={icon}
+      title={`Charge ${status}`}
+      message={joinDetails(decidedByName, formatDateTime(decidedAt, timeZone))}
+    >
+      <Text selectable>{note}</Text>
+    </Banner>
+  );
+}

@@ -1,0 +1,93 @@
+import { type ReactNode, useRef, useState } from "react";
+import { StyleSheet, type TextInput } from "react-native";
+
+import { useSession } from "@/context/SessionContext";
+import { useAction } from "@/hooks/useAction";
+import { useDecideCase } from "@/hooks/useDecideCase";
+import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import type { CaseDetail, CaseKind } from "@/lib/decisions/caseRequests";
+import {
+  buildDecisionConfirmation,
+  formatConflict,
+  getCancellationLabel,
+  KEEP_CHARGE_LABELS,
+} from "@/lib/decisions/caseText";
+import { decisionRequestSchema } from "@shared/schemas/decisions";
+
+import { Button } from "../ui/Button";
+import { playSuccessHaptic, playWarningHaptic } from "../ui/haptics";
+import { Column, Row } from "../ui/Layout";
+import { TextField } from "../ui/TextField";
+
+const DISCARD_QUESTION = {
+  title: "Discard your note?",
+  message: "You haven't made a decision, and the note will be lost.",
+};
+
+export function DecisionForm({ kind, detail }: { kind: CaseKind; detail: CaseDetail }): ReactNode {
+  const { services, toasts } = useSession();
+  const isOnline = useIsOnline();
+  const decideCase = useDecideCase(kind, detail.id);
+  const inputRef = useRef<TextInput>(null);
+  const [noteText, setNoteText] = useState("");
+  const [lastAttempt, setLastAttempt] = useState<{ isCancellation: boolean }>();
+  const note = decisionRequestSchema.shape.note.safeParse(noteText);
+  useDiscardConfirmation(noteText.trim() !== "", DISCARD_QUESTION);
+
+  const [submitDecision, isSubmitting] = useAction(async (isCancellation: boolean) => {
+    setLastAttempt({ isCancellation });
+    if (!note.success) {
+      playWarningHaptic();
+      inputRef.current?.focus();
+      return;
+    }
+    const confirmation = buildDecisionConfirmation(kind, detail, isCancellation);
+    if (!(await services.dialogs.askConfirmation(confirmation))) return;
+
+    const result = await decideCase({ isCancellation, note: note.data });
+    if (result.isAccepted) {
+      playSuccessHaptic();
+      toasts.showToast({ tone: "success", message: "Decision saved" });
+    } else {
+      toasts.showToast({ tone: "warning", message: formatConflict(result.detail) });
+    }
+  });
+
+  function renderButton(label: string, isCancellation: boolean): ReactNode {
+    return (
+      <Button
+        label={label}
+        variant={isCancellation ? "danger" : "primary"}
+        size="small"
+        flexGrow={1}
+        isLoading={isSubmitting && lastAttempt?.isCancellation === isCancellation}
+        onPress={() => submitDecision(isCancellation)}
+      />
+    );
+  }
+
+  return (
+    <Column isFlexible gap="sm">
+      <TextField
+        ref={inputRef}
+        label="Decision note"
+        isLabelHidden
+        icon="edit-3"
+        placeholder="Decision note (required)"
+        hint={isOnline ? undefined : "You're offline. A decision needs a connection."}
+        error={lastAttempt && note.error?.issues[0]?.message}
+        value={noteText}
+        onChangeText={setNoteText}
+        multiline
+        style={styles.note}
+      />
+      <Row canWrap>
+        {renderButton(getCancellationLabel(kind, detail), true)}
+        {detail.charge.status !== "cancelled" && renderButton(KEEP_CHARGE_LABELS[kind], false)}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ note: { minHeight: 50, maxHeight: 112 } });

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+
+import { useProfile } from "@/context/SessionContext";
+import { formatDateTime } from "@shared/format/time";
+import type { DisputeStatement } from "@shared/schemas/disputes";
+
+import { CASE_ICONS } from "./caseAppearances";
+import { Quotation } from "./Quotation";
+import { Card } from "../ui/Card";
+import { ListRow } from "../ui/ListRow";
+
+export function DisputeStatements({ statements }: { statements: DisputeStatement[] }): ReactNode {
+  const { timeZone } = useProfile().operator;
+  return statements.map(({ id, statement, submittedAt }, index) => (
+    <Card key={id}>
+      <ListRow
+        icon={CASE_ICONS.dispute}
+        title={index === 0 ? "Motorist's statement" : "Further statement"}
+        subtitle={formatDateTime(submittedAt, timeZone)}
+      />
+      <Quotation text={statement} />
+    </Card>
+  ));
+}

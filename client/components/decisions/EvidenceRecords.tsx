@@ -1,0 +1,86 @@
+import type { ReactNode } from "react";
+
+import type { Tone } from "@/constants/theme";
+import { useProfile } from "@/context/SessionContext";
+import {
+  formatCoverage,
+  formatRecordPeriod,
+  formatRecordTitle,
+} from "@/lib/decisions/evidenceText";
+import type { Charge } from "@shared/schemas/charges";
+import type { CaseEvidence, EvidenceRecord } from "@shared/schemas/decisions";
+
+import { Card } from "../ui/Card";
+import type { IconName } from "../ui/Icon";
+import { IconTile } from "../ui/IconTile";
+import { Column, Row } from "../ui/Layout";
+import { ListRow } from "../ui/ListRow";
+import { PlateBadge } from "../ui/PlateBadge";
+import { Text } from "../ui/Text";
+
+const RECORD_ICONS: Record<EvidenceRecord["kind"], IconName> = {
+  permit: "award",
+  whitelist_entry: "shield",
+  payment: "credit-card",
+};
+
+function RecordRow({ record, charge }: { record: EvidenceRecord; charge: Charge }): ReactNode {
+  const { timeZone } = useProfile().operator;
+  const isNearMatch = record.plate !== charge.plate;
+  const isCovered = record.coverage === "covered";
+  const coveredTone = isNearMatch ? "warning" : "success";
+  const tone: Tone = isCovered ? coveredTone : "danger";
+
+  return (
+    <Row accessible gap="md" align="flex-start">
+      <IconTile icon={RECORD_ICONS[record.kind]} tone={tone} />
+      <Column isFlexible gap="xxs">
+        <Row canWrap justify="space-between">
+          <Text variant="bodyStrong">{formatRecordTitle(record)}</Text>
+          {isNearMatch && <PlateBadge plate={record.plate} size="small" />}
+        </Row>
+        <Text variant="detail" colour="foregroundMuted">
+          {formatRecordPeriod(record, timeZone)}
+        </Text>
+        <Text variant="detailStrong" colour={tone}>
+          {formatCoverage(record, charge)}
+        </Text>
+        {isCovered && record.createdAt > charge.issuedAt && (
+          <Text variant="detail" colour="foregroundMuted">
+            Recorded after the charge was issued
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+export function EvidenceRecords({
+  records,
+  charge,
+}: Pick<CaseEvidence, "records" | "charge">): ReactNode {
+  const isPayment = ({ kind }: EvidenceRecord): boolean => kind === "payment";
+  return (
+    <Card>
+      {records.map((record) => (
+        <RecordRow key={record.id} record={record} charge={charge} />
+      ))}
+      {records.every(isPayment) && (
+        <ListRow
+          icon={RECORD_ICONS.permit}
+          tone="foregroundMuted"
+          title="No permit or whitelist entry"
+          subtitle="For this plate or a similar one"
+        />
+      )}
+      {!records.some(isPayment) && (
+        <ListRow
+          icon={RECORD_ICONS.payment}
+          tone="foregroundMuted"
+          title="No payment"
+          subtitle="For this plate or a similar one"
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator } from "react-native";
+
+import { usePalette } from "@/context/ColourSchemeContext";
+import { useSession } from "@/context/SessionContext";
+import { useReportExport } from "@/hooks/useReport";
+import { getReportRangeError } from "@shared/rules/reportRange";
+import type { ReportFilter } from "@shared/schemas/reports";
+
+import { Button } from "../ui/Button";
+import { Column, Row } from "../ui/Layout";
+import { Text } from "../ui/Text";
+
+const KILOBYTE = 1000;
+const MEGABYTE = 1000 * KILOBYTE;
+
+/** The file is streamed, so its final size is unknown. */
+function formatProgress(byteCount: number): string {
+  if (byteCount === 0) return "Waiting for the server";
+  return byteCount < MEGABYTE
+    ? `${Math.ceil(byteCount / KILOBYTE)} KB received`
+    : `${(byteCount / MEGABYTE).toFixed(1)} MB received`;
+}
+
+export function ExportBar({ filter }: { filter: ReportFilter }): ReactNode {
+  const { primary } = usePalette();
+  const { toasts } = useSession();
+  const { isExporting, receivedByteCount, startExport, cancelExport } = useReportExport();
+
+  function exportReport(): void {
+    const rangeError = getReportRangeError(filter);
+    if (rangeError) toasts.showToast({ tone: "danger", message: rangeError });
+    else startExport(filter);
+  }
+
+  if (!isExporting)
+    return <Button label="Export CSV" icon="share" flexGrow={1} onPress={exportReport} />;
+  return (
+    <>
+      <Row accessible role="progressbar" isFlexible gap="md">
+        <ActivityIndicator aria-hidden color={primary} />
+        <Column isFlexible>
+          <Text variant="bodyStrong">Exporting CSV</Text>
+          <Text variant="detail" colour="foregroundMuted">
+            {formatProgress(receivedByteCount)}
+          </Text>
+        </Column>
+      </Row>
+      <Button
+        label="Cancel"
+        accessibilityLabel="Cancel export"
+        variant="secondary"
+        onPress={cancelExport}
+      />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+
+import { useProfile } from "@/context/SessionContext";
+import { CHARGE_STATUS_LABELS } from "@shared/format/charge";
+import { type DayRange, formatDayRange } from "@shared/format/dayRange";
+import { formatMoney } from "@shared/format/money";
+import { formatCount } from "@shared/format/text";
+import type { ReportSummary } from "@shared/schemas/reports";
+
+import { HeroCard, HeroFigure } from "../ui/HeroCard";
+import { Column, Row } from "../ui/Layout";
+import { Text } from "../ui/Text";
+
+const SHOWN_STATUSES = ["disputed", "upheld", "cancelled"] as const;
+
+interface ReportTotalsProps {
+  range: DayRange;
+  summary: ReportSummary;
+}
+
+export function ReportTotals({ range, summary }: ReportTotalsProps): ReactNode {
+  const { currency } = useProfile().operator;
+  const amounts = summary.amounts.length > 0 ? summary.amounts : [{ currency, amountMinor: 0 }];
+  const totalValue = amounts
+    .map((amount) => formatMoney(amount.amountMinor, amount.currency))
+    .join(" + ");
+
+  return (
+    <HeroCard>
+      <Column gap="xxs">
+        <Text variant="label" colour="onHeroMuted">
+          {formatDayRange(range)}
+        </Text>
+        <Text variant="display" colour="onHero">
+          {formatCount(summary.chargeCount, "charge")}
+        </Text>
+        <Text colour="onHeroMuted">
+          <Text variant="bodyStrong" colour="onHero">
+            {totalValue}
+          </Text>{" "}
+          after cancellations
+        </Text>
+      </Column>
+      <Row canWrap>
+        {SHOWN_STATUSES.map((status) => (
+          <HeroFigure
+            key={status}
+            label={CHARGE_STATUS_LABELS[status]}
+            value={(summary.countsByStatus[status] ?? 0).toLocaleString("en")}
+          />
+        ))}
+      </Row>
+    </HeroCard>
+  );
+}

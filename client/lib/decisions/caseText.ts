@@ -1,0 +1,52 @@
+import type { ConfirmationRequest } from "@/services/system";
+import { formatMoney } from "@shared/format/money";
+import type { ReviewReason } from "@shared/schemas/chargeReviews";
+
+import type { CaseDetail, CaseKind } from "./caseRequests";
+
+/** The decision by which the charge stands. */
+export const KEEP_CHARGE_LABELS: Record<CaseKind, string> = {
+  dispute: "Uphold charge",
+  review: "Confirm charge",
+};
+
+export const REVIEW_EXPLANATIONS: Record<ReviewReason, string> = {
+  late_authorisation:
+    "A permit, whitelist entry or payment may not have reached the officer in time.",
+  override: "The officer saw a valid authorisation and still issued the charge.",
+  duplicate_charge: "This vehicle has another charge for the same violation, zone and day.",
+  amount_mismatch: "The amount for this violation changed before the charge synced.",
+  zone_unassigned: "The zone had been taken from the officer before the time of issue.",
+  void_request: "The officer asks you to cancel this charge.",
+};
+
+/** A review can open after its charge was cancelled. It then only needs to be closed. */
+export function getCancellationLabel(kind: CaseKind, { charge }: CaseDetail): string {
+  return charge.status === "cancelled" ? `Close ${kind}` : "Cancel charge";
+}
+
+export function buildDecisionConfirmation(
+  kind: CaseKind,
+  detail: CaseDetail,
+  isCancellation: boolean,
+): ConfirmationRequest {
+  const { amountMinor, currency, plate } = detail.charge;
+  const confirmLabel = isCancellation
+    ? getCancellationLabel(kind, detail)
+    : KEEP_CHARGE_LABELS[kind];
+  const effect = isCancellation ? "will not be payable" : "stays payable";
+  return {
+    title: `${confirmLabel}?`,
+    message: `The ${formatMoney(amountMinor, currency)} charge for ${plate} ${effect}. This decision is final.`,
+    confirmLabel,
+    cancelLabel: "Go back",
+    isDestructive: isCancellation,
+  };
+}
+
+/** Says why a decision was refused, from the case as the server has it now. */
+export function formatConflict({ status, decidedByName }: CaseDetail): string {
+  return decidedByName === null
+    ? "This charge has already been cancelled"
+    : `Already ${status} by ${decidedByName}`;
+}
