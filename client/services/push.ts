@@ -11,7 +11,7 @@ export interface PushChannel {
    * failure, the channel tries again by itself.
    */
   registerDevice: () => Promise<void>;
-  /** Reports the items that were flagged or resolved in the user's zones. */
+  /** Reports the items that were flagged, edited or resolved in the user's zones. */
   onFlag: (handler: (items: QueueItem[]) => Promise<void>) => Unsubscribe;
   /** Reports each connection. The channel does not repeat the events from before it. */
   onConnect: (handler: () => Promise<void>) => Unsubscribe;

@@ -134,6 +134,25 @@ describe("when another user resolves first", () => {
   });
 });
 
+describe("upsertItems", () => {
+  it("applies the edited reason of an open item", async () => {
+    const { queue, item } = await startSessionWithItem();
+
+    await queue.upsertItems([{ ...item, reason: "Blocking the exit" }]);
+
+    expect(queue.getState().openItems).toMatchObject([{ reason: "Blocking the exit" }]);
+  });
+
+  it("applies a resolution that arrives in one message with its flag", async () => {
+    const { api, queue, item } = await startSessionWithItem();
+    const newItem = addQueueItem(api);
+
+    await queue.upsertItems([newItem, resolveAsOtherUser(api, newItem)]);
+
+    expect(queue.getState().openItems).toEqual([item]);
+  });
+});
+
 describe("buildChargeResolutions", () => {
   it("resolves the flag of the charge's plate and zone with its chargeId", async () => {
     const { queue, item } = await startSessionWithItem();

@@ -3,12 +3,15 @@ import { StyleSheet } from "react-native";
 
 import { useServices } from "@/context/RuntimeContext";
 import type { MapMarker } from "@/services/map";
-import { getBounds, getCoordinates } from "@shared/rules/geometry";
+import { type Bounds, getBounds, getCoordinates, getDistanceMetres } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
 import type { QueueItem } from "@shared/schemas/queue";
 import type { Zone } from "@shared/schemas/zones";
 
 import { Card } from "../ui/Card";
+
+/** A map that also included a more distant user would not show the flag's street. */
+const MAX_USER_DISTANCE_METRES = 500;
 
 interface FlagMapProps {
   item: QueueItem;
@@ -16,11 +19,19 @@ interface FlagMapProps {
   userPosition: Coordinates | null;
 }
 
+function getInitialBounds({ item, zone, userPosition }: FlagMapProps): Bounds | null {
+  const flagPosition = getCoordinates(item);
+  if (!flagPosition) return getBounds(zone ? [zone.polygon] : []);
+  const isUserNear =
+    userPosition && getDistanceMetres(userPosition, flagPosition) <= MAX_USER_DISTANCE_METRES;
+  return getBounds([], isUserNear ? [flagPosition, userPosition] : [flagPosition]);
+}
+
 /** Shows the flag in its zone. A flag without a position has no marker. */
 export function FlagMap({ item, zone, userPosition }: FlagMapProps): ReactNode {
   const { MapView } = useServices();
   const flagPosition = getCoordinates(item);
-  const bounds = getBounds(zone ? [zone.polygon] : [], flagPosition ? [flagPosition] : []);
+  const bounds = getInitialBounds({ item, zone, userPosition });
   if (!MapView || !bounds) return null;
 
   const markers: MapMarker[] = [];

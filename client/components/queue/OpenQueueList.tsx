@@ -1,7 +1,7 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { unionBy } from "es-toolkit";
 import { type ReactNode, useRef } from "react";
-import { LayoutAnimation } from "react-native";
+import { LayoutAnimation, StyleSheet, View } from "react-native";
 
 import { useSession } from "@/context/SessionContext";
 import { useNow } from "@/hooks/useNow";
@@ -15,7 +15,7 @@ import { CardTransition } from "./CardTransition";
 import { QueueCard } from "./QueueCard";
 import { QueueEmptyState } from "./QueueEmptyState";
 import { QueueNotices } from "./QueueNotices";
-import { CARD_TRANSITION_MS, useExitingItems, useIsPressLocked } from "./useCardTransitions";
+import { CARD_TRANSITION_MS, useExitingItems, usePressLockRef } from "./useCardTransitions";
 import { useQueueDistances } from "./useQueueDistances";
 import { List } from "../ui/List";
 
@@ -31,7 +31,7 @@ export function OpenQueueList({ order, zone }: OpenQueueListProps): ReactNode {
   const nowMs = useNow();
   const measureDistance = useQueueDistances();
   const openItems = useOpenQueueItems();
-  const isPressLocked = useIsPressLocked();
+  const pressLockRef = usePressLockRef();
   const exitingItems = useExitingItems(() => {
     listRef.current?.prepareForLayoutAnimationRender();
     LayoutAnimation.configureNext({ duration: CARD_TRANSITION_MS, update: { type: "easeOut" } });
@@ -48,6 +48,7 @@ export function OpenQueueList({ order, zone }: OpenQueueListProps): ReactNode {
       keyExtractor={({ id }) => id}
       onRefresh={syncNow}
       ListHeaderComponent={QueueNotices}
+      ListFooterComponent={<View style={styles.toastClearance} />}
       ListEmptyComponent={
         <QueueEmptyState
           icon="check-circle"
@@ -57,9 +58,10 @@ export function OpenQueueList({ order, zone }: OpenQueueListProps): ReactNode {
         />
       }
       renderItem={({ item }) => (
-        <CardTransition isExiting={!openItems.includes(item)} isPressLocked={isPressLocked}>
+        <CardTransition isExiting={!openItems.includes(item)}>
           <QueueCard
             item={item}
+            pressLockRef={pressLockRef}
             distanceText={formatItemDistance(item, measureDistance(item))}
             ageText={formatAge(item.flaggedAt, nowMs)}
           />
@@ -68,3 +70,6 @@ export function OpenQueueList({ order, zone }: OpenQueueListProps): ReactNode {
     />
   );
 }
+
+// Lets the last card's buttons scroll above the Undo toast.
+const styles = StyleSheet.create({ toastClearance: { height: 72 } });

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, type RefObject } from "react";
 import { StyleSheet } from "react-native";
 
 import { SPACE } from "@/constants/theme";
 import { joinDetails } from "@shared/format/text";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { QueueItem, QueueOutcome } from "@shared/schemas/queue";
 
 import { useResolveItem } from "./useResolveItem";
 import { Button } from "../ui/Button";
@@ -19,6 +19,8 @@ interface QueueCardProps {
   item: QueueItem;
   distanceText: string | null;
   ageText: string;
+  /** The card ignores presses while this is true. */
+  pressLockRef: RefObject<boolean>;
 }
 
 /** Memoised, because the list calls `renderItem` for every visible card when one is resolved. */
@@ -26,18 +28,23 @@ export const QueueCard = memo(function QueueCard({
   item,
   distanceText,
   ageText,
+  pressLockRef,
 }: QueueCardProps): ReactNode {
   const navigation = useNavigation();
   const resolveItem = useResolveItem(item);
   const { id, plate, zoneId, zoneName, reason } = item;
 
+  function openItem(): void {
+    if (!pressLockRef.current) navigation.navigate("QueueItem", { queueItemId: id });
+  }
+
+  function selectOutcome(outcome: QueueOutcome): void {
+    if (!pressLockRef.current) resolveItem(outcome);
+  }
+
   return (
     <Card>
-      <SpringPressable
-        accessibilityHint="Opens the flag"
-        onPress={() => navigation.navigate("QueueItem", { queueItemId: id })}
-        style={styles.summary}
-      >
+      <SpringPressable accessibilityHint="Opens the flag" onPress={openItem} style={styles.summary}>
         <Row canWrap justify="space-between">
           <PlateBadge plate={plate} />
           <VerdictBadge plate={plate} zoneId={zoneId} />
@@ -51,13 +58,13 @@ export const QueueCard = memo(function QueueCard({
           </Text>
         </Column>
       </SpringPressable>
-      <Row canWrap>
+      <Row canWrap style={styles.actions}>
         <Button
           label="Charge"
           accessibilityLabel={`Charge ${plate}`}
           size="small"
           flexGrow={2}
-          onPress={() => resolveItem("charged")}
+          onPress={() => selectOutcome("charged")}
         />
         <Button
           label="Gone"
@@ -65,7 +72,7 @@ export const QueueCard = memo(function QueueCard({
           variant="secondary"
           size="small"
           flexGrow={3}
-          onPress={() => resolveItem("gone")}
+          onPress={() => selectOutcome("gone")}
         />
         <Button
           label="Authorised"
@@ -73,11 +80,15 @@ export const QueueCard = memo(function QueueCard({
           variant="secondary"
           size="small"
           flexGrow={1}
-          onPress={() => resolveItem("authorised")}
+          onPress={() => selectOutcome("authorised")}
         />
       </Row>
     </Card>
   );
 });
 
-const styles = StyleSheet.create({ summary: { gap: SPACE.md } });
+const styles = StyleSheet.create({
+  summary: { gap: SPACE.md },
+  // The widest gap with which the buttons fit in one row on a 320-point screen.
+  actions: { gap: 7 },
+});

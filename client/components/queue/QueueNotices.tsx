@@ -65,13 +65,13 @@ export function QueueNotices(): ReactNode {
         name="notifications"
         icon="bell"
         title="Turn on notifications"
-        subtitle="Get an alert for each new flag"
+        subtitle="Get alerts for new flags"
       />
       <PermissionNotice
         name="location"
         icon="navigation"
         title="Allow precise location"
-        subtitle="See which vehicle is nearest"
+        subtitle="See which flag is nearest"
       />
     </>
   );

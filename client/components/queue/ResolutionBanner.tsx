@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import type { QueueItem } from "@shared/schemas/queue";
 
-import { getOutcomeAppearance } from "./outcomeAppearance";
+import { getResolutionAppearance } from "./outcomeAppearance";
 import { useResolutionSummary } from "./useResolutionSummary";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
@@ -12,7 +12,7 @@ export function ResolutionBanner({ item }: { item: QueueItem }): ReactNode {
   const navigation = useNavigation();
   const summary = useResolutionSummary(item);
   const { outcome, chargeId } = item;
-  const { label, icon } = getOutcomeAppearance(outcome);
+  const { label, icon } = getResolutionAppearance(item);
 
   return (
     <Banner

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { QUEUE_OUTCOMES, type QueueItem, type QueueOutcome } from "@shared/schemas/queue";
 
-import { getOutcomeAppearance } from "./outcomeAppearance";
+import { OUTCOME_APPEARANCES } from "./outcomeAppearance";
 import { useResolveItem } from "./useResolveItem";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
@@ -44,7 +44,7 @@ export function ResolveButton({ item, onResolved }: ResolveButtonProps): ReactNo
             <PlateBadge plate={item.plate} size="small" />
           </Row>
           {QUEUE_OUTCOMES.map((outcome) => {
-            const { label, icon, tone } = getOutcomeAppearance(outcome);
+            const { label, icon, tone } = OUTCOME_APPEARANCES[outcome];
             return (
               <ListRow
                 key={outcome}

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { joinDetails } from "@shared/format/text";
 import type { QueueItem } from "@shared/schemas/queue";
 
-import { getOutcomeAppearance } from "./outcomeAppearance";
+import { getResolutionAppearance } from "./outcomeAppearance";
 import { useResolutionSummary } from "./useResolutionSummary";
 import { Badge } from "../ui/Badge";
 import { Card } from "../ui/Card";
@@ -20,7 +20,7 @@ export function ResolvedCard({ item }: { item: QueueItem }): ReactNode {
     <Card onPress={() => navigation.navigate("QueueItem", { queueItemId: item.id })}>
       <Row canWrap justify="space-between">
         <PlateBadge plate={item.plate} />
-        <Badge {...getOutcomeAppearance(item.outcome)} />
+        <Badge {...getResolutionAppearance(item)} />
       </Row>
       <Column>
         <Text variant="bodyStrong" numberOfLines={2}>

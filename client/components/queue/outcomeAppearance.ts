@@ -1,18 +1,20 @@
 import { QUEUE_OUTCOME_LABELS } from "@shared/format/queue";
-import type { QueueOutcome } from "@shared/schemas/queue";
+import type { QueueItem, QueueOutcome } from "@shared/schemas/queue";
 
 import type { BadgeProps } from "../ui/Badge";
 
 type OutcomeAppearance = Required<BadgeProps>;
 
-const OUTCOME_STYLES: Record<QueueOutcome, Omit<OutcomeAppearance, "label">> = {
-  charged: { icon: "file-text", tone: "danger" },
-  gone: { icon: "log-out", tone: "primary" },
-  authorised: { icon: "check-circle", tone: "success" },
+export const OUTCOME_APPEARANCES: Record<QueueOutcome, OutcomeAppearance> = {
+  charged: { label: QUEUE_OUTCOME_LABELS.charged, icon: "file-text", tone: "danger" },
+  gone: { label: QUEUE_OUTCOME_LABELS.gone, icon: "log-out", tone: "primary" },
+  authorised: { label: QUEUE_OUTCOME_LABELS.authorised, icon: "check-circle", tone: "success" },
 };
 
-/** `outcome` is null between a conflict and the refresh that fetches the winning resolution. */
-export function getOutcomeAppearance(outcome: QueueOutcome | null): OutcomeAppearance {
+export function getResolutionAppearance({ outcome, resolutionId }: QueueItem): OutcomeAppearance {
+  // After a conflict, the outcome is unknown until a refresh fetches the winning resolution.
   if (outcome === null) return { label: "Resolved", icon: "check", tone: "foregroundMuted" };
-  return { label: QUEUE_OUTCOME_LABELS[outcome], ...OUTCOME_STYLES[outcome] };
+  // An administrator withdraws a flag in the console, without a resolution from a phone.
+  if (resolutionId === null) return { label: "Withdrawn", icon: "slash", tone: "foregroundMuted" };
+  return OUTCOME_APPEARANCES[outcome];
 }

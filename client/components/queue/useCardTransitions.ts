@@ -1,5 +1,5 @@
 import { differenceBy } from "es-toolkit";
-import { useEffect, useEffectEvent, useState } from "react";
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useSession } from "@/context/SessionContext";
 import type { QueueState } from "@/stores/queueStore";
@@ -37,9 +37,9 @@ export function useExitingItems(onBeforeRemoval: () => void): QueueItem[] {
 }
 
 /** True just after the user resolves or undoes, when a second tap would land on another card. */
-export function useIsPressLocked(): boolean {
+export function usePressLockRef(): RefObject<boolean> {
   const { queue, services, userId } = useSession();
-  const [isLocked, setIsLocked] = useState(false);
+  const isLockedRef = useRef(false);
 
   useEffect(() => {
     const countOwnResolutions = ({ resolvedItems }: QueueState): number =>
@@ -48,9 +48,11 @@ export function useIsPressLocked(): boolean {
     let cancelTimer: (() => void) | undefined;
     const unsubscribe = queue.subscribe((state, previousState) => {
       if (countOwnResolutions(state) === countOwnResolutions(previousState)) return;
-      setIsLocked(true);
+      isLockedRef.current = true;
       cancelTimer?.();
-      cancelTimer = services.deviceClock.startTimer(() => setIsLocked(false), PRESS_LOCK_MS);
+      cancelTimer = services.deviceClock.startTimer(() => {
+        isLockedRef.current = false;
+      }, PRESS_LOCK_MS);
     });
     return () => {
       unsubscribe();
@@ -58,5 +60,5 @@ export function useIsPressLocked(): boolean {
     };
   }, [queue, services, userId]);
 
-  return isLocked;
+  return isLockedRef;
 }

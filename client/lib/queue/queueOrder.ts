@@ -1,8 +1,8 @@
-import { pointToPolygonDistance } from "@turf/point-to-polygon-distance";
 import { memoize, sortBy } from "es-toolkit";
 
 import { formatDistance } from "@shared/format/text";
-import { getCoordinates, getDistanceMetres, toGeoJsonPosition } from "@shared/rules/geometry";
+import { getCoordinates, getDistanceMetres } from "@shared/rules/geometry";
+import { getDistanceToZoneMetres } from "@shared/rules/zoneDistance";
 import type { Coordinates } from "@shared/schemas/common";
 import type { QueueItem } from "@shared/schemas/queue";
 import type { Zone } from "@shared/schemas/zones";
@@ -18,9 +18,7 @@ export function createDistanceMeasure(origin: Coordinates | null, zones: Zone[])
 
   const measureZoneDistance = memoize((zoneId: string): number | null => {
     const zone = zones.find(({ id }) => id === zoneId);
-    if (!zone) return null;
-    const point = toGeoJsonPosition(origin);
-    return Math.max(0, pointToPolygonDistance(point, zone.polygon, { units: "metres" }));
+    return zone ? getDistanceToZoneMetres(origin, zone.polygon) : null;
   });
 
   return (item) => {

@@ -1,4 +1,4 @@
-import { differenceBy } from "es-toolkit";
+import { differenceBy, isEqual } from "es-toolkit";
 
 import { createSyncedList, type SyncedList } from "@/stores/syncedList";
 import { listQueueItemsEndpoint, type QueueItem, queueItemSchema } from "@shared/schemas/queue";
@@ -30,14 +30,19 @@ export async function createServerQueue(core: SessionCore): Promise<SyncedList<Q
   const knownIds = new Set(list.getState().items.map(({ id }) => id));
   list.subscribe(({ items }) => items.forEach(({ id }) => knownIds.add(id)));
 
+  /** An open copy counts only if its item is unknown, or is still open and the operator edited it. */
+  function isChange(item: QueueItem): boolean {
+    if (item.status === "resolved" || !knownIds.has(item.id)) return true;
+    const storedItem = list.getState().items.find(({ id }) => id === item.id);
+    return storedItem?.status === "open" && !isEqual(storedItem, item);
+  }
+
   return {
     ...list,
-    // An item changes only by being resolved, so an open copy of a known item is never newer.
     upsertItems: async (items) => {
-      const newerItems = items.filter(
-        ({ id, status }) => status === "resolved" || !knownIds.has(id),
-      );
-      if (newerItems.length > 0) await list.upsertItems(newerItems);
+      const changedItems = items.filter(isChange);
+      // One message can hold a flag and then its resolution, and the list keeps the first copy.
+      if (changedItems.length > 0) await list.upsertItems(changedItems.reverse());
     },
   };
 }

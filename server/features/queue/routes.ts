@@ -1,4 +1,4 @@
-import { getDayRange, getLocalDay } from "@shared/rules/time";
+import { getLocalDayRange } from "@shared/rules/time";
 import {
   getQueueItemEndpoint,
   listQueueItemsEndpoint,
@@ -12,8 +12,7 @@ import { defineRoute } from "../../http/defineRoute";
 export const queueRoutes = [
   defineRoute(listQueueItemsEndpoint, ({ db, principal: { timeZone }, query }) => {
     if (query.status === "open") return listOpenItems(db, query.cursor);
-    const todayRange = getDayRange(getLocalDay(Date.now(), timeZone), timeZone);
-    return listResolvedItems(db, todayRange, query.cursor);
+    return listResolvedItems(db, getLocalDayRange(Date.now(), timeZone), query.cursor);
   }),
 
   defineRoute(getQueueItemEndpoint, ({ db, params }) => getQueueItem(db, params.id)),

@@ -1,0 +1,233 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { intersection, range } from "es-toolkit";
+
+import { PRESS_LOCK_MS } from "@/components/queue/useCardTransitions";
+import * as plateBadgeModule from "@/components/ui/PlateBadge";
+import { getNotificationId } from "@/lib/push/flagNotifications";
+import { getQueueItemEndpoint, listQueueItemsEndpoint } from "@shared/schemas/queue";
+import { buildPaymentSession, buildZone, ZONE_CENTRE } from "@test/factories/entities";
+import {
+  addQueueItem,
+  attachFakePushChannel,
+  getNoonTimeZone,
+  resolveAsOtherUser,
+} from "@test/factories/queue";
+import { pressControl, pressTab, renderApp } from "@test/support/renderApp";
+import { createFakeApiDevice } from "@test/support/testDevice";
+import { getSession } from "@test/support/testRuntime";
+
+// As in FlashList's own Jest set-up. Without sizes, the list would render every item.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 640 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 640 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 188 }),
+}));
+
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+}));
+
+const NEAR_FLAG = { plate: "YE19KPD", ...getPointNorth(0.0001) };
+const FAR_FLAG = { plate: "RV22OLM", ...getPointNorth(0.0004), flaggedAt: "2020-01-01T00:00:00Z" };
+
+afterEach(() => jest.restoreAllMocks());
+
+function getPointNorth(degrees) {
+  return { ...ZONE_CENTRE, lat: ZONE_CENTRE.lat + degrees };
+}
+
+function createDevice(flags = [NEAR_FLAG, FAR_FLAG]) {
+  const { api, services } = createFakeApiDevice();
+  api.data.operator.timeZone = getNoonTimeZone();
+  return { api, services, items: flags.map((flag) => addQueueItem(api, flag)) };
+}
+
+async function openQueue(services) {
+  const session = getSession(await renderApp(services, { isOnDuty: true }));
+  await pressTab("Queue");
+  return session;
+}
+
+/** Keeps the undo interval and the press lock from ending while a slow machine renders. */
+function pauseNewTimers({ deviceClock }) {
+  jest.spyOn(deviceClock, "startTimer").mockReturnValue(() => {});
+}
+
+function getListedPlates() {
+  return screen.queryAllByText(/^(YE19KPD|RV22OLM|AB\d+)$/).map((text) => text.props.children);
+}
+
+describe("the list", () => {
+  it("shows that a flagged vehicle has since paid", async () => {
+    const { api, services } = createDevice([NEAR_FLAG]);
+    api.data.paymentSessions.push(
+      buildPaymentSession({ plate: NEAR_FLAG.plate, zoneId: api.data.zone.id }),
+    );
+
+    await openQueue(services);
+
+    expect(await screen.findByText(/^Paid until/)).toBeOnTheScreen();
+  });
+
+  it("refreshes on open when there is no push channel", async () => {
+    const { api, services } = createDevice([]);
+    await renderApp(services);
+    addQueueItem(api, NEAR_FLAG);
+
+    await pressTab("Queue");
+
+    expect(await screen.findByText(NEAR_FLAG.plate)).toBeOnTheScreen();
+  });
+
+  it("does not call a queue that never loaded clear", async () => {
+    const { api, services } = createDevice();
+    api.setFault(listQueueItemsEndpoint, { type: "unreachable" });
+
+    await openQueue(services);
+
+    expect(await screen.findByText("Couldn't load the queue")).toBeOnTheScreen();
+  });
+
+  it("lists only the chosen zone", async () => {
+    const { api, services } = createDevice([NEAR_FLAG]);
+    const otherZone = buildZone({ name: "Station Road" });
+    api.data.zones.push(otherZone);
+    addQueueItem(api, { ...FAR_FLAG, zoneId: otherZone.id });
+    await openQueue(services);
+    await pressControl("Zone: All zones");
+
+    await pressControl("Station Road", "radio");
+
+    await waitFor(() => expect(getListedPlates()).toEqual([FAR_FLAG.plate]));
+  });
+
+  it("keeps its distances, and so its order, after a small movement", async () => {
+    const { services } = createDevice([FAR_FLAG]);
+    await openQueue(services);
+    await screen.findByText(/· 40 m ·/);
+
+    await act(() => services.location.emitFix(getPointNorth(0.0003)));
+
+    expect(screen.getByText(/· 40 m ·/)).toBeOnTheScreen();
+  });
+
+  it("removes an item as soon as another user resolves it", async () => {
+    const { api, services, items } = createDevice([NEAR_FLAG]);
+    const channel = attachFakePushChannel(services);
+    await openQueue(services);
+
+    await act(() => channel.emitFlags([resolveAsOtherUser(api, items[0])]));
+
+    expect(await screen.findByText("Queue clear")).toBeOnTheScreen();
+  });
+
+  it("shows who resolved an item today", async () => {
+    const { api, services, items } = createDevice();
+    resolveAsOtherUser(api, items[0]);
+    await openQueue(services);
+
+    await pressControl("Done today");
+
+    expect(await screen.findByText(/By Sam Okafor/)).toBeOnTheScreen();
+  });
+});
+
+describe("one-tap resolution", () => {
+  it("withdraws the resolution on Undo", async () => {
+    const { services } = createDevice();
+    const { outbox } = await openQueue(services);
+    pauseNewTimers(services);
+    await pressControl("Mark YE19KPD as gone");
+
+    await pressControl("Undo");
+
+    expect(await screen.findByLabelText("Queue, 2 open")).toBeOnTheScreen();
+    expect(outbox.getState().items).toEqual([]);
+  });
+
+  it("ignores a second tap that lands on the next card", async () => {
+    const { services } = createDevice();
+    const { outbox } = await openQueue(services);
+    pauseNewTimers(services);
+    await pressControl("Mark YE19KPD as gone");
+
+    await pressControl("Mark RV22OLM as gone");
+
+    expect(outbox.getState().items).toMatchObject([{ payload: { plate: "YE19KPD" } }]);
+  });
+
+  it("accepts a tap on the next card once it has moved up", async () => {
+    const { services } = createDevice();
+    await openQueue(services);
+    await pressControl("Mark YE19KPD as gone");
+    await act(async () => services.deviceClock.advanceTime(PRESS_LOCK_MS));
+
+    await pressControl("Mark RV22OLM as authorised");
+
+    expect(await screen.findByText("Queue clear")).toBeOnTheScreen();
+  });
+
+  it("renders no other card again when one of 500 items is resolved", async () => {
+    const { services } = createDevice(range(500).map((index) => ({ plate: `AB${index}` })));
+    const renderPlate = jest.spyOn(plateBadgeModule, "PlateBadge");
+    await openQueue(services);
+    await screen.findAllByText(/In this zone/);
+    const [firstPlate, ...otherPlates] = getListedPlates();
+    renderPlate.mockClear();
+
+    await pressControl(`Mark ${firstPlate} as gone`);
+    await waitFor(() => expect(getListedPlates()).not.toContain(firstPlate));
+
+    const renderedPlates = renderPlate.mock.calls.map(([{ plate }]) => plate);
+    expect(otherPlates).not.toEqual([]);
+    expect(intersection([firstPlate, ...otherPlates], renderedPlates)).toEqual([firstPlate]);
+  });
+
+  it("opens the issue flow prefilled on Charge, and leaves the item open", async () => {
+    const { services } = createDevice([NEAR_FLAG]);
+    const { queue } = await openQueue(services);
+
+    await pressControl("Charge YE19KPD");
+
+    expect(await screen.findByDisplayValue("YE19KPD")).toBeOnTheScreen();
+    expect(queue.getState().openItems).toHaveLength(1);
+  });
+});
+
+describe("the detail", () => {
+  it("resolves the item with the chosen outcome", async () => {
+    const { services } = createDevice([NEAR_FLAG]);
+    const { queue } = await openQueue(services);
+    await pressControl(/Blocking the loading bay/);
+    await pressControl("Resolve");
+
+    await pressControl(/Vehicle gone/);
+
+    await waitFor(() =>
+      expect(queue.getState().resolvedItems).toMatchObject([{ outcome: "gone" }]),
+    );
+  });
+
+  it("opens from the notification that launched the app", async () => {
+    const { services, items } = createDevice();
+    services.notifications.launchNotificationId = getNotificationId(items[0]);
+
+    await renderApp(services);
+
+    expect(await screen.findByLabelText("Position of YE19KPD")).toBeOnTheScreen();
+  });
+
+  it("opens from the notification of an item that has left the queue", async () => {
+    const { api, services, items } = createDevice();
+    const resolvedItem = resolveAsOtherUser(api, items[0]);
+    api.data.queueItems = [];
+    api.setHandler(getQueueItemEndpoint, () => resolvedItem);
+    await renderApp(services);
+
+    await act(() => services.notifications.pressNotification(getNotificationId(resolvedItem)));
+
+    expect(await screen.findByText("Resolved: vehicle gone")).toBeOnTheScreen();
+  });
+});
