@@ -25,7 +25,7 @@ export function MapMarkerView({ marker, point, onPress }: MapMarkerViewProps): R
     top: point.y - size / 2,
     width: size,
     height: size,
-    zIndex: marker.isSelected ? 1 : 0,
+    zIndex: Math.round(size),
     backgroundColor: palette[marker.tone],
     borderColor: palette.onPrimary,
     boxShadow: marker.shape === "self" ? `0 0 0 12px ${palette[marker.tone]}33` : undefined,
