@@ -37,7 +37,7 @@ export function useChargeHistory(filter: ChargeFilter): ChargeHistory {
   const isLocalOnly = filter.status === "queued_offline";
   const storedStatus = filter.status === "queued_offline" ? null : filter.status;
   const query = { ...filter.dayRange, status: storedStatus ?? undefined, search };
-  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+  const result = useInfiniteQuery({
     queryKey: [CHARGES_QUERY_KEY, "history", query],
     queryFn: ({ pageParam }) =>
       api.callEndpoint(listChargesEndpoint, { query: { ...query, cursor: pageParam } }),
@@ -46,6 +46,8 @@ export function useChargeHistory(filter: ChargeFilter): ChargeHistory {
     placeholderData: keepPreviousData,
     enabled: !isLocalOnly,
   });
+  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = result;
+  const isLoadingPage = result.isPending || result.isPlaceholderData || result.isFetchingNextPage;
 
   // A supervisor may have decided a review since the last sync.
   useEffect(() => {
@@ -58,7 +60,7 @@ export function useChargeHistory(filter: ChargeFilter): ChargeHistory {
 
   return {
     charges: filterCharges(allCharges, filter, operator.timeZone),
-    isLoading: !isLocalOnly && (isFetching || search !== filter.searchText),
+    isLoading: !isLocalOnly && (isLoadingPage || search !== filter.searchText),
     error: isLocalOnly ? null : error,
     loadNextPage: () => {
       if (hasNextPage && !isFetching && !error && !isLocalOnly) void fetchNextPage();

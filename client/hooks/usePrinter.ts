@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 
@@ -22,13 +23,24 @@ export function useRefreshPrinterOnMount(): void {
 /** Returns a press handler that prints a charge's ticket. */
 export function usePrintCharge(onPrinted?: () => void): (charge: Charge) => void {
   const session = useSession();
+  const navigation = useNavigation();
+
+  function reportSuccess(): void {
+    playSuccessHaptic();
+    session.toasts.showToast({ tone: "success", message: "Ticket printed" });
+    onPrinted?.();
+  }
+
+  function reportFailure({ plate }: Charge): void {
+    playWarningHaptic();
+    // The screen that started the print shows the printer's status, which a toast would cover.
+    if (navigation.isFocused()) return;
+    session.toasts.showToast({ tone: "danger", message: `The ticket for ${plate} didn't print` });
+  }
+
   const [startPrint] = useAction(async (charge: Charge) => {
-    if (await printCharge(session, charge)) {
-      playSuccessHaptic();
-      onPrinted?.();
-    } else {
-      playWarningHaptic();
-    }
+    if (await printCharge(session, charge)) reportSuccess();
+    else reportFailure(charge);
   }, "Couldn't record the print. Check the printer before you try again.");
   return startPrint;
 }

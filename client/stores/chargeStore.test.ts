@@ -1,22 +1,14 @@
 import type { Session } from "@/lib/session/session";
-import { getPhotoPath } from "@/lib/storage/photoPaths";
 import { DAY_MS } from "@shared/rules/time";
 import { uploadPhotoEndpoint } from "@shared/schemas/chargePhotos";
 import type { ChargeNotice } from "@shared/schemas/charges";
-import { buildCharge, buildChargeNotice, getTimestampFromNow } from "@test/factories/entities";
+import { buildCharge, getTimestampFromNow } from "@test/factories/entities";
+import { issueTestCharge } from "@test/factories/issuedCharge";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { startTestSession } from "@test/support/testRuntime";
 
 async function issueAndSendCharge(session: Session): Promise<ChargeNotice> {
-  const notice = buildChargeNotice();
-  const photos = notice.photoIds.map((id) => ({ id, takenAt: notice.issuedAt }));
-  for (const { id } of photos) {
-    await session.services.photoFiles.savePhoto(
-      "file:///cache/1",
-      getPhotoPath(session.userId, id),
-    );
-  }
-  await session.charges.issueCharge(notice, photos);
+  const notice = await issueTestCharge(session);
   await session.outbox.flushOutbox();
   return notice;
 }

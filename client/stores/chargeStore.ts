@@ -27,7 +27,7 @@ export interface CapturedPhoto {
 
 /** The user's recent charges: the last two days', and at least one page. */
 export interface ChargeStore extends SyncedList<Charge> {
-  /** Stores the charge, its photos and `relatedWrites` in the outbox, all or none. */
+  /** Stores the charge, its photos and `relatedWrites` in the outbox, in one write. */
   issueCharge: (
     notice: ChargeNotice,
     photos: CapturedPhoto[],

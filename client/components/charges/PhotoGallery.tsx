@@ -1,7 +1,7 @@
 import { clamp } from "es-toolkit";
 import { type ReactNode, useRef, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Column, Row } from "@/components/ui/Layout";
@@ -41,7 +41,7 @@ interface PhotoGalleryProps {
 /** Fills the screen with one zoomable photo at a time. */
 export function PhotoGallery({ charge, initialPhotoId }: PhotoGalleryProps): ReactNode {
   const { viewfinder, scrim } = usePalette();
-  const { width, height } = useSafeAreaFrame();
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const insets = useSafeAreaInsets();
   const photos = getEvidencePhotos(charge, useOutboxItems());
   const listRef = useRef<FlatList<EvidencePhoto>>(null);
@@ -57,26 +57,33 @@ export function PhotoGallery({ charge, initialPhotoId }: PhotoGalleryProps): Rea
   }
 
   return (
-    <Column isFlexible justify="space-between" style={{ backgroundColor: viewfinder }}>
-      <FlatList
-        ref={listRef}
-        data={photos}
-        horizontal
-        pagingEnabled
-        scrollEnabled={!isZoomed}
-        showsHorizontalScrollIndicator={false}
-        initialScrollIndex={initialIndex}
-        getItemLayout={(_photos, index) => ({ index, length: width, offset: index * width })}
-        onScroll={({ nativeEvent }) =>
-          setCurrentIndex(clamp(Math.round(nativeEvent.contentOffset.x / width), 0, lastIndex))
-        }
-        renderItem={({ item }) => (
-          <ZoomableView size={{ width, height }} isZoomed={isZoomed} onZoomChange={setIsZoomed}>
-            <ChargeImage photo={item} variant="stamped" />
-          </ZoomableView>
-        )}
-        style={StyleSheet.absoluteFill}
-      />
+    <Column
+      isFlexible
+      justify="space-between"
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      style={{ backgroundColor: viewfinder }}
+    >
+      {width > 0 && (
+        <FlatList
+          ref={listRef}
+          data={photos}
+          horizontal
+          pagingEnabled
+          scrollEnabled={!isZoomed}
+          showsHorizontalScrollIndicator={false}
+          initialScrollIndex={initialIndex}
+          getItemLayout={(_photos, index) => ({ index, length: width, offset: index * width })}
+          onScroll={({ nativeEvent }) =>
+            setCurrentIndex(clamp(Math.round(nativeEvent.contentOffset.x / width), 0, lastIndex))
+          }
+          renderItem={({ item }) => (
+            <ZoomableView size={{ width, height }} isZoomed={isZoomed} onZoomChange={setIsZoomed}>
+              <ChargeImage photo={item} variant="stamped" />
+            </ZoomableView>
+          )}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <View style={{ backgroundColor: scrim, paddingTop: insets.top }}>
         <StackHeader title={`Photo ${currentIndex + 1} of ${photos.length}`} />
       </View>

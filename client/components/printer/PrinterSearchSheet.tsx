@@ -1,11 +1,15 @@
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactNode, useState } from "react";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Layout";
 import { ListRow } from "@/components/ui/ListRow";
-import { Sheet } from "@/components/ui/Sheet";
+import { SheetFrame } from "@/components/ui/Sheet";
+import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
+import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { usePrinterScan } from "@/hooks/usePrinterScan";
 import type { PairedPrinter } from "@/stores/printerStore";
@@ -47,12 +51,11 @@ function ScanResults({ onSelect, onRetry }: ScanResultsProps): ReactNode {
           onPress={() => onSelect({ id, name })}
         />
       ))}
-      <Button
-        label={isScanning ? "Searching…" : "Search again"}
-        variant="secondary"
-        isDisabled={isScanning}
-        onPress={onRetry}
-      />
+      {isScanning ? (
+        <Skeleton height={MIN_TOUCH_SIZE} />
+      ) : (
+        <Button label="Search again" icon="refresh-cw" variant="secondary" onPress={onRetry} />
+      )}
     </>
   );
 }
@@ -64,6 +67,7 @@ interface PrinterSearchSheetProps {
 }
 
 export function PrinterSearchSheet({ onSelect, onClose }: PrinterSearchSheetProps): ReactNode {
+  const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
   const [scanIndex, setScanIndex] = useState(0);
 
   function selectPrinter(printer: PairedPrinter): void {
@@ -71,13 +75,18 @@ export function PrinterSearchSheet({ onSelect, onClose }: PrinterSearchSheetProp
     onClose();
   }
 
+  // A sheet that grew with each discovered device would move its rows under the user's finger.
   return (
-    <Sheet onClose={onClose}>
-      <ScanResults
-        key={scanIndex}
-        onSelect={selectPrinter}
-        onRetry={() => setScanIndex(scanIndex + 1)}
-      />
-    </Sheet>
+    <SheetFrame isFullHeight onClose={onClose}>
+      <BottomSheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+        <ScanResults
+          key={scanIndex}
+          onSelect={selectPrinter}
+          onRetry={() => setScanIndex(scanIndex + 1)}
+        />
+      </BottomSheetScrollView>
+    </SheetFrame>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: SPACE.md, paddingHorizontal: SPACE.lg } });

@@ -6,6 +6,7 @@ import DateTimePicker, { type DateType } from "react-native-ui-datepicker";
 import { type DayRange, formatDayRange } from "@shared/format/dayRange";
 
 import { Button } from "./Button";
+import { Row } from "./Layout";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 import { useCalendarAppearance } from "./useCalendarAppearance";
@@ -81,12 +82,18 @@ export function CalendarRangeSheet({
 
   return (
     <Sheet onClose={onClose}>
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
-      <Text colour="foregroundMuted" aria-live="polite">
-        {range ? formatDayRange(range) : "Tap the first day, then the last."}
-      </Text>
+      <Row canWrap justify="space-between">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text
+          variant="detailStrong"
+          colour={range ? "primary" : "foregroundMuted"}
+          aria-live="polite"
+        >
+          {range ? formatDayRange(range) : "First day, then last"}
+        </Text>
+      </Row>
       <DateTimePicker
         {...appearance}
         mode="range"

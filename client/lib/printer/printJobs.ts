@@ -8,7 +8,7 @@ function buildOutcomeQuestion(plate: string): ConfirmationRequest {
   return {
     title: "Did the ticket print?",
     message: `The printer didn't confirm it. Check that the whole ticket for ${plate} came out.`,
-    confirmLabel: "Yes, it printed",
+    confirmLabel: "Yes",
     cancelLabel: "No",
   };
 }
@@ -18,7 +18,7 @@ function buildOutcomeQuestion(plate: string): ConfirmationRequest {
  * depends on no screen, so a print also counts if the officer has moved on meanwhile.
  */
 export async function printCharge(session: Session, charge: Charge): Promise<boolean> {
-  const { printer, charges, profile, services, toasts } = session;
+  const { printer, charges, profile, services } = session;
   if (printer.getState().isPrinting) return false;
 
   const outcome = await printer.printTicket(buildTicket(charge, profile.getState().operator));
@@ -26,13 +26,7 @@ export async function printCharge(session: Session, charge: Charge): Promise<boo
     outcome === "unknown"
       ? await services.dialogs.askConfirmation(buildOutcomeQuestion(charge.plate))
       : outcome === "confirmed";
-
-  if (isPrinted) {
-    await charges.recordPrint(charge.id);
-    toasts.showToast({ tone: "success", message: "Ticket printed" });
-  } else {
-    toasts.showToast({ tone: "danger", message: "Ticket not printed. The charge still stands." });
-  }
+  if (isPrinted) await charges.recordPrint(charge.id);
   return isPrinted;
 }
 
