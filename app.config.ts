@@ -117,7 +117,8 @@ const withoutRemotePush: ConfigPlugin = (baseConfig) =>
 
 /** Fails a release build on EAS before it produces an app that cannot start. */
 function assertReleaseApiUrl(): void {
-  const { EAS_BUILD_PROFILE: profile, EXPO_PUBLIC_API_URL: apiUrl = "" } = process.env;
+  const profile = process.env.EAS_BUILD_PROFILE;
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
   if (profile && profile !== "development" && !apiUrl.startsWith("https://")) {
     throw new Error(`The ${profile} profile needs an https EXPO_PUBLIC_API_URL, not "${apiUrl}"`);
   }
