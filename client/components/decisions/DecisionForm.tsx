@@ -73,7 +73,6 @@ export function DecisionForm({ kind, detail }: { kind: CaseKind; detail: CaseDet
         ref={inputRef}
         label="Decision note"
         isLabelHidden
-        icon="edit-3"
         placeholder="Decision note (required)"
         hint={isOnline ? undefined : "You're offline. A decision needs a connection."}
         error={lastAttempt && note.error?.issues[0]?.message}

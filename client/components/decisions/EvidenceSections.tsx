@@ -23,7 +23,7 @@ export function EvidenceSections({ detail }: { detail: CaseDetail }): ReactNode 
 
   return (
     <>
-      <Section title={`Permits and payments at ${formatTime(charge.issuedAt, timeZone)}`}>
+      <Section title={`Permits and payments around ${formatTime(charge.issuedAt, timeZone)}`}>
         <EvidenceRecords records={records} charge={charge} />
       </Section>
       {otherCharges.length > 0 && (

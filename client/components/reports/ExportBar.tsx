@@ -28,9 +28,8 @@ export function ExportBar({ filter }: { filter: ReportFilter }): ReactNode {
   const { isExporting, receivedByteCount, startExport, cancelExport } = useReportExport();
 
   function exportReport(): void {
-    const rangeError = getReportRangeError(filter);
-    if (rangeError) toasts.showToast({ tone: "danger", message: rangeError });
-    else startExport(filter);
+    if (getReportRangeError(filter) === null) startExport(filter);
+    else toasts.showToast({ tone: "danger", message: "Choose a shorter range to export" });
   }
 
   if (!isExporting)

@@ -13,13 +13,18 @@ import { ShareBars } from "../ui/ShareBars";
 const CHART_HEIGHT = 96;
 const DAYS_PER_WEEK = 7;
 
+/** `Mon` within a week; otherwise `31`, or `1 Jan` where a month starts. */
+function formatBarLabel(day: string, dayCount: number): string {
+  if (dayCount <= DAYS_PER_WEEK) return formatDay(day, "EEE");
+  return formatDay(day, day.endsWith("-01") ? "d MMM" : "d");
+}
+
 export function ReportCharts({ summary }: { summary: ReportSummary }): ReactNode {
   const { days, violations } = summary;
-  const dayPattern = days.length <= DAYS_PER_WEEK ? "EEE" : "d MMM";
   const bars = days.map(({ day, chargeCount }) => ({
     key: day,
     value: chargeCount,
-    label: formatDay(day, dayPattern),
+    label: formatBarLabel(day, days.length),
     accessibilityLabel: `${formatDay(day)}: ${formatCount(chargeCount, "charge")}`,
   }));
   const shares = violations.map((violation) => ({
@@ -34,7 +39,7 @@ export function ReportCharts({ summary }: { summary: ReportSummary }): ReactNode
       {days.length > 1 && (
         <Section title="By day">
           <Card>
-            <BarChart bars={bars} height={CHART_HEIGHT} />
+            <BarChart bars={bars} height={CHART_HEIGHT} startsAtEnd />
           </Card>
         </Section>
       )}

@@ -26,7 +26,7 @@ export function ReportContent({ range, summaryQuery }: ReportContentProps): Reac
       <Banner
         tone="danger"
         icon="calendar"
-        title="Choose other dates"
+        title="This range is too long"
         message={rangeError}
         isBlocking
       />

@@ -4,8 +4,9 @@ import { useAgents } from "@/hooks/useAgents";
 import { useReferenceData } from "@/hooks/useReferenceData";
 import type { ReportFilter } from "@shared/schemas/reports";
 
-import { RangeChip } from "./RangeChip";
+import { RangeChips } from "./RangeChips";
 import { ChipGroup } from "../ui/Chip";
+import { Column } from "../ui/Layout";
 import { PickerChip } from "../ui/PickerChip";
 import type { PickerOption } from "../ui/PickerSheet";
 
@@ -29,22 +30,26 @@ export function ReportFilters({ filter, onChange }: ReportFiltersProps): ReactNo
   const { data: agents = [] } = useAgents();
 
   return (
-    <ChipGroup>
-      <RangeChip selectedRange={filter} onSelect={(range) => onChange({ ...filter, ...range })} />
-      <PickerChip
-        title="Zone"
-        isSelected={filter.zoneId !== undefined}
-        options={buildOptions("All zones", zones)}
-        selectedValue={filter.zoneId}
-        onSelect={(zoneId) => onChange({ ...filter, zoneId })}
-      />
-      <PickerChip
-        title="Agent"
-        isSelected={filter.agentId !== undefined}
-        options={buildOptions("All agents", agents)}
-        selectedValue={filter.agentId}
-        onSelect={(agentId) => onChange({ ...filter, agentId })}
-      />
-    </ChipGroup>
+    <Column>
+      <RangeChips selectedRange={filter} onSelect={(range) => onChange({ ...filter, ...range })} />
+      <ChipGroup>
+        <PickerChip
+          title="Zone"
+          icon="map"
+          isSelected={filter.zoneId !== undefined}
+          options={buildOptions("All zones", zones)}
+          selectedValue={filter.zoneId}
+          onSelect={(zoneId) => onChange({ ...filter, zoneId })}
+        />
+        <PickerChip
+          title="Agent"
+          icon="user"
+          isSelected={filter.agentId !== undefined}
+          options={buildOptions("All agents", agents)}
+          selectedValue={filter.agentId}
+          onSelect={(agentId) => onChange({ ...filter, agentId })}
+        />
+      </ChipGroup>
+    </Column>
   );
 }

@@ -11,7 +11,7 @@ describe("formatCoverage", () => {
 
   it.each<TextCase>([
     ["Covered the time of issue", {}],
-    ["Covered the time of issue, for a similar plate", { plate: "K168XRT" }],
+    ["Similar plate: covered the time of issue", { plate: "K168XRT" }],
     ["Not covered: not valid in Market Square", { coverage: "other_zone" }],
     ["Not covered: ended 8 min earlier", { coverage: "expired", endsAt: "2026-07-01T09:52:00Z" }],
     ["Not covered: ended 3 days earlier", { coverage: "expired", endsAt: "2026-06-28T09:00:00Z" }],

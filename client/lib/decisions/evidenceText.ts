@@ -48,7 +48,7 @@ export function formatCoverage(
     case "covered":
       return record.plate === plate
         ? "Covered the time of issue"
-        : "Covered the time of issue, for a similar plate";
+        : "Similar plate: covered the time of issue";
     case "archived":
       return "Not covered: removed before the charge";
     case "other_zone":

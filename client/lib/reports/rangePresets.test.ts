@@ -1,12 +1,14 @@
-import { buildRangePresets } from "./rangePresets";
+import { RANGE_PRESETS } from "./rangePresets";
 
-describe("buildRangePresets", () => {
+describe("RANGE_PRESETS", () => {
   it.each([
-    ["Last 7 days", "2027-01-03", "2026-12-28", "2027-01-03"],
+    ["7 days", "2027-01-03", "2026-12-28", "2027-01-03"],
     ["This month", "2027-01-03", "2027-01-01", "2027-01-03"],
     ["Last month", "2027-01-03", "2026-12-01", "2026-12-31"],
     ["Last month", "2028-03-31", "2028-02-01", "2028-02-29"],
   ])("gives %j on %s the days from %s to %s", (label, today, from, to) => {
-    expect(buildRangePresets(today)).toContainEqual({ label, range: { from, to } });
+    const preset = RANGE_PRESETS.find((candidate) => candidate.label === label);
+
+    expect(preset?.getRange(today)).toEqual({ from, to });
   });
 });

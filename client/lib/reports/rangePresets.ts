@@ -2,23 +2,33 @@ import type { DayRange } from "@shared/format/dayRange";
 import { formatDay } from "@shared/format/time";
 import { addCalendarDays } from "@shared/rules/time";
 
-/** The last `dayCount` days, including `today`. */
-export function getRecentDays(today: string, dayCount: number): DayRange {
-  return { from: addCalendarDays(today, 1 - dayCount), to: today };
+export interface RangePreset {
+  label: string;
+  getRange: (today: string) => DayRange;
+}
+
+/** The last `dayCount` days, including today. */
+function createRecentDaysPreset(dayCount: number, label = `${dayCount} days`): RangePreset {
+  return {
+    label,
+    getRange: (today) => ({ from: addCalendarDays(today, 1 - dayCount), to: today }),
+  };
 }
 
 function getMonthUpTo(day: string): DayRange {
   return { from: formatDay(day, "yyyy-MM-01"), to: day };
 }
 
-export function buildRangePresets(today: string): { label: string; range: DayRange }[] {
-  const thisMonth = getMonthUpTo(today);
-  return [
-    { label: "Today", range: getRecentDays(today, 1) },
-    { label: "Last 7 days", range: getRecentDays(today, 7) },
-    { label: "Last 30 days", range: getRecentDays(today, 30) },
-    { label: "Last 90 days", range: getRecentDays(today, 90) },
-    { label: "This month", range: thisMonth },
-    { label: "Last month", range: getMonthUpTo(addCalendarDays(thisMonth.from, -1)) },
-  ];
+function getPreviousMonth(today: string): DayRange {
+  return getMonthUpTo(addCalendarDays(getMonthUpTo(today).from, -1));
 }
+
+export const DEFAULT_RANGE_PRESET = createRecentDaysPreset(7);
+
+export const RANGE_PRESETS: RangePreset[] = [
+  createRecentDaysPreset(1, "Today"),
+  DEFAULT_RANGE_PRESET,
+  createRecentDaysPreset(30),
+  { label: "This month", getRange: getMonthUpTo },
+  { label: "Last month", getRange: getPreviousMonth },
+];

@@ -7,14 +7,12 @@ import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { useReportSummary } from "@/hooks/useReport";
 import { useToday } from "@/hooks/useToday";
-import { getRecentDays } from "@/lib/reports/rangePresets";
+import { DEFAULT_RANGE_PRESET } from "@/lib/reports/rangePresets";
 import type { ReportFilter } from "@shared/schemas/reports";
-
-const DEFAULT_DAY_COUNT = 7;
 
 export default function ReportsScreen(): ReactNode {
   const today = useToday();
-  const [filter, setFilter] = useState<ReportFilter>(getRecentDays(today, DEFAULT_DAY_COUNT));
+  const [filter, setFilter] = useState<ReportFilter>(DEFAULT_RANGE_PRESET.getRange(today));
   const summaryQuery = useReportSummary(filter);
 
   return (

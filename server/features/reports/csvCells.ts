@@ -38,3 +38,8 @@ export function toAmountCell(amountMinor: SQLWrapper, currency: SQLWrapper): SQL
   return sql`${amountMinor} *
     case when ${hasDigitCount(0)} then 1 when ${hasDigitCount(3)} then 0.001 else 0.01 end`;
 }
+
+/** Six decimals of a degree are about 0.1 m. */
+export function toCoordinateCell(degrees: SQLWrapper): SQL {
+  return sql`round(${degrees} * 1e6) / 1e6`;
+}

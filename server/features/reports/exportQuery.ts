@@ -4,7 +4,7 @@ import { mapValues } from "es-toolkit";
 import type { ReportFilter } from "@shared/schemas/reports";
 
 import { getLocalIssueTime, matchesReportFilter } from "./conditions";
-import { toAmountCell, toIdentifierCell, toTextCell } from "./csvCells";
+import { toAmountCell, toCoordinateCell, toIdentifierCell, toTextCell } from "./csvCells";
 import { charges, users } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 
@@ -30,8 +30,8 @@ function getCellsByHeader(timeZone: string): Record<string, SQLWrapper> {
     Currency: charges.currency,
     Zone: toIdentifierCell(charges.zoneName),
     Agent: toTextCell(users.name),
-    Latitude: charges.lat,
-    Longitude: charges.lng,
+    Latitude: toCoordinateCell(charges.lat),
+    Longitude: toCoordinateCell(charges.lng),
     Notes: toTextCell(charges.notes),
     "Override reason": toTextCell(charges.overrideReason),
     "Charge ID": charges.id,

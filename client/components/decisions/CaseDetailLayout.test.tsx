@@ -1,0 +1,155 @@
+import { screen } from "@testing-library/react-native";
+
+import { HttpError } from "@server/http/HttpError";
+import {
+  decideDisputeEndpoint,
+  type DisputeDetail,
+  getDisputeEndpoint,
+  listDisputesEndpoint,
+} from "@shared/schemas/disputes";
+import {
+  decideReviewEndpoint,
+  getReviewEndpoint,
+  listReviewsEndpoint,
+} from "@shared/schemas/reviews";
+import { buildDisputeDetail, buildEvidenceRecord } from "@test/factories/decisions";
+import {
+  buildCharge,
+  buildChargeReview,
+  getTimestampFromNow,
+  TEST_PLATE,
+} from "@test/factories/entities";
+import { buildPage } from "@test/fakes/api/readHandlers";
+import type { FakeServices } from "@test/fakes/fakeServices";
+import { enterText, pressControl, pressTab, renderApp } from "@test/support/renderApp";
+import { createFakeApiDevice } from "@test/support/testDevice";
+
+const NOTE = "The sign is visible.";
+
+async function openFirstCase(services: FakeServices, listName: RegExp): Promise<void> {
+  await renderApp(services);
+  await pressTab("Supervisor");
+  await pressControl(listName);
+  await pressControl(new RegExp(TEST_PLATE));
+}
+
+async function showDispute(overrides: Partial<DisputeDetail> = {}) {
+  const { api, services } = createFakeApiDevice({ user: { role: "supervisor" } });
+  const dispute = buildDisputeDetail(overrides);
+  api.setHandler(listDisputesEndpoint, () => buildPage(dispute.status === "open" ? [dispute] : []));
+  api.setHandler(getDisputeEndpoint, () => dispute);
+  api.setHandler(decideDisputeEndpoint, ({ body: { id, decision, note } }) => {
+    if (dispute.status !== "open" && dispute.decisionId !== id) {
+      throw new HttpError(409, "already_decided", "The dispute has a decision");
+    }
+    return Object.assign(dispute, {
+      status: decision,
+      note,
+      decisionId: id,
+      decidedAt: getTimestampFromNow(0),
+    });
+  });
+  await openFirstCase(services, /^Disputes/);
+  return { api, services, dispute };
+}
+
+async function showReview(charge = buildCharge()): Promise<void> {
+  const { api, services } = createFakeApiDevice({ user: { role: "supervisor" } });
+  const review = { ...buildChargeReview(), charge, records: [], otherCharges: [] };
+  api.setHandler(listReviewsEndpoint, () => buildPage([review]));
+  api.setHandler(getReviewEndpoint, () => review);
+  api.setHandler(decideReviewEndpoint, ({ body }) =>
+    Object.assign(review, { status: body.decision, decidedAt: getTimestampFromNow(0) }),
+  );
+  await openFirstCase(services, /^Reviews/);
+}
+
+describe("a dispute", () => {
+  it("shows a near match with its plate and coverage", async () => {
+    await showDispute({ records: [buildEvidenceRecord({ plate: "K168XRT" })] });
+
+    expect(await screen.findByText("K168XRT")).toBeOnTheScreen();
+    expect(screen.getByText("Similar plate: covered the time of issue")).toBeOnTheScreen();
+  });
+
+  it("needs a note for a decision", async () => {
+    const { api } = await showDispute();
+
+    await pressControl("Uphold charge");
+
+    expect(screen.getByText("Add a note that explains your decision")).toBeOnTheScreen();
+    expect(api.countRequests(decideDisputeEndpoint)).toBe(0);
+  });
+
+  it("stays open when the confirmation is declined", async () => {
+    const { api, services } = await showDispute();
+    services.dialogs.answer = false;
+    await enterText("Decision note", NOTE);
+
+    await pressControl("Cancel charge");
+
+    expect(api.countRequests(decideDisputeEndpoint)).toBe(0);
+  });
+
+  it("leaves the open list after its decision", async () => {
+    await showDispute();
+    await enterText("Decision note", NOTE);
+    await pressControl("Uphold charge");
+    await screen.findByText("Charge upheld");
+
+    await pressControl("Back");
+
+    expect(await screen.findByText("No open disputes")).toBeOnTheScreen();
+  });
+
+  it("is decided by a retry after a lost response", async () => {
+    const { api } = await showDispute();
+    api.setFault(decideDisputeEndpoint, { type: "lostResponse" });
+    await enterText("Decision note", NOTE);
+    await pressControl("Uphold charge");
+    await screen.findByText(/^Can't reach the server/);
+    api.clearFaults();
+
+    await pressControl("Uphold charge");
+
+    expect(await screen.findByText("Decision saved")).toBeOnTheScreen();
+  });
+
+  it("names the supervisor who decided it first", async () => {
+    const { dispute } = await showDispute();
+    await enterText("Decision note", NOTE);
+    Object.assign(dispute, { status: "cancelled", decidedByName: "Ana Silva" });
+
+    await pressControl("Uphold charge");
+
+    expect(await screen.findByText("Already cancelled by Ana Silva")).toBeOnTheScreen();
+  });
+
+  it("keeps a typed note when the supervisor declines to discard it", async () => {
+    const { services } = await showDispute();
+    services.dialogs.answer = false;
+    await enterText("Decision note", NOTE);
+
+    await pressControl("Back");
+
+    expect(screen.getByDisplayValue(NOTE)).toBeOnTheScreen();
+  });
+});
+
+describe("a review", () => {
+  it("is confirmed with a note", async () => {
+    await showReview();
+    await enterText("Decision note", NOTE);
+
+    await pressControl("Confirm charge");
+
+    expect(await screen.findByText("Charge confirmed")).toBeOnTheScreen();
+  });
+
+  it("can only be closed when its charge is cancelled", async () => {
+    await showReview(buildCharge({ status: "cancelled" }));
+
+    expect(await screen.findByRole("button", { name: "Close review" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Confirm charge" })).toBeNull();
+  });
+});
