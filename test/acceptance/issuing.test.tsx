@@ -14,7 +14,7 @@ import {
   openReview,
   takePhotos,
 } from "../support/issueFlow";
-import { enterText, pressControl, renderApp } from "../support/renderApp";
+import { enterText, pressControl, pressTab, renderApp } from "../support/renderApp";
 import { setUpTestServer } from "../support/setUpTestServer";
 import { createRealApiDevice } from "../support/testDevice";
 import { getSession } from "../support/testRuntime";
@@ -88,13 +88,13 @@ it("acceptance check 5: a charge issued offline is pending on Home and queued in
   await issueChargeOffline();
 
   expect(await screen.findByLabelText("Pending sync: 1")).toBeOnTheScreen();
-  await pressControl(/^History/, "tab");
+  await pressTab("History");
   expect(await screen.findByRole("button", { name: /KL68XRT.*Waiting to sync/ })).toBeOnTheScreen();
 });
 
 it("acceptance check 5: on reconnection the charge becomes issued and its photo uploads", async () => {
   const { operator, services } = await issueChargeOffline();
-  await pressControl(/^History/, "tab");
+  await pressTab("History");
 
   await act(async () => services.connectivity.setOnline(true));
 

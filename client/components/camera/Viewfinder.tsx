@@ -25,6 +25,7 @@ interface ViewfinderProps {
   onPicture: (pictureUri: string) => Promise<void>;
   onClose: () => void;
   beforeShutter?: ReactNode;
+  belowShutter?: ReactNode;
   /** Adds a button beside the shutter that calls `onClose`. */
   hasDoneButton?: boolean;
   /** Drawn over the preview, from its bottom edge. */
@@ -38,6 +39,7 @@ export function Viewfinder({
   onPicture,
   onClose,
   beforeShutter,
+  belowShutter,
   hasDoneButton = false,
   children,
 }: ViewfinderProps): ReactNode {
@@ -56,18 +58,24 @@ export function Viewfinder({
     />
   );
   const controls = (
-    <Row>
-      <Row isFlexible>{beforeShutter}</Row>
-      <ShutterButton
-        accessibilityLabel={shutterLabel}
-        isDisabled={camera.status !== "ready"}
-        isBusy={camera.isCapturing}
-        onPress={camera.capturePicture}
-      />
-      <Row isFlexible justify="flex-end">
-        {hasDoneButton && <Button label="Done" isDisabled={camera.isCapturing} onPress={onClose} />}
+    <>
+      {" "}
+      <Row>
+        <Row isFlexible>{beforeShutter}</Row>
+        <ShutterButton
+          accessibilityLabel={shutterLabel}
+          isDisabled={camera.status !== "ready"}
+          isBusy={camera.isCapturing}
+          onPress={camera.capturePicture}
+        />
+        <Row isFlexible justify="flex-end">
+          {hasDoneButton && (
+            <Button label="Done" isDisabled={camera.isCapturing} onPress={onClose} />
+          )}
+        </Row>
       </Row>
-    </Row>
+      {belowShutter}
+    </>
   );
 
   return (

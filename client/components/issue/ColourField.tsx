@@ -1,6 +1,6 @@
 import { capitalize } from "es-toolkit";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { playSelectionHaptic } from "@/components/ui/haptics";
 import { Icon } from "@/components/ui/Icon";
@@ -12,9 +12,6 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACE, VEHICLE_SWATCHES } from "@/constants/the
 import { usePalette } from "@/context/ColourSchemeContext";
 import { VEHICLE_COLOURS, type VehicleColour } from "@shared/schemas/charges";
 
-/** A narrower window has four swatches in a row instead of six. */
-const MIN_SIX_COLUMN_WIDTH = 360;
-
 interface ColourFieldProps {
   value: VehicleColour | null;
   error: string | undefined;
@@ -22,8 +19,7 @@ interface ColourFieldProps {
 }
 
 export function ColourField({ value, error, onChange }: ColourFieldProps): ReactNode {
-  const { primary, outline } = usePalette();
-  const hasSixColumns = useWindowDimensions().width >= MIN_SIX_COLUMN_WIDTH;
+  const { primary, outline, foregroundMuted } = usePalette();
 
   function selectColour(colour: VehicleColour): void {
     playSelectionHaptic();
@@ -36,6 +32,8 @@ export function ColourField({ value, error, onChange }: ColourFieldProps): React
         {VEHICLE_COLOURS.map((colour) => {
           const { fill, checkColour } = VEHICLE_SWATCHES[colour];
           const isSelected = colour === value;
+          // The usual outline would leave black invisible on the dark background.
+          const borderColor = colour === "black" ? foregroundMuted : outline;
           return (
             <SpringPressable
               key={colour}
@@ -43,13 +41,13 @@ export function ColourField({ value, error, onChange }: ColourFieldProps): React
               aria-label={capitalize(colour)}
               aria-checked={isSelected}
               onPress={() => selectColour(colour)}
-              style={[styles.cell, hasSixColumns ? styles.sixthWidth : styles.quarterWidth]}
+              style={styles.cell}
             >
               <View style={[styles.ring, isSelected && { borderColor: primary }]}>
                 <Column
                   align="center"
                   justify="center"
-                  style={[styles.swatch, { backgroundColor: fill, borderColor: outline }]}
+                  style={[styles.swatch, { backgroundColor: fill, borderColor }]}
                 >
                   {isSelected && <Icon name="check" colour={checkColour} />}
                 </Column>
@@ -67,9 +65,7 @@ export function ColourField({ value, error, onChange }: ColourFieldProps): React
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACE.sm, marginHorizontal: -SPACE.xs },
-  cell: { alignItems: "center" },
-  sixthWidth: { width: "16.66%" },
-  quarterWidth: { width: "25%" },
+  cell: { width: "16.66%", minWidth: MIN_TOUCH_SIZE + SPACE.sm, alignItems: "center" },
   ring: { padding: 2, borderRadius: RADIUS.card, borderWidth: 2, borderColor: "transparent" },
   swatch: {
     width: MIN_TOUCH_SIZE,

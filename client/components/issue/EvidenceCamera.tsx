@@ -13,6 +13,7 @@ import type { CapturedPhoto } from "@/stores/chargeStore";
 import { MAX_PHOTO_COUNT } from "@shared/schemas/charges";
 
 import { DraftPhoto } from "./DraftPhoto";
+import { ShotChecklist } from "./ShotChecklist";
 
 interface EvidenceCameraProps {
   photos: CapturedPhoto[];
@@ -49,6 +50,7 @@ export function EvidenceCamera({
       onPicture={savePicture}
       onClose={onClose}
       hasDoneButton={!retakenPhoto && photos.length > 0}
+      belowShutter={<ShotChecklist photoIndex={photoIndex} />}
       beforeShutter={
         thumbnailPhoto && (
           <>

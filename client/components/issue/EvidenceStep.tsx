@@ -13,6 +13,7 @@ import { ChargeSummary } from "./ChargeSummary";
 import { CheckDecisions } from "./CheckDecisions";
 import { LocationBanner } from "./LocationBanner";
 import { ObservationPanel } from "./ObservationPanel";
+import { PhotoAgeBanner } from "./PhotoAgeBanner";
 import { PhotoField } from "./PhotoField";
 import { StepLayout } from "./StepLayout";
 
@@ -59,6 +60,7 @@ export function EvidenceStep({ flow }: { flow: IssueFlow }): ReactNode {
       )}
       {showsCheck && <CheckDecisions flow={flow} />}
       <ObservationPanel flow={flow} />
+      <PhotoAgeBanner photos={draft.photos} />
       <PhotoField
         photos={draft.photos}
         error={errors.photos?.message}

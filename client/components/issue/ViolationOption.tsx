@@ -62,7 +62,7 @@ export function ViolationOption({
 const styles = StyleSheet.create({
   option: {
     paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
+    paddingVertical: SPACE.sm,
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },

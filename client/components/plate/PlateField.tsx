@@ -1,5 +1,6 @@
+import { clamp } from "es-toolkit";
 import { type ReactNode, type Ref, useState } from "react";
-import { Keyboard, StyleSheet, TextInput, useWindowDimensions } from "react-native";
+import { Keyboard, StyleSheet, TextInput } from "react-native";
 
 import { FullScreenModal } from "@/components/camera/FullScreenModal";
 import { Icon } from "@/components/ui/Icon";
@@ -15,11 +16,9 @@ import { PlateScanner } from "./PlateScanner";
 
 const FIELD_HEIGHT = 76;
 const MAX_FONT_SIZE = 38;
-const PLACEHOLDER_FONT_SIZE = 22;
+const MIN_FONT_SIZE = 22;
 /** The width of a character and its spacing, relative to the font size. */
 const CHARACTER_WIDTH_RATIO = 0.7;
-/** The screen's gutters, the scan button with its gap, and the input's padding. */
-const RESERVED_WIDTH = 2 * SPACE.lg + FIELD_HEIGHT + 3 * SPACE.sm;
 /** Longer than a plate, so that pasted text with separators is not truncated. */
 const MAX_INPUT_LENGTH = 16;
 
@@ -37,10 +36,10 @@ interface PlateFieldProps {
   opensScanner?: boolean;
 }
 
-function getFontSize(plate: string, windowWidth: number): number {
-  if (plate === "") return PLACEHOLDER_FONT_SIZE;
-  const characterWidth = (windowWidth - RESERVED_WIDTH) / plate.length;
-  return Math.min(MAX_FONT_SIZE, characterWidth / CHARACTER_WIDTH_RATIO);
+function getFontSize(plate: string, inputWidth: number): number {
+  if (plate === "") return MIN_FONT_SIZE;
+  const characterWidth = (inputWidth - 2 * SPACE.sm) / plate.length;
+  return clamp(characterWidth / CHARACTER_WIDTH_RATIO, MIN_FONT_SIZE, MAX_FONT_SIZE);
 }
 
 export function PlateField({
@@ -56,7 +55,8 @@ export function PlateField({
   const palette = usePalette();
   const colourScheme = useColourScheme();
   const { defaultRegion } = useProfile().operator;
-  const fontSize = getFontSize(value, useWindowDimensions().width);
+  const [inputWidth, setInputWidth] = useState(Infinity);
+  const fontSize = getFontSize(value, inputWidth);
   const [isScanning, setIsScanning] = useState(opensScanner);
   const closeScanner = (): void => setIsScanning(false);
 
@@ -79,6 +79,7 @@ export function PlateField({
           value={value}
           onChangeText={(text) => onChange(normalisePlate(text))}
           onSubmitEditing={() => onSubmit?.()}
+          onLayout={({ nativeEvent }) => setInputWidth(nativeEvent.layout.width)}
           placeholder="Enter plate"
           placeholderTextColor={palette.onPaperMuted}
           cursorColor={palette.onPlate}

@@ -3,10 +3,10 @@ interface EvidenceShot {
   hint: string;
 }
 
-const SUGGESTED_SHOTS: EvidenceShot[] = [
-  { label: "Plate", hint: "Plate: get close, so that it is easy to read" },
-  { label: "Vehicle", hint: "Vehicle: step back to show where it is parked" },
-  { label: "Signage", hint: "Signage: show the nearest sign or road marking" },
+export const SUGGESTED_SHOTS: EvidenceShot[] = [
+  { label: "Plate", hint: "Get close, so that the plate is easy to read" },
+  { label: "Vehicle", hint: "Step back to show where it is parked" },
+  { label: "Signage", hint: "Show the nearest sign or road marking" },
 ];
 
 const FURTHER_SHOT: EvidenceShot = {
