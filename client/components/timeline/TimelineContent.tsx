@@ -43,8 +43,13 @@ export function TimelineContent({
   const { visibleEntries, selectedEntry, selectedHour } = selection;
 
   function scrollToFirstEntry(isMatch: (entry: TimelineEntry) => boolean): void {
-    const item = visibleEntries.find(isMatch) ?? visibleEntries.at(-1);
-    if (item) listRef.current?.scrollToItem({ item, animated: true });
+    const item = visibleEntries.find(isMatch);
+    // scrollToItem ignores the bottom padding, and would leave the last row under the home indicator.
+    if (item && item !== visibleEntries.at(-1)) {
+      listRef.current?.scrollToItem({ item, animated: true });
+    } else {
+      listRef.current?.scrollToEnd({ animated: true });
+    }
   }
 
   function handleMarkerPress(entryId: string): void {
@@ -93,11 +98,13 @@ export function TimelineContent({
         ListHeaderComponent={
           <Column gap="sm" style={styles.listHeader}>
             {listHeader}
-            <ActivityCard
-              timeline={agentDay}
-              selectedHour={selectedHour}
-              onHourPress={handleHourPress}
-            />
+            {agentDay.summary.hours.length > 0 && (
+              <ActivityCard
+                timeline={agentDay}
+                selectedHour={selectedHour}
+                onHourPress={handleHourPress}
+              />
+            )}
             <TimelineFilters selectedFilter={selection.filter} onSelect={selection.setFilter} />
           </Column>
         }

@@ -20,6 +20,7 @@ import type { MapHandle } from "@/services/map";
 import { getBounds } from "@shared/rules/geometry";
 
 const SHEET_HEIGHT_RATIO = 0.54;
+const MAX_SHEET_HEIGHT = 460;
 
 export default function LiveMapScreen(): ReactNode {
   const navigation = useNavigation();
@@ -27,7 +28,8 @@ export default function LiveMapScreen(): ReactNode {
   const { zones } = useReferenceData();
   const roster = useAgentRoster();
   const nowMs = useNow();
-  const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
+  const { height } = useWindowDimensions();
+  const sheetHeight = Math.min(MAX_SHEET_HEIGHT, Math.round(height * SHEET_HEIGHT_RATIO));
   const mapRef = useRef<MapHandle>(null);
 
   const { onDutyAgents = [] } = roster;
