@@ -12,7 +12,7 @@ async function flagRandomPlate(page: Page): Promise<string> {
 
 test("an officer opens a flag from its alert and resolves it", async ({ page }) => {
   await page.goto("/");
-  await signIn(page, TEST_LOGINS.officer);
+  await signIn(page, TEST_LOGINS.Officer);
   await page.getByRole("tab", { name: "Queue" }).click();
   const plate = await flagRandomPlate(page);
 

@@ -24,11 +24,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 188 }),
 }));
 
-jest.mock("@gorhom/bottom-sheet", () => ({
-  __esModule: true,
-  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
-}));
-
 const NEAR_FLAG = { plate: "YE19KPD", ...getPointNorth(0.0001) };
 const FAR_FLAG = { plate: "RV22OLM", ...getPointNorth(0.0004), flaggedAt: "2020-01-01T00:00:00Z" };
 
@@ -172,7 +167,8 @@ describe("one-tap resolution", () => {
   it("renders no other card again when one of 500 items is resolved", async () => {
     const { services } = createDevice(range(500).map((index) => ({ plate: `AB${index}` })));
     const renderPlate = jest.spyOn(plateBadgeModule, "PlateBadge");
-    await openQueue(services);
+    const { queue } = await openQueue(services);
+    await act(queue.refreshItems);
     await screen.findAllByText(/In this zone/);
     const [firstPlate, ...otherPlates] = getListedPlates();
     renderPlate.mockClear();
