@@ -119,11 +119,7 @@ export function buildRecordRows(check: VehicleCheck, context: RowContext): Recor
 
   // Incomplete records cannot show that a permit or a payment is absent.
   if (check.checkedAt === null) {
-    addAbsenceRow(
-      "download-cloud",
-      "Records not downloaded yet",
-      "They download when you have signal",
-    );
+    addAbsenceRow("download-cloud", "Download incomplete", "It resumes with signal");
     return rows;
   }
   if (permitRows.length === 0) {

@@ -53,7 +53,7 @@ describe("formatRegionMismatch", () => {
   it("points out a permit under another region", () => {
     const check = checkRecords({ permits: [{ ...permit, region: "UK" }] });
 
-    expect(formatRegionMismatch(check)).toBe("Registered under region UK, not GB");
+    expect(formatRegionMismatch(check)).toBe("Registered in UK, not GB");
   });
 
   it("is null when one valid permit has the vehicle's region", () => {
@@ -93,6 +93,6 @@ describe("buildRecordRows", () => {
   it("does not claim that a permit is absent from incomplete records", () => {
     const rows = buildRecordRows({ ...checkRecords({}), checkedAt: null }, context);
 
-    expect(rows).toMatchObject([{ title: "Records not downloaded yet" }]);
+    expect(rows).toMatchObject([{ title: "Download incomplete" }]);
   });
 });

@@ -63,5 +63,5 @@ export function formatRegionMismatch(check: VehicleCheck): string | null {
     return [...permits, ...whitelistEntries].map((record) => record.region);
   });
   if (!region || recordRegions.length === 0 || recordRegions.includes(region)) return null;
-  return `Registered under region ${uniq(recordRegions).join(" and ")}, not ${region}`;
+  return `Registered in ${uniq(recordRegions).join(" and ")}, not ${region}`;
 }
