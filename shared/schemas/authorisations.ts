@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import {
   createTextSchema,
+  expirySchema,
   idSchema,
   nullableCoordinateFields,
   plateSchema,
@@ -18,7 +19,7 @@ export const permitSchema = z.object({
   zoneIds: zoneIdsSchema,
   type: createTextSchema(80).min(1, "Enter a permit type"),
   validFrom: timestampSchema,
-  validTo: timestampSchema,
+  validTo: expirySchema,
   ...nullableCoordinateFields,
 });
 export type Permit = z.infer<typeof permitSchema>;
@@ -29,7 +30,7 @@ export const whitelistEntrySchema = z.object({
   region: regionSchema,
   zoneIds: zoneIdsSchema,
   reason: createTextSchema(200).min(1, "Enter a reason"),
-  validTo: timestampSchema.nullable(),
+  validTo: expirySchema.nullable(),
 });
 export type WhitelistEntry = z.infer<typeof whitelistEntrySchema>;
 

@@ -1,24 +1,30 @@
+import { inRange } from "es-toolkit";
 import { z } from "zod";
 
 import { isValidPlate, normalisePlate } from "../rules/plate";
 
-const MAX_TIMESTAMP_MS = Date.UTC(9999, 11, 31, 23, 59, 59, 999);
 export const MAX_AMOUNT_MINOR = 100_000_000;
 
 /** PostgreSQL returns UUIDs in lower case, so ids compare equal only in that form. */
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
-function isSupportedTime(isoTime: string): boolean {
-  const epochMs = Date.parse(isoTime);
-  return epochMs >= 0 && epochMs <= MAX_TIMESTAMP_MS;
+/** Accepts ISO 8601 with any offset and outputs UTC, so parsed timestamps sort as strings. */
+function createTimestampSchema(maxYear: number): z.ZodISODateTime {
+  const endMs = Date.UTC(maxYear + 1, 0);
+  return z.iso
+    .datetime({ offset: true, abort: true, error: "Expected an ISO 8601 time with an offset" })
+    .refine(
+      (timestamp) => inRange(Date.parse(timestamp), endMs),
+      `Expected a year from 1970 to ${maxYear}`,
+    )
+    .overwrite((timestamp) => new Date(timestamp).toISOString());
 }
 
-/** Accepts ISO 8601 with any offset and outputs UTC, so parsed timestamps sort as strings. */
-export const timestampSchema = z.iso
-  .datetime({ offset: true, abort: true, error: "Expected an ISO 8601 time with an offset" })
-  .refine(isSupportedTime, "Expected a year from 1970 to 9999")
-  .overwrite((timestamp) => new Date(timestamp).toISOString());
+export const timestampSchema = createTimestampSchema(2999);
+
+/** The end of a validity period, which other systems write as the year 9999 when there is none. */
+export const expirySchema = createTimestampSchema(9999);
 
 /** A calendar day in the operator's time zone. */
 export const daySchema = z.iso

@@ -1,7 +1,13 @@
 import { z } from "zod";
 
 import { chargeSchema } from "./charges";
-import { createTextSchema, idSchema, pageQuerySchema, timestampSchema } from "./common";
+import {
+  createTextSchema,
+  expirySchema,
+  idSchema,
+  pageQuerySchema,
+  timestampSchema,
+} from "./common";
 import { defineEndpoint } from "./endpoint";
 
 // A case is a dispute or a review: a question about a charge that a supervisor decides once.
@@ -45,7 +51,7 @@ const evidenceRecordSchema = z.object({
   description: z.string(),
   zoneIds: z.array(idSchema),
   startsAt: timestampSchema.nullable(),
-  endsAt: timestampSchema.nullable(),
+  endsAt: expirySchema.nullable(),
   createdAt: timestampSchema,
   archivedAt: timestampSchema.nullable(),
   /** Whether the record covered the charge's zone at the time of issue, or else why not. */

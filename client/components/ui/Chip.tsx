@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
@@ -59,11 +59,7 @@ export function Chip({
 
 /** Chips that wrap onto further lines. */
 export function ChipGroup({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Row canWrap style={styles.group}>
-      {children}
-    </Row>
-  );
+  return <View style={styles.group}>{children}</View>;
 }
 
 /** One line of chips that scrolls sideways, to the edges of a parent with the screen's gutter. */
@@ -92,7 +88,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },
-  group: { rowGap: 0 },
+  group: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.sm },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
   scrollerContent: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
 });

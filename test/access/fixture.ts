@@ -1,0 +1,81 @@
+import { randomUUID } from "node:crypto";
+
+import * as schema from "@server/db/schema";
+import { storePhoto } from "@server/features/photos/service";
+
+import { openDispute, openReview } from "../factories/decisions";
+import * as entities from "../factories/entities";
+import { createTestOperator, type TestOperator } from "../factories/testOperator";
+import { DEFAULT_PICTURE } from "../fakes/FakeFiles";
+import { createTestClient } from "../support/testClient";
+import type { TestServer } from "../support/testServer";
+
+/** Every kind of client, in the order in which the access test calls a route. */
+export async function createCallers(server: TestServer, operator: TestOperator) {
+  const otherOperator = await createTestOperator(server);
+  return {
+    anonymous: createTestClient(server.url),
+    otherOperatorSupervisor: otherOperator.supervisor,
+    otherOperatorAdministrator: otherOperator.administrator,
+    otherOperatorApiKey: await otherOperator.createIngestClient(),
+    otherZoneOfficer: await operator.createUser({ zoneIds: [operator.otherZone.id] }),
+    officer: operator.officer,
+    supervisor: operator.supervisor,
+    apiKey: await operator.createIngestClient(),
+    administrator: operator.administrator,
+  };
+}
+export type CallerName = keyof Awaited<ReturnType<typeof createCallers>>;
+
+/** Inserts one record of each kind in the officer's zone, and returns their ids. */
+export async function insertRecords({ photoStorage }: TestServer, operator: TestOperator) {
+  const { db, zone, officer, administrator, violationCode } = operator;
+  const [photoId, unsentPhotoId, apiKeyId] = [randomUUID(), randomUUID(), randomUUID()];
+  const charge = await operator.insertCharge({ photoIds: [photoId, unsentPhotoId] });
+  const permit = entities.buildPermit({ zoneIds: [zone.id] });
+  const whitelistEntry = entities.buildWhitelistEntry({ zoneIds: [zone.id] });
+  const payment = entities.buildPaymentSession({ zoneId: zone.id });
+  const flag = entities.buildQueueItem({ zoneId: zone.id });
+  const observation = { ...charge, id: randomUUID(), agentId: officer.id, plate: "OB53RVD" };
+
+  await db.insert(schema.permits, permit);
+  await db.insert(schema.whitelistEntries, whitelistEntry);
+  await db.insert(schema.paymentSessions, payment);
+  await db.insert(schema.queueItems, flag);
+  await db.insert(schema.observations, { ...observation, startedAt: charge.issuedAt });
+  await db.insert(schema.sweepPins, {
+    ...observation,
+    id: randomUUID(),
+    createdAt: charge.issuedAt,
+  });
+  await db.insert(schema.apiKeys, {
+    id: apiKeyId,
+    name: "Key",
+    keyPrefix: "key",
+    keyHash: apiKeyId,
+    createdBy: administrator.id,
+  });
+  await storePhoto(db, photoStorage, charge, {
+    id: photoId,
+    takenAt: charge.issuedAt,
+    content: DEFAULT_PICTURE,
+  });
+
+  return {
+    officerId: officer.id,
+    zoneId: zone.id,
+    violationCodeId: violationCode.id,
+    chargeId: charge.id,
+    photoId,
+    unsentPhotoId,
+    apiKeyId,
+    permitId: permit.id,
+    whitelistEntryId: whitelistEntry.id,
+    paymentId: payment.id,
+    flagId: flag.id,
+    observationId: observation.id,
+    disputeId: await openDispute(db, charge.id),
+    reviewId: await openReview(db, charge.id),
+  };
+}
+export type RecordIds = Awaited<ReturnType<typeof insertRecords>>;

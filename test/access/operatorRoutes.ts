@@ -1,0 +1,119 @@
+import { randomUUID } from "node:crypto";
+
+import { omit } from "es-toolkit";
+
+import type { RecordIds } from "./fixture";
+import {
+  type AccessRow,
+  type AccessTable,
+  ADMINISTRATOR_WITH_OWN_IDS,
+  ANY_ADMINISTRATOR,
+  ANY_API_KEY,
+  API_KEY_WITH_OWN_IDS,
+  OPERATOR_ADMINISTRATOR,
+} from "./outcomes";
+import { UNKNOWN_ACCOUNT_ROW } from "./phoneRoutes";
+import * as entities from "../factories/entities";
+
+type BuildBody = (ids: RecordIds) => Record<string, unknown>;
+
+const buildUser: BuildBody = ({ zoneId }) => entities.buildUser({ zoneIds: [zoneId] });
+const buildZone: BuildBody = (ids) =>
+  entities.buildZone({ name: "Quay", violationCodeIds: [ids.violationCodeId] });
+const buildViolationCode: BuildBody = () => entities.buildViolationCode({ code: "99" });
+const buildPermit: BuildBody = ({ zoneId }) => entities.buildPermit({ zoneIds: [zoneId] });
+const buildWhitelistEntry: BuildBody = ({ zoneId }) =>
+  entities.buildWhitelistEntry({ zoneIds: [zoneId] });
+const buildPayment: BuildBody = ({ zoneId }) => entities.buildPaymentSession({ zoneId });
+const buildFlag: BuildBody = ({ zoneId }) => ({
+  plate: entities.TEST_PLATE,
+  zoneId,
+  reason: "Overstay",
+});
+
+function buildCollectionRows(
+  name: string,
+  idName: keyof RecordIds,
+  buildBody: BuildBody,
+  expectedForCreate = ADMINISTRATOR_WITH_OWN_IDS,
+): AccessTable {
+  const path = `/admin/api/${name}`;
+  return {
+    [`GET ${path}`]: { expected: ANY_ADMINISTRATOR },
+    [`POST ${path}`]: {
+      expected: expectedForCreate,
+      buildInput: (ids) => ({ body: buildBody(ids) }),
+    },
+    [`PATCH ${path}/:id`]: {
+      expected: OPERATOR_ADMINISTRATOR,
+      buildInput: (ids) => ({ params: { id: ids[idName] }, body: {} }),
+    },
+    [`DELETE ${path}/:id`]: {
+      expected: OPERATOR_ADMINISTRATOR,
+      buildInput: (ids) => ({ params: { id: ids[idName] } }),
+    },
+  };
+}
+
+function buildIngestRow(buildItem: BuildBody): AccessRow {
+  return {
+    expected: API_KEY_WITH_OWN_IDS,
+    buildInput: (ids) => ({
+      body: { items: [{ ...omit(buildItem(ids), ["id"]), externalId: randomUUID() }] },
+    }),
+  };
+}
+
+const IMPORT_ROW: AccessRow = {
+  expected: ANY_ADMINISTRATOR,
+  buildInput: () => ({
+    params: { entity: "violation-codes" },
+    body: {},
+    file: "code,description,amount\n77,Idling,40\n",
+  }),
+};
+
+export const OPERATOR_ROUTES: AccessTable = {
+  "POST /admin/api/auth/start": UNKNOWN_ACCOUNT_ROW,
+  "POST /admin/api/auth/verify": UNKNOWN_ACCOUNT_ROW,
+  "POST /admin/api/auth/sign-out": { expected: ANY_ADMINISTRATOR },
+  "GET /admin/api/me": { expected: ANY_ADMINISTRATOR },
+  "GET /admin/api/overview": { expected: ANY_ADMINISTRATOR },
+  "GET /admin/api/reference-data": { expected: ANY_ADMINISTRATOR },
+  "GET /admin/api/audit-entries": { expected: ANY_ADMINISTRATOR },
+  "GET /admin/api/operator": { expected: ANY_ADMINISTRATOR },
+  "PATCH /admin/api/operator": {
+    expected: ANY_ADMINISTRATOR,
+    buildInput: () => ({ body: { name: "Renamed" } }),
+  },
+  "GET /admin/api/api-keys": { expected: ANY_ADMINISTRATOR },
+  "POST /admin/api/api-keys": {
+    expected: ANY_ADMINISTRATOR,
+    buildInput: () => ({ body: { name: "Key" } }),
+  },
+  "DELETE /admin/api/api-keys/:id": {
+    expected: OPERATOR_ADMINISTRATOR,
+    buildInput: (ids) => ({ params: { id: ids.apiKeyId } }),
+  },
+  ...buildCollectionRows("users", "officerId", buildUser),
+  ...buildCollectionRows("zones", "zoneId", buildZone),
+  ...buildCollectionRows(
+    "violation-codes",
+    "violationCodeId",
+    buildViolationCode,
+    ANY_ADMINISTRATOR,
+  ),
+  ...buildCollectionRows("permits", "permitId", buildPermit),
+  ...buildCollectionRows("whitelist", "whitelistEntryId", buildWhitelistEntry),
+  ...buildCollectionRows("payment-sessions", "paymentId", buildPayment),
+  ...buildCollectionRows("flags", "flagId", buildFlag),
+  "POST /admin/api/imports/:entity": IMPORT_ROW,
+  "POST /admin/api/imports/:entity/columns": IMPORT_ROW,
+  "POST /admin/api/imports/:entity/stream": IMPORT_ROW,
+
+  "GET /ingest/zones": { expected: ANY_API_KEY },
+  "POST /ingest/payment-sessions": buildIngestRow(buildPayment),
+  "POST /ingest/permits": buildIngestRow(buildPermit),
+  "POST /ingest/flags": buildIngestRow(buildFlag),
+  "POST /ingest/disputes": buildIngestRow(({ chargeId }) => ({ chargeId, statement: "I paid." })),
+};
