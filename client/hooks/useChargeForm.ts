@@ -55,8 +55,9 @@ export function useChargeForm(initialDraft: ChargeDraft): ChargeForm {
   async function submitStep(): Promise<void> {
     const isValid = await trigger(STEP_FIELDS[draft.step]);
     const nextStep = ISSUE_STEPS[ISSUE_STEPS.indexOf(draft.step) + 1];
-    if (isValid && nextStep) setValues({ step: nextStep, detailsPlate: draft.plate });
-    else playWarningHaptic();
+    if (!isValid || !nextStep) return playWarningHaptic();
+    clearErrors();
+    setValues({ step: nextStep, detailsPlate: draft.plate });
   }
 
   function showInvalidStep(fieldErrors: FieldErrors<ChargeDraft>): void {

@@ -6,7 +6,6 @@ import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { Column, Row } from "@/components/ui/Layout";
-import { OpenSettingsButton } from "@/components/ui/OpenSettingsButton";
 import { FieldError } from "@/components/ui/Section";
 import { SPACE } from "@/constants/theme";
 import { useServices } from "@/context/RuntimeContext";

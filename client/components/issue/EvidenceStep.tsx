@@ -20,7 +20,9 @@ import { StepLayout } from "./StepLayout";
 export function EvidenceStep({ flow }: { flow: IssueFlow }): ReactNode {
   const { canIssue, issueCharge, isIssuing, blockedAttemptCount } = useIssueSubmission(flow);
   const isCameraDenied = usePermissionStatus("camera") === "denied";
+  // A decision that is made on this step stays visible, so that it can be changed.
   const showsCheck = useLatch(flow.isCheckBlocking);
+  const showsObservation = useLatch(flow.observationRequirement?.status !== "met");
   const { draft, errors, check, fix } = flow;
   const hasVerdictAbove = showsCheck && check?.verdict === "authorised";
 
@@ -59,7 +61,7 @@ export function EvidenceStep({ flow }: { flow: IssueFlow }): ReactNode {
         />
       )}
       {showsCheck && <CheckDecisions flow={flow} />}
-      <ObservationPanel flow={flow} />
+      {showsObservation && <ObservationPanel flow={flow} />}
       <PhotoAgeBanner photos={draft.photos} />
       <PhotoField
         photos={draft.photos}

@@ -27,14 +27,14 @@ export function PlateChangeBanner({
     >
       <Row canWrap>
         <Button
-          label="No, clear them"
+          label="No, clear"
           variant="secondary"
           size="small"
           flexGrow={1}
           onPress={() => updateDraft(EMPTY_DETAILS)}
         />
         <Button
-          label="Yes, keep them"
+          label="Yes, keep"
           variant="secondary"
           size="small"
           flexGrow={1}

@@ -6,6 +6,7 @@ import { Section } from "@/components/ui/Section";
 import { TextField } from "@/components/ui/TextField";
 import type { IssueFlow } from "@/hooks/useIssueFlow";
 import { hasVehicleDetails } from "@/lib/issue/chargeDraft";
+import { chargeFormSchema } from "@/lib/issue/chargeForm";
 import { BODY_TYPE_LABELS, formatVehicle } from "@shared/format/charge";
 import { BODY_TYPES } from "@shared/schemas/charges";
 
@@ -65,6 +66,7 @@ export function VehicleStep({ flow }: { flow: IssueFlow }): ReactNode {
         value={draft.model}
         error={errors.model?.message}
         onChangeText={(model) => updateDraft({ model })}
+        maxLength={chargeFormSchema.shape.model.maxLength ?? undefined}
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"

@@ -4,6 +4,7 @@ import { Banner } from "@/components/ui/Banner";
 import { TextField } from "@/components/ui/TextField";
 import type { IssueFlow } from "@/hooks/useIssueFlow";
 import { useLatch } from "@/hooks/useLatch";
+import { chargeFormSchema } from "@/lib/issue/chargeForm";
 
 import { CheckDecisions } from "./CheckDecisions";
 import { ContinueButton } from "./ContinueButton";
@@ -40,6 +41,7 @@ export function ViolationStep({ flow }: { flow: IssueFlow }): ReactNode {
         value={draft.notes}
         error={errors.notes?.message}
         onChangeText={(notes) => flow.updateDraft({ notes })}
+        maxLength={chargeFormSchema.shape.notes.maxLength ?? undefined}
         multiline
       />
     </StepLayout>

@@ -44,7 +44,7 @@ export function ObservationList(): ReactNode {
         <Card key={observation.id} onPress={() => setSelectedId(observation.id)}>
           <Row canWrap gap="md">
             <PlateBadge plate={observation.plate} />
-            <Text variant="detail" colour="foregroundMuted" numberOfLines={1} style={styles.reason}>
+            <Text variant="detail" colour="foregroundMuted" numberOfLines={2} style={styles.reason}>
               {observation.violationCode.description}
             </Text>
             <CountdownBadge remainingMs={getRemainingMs(observation)} />
@@ -70,4 +70,4 @@ export function ObservationList(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ reason: { flex: 1 } });
+const styles = StyleSheet.create({ reason: { flex: 1, minWidth: 80 } });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 
 import { MINUTE_MS } from "@shared/rules/time";
 import { createChargeEndpoint } from "@shared/schemas/charges";
@@ -31,6 +32,18 @@ function addPayment(overrides = {}) {
 
 function waitForCharge(expectedFields) {
   return waitFor(() => expect(api.data.charges).toMatchObject([expectedFields]));
+}
+
+if (Platform.OS === "android") {
+  it("goes one step back on the system's back button", async () => {
+    await renderOnDuty();
+    await openPlateStep();
+    await continueToViolationStep();
+
+    await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+
+    expect(screen.getByRole("heading", { name: "Vehicle" })).toBeOnTheScreen();
+  });
 }
 
 describe("plate step", () => {
