@@ -7,7 +7,7 @@ import { CHARGES_QUERY_KEY } from "@/stores/chargeStore";
 
 import { CASES_QUERY_KEY, getCaseQueryKey } from "./useCases";
 
-export interface DecisionResult {
+interface DecisionResult {
   /** False when an earlier decision prevented this one. */
   isAccepted: boolean;
   detail: CaseDetail;

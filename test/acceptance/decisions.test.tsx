@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { formatDay } from "@shared/format/time";
 import { addCalendarDays, getLocalDay } from "@shared/rules/time";
@@ -35,7 +35,9 @@ it("acceptance check 11: cancelling a dispute with a note cancels it and its cha
   await pressControl("Cancel charge");
 
   expect(await screen.findByText("Charge cancelled")).toBeOnTheScreen();
-  const { body } = await supervisor.callEndpoint(getDisputeEndpoint, { params: { id } });
+  const { body } = await waitFor(() =>
+    supervisor.callEndpoint(getDisputeEndpoint, { params: { id } }),
+  );
   expect(body).toMatchObject({
     status: "cancelled",
     note: "The receipt is valid.",

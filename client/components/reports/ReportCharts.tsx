@@ -9,9 +9,12 @@ import { BarChart } from "../ui/BarChart";
 import { Card } from "../ui/Card";
 import { Section } from "../ui/Section";
 import { ShareBars } from "../ui/ShareBars";
+import { Text } from "../ui/Text";
 
 const CHART_HEIGHT = 96;
 const DAYS_PER_WEEK = 7;
+/** The widest phones fit this many bars. */
+const MAX_VISIBLE_BAR_COUNT = 13;
 
 /** `Mon` within a week; otherwise `31`, or `1 Jan` where a month starts. */
 function formatBarLabel(day: string, dayCount: number): string {
@@ -40,6 +43,11 @@ export function ReportCharts({ summary }: { summary: ReportSummary }): ReactNode
         <Section title="By day">
           <Card>
             <BarChart bars={bars} height={CHART_HEIGHT} startsAtEnd />
+            {days.length > MAX_VISIBLE_BAR_COUNT && (
+              <Text variant="caption" colour="foregroundMuted" align="center">
+                Swipe the chart for earlier days
+              </Text>
+            )}
           </Card>
         </Section>
       )}

@@ -25,19 +25,33 @@ export function getCancellationLabel(kind: CaseKind, { charge }: CaseDetail): st
   return charge.status === "cancelled" ? `Close ${kind}` : "Cancel charge";
 }
 
+function describeDecision(
+  kind: CaseKind,
+  { id, charge }: CaseDetail,
+  isCancellation: boolean,
+): string {
+  const subject = `The ${formatMoney(charge.amountMinor, charge.currency)} charge for ${charge.plate}`;
+  if (!isCancellation) return `${subject} stays payable.`;
+
+  const hasOtherOpenCase =
+    (kind === "review" && charge.status === "disputed") ||
+    charge.reviews.some((review) => review.status === "open" && review.id !== id);
+  return hasOtherOpenCase
+    ? `${subject} will not be payable, and every open dispute or review of it will close.`
+    : `${subject} will not be payable.`;
+}
+
 export function buildDecisionConfirmation(
   kind: CaseKind,
   detail: CaseDetail,
   isCancellation: boolean,
 ): ConfirmationRequest {
-  const { amountMinor, currency, plate } = detail.charge;
   const confirmLabel = isCancellation
     ? getCancellationLabel(kind, detail)
     : KEEP_CHARGE_LABELS[kind];
-  const effect = isCancellation ? "will not be payable" : "stays payable";
   return {
     title: `${confirmLabel}?`,
-    message: `The ${formatMoney(amountMinor, currency)} charge for ${plate} ${effect}. This decision is final.`,
+    message: `${describeDecision(kind, detail, isCancellation)} This decision is final.`,
     confirmLabel,
     cancelLabel: "Go back",
     isDestructive: isCancellation,
