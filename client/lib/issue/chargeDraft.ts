@@ -10,7 +10,7 @@ export type IssueStep = (typeof ISSUE_STEPS)[number];
 
 const noticeFields = chargeNoticeSchema.shape;
 
-/** The issue form as it is stored: any field can be incomplete. `chargeFormSchema` validates it. */
+/** The stored issue form, whose fields can be incomplete. `chargeFormSchema` validates it. */
 export const chargeDraftSchema = z.object({
   /** Becomes the id of the charge. */
   id: idSchema,
