@@ -54,6 +54,8 @@ export function parseFeatures(text: string): GeoJsonFeature[] {
       "Expected a GeoJSON FeatureCollection, Feature, Polygon or MultiPolygon",
     );
   }
+  if (document.features?.length === 0) throw new GeoJsonError("The GeoJSON has no features");
+
   const systemName = document.crs?.properties.name;
   if (systemName && !GEOGRAPHIC_SYSTEM_NAME.test(systemName)) {
     throw new GeoJsonError(COORDINATE_SYSTEM_MESSAGE);

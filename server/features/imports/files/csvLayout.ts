@@ -19,6 +19,7 @@ export interface CsvLayout {
   delimiter: string;
   /** The number of title rows and blank rows above the header. */
   headerIndex: number;
+  headerByteOffset: number;
   header: string[];
 }
 
@@ -31,12 +32,17 @@ interface Candidate extends CsvLayout {
 }
 
 function listCandidates(sample: Buffer, delimiter: string, knownNames: Set<string>): Candidate[] {
+  const rowEndOffsets: number[] = [];
   const rows = parse(sample, {
     ...CSV_OPTIONS,
     delimiter,
     to: SAMPLE_ROW_COUNT,
     // A wrong delimiter, or the end of the sample, can leave a quote open.
     skip_records_with_error: true,
+    on_record: (cells, { bytes }) => {
+      rowEndOffsets.push(bytes);
+      return cells;
+    },
   });
   return rows.map((header, headerIndex) => {
     const knownCells = header.filter((cell) => knownNames.has(normaliseColumnName(cell)));
@@ -44,6 +50,7 @@ function listCandidates(sample: Buffer, delimiter: string, knownNames: Set<strin
     return {
       delimiter,
       headerIndex,
+      headerByteOffset: rowEndOffsets[headerIndex - 1] ?? 0,
       header,
       knownNameCount: knownCells.length,
       hasSeveralKnownNames: knownCells.length > 1,

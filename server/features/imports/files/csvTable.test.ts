@@ -12,6 +12,7 @@ describe("readCsvTable", () => {
     ["tabs", "code\tamount\n01\t70"],
     ["a byte order mark and CRLF", "\uFEFFcode,amount\r\n01,70\r\n"],
     ["a title row", "Charges, 2027\n\ncode,amount\n01,70"],
+    ["a byte order mark and a title row", "\uFEFFGebühren\r\ncode,amount\r\n01,70"],
     ["a separator hint", "sep=;\ncode;amount\n01;70"],
     ["blank rows", "code,amount\n\n  \n01,70\n,\n"],
     ["quotes and spaces", '"code"; "amount"\n"01"; "70"'],

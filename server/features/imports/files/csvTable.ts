@@ -2,7 +2,7 @@ import { isUtf8 } from "node:buffer";
 import { pipeline } from "node:stream/promises";
 import { setImmediate } from "node:timers/promises";
 
-import { CsvError, parse } from "csv-parse";
+import { CsvError, type Info, parse } from "csv-parse";
 
 import { formatCount } from "@shared/format/text";
 import { MAX_IMPORT_ROW_COUNT } from "@shared/schemas/console/imports";
@@ -11,11 +11,12 @@ import { CSV_OPTIONS, type CsvLayout, findCsvLayout } from "./csvLayout";
 import { cleanText, type SourceRow, type SourceTable } from "./sourceTable";
 import { createFieldError } from "../../../http/HttpError";
 
-const CHUNK_BYTES = 16 * 1024;
+const CHUNK_BYTES = 8 * 1024;
 const MAX_ROW_CHARACTERS = 16 * 1024;
 
-/** A spreadsheet can save blank rows down to its last one. */
+/** A spreadsheet can save blank cells as far as its last row and column. */
 const SPREADSHEET_ROW_COUNT = 1_048_576;
+const SPREADSHEET_COLUMN_COUNT = 16_384;
 
 async function* readChunks(file: Buffer): AsyncGenerator<Buffer> {
   for (let offset = 0; offset < file.length; offset += CHUNK_BYTES) {
@@ -35,13 +36,18 @@ function requireHeaderWidth({ rowNumber, cells }: SourceRow, { header }: CsvLayo
   });
 }
 
+/**
+ * The parser is given neither title rows nor empty lines: it is many times slower for each record
+ * whose width differs from that of its first.
+ */
 async function readRows(file: Buffer, layout: CsvLayout): Promise<SourceRow[]> {
   const rows: SourceRow[] = [];
-  let rowNumber = 0;
+  let rowNumber = layout.headerIndex;
 
-  function collectRow(cells: string[]): undefined {
-    rowNumber += 1;
-    if (rowNumber > layout.headerIndex + 1 && cells.some(Boolean)) {
+  function collectRow(cells: string[], info: Info): undefined {
+    const recordCount = info.records;
+    rowNumber = layout.headerIndex + recordCount + info.empty_lines;
+    if (recordCount > 1 && cells.some(Boolean)) {
       const row = { rowNumber, cells };
       requireHeaderWidth(row, layout);
       rows.push(row);
@@ -56,11 +62,13 @@ async function readRows(file: Buffer, layout: CsvLayout): Promise<SourceRow[]> {
   const parser = parse({
     ...CSV_OPTIONS,
     delimiter: layout.delimiter,
+    skip_empty_lines: true,
+    ignore_last_delimiters: SPREADSHEET_COLUMN_COUNT,
     max_record_size: MAX_ROW_CHARACTERS,
     on_record: collectRow,
   });
   try {
-    await pipeline(readChunks(file), parser.resume());
+    await pipeline(readChunks(file.subarray(layout.headerByteOffset)), parser.resume());
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw createFieldError({

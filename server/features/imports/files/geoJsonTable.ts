@@ -28,7 +28,6 @@ function toCellText(value: unknown): string {
 /** Each feature becomes a row, and each property a column. */
 export async function readGeoJsonTable(file: Buffer): Promise<SourceTable> {
   const features = readFeatures(file);
-  if (features.length === 0) throw createFieldError({ file: "The file has no features" });
   if (features.length > MAX_IMPORT_ROW_COUNT) {
     throw createFieldError({
       file: `The file has more than ${formatCount(MAX_IMPORT_ROW_COUNT, "feature")}`,

@@ -1,9 +1,9 @@
+import { isAuthorised } from "@shared/rules/authorisation";
 import { permitEndpoints, whitelistEndpoints } from "@shared/schemas/console/authorisations";
+import { getVehicleEndpoint } from "@shared/schemas/vehicles";
 import { importContent } from "@test/factories/console";
 import { createTestOperator } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
-import { isAuthorised } from "@shared/rules/authorisation";
-import { getVehicleEndpoint } from "@shared/schemas/vehicles";
 
 import { reviews } from "../../../db/schema";
 

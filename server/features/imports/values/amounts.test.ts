@@ -19,6 +19,7 @@ describe("createAmountParser", () => {
     ["50p", "your currency"],
     ["70,50", "decimal point"],
     ["1.250", "2 decimal places"],
+    ["1.25E+03", "Scientific notation"],
     ["-70", "Enter an amount"],
     ["", "Enter an amount"],
     ["99999999", "at most"],

@@ -84,6 +84,9 @@ export function createAmountParser(
     if (DECIMAL_SEPARATORS.some((otherSeparator) => readDecimal(text, otherSeparator))) {
       throw new CellError(`Use a decimal ${separator} throughout the file`);
     }
+    if (/\dE[+-]\d/i.test(text)) {
+      throw new CellError("Scientific notation can drop digits. Format the column as numbers");
+    }
     throw new CellError("Enter an amount such as 70 or 70.50");
   };
 }
