@@ -36,7 +36,7 @@ export function App(): ReactNode {
       <QueryClientProvider client={queryClient}>
         <RouterProvider router={router} />
       </QueryClientProvider>
-      <Notifications position="bottom-center" />
+      <Notifications position="top-center" />
     </MantineProvider>
   );
 }

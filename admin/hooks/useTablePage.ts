@@ -2,6 +2,7 @@ import { useDebouncedValue } from "@mantine/hooks";
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 
+import { SECOND_MS } from "@shared/rules/time";
 import {
   TABLE_PAGE_SIZE,
   type TableEndpoint,
@@ -11,6 +12,9 @@ import {
 import { callEndpoint } from "../lib/api";
 
 const SEARCH_DELAY_MS = 250;
+
+/** Officers resolve flags, and providers send payments, while a table is open. */
+const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
 interface TableState<Item> {
   /** Its data includes the search that it answers, which lags behind `searchText`. */
@@ -32,6 +36,7 @@ export function useTablePage<Item>(endpoint: TableEndpoint<Item>): TableState<It
     queryKey: [endpoint.path, query],
     queryFn: async () => ({ ...(await callEndpoint(endpoint, { query })), search }),
     placeholderData: keepPreviousData,
+    refetchInterval: REFRESH_INTERVAL_MS,
   });
 
   const pageCount = Math.max(1, Math.ceil((pageQuery.data?.totalCount ?? 0) / TABLE_PAGE_SIZE));

@@ -1,4 +1,4 @@
-import { Group, Stack, Text } from "@mantine/core";
+import { Group, Stack } from "@mantine/core";
 import type { ReactNode } from "react";
 import { Flag, XCircle } from "react-feather";
 
@@ -9,7 +9,7 @@ import { CollectionPage } from "../components/collection/CollectionPage";
 import { NumberField, TextField } from "../components/form/inputFields";
 import { PlateField } from "../components/form/plateFields";
 import { ZoneField } from "../components/form/zoneFields";
-import { TimeCell } from "../components/table/cells";
+import { MutedText, TimeCell } from "../components/table/cells";
 import type { Column } from "../components/table/ItemTable";
 import { DetailText } from "../components/ui/DetailText";
 import { PlateBadge } from "../components/ui/PlateBadge";
@@ -21,25 +21,25 @@ const OUTCOME_BADGES: Record<QueueOutcome, { tone: Tone; label: string }> = {
   gone: { tone: "primary", label: "Vehicle gone" },
   authorised: { tone: "success", label: "Authorised" },
 };
+const WITHDRAWN_BADGE = { tone: "muted", label: "Withdrawn" } as const;
 
 function isOpenFlag(flag: QueueItem): boolean {
   return flag.status === "open";
 }
 
-function renderOutcome({ outcome, resolutionId }: QueueItem): ReactNode {
-  if (outcome === null) return <StatusBadge tone="warning" label="Open" />;
-  if (resolutionId === null) return <StatusBadge tone="muted" label="Withdrawn" />;
-  return <StatusBadge {...OUTCOME_BADGES[outcome]} />;
-}
-
-function renderResolver({ resolvedByName, resolvedAt }: QueueItem): ReactNode {
-  if (resolvedAt === null) return null;
+function renderOutcome({
+  outcome,
+  resolutionId,
+  resolvedByName,
+  resolvedAt,
+}: QueueItem): ReactNode {
+  if (outcome === null || resolvedAt === null) return <StatusBadge tone="warning" label="Open" />;
   return (
-    <Stack gap={0}>
-      <Text inherit fw={600}>
-        {resolvedByName}
-      </Text>
-      <TimeCell timestamp={resolvedAt} />
+    <Stack gap={2}>
+      <StatusBadge {...(resolutionId === null ? WITHDRAWN_BADGE : OUTCOME_BADGES[outcome])} />
+      <MutedText>
+        {resolvedByName} · <TimeCell timestamp={resolvedAt} />
+      </MutedText>
     </Stack>
   );
 }
@@ -48,11 +48,11 @@ const COLUMNS: Column<QueueItem>[] = [
   { header: "Plate", renderCell: (flag) => <PlateBadge plate={flag.plate} /> },
   {
     header: "Reason",
+    width: "28%",
     renderCell: (flag) => <DetailText title={flag.reason} detail={flag.zoneName} />,
   },
   { header: "Flagged", renderCell: (flag) => <TimeCell timestamp={flag.flaggedAt} /> },
   { header: "Outcome", renderCell: renderOutcome },
-  { header: "Resolved by", renderCell: renderResolver },
 ];
 
 function renderFields(flag: QueueItem | undefined): ReactNode {

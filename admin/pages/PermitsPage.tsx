@@ -14,6 +14,7 @@ import { TimeZoneNote } from "../components/form/TimeZoneNote";
 import { ZonesField } from "../components/form/zoneFields";
 import { PlateCell, TimeCell, ValidityCell, ZonesCell } from "../components/table/cells";
 import type { Column } from "../components/table/ItemTable";
+import { DetailText } from "../components/ui/DetailText";
 import { useSession } from "../hooks/useSession";
 
 const COLUMNS: Column<Permit>[] = [
@@ -21,12 +22,20 @@ const COLUMNS: Column<Permit>[] = [
     header: "Plate",
     renderCell: ({ plate, region }) => <PlateCell plate={plate} region={region} />,
   },
-  { header: "Type", renderCell: (permit) => permit.type },
-  { header: "Zones", renderCell: (permit) => <ZonesCell zoneIds={permit.zoneIds} /> },
-  { header: "Valid from", renderCell: (permit) => <TimeCell timestamp={permit.validFrom} /> },
   {
-    header: "Valid to",
-    renderCell: (permit) => <TimeCell timestamp={permit.validTo} boundary="end" />,
+    header: "Permit",
+    width: "26%",
+    renderCell: ({ type, zoneIds }) => (
+      <DetailText title={type} detail={<ZonesCell zoneIds={zoneIds} />} />
+    ),
+  },
+  {
+    header: "Period",
+    renderCell: ({ validFrom, validTo }) => (
+      <>
+        <TimeCell timestamp={validFrom} /> – <TimeCell timestamp={validTo} boundary="end" />
+      </>
+    ),
   },
   {
     header: "Status",

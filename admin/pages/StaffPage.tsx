@@ -11,10 +11,20 @@ import { SelectField, SwitchField, TextField } from "../components/form/inputFie
 import { ZonesField } from "../components/form/zoneFields";
 import { MutedText, ZonesCell } from "../components/table/cells";
 import type { Column } from "../components/table/ItemTable";
-import { PersonSummary } from "../components/ui/PersonSummary";
+import { DetailText } from "../components/ui/DetailText";
+import { InitialsAvatar } from "../components/ui/InitialsAvatar";
 import { StatusBadge } from "../components/ui/StatusBadge";
 
 const ROLE_OPTIONS = ROLES.map((role) => ({ value: role, label: capitalize(role) }));
+
+function renderName({ name, email }: User): ReactNode {
+  return (
+    <Group gap="sm" wrap="nowrap">
+      <InitialsAvatar name={name} />
+      <DetailText title={name} detail={email} />
+    </Group>
+  );
+}
 
 function renderAccess({ active, role, isAdministrator }: User): ReactNode {
   if (!active) return <StatusBadge tone="muted" label="Deactivated" />;
@@ -35,7 +45,7 @@ function renderZones({ role, zoneIds }: User): ReactNode {
 }
 
 const COLUMNS: Column<User>[] = [
-  { header: "Name", renderCell: (user) => <PersonSummary name={user.name} detail={user.email} /> },
+  { header: "Name", renderCell: renderName },
   { header: "Access", renderCell: renderAccess },
   { header: "Zones", renderCell: renderZones },
 ];

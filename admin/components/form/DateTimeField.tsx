@@ -39,8 +39,7 @@ export function DateTimeField({
         type="date"
         max="9999-12-31"
         flex={3}
-        inputWrapperOrder={["label", "input", "description", "error"]}
-        error={error && (value === INCOMPLETE_DATE ? "Enter a complete, valid date" : error)}
+        error={error && (input.day === "" ? "Enter a valid date" : error)}
         value={input.day}
         onChange={changeDay}
         // Typing part of a date into an empty input fires no change event.

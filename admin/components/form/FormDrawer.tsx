@@ -7,6 +7,7 @@ import { DiscardModal } from "./DiscardModal";
 import { Form } from "./Form";
 import { useFocusRestoration } from "../../hooks/useFocusRestoration";
 import { type ServerFormOptions, useServerForm } from "../../hooks/useServerForm";
+import { DialogFooter } from "../ui/DialogFooter";
 import { ErrorAlert } from "../ui/ErrorAlert";
 
 interface FormDrawerProps<Values, Result> extends ServerFormOptions<Values, Result> {
@@ -40,15 +41,17 @@ export function FormDrawer<Values extends FieldValues, Result>({
     >
       <Form form={form} onSubmit={submitForm}>
         {children}
-        <ErrorAlert error={formError} />
-        <Group justify="flex-end" gap="xs" mt="xs">
-          <Button variant="default" onClick={requestClose}>
-            Cancel
-          </Button>
-          <Button type="submit" loading={isSaving}>
-            {submitLabel}
-          </Button>
-        </Group>
+        <DialogFooter>
+          <ErrorAlert error={formError} />
+          <Group justify="flex-end" gap="xs">
+            <Button variant="default" onClick={requestClose}>
+              Cancel
+            </Button>
+            <Button type="submit" loading={isSaving}>
+              {submitLabel}
+            </Button>
+          </Group>
+        </DialogFooter>
       </Form>
       {isConfirmingDiscard && (
         <DiscardModal onDiscard={onClose} onCancel={discardConfirmation.close} />

@@ -18,7 +18,7 @@ export function MultiSelectField({
         {...props}
         searchable
         nothingFoundMessage="Nothing found"
-        styles={{ pillsList: { maxHeight: 168, overflowY: "auto" } }}
+        styles={{ pillsList: { maxHeight: 188, overflowY: "auto" } }}
         data={options}
         value={value}
         onChange={onChange}

@@ -38,13 +38,7 @@ export function NotationQuestions({ error, choices, onChange }: NotationQuestion
   );
 
   return questions.map(({ optionName, label, answers }) => (
-    <Paper
-      key={optionName}
-      role="alert"
-      p="md"
-      withBorder={false}
-      bg="var(--mantine-color-warning-light)"
-    >
+    <Paper key={optionName} role="alert" p="md" bd="1px solid var(--warning)">
       <Radio.Group
         size="md"
         label={label}

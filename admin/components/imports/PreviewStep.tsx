@@ -13,6 +13,7 @@ import { PreviewTable } from "./PreviewTable";
 import { type ImportDraft, runImport } from "../../lib/imports";
 import { showSuccess } from "../../lib/notifications";
 import { DetailText } from "../ui/DetailText";
+import { DialogFooter } from "../ui/DialogFooter";
 import { IconTile } from "../ui/IconTile";
 
 interface PreviewStepProps {
@@ -61,20 +62,22 @@ export function PreviewStep({ draft, preview, onImported, onBack }: PreviewStepP
           Columns that are not imported: {ignoredColumns.join(", ")}
         </Text>
       )}
-      <ImportErrors error={error} />
-      <Group justify="space-between" gap="lg">
-        <Button variant="default" disabled={isPending} onClick={onBack}>
-          Back
-        </Button>
-        {isPending && <ImportProgressBar progress={progress} />}
-        {importedCount > 0 ? (
-          <Button loading={isPending} onClick={() => mutate()}>
-            Import {countRecords(importedCount)}
+      <DialogFooter>
+        <ImportErrors error={error} />
+        <Group justify="space-between" gap="lg">
+          <Button variant="default" disabled={isPending} onClick={onBack}>
+            Back
           </Button>
-        ) : (
-          <Button onClick={onImported}>Done</Button>
-        )}
-      </Group>
+          {isPending && <ImportProgressBar progress={progress} />}
+          {importedCount > 0 ? (
+            <Button loading={isPending} onClick={() => mutate()}>
+              Import {countRecords(importedCount)}
+            </Button>
+          ) : (
+            <Button onClick={onImported}>Done</Button>
+          )}
+        </Group>
+      </DialogFooter>
     </Stack>
   );
 }

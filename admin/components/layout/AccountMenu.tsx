@@ -1,4 +1,4 @@
-import { Group, Menu, UnstyledButton, useMantineColorScheme } from "@mantine/core";
+import { Group, Menu, Text, UnstyledButton, useMantineColorScheme } from "@mantine/core";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { Check, ChevronUp, LogOut, Monitor, Moon, Sun } from "react-feather";
@@ -8,7 +8,7 @@ import { signOutOfConsoleEndpoint } from "@shared/schemas/console/auth";
 import { useSession } from "../../hooks/useSession";
 import { callEndpoint } from "../../lib/api";
 import { showError } from "../../lib/notifications";
-import { PersonSummary } from "../ui/PersonSummary";
+import { InitialsAvatar } from "../ui/InitialsAvatar";
 
 const COLOUR_SCHEMES = [
   { scheme: "auto", label: "Match this device", icon: Monitor },
@@ -25,11 +25,14 @@ export function AccountMenu(): ReactNode {
   });
 
   return (
-    <Menu position="top" width="target" shadow="md">
+    <Menu position="top" width="target" shadow="md" withInitialFocusPlaceholder={false}>
       <Menu.Target>
         <UnstyledButton mt="auto" p={8} bdrs="md">
-          <Group gap={4} justify="space-between" wrap="nowrap">
-            <PersonSummary name={user.name} detail="Administrator" />
+          <Group gap="sm" wrap="nowrap">
+            <InitialsAvatar name={user.name} />
+            <Text size="sm" fw={600} flex={1} truncate>
+              {user.name}
+            </Text>
             <ChevronUp size={16} aria-hidden />
           </Group>
         </UnstyledButton>

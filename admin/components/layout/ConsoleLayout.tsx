@@ -25,7 +25,13 @@ export function ConsoleLayout(): ReactNode {
           />
         </Group>
       </AppShell.Header>
-      <AppShell.Navbar p="sm" bg="var(--sidebar)" style={{ overflowY: "auto" }}>
+      <AppShell.Navbar
+        // Collapsing only moves the links off the screen, where Tab would still reach them.
+        visibleFrom={isMenuOpen ? undefined : "md"}
+        p="sm"
+        bg="var(--sidebar)"
+        style={{ overflowY: "auto" }}
+      >
         <Sidebar onNavigate={menu.close} />
       </AppShell.Navbar>
       <AppShell.Main>

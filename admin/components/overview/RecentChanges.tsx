@@ -46,7 +46,7 @@ export function RecentChanges(): ReactNode {
         <EmptyState
           icon={Clock}
           title="No changes yet"
-          message="Start with the first set-up step."
+          message="Changes made in this console appear here."
         />
       )}
     </SectionCard>

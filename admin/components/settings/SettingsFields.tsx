@@ -39,8 +39,8 @@ export function SettingsFields(): ReactNode {
       </SectionCard>
       <SectionCard title="Ticket">
         <SimpleGrid cols={{ base: 1, xs: 2 }}>
-          <NumberField name="discountPercent" label="Early-payment discount (%)" />
-          <NumberField name="discountDays" label="Discount lasts (days)" />
+          <NumberField name="discountPercent" label="Discount (%)" />
+          <NumberField name="discountDays" label="If paid within (days)" />
         </SimpleGrid>
         <TextAreaField
           name="noticeWording"

@@ -1,9 +1,8 @@
 import { Center, Divider, Group, Text, type TextProps } from "@mantine/core";
 import type { ReactNode } from "react";
 
+import { drawQrCode } from "@shared/rules/qrCode";
 import type { TicketBlock, TicketTextStyle } from "@shared/rules/ticket";
-
-import { drawQrCode } from "../../lib/qrCode";
 
 const QR_MODULE_SIZE = 2;
 

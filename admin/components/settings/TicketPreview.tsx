@@ -43,6 +43,8 @@ export function TicketPreview({ operator }: { operator: OperatorDetails }): Reac
       component="section"
       aria-label="Ticket preview"
       w={340}
+      pos="sticky"
+      top="calc(var(--app-shell-header-offset) + 1rem)"
       p="lg"
       radius="sm"
       bg="var(--paper)"

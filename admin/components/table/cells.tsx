@@ -52,9 +52,9 @@ interface TimeCellProps {
 export function TimeCell({ timestamp, boundary = "start" }: TimeCellProps): ReactNode {
   const { day, time } = toDateTimeInput(timestamp, boundary, useSession().operator.timeZone);
   return (
-    <time dateTime={timestamp}>
-      <span style={{ whiteSpace: "nowrap" }}>{formatDay(day, "d MMM yyyy")}</span>{" "}
-      <MutedText>{time}</MutedText>
+    <time dateTime={timestamp} style={{ whiteSpace: "nowrap" }}>
+      {formatDay(day, "d MMM yyyy")}
+      {time && <MutedText>, {time}</MutedText>}
     </time>
   );
 }

@@ -16,17 +16,21 @@ import { describeShapeCentre, describeShapeSize } from "../../lib/zoneShape";
 import { useField } from "../form/useField";
 import { GEOJSON_EXTENSIONS } from "../imports/fileFormats";
 
+function parseShape(text: string): ZoneGeometry {
+  return combineGeometries(parseFeatures(text).map(({ geometry }) => parseZoneGeometry(geometry)));
+}
+
 /** Takes a zone's shape from a GeoJSON file or pasted text. All its features become one shape. */
 export function ShapeField(): ReactNode {
   const { value: polygon, onChange, error, ...field } = useField<ZoneGeometry | null>("polygon");
+  const [storedPolygon] = useState(polygon ?? null);
   const [text, setText] = useState("");
   const [parseError, setParseError] = useState<string>();
 
   function changeText(nextText: string): void {
     setText(nextText);
     try {
-      const features = parseFeatures(nextText);
-      onChange(combineGeometries(features.map(({ geometry }) => parseZoneGeometry(geometry))));
+      onChange(nextText.trim() === "" ? storedPolygon : parseShape(nextText));
       setParseError(undefined);
     } catch (caughtError) {
       if (!(caughtError instanceof GeoJsonError)) throw caughtError;
@@ -47,7 +51,7 @@ export function ShapeField(): ReactNode {
       )}
       <Textarea
         {...field}
-        label="Shape"
+        label={storedPolygon ? "New shape (optional)" : "Shape"}
         description="Paste GeoJSON in longitude and latitude, or choose a file."
         rows={2}
         spellCheck={false}

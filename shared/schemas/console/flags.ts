@@ -1,5 +1,3 @@
-import type { z } from "zod";
-
 import { defineCollectionEndpoints } from "./collection";
 import { coordinatePairCheck, optionalCoordinateFields } from "./coordinates";
 import { queueItemSchema } from "../queue";
@@ -8,7 +6,6 @@ const flagValuesSchema = queueItemSchema
   .pick({ plate: true, zoneId: true, reason: true })
   .extend(optionalCoordinateFields)
   .check(coordinatePairCheck);
-export type FlagValues = z.infer<typeof flagValuesSchema>;
 
 export const flagEndpoints = defineCollectionEndpoints({
   name: "flags",

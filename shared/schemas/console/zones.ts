@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import { uniq } from "es-toolkit";
 
 import { defineCollectionEndpoints } from "./collection";
 import { hasTooManyPositions, TOO_MANY_POSITIONS_MESSAGE } from "../../rules/geoJson";
@@ -6,14 +6,14 @@ import { zoneGeometrySchema, zoneSchema } from "../zones";
 
 const zoneValuesSchema = zoneSchema
   .omit({ id: true, operatorId: true })
-  .partial({ violationCodeIds: true, gracePeriodMinutes: true })
+  .partial({ gracePeriodMinutes: true })
   .extend({
+    violationCodeIds: zoneSchema.shape.violationCodeIds.overwrite(uniq).optional(),
     polygon: zoneGeometrySchema.refine(
       (polygon) => !hasTooManyPositions(polygon),
       TOO_MANY_POSITIONS_MESSAGE,
     ),
   });
-export type ZoneValues = z.infer<typeof zoneValuesSchema>;
 
 export const zoneEndpoints = defineCollectionEndpoints({
   name: "zones",

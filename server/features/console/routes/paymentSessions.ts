@@ -29,6 +29,7 @@ export const paymentSessionRoutes = defineCollectionRoutes({
 
   insertItem: async ({ db }, values) => {
     await requireCurrentRows(db, zones, "zoneId", [values.zoneId]);
+    // paidUntil was in the future during validation, but may have passed since.
     const startedAt =
       values.startedAt ?? toTimestamp(Math.min(Date.now(), Date.parse(values.paidUntil)));
     const id = await insertRow(db, paymentSessions, { ...values, startedAt });
