@@ -1,0 +1,124 @@
+import AxeBuilder from "@axe-core/playwright";
+import { type Cookie, expect, type Page, test } from "@playwright/test";
+
+import { TEST_LOGINS } from "@dev/seed/staff";
+
+import {
+  chooseImportFile,
+  CONSOLE_VIEWPORT,
+  getTableRow,
+  openConsolePage,
+  pressDialogButton,
+  signInToConsole,
+} from "./support/console";
+import { pressButton } from "./support/phone";
+
+// The browser's time zone differs from the operator's, which is Europe/London.
+test.use({
+  viewport: CONSOLE_VIEWPORT,
+  timezoneId: "Asia/Tokyo",
+  contextOptions: { reducedMotion: "reduce" },
+});
+
+let sessionCookies: Cookie[];
+
+// The tests share one session, because an account gets few sign-in codes an hour.
+test.beforeAll(async ({ browser }) => {
+  const page = await browser.newPage();
+  await page.goto("/admin/");
+  await signInToConsole(page, TEST_LOGINS["Console administrator"]);
+  sessionCookies = await page.context().cookies();
+  await page.close();
+});
+
+test.beforeEach(({ context }) => context.addCookies(sessionCookies));
+
+async function listAccessibilityViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze();
+  return violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
+}
+
+test("an administrator invites an officer to a zone", async ({ page }) => {
+  await page.goto("/admin/staff");
+
+  await pressButton(page, "Invite staff");
+  await page.getByRole("textbox", { name: "Name" }).fill("Nina Cole");
+  await page.getByRole("textbox", { name: "Email" }).fill("nina@harbourside.test");
+  await page.getByRole("combobox", { name: "Zones" }).fill("Harbour");
+  await page.getByRole("option", { name: "Harbour View" }).click();
+  await page.getByRole("textbox", { name: "Name" }).press("Enter");
+
+  await expect(getTableRow(page, "Nina Cole")).toContainText("Harbour View");
+});
+
+test("a permit's times are entered in the operator's time zone", async ({ page }) => {
+  await page.goto("/admin/permits");
+
+  await pressButton(page, "Add permit");
+  await page.getByRole("textbox", { name: "Plate" }).fill("cn51 tmz");
+  await page.getByRole("textbox", { name: "Type" }).fill("Visitor");
+  await pressDialogButton(page, "Select all");
+  await page.getByLabel("Valid to").fill("2099-07-01");
+  await pressDialogButton(page, "Add permit");
+
+  const endTime = getTableRow(page, "CN51TMZ").getByRole("time").last();
+  await expect(endTime).toHaveAttribute("datetime", "2099-07-01T22:59:59.999Z");
+});
+
+test("an import asks for an ambiguous date order and uses the answer", async ({ page }) => {
+  const csv = "VRM;Zone;Reason;Expiry\nCN52MPT;Harbour View;Doctor;01/02/2099";
+  await page.goto("/admin/whitelist");
+
+  await chooseImportFile(page, "whitelist.csv", csv);
+  await pressDialogButton(page, "Preview");
+  await page.getByRole("radio", { name: "Day first" }).check();
+  await pressDialogButton(page, "Preview");
+  await pressDialogButton(page, "Import 1 whitelist entry");
+
+  await expect(getTableRow(page, "CN52MPT")).toContainText("1 Feb 2099");
+});
+
+test("a form shows the server's refusal beside its field", async ({ page }) => {
+  await page.goto("/admin/zones");
+
+  await pressButton(page, "Edit Harbour View");
+  const nameField = page.getByRole("textbox", { name: "Name" });
+  await nameField.fill("Market Square");
+  await pressDialogButton(page, "Save");
+
+  await expect(nameField).toHaveAccessibleDescription("Another zone has this name");
+});
+
+test("closing a changed form asks first", async ({ page }) => {
+  await page.goto("/admin/flags");
+  await pressButton(page, "Flag vehicle");
+  await page.getByRole("textbox", { name: "Plate" }).fill("CN53ASK");
+
+  await page.keyboard.press("Escape");
+
+  await expect(page.getByRole("dialog", { name: "Discard your changes?" })).toBeVisible();
+});
+
+test("an ended session returns to sign-in", async ({ page, context }) => {
+  await page.goto("/admin/zones");
+  await getTableRow(page, "Market Square").waitFor();
+  await context.clearCookies();
+
+  await page.getByRole("link", { name: "Staff" }).click();
+
+  await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
+});
+
+for (const colorScheme of ["light", "dark"] as const) {
+  test(`axe finds no WCAG violation on any page in the ${colorScheme} theme`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+    await page.goto("/admin/");
+    const links = page.getByRole("navigation").getByRole("link");
+    await links.first().waitFor();
+
+    for (const name of await links.allInnerTexts()) {
+      await openConsolePage(page, name);
+      expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
+    }
+  });
+}

@@ -1,0 +1,42 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+
+import { pressButton, readSignInCode } from "./phone";
+
+export const CONSOLE_VIEWPORT = { width: 1280, height: 800 };
+
+/** Signs in on the console, which must be open. */
+export async function signInToConsole(
+  page: Page,
+  email: string,
+  readCode = readSignInCode,
+): Promise<void> {
+  await page.getByRole("textbox", { name: "Email" }).fill(email);
+  await pressButton(page, "Continue");
+  const codeField = page.getByRole("textbox", { name: "Code" });
+  await codeField.waitFor();
+  await codeField.fill(await readCode(page, email));
+  await pressButton(page, "Sign in");
+  await expect(page.getByRole("navigation")).toBeVisible();
+}
+
+export async function openConsolePage(page: Page, name: string): Promise<void> {
+  const link = page.getByRole("navigation").getByRole("link", { name, exact: true });
+  await link.click();
+  await expect(link).toHaveAttribute("aria-current", "page");
+  await expect(page.getByRole("status", { name: "Loading" })).toBeHidden();
+}
+
+export async function pressDialogButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
+}
+
+/** Opens the current page's import dialog with a file that contains `content`. */
+export async function chooseImportFile(page: Page, name: string, content: string): Promise<void> {
+  await pressButton(page, "Import");
+  const file = { name, mimeType: "text/plain", buffer: Buffer.from(content) };
+  await page.locator("input[type=file]").setInputFiles(file);
+}
+
+export function getTableRow(page: Page, text: string): Locator {
+  return page.getByRole("main").getByRole("row").filter({ hasText: text });
+}
