@@ -6,9 +6,10 @@ export interface DayRange {
   to: string;
 }
 
-/** `7 Jan`, `1 Jan – 7 Jan` or `19 Dec 2026 – 7 Jan 2027` */
+/** `7 Jan 2027`, `1 Jan – 7 Jan 2027` or `19 Dec 2026 – 7 Jan 2027` */
 export function formatDayRange({ from, to }: DayRange): string {
-  const pattern = formatDay(from, "yyyy") === formatDay(to, "yyyy") ? "d MMM" : "d MMM yyyy";
-  const days = from === to ? [from] : [from, to];
-  return days.map((day) => formatDay(day, pattern)).join(" – ");
+  const lastDay = formatDay(to, "d MMM yyyy");
+  if (from === to) return lastDay;
+  const isSameYear = formatDay(from, "yyyy") === formatDay(to, "yyyy");
+  return `${formatDay(from, isSameYear ? "d MMM" : "d MMM yyyy")} – ${lastDay}`;
 }

@@ -1,5 +1,4 @@
-import { usePreventRemove } from "@react-navigation/native";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 
 import { ChargeHero } from "@/components/charges/ChargeHero";
 import { Button } from "@/components/ui/Button";
@@ -9,47 +8,38 @@ import { TextField } from "@/components/ui/TextField";
 import { useSession } from "@/context/SessionContext";
 import { useAction } from "@/hooks/useAction";
 import { useCharge } from "@/hooks/useCharges";
+import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
 import type { ScreenProps } from "@/navigation/routes";
-import type { ConfirmationRequest } from "@/services/system";
 import { voidRequestSchema } from "@shared/schemas/chargeReviews";
-
-const DISCARD_CONFIRMATION: ConfirmationRequest = {
-  title: "Discard this request?",
-  message: "The reason that you typed will be lost.",
-  confirmLabel: "Discard",
-  cancelLabel: "Keep editing",
-  isDestructive: true,
-};
 
 export default function VoidRequestScreen({
   navigation,
   route,
 }: ScreenProps<"VoidRequest">): ReactNode {
   const { chargeId } = route.params;
-  const { charges, services, toasts } = useSession();
+  const { charges, toasts } = useSession();
   const { charge } = useCharge(chargeId);
   const [reasonText, setReasonText] = useState("");
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const isSavedRef = useRef(false);
+  const [isSaved, setIsSaved] = useState(false);
   const reason = voidRequestSchema.shape.reason.safeParse(reasonText);
 
   const [submitRequest, isSubmitting] = useAction(async () => {
     setHasSubmitted(true);
     if (!reason.success) return;
     await charges.requestVoid(chargeId, reason.data);
-    isSavedRef.current = true;
     toasts.showToast({ tone: "success", message: "Void request saved" });
-    navigation.goBack();
+    setIsSaved(true);
   }, "Couldn't save the request. Please try again.");
 
-  const [confirmLeaving] = useAction(async (leaveScreen: () => void) => {
-    if (isSavedRef.current || (await services.dialogs.askConfirmation(DISCARD_CONFIRMATION))) {
-      leaveScreen();
-    }
+  useDiscardConfirmation(reasonText.trim() !== "" && !isSaved, {
+    title: "Discard this request?",
+    message: "The reason that you typed will be lost.",
   });
-  usePreventRemove(reasonText.trim() !== "", ({ data }) =>
-    confirmLeaving(() => navigation.dispatch(data.action)),
-  );
+  // The screen closes after the render that turns the confirmation off.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 
   return (
     <Screen
