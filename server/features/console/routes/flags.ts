@@ -5,7 +5,7 @@ import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
 
 import { flagEndpoints } from "@shared/schemas/console/flags";
 
-import { queueItems } from "../../../db/schema";
+import { queueItems, zones } from "../../../db/schema";
 import { CURRENT_TIME } from "../../../db/schema/columns";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
 import { createFieldError, HttpError } from "../../../http/HttpError";
@@ -13,6 +13,7 @@ import { publishQueueItems } from "../../events/publish";
 import { queueItemFields } from "../../queue/queries";
 import { createFlags } from "../../queue/service";
 import { defineCollectionRoutes } from "../collection";
+import { requireCurrentRows } from "../rows";
 import { createTableReader, matchPlate, matchText, matchZone } from "../tables";
 
 /** An officer may have resolved the flag offline, for the vehicle that these fields identify. */
@@ -47,6 +48,7 @@ export const flagRoutes = defineCollectionRoutes({
   describeItem: (flag) => flag.plate,
 
   insertItem: async ({ db }, values) => {
+    await requireCurrentRows(db, zones, "zoneId", [values.zoneId]);
     const [flag] = await createFlags(db, [values]);
     assert(flag, "createFlags skipped a flag that has no externalId");
     return flag.id;

@@ -76,6 +76,15 @@ describe("importing permits", () => {
     expect(await listPermits(administrator)).toEqual([]);
   });
 
+  it("accepts the year 9999 only as an end", async () => {
+    const { administrator } = await createTestOperator(server, { timeZone: "America/New_York" });
+    const csv = buildCsv("AB12CDE,Market Square,Resident,9999-01-01,9999-12-31");
+
+    const response = await importContent(administrator, "permits", csv);
+
+    expect(Object.keys(response.error.fields)).toEqual(["Row 2, column Valid From"]);
+  });
+
   it("reads several zones from one cell", async () => {
     const { administrator, zone, otherZone } = await createTestOperator(server);
     const csv = buildCsv("AB12CDE,market square; Station Road,Resident,2027-01-01,2027-12-31");
