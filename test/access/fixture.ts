@@ -28,7 +28,10 @@ export async function createCallers(server: TestServer, operator: TestOperator) 
 export type CallerName = keyof Awaited<ReturnType<typeof createCallers>>;
 
 /** Inserts one record of each kind in the officer's zone, and returns their ids. */
-export async function insertRecords({ photoStorage }: TestServer, operator: TestOperator) {
+export async function insertRecords(
+  { photoStorage }: Pick<TestServer, "photoStorage">,
+  operator: TestOperator,
+) {
   const { db, zone, officer, administrator, violationCode } = operator;
   const [photoId, unsentPhotoId, apiKeyId] = [randomUUID(), randomUUID(), randomUUID()];
   const charge = await operator.insertCharge({ photoIds: [photoId, unsentPhotoId] });

@@ -56,6 +56,7 @@ export interface TestOperator extends Operator {
   insertCharge: (overrides?: Partial<NewRow<typeof charges>>) => Promise<ChargeNotice>;
 }
 
+/** With the `id` of an existing operator, it adds the zones, code and users to that operator. */
 export async function createTestOperator(
   { database, url }: Pick<TestServer, "database" | "url">,
   overrides: Partial<Operator> = {},
@@ -67,7 +68,10 @@ export async function createTestOperator(
   const zone = buildZone(zoneFields);
   const otherZone = buildZone({ ...zoneFields, name: "Station Road" }, OTHER_ZONE_CENTRE);
 
-  await database.insert(operators).values({ ...omit(operator, ["portalUrl"]), ...overrides });
+  await database
+    .insert(operators)
+    .values({ ...omit(operator, ["portalUrl"]), ...overrides })
+    .onConflictDoNothing();
   await db.insert(violationCodes, violationCode);
   await db.insert(zones, [zone, otherZone]);
 
