@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/Text";
 import { FONT_FAMILIES, TAB_BAR_HEIGHT } from "@/constants/theme";
 import { useColourScheme, usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
-import { useOpenQueueItems } from "@/hooks/useQueueItems";
+import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
 import HistoryScreen from "@/screens/officer/HistoryScreen";
 import HomeScreen from "@/screens/officer/HomeScreen";
 import QueueScreen from "@/screens/officer/QueueScreen";

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { SPACE } from "@/constants/theme";
-import type { AgentRoster } from "@/hooks/useAgents";
+import type { AgentRoster } from "@/hooks/supervisor/useAgents";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { matchesSearch } from "@/lib/matchesSearch";
 import type { Agent, LiveAgent } from "@shared/schemas/agents";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useProfile } from "@/context/SessionContext";
-import type { AgentRoster } from "@/hooks/useAgents";
+import type { AgentRoster } from "@/hooks/supervisor/useAgents";
 import { isStale } from "@/lib/agents/agentStatus";
 import { formatSyncFailure } from "@/lib/agents/syncFailure";
 import { joinDetails } from "@shared/format/text";

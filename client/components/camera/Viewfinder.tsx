@@ -9,7 +9,7 @@ import { Column, Row } from "@/components/ui/Layout";
 import { FieldError } from "@/components/ui/Section";
 import { SPACE } from "@/constants/theme";
 import { useServices } from "@/context/RuntimeContext";
-import { useCamera } from "@/hooks/useCamera";
+import { useCamera } from "@/hooks/issue/useCamera";
 import { usePermissionStatus } from "@/hooks/usePermissionStatus";
 
 import { CameraDeniedState } from "./CameraDeniedState";

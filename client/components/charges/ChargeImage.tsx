@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Column } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
-import { usePhotoSource } from "@/hooks/usePhotoSource";
+import { usePhotoSource } from "@/hooks/charges/usePhotoSource";
 import type { EvidencePhoto } from "@/lib/charges/chargeSync";
 import type { PhotoVariant } from "@shared/schemas/chargePhotos";
 

@@ -4,7 +4,7 @@ import { ErrorState } from "@/components/ui/ErrorState";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton } from "@/components/ui/Skeleton";
-import { useCharge } from "@/hooks/useCharges";
+import { useCharge } from "@/hooks/charges/useCharges";
 import type { Charge } from "@shared/schemas/charges";
 
 interface ChargeLoaderProps {

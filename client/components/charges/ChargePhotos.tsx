@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
-import { useOutboxItems } from "@/hooks/useOutboxItems";
+import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { getEvidencePhotos } from "@/lib/charges/chargeSync";
 import type { Charge } from "@shared/schemas/charges";
 

@@ -5,7 +5,7 @@ import { Badge } from "@/components/ui/Badge";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
-import { useOutboxItems } from "@/hooks/useOutboxItems";
+import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { getReviewStatus } from "@/lib/charges/chargeRules";
 import { hasRefusedWrite } from "@/lib/charges/chargeSync";
 import { REVIEW_STATUS_LABELS } from "@shared/format/review";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { useOutboxItems } from "@/hooks/useOutboxItems";
+import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { hasRefusedWrite } from "@/lib/charges/chargeSync";
 import type { Charge } from "@shared/schemas/charges";
 

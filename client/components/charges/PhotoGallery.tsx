@@ -11,7 +11,7 @@ import { ZoomableView } from "@/components/ui/ZoomableView";
 import { SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
-import { useOutboxItems } from "@/hooks/useOutboxItems";
+import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { type EvidencePhoto, getEvidencePhotos } from "@/lib/charges/chargeSync";
 import { formatDateTime } from "@shared/format/time";
 import type { Charge } from "@shared/schemas/charges";

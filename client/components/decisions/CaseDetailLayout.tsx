@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useProfile } from "@/context/SessionContext";
-import { useCaseDetail } from "@/hooks/useCases";
+import { useCaseDetail } from "@/hooks/supervisor/useCases";
 import type { CaseKind } from "@/lib/decisions/caseRequests";
 import { formatViolation } from "@shared/format/charge";
 import { joinDetails } from "@shared/format/text";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/constants/theme";
-import { useCaseList } from "@/hooks/useCases";
+import { useCaseList } from "@/hooks/supervisor/useCases";
 import { useNow } from "@/hooks/useNow";
 import { getErrorMessage } from "@/lib/api/errors";
 import type { CaseKind } from "@/lib/decisions/caseRequests";

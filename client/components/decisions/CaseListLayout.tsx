@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { SPACE } from "@/constants/theme";
-import { useOpenCaseCounts } from "@/hooks/useCases";
+import { useOpenCaseCounts } from "@/hooks/supervisor/useCases";
 import type { CaseKind } from "@/lib/decisions/caseRequests";
 import { joinDetails } from "@shared/format/text";
 import type { CaseListStatus } from "@shared/schemas/decisions";

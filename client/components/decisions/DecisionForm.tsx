@@ -2,10 +2,10 @@ import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, type TextInput } from "react-native";
 
 import { useSession } from "@/context/SessionContext";
+import { useDecideCase } from "@/hooks/supervisor/useDecideCase";
+import { useIsOnline } from "@/hooks/sync/useIsOnline";
 import { useAction } from "@/hooks/useAction";
-import { useDecideCase } from "@/hooks/useDecideCase";
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
-import { useIsOnline } from "@/hooks/useIsOnline";
 import type { CaseDetail, CaseKind } from "@/lib/decisions/caseRequests";
 import {
   buildDecisionConfirmation,

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { useReferenceData } from "@/hooks/useReferenceData";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { REVIEW_EXPLANATIONS } from "@/lib/decisions/caseText";
 import { formatMoney } from "@shared/format/money";
 import { REVIEW_REASON_LABELS } from "@shared/format/review";

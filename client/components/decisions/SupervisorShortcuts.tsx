@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { SPACE } from "@/constants/theme";
-import { useOpenCaseCounts } from "@/hooks/useCases";
+import { useOpenCaseCounts } from "@/hooks/supervisor/useCases";
 
 import { CASE_ICONS } from "./caseAppearances";
 import { Card } from "../ui/Card";

@@ -7,7 +7,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { SPACE } from "@/constants/theme";
-import type { ChargeHistory } from "@/hooks/useChargeHistory";
+import type { ChargeHistory } from "@/hooks/charges/useChargeHistory";
 import { getErrorMessage } from "@/lib/api/errors";
 
 const CARD_HEIGHT = 156;

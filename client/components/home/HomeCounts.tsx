@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 
 import { Row } from "@/components/ui/Layout";
 import { StatCard } from "@/components/ui/StatCard";
-import { useOpenQueueItems } from "@/hooks/useQueueItems";
-import { useSyncSummary } from "@/hooks/useSyncSummary";
+import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
+import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
 
 export function HomeCounts(): ReactNode {
   const navigation = useNavigation();

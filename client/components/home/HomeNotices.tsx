@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { OpenSettingsButton } from "@/components/ui/OpenSettingsButton";
-import { useIsOnline } from "@/hooks/useIsOnline";
+import { useIsOnline } from "@/hooks/sync/useIsOnline";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { usePermissionStatus } from "@/hooks/usePermissionStatus";
-import { useReferenceData } from "@/hooks/useReferenceData";
 
 /** The conditions that change what an officer can do. */
 export function HomeNotices(): ReactNode {

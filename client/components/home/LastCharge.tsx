@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { ChargeCard } from "@/components/history/ChargeCard";
 import { Section } from "@/components/ui/Section";
-import { useTodayCharges } from "@/hooks/useTodayCharges";
+import { useTodayCharges } from "@/hooks/charges/useTodayCharges";
 
 /** The charge that an officer is most likely to reprint or be asked about. */
 export function LastCharge(): ReactNode {

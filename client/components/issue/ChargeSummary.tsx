@@ -9,7 +9,7 @@ import { Column, Row } from "@/components/ui/Layout";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
 import { useProfile } from "@/context/SessionContext";
-import type { IssueFlow } from "@/hooks/useIssueFlow";
+import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
 import { useNow } from "@/hooks/useNow";
 import type { IssueStep } from "@/lib/issue/chargeDraft";
 import { getObservedFrom } from "@/lib/issue/chargeNotice";

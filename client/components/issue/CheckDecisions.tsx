@@ -8,7 +8,7 @@ import { TextField } from "@/components/ui/TextField";
 import { AdvisoryList } from "@/components/vehicle/AdvisoryList";
 import { AuthorisationRows } from "@/components/vehicle/AuthorisationRows";
 import { VerdictBanner } from "@/components/vehicle/VerdictBanner";
-import type { IssueFlow } from "@/hooks/useIssueFlow";
+import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
 import { listPendingAdvisories } from "@/lib/issue/issueRequirements";
 import { MIN_OVERRIDE_REASON_LENGTH, overrideReasonSchema } from "@shared/schemas/charges";
 

@@ -5,8 +5,8 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Layout";
 import { useSession } from "@/context/SessionContext";
+import { useStartCharge } from "@/hooks/issue/useStartCharge";
 import { useAction } from "@/hooks/useAction";
-import { useStartCharge } from "@/hooks/useStartCharge";
 import { DISCARD_CONFIRMATION, formatDraftSummary } from "@/lib/issue/draftText";
 import { selectUnfinishedDraft } from "@/stores/draftStore";
 

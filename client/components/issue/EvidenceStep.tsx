@@ -4,8 +4,8 @@ import { CameraDeniedState } from "@/components/camera/CameraDeniedState";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { VerdictCard } from "@/components/vehicle/VerdictCard";
-import type { IssueFlow } from "@/hooks/useIssueFlow";
-import { useIssueSubmission } from "@/hooks/useIssueSubmission";
+import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
+import { useIssueSubmission } from "@/hooks/issue/useIssueSubmission";
 import { useLatch } from "@/hooks/useLatch";
 import { usePermissionStatus } from "@/hooks/usePermissionStatus";
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { useIssueFlow } from "@/hooks/useIssueFlow";
+import { useIssueFlow } from "@/hooks/issue/useIssueFlow";
 import type { ChargeDraft } from "@/lib/issue/chargeDraft";
 
 import { EvidenceStep } from "./EvidenceStep";

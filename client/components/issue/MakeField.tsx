@@ -5,7 +5,7 @@ import { Chip, ChipGroup } from "@/components/ui/Chip";
 import { type PickerOption, PickerSheet } from "@/components/ui/PickerSheet";
 import { Section } from "@/components/ui/Section";
 import { VEHICLE_MAKES } from "@/constants/vehicleMakes";
-import { useRecentCharges } from "@/hooks/useCharges";
+import { useRecentCharges } from "@/hooks/charges/useCharges";
 import { rankMakes, takeWithSelection } from "@/lib/issue/choiceRanking";
 
 const CHIP_COUNT = 7;

@@ -11,8 +11,8 @@ import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Text } from "@/components/ui/Text";
 import { getTint, MIN_TOUCH_SIZE, RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
-import type { IssueFlow } from "@/hooks/useIssueFlow";
-import { useStartObservation } from "@/hooks/useStartObservation";
+import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
+import { useStartObservation } from "@/hooks/issue/useStartObservation";
 import { getRequiredMs } from "@/lib/observations/activeObservations";
 import { formatDuration } from "@shared/format/time";
 

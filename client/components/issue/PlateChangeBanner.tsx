@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Layout";
-import type { ChargeForm } from "@/hooks/useChargeForm";
+import type { ChargeForm } from "@/hooks/issue/useChargeForm";
 import { EMPTY_DETAILS } from "@/lib/issue/chargeDraft";
 import { formatCount } from "@shared/format/text";
 

@@ -9,8 +9,8 @@ import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { useServices } from "@/context/RuntimeContext";
 import { useProfile } from "@/context/SessionContext";
+import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
 import { useAction } from "@/hooks/useAction";
-import type { IssueFlow } from "@/hooks/useIssueFlow";
 import {
   createEmptyDraft,
   getPlateChanges,

@@ -9,7 +9,7 @@ import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
-import type { ChargeForm } from "@/hooks/useChargeForm";
+import type { ChargeForm } from "@/hooks/issue/useChargeForm";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { hasContent, ISSUE_STEPS } from "@/lib/issue/chargeDraft";
 import { STEP_TITLES } from "@/lib/issue/draftText";

@@ -4,7 +4,7 @@ import { Banner } from "@/components/ui/Banner";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
 import { Section } from "@/components/ui/Section";
 import { TextField } from "@/components/ui/TextField";
-import type { IssueFlow } from "@/hooks/useIssueFlow";
+import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
 import { hasVehicleDetails } from "@/lib/issue/chargeDraft";
 import { chargeFormSchema } from "@/lib/issue/chargeForm";
 import { BODY_TYPE_LABELS, formatVehicle } from "@shared/format/charge";

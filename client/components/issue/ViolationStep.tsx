@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { TextField } from "@/components/ui/TextField";
-import type { IssueFlow } from "@/hooks/useIssueFlow";
+import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
 import { useLatch } from "@/hooks/useLatch";
 import { chargeFormSchema } from "@/lib/issue/chargeForm";
 

@@ -6,8 +6,8 @@ import { Column } from "@/components/ui/Layout";
 import { PickerChip } from "@/components/ui/PickerChip";
 import { FieldError } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
-import type { IssueFlow } from "@/hooks/useIssueFlow";
-import { useReferenceData } from "@/hooks/useReferenceData";
+import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { getPickedZoneChanges, type ZoneDetection } from "@/lib/issue/zoneSelection";
 import type { Zone } from "@shared/schemas/zones";
 

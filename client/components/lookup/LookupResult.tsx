@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { useReferenceData } from "@/hooks/useReferenceData";
-import { useVehicleCheck } from "@/hooks/useVehicleCheck";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
+import { useVehicleCheck } from "@/hooks/vehicle/useVehicleCheck";
 
 import { ZoneVerdictList } from "./ZoneVerdictList";
 import { Badge } from "../ui/Badge";

@@ -1,6 +1,6 @@
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { useNow } from "@/hooks/useNow";
 import { usePosition } from "@/hooks/usePosition";
-import { useReferenceData } from "@/hooks/useReferenceData";
 import { detectZones } from "@/lib/issue/zoneSelection";
 
 /** Returns the user's only zone, or the zone that they are in, or else null. */

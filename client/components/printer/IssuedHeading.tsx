@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { IconTile } from "@/components/ui/IconTile";
 import { Column } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
-import { useIsOnline } from "@/hooks/useIsOnline";
-import { useOutboxItems } from "@/hooks/useOutboxItems";
+import { useIsOnline } from "@/hooks/sync/useIsOnline";
+import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { formatSyncState } from "@/lib/charges/chargeSync";
 import type { Charge } from "@shared/schemas/charges";
 

@@ -4,8 +4,8 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Column, Row } from "@/components/ui/Layout";
 import { ListRow } from "@/components/ui/ListRow";
 import { useSession } from "@/context/SessionContext";
+import { usePrinterState } from "@/hooks/printer/usePrinter";
 import { useAction } from "@/hooks/useAction";
-import { usePrinterState } from "@/hooks/usePrinter";
 import type { PairedPrinter } from "@/stores/printerStore";
 
 export function PairedPrinterRow({ pairedPrinter }: { pairedPrinter: PairedPrinter }): ReactNode {

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { useSession } from "@/context/SessionContext";
+import { usePrintCharge, usePrinterState } from "@/hooks/printer/usePrinter";
 import { useAction } from "@/hooks/useAction";
-import { usePrintCharge, usePrinterState } from "@/hooks/usePrinter";
 import { canPrintCharge } from "@/lib/charges/chargeRules";
 import type { PairedPrinter } from "@/stores/printerStore";
 import type { Charge } from "@shared/schemas/charges";

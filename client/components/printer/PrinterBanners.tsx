@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { OpenSettingsButton } from "@/components/ui/OpenSettingsButton";
-import { usePrinterState } from "@/hooks/usePrinter";
+import { usePrinterState } from "@/hooks/printer/usePrinter";
 import type { PrinterFault } from "@/services/printer";
 
 import { FAULT_WORDINGS } from "./printerWording";

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
-import { usePrinterState } from "@/hooks/usePrinter";
+import { usePrinterState } from "@/hooks/printer/usePrinter";
 
 import { PrinterStatusRow } from "./PrinterStatusRow";
 

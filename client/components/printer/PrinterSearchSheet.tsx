@@ -11,7 +11,7 @@ import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
-import { usePrinterScan } from "@/hooks/usePrinterScan";
+import { usePrinterScan } from "@/hooks/printer/usePrinterScan";
 import type { PairedPrinter } from "@/stores/printerStore";
 
 import { FaultBanner } from "./PrinterBanners";

@@ -5,7 +5,7 @@ import { Badge } from "@/components/ui/Badge";
 import { IconTile } from "@/components/ui/IconTile";
 import { Column, Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
-import { usePrinterState } from "@/hooks/usePrinter";
+import { usePrinterState } from "@/hooks/printer/usePrinter";
 
 import { getStatusBadge, getStatusDetail } from "./printerWording";
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
 import { useProfile } from "@/context/SessionContext";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { useNow } from "@/hooks/useNow";
-import { useReferenceData } from "@/hooks/useReferenceData";
-import { useVehicleCheck } from "@/hooks/useVehicleCheck";
+import { useVehicleCheck } from "@/hooks/vehicle/useVehicleCheck";
 import { createDistanceMeasure, formatItemDistance } from "@/lib/queue/queueOrder";
 import { joinDetails } from "@shared/format/text";
 import { formatAge, formatDateTime } from "@shared/format/time";

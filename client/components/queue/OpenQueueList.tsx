@@ -4,8 +4,8 @@ import { type ReactNode, useRef } from "react";
 import { LayoutAnimation, StyleSheet, View } from "react-native";
 
 import { useSession } from "@/context/SessionContext";
+import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
 import { useNow } from "@/hooks/useNow";
-import { useOpenQueueItems } from "@/hooks/useQueueItems";
 import { formatItemDistance, type QueueOrder, sortQueueItems } from "@/lib/queue/queueOrder";
 import { formatAge } from "@shared/format/time";
 import type { QueueItem } from "@shared/schemas/queue";

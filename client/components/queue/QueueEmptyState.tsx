@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from "react";
 import { useStore } from "zustand";
 
 import { useSession } from "@/context/SessionContext";
-import { useReferenceData } from "@/hooks/useReferenceData";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 
 import { EmptyState } from "../ui/EmptyState";
 import { ErrorState } from "../ui/ErrorState";

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/constants/theme";
-import { useOpenQueueItems } from "@/hooks/useQueueItems";
-import { useReferenceData } from "@/hooks/useReferenceData";
+import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import type { QueueOrder } from "@/lib/queue/queueOrder";
 
 import { Chip, ChipScroller } from "../ui/Chip";

@@ -4,8 +4,8 @@ import { useStore } from "zustand";
 
 import { SPACE } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
+import { useIsOnline } from "@/hooks/sync/useIsOnline";
 import { useAction } from "@/hooks/useAction";
-import { useIsOnline } from "@/hooks/useIsOnline";
 import { useNow } from "@/hooks/useNow";
 import { usePermissionStatus } from "@/hooks/usePermissionStatus";
 import type { PermissionName } from "@/services/permissions";

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { SPACE } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
-import { useResolvedQueueItems } from "@/hooks/useQueueItems";
+import { useResolvedQueueItems } from "@/hooks/queue/useQueueItems";
 import type { Zone } from "@shared/schemas/zones";
 
 import { QueueEmptyState } from "./QueueEmptyState";

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { useNow } from "@/hooks/useNow";
 import { usePosition } from "@/hooks/usePosition";
-import { useReferenceData } from "@/hooks/useReferenceData";
 import { createDistanceMeasure, type MeasureDistance } from "@/lib/queue/queueOrder";
 import { isFreshFix } from "@/stores/positionStore";
 import { getDistanceMetres } from "@shared/rules/geometry";

@@ -1,6 +1,6 @@
 import { useSession } from "@/context/SessionContext";
+import { useStartCharge } from "@/hooks/issue/useStartCharge";
 import { useAction } from "@/hooks/useAction";
-import { useStartCharge } from "@/hooks/useStartCharge";
 import type { OneTapOutcome } from "@/stores/queueStore";
 import type { QueueItem, QueueOutcome } from "@shared/schemas/queue";
 

@@ -3,7 +3,7 @@ import { ActivityIndicator } from "react-native";
 
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useSession } from "@/context/SessionContext";
-import { useReportExport } from "@/hooks/useReport";
+import { useReportExport } from "@/hooks/supervisor/useReport";
 import { getReportRangeError } from "@shared/rules/reportRange";
 import type { ReportFilter } from "@shared/schemas/reports";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { useAgents } from "@/hooks/useAgents";
-import { useReferenceData } from "@/hooks/useReferenceData";
+import { useAgents } from "@/hooks/supervisor/useAgents";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import type { ReportFilter } from "@shared/schemas/reports";
 
 import { RangeChips } from "./RangeChips";

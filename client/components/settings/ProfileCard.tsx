@@ -6,7 +6,7 @@ import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
 import { useProfile } from "@/context/SessionContext";
-import { useReferenceData } from "@/hooks/useReferenceData";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { joinDetails } from "@shared/format/text";
 
 function ZoneBadges(): ReactNode {

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { usePendingItemCount } from "@/hooks/useOutboxItems";
+import { usePendingItemCount } from "@/hooks/sync/useOutboxItems";
 import { formatCount } from "@shared/format/text";
 
 import { Card } from "../ui/Card";

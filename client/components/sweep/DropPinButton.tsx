@@ -1,7 +1,7 @@
 import { sortBy } from "es-toolkit";
 import type { ReactNode } from "react";
 
-import { useDropPin } from "@/hooks/useDropPin";
+import { useDropPin } from "@/hooks/sweep/useDropPin";
 import { formatDistance } from "@shared/format/text";
 import { getDistanceToZoneMetres } from "@shared/rules/zoneDistance";
 import type { Coordinates } from "@shared/schemas/common";

@@ -4,10 +4,10 @@ import { StyleSheet } from "react-native";
 
 import { SPACE } from "@/constants/theme";
 import { useProfile, useSession } from "@/context/SessionContext";
+import { useSweepVehicles } from "@/hooks/sweep/useSweepVehicles";
+import { useTodayPins } from "@/hooks/sweep/useTodayPins";
 import { usePosition } from "@/hooks/usePosition";
-import { useSweepVehicles } from "@/hooks/useSweepVehicles";
 import { useToday } from "@/hooks/useToday";
-import { useTodayPins } from "@/hooks/useTodayPins";
 import { searchVehicles, type SweepFilter, type SweepVehicle } from "@/lib/sweep/sweepVehicles";
 import { joinDetails } from "@shared/format/text";
 import { formatTime } from "@shared/format/time";

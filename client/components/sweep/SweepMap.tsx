@@ -3,12 +3,12 @@ import { StyleSheet } from "react-native";
 
 import { SPACE } from "@/constants/theme";
 import { useProfile, useSession } from "@/context/SessionContext";
+import { useSweepMarkers } from "@/hooks/sweep/useSweepMarkers";
+import { useSweepVehicles } from "@/hooks/sweep/useSweepVehicles";
+import { useTodayPins } from "@/hooks/sweep/useTodayPins";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { usePosition } from "@/hooks/usePosition";
 import { useSheetState } from "@/hooks/useSheetState";
-import { useSweepMarkers } from "@/hooks/useSweepMarkers";
-import { useSweepVehicles } from "@/hooks/useSweepVehicles";
-import { useTodayPins } from "@/hooks/useTodayPins";
 import { isKindShown, type SweepFilter, type SweepVehicle } from "@/lib/sweep/sweepVehicles";
 import type { ClusterContents } from "@/lib/sweep/vehicleClusters";
 import type { MapHandle } from "@/services/map";

@@ -2,8 +2,8 @@ import type { QueryStatus } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { useProfile } from "@/context/SessionContext";
-import { useIsOnline } from "@/hooks/useIsOnline";
-import { useReferenceData } from "@/hooks/useReferenceData";
+import { useIsOnline } from "@/hooks/sync/useIsOnline";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { useToday } from "@/hooks/useToday";
 import { formatTimeWithDay } from "@/lib/sweep/formatTimeWithDay";
 import { joinDetails } from "@shared/format/text";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import { useStartCharge } from "@/hooks/issue/useStartCharge";
 import { useNow } from "@/hooks/useNow";
-import { useStartCharge } from "@/hooks/useStartCharge";
-import { useVehicleCheck } from "@/hooks/useVehicleCheck";
+import { useVehicleCheck } from "@/hooks/vehicle/useVehicleCheck";
 import type { SweepVehicle } from "@/lib/sweep/sweepVehicles";
 import { formatAge } from "@shared/format/time";
 

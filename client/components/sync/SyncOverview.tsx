@@ -12,10 +12,10 @@ import { SectionTitle } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
-import { useIsOnline } from "@/hooks/useIsOnline";
+import { useIsOnline } from "@/hooks/sync/useIsOnline";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
+import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
 import { useNow } from "@/hooks/useNow";
-import { useReferenceData } from "@/hooks/useReferenceData";
-import { useSyncSummary } from "@/hooks/useSyncSummary";
 import { formatCount } from "@shared/format/text";
 import { formatAge } from "@shared/format/time";
 

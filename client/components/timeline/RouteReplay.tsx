@@ -3,9 +3,9 @@ import { clamp } from "es-toolkit";
 import { type ReactNode, useRef, useState } from "react";
 
 import { useProfile } from "@/context/SessionContext";
-import type { AgentDay } from "@/hooks/useAgentDay";
+import type { AgentDay } from "@/hooks/supervisor/useAgentDay";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { useBottomInset } from "@/hooks/useBottomInset";
-import { useReferenceData } from "@/hooks/useReferenceData";
 import { buildEntryMarkers, buildRouteLines, getRoutePaths } from "@/lib/timeline/routeLayers";
 import { getRouteMoment, type RouteMoment } from "@/lib/timeline/routeMoment";
 import { filterEntries, type TimelineFilter } from "@/lib/timeline/timelineEntry";

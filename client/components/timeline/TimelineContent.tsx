@@ -3,8 +3,8 @@ import { type ReactNode, useRef } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { SPACE } from "@/constants/theme";
-import type { AgentDay } from "@/hooks/useAgentDay";
-import { useTimelineSelection } from "@/hooks/useTimelineSelection";
+import type { AgentDay } from "@/hooks/supervisor/useAgentDay";
+import { useTimelineSelection } from "@/hooks/supervisor/useTimelineSelection";
 import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
 import type { TimeRange } from "@shared/rules/time";
 

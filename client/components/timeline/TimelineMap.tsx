@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useServices } from "@/context/RuntimeContext";
 import { useProfile } from "@/context/SessionContext";
-import type { AgentDay } from "@/hooks/useAgentDay";
-import type { TimelineSelection } from "@/hooks/useTimelineSelection";
+import type { AgentDay } from "@/hooks/supervisor/useAgentDay";
+import type { TimelineSelection } from "@/hooks/supervisor/useTimelineSelection";
 import {
   buildEntryMarkers,
   buildRouteLines,

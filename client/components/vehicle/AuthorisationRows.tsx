@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useProfile } from "@/context/SessionContext";
-import { useReferenceData } from "@/hooks/useReferenceData";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import type { VehicleCheck } from "@/lib/vehicle/vehicleCheck";
 
 import { EarlierCharges } from "./EarlierCharges";

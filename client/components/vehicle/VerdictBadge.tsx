@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useProfile } from "@/context/SessionContext";
-import { useVerdict } from "@/hooks/useVerdict";
+import { useVerdict } from "@/hooks/vehicle/useVerdict";
 import { joinDetails } from "@shared/format/text";
 
 import { formatVerdictLabel, VERDICT_STYLES } from "./verdictText";

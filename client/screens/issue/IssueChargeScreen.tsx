@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
 import { IssueSteps } from "@/components/issue/IssueSteps";
-import { NoZonesState } from "@/components/sweep/NoZonesState";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
+import { NoZonesState } from "@/components/zones/NoZonesState";
 import { useSession } from "@/context/SessionContext";
-import { useReferenceData } from "@/hooks/useReferenceData";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 
 /** Edits the draft that `useStartCharge` prepared. */
 export default function IssueChargeScreen(): ReactNode {

@@ -12,7 +12,7 @@ import { ScreenFrame } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { SPACE } from "@/constants/theme";
 import { useProfile } from "@/context/SessionContext";
-import { useRefreshPrinterOnMount } from "@/hooks/usePrinter";
+import { useRefreshPrinterOnMount } from "@/hooks/printer/usePrinter";
 import type { ScreenProps } from "@/navigation/routes";
 import { buildTicket } from "@shared/rules/ticket";
 import type { Charge } from "@shared/schemas/charges";

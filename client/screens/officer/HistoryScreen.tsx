@@ -9,8 +9,8 @@ import { ScreenFrame } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
 import { SectionTitle } from "@/components/ui/Section";
 import { useProfile } from "@/context/SessionContext";
-import { useChargeHistory } from "@/hooks/useChargeHistory";
-import { useIsOnline } from "@/hooks/useIsOnline";
+import { useChargeHistory } from "@/hooks/charges/useChargeHistory";
+import { useIsOnline } from "@/hooks/sync/useIsOnline";
 import { useToday } from "@/hooks/useToday";
 import {
   buildHistoryEntries,

@@ -14,8 +14,8 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
 import { useProfile, useSession } from "@/context/SessionContext";
+import { useStartCharge } from "@/hooks/issue/useStartCharge";
 import { useNow } from "@/hooks/useNow";
-import { useStartCharge } from "@/hooks/useStartCharge";
 import { formatInstant } from "@shared/format/time";
 import { MINUTE_MS } from "@shared/rules/time";
 

@@ -10,8 +10,8 @@ import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
-import { useRecentLookups } from "@/hooks/useRecentLookups";
-import { useStartCharge } from "@/hooks/useStartCharge";
+import { useStartCharge } from "@/hooks/issue/useStartCharge";
+import { useRecentLookups } from "@/hooks/vehicle/useRecentLookups";
 import type { ScreenProps } from "@/navigation/routes";
 import { plateSchema } from "@shared/schemas/common";
 

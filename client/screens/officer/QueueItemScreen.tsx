@@ -8,7 +8,7 @@ import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useSession } from "@/context/SessionContext";
-import { useQueueItem } from "@/hooks/useQueueItems";
+import { useQueueItem } from "@/hooks/queue/useQueueItems";
 import type { ScreenProps } from "@/navigation/routes";
 
 export default function QueueItemScreen({

@@ -8,8 +8,8 @@ import { Badge } from "@/components/ui/Badge";
 import { ScreenFrame } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
 import { useSession } from "@/context/SessionContext";
-import { useOpenQueueItems } from "@/hooks/useQueueItems";
-import { useReferenceData } from "@/hooks/useReferenceData";
+import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 
 export default function QueueScreen(): ReactNode {
   const { queue } = useSession();

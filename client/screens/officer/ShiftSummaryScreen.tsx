@@ -11,7 +11,7 @@ import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
 import { useProfile } from "@/context/SessionContext";
-import { useShiftTotals } from "@/hooks/useShiftTotals";
+import { useShiftTotals } from "@/hooks/shift/useShiftTotals";
 import type { ScreenProps } from "@/navigation/routes";
 import { formatMoney } from "@shared/format/money";
 import { formatCount, joinDetails } from "@shared/format/text";

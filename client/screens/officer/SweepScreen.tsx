@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
-import { NoZonesState } from "@/components/sweep/NoZonesState";
 import { SweepList } from "@/components/sweep/SweepList";
 import { SweepMap } from "@/components/sweep/SweepMap";
 import { VehicleSheet } from "@/components/sweep/VehicleSheet";
 import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
+import { NoZonesState } from "@/components/zones/NoZonesState";
 import { useSession } from "@/context/SessionContext";
-import { useReferenceData } from "@/hooks/useReferenceData";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { useSheetState } from "@/hooks/useSheetState";
 import type { SweepVehicle } from "@/lib/sweep/sweepVehicles";
 import { getBounds } from "@shared/rules/geometry";

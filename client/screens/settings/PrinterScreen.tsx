@@ -13,8 +13,8 @@ import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Section } from "@/components/ui/Section";
 import { useSession } from "@/context/SessionContext";
+import { usePrinterState, useRefreshPrinterOnMount } from "@/hooks/printer/usePrinter";
 import { useAction } from "@/hooks/useAction";
-import { usePrinterState, useRefreshPrinterOnMount } from "@/hooks/usePrinter";
 import { PAPER_WIDTHS_MM, type PaperWidthMm } from "@/services/printer";
 
 const PAPER_WIDTH_LABELS: Record<PaperWidthMm, string> = {

@@ -14,8 +14,8 @@ import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useRuntime } from "@/context/RuntimeContext";
 import { useSession } from "@/context/SessionContext";
+import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
 import { useAction } from "@/hooks/useAction";
-import { useSyncSummary } from "@/hooks/useSyncSummary";
 import { endShiftAndSignOut } from "@/lib/session/signOut";
 import type { ScreenProps } from "@/navigation/routes";
 

@@ -7,8 +7,8 @@ import { List } from "@/components/ui/List";
 import { ScreenFrame } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { useSession } from "@/context/SessionContext";
+import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { useAction } from "@/hooks/useAction";
-import { useOutboxItems } from "@/hooks/useOutboxItems";
 import { listPendingEntries } from "@/lib/outbox/pendingEntries";
 
 export default function SyncStatusScreen(): ReactNode {

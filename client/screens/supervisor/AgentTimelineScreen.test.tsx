@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { TIMELINE_POLL_INTERVAL_MS } from "@/hooks/useAgentDay";
+import { TIMELINE_POLL_INTERVAL_MS } from "@/hooks/supervisor/useAgentDay";
 import { getTimelineEndpoint } from "@shared/schemas/timeline";
 import {
   buildEvent,

@@ -12,7 +12,7 @@ import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { SPACE } from "@/constants/theme";
 import { useProfile } from "@/context/SessionContext";
-import { useAgentDay } from "@/hooks/useAgentDay";
+import { useAgentDay } from "@/hooks/supervisor/useAgentDay";
 import { useToday } from "@/hooks/useToday";
 import { formatSyncFailure } from "@/lib/agents/syncFailure";
 import type { ScreenProps } from "@/navigation/routes";

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 
-import { LIVE_POLL_INTERVAL_MS } from "@/hooks/useAgents";
+import { LIVE_POLL_INTERVAL_MS } from "@/hooks/supervisor/useAgents";
 import { MINUTE_MS } from "@shared/rules/time";
 import { listLiveAgentsEndpoint } from "@shared/schemas/agents";
 import { buildAgent } from "@test/factories/activity";

@@ -10,7 +10,7 @@ import {
 } from "@/lib/vehicle/recentLookups";
 import { isValidPlate } from "@shared/rules/plate";
 
-import { useDebouncedValue } from "./useDebouncedValue";
+import { useDebouncedValue } from "../useDebouncedValue";
 
 const STORAGE_KEY = "recentLookups";
 const RECORDING_DEBOUNCE_MS = 800;

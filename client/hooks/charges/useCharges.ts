@@ -6,7 +6,7 @@ import { mergePendingCharges } from "@/lib/charges/localCharges";
 import { CHARGES_QUERY_KEY } from "@/stores/chargeStore";
 import { type Charge, getChargeEndpoint } from "@shared/schemas/charges";
 
-import { useOutboxItems } from "./useOutboxItems";
+import { useOutboxItems } from "../sync/useOutboxItems";
 
 /** Returns the user's unsynced and recent charges, newest first. It works offline. */
 export function useRecentCharges(): Charge[] {

@@ -17,7 +17,7 @@ import {
 import { MINUTE_MS } from "@shared/rules/time";
 import { type CaseListStatus, countOpenCasesEndpoint } from "@shared/schemas/decisions";
 
-import { usePolling } from "./usePolling";
+import { usePolling } from "../usePolling";
 
 /** Every TanStack Query that returns disputes or reviews has a key that starts with this. */
 export const CASES_QUERY_KEY = "cases";

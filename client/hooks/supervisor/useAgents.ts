@@ -10,7 +10,7 @@ import {
   type LiveAgent,
 } from "@shared/schemas/agents";
 
-import { usePolling } from "./usePolling";
+import { usePolling } from "../usePolling";
 
 export const LIVE_POLL_INTERVAL_MS = 15 * SECOND_MS;
 

@@ -13,9 +13,9 @@ import type { Bounds } from "@shared/rules/geometry";
 import { SECOND_MS } from "@shared/rules/time";
 import { getTimelineEndpoint, type Timeline } from "@shared/schemas/timeline";
 
-import { useNow } from "./useNow";
-import { usePolling } from "./usePolling";
-import { useToday } from "./useToday";
+import { useNow } from "../useNow";
+import { usePolling } from "../usePolling";
+import { useToday } from "../useToday";
 
 export const TIMELINE_POLL_INTERVAL_MS = 30 * SECOND_MS;
 

@@ -8,10 +8,10 @@ import { toChargeNotice } from "@/lib/issue/chargeNotice";
 import { isBlockedByCheck } from "@/lib/issue/issueRequirements";
 import type { ScreenProps } from "@/navigation/routes";
 
-import { useAction } from "./useAction";
-import { useDuty } from "./useDuty";
+import { useDuty } from "../shift/useDuty";
+import { useAction } from "../useAction";
 import type { IssueFlow } from "./useIssueFlow";
-import { usePermissionStatus } from "./usePermissionStatus";
+import { usePermissionStatus } from "../usePermissionStatus";
 
 interface IssueSubmission {
   /** Invalid fields do not make this false, because tapping Issue shows their errors. */

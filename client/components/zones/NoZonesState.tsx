@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useSession } from "@/context/SessionContext";
-import { useReferenceData } from "@/hooks/useReferenceData";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
@@ -27,7 +27,7 @@ export function NoZonesState(): ReactNode {
       icon="wifi-off"
       tone="warning"
       title="Couldn't load your zones"
-      message="Connect once to download them. After that, Sweep works offline."
+      message="Connect once to download them. After that, they work offline."
     >
       <Button
         label="Try again"

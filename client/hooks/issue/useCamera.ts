@@ -3,7 +3,7 @@ import { type RefObject, useEffect, useRef, useState } from "react";
 import { useSession } from "@/context/SessionContext";
 import type { CameraHandle } from "@/services/camera";
 
-import { useAction } from "./useAction";
+import { useAction } from "../useAction";
 
 interface Camera {
   cameraRef: RefObject<CameraHandle | null>;

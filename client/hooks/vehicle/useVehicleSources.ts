@@ -7,7 +7,7 @@ import type { VehicleSources } from "@/lib/vehicle/vehicleCheck";
 import { fetchLiveRecords, getLiveQueryKey } from "@/lib/vehicle/vehicleSources";
 import { isValidPlate } from "@shared/rules/plate";
 
-import { useDebouncedValue } from "./useDebouncedValue";
+import { useDebouncedValue } from "../useDebouncedValue";
 
 const LIVE_CHECK_DEBOUNCE_MS = 300;
 

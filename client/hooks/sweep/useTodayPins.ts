@@ -6,8 +6,8 @@ import { selectPayloads } from "@/lib/outbox/outboxItem";
 import { getDayRange } from "@shared/rules/time";
 import type { SweepPin } from "@shared/schemas/pins";
 
-import { useOutboxItems } from "./useOutboxItems";
-import { useToday } from "./useToday";
+import { useOutboxItems } from "../sync/useOutboxItems";
+import { useToday } from "../useToday";
 
 /** Returns today's pins in the user's zones, including the user's own unsynced ones. */
 export function useTodayPins(): SweepPin[] {

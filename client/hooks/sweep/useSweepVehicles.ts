@@ -12,10 +12,10 @@ import {
 } from "@/lib/sweep/sweepVehicles";
 import { MINUTE_MS } from "@shared/rules/time";
 
-import { useFocusedValue } from "./useFocusedValue";
-import { useNow } from "./useNow";
-import { useOpenQueueItems } from "./useQueueItems";
-import { useReferenceData } from "./useReferenceData";
+import { useOpenQueueItems } from "../queue/useQueueItems";
+import { useReferenceData } from "../sync/useReferenceData";
+import { useFocusedValue } from "../useFocusedValue";
+import { useNow } from "../useNow";
 
 interface SweepVehicles {
   vehicles: SweepVehicle[];

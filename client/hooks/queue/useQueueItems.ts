@@ -6,7 +6,7 @@ import { useProfile, useSession } from "@/context/SessionContext";
 import { getDayRange } from "@shared/rules/time";
 import { getQueueItemEndpoint, type QueueItem } from "@shared/schemas/queue";
 
-import { useToday } from "./useToday";
+import { useToday } from "../useToday";
 
 /** Returns the open flags in the user's zones, without those that the user has just resolved. */
 export function useOpenQueueItems(): QueueItem[] {

@@ -5,9 +5,9 @@ import { findZonesContainingPoint } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
 import type { Zone } from "@shared/schemas/zones";
 
-import { useAction } from "./useAction";
-import { useDuty } from "./useDuty";
-import { useSheetState } from "./useSheetState";
+import { useDuty } from "../shift/useDuty";
+import { useAction } from "../useAction";
+import { useSheetState } from "../useSheetState";
 
 const FAILURE_MESSAGE = "Couldn't save the pin. Try again.";
 

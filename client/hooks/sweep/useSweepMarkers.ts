@@ -14,7 +14,7 @@ import type { AgentLocation } from "@shared/schemas/locations";
 import type { SweepPin } from "@shared/schemas/pins";
 import type { Zone } from "@shared/schemas/zones";
 
-import { useNow } from "./useNow";
+import { useNow } from "../useNow";
 
 interface SweepMapContent {
   zones: Zone[];

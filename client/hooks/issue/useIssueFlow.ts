@@ -13,7 +13,7 @@ import type { VehicleCheck } from "@/lib/vehicle/vehicleCheck";
 import { type ChargeForm, useChargeForm } from "./useChargeForm";
 import { type DraftZone, useDraftZone } from "./useDraftZone";
 import { useVehicleObservations } from "./useObservations";
-import { useVehicleCheck } from "./useVehicleCheck";
+import { useVehicleCheck } from "../vehicle/useVehicleCheck";
 
 /** What the four steps share: the form, and everything that follows from its values. */
 export interface IssueFlow extends ChargeForm, DraftZone {

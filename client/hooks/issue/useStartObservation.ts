@@ -2,8 +2,8 @@ import { playSuccessHaptic } from "@/components/ui/haptics";
 import { useSession } from "@/context/SessionContext";
 import type { NewObservation } from "@/stores/observationStore";
 
-import { useAction } from "./useAction";
-import { useDuty } from "./useDuty";
+import { useDuty } from "../shift/useDuty";
+import { useAction } from "../useAction";
 
 type ObservedVehicle = Omit<NewObservation, "lat" | "lng">;
 

@@ -9,8 +9,8 @@ import {
 } from "@/lib/observations/activeObservations";
 import { SECOND_MS } from "@shared/rules/time";
 
-import { useRecentCharges } from "./useCharges";
-import { useReferenceData } from "./useReferenceData";
+import { useRecentCharges } from "../charges/useCharges";
+import { useReferenceData } from "../sync/useReferenceData";
 
 /** Measures again when the observations change, and every second while there are any. */
 function useMeasuredObservations(): MeasuredObservation[] {

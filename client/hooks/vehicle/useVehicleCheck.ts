@@ -9,8 +9,8 @@ import {
 import { refetchVehicleSources } from "@/lib/vehicle/vehicleSources";
 import { normalisePlate } from "@shared/rules/plate";
 
-import { useRecentCharges } from "./useCharges";
-import { useNow } from "./useNow";
+import { useRecentCharges } from "../charges/useCharges";
+import { useNow } from "../useNow";
 import { useVehicleSources } from "./useVehicleSources";
 
 export interface VehicleCheckResult {

@@ -8,7 +8,7 @@ import { printCharge } from "@/lib/printer/printJobs";
 import type { PrinterState } from "@/stores/printerStore";
 import type { Charge } from "@shared/schemas/charges";
 
-import { useAction } from "./useAction";
+import { useAction } from "../useAction";
 
 export function usePrinterState(): PrinterState {
   return useStore(useSession().printer);

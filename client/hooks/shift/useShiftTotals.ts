@@ -6,8 +6,8 @@ import { selectPayloads } from "@/lib/outbox/outboxItem";
 import type { ShiftAction } from "@/stores/shiftActionStore";
 import type { Charge } from "@shared/schemas/charges";
 
-import { useRecentCharges } from "./useCharges";
-import { useOutboxItems } from "./useOutboxItems";
+import { useRecentCharges } from "../charges/useCharges";
+import { useOutboxItems } from "../sync/useOutboxItems";
 
 interface ShiftTotals {
   charges: Charge[];

@@ -10,7 +10,7 @@ import {
   type ReportSummary,
 } from "@shared/schemas/reports";
 
-import { useAction } from "./useAction";
+import { useAction } from "../useAction";
 
 /** Requests nothing while the range of `filter` is invalid. */
 export function useReportSummary(filter: ReportFilter): UseQueryResult<ReportSummary> {

@@ -13,9 +13,9 @@ import type { ViolationCode } from "@shared/schemas/violationCodes";
 import type { Zone } from "@shared/schemas/zones";
 
 import type { ChargeForm } from "./useChargeForm";
-import { useNow } from "./useNow";
-import { usePosition } from "./usePosition";
-import { useReferenceData } from "./useReferenceData";
+import { useReferenceData } from "../sync/useReferenceData";
+import { useNow } from "../useNow";
+import { usePosition } from "../usePosition";
 
 export interface DraftZone {
   zone: Zone | undefined;

@@ -5,8 +5,8 @@ import type { ChargeDraft } from "@/lib/issue/chargeDraft";
 import type { ChargePrefill } from "@/navigation/routes";
 import { selectUnfinishedDraft } from "@/stores/draftStore";
 
-import { useAction } from "./useAction";
-import { useDuty } from "./useDuty";
+import { useDuty } from "../shift/useDuty";
+import { useAction } from "../useAction";
 
 /** Returns the function that opens the issue flow. A draft of the prefilled plate is resumed. */
 export function useStartCharge(): (prefill?: ChargePrefill) => void {

@@ -9,8 +9,8 @@ import { mergePendingCharges } from "@/lib/charges/localCharges";
 import { CHARGES_QUERY_KEY } from "@/stores/chargeStore";
 import { type Charge, listChargesEndpoint } from "@shared/schemas/charges";
 
-import { useDebouncedValue } from "./useDebouncedValue";
-import { useOutboxItems } from "./useOutboxItems";
+import { useOutboxItems } from "../sync/useOutboxItems";
+import { useDebouncedValue } from "../useDebouncedValue";
 
 const SEARCH_DEBOUNCE_MS = 300;
 

@@ -4,7 +4,7 @@ import { useProfile, useSession } from "@/context/SessionContext";
 import { buildVehicleCheck, type VehicleCheck } from "@/lib/vehicle/vehicleCheck";
 import { MINUTE_MS } from "@shared/rules/time";
 
-import { useNow } from "./useNow";
+import { useNow } from "../useNow";
 import { useVehicleSources } from "./useVehicleSources";
 
 /**
