@@ -72,12 +72,18 @@ function buildDecisionFields(charge: ChargeRow): {
   };
 }
 
-async function insertPayment(db: ScopedDatabase, charge: ChargeRow, plate: string): Promise<void> {
+async function insertPayment(
+  db: ScopedDatabase,
+  charge: ChargeRow,
+  plate: string,
+  isLate = false,
+): Promise<void> {
   await db.insert(paymentSessions, {
     plate,
     zoneId: charge.zoneId,
     startedAt: getTimeAfterIssue(charge, -25 * MINUTE_MS),
     paidUntil: getTimeAfterIssue(charge, 95 * MINUTE_MS),
+    createdAt: getTimeAfterIssue(charge, (isLate ? 5 : -25) * MINUTE_MS),
   });
 }
 
@@ -112,7 +118,7 @@ async function insertReview(
     openedAt,
     ...(decision && { ...decision, ...buildDecisionFields(charge) }),
   });
-  if (hasPayment) await insertPayment(db, charge, charge.plate);
+  if (hasPayment) await insertPayment(db, charge, charge.plate, reason === "late_authorisation");
   if (reason === "override")
     await db.update(charges, { overrideReason: detail }, eq(charges.id, charge.id));
   if (decision?.status === "cancelled")

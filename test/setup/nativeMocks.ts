@@ -5,6 +5,12 @@ import { configure } from "@testing-library/react-native";
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The whole app runs, with timers and requests that update it between a test's steps. The tests
+// await what they assert, so React's warning about each such update is noise.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 // TanStack Query's garbage collection timers would otherwise keep Jest alive for minutes.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),

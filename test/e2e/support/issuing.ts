@@ -1,0 +1,57 @@
+import { expect, type Page } from "@playwright/test";
+
+import { pressButton } from "./phone";
+
+type Tap = [role: "button" | "radio", name: string | RegExp];
+
+const CONTINUE: Tap = ["button", "Continue"];
+const VEHICLE_TAPS: Tap[] = [
+  ["button", "Volkswagen"],
+  ["radio", "Blue"],
+];
+const EVIDENCE_AND_PRINT_TAPS: Tap[] = [
+  ["button", "Take photo"],
+  ["button", "Done"],
+  ["button", "Issue"],
+  ["button", "Print"],
+];
+
+interface ChargeInput {
+  plate: string;
+  violation: RegExp;
+  /** The make and colour are then prefilled. */
+  wasChargedBefore?: boolean;
+}
+
+export async function pairPrinter(page: Page): Promise<void> {
+  await pressButton(page, /None paired/);
+  await pressButton(page, "Find printers");
+  await pressButton(page, /Zebra ZQ511/);
+  await pressButton(page, "Back");
+  await expect(page.getByRole("button", { name: /Zebra ZQ511.*Ready/ })).toBeVisible();
+}
+
+/** Goes from Home to a printed ticket, and returns the number of taps. */
+export async function issueAndPrint(
+  page: Page,
+  { plate, violation, wasChargedBefore }: ChargeInput,
+): Promise<number> {
+  await pressButton(page, "Issue charge");
+  await expect(page.getByRole("textbox", { name: "Plate" })).toBeFocused();
+  await page.keyboard.type(plate);
+  await expect(page.getByText("Checked live just now")).toBeVisible();
+
+  const laterTaps: Tap[] = [
+    CONTINUE,
+    ...(wasChargedBefore ? [] : VEHICLE_TAPS),
+    CONTINUE,
+    ["radio", violation],
+    CONTINUE,
+    ...EVIDENCE_AND_PRINT_TAPS,
+  ];
+  for (const [role, name] of laterTaps) await page.getByRole(role, { name, exact: true }).click();
+
+  await expect(page.getByRole("switch", { name: "On duty" })).toBeVisible();
+  await expect(page.getByText("Ticket printed")).toBeVisible();
+  return 1 + laterTaps.length;
+}
