@@ -3,8 +3,9 @@ import { randomInt, range, sample } from "es-toolkit";
 
 import { paymentSessions, permits, whitelistEntries } from "@server/db/schema";
 import type { NewRow, ScopedDatabase } from "@server/db/ScopedDatabase";
-import { DAY_MS, MINUTE_MS, toTimestamp } from "@shared/rules/time";
+import { DAY_MS, getLocalDayRange, MINUTE_MS, toTimestamp } from "@shared/rules/time";
 
+import { OPERATOR_SETTINGS } from "./operators";
 import { deriveId, generatePlate, occursWithProbability, pickKerbPosition } from "./random";
 import { getZoneId, ZONE_NAMES } from "./zones";
 import type { ZoneName } from "../town";
@@ -19,6 +20,10 @@ const WHITELIST_REASONS = [
   "Lifeboat crew",
 ];
 
+function getMidnight(dayOffset: number): string {
+  return getLocalDayRange(Date.now() + dayOffset * DAY_MS, OPERATOR_SETTINGS.timeZone).start;
+}
+
 function buildPermit(
   index: number,
   plate = generatePlate(),
@@ -30,8 +35,8 @@ function buildPermit(
     region: "GB",
     zoneIds: [getZoneId(zoneName)],
     type: sample(PERMIT_TYPES),
-    validFrom: toTimestamp(Date.now() - randomInt(30, 300) * DAY_MS),
-    validTo: toTimestamp(Date.now() + randomInt(7, 330) * DAY_MS),
+    validFrom: getMidnight(-randomInt(30, 300)),
+    validTo: toTimestamp(Date.parse(getMidnight(randomInt(7, 330))) - 1),
     ...(occursWithProbability(0.3) && pickKerbPosition(zoneName)),
   };
 }

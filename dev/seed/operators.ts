@@ -4,6 +4,7 @@ import { type ScopedDatabase, scopeToOperator } from "@server/db/ScopedDatabase"
 import { DEFAULT_NOTICE_WORDING } from "@server/features/operators/service";
 import { DAY_MS, toTimestamp } from "@shared/rules/time";
 
+import { seedConsoleHistory } from "./consoleHistory";
 import { deriveId } from "./random";
 import { getEmail, getUserId, STAFF, TEST_LOGINS } from "./staff";
 import { buildZonePolygon, getZoneId, VIOLATION_CODES, ZONE_NAMES } from "./zones";
@@ -54,6 +55,7 @@ async function seedHarbourside(db: ScopedDatabase): Promise<void> {
       })),
     ),
   );
+  await seedConsoleHistory(db);
 }
 
 /** A small second operator, which shows that neither can see the other's data. */

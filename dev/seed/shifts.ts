@@ -44,12 +44,14 @@ async function insertShift(
   photoStorage: PhotoStorage,
   records: ShiftRecords,
 ): Promise<void> {
-  await db.insert(schema.activityEvents, records.events);
-  await db.insert(schema.agentLocations, records.locations);
-  await db.insert(schema.sweepPins, records.pins);
-  await db.insert(schema.charges, records.charges);
-  await db.insert(schema.chargePrints, records.prints);
-  await db.insert(schema.queueItems, records.queueItems);
+  await db.runTransaction(async (transaction) => {
+    await transaction.insert(schema.activityEvents, records.events);
+    await transaction.insert(schema.agentLocations, records.locations);
+    await transaction.insert(schema.sweepPins, records.pins);
+    await transaction.insert(schema.charges, records.charges);
+    await transaction.insert(schema.chargePrints, records.prints);
+    await transaction.insert(schema.queueItems, records.queueItems);
+  });
   await limitPhotoWork.map(records.charges, (charge) =>
     storeChargePhotos(db, photoStorage, charge),
   );

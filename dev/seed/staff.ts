@@ -12,14 +12,14 @@ export interface StaffMember {
   today?: "moving" | "stale" | "ended";
 }
 
-const OFFICER: StaffMember = {
+export const OFFICER: StaffMember = {
   name: "Priya Nair",
   role: "officer",
   zoneNames: ["Market Square", "Station Road", "Quay Garage"],
   today: "ended",
 };
 export const SUPERVISOR: StaffMember = { name: "Sam Okafor", role: "supervisor", zoneNames: [] };
-const ADMINISTRATOR: StaffMember = { name: "Helen Marsh", role: null, zoneNames: [] };
+export const ADMINISTRATOR: StaffMember = { name: "Helen Marsh", role: null, zoneNames: [] };
 const UNASSIGNED_OFFICER: StaffMember = { name: "Owen Davies", role: "officer", zoneNames: [] };
 
 export const STAFF: StaffMember[] = [

@@ -20,6 +20,8 @@ function buildViolationCode(
   return { id, code, description, amountMinor: pounds * 100, currency: "GBP", observationMinutes };
 }
 
+export const LOADING_BAY_CODE = buildViolationCode("25", "Loading bay, not loading", 100, 5);
+
 export const VIOLATION_CODES = [
   buildViolationCode("01", "Parked on a yellow line", 100),
   buildViolationCode("05", "Paid time expired", 70),
@@ -27,7 +29,7 @@ export const VIOLATION_CODES = [
   buildViolationCode("12", "No permit in a permit bay", 100),
   buildViolationCode("21", "Suspended bay", 100),
   buildViolationCode("24", "Not within the bay markings", 60),
-  buildViolationCode("25", "Loading bay, not loading", 100, 5),
+  LOADING_BAY_CODE,
   buildViolationCode("27", "Blocking a dropped kerb", 100),
   buildViolationCode("30", "Stayed longer than permitted", 70, 30),
   buildViolationCode("40", "Disabled bay without a badge", 100),

@@ -1,0 +1,38 @@
+import { apiKeys, auditEntries } from "@server/db/schema";
+import type { ScopedDatabase } from "@server/db/ScopedDatabase";
+import { generateToken, hashSecret } from "@server/features/auth/secrets";
+import { DAY_MS, HOUR_MS, toTimestamp } from "@shared/rules/time";
+import type { AuditEntry } from "@shared/schemas/console/auditEntries";
+
+import { ADMINISTRATOR, getUserId, STAFF } from "./staff";
+
+const API_KEY_NAME = "Pay and display machines";
+
+/** Records the administrator's set-up, a month ago, in the console's change log. */
+export async function seedConsoleHistory(db: ScopedDatabase): Promise<void> {
+  const userId = getUserId(ADMINISTRATOR);
+  const getTimestamp = (index: number): string =>
+    toTimestamp(Date.now() - 30 * DAY_MS + index * HOUR_MS);
+  const changes: Pick<AuditEntry, "entity" | "action" | "summary">[] = [
+    { entity: "zone", action: "imported", summary: "4 zones" },
+    { entity: "violation_code", action: "imported", summary: "12 violation codes" },
+    ...STAFF.filter(({ role }) => role !== null).map(
+      ({ name }) => ({ entity: "user", action: "created", summary: name }) as const,
+    ),
+    { entity: "permit", action: "imported", summary: "320 permits" },
+    { entity: "api_key", action: "created", summary: API_KEY_NAME },
+  ];
+  await db.insert(
+    auditEntries,
+    changes.map((change, index) => ({ ...change, userId, at: getTimestamp(index) })),
+  );
+
+  const key = generateToken();
+  await db.insert(apiKeys, {
+    name: API_KEY_NAME,
+    keyPrefix: key.slice(0, 8),
+    keyHash: hashSecret(key),
+    createdBy: userId,
+    createdAt: getTimestamp(changes.length - 1),
+  });
+}
