@@ -71,8 +71,12 @@ function getOfficerCondition(table: ScopedTable, parameters: ScopeParameters): S
   }
 }
 
+/**
+ * `coalesce` hides the officer's condition from the planner. A query's own conditions usually imply
+ * it, and counting it twice underestimates the rows so far that a sort replaces an index scan.
+ */
 export function getScopeCondition(table: ScopedTable, parameters: ScopeParameters): SQL {
   const operatorColumn = "operatorId" in table ? table.operatorId : table.id;
   return sql`${operatorColumn} = ${parameters.operatorId}
-    and (${parameters.userId}::uuid is null or ${getOfficerCondition(table, parameters)})`;
+    and (${parameters.userId}::uuid is null or coalesce(${getOfficerCondition(table, parameters)}, false))`;
 }

@@ -13,7 +13,8 @@ import { scopeTable } from "../../db/statements";
 
 const PAGE_SIZE = 500;
 
-const isOpen = eq(queueItems.status, "open");
+/** With the status as a parameter, PostgreSQL would plan a prepared statement again on every call. */
+const isOpen = sql`${queueItems.status} = 'open'`;
 const isItemZone = eq(zones.id, queueItems.zoneId);
 const isResolver = eq(users.id, queueItems.resolvedBy);
 

@@ -25,14 +25,16 @@ import { isActiveObservation, observationFields } from "../observations/queries"
 export const MAX_LISTED_CHARGE_COUNT = 10;
 
 const plateParameter = sql.placeholder("plate");
-const zoneIdParameter = sql`${sql.placeholder("zoneId")}::uuid`;
+/** The subquery hides the value from the planner, which would otherwise plan every call again. */
+const zoneIdParameter = sql`(select ${sql.placeholder("zoneId")}::uuid)`;
 
 function hasFoldedPlate(table: { foldedPlate: PgColumn }): SQL {
   return sql`${table.foldedPlate} = ${sql.placeholder("foldedPlate")}`;
 }
 
-const selectSearchedZoneIds = sql`select ${zones.id} from ${scopeTable(zones)}
-  where ${zoneIdParameter} is null or ${zones.id} = ${zoneIdParameter}`;
+const selectZoneIds = sql`select ${zones.id} from ${scopeTable(zones)}`;
+const searchedZoneIds = sql`case when ${zoneIdParameter} is null
+  then array(${selectZoneIds}) else array[${zoneIdParameter}] end`;
 
 const selectPermits = sql`select ${aggregateJson(permitFields)} from ${scopeTable(permits)}
   where ${hasFoldedPlate(permits)} and ${isListedPermit}`;
@@ -47,7 +49,7 @@ const selectPayments = sql`select ${aggregateJson(paymentSessionFields)} from (
     where ${hasFoldedPlate(paymentSessions)} and ${isListedPayment}
     union all
     select * from ${scopeTable(paymentSessions)}
-    where ${paymentSessions.zoneId} = any(array(${selectSearchedZoneIds}))
+    where ${paymentSessions.zoneId} = any(${searchedZoneIds})
       and ${paymentSessions.paidUntil} > now() and ${paymentSessions.archivedAt} is null
       and (${paymentSessions.plate} like ${sql.placeholder("prefixPattern")}
         or ${paymentSessions.plate} like ${sql.placeholder("suffixPattern")})
@@ -76,7 +78,8 @@ const selectVehicle = defineStatement<Omit<VehicleRecords, "nearMatches">>(
       (${selectCharges}) as "charges",
       (select count(*)::int ${fromPlateCharges}) as "chargeCount",
       (${selectObservations}) as "observations"
-    where ${zoneIdParameter} is null or exists (${selectSearchedZoneIds})`,
+    where ${zoneIdParameter} is null
+      or exists (${selectZoneIds} where ${zones.id} = ${zoneIdParameter})`,
 );
 
 /**
