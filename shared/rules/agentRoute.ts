@@ -77,12 +77,25 @@ function interpolatePosition(from: AgentLocation, to: AgentLocation, at: string)
   };
 }
 
+/** A binary search, because a day can have hundreds of events to locate among thousands of fixes. */
+function countFixesBefore(segment: AgentLocation[], at: string): number {
+  let [low, high] = [0, segment.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const fix = segment[middle];
+    if (fix && fix.at < at) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** Returns the position on `segments` at the time `at`, or null in a gap and off duty. */
 export function findPositionAt(segments: AgentLocation[][], at: string): Coordinates | null {
   let nearbyPosition: Coordinates | null = null;
   for (const segment of segments) {
-    const previousFix = segment.findLast((fix) => fix.at <= at);
-    const nextFix = segment.find((fix) => fix.at >= at);
+    const nextIndex = countFixesBefore(segment, at);
+    const nextFix = segment[nextIndex];
+    const previousFix = nextFix?.at === at ? nextFix : segment[nextIndex - 1];
     if (previousFix && nextFix) return interpolatePosition(previousFix, nextFix, at);
 
     const boundaryFix = previousFix ?? nextFix;

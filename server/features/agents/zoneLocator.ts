@@ -9,17 +9,18 @@ export type FindZoneName = (position: Coordinates | null) => string | null;
 
 /** Compares bounding boxes first, because one request locates thousands of fixes. */
 export function createZoneLocator(zones: ZoneArea[]): FindZoneName {
-  const boundedZones = zones.flatMap((zone) => {
-    const bounds = getBounds([zone.polygon]);
-    return bounds ? [{ ...zone, bounds }] : [];
+  const boundedZones = zones.flatMap(({ name, polygon }) => {
+    const bounds = getBounds([polygon]);
+    if (!bounds) return [];
+    const [west, south, east, north] = bounds;
+    return [{ name, polygon, west, south, east, north }];
   });
 
   return (position) => {
     if (!position) return null;
     const { lat, lng } = position;
     const candidates = boundedZones.filter(
-      ({ bounds: [west, south, east, north] }) =>
-        lng >= west && lng <= east && lat >= south && lat <= north,
+      ({ west, south, east, north }) => lng >= west && lng <= east && lat >= south && lat <= north,
     );
     return findZonesContainingPoint(candidates, position)[0]?.name ?? null;
   };
