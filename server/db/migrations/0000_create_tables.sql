@@ -449,9 +449,11 @@ CREATE INDEX "sweep_pins_created_index" ON "sweep_pins" USING btree ("operator_i
 CREATE INDEX "audit_entries_time_index" ON "audit_entries" USING btree ("operator_id","at","id");--> statement-breakpoint
 CREATE INDEX "payment_sessions_plate_index" ON "payment_sessions" USING btree ("operator_id","folded_plate","paid_until");--> statement-breakpoint
 CREATE INDEX "payment_sessions_zone_index" ON "payment_sessions" USING btree ("zone_id","paid_until");--> statement-breakpoint
+CREATE INDEX "payment_sessions_expiry_index" ON "payment_sessions" USING btree ("operator_id","paid_until");--> statement-breakpoint
 CREATE INDEX "payment_sessions_change_index" ON "payment_sessions" USING btree ("operator_id","change_xid","id");--> statement-breakpoint
 CREATE INDEX "permits_plate_index" ON "permits" USING btree ("operator_id","folded_plate");--> statement-breakpoint
 CREATE INDEX "permits_change_index" ON "permits" USING btree ("operator_id","change_xid","id");--> statement-breakpoint
+CREATE INDEX "permits_created_index" ON "permits" USING btree ("operator_id","created_at" DESC NULLS FIRST,"plate");--> statement-breakpoint
 CREATE UNIQUE INDEX "violation_codes_code_key" ON "violation_codes" USING btree ("operator_id","code") WHERE "violation_codes"."archived_at" is null;--> statement-breakpoint
 CREATE INDEX "whitelist_entries_plate_index" ON "whitelist_entries" USING btree ("operator_id","folded_plate");--> statement-breakpoint
 CREATE INDEX "whitelist_entries_change_index" ON "whitelist_entries" USING btree ("operator_id","change_xid","id");--> statement-breakpoint
@@ -475,5 +477,5 @@ CREATE INDEX "devices_session_index" ON "devices" USING btree ("session_id");-->
 CREATE INDEX "diagnostic_reports_received_index" ON "diagnostic_reports" USING btree ("received_at");--> statement-breakpoint
 CREATE INDEX "observations_started_index" ON "observations" USING btree ("operator_id","started_at");--> statement-breakpoint
 CREATE INDEX "observations_plate_index" ON "observations" USING btree ("operator_id","plate","started_at");--> statement-breakpoint
-CREATE INDEX "queue_items_status_index" ON "queue_items" USING btree ("operator_id","status","flagged_at","id");--> statement-breakpoint
+CREATE INDEX "queue_items_status_index" ON "queue_items" USING btree ("operator_id","status" DESC NULLS FIRST,"flagged_at","id");--> statement-breakpoint
 CREATE INDEX "queue_items_resolved_index" ON "queue_items" USING btree ("operator_id","resolved_at");

@@ -40,7 +40,13 @@ export const queueItems = pgTable(
     createOperatorForeignKey(table, table.resolvedBy, users),
     createOperatorForeignKey(table, table.chargeId, charges),
     unique("queue_items_external_key").on(table.operatorId, table.externalId),
-    index("queue_items_status_index").on(table.operatorId, table.status, table.flaggedAt, table.id),
+    // A backward scan gives the console's order: open items first, and then newest first.
+    index("queue_items_status_index").on(
+      table.operatorId,
+      table.status.desc().nullsFirst(),
+      table.flaggedAt,
+      table.id,
+    ),
     index("queue_items_resolved_index").on(table.operatorId, table.resolvedAt),
     check(
       "queue_items_resolution_check",

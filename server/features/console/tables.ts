@@ -75,7 +75,8 @@ export function createTableReader<Fields extends SelectedFieldsFlat>({
       const condition = and(isListed, or(...searchConditions));
       const offset = Number(cursor ?? 0);
       const items = await selectPage(db, condition, offset);
-      const totalCount = await countRows(db, table, condition);
+      const isOnlyPage = offset === 0 && items.length < TABLE_PAGE_SIZE;
+      const totalCount = isOnlyPage ? items.length : await countRows(db, table, condition);
       const nextOffset = offset + items.length;
       const hasMore = nextOffset < totalCount;
       return { items, totalCount, hasMore, cursor: hasMore ? String(nextOffset) : null };
