@@ -3,10 +3,8 @@ import { CreditCard } from "react-feather";
 
 import { toTimestamp } from "@shared/rules/time";
 import type { PaymentSession } from "@shared/schemas/authorisations";
-import {
-  paymentSessionEndpoints,
-  type PaymentSessionValues,
-} from "@shared/schemas/console/authorisations";
+import { paymentSessionEndpoints } from "@shared/schemas/console/authorisations";
+import type { PaymentSessionValues } from "@shared/schemas/vehicleRecordValues";
 
 import { CollectionPage } from "../components/collection/CollectionPage";
 import { DateTimeField } from "../components/form/DateTimeField";

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { Award } from "react-feather";
 
-import { getDayRange, getLocalDay } from "@shared/rules/time";
+import { getLocalDayRange } from "@shared/rules/time";
 import type { Operator } from "@shared/schemas/accounts";
 import type { Permit } from "@shared/schemas/authorisations";
-import { permitEndpoints, type PermitValues } from "@shared/schemas/console/authorisations";
+import { permitEndpoints } from "@shared/schemas/console/authorisations";
+import type { PermitValues } from "@shared/schemas/vehicleRecordValues";
 
 import { CollectionPage } from "../components/collection/CollectionPage";
 import { DateTimeField } from "../components/form/DateTimeField";
@@ -44,7 +45,7 @@ const COLUMNS: Column<Permit>[] = [
 ];
 
 function getNewPermit({ defaultRegion, timeZone }: Operator): Partial<PermitValues> {
-  const validFrom = getDayRange(getLocalDay(Date.now(), timeZone), timeZone).start;
+  const validFrom = getLocalDayRange(Date.now(), timeZone).start;
   return { plate: "", region: defaultRegion, type: "", zoneIds: [], validFrom, validTo: undefined };
 }
 

@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-import { paymentSessionSchema, permitSchema } from "./authorisations";
 import {
   createPageSchema,
   createTextSchema,
@@ -12,7 +11,11 @@ import {
 } from "./common";
 import { defineEndpoint } from "./endpoint";
 import { referenceSchema, statementSchema } from "./portal";
-import { queueItemSchema } from "./queue";
+import {
+  flagValuesSchema,
+  paymentSessionValuesSchema,
+  permitValuesSchema,
+} from "./vehicleRecordValues";
 import { zoneSchema } from "./zones";
 
 export const MAX_BATCH_SIZE = 1000;
@@ -20,41 +23,23 @@ export const MAX_BATCH_SIZE = 1000;
 /** The sender's own id for a record. A record never changes: an extension needs a new id. */
 const externalIdSchema = createTextSchema(200).min(1, "Expected a non-empty id");
 
-const locatedRecordFields = {
+/** Omitted and null coordinates are one value, so that neither makes a replay a conflict. */
+const vehicleItemFields = {
   externalId: externalIdSchema,
   lat: nullableCoordinateFields.lat.default(null),
   lng: nullableCoordinateFields.lng.default(null),
 };
 
-const coordinatePairCheck = z.refine<{ lat: number | null; lng: number | null }>(
-  ({ lat, lng }) => (lat === null) === (lng === null),
-  { path: ["lng"], error: "Expected both lat and lng, or neither" },
-);
-
-const ingestPaymentSessionSchema = paymentSessionSchema
-  .omit({ id: true })
-  .extend(locatedRecordFields)
-  .check(coordinatePairCheck)
-  .refine(({ startedAt, paidUntil }) => startedAt <= paidUntil, {
-    path: ["paidUntil"],
-    error: "Expected a time that is not before startedAt",
-  });
+const ingestPaymentSessionSchema = paymentSessionValuesSchema.safeExtend({
+  ...vehicleItemFields,
+  startedAt: timestampSchema,
+});
 export type IngestPaymentSession = z.infer<typeof ingestPaymentSessionSchema>;
 
-const ingestPermitSchema = permitSchema
-  .omit({ id: true })
-  .extend(locatedRecordFields)
-  .check(coordinatePairCheck)
-  .refine(({ validFrom, validTo }) => validFrom <= validTo, {
-    path: ["validTo"],
-    error: "Expected a time that is not before validFrom",
-  });
+const ingestPermitSchema = permitValuesSchema.safeExtend(vehicleItemFields);
 export type IngestPermit = z.infer<typeof ingestPermitSchema>;
 
-const ingestFlagSchema = queueItemSchema
-  .pick({ plate: true, zoneId: true, reason: true })
-  .extend(locatedRecordFields)
-  .check(coordinatePairCheck);
+const ingestFlagSchema = flagValuesSchema.safeExtend(vehicleItemFields);
 export type IngestFlag = z.infer<typeof ingestFlagSchema>;
 
 /** One statement by a motorist. The first statement for a charge opens its dispute. */

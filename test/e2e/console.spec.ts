@@ -1,8 +1,8 @@
-import AxeBuilder from "@axe-core/playwright";
-import { type Cookie, expect, type Page, test } from "@playwright/test";
+import { type Cookie, expect, test } from "@playwright/test";
 
 import { TEST_LOGINS } from "@dev/seed/staff";
 
+import { listAccessibilityViolations } from "./support/accessibility";
 import {
   chooseImportFile,
   CONSOLE_VIEWPORT,
@@ -32,11 +32,6 @@ test.beforeAll(async ({ browser }) => {
 });
 
 test.beforeEach(({ context }) => context.addCookies(sessionCookies));
-
-async function listAccessibilityViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze();
-  return violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
-}
 
 test("an administrator invites an officer to a zone", async ({ page }) => {
   await page.goto("/admin/staff");

@@ -1,5 +1,5 @@
 import { DAY_MS } from "@shared/rules/time";
-import type { PermitValues } from "@shared/schemas/console/authorisations";
+import type { PermitValues } from "@shared/schemas/vehicleRecordValues";
 import type { ImportEntity } from "@shared/schemas/console/importFields";
 import { importFileEndpoint, type ImportResult } from "@shared/schemas/console/imports";
 import type { Zone } from "@shared/schemas/zones";

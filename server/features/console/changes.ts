@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { DatabaseError } from "pg";
 
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
@@ -9,6 +10,10 @@ export interface ConsoleContext extends Pick<Dependencies, "config" | "logger" |
   db: ScopedDatabase;
   principal: UserPrincipal;
 }
+
+/** A change keeps its database connection while it waits for a lock or for the mail server. */
+const MAX_CONCURRENT_CHANGE_COUNT = 3;
+const limitConcurrency = pLimit(MAX_CONCURRENT_CHANGE_COUNT);
 
 const UNIQUE_CONSTRAINT_FIELDS: Record<string, Record<string, string>> = {
   users_email_unique: { email: "An account with this email already exists" },
@@ -30,7 +35,9 @@ export async function runChange<Result>(
   applyChange: (context: ConsoleContext) => Promise<Result>,
 ): Promise<Result> {
   try {
-    return await context.db.runTransaction((db) => applyChange({ ...context, db }));
+    return await limitConcurrency(() =>
+      context.db.runTransaction((db) => applyChange({ ...context, db })),
+    );
   } catch (error) {
     throw toDuplicateError(error) ?? error;
   }

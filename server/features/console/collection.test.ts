@@ -32,6 +32,16 @@ describe("POST", () => {
     expect(response).toMatchObject({ status: 201, body: { ...body, plate: "AB12CDE" } });
   });
 
+  it("accepts a payment that has already ended without its start", async () => {
+    const { administrator, zone } = await createTestOperator(server);
+    const paidUntil = getTimestampFromNow(-HOUR_MS);
+    const body = { plate: "AB12CDE", zoneId: zone.id, paidUntil };
+
+    const response = await administrator.callEndpoint(paymentSessionEndpoints.create, { body });
+
+    expect(response).toMatchObject({ status: 201, body: { startedAt: paidUntil, paidUntil } });
+  });
+
   it("refuses another operator's zone", async () => {
     const { administrator } = await createTestOperator(server);
     const body = buildPermitValues((await createTestOperator(server)).zone);

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, isNull, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
+import { uniq } from "es-toolkit";
 
-import { countRows } from "./tables";
 import type { OperatorTable } from "../../db/accessScope";
 import { CURRENT_TIME } from "../../db/schema/columns";
 import type { NewRow, ScopedDatabase } from "../../db/ScopedDatabase";
@@ -30,16 +30,28 @@ export async function archiveRow(
   await db.update(table, { archivedAt: CURRENT_TIME }, eq(table.id, id));
 }
 
-/** Throws 400 for `field` unless each of `ids` is a row of the operator that is not archived. */
-export async function requireCurrentRows(
+/** Throws 400 for the first field with an id that is not an operator's row matching `condition`. */
+export async function requireReferencedRows(
   db: ScopedDatabase,
   table: ArchivableTable,
-  field: string,
-  ids: string[],
+  idsByField: Record<string, string[]>,
+  condition?: SQL,
 ): Promise<void> {
-  const isReferenced = sql`${table.id} = any(${sql.param(ids)})`;
-  const rowCount = await countRows(db, table, and(isReferenced, isNull(table.archivedAt)));
-  if (rowCount < new Set(ids).size) {
-    throw createFieldError({ [field]: "A chosen entry does not exist or has been archived" });
+  const isReferenced = sql`${table.id} = any(${sql.param(uniq(Object.values(idsByField).flat()))})`;
+  const rows = await db.select({ id: table.id }, table, and(isReferenced, condition));
+  const knownIds = new Set(rows.map(({ id }) => id));
+
+  for (const [field, ids] of Object.entries(idsByField)) {
+    const unknownId = ids.find((id) => !knownIds.has(id));
+    if (unknownId === undefined) continue;
+    throw createFieldError({ [field]: `A chosen entry is unknown or archived (${unknownId})` });
   }
+}
+
+export function requireCurrentRows(
+  db: ScopedDatabase,
+  table: ArchivableTable,
+  idsByField: Record<string, string[]>,
+): Promise<void> {
+  return requireReferencedRows(db, table, idsByField, isNull(table.archivedAt));
 }

@@ -1,9 +1,9 @@
 import type { IngestFlag, IngestPaymentSession, IngestPermit } from "@shared/schemas/ingest";
 
-import type { BatchEntry } from "./batch";
-import { listActiveZones, listAllZones, rejectUnknownZones } from "./zones";
-import { paymentSessions, permits } from "../../db/schema";
+import { type BatchEntry, getFieldPath } from "./batch";
+import { paymentSessions, permits, zones } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { requireCurrentRows, requireReferencedRows } from "../console/rows";
 import { createFlags } from "../queue/service";
 import { openLateAuthorisationReviews } from "../reviews/lateAuthorisation";
 
@@ -15,11 +15,25 @@ function getPlates(entries: BatchEntry<{ plate: string }>[]): string[] {
   return entries.map(({ item }) => item.plate);
 }
 
+function getZoneIdsByField(
+  entries: BatchEntry<{ zoneId: string } | { zoneIds: string[] }>[],
+): Record<string, string[]> {
+  return Object.fromEntries(
+    entries.map(({ index, item }) =>
+      "zoneIds" in item
+        ? [getFieldPath(index, "zoneIds"), item.zoneIds]
+        : [getFieldPath(index, "zoneId"), [item.zoneId]],
+    ),
+  );
+}
+
+// Payments and permits may name an archived zone, so that archiving one does not stop a whole feed.
+
 export async function storePaymentSessions(
   db: ScopedDatabase,
   entries: BatchEntry<IngestPaymentSession>[],
 ): Promise<void> {
-  rejectUnknownZones(entries, "zoneId", await listAllZones(db));
+  await requireReferencedRows(db, zones, getZoneIdsByField(entries));
   await db.insert(paymentSessions, getItems(entries));
   const [earliestStart] = entries.map(({ item }) => item.startedAt).sort();
   await openLateAuthorisationReviews(db, getPlates(entries), earliestStart);
@@ -29,7 +43,7 @@ export async function storePermits(
   db: ScopedDatabase,
   entries: BatchEntry<IngestPermit>[],
 ): Promise<void> {
-  rejectUnknownZones(entries, "zoneIds", await listAllZones(db));
+  await requireReferencedRows(db, zones, getZoneIdsByField(entries));
   await db.insert(permits, getItems(entries));
   await openLateAuthorisationReviews(db, getPlates(entries));
 }
@@ -38,6 +52,6 @@ export async function storeFlags(
   db: ScopedDatabase,
   entries: BatchEntry<IngestFlag>[],
 ): Promise<void> {
-  rejectUnknownZones(entries, "zoneId", await listActiveZones(db));
+  await requireCurrentRows(db, zones, getZoneIdsByField(entries));
   await createFlags(db, getItems(entries));
 }

@@ -11,15 +11,15 @@ import {
 import { ingestBatch } from "./batch";
 import { storeDisputes } from "./disputes";
 import { storeFlags, storePaymentSessions, storePermits } from "./records";
-import { listActiveZones } from "./zones";
 import { defineRoute } from "../../http/defineRoute";
+import { listCurrentZoneNames } from "../zones/zoneNames";
 
 /** Fits a full batch of long statements, or of permits for many zones. */
 const BATCH_OPTIONS = { bodyParser: json({ limit: "10mb" }) };
 
 export const ingestRoutes = [
   defineRoute(listIngestZonesEndpoint, async ({ db }) => ({
-    items: await listActiveZones(db),
+    items: await listCurrentZoneNames(db),
     cursor: null,
     hasMore: false,
   })),

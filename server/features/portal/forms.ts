@@ -2,7 +2,7 @@ import { mapValues } from "es-toolkit";
 import { z } from "zod";
 
 /** What a template needs to draw a form: the typed text and the error of each field. */
-export interface FormState {
+interface FormState {
   values: Record<string, string>;
   errors: Record<string, string>;
 }

@@ -1,6 +1,7 @@
 import { and, eq, inArray, isNull, type SQL } from "drizzle-orm";
 import { difference, uniq } from "es-toolkit";
 
+import { toTimestamp } from "@shared/rules/time";
 import type { User } from "@shared/schemas/accounts";
 
 import { zoneAssignments, zones } from "../../db/schema";
@@ -30,14 +31,28 @@ export async function assignZones(
 
   const addedZoneIds = difference(uniq(zoneIds), user.zoneIds);
   if (addedZoneIds.length === 0) return;
-  await requireCurrentRows(db, zones, "zoneIds", addedZoneIds);
+  await requireCurrentRows(db, zones, { zoneIds: addedZoneIds });
   await db.insert(
     zoneAssignments,
     addedZoneIds.map((zoneId) => ({ userId: user.id, zoneId })),
   );
 }
 
-/** Takes the zone from everyone who has it. */
+/**
+ * Records a former supervisor's access to every zone as ended assignments, so that the server still
+ * accepts the records in their phone's outbox.
+ */
+export async function endSupervisorAccess(db: ScopedDatabase, userId: string): Promise<void> {
+  const accessPeriods = await db.select({ zoneId: zones.id, assignedAt: zones.createdAt }, zones);
+  if (accessPeriods.length === 0) return;
+  const unassignedAt = toTimestamp(Date.now());
+  await db.insert(
+    zoneAssignments,
+    accessPeriods.map((period) => ({ ...period, userId, unassignedAt })),
+  );
+}
+
+/** Ends every current assignment of the zone. */
 export async function unassignZone(db: ScopedDatabase, zoneId: string): Promise<void> {
   for (const { userId } of await endAssignments(db, eq(zoneAssignments.zoneId, zoneId))) {
     await publishAccessChange(db, userId);

@@ -1,11 +1,6 @@
 import { defineCollectionEndpoints } from "./collection";
-import { coordinatePairCheck, optionalCoordinateFields } from "./coordinates";
 import { queueItemSchema } from "../queue";
-
-const flagValuesSchema = queueItemSchema
-  .pick({ plate: true, zoneId: true, reason: true })
-  .extend(optionalCoordinateFields)
-  .check(coordinatePairCheck);
+import { flagValuesSchema } from "../vehicleRecordValues";
 
 export const flagEndpoints = defineCollectionEndpoints({
   name: "flags",

@@ -48,7 +48,7 @@ export const flagRoutes = defineCollectionRoutes({
   describeItem: (flag) => flag.plate,
 
   insertItem: async ({ db }, values) => {
-    await requireCurrentRows(db, zones, "zoneId", [values.zoneId]);
+    await requireCurrentRows(db, zones, { zoneId: [values.zoneId] });
     const [flag] = await createFlags(db, [values]);
     assert(flag, "createFlags skipped a flag that has no externalId");
     return flag.id;

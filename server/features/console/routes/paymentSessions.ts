@@ -28,8 +28,8 @@ export const paymentSessionRoutes = defineCollectionRoutes({
   describeItem: (payment) => payment.plate,
 
   insertItem: async ({ db }, values) => {
-    await requireCurrentRows(db, zones, "zoneId", [values.zoneId]);
-    // paidUntil was in the future during validation, but may have passed since.
+    await requireCurrentRows(db, zones, { zoneId: [values.zoneId] });
+    // The default start is now, unless the payment has already ended.
     const startedAt =
       values.startedAt ?? toTimestamp(Math.min(Date.now(), Date.parse(values.paidUntil)));
     const id = await insertRow(db, paymentSessions, { ...values, startedAt });
@@ -38,7 +38,7 @@ export const paymentSessionRoutes = defineCollectionRoutes({
   },
 
   updateItem: async ({ db }, payment, values) => {
-    await requireCurrentRows(db, zones, "zoneId", difference([values.zoneId], [payment.zoneId]));
+    await requireCurrentRows(db, zones, { zoneId: difference([values.zoneId], [payment.zoneId]) });
     await db.update(paymentSessions, values, eq(paymentSessions.id, payment.id));
     await openLateAuthorisationReviews(db, [values.plate]);
   },

@@ -27,14 +27,14 @@ export const permitRoutes = defineCollectionRoutes({
   describeItem: (permit) => permit.plate,
 
   insertItem: async ({ db }, values) => {
-    await requireCurrentRows(db, zones, "zoneIds", values.zoneIds);
+    await requireCurrentRows(db, zones, { zoneIds: values.zoneIds });
     const id = await insertRow(db, permits, values);
     await openLateAuthorisationReviews(db, [values.plate]);
     return id;
   },
 
   updateItem: async ({ db }, permit, values) => {
-    await requireCurrentRows(db, zones, "zoneIds", difference(values.zoneIds, permit.zoneIds));
+    await requireCurrentRows(db, zones, { zoneIds: difference(values.zoneIds, permit.zoneIds) });
     await db.update(permits, values, eq(permits.id, permit.id));
     await openLateAuthorisationReviews(db, [values.plate]);
   },

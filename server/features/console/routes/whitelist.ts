@@ -27,14 +27,14 @@ export const whitelistRoutes = defineCollectionRoutes({
   describeItem: (entry) => entry.plate,
 
   insertItem: async ({ db }, values) => {
-    await requireCurrentRows(db, zones, "zoneIds", values.zoneIds);
+    await requireCurrentRows(db, zones, { zoneIds: values.zoneIds });
     const id = await insertRow(db, whitelistEntries, values);
     await openLateAuthorisationReviews(db, [values.plate]);
     return id;
   },
 
   updateItem: async ({ db }, entry, values) => {
-    await requireCurrentRows(db, zones, "zoneIds", difference(values.zoneIds, entry.zoneIds));
+    await requireCurrentRows(db, zones, { zoneIds: difference(values.zoneIds, entry.zoneIds) });
     await db.update(whitelistEntries, values, eq(whitelistEntries.id, entry.id));
     await openLateAuthorisationReviews(db, [values.plate]);
   },

@@ -24,12 +24,14 @@ export const zoneRoutes = defineCollectionRoutes({
 
   insertItem: async ({ db }, values) => {
     const violationCodeIds = values.violationCodeIds ?? (await listViolationCodeIds(db));
-    await requireCurrentRows(db, violationCodes, "violationCodeIds", violationCodeIds);
+    await requireCurrentRows(db, violationCodes, { violationCodeIds });
     return insertRow(db, zones, { ...values, violationCodeIds });
   },
 
   updateItem: async ({ db }, zone, values) => {
-    await requireCurrentRows(db, violationCodes, "violationCodeIds", values.violationCodeIds ?? []);
+    await requireCurrentRows(db, violationCodes, {
+      violationCodeIds: values.violationCodeIds ?? [],
+    });
     await db.update(zones, values, eq(zones.id, zone.id));
   },
 

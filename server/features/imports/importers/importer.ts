@@ -4,8 +4,8 @@ import type { ImportEntity } from "@shared/schemas/console/importFields";
 import type { ImportOptions, ImportProgress, PreviewRow } from "@shared/schemas/console/imports";
 
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
+import type { ZoneName } from "../../zones/zoneNames";
 import type { MappedTable } from "../columnMapping";
-import type { ZoneName } from "../values/zoneNames";
 
 export const BATCH_SIZE = 2000;
 

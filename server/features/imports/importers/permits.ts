@@ -2,7 +2,7 @@ import { sql } from "drizzle-orm";
 import { z } from "zod";
 
 import { formatDateTime } from "@shared/format/time";
-import { type PermitValues, permitValuesSchema } from "@shared/schemas/console/authorisations";
+import { type PermitValues, permitValuesSchema } from "@shared/schemas/vehicleRecordValues";
 
 import type { Importer } from "./importer";
 import {

@@ -5,7 +5,7 @@ import { formatDateTime } from "@shared/format/time";
 import {
   type WhitelistEntryValues,
   whitelistEntryValuesSchema,
-} from "@shared/schemas/console/authorisations";
+} from "@shared/schemas/vehicleRecordValues";
 
 import type { Importer } from "./importer";
 import {

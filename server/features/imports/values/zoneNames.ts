@@ -1,11 +1,8 @@
 import { uniq } from "es-toolkit";
 
-import type { Zone } from "@shared/schemas/zones";
-
 import { CellError } from "./cellSchema";
+import type { ZoneName } from "../../zones/zoneNames";
 import { cleanText } from "../files/sourceTable";
-
-export type ZoneName = Pick<Zone, "id" | "name">;
 
 /** The returned function converts a list of zone names or ids to ids. */
 export function createZoneListParser(zones: ZoneName[]): (text: string) => string[] {
