@@ -9,7 +9,8 @@ function getErrorMessage(error: unknown): string {
     return `A query to DATABASE_URL failed: ${getErrorMessage(error.cause)}`;
   }
   if (error instanceof AggregateError) return error.errors.map(getErrorMessage).join("; ");
-  return error instanceof Error ? error.message : String(error);
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? `${error.message}: ${getErrorMessage(error.cause)}` : error.message;
 }
 
 /** Runs a process's `main`. A failure prints its message and exits with status 1. */

@@ -2,6 +2,9 @@ import { randomUUID } from "node:crypto";
 import { mkdir, open, readFile, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
 
+export const MEDIA_DIRECTORY_MODE = 0o750;
+const PHOTO_FILE_MODE = 0o640;
+
 export interface PhotoStorage {
   /** Resolves once the file would survive a power failure. A reader never sees a partial file. */
   writePhoto: (key: string, content: Buffer) => Promise<void>;
@@ -24,8 +27,8 @@ export function createFilePhotoStorage(mediaDirectory: string): PhotoStorage {
     writePhoto: async (key, content) => {
       const filePath = path.join(mediaDirectory, key);
       const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-      await mkdir(path.dirname(filePath), { recursive: true, mode: 0o750 });
-      await writeFile(temporaryPath, content, { flush: true, mode: 0o640 });
+      await mkdir(path.dirname(filePath), { recursive: true, mode: MEDIA_DIRECTORY_MODE });
+      await writeFile(temporaryPath, content, { flush: true, mode: PHOTO_FILE_MODE });
       await rename(temporaryPath, filePath);
 
       // A new directory entry is durable only after its parent directory is synced.
