@@ -2,12 +2,9 @@ import { once } from "node:events";
 import { createServer, type RequestListener } from "node:http";
 import type { AddressInfo } from "node:net";
 
-import { SECOND_MS } from "@shared/rules/time";
-
 import { closeDependencies, type Dependencies } from "./dependencies";
 import { startEventServer } from "./features/events/eventServer";
-
-const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
+import { createGracefulClose } from "./http/gracefulClose";
 
 export interface RunningServer {
   port: number;
@@ -20,14 +17,13 @@ export async function startServer(
   dependencies: Dependencies,
 ): Promise<RunningServer> {
   const server = createServer(app);
+  const closeServer = createGracefulClose(server);
   server.listen(dependencies.config.PORT, dependencies.config.HOST);
   await once(server, "listening");
   const { stopEventServer } = await startEventServer(server, dependencies);
 
   async function stopServer(): Promise<void> {
-    const shutdownTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    await Promise.all([stopEventServer(), once(server.close(), "close")]);
-    clearTimeout(shutdownTimer);
+    await Promise.all([stopEventServer(), closeServer()]);
     await closeDependencies(dependencies);
   }
 
