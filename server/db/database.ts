@@ -7,6 +7,12 @@ import { SECOND_MS, toTimestamp } from "@shared/rules/time";
 /** Unscoped access. Authenticated routes receive a `ScopedDatabase` instead. */
 export type Database<Client = Pool> = NodePgDatabase & { $client: Client };
 
+/**
+ * Overrides the server's defaults. `Date` parses only the ISO style, and east of UTC a `validTo` at
+ * the end of the year 9999 would be written with a five-digit year.
+ */
+const SESSION_SETTINGS = "set TimeZone = 'UTC'; set DateStyle = 'ISO'";
+
 export function createOrm<Client extends Pool | PoolClient>(client: Client): Database<Client> {
   return drizzle({ client, casing: "snake_case" }) as Database<Client>;
 }
@@ -20,6 +26,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10 * SECOND_MS,
     types: typeOverrides,
+    onConnect: (client) => client.query(SESSION_SETTINGS),
   });
 
   // An error event without a listener ends the process. The pool listens only to idle clients.
