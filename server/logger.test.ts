@@ -35,3 +35,12 @@ it("logs a failed query without its parameters", () => {
   expect(lines.join()).toContain("select $1");
   expect(lines.join()).not.toContain(TEST_PLATE);
 });
+
+it("logs an SMTP refusal without the recipient's address", () => {
+  const { lines, logger } = createRecordingLogger();
+
+  logger.error({ err: new Error("550 <driver@motorist.test>: User unknown") }, "Failed");
+
+  expect(lines.join()).toContain("User unknown");
+  expect(lines.join()).not.toMatch(/driver|motorist/);
+});

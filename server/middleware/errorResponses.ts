@@ -21,10 +21,14 @@ export const rejectUnknownRoute: RequestHandler = (request) => {
 };
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, request, response, next) => {
+  return (error: unknown, request, response, _next) => {
     const httpError = toHttpError(error);
     if (!httpError) logger.error({ err: error, method: request.method }, "Request failed");
-    if (response.headersSent) return next(error);
+    if (response.headersSent) {
+      // Express's own handler would also print the error, with a failed query's parameters.
+      response.destroy();
+      return;
+    }
 
     const { status, code, message, details } =
       httpError ??
