@@ -1,3 +1,4 @@
+import { withTimeout } from "es-toolkit";
 import { createTransport } from "nodemailer";
 
 import { SECOND_MS } from "@shared/rules/time";
@@ -35,17 +36,20 @@ export function createSmtpMailer(config: Config): Mailer {
     maxConnections: 10,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
   });
 
   return {
     sendEmail: async (email) => {
-      await transport.sendMail({
+      const message = {
         from: config.MAIL_FROM,
         to: email.to,
         subject: email.subject,
         text: renderPlainText(email),
         html: renderTemplate("email", email),
-      });
+      };
+      // The transport's timeouts apply to each step, and not to the wait for a free connection.
+      await withTimeout(() => transport.sendMail(message), SMTP_TIMEOUT_MS);
     },
     close: () => transport.close(),
   };

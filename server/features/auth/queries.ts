@@ -70,6 +70,10 @@ export async function deleteSession(db: ScopedDatabase, sessionId: string): Prom
   await db.delete(sessions, eq(sessions.id, sessionId));
 }
 
+export async function deleteExpiredSessions(db: ScopedDatabase, userId: string): Promise<void> {
+  await db.delete(sessions, and(eq(sessions.userId, userId), lt(sessions.expiresAt, sql`now()`)));
+}
+
 export async function getProfile(
   db: ScopedDatabase,
   userId: string,

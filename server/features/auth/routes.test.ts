@@ -131,6 +131,16 @@ describe("POST /auth/verify", () => {
     });
   });
 
+  it("deletes the user's expired sessions", async () => {
+    const { officer, db } = await createTestOperator(server);
+    const isOfficerSession = eq(sessions.userId, officer.id);
+    await db.update(sessions, { expiresAt: getTimestampFromNow(-1000) }, isOfficerSession);
+
+    await verifyCode(officer.email, await requestCode(officer.email));
+
+    expect(await db.select({ id: sessions.id }, sessions, isOfficerSession)).toHaveLength(1);
+  });
+
   it("signs in 200 officers behind one address at once", async () => {
     const { db } = await createTestOperator(server);
     const officers = range(200).map(() => buildUser());

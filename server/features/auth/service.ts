@@ -7,6 +7,7 @@ import { SIGN_IN_CODE_TTL_MINUTES, type SignInCredentials } from "@shared/schema
 import {
   type Account,
   consumeSignInCode,
+  deleteExpiredSessions,
   findAccount,
   getProfile,
   saveSignInCode,
@@ -17,6 +18,7 @@ import { type Audience, sessions } from "../../db/schema";
 import { type ScopedDatabase, scopeToOperator } from "../../db/ScopedDatabase";
 import type { Dependencies } from "../../dependencies";
 import { HttpError } from "../../http/HttpError";
+import { sendRequiredEmail } from "../../mail/sendRequiredEmail";
 import type { RateLimit } from "../../middleware/rateLimiter";
 
 export const SESSION_TTL_MS: Record<Audience, number> = {
@@ -70,20 +72,15 @@ export async function sendSignInCode(
     expiresAt: toTimestamp(Date.now() + SIGN_IN_CODE_TTL_MINUTES * MINUTE_MS),
   });
 
-  try {
-    await context.mailer.sendEmail({
-      to: email,
-      subject: "Your Kerbline sign-in code",
-      highlight: code,
-      paragraphs: [
-        `Enter this code to sign in. It works once, within ${SIGN_IN_CODE_TTL_MINUTES} minutes.`,
-        "If you did not ask for it, you can ignore this email.",
-      ],
-    });
-  } catch (error) {
-    context.logger.error({ err: error }, "Sending a sign-in code failed");
-    throw new HttpError(503, "email_unavailable", "The SMTP server did not accept the email");
-  }
+  await sendRequiredEmail(context, {
+    to: email,
+    subject: "Your Kerbline sign-in code",
+    highlight: code,
+    paragraphs: [
+      `Enter this code to sign in. It works once, within ${SIGN_IN_CODE_TTL_MINUTES} minutes.`,
+      "If you did not ask for it, you can ignore this email.",
+    ],
+  });
 }
 
 /** Creates a session and returns its token, which the server cannot recover afterwards. */
@@ -117,6 +114,7 @@ export async function verifySignInCode(
   }
 
   const db = scopeToOperator(context.unscopedDatabase, operatorId);
+  await deleteExpiredSessions(db, userId);
   const token = await createSession(db, userId, audience);
   return { token, ...(await getProfile(db, userId, context.config.PUBLIC_URL)) };
 }

@@ -1,8 +1,7 @@
 import { HOUR_MS } from "@shared/rules/time";
 import { createDiagnosticReportEndpoint } from "@shared/schemas/diagnostics";
 
-import { insertOnce } from "../../db/insertOnce";
-import { diagnosticReports } from "../../db/schema";
+import { storeDiagnosticReport } from "./queries";
 import { defineRoute, getWriteStatus } from "../../http/defineRoute";
 import type { RateLimit } from "../../middleware/rateLimiter";
 
@@ -13,9 +12,7 @@ export const diagnosticRoutes = [
     createDiagnosticReportEndpoint,
     async ({ db, principal, rateLimiter, body, response }) => {
       await rateLimiter.countRequest(REPORT_LIMIT, principal.userId);
-      // A report is not linked to its user, so no officer's scope includes it.
-      const isFirstWrite = await insertOnce(db.widenToOperator(), diagnosticReports, body);
-      response.status(getWriteStatus(isFirstWrite));
+      response.status(getWriteStatus(await storeDiagnosticReport(db, body)));
       return body;
     },
   ),

@@ -50,11 +50,10 @@ export async function sendDecisionEmail(
     link: { label: "View the charge", url: `${operator.portalUrl}/charges/${chargeId}` },
   };
 
-  for (const to of await listRecipients(db, chargeId)) {
-    try {
-      await mailer.sendEmail({ ...email, to });
-    } catch (error) {
-      logger.error({ err: error }, "Sending a dispute decision failed");
-    }
-  }
+  const logError = (error: unknown): void =>
+    logger.error({ err: error }, "Sending a dispute decision failed");
+
+  // Concurrently, so that the response waits for one SMTP timeout at most.
+  const recipients = await listRecipients(db, chargeId);
+  await Promise.all(recipients.map((to) => mailer.sendEmail({ ...email, to }).catch(logError)));
 }
