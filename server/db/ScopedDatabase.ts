@@ -27,7 +27,7 @@ import { createOrm, type Database } from "./database";
 import type { Statement } from "./statements";
 
 /** The query types omit `where`, because a second call would replace the scope's condition. */
-export type ScopedSelect<Fields extends SelectedFields, Table extends PgTable> = PgSelectWithout<
+type ScopedSelect<Fields extends SelectedFields, Table extends PgTable> = PgSelectWithout<
   PgSelectBase<Table["_"]["name"], Fields, "partial">,
   false,
   "where"

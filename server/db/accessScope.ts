@@ -13,7 +13,7 @@ export type OperatorTable = PgTable & { operatorId: PgColumn };
 export type ScopedTable = OperatorTable | typeof schema.operators;
 
 /** An `AccessScope` as SQL parameters. `userId` and `zoneIds` are NULL unless it is an officer's. */
-export interface ScopeParameters {
+interface ScopeParameters {
   operatorId: SQLWrapper;
   userId: SQLWrapper;
   zoneIds: SQLWrapper;

@@ -5,7 +5,7 @@ import type { PgColumn } from "drizzle-orm/pg-core";
 
 import type { OperatorTable } from "./accessScope";
 import type { NewRow, ScopedDatabase } from "./ScopedDatabase";
-import { HttpError } from "../http/HttpError";
+import { createIdConflictError } from "../http/HttpError";
 
 type ClientWrittenTable = OperatorTable & { id: PgColumn; payloadHash: PgColumn };
 
@@ -35,5 +35,5 @@ export async function insertOnce<Table extends ClientWrittenTable>(
   const isIdentical = and(eq(source.id, row.id), eq(source.payloadHash, payloadHash));
   const [identicalRow] = await db.select({ id: source.id }, source, isIdentical);
   if (identicalRow) return false;
-  throw new HttpError(409, "id_conflict", `id ${row.id} exists with a different payload`);
+  throw createIdConflictError(row.id);
 }

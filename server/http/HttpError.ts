@@ -18,6 +18,10 @@ export class RateLimitError extends HttpError {
   }
 }
 
+export function createIdConflictError(id: string): HttpError {
+  return new HttpError(409, "id_conflict", `id ${id} exists with a different payload`);
+}
+
 /** Creates the 400 error for `fields`, which maps each invalid field to its message. */
 export function createFieldError(fields: Record<string, string>): HttpError {
   const message = Object.entries(fields)

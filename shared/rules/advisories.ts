@@ -15,7 +15,7 @@ export type Advisory =
   | { type: "grace_period"; payment: PaymentSession; zone: Zone }
   | { type: "duplicate_charge"; charge: VehicleCharge };
 
-export interface AdvisoryInput {
+interface AdvisoryInput {
   records: VehicleRecords;
   /** When the server supplied `records`, or null if they are incomplete. */
   checkedAt: string | null;

@@ -1,7 +1,7 @@
 import { addCalendarDays, getLocalDay } from "./time";
 import type { ChargeNotice } from "../schemas/charges";
 
-export interface Discount {
+interface Discount {
   /** The reduced amount, rounded down in the motorist's favour. */
   amountMinor: number;
   /** The last local day on which the reduced amount applies. */

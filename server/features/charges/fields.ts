@@ -3,8 +3,9 @@ import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { omit, pick } from "es-toolkit";
 
 import { aggregateJson } from "../../db/json";
-import { chargePhotos, chargePrints, charges, reviews, users } from "../../db/schema";
+import { chargePhotos, chargePrints, charges, reviews } from "../../db/schema";
 import { reviewFields } from "../reviews/fields";
+import { selectUserName } from "../users/fields";
 
 const photoFields = pick(chargePhotos, ["id", "chargeId", "takenAt", "remoteKey", "sha256"]);
 const printFields = pick(chargePrints, ["id", "chargeId", "printedAt"]);
@@ -12,7 +13,6 @@ const printFields = pick(chargePrints, ["id", "chargeId", "printedAt"]);
 const photoOrder = sql`array_position(${charges.photoIds}, ${chargePhotos.id})`;
 const printOrder = sql`${chargePrints.printedAt}, ${chargePrints.id}`;
 const reviewOrder = sql`${reviews.openedAt}, ${reviews.reason}`;
-const isIssuer = eq(users.id, charges.agentId);
 
 /** A subquery that applies `aggregate` to the rows of `table` that belong to the selected charge. */
 function aggregateChargeRows<Result>(
@@ -25,7 +25,7 @@ function aggregateChargeRows<Result>(
 /** Selects a `Charge` from `charges`. */
 export const chargeFields = {
   ...omit(getTableColumns(charges), ["payloadHash"]),
-  agentName: sql<string>`(select ${users.name} from ${users} where ${isIssuer})`,
+  agentName: selectUserName(charges.agentId),
   printCount: aggregateChargeRows(chargePrints, sql<number>`count(*)::int`),
   prints: aggregateChargeRows(chargePrints, aggregateJson(printFields, printOrder)),
   photos: aggregateChargeRows(chargePhotos, aggregateJson(photoFields, photoOrder)),

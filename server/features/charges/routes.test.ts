@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { eq } from "drizzle-orm";
-import { omit, range } from "es-toolkit";
+import { omit, pick, range } from "es-toolkit";
 
 import { formatReference, getChargeReference } from "@shared/rules/chargeReference";
 import { HOUR_MS, MINUTE_MS } from "@shared/rules/time";
@@ -39,6 +39,31 @@ describe("POST /charges", () => {
       status: "issued",
       reviews: [],
     });
+  });
+
+  it("returns 201 for a body with only the required fields", async () => {
+    const { officer, buildNotice } = await createTestOperator(server);
+    const requiredFields = [
+      "id",
+      "plate",
+      "region",
+      "make",
+      "colour",
+      "bodyType",
+      "violationCodeId",
+      "amountMinor",
+      "zoneId",
+      "lat",
+      "lng",
+      "issuedAt",
+      "photoIds",
+    ] as const;
+
+    const response = await officer.callEndpoint(createChargeEndpoint, {
+      body: pick(buildNotice(), requiredFields),
+    });
+
+    expect(response.status).toBe(201);
   });
 
   it("copies current values into the ticket fields that the request omits", async () => {

@@ -8,7 +8,7 @@ import type { CaseTable } from "./queries";
 import { requireRow } from "../../db/requireRow";
 import { charges, disputes, reviews, users } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { HttpError } from "../../http/HttpError";
+import { createIdConflictError, HttpError } from "../../http/HttpError";
 import type { UserPrincipal } from "../auth/principals";
 import { type DecisionEmailContext, sendDecisionEmail } from "../disputes/decisionEmail";
 
@@ -43,7 +43,7 @@ async function isReplay(
   );
   if (!storedDecision) return false;
   if (storedDecision.isIdentical) return true;
-  throw new HttpError(409, "id_conflict", `id ${id} exists with a different payload`);
+  throw createIdConflictError(id);
 }
 
 async function requireOpenCase(
@@ -101,7 +101,7 @@ async function applyDecision(
 }
 
 /**
- * Decides the dispute or review `params.id` of `table`. A motorist who disputed the charge hears of
+ * Decides the dispute or review `params.id` of `table`. A motorist who disputed the charge is emailed
  * each change to its status, including a cancellation on review after the dispute was upheld.
  */
 export async function decideCase(context: DecisionContext, table: CaseTable): Promise<void> {

@@ -7,12 +7,12 @@ import type { DisputeDetail, DisputeStatement, DisputeSummary } from "@shared/sc
 
 import { aggregateJson } from "../../db/json";
 import { getMissingRowError } from "../../db/requireRow";
-import { disputes, disputeStatements, users } from "../../db/schema";
+import { disputes, disputeStatements } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { getCaseEvidence } from "../decisions/evidence";
 import { createCaseKeyset, selectChargeSummary } from "../decisions/queries";
+import { selectUserName } from "../users/fields";
 
-const isDecidingUser = eq(users.id, disputes.decidedBy);
 const statementFields = pick(disputeStatements, ["id", "statement", "submittedAt"]);
 const statementOrder = sql`${disputeStatements.submittedAt}, ${disputeStatements.id}`;
 const fromStatements = sql`from ${disputeStatements}
@@ -20,7 +20,7 @@ const fromStatements = sql`from ${disputeStatements}
 
 const disputeFields = {
   ...omit(getTableColumns(disputes), ["operatorId"]),
-  decidedByName: sql<string | null>`(select ${users.name} from ${users} where ${isDecidingUser})`,
+  decidedByName: selectUserName(disputes.decidedBy),
   statement: sql<string>`(select ${disputeStatements.statement} ${fromStatements}
     order by ${statementOrder} limit 1)`,
 };

@@ -18,7 +18,7 @@ import { findUserPrincipal, type UserPrincipal } from "../auth/principals";
 
 export const MAX_CLIENT_MESSAGE_BYTES = 1024;
 
-export interface EventServer {
+interface EventServer {
   stopEventServer: () => Promise<void>;
 }
 

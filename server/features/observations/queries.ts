@@ -6,18 +6,17 @@ import type { Observation } from "@shared/schemas/observations";
 
 import { createKeyset } from "../../db/pagination";
 import { getMissingRowError } from "../../db/requireRow";
-import { charges, observations, users, violationCodes } from "../../db/schema";
+import { charges, observations, violationCodes } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { selectUserName } from "../users/fields";
 
 const PAGE_SIZE = 500;
-
-const selectAgentName = sql`select ${users.name} from ${users} where ${users.id} = ${observations.agentId}`;
 
 /** Selects an `Observation` from `observations`, without a join. */
 export const observationFields = {
   id: observations.id,
   agentId: observations.agentId,
-  agentName: sql<string>`(${selectAgentName})`,
+  agentName: selectUserName(observations.agentId),
   plate: observations.plate,
   region: observations.region,
   zoneId: observations.zoneId,

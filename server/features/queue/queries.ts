@@ -7,16 +7,16 @@ import { MAX_POLLED_ITEM_COUNT, type QueueItem, type Resolution } from "@shared/
 import { aggregateJson } from "../../db/json";
 import { createKeyset } from "../../db/pagination";
 import { getMissingRowError } from "../../db/requireRow";
-import { queueItems, users, zones } from "../../db/schema";
+import { queueItems, zones } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { scopeTable } from "../../db/statements";
+import { selectUserName } from "../users/fields";
 
 const PAGE_SIZE = 500;
 
 /** With the status as a parameter, PostgreSQL would plan a prepared statement again on every call. */
 const isOpen = sql`${queueItems.status} = 'open'`;
 const isItemZone = eq(zones.id, queueItems.zoneId);
-const isResolver = eq(users.id, queueItems.resolvedBy);
 
 /** Selects a `QueueItem` from `queueItems`, without a join. */
 export const queueItemFields = {
@@ -32,7 +32,7 @@ export const queueItemFields = {
   status: queueItems.status,
   resolutionId: queueItems.resolutionId,
   resolvedBy: queueItems.resolvedBy,
-  resolvedByName: sql<string | null>`(select ${users.name} from ${users} where ${isResolver})`,
+  resolvedByName: selectUserName(queueItems.resolvedBy),
   resolvedAt: queueItems.resolvedAt,
   outcome: queueItems.outcome,
   chargeId: queueItems.chargeId,

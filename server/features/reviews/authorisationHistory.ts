@@ -8,7 +8,7 @@ import type { AuthorisationRecords } from "@shared/schemas/authorisations";
 import { paymentSessions, permits, whitelistEntries } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 
-export interface AuthorisationHistory {
+interface AuthorisationHistory {
   /** Returns the records of `plate` that had not been archived at the time `atMs`. */
   getRecords: (plate: string, atMs: number) => AuthorisationRecords;
 }

@@ -1,8 +1,5 @@
-import { eq, sql } from "drizzle-orm";
-
-import { reviews, users } from "../../db/schema";
-
-const isDecidingUser = eq(users.id, reviews.decidedBy);
+import { reviews } from "../../db/schema";
+import { selectUserName } from "../users/fields";
 
 /** Selects a `ChargeReview` from `reviews`. */
 export const reviewFields = {
@@ -14,7 +11,7 @@ export const reviewFields = {
   openedAt: reviews.openedAt,
   decisionId: reviews.decisionId,
   decidedBy: reviews.decidedBy,
-  decidedByName: sql<string | null>`(select ${users.name} from ${users} where ${isDecidingUser})`,
+  decidedByName: selectUserName(reviews.decidedBy),
   decidedAt: reviews.decidedAt,
   note: reviews.note,
 };

@@ -1,4 +1,4 @@
-import { and, eq, isNull, type SQL, sql } from "drizzle-orm";
+import { and, eq, type GetColumnData, isNull, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 
 import { users, zoneAssignments } from "../../db/schema";
@@ -23,7 +23,9 @@ export const userFields = {
   isAdministrator: users.isAdministrator,
 };
 
-/** Selects the name of the user whose id is in `userIdColumn`, without a join. */
-export function selectUserName(userIdColumn: PgColumn): SQL<string> {
+/** Selects the name of the user whose id is in `userIdColumn`, or NULL for a NULL id. */
+export function selectUserName<Column extends PgColumn>(
+  userIdColumn: Column,
+): SQL<GetColumnData<Column>> {
   return sql`(select ${users.name} from ${users} where ${eq(users.id, userIdColumn)})`;
 }
