@@ -9,7 +9,7 @@ import { insertOnce } from "../../db/insertOnce";
 import { requireRow } from "../../db/requireRow";
 import { observations, violationCodes } from "../../db/schema";
 import { defineRoute, getWriteStatus } from "../../http/defineRoute";
-import { requireWritableZone } from "../zones/assignments";
+import { requireWritableZone, requireZoneAccessAt } from "../zones/assignments";
 
 export const observationRoutes = [
   defineRoute(listObservationsEndpoint, ({ db, query }) =>
@@ -26,7 +26,12 @@ export const observationRoutes = [
     return { ...observation, agentName: principal.userName, endedAt };
   }),
 
-  defineRoute(endObservationEndpoint, ({ db, params, body }) =>
-    endObservation(db, params.id, body.endedAt),
-  ),
+  defineRoute(endObservationEndpoint, async ({ db, principal, params, body }) => {
+    const operatorDb = db.widenToOperator();
+    const { agentId, zoneId, startedAt } = await requireRow(operatorDb, observations, params.id);
+    if (agentId !== principal.userId) {
+      await requireZoneAccessAt(db, { zoneId, createdAt: startedAt }, body.endedAt);
+    }
+    return endObservation(operatorDb, params.id, body.endedAt);
+  }),
 ];

@@ -10,7 +10,8 @@ export function insertPrint(
   agentId: string,
   print: ChargePrint,
 ): Promise<boolean> {
-  return db.runTransaction(async (transaction) => {
+  // A replay must find the stored print after the officer has lost access to the charge.
+  return db.widenToOperator().runTransaction(async (transaction) => {
     const isFirstWrite = await insertOnce(transaction, chargePrints, { ...print, agentId });
     if (isFirstWrite) {
       await transaction.insert(activityEvents, {

@@ -8,6 +8,8 @@ import { setUpTestServer } from "@test/support/setUpTestServer";
 
 import { createFlags } from "./service";
 
+const FOREIGN_KEY_VIOLATION = "23503";
+
 const server = setUpTestServer();
 
 describe("createFlags", () => {
@@ -23,7 +25,9 @@ describe("createFlags", () => {
     const operator = await createTestOperator(server);
     const { zone } = await createTestOperator(server);
 
-    await expect(createFlag(operator, { zoneId: zone.id })).rejects.toMatchObject({ status: 404 });
+    await expect(createFlag(operator, { zoneId: zone.id })).rejects.toMatchObject({
+      cause: { code: FOREIGN_KEY_VIOLATION },
+    });
   });
 
   it("adds at most MAX_POLLED_ITEM_COUNT items to a POST /locations response", async () => {

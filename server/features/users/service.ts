@@ -3,7 +3,7 @@ import { eq } from "drizzle-orm";
 import type { User } from "@shared/schemas/accounts";
 import type { UserValues } from "@shared/schemas/console/users";
 
-import { assignZones } from "./assignments";
+import { assignZones, endSupervisorAccess } from "./assignments";
 import { sendInvitation } from "./invitation";
 import { sessions, users } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
@@ -41,6 +41,8 @@ export async function updateUser(
   }
 
   await assignZones(db, user, zoneIds);
+  const isDemoted = user.role === "supervisor" && account.role !== "supervisor";
+  if (isDemoted) await endSupervisorAccess(db, user.id);
   // A lost phone stays signed out after its user is reactivated.
   if (!account.active) await db.delete(sessions, eq(sessions.userId, user.id));
   await publishAccessChange(db, user.id);

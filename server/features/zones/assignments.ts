@@ -39,3 +39,19 @@ export async function requireWritableZone(
     earlierAssignments.every(({ unassignedAt }) => unassignedAt && unassignedAt <= recordedAt);
   return { zone, wasUnassigned };
 }
+
+/**
+ * Throws 403 unless the user had the zone of `record` when they acted on it, which may have been
+ * offline. An `actedAt` before the record's creation counts as the time of its creation.
+ */
+export async function requireZoneAccessAt(
+  db: ScopedDatabase,
+  record: { zoneId: string; createdAt: string },
+  actedAt: string,
+): Promise<void> {
+  const at = actedAt > record.createdAt ? actedAt : record.createdAt;
+  const { wasUnassigned } = await requireWritableZone(db, record.zoneId, at);
+  if (wasUnassigned) {
+    throw new HttpError(403, "forbidden", `zoneId ${record.zoneId} was not assigned at ${at}`);
+  }
+}
