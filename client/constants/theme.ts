@@ -26,12 +26,16 @@ const LIGHT_PALETTE = {
   surface: "#FFFFFF",
   surfaceRaised: "#E2EAF2",
   outline: "#CDD5E0",
+  outlineStrong: "#A9B4C4",
   foreground: "#0D0D0D",
   foregroundMuted: "#4A4A4A",
+  foregroundDisabled: "#5F6773",
   primary: "#0055B3",
   onPrimary: "#FFFFFF",
   success: "#046C4E",
   warning: "#8A4B00",
+  /** A tint of the brown `warning` would look grey on the background. */
+  warningTint: "rgba(255, 179, 0, 0.22)",
   danger: "#B01818",
 };
 
@@ -46,20 +50,28 @@ export const PALETTES: Record<ColourScheme, Palette> = {
     surface: "#141414",
     surfaceRaised: "#1F1F1F",
     outline: "rgba(255, 255, 255, 0.09)",
+    outlineStrong: "#5C5C5C",
     foreground: "#F0F0F0",
     foregroundMuted: "#A0A0A0",
+    foregroundDisabled: "#8A8A8A",
     primary: "#4A9CC6",
     onPrimary: "#04121C",
     success: "#4ADE80",
     warning: "#FFB300",
+    warningTint: "rgba(255, 179, 0, 0.13)",
     danger: "#FF6B6B",
   },
 };
 
-/** Returns the colour of `tone` at 13% opacity. */
+/** 13% opacity. */
+const TINT_ALPHA_HEX = "21";
+
+/** Returns the translucent background for text or an icon of `tone`. */
 export function getTint(palette: Palette, tone: Tone): string {
-  return `${palette[tone]}21`;
+  return tone === "warning" ? palette.warningTint : `${palette[tone]}${TINT_ALPHA_HEX}`;
 }
+
+export const TOAST_SHADOW = "0 4px 16px rgba(0, 0, 0, 0.25)";
 
 export const HERO_GRADIENTS = {
   navy: ["#0A1F3A", "#0F2855", "#14124A"],

@@ -30,11 +30,13 @@ export function StepIndicator({ currentStep, onSelect }: StepIndicatorProps): Re
       {ISSUE_STEPS.map((step, index) => {
         const tone = getStepTone(index, currentIndex);
         const isComplete = index < currentIndex;
+        const connectorColour = index <= currentIndex ? palette.success : palette.outlineStrong;
         return (
           <Fragment key={step}>
-            {index > 0 && <View style={[styles.connector, { backgroundColor: palette.outline }]} />}
+            {index > 0 && <View style={[styles.connector, { backgroundColor: connectorColour }]} />}
             <SpringPressable
               aria-label={`${formatStepNumber(step)}: ${STEP_TITLES[step]}`}
+              aria-selected={step === currentStep}
               disabled={!isComplete}
               onPress={() => onSelect(step)}
               style={[styles.centred, styles.touchTarget]}

@@ -10,11 +10,12 @@ import { Text } from "./Text";
 
 type ButtonVariant = "primary" | "secondary" | "danger" | "plain";
 
-const LABEL_COLOURS: Record<ButtonVariant, ColourName> = {
+const LABEL_COLOURS: Record<ButtonVariant | "disabled", ColourName> = {
   primary: "onPrimary",
   secondary: "foreground",
   danger: "danger",
   plain: "primary",
+  disabled: "foregroundDisabled",
 };
 
 export interface ButtonProps {
@@ -45,13 +46,14 @@ export function Button({
   accessibilityLabel = label,
 }: ButtonProps): ReactNode {
   const palette = usePalette();
-  const visibleVariant = isDisabled && variant !== "plain" ? "secondary" : variant;
+  const visibleVariant = isDisabled ? "disabled" : variant;
   const colour = LABEL_COLOURS[visibleVariant];
   const variantStyle = {
     primary: { backgroundColor: palette.primary },
     secondary: { backgroundColor: palette.surfaceRaised, borderColor: palette.outline },
     danger: { backgroundColor: getTint(palette, "danger") },
     plain: null,
+    disabled: variant !== "plain" && { borderColor: palette.outlineStrong },
   }[visibleVariant];
 
   return (
@@ -60,13 +62,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      style={[
-        styles.button,
-        styles[size],
-        variantStyle,
-        isDisabled && styles.disabled,
-        { flexGrow },
-      ]}
+      style={[styles.button, styles[size], variantStyle, { flexGrow }]}
     >
       {isLoading && <ActivityIndicator color={palette[colour]} />}
       {icon && !isLoading && <Icon name={icon} colour={colour} />}
@@ -97,7 +93,6 @@ const styles = StyleSheet.create({
   small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACE.md },
   medium: { minHeight: 52, paddingHorizontal: 20 },
   large: { minHeight: 60, paddingHorizontal: SPACE.xl },
-  disabled: { opacity: 0.5 },
 });
 
 const labelStyles = StyleSheet.create({
