@@ -57,11 +57,11 @@ export function MappingRow({
   const column = columns.find(({ name }) => name === columnName);
 
   return (
-    <Grid align="center">
+    <Grid align="center" rowGap={4}>
       <Grid.Col span={{ base: 12, xs: 3 }} fz="sm">
         <strong>{label}</strong> {isOptional && <MutedText>(optional)</MutedText>}
       </Grid.Col>
-      <Grid.Col span={{ base: 6, xs: 4 }}>
+      <Grid.Col span={{ base: 12, xs: 4 }}>
         <Select
           aria-label={`Column for ${label}`}
           placeholder="Choose a column"
@@ -71,7 +71,7 @@ export function MappingRow({
           onChange={onChangeColumn}
         />
       </Grid.Col>
-      <Grid.Col span={{ base: 6, xs: 5 }}>
+      <Grid.Col span={{ base: 12, xs: 5 }}>
         {column ? (
           <Text size="sm" c="dimmed" truncate>
             {joinDetails(...column.sampleValues)}

@@ -1,4 +1,4 @@
-import { Button, Group, Paper, Stack, Text } from "@mantine/core";
+import { Button, Group, Paper, Stack } from "@mantine/core";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { CheckCircle } from "react-feather";
@@ -9,6 +9,7 @@ import type { ImportProgress, ImportResult } from "@shared/schemas/console/impor
 
 import { ImportErrors } from "./ImportErrors";
 import { ImportProgressBar } from "./ImportProgressBar";
+import { ImportWarnings } from "./ImportWarnings";
 import { PreviewTable } from "./PreviewTable";
 import { type ImportDraft, runImport } from "../../lib/imports";
 import { showSuccess } from "../../lib/notifications";
@@ -24,14 +25,15 @@ interface PreviewStepProps {
 }
 
 export function PreviewStep({ draft, preview, onImported, onBack }: PreviewStepProps): ReactNode {
-  const { importedCount, unchangedCount, ignoredColumns, previewRows } = preview;
-  const countRecords = (count: number): string => formatCount(count, ...IMPORT_NOUNS[draft.entity]);
+  const { importedCount, unchangedCount, previewRows } = preview;
+  const formatRecordCount = (count: number): string =>
+    formatCount(count, ...IMPORT_NOUNS[draft.entity]);
   const [progress, setProgress] = useState<ImportProgress | null>(null);
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => runImport(draft, setProgress),
     onError: () => setProgress(null),
     onSuccess: (result) => {
-      showSuccess(`Imported ${countRecords(result.importedCount)}`);
+      showSuccess(`Imported ${formatRecordCount(result.importedCount)}`);
       onImported();
     },
   });
@@ -43,7 +45,7 @@ export function PreviewStep({ draft, preview, onImported, onBack }: PreviewStepP
         <DetailText
           title={
             importedCount > 0
-              ? `${countRecords(importedCount)} ready to import`
+              ? `${formatRecordCount(importedCount)} ready to import`
               : "You already have everything in this file"
           }
           detail={joinDetails(
@@ -54,14 +56,10 @@ export function PreviewStep({ draft, preview, onImported, onBack }: PreviewStepP
           )}
         />
       </Group>
+      <ImportWarnings preview={preview} />
       <Paper>
         <PreviewTable entity={draft.entity} rows={previewRows} />
       </Paper>
-      {ignoredColumns.length > 0 && (
-        <Text size="sm" c="dimmed">
-          Columns that are not imported: {ignoredColumns.join(", ")}
-        </Text>
-      )}
       <DialogFooter>
         <ImportErrors error={error} />
         <Group justify="space-between" gap="lg">
@@ -71,7 +69,7 @@ export function PreviewStep({ draft, preview, onImported, onBack }: PreviewStepP
           {isPending && <ImportProgressBar progress={progress} />}
           {importedCount > 0 ? (
             <Button loading={isPending} onClick={() => mutate()}>
-              Import {countRecords(importedCount)}
+              Import {formatRecordCount(importedCount)}
             </Button>
           ) : (
             <Button onClick={onImported}>Done</Button>

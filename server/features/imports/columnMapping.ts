@@ -18,6 +18,8 @@ export interface MappedTable {
   ignoredColumns: string[];
   /** Whether the field has a column or a fixed value. */
   hasField: (fieldName: string) => boolean;
+  /** Returns an empty string for a field without a column. */
+  getColumnName: (fieldName: string) => string;
   getText: (row: SourceRow, fieldName: string) => string;
   /** `Row 3, column Expiry` */
   describeCell: (row: SourceRow, fieldName: string) => string;
@@ -89,6 +91,7 @@ export function mapColumns(
     fieldNames: fields.map(({ name }) => name),
     ignoredColumns: columns.filter((column) => column && !Object.values(mapping).includes(column)),
     hasField: (fieldName) => columnIndexes.has(fieldName) || Boolean(fixedValues[fieldName]),
+    getColumnName: (fieldName) => mapping[fieldName] ?? "",
     getText: ({ cells }, fieldName) => {
       const index = columnIndexes.get(fieldName);
       return cleanText((index === undefined ? fixedValues[fieldName] : cells[index]) ?? "");

@@ -65,14 +65,31 @@ async function saveChangedRecords<Item>(
   return changedRecords;
 }
 
+async function listWarnings<Item>(
+  db: ScopedDatabase,
+  importer: Importer<Item>,
+  source: ImportSource,
+  changedRecords: Item[],
+): Promise<string[]> {
+  const warnings = (await importer.listWarnings?.(db, changedRecords, source)) ?? [];
+  // In a file without a header, the first plate or code becomes the name of its column.
+  const keyColumn = source.table.getColumnName("plate") || source.table.getColumnName("code");
+  if (!/\d/.test(keyColumn)) return warnings;
+  return [
+    `“${keyColumn}” was read as a column name, so its row is not imported. If the file has no header row, add one.`,
+    ...warnings,
+  ];
+}
+
 /** Checks every row first, so that the transaction is open only while it compares and saves. */
 export async function runImport<Item>(
   context: ConsoleContext,
   importer: Importer<Item>,
   source: ImportSource,
 ): Promise<ImportResult> {
+  const { dryRun } = source.options;
   const records = await importer.parseRecords(source, context.db);
-  const changedRecords = source.options.dryRun
+  const changedRecords = dryRun
     ? await selectChangedRecords(context.db, importer, source, records)
     : await runChange(context, (changeContext) =>
         saveChangedRecords(changeContext, importer, source, records),
@@ -82,6 +99,7 @@ export async function runImport<Item>(
     importedCount: changedRecords.length,
     unchangedCount: records.length - changedRecords.length,
     ignoredColumns: source.table.ignoredColumns,
+    warnings: dryRun ? await listWarnings(context.db, importer, source, changedRecords) : [],
     previewRows: records
       .slice(0, PREVIEW_ROW_COUNT)
       .map((record) => importer.previewRecord(record, source)),

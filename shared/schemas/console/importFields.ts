@@ -52,11 +52,16 @@ const VALID_TO_FIELD: ImportField = {
   label: "Valid to",
   aliases: [
     "valid until",
+    "valid till",
+    "valid through",
+    "last day",
     "end date",
     "expiry date",
     "expiration date",
     "expiry",
     "expires",
+    "expires on",
+    "ends",
     "until",
     "end",
     "to",
@@ -87,7 +92,11 @@ export const IMPORT_FIELDS: Record<ImportEntity, ImportField[]> = {
   permits: [
     ...VEHICLE_FIELDS,
     { name: "type", label: "Permit type", aliases: ["category"] },
-    { name: "validFrom", label: "Valid from", aliases: ["start date", "starts", "start", "from"] },
+    {
+      name: "validFrom",
+      label: "Valid from",
+      aliases: ["start date", "first day", "starts", "start", "from"],
+    },
     VALID_TO_FIELD,
   ],
   whitelist: [

@@ -55,6 +55,8 @@ const importResultSchema = z.object({
   /** Records that were already stored, or that the file repeats. */
   unchangedCount: z.int(),
   ignoredColumns: z.array(z.string()),
+  /** From a dry run only: valid content that may not mean what the administrator intends. */
+  warnings: z.array(z.string()),
   previewRows: z.array(previewRowSchema),
 });
 export type ImportResult = z.infer<typeof importResultSchema>;

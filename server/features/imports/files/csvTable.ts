@@ -1,6 +1,5 @@
 import { isUtf8 } from "node:buffer";
 import { pipeline } from "node:stream/promises";
-import { setImmediate } from "node:timers/promises";
 
 import { CsvError, type Info, parse } from "csv-parse";
 
@@ -8,21 +7,21 @@ import { formatCount } from "@shared/format/text";
 import { MAX_IMPORT_ROW_COUNT } from "@shared/schemas/console/imports";
 
 import { CSV_OPTIONS, type CsvLayout, findCsvLayout } from "./csvLayout";
+import { countCsvRows } from "./csvRowCount";
+import { readChunks } from "./readChunks";
 import { cleanText, type SourceRow, type SourceTable } from "./sourceTable";
-import { createFieldError } from "../../../http/HttpError";
+import { createFieldError, type HttpError } from "../../../http/HttpError";
 
-const CHUNK_BYTES = 8 * 1024;
 const MAX_ROW_CHARACTERS = 16 * 1024;
 
 /** A spreadsheet can save blank cells as far as its last row and column. */
 const SPREADSHEET_ROW_COUNT = 1_048_576;
 const SPREADSHEET_COLUMN_COUNT = 16_384;
 
-async function* readChunks(file: Buffer): AsyncGenerator<Buffer> {
-  for (let offset = 0; offset < file.length; offset += CHUNK_BYTES) {
-    yield file.subarray(offset, offset + CHUNK_BYTES);
-    await setImmediate();
-  }
+function createRowLimitError(): HttpError {
+  return createFieldError({
+    file: `The file has more than ${formatCount(MAX_IMPORT_ROW_COUNT, "row")}. Split it into smaller files`,
+  });
 }
 
 /** An unquoted delimiter in a value, as in 1,250.50, would move every later cell. */
@@ -40,7 +39,7 @@ function requireHeaderWidth({ rowNumber, cells }: SourceRow, { header }: CsvLayo
  * The parser is given neither title rows nor empty lines: it is many times slower for each record
  * whose width differs from that of its first.
  */
-async function readRows(file: Buffer, layout: CsvLayout): Promise<SourceRow[]> {
+async function readRows(content: Buffer, layout: CsvLayout): Promise<SourceRow[]> {
   const rows: SourceRow[] = [];
   let rowNumber = layout.headerIndex;
 
@@ -52,10 +51,9 @@ async function readRows(file: Buffer, layout: CsvLayout): Promise<SourceRow[]> {
       requireHeaderWidth(row, layout);
       rows.push(row);
     }
+    // An unpaired quote makes countCsvRows count too few.
     if (rows.length > MAX_IMPORT_ROW_COUNT || rowNumber > SPREADSHEET_ROW_COUNT) {
-      throw createFieldError({
-        file: `The file has more than ${formatCount(MAX_IMPORT_ROW_COUNT, "row")}. Split it into smaller files`,
-      });
+      throw createRowLimitError();
     }
   }
 
@@ -68,7 +66,7 @@ async function readRows(file: Buffer, layout: CsvLayout): Promise<SourceRow[]> {
     on_record: collectRow,
   });
   try {
-    await pipeline(readChunks(file.subarray(layout.headerByteOffset)), parser.resume());
+    await pipeline(readChunks(content), parser.resume());
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw createFieldError({
@@ -87,7 +85,11 @@ export async function readCsvTable(file: Buffer, knownColumnNames: string[]): Pr
   const layout = findCsvLayout(file, knownColumnNames);
   if (!layout) throw createFieldError({ file: "The file is empty, or has no header row" });
 
-  const rows = await readRows(file, layout);
+  const content = file.subarray(layout.headerByteOffset);
+  const dataRowCount = (await countCsvRows(content, layout.delimiter)) - 1;
+  if (dataRowCount > MAX_IMPORT_ROW_COUNT) throw createRowLimitError();
+
+  const rows = await readRows(content, layout);
   if (rows.length === 0) throw createFieldError({ file: "The file has no rows below its header" });
   return { terms: { row: "Row", column: "column" }, columns: layout.header.map(cleanText), rows };
 }

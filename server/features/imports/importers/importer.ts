@@ -29,6 +29,8 @@ export interface Importer<Item> {
   getFingerprint: (record: Item) => string;
   /** Lists the stored records that could have the fingerprint of one of `records`. */
   listStoredRecords: (db: ScopedDatabase, records: Item[]) => Promise<Item[]>;
+  /** Runs in a dry run only. It receives every record that would be saved. */
+  listWarnings?: (db: ScopedDatabase, records: Item[], source: ImportSource) => Promise<string[]>;
   saveBatch: (db: ScopedDatabase, records: Item[]) => Promise<unknown>;
   /** The last step of the transaction. It receives every record that was saved. */
   finishImport?: (db: ScopedDatabase, records: Item[]) => Promise<void>;

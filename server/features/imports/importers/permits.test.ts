@@ -1,5 +1,5 @@
 import { isAuthorised } from "@shared/rules/authorisation";
-import { permitEndpoints, whitelistEndpoints } from "@shared/schemas/console/authorisations";
+import { permitEndpoints } from "@shared/schemas/console/authorisations";
 import { getVehicleEndpoint } from "@shared/schemas/vehicles";
 import { importContent } from "@test/factories/console";
 import { createTestOperator } from "@test/factories/testOperator";
@@ -129,21 +129,45 @@ describe("importing permits", () => {
   });
 });
 
-describe("importing whitelist entries", () => {
-  it("completes a list of plates with fixed values", async () => {
-    const { administrator, zone, defaultRegion } = await createTestOperator(server);
-    const fixedValues = { zoneIds: zone.name, reason: "Council fleet" };
+describe("previewing permits", () => {
+  async function listWarnings(administrator, row) {
+    const response = await importContent(administrator, "permits", buildCsv(row), { dryRun: true });
+    return response.body.warnings;
+  }
 
-    await importContent(administrator, "whitelist", "VRM\nAB12CDE", { fixedValues });
+  it("warns that an earlier end does not shorten a stored permit", async () => {
+    const { administrator } = await createTestOperator(server);
+    await importContent(administrator, "permits", buildCsv(CURRENT_PERMIT_ROW));
 
-    expect((await administrator.callEndpoint(whitelistEndpoints.list)).body.items).toMatchObject([
-      {
-        plate: "AB12CDE",
-        region: defaultRegion,
-        zoneIds: [zone.id],
-        reason: "Council fleet",
-        validTo: null,
-      },
-    ]);
+    const warnings = await listWarnings(administrator, CURRENT_PERMIT_ROW.replace("2999", "2021"));
+
+    expect(warnings).toEqual([expect.stringContaining("AB12CDE: you already have")]);
+  });
+
+  it("warns that a row repeats an archived permit", async () => {
+    const { administrator } = await createTestOperator(server);
+    await importContent(administrator, "permits", buildCsv(CURRENT_PERMIT_ROW));
+    const [{ id }] = await listPermits(administrator);
+    await administrator.callEndpoint(permitEndpoints.archive, { params: { id } });
+
+    const warnings = await listWarnings(administrator, CURRENT_PERMIT_ROW);
+
+    expect(warnings).toEqual([expect.stringContaining("AB12CDE: you archived")]);
+  });
+
+  it("warns that an end at midnight excludes its day", async () => {
+    const { administrator } = await createTestOperator(server);
+
+    const warnings = await listWarnings(administrator, `${CURRENT_PERMIT_ROW} 00:00:00`);
+
+    expect(warnings).toEqual([expect.stringContaining("AB12CDE: the end time is 00:00")]);
+  });
+
+  it("does not warn about a period next to that of a stored permit", async () => {
+    const { administrator } = await createTestOperator(server);
+    await importContent(administrator, "permits", buildCsv(CURRENT_PERMIT_ROW));
+    const row = "AB12CDE,Market Square,Resident,2019-01-01,2019-12-31";
+
+    expect(await listWarnings(administrator, row)).toEqual([]);
   });
 });

@@ -9,10 +9,11 @@ import {
   createFilePeriodParser,
   createVehicleCellSchemas,
   getVehicleFingerprint,
-  matchPlates,
+  matchCurrentRows,
   previewVehicle,
   reviewEarlierCharges,
 } from "./vehicleRecords";
+import { listVehicleWarnings } from "./vehicleWarnings";
 import { permits } from "../../../db/schema";
 import { defineStatement } from "../../../db/statements";
 import { permitFields } from "../../cachedLists/fields";
@@ -54,7 +55,8 @@ export const permitImporter: Importer<PermitValues> = {
     `${getVehicleFingerprint(permit)} ${permit.validFrom} ${permit.validTo} ${permit.type}`,
 
   listStoredRecords: (db, records) =>
-    db.select(permitFields, permits, matchPlates(permits, records)),
+    db.select(permitFields, permits, matchCurrentRows(permits, records)),
+  listWarnings: (db, records, source) => listVehicleWarnings(db, permits, records, source),
   saveBatch: (db, records) => db.execute(insertPermits, { records: JSON.stringify(records) }),
   finishImport: reviewEarlierCharges,
 };

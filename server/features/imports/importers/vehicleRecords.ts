@@ -12,6 +12,8 @@ import { createPeriodParser, DATE_ORDER_CHOICE, type PeriodParser } from "../val
 import { detectNotation } from "../values/notation";
 import { createZoneListParser, formatZoneList } from "../values/zoneNames";
 
+export type VehicleTable = typeof permits | typeof whitelistEntries;
+
 /** The fields that permits and whitelist entries share. */
 interface VehicleRecord {
   plate: string;
@@ -50,13 +52,14 @@ export function getVehicleFingerprint({ plate, region, zoneIds }: VehicleRecord)
   return `${plate} ${region} ${[...zoneIds].sort().join()}`;
 }
 
-/** Selects the current rows of `table` that could have the plate of one of `records`. */
-export function matchPlates(
-  table: typeof permits | typeof whitelistEntries,
-  records: VehicleRecord[],
-): SQL | undefined {
+/** Selects the rows of `table` that could have the plate of one of `records`. */
+export function matchPlates(table: VehicleTable, records: { plate: string }[]): SQL {
   const foldedPlates = records.map(({ plate }) => foldPlate(plate));
-  return and(isNull(table.archivedAt), sql`${table.foldedPlate} = any(${sql.param(foldedPlates)})`);
+  return sql`${table.foldedPlate} = any(${sql.param(foldedPlates)})`;
+}
+
+export function matchCurrentRows(table: VehicleTable, records: VehicleRecord[]): SQL | undefined {
+  return and(isNull(table.archivedAt), matchPlates(table, records));
 }
 
 export function reviewEarlierCharges(db: ScopedDatabase, records: VehicleRecord[]): Promise<void> {

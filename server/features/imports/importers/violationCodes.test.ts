@@ -60,6 +60,15 @@ describe("importing violation codes", () => {
     expect(Object.keys(response.error.fields)).toEqual(["Row 3, column code"]);
   });
 
+  it("refuses a column of amounts in minor units", async () => {
+    const { administrator } = await createTestOperator(server);
+    const csv = "Code,Description,Amount (pence)\n01,Bus stop,7000";
+
+    const response = await importContent(administrator, "violation-codes", csv);
+
+    expect(Object.keys(response.error.fields)).toEqual(["columnMapping.amount"]);
+  });
+
   it("asks what 1.234 means", async () => {
     const { administrator } = await createTestOperator(server);
 

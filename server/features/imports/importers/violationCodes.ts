@@ -13,6 +13,7 @@ import { defineStatement } from "../../../db/statements";
 import { createFieldError } from "../../../http/HttpError";
 import { violationCodeFields } from "../../cachedLists/fields";
 import { addCodesToUnrestrictedZones, listViolationCodeIds } from "../../console/zoneCodes";
+import type { MappedTable } from "../columnMapping";
 import { parseRows } from "../parseRows";
 import { createAmountParser, DECIMAL_SEPARATOR_CHOICE } from "../values/amounts";
 import { CellError, createCellSchema } from "../values/cellSchema";
@@ -22,6 +23,9 @@ type CodeRecord = Omit<ViolationCode, "id">;
 
 /** Each zone lists the ids of its codes, and each phone stores those lists. */
 const MAX_CODE_COUNT = 2000;
+
+/** Such a column would otherwise be read as amounts a hundred times too large. */
+const MINOR_UNIT_COLUMN_NAME = /pence|cents|minor/i;
 
 const upsertCodes = defineStatement<{ id: string }>(
   "import_violation_codes",
@@ -57,13 +61,23 @@ function parseMinutes(text: string): number | null {
   return Number(digits) || null;
 }
 
-async function parseCodes(source: ImportSource, db: ScopedDatabase): Promise<CodeRecord[]> {
-  const { table, options, operator } = source;
+function requireSupportedTable(table: MappedTable): void {
   if (table.rows.length > MAX_CODE_COUNT) {
     throw createFieldError({
       file: `Import at most ${formatCount(MAX_CODE_COUNT, "violation code")}`,
     });
   }
+  const amountColumn = table.getColumnName("amount");
+  if (MINOR_UNIT_COLUMN_NAME.test(amountColumn)) {
+    throw createFieldError({
+      "columnMapping.amount": `“${amountColumn}” seems to be in pence or cents. Give amounts such as 70.50, in a column named Amount`,
+    });
+  }
+}
+
+async function parseCodes(source: ImportSource, db: ScopedDatabase): Promise<CodeRecord[]> {
+  const { table, options, operator } = source;
+  requireSupportedTable(table);
   const separator =
     options.decimalSeparator ?? (await detectNotation(table, ["amount"], DECIMAL_SEPARATOR_CHOICE));
 

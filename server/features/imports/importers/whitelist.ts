@@ -7,20 +7,25 @@ import {
   whitelistEntryValuesSchema,
 } from "@shared/schemas/vehicleRecordValues";
 
-import type { Importer } from "./importer";
+import type { Importer, ImportSource } from "./importer";
 import {
   createFilePeriodParser,
   createVehicleCellSchemas,
   getVehicleFingerprint,
-  matchPlates,
+  matchCurrentRows,
   previewVehicle,
   reviewEarlierCharges,
 } from "./vehicleRecords";
+import { listVehicleWarnings } from "./vehicleWarnings";
 import { whitelistEntries } from "../../../db/schema";
 import { defineStatement } from "../../../db/statements";
+import { createFieldError } from "../../../http/HttpError";
 import { whitelistEntryFields } from "../../cachedLists/fields";
 import { parseRows } from "../parseRows";
 import { createCellSchema } from "../values/cellSchema";
+import { isDateText } from "../values/dates";
+
+const DATE_SAMPLE_ROW_COUNT = 100;
 
 const insertEntries = defineStatement(
   "import_whitelist_entries",
@@ -30,10 +35,23 @@ const insertEntries = defineStatement(
       (plate text, region text, "zoneIds" uuid[], reason text, "validTo" timestamptz)`,
 );
 
+/** An end date column with an unknown name must not exempt every vehicle indefinitely. */
+function requireEndDateMapping({ table, options }: ImportSource): void {
+  if (table.hasField("validTo") || options.columnMapping.validTo === null) return;
+  const sampleRows = table.rows.slice(0, DATE_SAMPLE_ROW_COUNT);
+  if (table.ignoredColumns.length > 0 && sampleRows.some(({ cells }) => cells.some(isDateText))) {
+    throw createFieldError({
+      "columnMapping.validTo":
+        "The file has dates. Give the column of end dates, or null if there is none",
+    });
+  }
+}
+
 export const whitelistImporter: Importer<WhitelistEntryValues> = {
   entity: "whitelist_entry",
 
   parseRecords: async (source) => {
+    requireEndDateMapping(source);
     const { parseEnd } = await createFilePeriodParser(source, ["validTo"]);
     const cellsSchema: z.ZodType<WhitelistEntryValues> = z.object({
       ...createVehicleCellSchemas(source),
@@ -56,7 +74,8 @@ export const whitelistImporter: Importer<WhitelistEntryValues> = {
   getFingerprint: (entry) => `${getVehicleFingerprint(entry)} ${entry.validTo} ${entry.reason}`,
 
   listStoredRecords: (db, records) =>
-    db.select(whitelistEntryFields, whitelistEntries, matchPlates(whitelistEntries, records)),
+    db.select(whitelistEntryFields, whitelistEntries, matchCurrentRows(whitelistEntries, records)),
+  listWarnings: (db, records, source) => listVehicleWarnings(db, whitelistEntries, records, source),
   saveBatch: (db, records) => db.execute(insertEntries, { records: JSON.stringify(records) }),
   finishImport: reviewEarlierCharges,
 };

@@ -4,8 +4,12 @@ import { parse } from "date-fns/parse";
 import { parseISO } from "date-fns/parseISO";
 import { memoize } from "es-toolkit";
 
-import { parseLocalTime } from "@shared/rules/localTime";
-import { getDayRange, toEpochMs, toTimestamp } from "@shared/rules/time";
+import {
+  getDayBoundaryMs,
+  parseLocalTime,
+  type PeriodBoundary,
+  toClampedTimestamp,
+} from "@shared/rules/localTime";
 import { DATE_ORDERS, type DateOrder } from "@shared/schemas/console/imports";
 
 import { CellError } from "./cellSchema";
@@ -28,9 +32,6 @@ const TIME_SEPARATOR = /(?:T|,? )(?=\d{1,2}:\d\d)/;
 const TIME =
   /^([01]?\d|2[0-3]):([0-5]\d(?::[0-5]\d(?:\.\d+)?)?) ?([AP]M)? ?(Z|UTC|[+-][01]\d:?(?:[0-5]\d)?)?$/;
 
-/** Exports write "never" as 31 December 9999, whose local end can fall after this. */
-const LATEST_EPOCH_MS = toEpochMs("9999-12-31T23:59:59.999Z");
-
 function splitDateTime(text: string): { dayText: string; timeText: string } {
   const [dayText = "", ...timeParts] = text.normalize("NFKC").split(TIME_SEPARATOR);
   return { dayText, timeText: timeParts.join(" ") };
@@ -51,6 +52,11 @@ function readDay(dayText: string, dateOrder: DateOrder): string | undefined {
   return undefined;
 }
 
+export function isDateText(text: string): boolean {
+  const { dayText } = splitDateTime(text);
+  return DATE_ORDERS.some((dateOrder) => readDay(dayText, dateOrder));
+}
+
 export const DATE_ORDER_CHOICE: NotationChoice<DateOrder> = {
   optionName: "dateOrder",
   question: "Does the day or the month come first?",
@@ -64,7 +70,7 @@ export const DATE_ORDER_CHOICE: NotationChoice<DateOrder> = {
 function parseDay(dayText: string, dateOrder: DateOrder): string {
   const day = readDay(dayText, dateOrder);
   if (day) return day;
-  if (DATE_ORDERS.some((otherOrder) => readDay(dayText, otherOrder))) {
+  if (isDateText(dayText)) {
     throw new CellError(
       `Write the day and month in one order throughout, as in ${EXAMPLE_DAYS[dateOrder]}`,
     );
@@ -97,17 +103,15 @@ export interface PeriodParser {
 export function createPeriodParser(dateOrder: DateOrder, timeZone: string): PeriodParser {
   // A file repeats few days many times, and time zone arithmetic is slow.
   const getDay = memoize((dayText: string) => parseDay(dayText, dateOrder));
-  const getRange = memoize((day: string) => getDayRange(day, timeZone));
 
-  function parseInstant(text: string, getDefaultMs: (day: string) => number): string {
-    const { dayText, timeText } = splitDateTime(text);
-    const day = getDay(dayText);
-    const epochMs = timeText ? parseTime(day, timeText, timeZone) : getDefaultMs(day);
-    return toTimestamp(Math.min(epochMs, LATEST_EPOCH_MS));
+  function createBoundaryParser(boundary: PeriodBoundary): (text: string) => string {
+    const getBoundaryMs = memoize((day: string) => getDayBoundaryMs(day, boundary, timeZone));
+    return (text) => {
+      const { dayText, timeText } = splitDateTime(text);
+      const day = getDay(dayText);
+      return toClampedTimestamp(timeText ? parseTime(day, timeText, timeZone) : getBoundaryMs(day));
+    };
   }
 
-  return {
-    parseStart: (text) => parseInstant(text, (day) => toEpochMs(getRange(day).start)),
-    parseEnd: (text) => parseInstant(text, (day) => toEpochMs(getRange(day).end) - 1),
-  };
+  return { parseStart: createBoundaryParser("start"), parseEnd: createBoundaryParser("end") };
 }
