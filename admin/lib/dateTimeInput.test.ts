@@ -17,3 +17,15 @@ describe.each([
     expect(toDateTimeInput(timestamp, boundary, TIME_ZONE)).toEqual(input);
   });
 });
+
+describe("the last day of the year 9999", () => {
+  const input = { day: "9999-12-31", time: "" };
+
+  it("ends within that year west of Greenwich", () => {
+    expect(parseDateTimeInput(input, "end", TIME_ZONE)).toBe("9999-12-31T23:59:59.999Z");
+  });
+
+  it("is shown within that year east of Greenwich", () => {
+    expect(toDateTimeInput("9999-12-31T23:59:59.000Z", "end", "Europe/Berlin")).toEqual(input);
+  });
+});

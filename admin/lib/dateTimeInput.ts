@@ -1,8 +1,12 @@
 import { formatTime } from "@shared/format/time";
-import { parseLocalTime } from "@shared/rules/localTime";
-import { getDayRange, getLocalDay, toEpochMs, toTimestamp } from "@shared/rules/time";
-
-export type PeriodBoundary = "start" | "end";
+import {
+  getDayBoundaryMs,
+  MAX_DAY,
+  parseLocalTime,
+  type PeriodBoundary,
+  toClampedTimestamp,
+} from "@shared/rules/localTime";
+import { getLocalDay } from "@shared/rules/time";
 
 /** The values of a date input and a time input. An empty `time` means the whole day. */
 export interface DateTimeInput {
@@ -17,9 +21,11 @@ export function parseDateTimeInput(
   timeZone: string,
 ): string | null {
   if (day === "") return null;
-  if (time !== "") return toTimestamp(parseLocalTime(`${day}T${time}`, timeZone));
-  const { start, end } = getDayRange(day, timeZone);
-  return boundary === "start" ? start : toTimestamp(toEpochMs(end) - 1);
+  return toClampedTimestamp(
+    time === ""
+      ? getDayBoundaryMs(day, boundary, timeZone)
+      : parseLocalTime(`${day}T${time}`, timeZone),
+  );
 }
 
 export function toDateTimeInput(
@@ -28,6 +34,8 @@ export function toDateTimeInput(
   timeZone: string,
 ): DateTimeInput {
   if (!timestamp) return { day: "", time: "" };
+  // East of Greenwich, the local day could be in the year 10000.
+  if (timestamp.startsWith(MAX_DAY)) return { day: MAX_DAY, time: "" };
   const wholeDay = { day: getLocalDay(timestamp, timeZone), time: "" };
   const isWholeDay = parseDateTimeInput(wholeDay, boundary, timeZone) === timestamp;
   return isWholeDay ? wholeDay : { ...wholeDay, time: formatTime(timestamp, timeZone) };

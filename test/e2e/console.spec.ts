@@ -60,6 +60,18 @@ test("a permit's times are entered in the operator's time zone", async ({ page }
   await expect(endTime).toHaveAttribute("datetime", "2099-07-01T22:59:59.999Z");
 });
 
+test("a half-typed time is refused instead of covering the whole day", async ({ page }) => {
+  await page.goto("/admin/payments");
+  await pressButton(page, "Add payment");
+  await page.getByLabel("Paid until").fill("2099-07-01");
+  const timeField = page.getByLabel("Time (optional) of the end");
+  await timeField.pressSequentially("05");
+
+  await pressDialogButton(page, "Add payment");
+
+  await expect(timeField).toHaveAccessibleDescription("Complete or clear the time");
+});
+
 test("an import asks for an ambiguous date order and uses the answer", async ({ page }) => {
   const csv = "VRM;Zone;Reason;Expiry\nCN52MPT;Harbour View;Doctor;01/02/2099";
   await page.goto("/admin/whitelist");

@@ -1,17 +1,17 @@
 import { Group, TextInput } from "@mantine/core";
 import { type ReactNode, useState } from "react";
 
+import { MAX_DAY, type PeriodBoundary } from "@shared/rules/localTime";
+
 import { type FieldProps, useField } from "./useField";
 import { useSession } from "../../hooks/useSession";
-import {
-  type DateTimeInput,
-  parseDateTimeInput,
-  type PeriodBoundary,
-  toDateTimeInput,
-} from "../../lib/dateTimeInput";
+import { type DateTimeInput, parseDateTimeInput, toDateTimeInput } from "../../lib/dateTimeInput";
 
-/** Fails validation, whereas null would save a half-typed end date as "no end date". */
-const INCOMPLETE_DATE = "incomplete";
+/**
+ * A half-typed date or time reads as empty, which would save "no end date" or a whole day. This
+ * value fails validation instead.
+ */
+const INCOMPLETE_VALUE = "incomplete";
 
 /** A date and an optional time in the operator's time zone. Its value is a timestamp or null. */
 export function DateTimeField({
@@ -21,14 +21,19 @@ export function DateTimeField({
   const { timeZone } = useSession().operator;
   const { value, onChange, error, ...field } = useField<string | null>(props.name);
   const [input, setInput] = useState(() => toDateTimeInput(value, boundary, timeZone));
+  const [isIncomplete, setIsIncomplete] = useState({ day: false, time: false });
 
-  function changeInput(nextInput: DateTimeInput, isIncomplete: boolean): void {
+  function readInput(part: keyof DateTimeInput, element: HTMLInputElement): void {
+    if (element.value === input[part] && element.validity.badInput === isIncomplete[part]) return;
+    const nextInput = { ...input, [part]: element.value };
+    const nextIsIncomplete = { ...isIncomplete, [part]: element.validity.badInput };
     setInput(nextInput);
-    onChange(isIncomplete ? INCOMPLETE_DATE : parseDateTimeInput(nextInput, boundary, timeZone));
-  }
-
-  function changeDay({ currentTarget }: { currentTarget: HTMLInputElement }): void {
-    changeInput({ ...input, day: currentTarget.value }, currentTarget.validity.badInput);
+    setIsIncomplete(nextIsIncomplete);
+    onChange(
+      nextIsIncomplete.day || nextIsIncomplete.time
+        ? INCOMPLETE_VALUE
+        : parseDateTimeInput(nextInput, boundary, timeZone),
+    );
   }
 
   return (
@@ -37,13 +42,13 @@ export function DateTimeField({
         {...field}
         {...props}
         type="date"
-        max="9999-12-31"
+        max={MAX_DAY}
         flex={3}
-        error={error && (input.day === "" ? "Enter a valid date" : error)}
+        error={error && !isIncomplete.time && (input.day === "" ? "Enter a valid date" : error)}
         value={input.day}
-        onChange={changeDay}
-        // Typing part of a date into an empty input fires no change event.
-        onKeyUp={input.day === "" ? changeDay : undefined}
+        onChange={(event) => readInput("day", event.currentTarget)}
+        // Typing part of a value into an empty input fires no change event.
+        onKeyUp={(event) => readInput("day", event.currentTarget)}
       />
       <TextInput
         type="time"
@@ -51,10 +56,10 @@ export function DateTimeField({
         flex={2}
         label="Time (optional)"
         aria-label={`Time (optional) of the ${boundary}`}
+        error={error && isIncomplete.time && "Complete or clear the time"}
         value={input.time}
-        onChange={(event) =>
-          changeInput({ ...input, time: event.target.value }, value === INCOMPLETE_DATE)
-        }
+        onChange={(event) => readInput("time", event.currentTarget)}
+        onKeyUp={(event) => readInput("time", event.currentTarget)}
       />
     </Group>
   );

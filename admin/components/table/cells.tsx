@@ -2,12 +2,13 @@ import { Group, Text } from "@mantine/core";
 import type { ReactNode } from "react";
 
 import { formatDay } from "@shared/format/time";
+import type { PeriodBoundary } from "@shared/rules/localTime";
 import { toEpochMs } from "@shared/rules/time";
 
 import { useNow } from "../../hooks/useNow";
 import { useSession } from "../../hooks/useSession";
 import { useZoneOptions } from "../../hooks/useZoneOptions";
-import { type PeriodBoundary, toDateTimeInput } from "../../lib/dateTimeInput";
+import { toDateTimeInput } from "../../lib/dateTimeInput";
 import { PlateBadge } from "../ui/PlateBadge";
 import { StatusBadge } from "../ui/StatusBadge";
 
