@@ -1,8 +1,8 @@
 import { unionBy } from "es-toolkit";
-import pLimit from "p-limit";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { coalesceRuns } from "@/lib/coalesceRuns";
 import type { SessionCore } from "@/lib/session/sessionCore";
 import { createStoredValue } from "@/lib/storage/storedValue";
 import { timestampSchema } from "@shared/schemas/common";
@@ -43,7 +43,7 @@ export async function createSyncedList<Item extends { id: string }>(
   );
   const initialList = (await storedList.readValue()) ?? { items: [], refreshedAt: null };
   const store = createStore<SyncedListState<Item>>(() => ({ ...initialList, refreshError: null }));
-  const limitRefreshes = pLimit(1);
+  const refreshItems = coalesceRuns(downloadItems);
 
   // A response that was already on its way must not undo these newer records.
   let itemsUpsertedDuringRefresh: Item[] = [];
@@ -60,20 +60,18 @@ export async function createSyncedList<Item extends { id: string }>(
       .catch(core.reportError);
   }
 
-  function refreshItems(): Promise<void> {
-    return limitRefreshes(async () => {
-      itemsUpsertedDuringRefresh = [];
-      try {
-        const fetchedItems = await fetchItems();
-        await saveState({
-          items: mergeItems(itemsUpsertedDuringRefresh, fetchedItems),
-          refreshedAt: core.clock.getTimestamp(),
-          refreshError: null,
-        });
-      } catch (refreshError) {
-        store.setState({ refreshError });
-      }
-    });
+  async function downloadItems(): Promise<void> {
+    itemsUpsertedDuringRefresh = [];
+    try {
+      const fetchedItems = await fetchItems();
+      await saveState({
+        items: mergeItems(itemsUpsertedDuringRefresh, fetchedItems),
+        refreshedAt: core.clock.getTimestamp(),
+        refreshError: null,
+      });
+    } catch (refreshError) {
+      store.setState({ refreshError });
+    }
   }
 
   function upsertItems(items: Item[]): Promise<void> {

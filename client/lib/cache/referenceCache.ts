@@ -1,5 +1,4 @@
 import { isEqual } from "es-toolkit";
-import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { toTimestamp } from "@shared/rules/time";
@@ -17,6 +16,7 @@ import {
   type PlateQuery,
 } from "./cachedRecords";
 import { openReferenceLists, SINGLE_SHARD_KEY } from "./referenceLists";
+import { coalesceRuns } from "../coalesceRuns";
 import type { SessionCore } from "../session/sessionCore";
 
 /** A TanStack Query whose key starts with this is refetched whenever the cache changes. */
@@ -59,7 +59,6 @@ export async function createReferenceCache(core: SessionCore): Promise<Reference
   const lists = await openReferenceLists(core);
   const authorisationLists = getAuthorisationLists(lists);
   const allLists = [lists.zones, lists.violationCodes, ...authorisationLists];
-  const limitRefreshes = pLimit(1);
   const store = createStore<ReferenceCacheState>(() => ({
     zones: [],
     violationCodes: [],
@@ -85,7 +84,8 @@ export async function createReferenceCache(core: SessionCore): Promise<Reference
   }
 
   /** Zones must succeed first: a list that is downloaded after them is complete for each of them. */
-  async function refreshLists(deviceStartMs: number): Promise<void> {
+  async function refreshLists(): Promise<void> {
+    const deviceStartMs = deviceClock.getEpochMs();
     // Evaluated after a response, which may have corrected the clock.
     const buildCoverage = (): Coverage => ({
       zoneIds: store.getState().zones.map((zone) => zone.id),
@@ -101,13 +101,13 @@ export async function createReferenceCache(core: SessionCore): Promise<Reference
     await publishChanges();
   }
 
-  function refreshCache(deviceStartMs: number): Promise<void> {
+  function refreshCache(): Promise<void> {
     store.setState({ isRefreshing: true });
-    return refreshLists(deviceStartMs).finally(() => store.setState({ isRefreshing: false }));
+    return refreshLists().finally(() => store.setState({ isRefreshing: false }));
   }
 
   await loadState();
-  core.onSync(() => limitRefreshes(refreshCache, deviceClock.getEpochMs()));
+  core.onSync(coalesceRuns(refreshCache));
   // Zones and codes stay, because issuing is impossible without them.
   core.storage.onStorageFull(async () => {
     await Promise.all(authorisationLists.map((list) => list.clearList()));

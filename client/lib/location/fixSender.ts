@@ -1,5 +1,4 @@
 import { chunk } from "es-toolkit";
-import pLimit from "p-limit";
 
 import {
   type AgentLocation,
@@ -10,6 +9,7 @@ import type { ShiftEvent } from "@shared/schemas/shifts";
 
 import type { FixBuffer } from "./fixBuffer";
 import { isRefusal } from "../api/errors";
+import { coalesceRuns } from "../coalesceRuns";
 import { type OutboxItem, selectPayloads } from "../outbox/outboxItem";
 import type { FlagAlerts } from "../push/flagAlerts";
 import type { SessionCore } from "../session/sessionCore";
@@ -30,7 +30,7 @@ export function startFixSender(
   buffer: FixBuffer,
   flagAlerts: FlagAlerts,
 ): FixSender {
-  const limitSending = pLimit(1);
+  const sendFixes = coalesceRuns(sendBatches);
 
   /** The server discards a fix outside a shift, so a fix waits for the start event of its shift. */
   function getSendableFixes(): AgentLocation[] {
@@ -60,11 +60,6 @@ export function startFixSender(
       core.reportError(error);
       return false;
     }
-  }
-
-  async function sendFixes(): Promise<boolean> {
-    // A queued run will include the newest fixes, so calls do not accumulate behind a timeout.
-    return limitSending.pendingCount === 0 && limitSending(sendBatches);
   }
 
   core.onSync(async () => {

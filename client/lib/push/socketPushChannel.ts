@@ -1,5 +1,3 @@
-import pLimit from "p-limit";
-
 import type { PushChannel, PushChannelOptions } from "@/services/push";
 import { SECOND_MS } from "@shared/rules/time";
 import { registerDeviceEndpoint } from "@shared/schemas/devices";
@@ -7,6 +5,7 @@ import { CLOSE_CODES, type ServerMessage } from "@shared/schemas/events";
 import type { QueueItem } from "@shared/schemas/queue";
 
 import { type EventConnection, type EventSocket, startEventConnection } from "./eventConnection";
+import { coalesceRuns } from "../coalesceRuns";
 import { createEmitter } from "../emitter";
 
 export const INITIAL_RECONNECT_DELAY_MS = SECOND_MS;
@@ -26,7 +25,7 @@ export function createSocketPushChannel(
   const flagEmitter = createEmitter<QueueItem[]>();
   const connectEmitter = createEmitter();
   const accessChangeEmitter = createEmitter();
-  const limitAttempts = pLimit(1);
+  const registerDevice = coalesceRuns(ensureConnection);
   let connection: EventConnection | undefined;
   let cancelReconnect: (() => void) | undefined;
   let isRegistered = false;
@@ -68,17 +67,15 @@ export function createSocketPushChannel(
     });
   }
 
-  function registerDevice(): Promise<void> {
-    return limitAttempts(async () => {
-      if (connection?.isHealthy()) return;
-      closeConnection();
-      try {
-        await openConnection();
-      } catch (error) {
-        reportError(error);
-        handleDisconnect();
-      }
-    });
+  async function ensureConnection(): Promise<void> {
+    if (connection?.isHealthy()) return;
+    closeConnection();
+    try {
+      await openConnection();
+    } catch (error) {
+      reportError(error);
+      handleDisconnect();
+    }
   }
 
   signal.addEventListener("abort", closeConnection);
