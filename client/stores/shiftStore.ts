@@ -3,9 +3,11 @@ import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { SessionCore } from "@/lib/session/sessionCore";
-import { createStoredValue } from "@/lib/storage/storedValue";
+import { createStoredValue, serializeValue } from "@/lib/storage/storedValue";
 import { idSchema, timestampSchema } from "@shared/schemas/common";
 import type { ShiftEvent } from "@shared/schemas/shifts";
+
+const STORAGE_KEY = "shift";
 
 const shiftSchema = z.object({ startEventId: idSchema, startedAt: timestampSchema });
 export type Shift = z.infer<typeof shiftSchema>;
@@ -18,18 +20,18 @@ export interface ShiftStore extends StoreApi<{ shift: Shift | null }> {
 }
 
 export async function createShiftStore(core: SessionCore): Promise<ShiftStore> {
-  const storedShift = createStoredValue(core.storage, "shift", shiftSchema);
-  const initialShift = await storedShift.readValue();
+  const { clock, outbox, services } = core;
+  const initialShift = await createStoredValue(core.storage, STORAGE_KEY, shiftSchema).readValue();
   const store = createStore(() => ({ shift: initialShift }));
   const limitChanges = pLimit(1);
 
-  async function enqueueShiftEvent(
-    type: ShiftEvent["type"],
-    at = core.clock.getTimestamp(),
-  ): Promise<ShiftEvent> {
-    const payload = { id: core.services.generateUuid(), type, at };
-    await core.outbox.enqueueWrites([{ entity: "shiftEvent", payload }]);
-    return payload;
+  async function recordShiftEvent(type: ShiftEvent["type"], at: string): Promise<void> {
+    const id = services.generateUuid();
+    const shift = type === "shift_start" ? { startEventId: id, startedAt: at } : null;
+    await outbox.enqueueWrites([{ entity: "shiftEvent", payload: { id, type, at } }], {
+      relatedEntries: [[STORAGE_KEY, serializeValue(shift)]],
+    });
+    store.setState({ shift });
   }
 
   return {
@@ -38,18 +40,13 @@ export async function createShiftStore(core: SessionCore): Promise<ShiftStore> {
     startShift: () =>
       limitChanges(async () => {
         if (store.getState().shift) return;
-        const event = await enqueueShiftEvent("shift_start");
-        const shift = { startEventId: event.id, startedAt: event.at };
-        store.setState({ shift });
-        await storedShift.writeValue(shift);
+        await recordShiftEvent("shift_start", clock.getTimestamp());
       }),
 
     endShift: (endedAt) =>
       limitChanges(async () => {
         if (!store.getState().shift) return;
-        await enqueueShiftEvent("shift_end", endedAt);
-        store.setState({ shift: null });
-        await storedShift.removeValue();
+        await recordShiftEvent("shift_end", endedAt ?? clock.getTimestamp());
       }),
   };
 }

@@ -12,6 +12,7 @@ import { waitUntil } from "@test/support/waitUntil";
 
 import { MAX_CONCURRENT_UPLOAD_COUNT } from "./outbox";
 import { selectPendingItemCount } from "./outboxStore";
+import { listPendingEntries } from "./pendingEntries";
 import { getRetryDelayMs } from "./retrySchedule";
 import { REQUEST_TIMEOUT_MS } from "../api/apiClient";
 
@@ -69,11 +70,27 @@ describe("storage", () => {
 
     expect(listItems()).toEqual([]);
   });
+
+  it("removes the part of a failed write that was stored, as on iOS", async () => {
+    const { services, session } = await startPhone({ isOnline: false });
+    const { writeEntries } = services.storage;
+    services.storage.writeEntries = async (entries) => {
+      await writeEntries(entries.slice(0, 1));
+      throw new Error("Failed to write value");
+    };
+    await Promise.allSettled([issueTestCharge(session)]);
+    services.storage.writeEntries = writeEntries;
+
+    const { outbox } = await startTestSession(services);
+
+    expect(outbox.getState().items).toEqual([]);
+  });
 });
 
 describe("a failed attempt", () => {
   it.each([
     ["no connection", { type: "unreachable" }],
+    ["a lost response", { type: "lostResponse" }],
     ["a captive portal's page", { type: "captivePortal" }],
     ["408", { type: "errorResponse", status: 408, code: "timeout" }],
     ["429", { type: "errorResponse", status: 429, code: "rate_limited" }],
@@ -148,6 +165,49 @@ describe("a failed attempt", () => {
 
     await waitUntil(() => expect(listItems()).toEqual([]));
   });
+});
+
+describe("40 charges on a connection that never responds", () => {
+  async function startStalledPhone() {
+    const phone = await startPhone();
+    phone.api.setFault(createChargeEndpoint, NO_RESPONSE);
+    await Promise.all(range(40).map(() => issueTestCharge(phone.session)));
+    await waitUntil(() => expect(phone.api.countRequests(createChargeEndpoint)).toBe(1));
+    return phone;
+  }
+
+  it("all sync within one request timeout of a reconnection", async () => {
+    const { api, services, listItems } = await startStalledPhone();
+    services.connectivity.setOnline(false);
+    api.clearFaults();
+
+    services.connectivity.setOnline(true);
+    services.deviceClock.advanceTime(REQUEST_TIMEOUT_MS);
+
+    await waitUntil(() => expect(listItems()).toEqual([]));
+  });
+
+  it("do not keep syncNow pending for a timeout each", async () => {
+    const { services, session } = await startStalledPhone();
+    const sync = session.syncNow();
+
+    services.deviceClock.advanceTime(MINUTE_MS);
+
+    await expect(sync).resolves.toBeUndefined();
+  });
+});
+
+it("offers to discard a photo whose file is missing", async () => {
+  const { services, session, outbox, listItems } = await startPhone({ isOnline: false });
+  await issueTestCharge(session);
+  services.photoFiles.files.clear();
+  services.connectivity.isOnline = true;
+
+  await outbox.flushOutbox();
+
+  expect(listPendingEntries(listItems())).toMatchObject([
+    { refusalReason: "A photo's file is missing.", isDiscardable: true },
+  ]);
 });
 
 describe("a refused item", () => {

@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
 import type { StoreApi } from "zustand/vanilla";
 
-import type { KeyValueStorage } from "@/services/storage";
+import type { KeyValueStorage, StorageEntry } from "@/services/storage";
 import type { DeviceClock, Unsubscribe } from "@/services/system";
 
 import {
@@ -11,10 +11,11 @@ import {
   type OutboxPayloads,
   type OutboxWrite,
 } from "./outboxItem";
-import type { OutboxConfirmations, OutboxSenders } from "./outboxSenders";
+import { getRefusalCode, type OutboxConfirmations, type OutboxSenders } from "./outboxSenders";
 import { createOutboxStore, type OutboxState } from "./outboxStore";
 import { createItemDelays, getRetryDelayMs } from "./retrySchedule";
 import { isRefusal } from "../api/errors";
+import { coalesceRuns } from "../coalesceRuns";
 import { createEmitter } from "../emitter";
 import type { ServerClock } from "../serverClock";
 
@@ -25,13 +26,20 @@ export interface ResolutionConflict {
   resolvedByName: string | undefined;
 }
 
+interface EnqueueOptions {
+  /** Postpones sending, for an undo. */
+  holdMs?: number;
+  /** Stored in the same write as the items, so that a kill cannot separate them. */
+  relatedEntries?: StorageEntry[];
+}
+
 /** Every write goes through the outbox, online or not, and stays until the server confirms it. */
 export interface Outbox extends StoreApi<OutboxState> {
   /**
    * Resolves once all of `writes` are in storage; sending continues in the background. A write whose
-   * id is already queued is ignored. `holdMs` postpones sending, for an undo.
+   * id is already queued is ignored.
    */
-  enqueueWrites: (writes: OutboxWrite[], options?: { holdMs: number }) => Promise<void>;
+  enqueueWrites: (writes: OutboxWrite[], options?: EnqueueOptions) => Promise<void>;
   /** Removes an item that is held or refused. Returns false if the server may have it. */
   withdrawItem: (id: string) => Promise<boolean>;
   /** Sends at once, whatever the backoff, and resolves when each item has had an attempt. */
@@ -67,8 +75,8 @@ export async function createOutbox(dependencies: OutboxDependencies): Promise<Ou
   const conflictEmitter = createEmitter<ResolutionConflict>();
 
   // Photos have their own queue, so that a slow upload never delays a record.
-  const limitRecords = pLimit(1);
-  const limitUploads = pLimit(MAX_CONCURRENT_UPLOAD_COUNT);
+  const runRecordPass = coalesceRuns(sendDueRecords);
+  const runPhotoPass = coalesceRuns(sendDuePhotos);
   const operationsById = new Map<string, Promise<void>>();
   const holds = createItemDelays(deviceClock, () => void sendDueItems());
   const backoffs = createItemDelays(deviceClock, () => void sendDueItems());
@@ -116,7 +124,7 @@ export async function createOutbox(dependencies: OutboxDependencies): Promise<Ou
     } catch (error) {
       if (signal.aborted) return;
       const attempts = item.attempts + 1;
-      const refusalCode = isRefusal(error) ? error.code : null;
+      const refusalCode = getRefusalCode(error);
       // A flush that began during this attempt, as on reconnection, repeats it without a backoff.
       if (refusalCode === null && flushCount === flushCountAtStart) {
         backoffs.delayItem(item.id, getRetryDelayMs(attempts));
@@ -139,13 +147,19 @@ export async function createOutbox(dependencies: OutboxDependencies): Promise<Ou
     if (item && isDue(item) && !signal.aborted) await trackOperation(id, attemptDelivery(item));
   }
 
-  async function sendDueItems(): Promise<void> {
-    await limitRecords(async () => {
-      const records = store.getState().items.filter((item) => item.entity !== "photo");
-      for (const { id } of records) await sendItemIfDue(id);
-    });
+  async function sendDueRecords(): Promise<void> {
+    const records = store.getState().items.filter((item) => item.entity !== "photo");
+    for (const { id } of records) await sendItemIfDue(id);
+  }
+
+  async function sendDuePhotos(): Promise<void> {
     const photos = store.getState().items.filter((item) => item.entity === "photo");
-    await limitUploads.map(photos, ({ id }) => sendItemIfDue(id));
+    await pLimit(MAX_CONCURRENT_UPLOAD_COUNT).map(photos, ({ id }) => sendItemIfDue(id));
+  }
+
+  async function sendDueItems(): Promise<void> {
+    await runRecordPass();
+    await runPhotoPass();
   }
 
   function flushOutbox(): Promise<void> {
@@ -166,9 +180,9 @@ export async function createOutbox(dependencies: OutboxDependencies): Promise<Ou
         return listener(confirmation.record as OutboxConfirmations[typeof entity]);
       }),
 
-    enqueueWrites: async (writes, options) => {
-      if (options) for (const { payload } of writes) holds.delayItem(payload.id, options.holdMs);
-      await addItems(writes, clock.getTimestamp());
+    enqueueWrites: async (writes, { holdMs, relatedEntries = [] } = {}) => {
+      if (holdMs) for (const { payload } of writes) holds.delayItem(payload.id, holdMs);
+      await addItems(writes, clock.getTimestamp(), relatedEntries);
       void sendDueItems();
     },
 

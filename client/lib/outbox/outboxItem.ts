@@ -45,7 +45,7 @@ const deliveryStateSchema = z.object({
   createdAt: timestampSchema,
   attempts: z.int(),
   lastError: z.string().nullable(),
-  /** The error code with which the server refused the item. Only the user retries such an item. */
+  /** The error code of a failure that would repeat. Only the user retries such an item. */
   refusalCode: z.string().nullable(),
 });
 

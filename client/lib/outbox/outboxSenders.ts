@@ -14,7 +14,7 @@ import { createShiftEventEndpoint, type ShiftEvent } from "@shared/schemas/shift
 
 import type { OutboxEntity, OutboxPayloads } from "./outboxItem";
 import type { ApiClient } from "../api/apiClient";
-import { NetworkError } from "../api/errors";
+import { isRefusal, NetworkError } from "../api/errors";
 import { getPhotoPath } from "../storage/photoPaths";
 
 /** The record with which the server confirms each entity. */
@@ -36,6 +36,17 @@ export type OutboxSenders = {
   ) => Promise<OutboxConfirmations[Entity]>;
 };
 
+/** The refusal code of a photo whose file cannot be read. The server never sends it. */
+export const MISSING_PHOTO_CODE = "photo_missing";
+
+class MissingPhotoError extends Error {}
+
+/** Returns null if another attempt could succeed after the sender's `error`. */
+export function getRefusalCode(error: unknown): string | null {
+  if (error instanceof MissingPhotoError) return MISSING_PHOTO_CODE;
+  return isRefusal(error) ? error.code : null;
+}
+
 /** A response confirms a write only if it is about the record that was written. */
 async function requireRecordId<StoredRecord extends { id: string }>(
   expectedId: string,
@@ -56,7 +67,9 @@ export function createOutboxSenders(
 
     photo: ({ chargeId, ...body }) => {
       const appendFile = (form: FormData): Promise<void> =>
-        photoFiles.appendPhoto(form, getPhotoPath(userId, body.id));
+        photoFiles.appendPhoto(form, getPhotoPath(userId, body.id)).catch((cause: unknown) => {
+          throw new MissingPhotoError(`Cannot read the file of photo ${body.id}`, { cause });
+        });
       const input = { params: { id: chargeId }, body };
       return requireRecordId(body.id, callEndpoint(uploadPhotoEndpoint, input, { appendFile }));
     },

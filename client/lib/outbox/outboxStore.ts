@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { KeyValueStorage } from "@/services/storage";
+import type { KeyValueStorage, StorageEntry } from "@/services/storage";
 
 import { getGroupId, type OutboxItem, outboxItemSchema, type OutboxWrite } from "./outboxItem";
 import { deserializeValue, serializeValue } from "../storage/storedValue";
@@ -16,7 +16,11 @@ export interface OutboxState {
 
 /** The outbox's items: one storage key each, mirrored in memory for the screens. */
 export interface OutboxStore extends StoreApi<OutboxState> {
-  addItems: (writes: OutboxWrite[], createdAt: string) => Promise<void>;
+  addItems: (
+    writes: OutboxWrite[],
+    createdAt: string,
+    relatedEntries: StorageEntry[],
+  ) => Promise<void>;
   updateItem: (item: OutboxItem) => Promise<void>;
   removeItem: (id: string) => Promise<void>;
 }
@@ -28,6 +32,10 @@ export function selectPendingItemCount({ items, unreadableItemCount }: OutboxSta
 /** Whether the phone holds outbox items of any user. */
 export async function hasStoredOutboxItems(deviceStorage: KeyValueStorage): Promise<boolean> {
   return (await deviceStorage.listKeys()).some((key) => key.includes(`:${KEY_PREFIX}`));
+}
+
+function toStorageEntry(item: OutboxItem): StorageEntry {
+  return [KEY_PREFIX + item.id, serializeValue(item)];
 }
 
 async function readOutboxState(storage: KeyValueStorage): Promise<OutboxState> {
@@ -47,14 +55,20 @@ export async function createOutboxStore(storage: KeyValueStorage): Promise<Outbo
   const isNew = (item: OutboxItem): boolean =>
     !store.getState().items.some(({ id }) => id === item.id);
 
-  function writeItems(items: OutboxItem[]): Promise<void> {
-    return storage.writeEntries(items.map((item) => [KEY_PREFIX + item.id, serializeValue(item)]));
+  async function writeNewItems(items: OutboxItem[], relatedEntries: StorageEntry[]): Promise<void> {
+    try {
+      await storage.writeEntries([...items.filter(isNew).map(toStorageEntry), ...relatedEntries]);
+    } catch (error) {
+      // iOS can store part of a failed write, which the next start would then send.
+      await storage.removeKeys(items.filter(isNew).map(({ id }) => KEY_PREFIX + id));
+      throw error;
+    }
   }
 
   return {
     ...store,
 
-    addItems: async (writes, createdAt) => {
+    addItems: async (writes, createdAt, relatedEntries) => {
       // Parsing now guarantees that the item can be read back after a restart.
       const newItems = writes.map((write) =>
         outboxItemSchema.parse({
@@ -67,7 +81,7 @@ export async function createOutboxStore(storage: KeyValueStorage): Promise<Outbo
           refusalCode: null,
         }),
       );
-      await writeItems(newItems.filter(isNew));
+      await writeNewItems(newItems, relatedEntries);
       store.setState(({ items }) => ({ items: [...items, ...newItems.filter(isNew)] }));
     },
 
@@ -75,7 +89,7 @@ export async function createOutboxStore(storage: KeyValueStorage): Promise<Outbo
       store.setState(({ items }) => ({
         items: items.map((item) => (item.id === updatedItem.id ? updatedItem : item)),
       }));
-      return writeItems([updatedItem]);
+      return storage.writeEntries([toStorageEntry(updatedItem)]);
     },
 
     removeItem: async (id) => {

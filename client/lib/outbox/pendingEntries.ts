@@ -4,12 +4,14 @@ import { formatCount, joinDetails } from "@shared/format/text";
 import { formatReference, getChargeReference } from "@shared/rules/chargeReference";
 
 import { getGroupId, type OutboxItem, selectPayloads } from "./outboxItem";
+import { MISSING_PHOTO_CODE } from "./outboxSenders";
 
 const REFUSAL_REASONS: Record<string, string> = {
   forbidden: "This zone or record isn't assigned to you.",
   not_found: "The server no longer has what this refers to.",
   id_conflict: "The server already holds a different version of this.",
   payload_too_large: "A photo is too large.",
+  [MISSING_PHOTO_CODE]: "A photo's file is missing.",
 };
 
 /** One pending item as the user sees it: a charge with its photos and prints, or one other write. */
@@ -21,9 +23,8 @@ export interface PendingEntry {
   attachments: string;
   createdAt: string;
   attempts: number;
-  /** Set when the server refused the entry. */
+  /** Set when the entry is no longer retried automatically. */
   refusalReason: string | undefined;
-  /** A charge and its evidence can never be discarded. */
   isDiscardable: boolean;
 }
 
@@ -49,6 +50,11 @@ function getTitle({ entity, payload }: OutboxItem): string {
   }
 }
 
+/** A charge and its evidence can never be discarded, except a photo that no longer exists. */
+function isDiscardable({ entity, refusalCode }: OutboxItem): boolean {
+  return !["charge", "photo", "print"].includes(entity) || refusalCode === MISSING_PHOTO_CODE;
+}
+
 function buildEntry(firstItem: OutboxItem, items: OutboxItem[]): PendingEntry {
   const refusalCode = items.find((item) => item.refusalCode !== null)?.refusalCode;
   const attachments = (["photo", "print"] as const).map((entity) => {
@@ -66,7 +72,7 @@ function buildEntry(firstItem: OutboxItem, items: OutboxItem[]): PendingEntry {
     refusalReason: refusalCode
       ? (REFUSAL_REASONS[refusalCode] ?? "The server couldn't accept its details.")
       : undefined,
-    isDiscardable: !["charge", "photo", "print"].includes(firstItem.entity),
+    isDiscardable: isDiscardable(firstItem),
   };
 }
 
