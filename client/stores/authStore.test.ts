@@ -1,12 +1,18 @@
+import { setImmediate } from "node:timers/promises";
+
 import { range } from "es-toolkit";
 
+import { DAY_MS } from "@shared/rules/time";
 import { getProfileEndpoint } from "@shared/schemas/auth";
 import { createChargeEndpoint, listChargesEndpoint } from "@shared/schemas/charges";
+import { createShiftEventEndpoint } from "@shared/schemas/shifts";
 import { buildCharge, buildUser } from "@test/factories/entities";
 import { issueTestCharge } from "@test/factories/issuedCharge";
 import { createFakeApiDevice } from "@test/support/testDevice";
-import { getSession, startTestRuntime } from "@test/support/testRuntime";
+import { getSession, startTestRuntime, startTestSession } from "@test/support/testRuntime";
 import { waitUntil } from "@test/support/waitUntil";
+
+const UNAUTHENTICATED = { type: "errorResponse", status: 401, code: "unauthenticated" };
 
 async function signIn(runtime, api) {
   const { email } = api.data.user;
@@ -23,7 +29,7 @@ async function expireTokenWithPendingCharges(chargeCount) {
   api.setFault(createChargeEndpoint, { type: "unreachable" });
   await Promise.all(range(chargeCount).map(() => issueTestCharge(session)));
 
-  api.setFault(getProfileEndpoint, { type: "errorResponse", status: 401, code: "unauthenticated" });
+  api.setFault(getProfileEndpoint, UNAUTHENTICATED);
   await session.syncNow();
   await waitUntil(() => expect(runtime.auth.getState().status).toBe("signedOut"));
   api.clearFaults();
@@ -39,16 +45,72 @@ describe("start-up", () => {
 
     expect(getSession(runtime).userId).toBe(api.data.user.id);
   });
+});
 
-  it("keeps the stored session when the keychain cannot be read", async () => {
+describe("a keychain that cannot be read at start-up", () => {
+  async function startOnLockedPhone() {
     const { services } = createFakeApiDevice();
     jest.spyOn(services.tokenStorage, "readToken").mockRejectedValueOnce(new Error("Locked"));
     jest.spyOn(console, "warn").mockReturnValueOnce();
+    return { services, runtime: await startTestRuntime(services) };
+  }
 
-    const firstStatus = (await startTestRuntime(services)).auth.getState().status;
-    const secondStatus = (await startTestRuntime(services)).auth.getState().status;
+  it("does not sign the user out", async () => {
+    const { runtime } = await startOnLockedPhone();
 
-    expect([firstStatus, secondStatus]).toEqual(["startFailed", "signedIn"]);
+    expect(runtime.auth.getState().status).toBe("startFailed");
+  });
+
+  it("is read again when the app enters the foreground", async () => {
+    const { services, runtime } = await startOnLockedPhone();
+
+    await services.appLifecycle.enterForeground();
+
+    await waitUntil(() => expect(runtime.auth.getState().status).toBe("signedIn"));
+  });
+});
+
+describe("a forgotten shift whose token has expired", () => {
+  /** The shift's end is sent, and gets 401, while the session is still reading its storage. */
+  async function restartNextDay() {
+    const { api, services } = createFakeApiDevice();
+    const { shift, outbox } = await startTestSession(services);
+    await shift.startShift();
+    await outbox.flushOutbox();
+    services.deviceClock.cancelTimers();
+    services.deviceClock.advanceTime(DAY_MS);
+    api.setFault(createShiftEventEndpoint, UNAUTHENTICATED);
+
+    const { listKeys } = services.storage;
+    const keyListings = [];
+    services.storage.listKeys = async () => {
+      const keys = await listKeys();
+      if (keys.some((key) => key.includes(":outbox:"))) {
+        keyListings.push(waitUntil(() => expect(services.tokenStorage.token).toBeNull()));
+        await keyListings.at(-1);
+      }
+      return keys;
+    };
+    const runtime = await startTestRuntime(services);
+    await Promise.all(keyListings);
+    await setImmediate();
+    services.storage.listKeys = listKeys;
+    api.clearFaults();
+    return { api, runtime };
+  }
+
+  it("returns to sign-in", async () => {
+    const { runtime } = await restartNextDay();
+
+    expect(runtime.auth.getState().status).toBe("signedOut");
+  });
+
+  it("has its end sent after the next sign-in", async () => {
+    const { api, runtime } = await restartNextDay();
+
+    await signIn(runtime, api);
+
+    expect(api.data.shiftEvents).toMatchObject([{ type: "shift_start" }, { type: "shift_end" }]);
   });
 });
 
@@ -94,6 +156,17 @@ describe("signOut", () => {
       expect.stringMatching(/^user:|profile/),
     );
     expect(services.photoFiles.files.size).toBe(0);
+  });
+
+  it("returns to sign-in although the photos cannot be deleted", async () => {
+    const { services } = createFakeApiDevice();
+    const runtime = await startTestRuntime(services);
+    jest.spyOn(services.photoFiles, "deleteDirectory").mockRejectedValueOnce(new Error("EIO"));
+    jest.spyOn(console, "warn").mockReturnValueOnce();
+
+    await runtime.auth.signOut();
+
+    expect(runtime.auth.getState().status).toBe("signedOut");
   });
 
   it("keeps the late response to the previous user's request from the next user", async () => {

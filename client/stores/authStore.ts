@@ -81,8 +81,17 @@ export function createAuthStore(app: AppCore): AuthStore {
       await storedProfile.writeValue(currentProfile);
     });
 
-    store.setState({ status: "signedIn", session: await createSession(core) }, true);
+    const session = await createSession(core);
+    // Ending a forgotten shift sends a request, so a 401 can arrive before the session has opened.
+    if (core.signal.aborted) return;
+    store.setState({ status: "signedIn", session }, true);
     startSyncTriggers(core);
+  }
+
+  async function eraseUserData(session: Session): Promise<void> {
+    await removeCredentials();
+    await session.storage.eraseStorage();
+    await photoFiles.deleteDirectory(getPhotoDirectory(session.userId));
   }
 
   return {
@@ -90,6 +99,7 @@ export function createAuthStore(app: AppCore): AuthStore {
     closeSession,
 
     startApp: async () => {
+      store.setState({ status: "starting" }, true);
       try {
         const [token, profile] = await Promise.all([
           tokenStorage.readToken(),
@@ -101,6 +111,7 @@ export function createAuthStore(app: AppCore): AuthStore {
         if (token && profile) await openSession(token, profile);
         else await showSignIn({ hasSessionExpired: false });
       } catch (error) {
+        closeSession();
         app.reportError(error);
         store.setState({ status: "startFailed" }, true);
       }
@@ -126,9 +137,7 @@ export function createAuthStore(app: AppCore): AuthStore {
       await session.api
         .callEndpoint(signOutEndpoint, {}, { timeoutMs: SIGN_OUT_TIMEOUT_MS })
         .catch(session.reportError);
-      await removeCredentials();
-      await session.storage.eraseStorage();
-      await photoFiles.deleteDirectory(getPhotoDirectory(session.userId));
+      await eraseUserData(session).catch(app.reportError);
       await showSignIn({ hasSessionExpired: false });
     },
   };

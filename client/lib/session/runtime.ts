@@ -15,5 +15,9 @@ export function startRuntime(services: Services): Runtime {
   const app = createAppCore(services);
   const auth = createAuthStore(app);
   void auth.startApp();
+  // A launch in the background can precede the phone's first unlock, when storage is unreadable.
+  services.appLifecycle.onForeground(() => {
+    if (auth.getState().status === "startFailed") void auth.startApp();
+  });
   return { ...app, auth };
 }

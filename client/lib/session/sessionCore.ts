@@ -5,13 +5,22 @@ import type { Unsubscribe } from "@/services/system";
 import type { Profile } from "@shared/schemas/accounts";
 
 import type { AppCore } from "./appCore";
-import { type ApiClient, type ApiCredentials, createApiClient } from "../api/apiClient";
+import { flushWithTimeout } from "./flushWithTimeout";
+import {
+  type ApiClient,
+  type ApiCredentials,
+  createApiClient,
+  REQUEST_TIMEOUT_MS,
+} from "../api/apiClient";
 import { ApiError, NetworkError } from "../api/errors";
 import { createQueryClient } from "../api/queryClient";
 import { createEmitter } from "../emitter";
 import { createOutbox, type Outbox } from "../outbox/outbox";
 import { createOutboxSenders } from "../outbox/outboxSenders";
 import { createUserStorage, type UserStorage } from "../storage/userStorage";
+
+/** On a stalled connection a whole flush takes one request timeout for each item. */
+const SYNC_FLUSH_TIMEOUT_MS = 2 * REQUEST_TIMEOUT_MS;
 
 /** What every feature of a signed-in user builds on. */
 export interface SessionCore extends AppCore {
@@ -23,7 +32,7 @@ export interface SessionCore extends AppCore {
   queryClient: QueryClient;
   /** Aborted when the session closes, at sign-out or when the token is refused. */
   signal: AbortSignal;
-  /** Runs `cleanUp` when the session closes. */
+  /** Runs `cleanUp` when the session closes, or at once if it has closed. */
   onClose: (cleanUp: () => void) => void;
   /** Flushes the outbox and runs every `onSync` listener. Never rejects. */
   syncNow: () => Promise<void>;
@@ -75,10 +84,16 @@ export async function createSessionCore(
     queryClient,
     signal,
     reportError,
-    onClose: closeEmitter.addListener,
+    onClose: (cleanUp) => {
+      if (signal.aborted) cleanUp();
+      else closeEmitter.addListener(cleanUp);
+    },
     onSync: (refreshData) => syncEmitter.addListener(() => refreshData().catch(reportError)),
     syncNow: async () => {
-      await Promise.all([outbox.flushOutbox(), syncEmitter.emitEvent()]);
+      await Promise.all([
+        flushWithTimeout(outbox, services.deviceClock, SYNC_FLUSH_TIMEOUT_MS),
+        syncEmitter.emitEvent(),
+      ]);
     },
   };
 }

@@ -2,6 +2,7 @@ import type { AuthStore } from "@/stores/authStore";
 import { formatCount } from "@shared/format/text";
 import { SECOND_MS } from "@shared/rules/time";
 
+import { flushWithTimeout } from "./flushWithTimeout";
 import type { Session } from "./session";
 import { selectPendingItemCount } from "../outbox/outboxStore";
 
@@ -9,15 +10,14 @@ const FLUSH_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** Flushes the outbox for at most `FLUSH_TIMEOUT_MS`, and returns how many items remain. */
 async function countItemsAfterFlush({ outbox, services }: Session): Promise<number> {
-  await Promise.race([
-    outbox.flushOutbox(),
-    new Promise<void>((resolve) => services.deviceClock.startTimer(resolve, FLUSH_TIMEOUT_MS)),
-  ]);
+  await flushWithTimeout(outbox, services.deviceClock, FLUSH_TIMEOUT_MS);
   return selectPendingItemCount(outbox.getState());
 }
 
 /** Resolves to true if nothing is unsynced, or if the user accepts losing what is. */
 async function confirmLoss(session: Session, itemCount: number): Promise<boolean> {
+  // After a 401 the app already shows sign-in, and the work is kept.
+  if (session.signal.aborted) return false;
   if (itemCount === 0) return true;
   return session.services.dialogs.askConfirmation({
     title: `${formatCount(itemCount, "item")} not synced`,
@@ -31,6 +31,12 @@ async function confirmLoss(session: Session, itemCount: number): Promise<boolean
 
 /** Ends the shift and signs out, unless work is unsynced and the user chooses to keep it. */
 export async function endShiftAndSignOut(session: Session, auth: AuthStore): Promise<void> {
+  // A print is recorded when it finishes, which would be after the user's storage was erased.
+  if (session.printer.getState().isPrinting) {
+    session.toasts.showToast({ tone: "warning", message: "Sign out once the ticket has printed" });
+    return;
+  }
+
   const unsyncedItemCount = await countItemsAfterFlush(session);
   if (!(await confirmLoss(session, unsyncedItemCount))) return;
 

@@ -1,0 +1,15 @@
+import type { DeviceClock } from "@/services/system";
+
+import type { Outbox } from "../outbox/outbox";
+
+/** Flushes `outbox`, and resolves after at most `timeoutMs`. Sending continues in the background. */
+export function flushWithTimeout(
+  outbox: Outbox,
+  deviceClock: DeviceClock,
+  timeoutMs: number,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const cancelTimeout = deviceClock.startTimer(resolve, timeoutMs);
+    outbox.flushOutbox().finally(cancelTimeout).then(resolve, reject);
+  });
+}
