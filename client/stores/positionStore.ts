@@ -30,8 +30,15 @@ export async function createPositionStore(core: SessionCore): Promise<PositionSt
   const store = createStore(() => ({ fix: initialFix }));
   let storedAtMs = 0;
 
+  /** Android dates some fixes by satellite time, which the phone's clock offset would make wrong. */
+  function correctFixTime(reportedMs: number): number {
+    const nowMs = core.clock.getEpochMs();
+    const correctedMs = core.clock.correctDeviceTime(reportedMs);
+    return Math.abs(nowMs - reportedMs) < Math.abs(nowMs - correctedMs) ? reportedMs : correctedMs;
+  }
+
   function recordFix({ deviceEpochMs, ...position }: DeviceFix): AgentLocation {
-    const atMs = core.clock.correctDeviceTime(deviceEpochMs);
+    const atMs = correctFixTime(deviceEpochMs);
     const fix = { ...position, at: toTimestamp(atMs) };
     store.setState({ fix });
     if (Math.abs(atMs - storedAtMs) >= STORAGE_INTERVAL_MS) {

@@ -2,6 +2,7 @@ import type { AxiosRequestConfig, AxiosResponse } from "axios";
 
 import type { Services } from "@/services";
 import type { DownloadSource } from "@/services/files";
+import type { DeviceClock } from "@/services/system";
 import { SECOND_MS } from "@shared/rules/time";
 import {
   buildPath,
@@ -16,6 +17,9 @@ import { ApiError, NetworkError } from "./errors";
 import type { ServerClock } from "../serverClock";
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+
+/** Progress counts the bytes in the socket's buffer, which can hold a whole photo. */
+export const UPLOAD_TIMEOUT_MS = 60 * SECOND_MS;
 
 interface CallOptions {
   timeoutMs?: number;
@@ -60,6 +64,12 @@ function parseResponse(endpoint: Endpoint, { status, data }: AxiosResponse<unkno
   throw new NetworkError(`The ${status} response to ${endpoint.path} does not match its schema`);
 }
 
+/** Uses both clocks: the monotonic one omits the time for which a response waited during sleep. */
+function startElapsedTimer({ getEpochMs, getMonotonicMs }: DeviceClock): () => number {
+  const [startEpochMs, startMonotonicMs] = [getEpochMs(), getMonotonicMs()];
+  return () => Math.max(getEpochMs() - startEpochMs, getMonotonicMs() - startMonotonicMs);
+}
+
 export function createApiClient(
   { httpClient, deviceClock }: Pick<Services, "httpClient" | "deviceClock">,
   clock: ServerClock,
@@ -82,13 +92,15 @@ export function createApiClient(
   /** The timeout restarts while an upload progresses, so a photo gets through on a slow link. */
   async function sendRequest(
     request: AxiosRequestConfig,
-    timeoutMs: number,
+    initialTimeoutMs: number,
   ): Promise<AxiosResponse<unknown>> {
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
+    let timeoutMs = initialTimeoutMs;
     let cancelTimeout = deviceClock.startTimer(abortRequest, timeoutMs);
     function restartTimeout(): void {
       cancelTimeout();
+      timeoutMs = UPLOAD_TIMEOUT_MS;
       cancelTimeout = deviceClock.startTimer(abortRequest, timeoutMs);
     }
 
@@ -126,13 +138,13 @@ export function createApiClient(
       request.headers = { ...headers, "Content-Type": "multipart/form-data" };
     }
 
-    const startMs = deviceClock.getMonotonicMs();
+    const getRoundTripMs = startElapsedTimer(deviceClock);
     const response = await sendRequest(request, timeoutMs);
 
     // A response without the header came from a proxy or a captive portal.
     const serverEpochMs = Number(response.headers[SERVER_TIME_HEADER]);
     if (serverEpochMs) {
-      clock.recordServerTime(serverEpochMs, deviceClock.getMonotonicMs() - startMs);
+      clock.recordServerTime(serverEpochMs, getRoundTripMs());
       if (response.status === 401) credentials?.onUnauthenticated();
     }
     return parseResponse(endpoint, response);

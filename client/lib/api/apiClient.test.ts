@@ -1,0 +1,54 @@
+import axios from "axios";
+
+import { HOUR_MS, MINUTE_MS } from "@shared/rules/time";
+import { signOutEndpoint } from "@shared/schemas/auth";
+import { uploadPhotoEndpoint } from "@shared/schemas/chargePhotos";
+import { FakeClock } from "@test/fakes/FakeClock";
+import { createFakeApiDevice } from "@test/support/testDevice";
+import { waitUntil } from "@test/support/waitUntil";
+
+import { createApiClient, REQUEST_TIMEOUT_MS, UPLOAD_TIMEOUT_MS } from "./apiClient";
+import { createServerClock } from "../serverClock";
+
+describe("an upload whose bytes are all in the socket's buffer", () => {
+  async function startBufferedUpload() {
+    const deviceClock = new FakeClock();
+    const adapter = jest.fn(() => new Promise(() => {}));
+    const client = createApiClient({ httpClient: axios.create({ adapter }), deviceClock });
+    const input = { params: { id: "charge" } };
+    void client.callEndpoint(uploadPhotoEndpoint, input, { appendFile: jest.fn() });
+    await waitUntil(() => expect(adapter).toHaveBeenCalled());
+
+    const [{ onUploadProgress, signal }] = adapter.mock.lastCall;
+    onUploadProgress({ progress: 1 });
+    return { deviceClock, signal };
+  }
+
+  it("continues beyond the request timeout", async () => {
+    const { deviceClock, signal } = await startBufferedUpload();
+
+    deviceClock.advanceTime(REQUEST_TIMEOUT_MS);
+
+    expect(signal.aborted).toBe(false);
+  });
+
+  it("is aborted after the upload timeout", async () => {
+    const { deviceClock, signal } = await startBufferedUpload();
+
+    deviceClock.advanceTime(UPLOAD_TIMEOUT_MS);
+
+    expect(signal.aborted).toBe(true);
+  });
+});
+
+it("does not set the clock from a response that waited while the phone slept", async () => {
+  const { api, services } = createFakeApiDevice();
+  const { deviceClock } = services;
+  const clock = createServerClock(services, jest.fn());
+  // During sleep the wall clock runs, and the monotonic clock does not.
+  api.setHandler(signOutEndpoint, () => deviceClock.moveWallClock(HOUR_MS));
+
+  await createApiClient(services, clock).callEndpoint(signOutEndpoint, {});
+
+  expect(deviceClock.getEpochMs() - clock.getEpochMs()).toBeLessThan(MINUTE_MS);
+});
