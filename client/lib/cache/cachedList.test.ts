@@ -193,7 +193,7 @@ describe("a reset", () => {
 describe("damaged storage", () => {
   it("discards shards that have no state", async () => {
     const { deviceStorage } = await openDownloadedList();
-    deviceStorage.values.delete("user:user:cache:items:state");
+    deviceStorage.values.delete("user:user:cache:items:state#0");
 
     const list = await openList(deviceStorage);
 
@@ -202,10 +202,29 @@ describe("damaged storage", () => {
 
   it("makes the list incomplete when a shard is unreadable", async () => {
     const list = await openDownloadedList();
-    list.deviceStorage.values.set("user:user:cache:items:shards:items:a#0", "{");
+    list.deviceStorage.values.set("user:user:cache:items:items:a#0", "{");
 
     await list.readShard("a");
 
     expect(list.getCoverage()).toBeNull();
   });
+
+  it("makes the list incomplete when a shard's key has lost its value, as on iOS", async () => {
+    const list = await openDownloadedList();
+    list.deviceStorage.values.delete("user:user:cache:items:items:a#0");
+
+    await list.readShard("a");
+
+    expect(list.getCoverage()).toBeNull();
+  });
+});
+
+it("removes a list's state and shards in one storage operation", async () => {
+  const list = await openDownloadedList();
+  const storedKeys = await list.deviceStorage.listKeys();
+  const removalSpy = jest.spyOn(list.deviceStorage, "removeKeys");
+
+  await list.clearList();
+
+  expect(removalSpy).toHaveBeenNthCalledWith(1, expect.arrayContaining(storedKeys));
 });

@@ -5,7 +5,7 @@ import { type ChangeBatch, fetchChangeBatch, type FetchChangePage } from "./chan
 import { createChunkedStorage } from "./chunkedStorage";
 import { createShardStore, type ShardLayout, UnreadableShardError } from "./shardStore";
 import type { SessionCore } from "../session/sessionCore";
-import { createStoredValue } from "../storage/storedValue";
+import { deserializeValue, serializeValue } from "../storage/storedValue";
 
 /** The zones for which a list is complete, and the time at which it was current. */
 const coverageSchema = z.object({ zoneIds: z.array(z.string()), syncedAt: z.string() });
@@ -21,6 +21,7 @@ const listStateSchema = z.object({
 });
 type ListState = z.infer<typeof listStateSchema>;
 
+const STATE_NAME = "state";
 const EMPTY_STATE: ListState = { generation: 0, isResetting: false, coverage: null };
 
 /** The phone's copy of one of the server's five cached lists. */
@@ -44,20 +45,18 @@ export async function createCachedList<Item extends { id: string }>(
   storedKeys: readonly string[],
   { name, fetchPage, ...layout }: CachedListOptions<Item>,
 ): Promise<CachedList<Item>> {
-  const shardStorage = createChunkedStorage(storage, `cache:${name}:shards:`, storedKeys);
-  const shards = createShardStore(shardStorage, layout);
-  const storedState = createStoredValue(
-    { ...storage, writeEntries: storage.writeCacheEntries },
-    `cache:${name}:state`,
-    listStateSchema,
-  );
+  // The state is stored beside the shards, so that one removal clears both. A removal of the state
+  // alone would fail on a full iPhone, because it rewrites a file and frees no space.
+  const listStorage = createChunkedStorage(storage, `cache:${name}:`, storedKeys);
+  const shards = createShardStore(listStorage, layout);
   const runExclusively = pLimit(1);
-  let state = (await storedState.readValue()) ?? EMPTY_STATE;
-  // An interrupted `clearList` leaves shards whose generation numbers would be used again.
-  if (state === EMPTY_STATE) await shards.removeAllShards();
+  const storedState = deserializeValue(await listStorage.readText(STATE_NAME), listStateSchema);
+  // Shards without a state have generation numbers that would be used again.
+  if (!storedState) await shards.clearStorage();
+  let state = storedState ?? EMPTY_STATE;
 
   async function saveState(changes: Partial<ListState>): Promise<void> {
-    await storedState.writeValue({ ...state, ...changes });
+    await listStorage.writeTexts({ [STATE_NAME]: serializeValue({ ...state, ...changes }) });
     state = { ...state, ...changes };
   }
 
@@ -93,8 +92,7 @@ export async function createCachedList<Item extends { id: string }>(
   function clearList(): Promise<void> {
     return runExclusively(async () => {
       state = EMPTY_STATE;
-      await storedState.removeValue();
-      await shards.removeAllShards();
+      await shards.clearStorage();
     });
   }
 

@@ -13,9 +13,9 @@ const CHUNK_SEPARATOR = "#";
 /** Named texts of any length. Android cannot read a stored value of more than 2 MB. */
 export interface ChunkedStorage {
   listNames: () => string[];
-  /** Returns an empty text for an absent name. */
-  readText: (name: string) => Promise<string>;
-  /** Writes all of `texts` or none. An empty text removes its name. */
+  /** Returns an empty text for an absent name, and null if one of its chunks is missing. */
+  readText: (name: string) => Promise<string | null>;
+  /** Stores all of `texts` in one write. An empty text removes its name. */
   writeTexts: (texts: Record<string, string>) => Promise<void>;
   removeAllTexts: () => Promise<void>;
 }
@@ -76,7 +76,9 @@ export function createChunkedStorage(
     readText: (name) =>
       runExclusively(async () => {
         const keys = getChunkKeys(name);
-        return keys.length === 0 ? "" : (await storage.readValues(keys)).join("");
+        const chunks = keys.length === 0 ? [] : await storage.readValues(keys);
+        // After an interrupted write, iOS can list a key whose file it has deleted.
+        return chunks.includes(null) ? null : chunks.join("");
       }),
     writeTexts: (texts) => runExclusively(writeTexts, texts),
     removeAllTexts: () =>

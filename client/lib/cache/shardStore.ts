@@ -33,7 +33,8 @@ export interface ShardStore<Item> {
   readShard: (shardKey: string) => Promise<Item[]>;
   /** Writes one shard at a time. After an interruption, applying `changes` again is harmless. */
   applyChanges: (changes: ShardChanges<Item>) => Promise<void>;
-  removeAllShards: () => Promise<void>;
+  /** Removes the shards, and every other text in their storage. */
+  clearStorage: () => Promise<void>;
 }
 
 export function createShardStore<Item extends { id: string }>(
@@ -48,7 +49,9 @@ export function createShardStore<Item extends { id: string }>(
   async function readValue<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | null> {
     const text = await storage.readText(name);
     const value = deserializeValue(text, schema);
-    if (text && !value) throw new UnreadableShardError(`Cannot parse the cached value ${name}`);
+    if (text !== "" && !value) {
+      throw new UnreadableShardError(`Cannot read the cached value ${name}`);
+    }
     return value;
   }
 
@@ -115,7 +118,7 @@ export function createShardStore<Item extends { id: string }>(
       }
     },
 
-    removeAllShards: async () => {
+    clearStorage: async () => {
       await storage.removeAllTexts();
       loadedShards.clear();
     },
