@@ -4,7 +4,7 @@ import type { Unsubscribe } from "./system";
 
 export interface DeviceFix extends Coordinates {
   accuracyM: number;
-  /** The time of the fix by the phone's wall clock. */
+  /** The time of the fix by the phone's wall clock, or on Android possibly by satellite time. */
   deviceEpochMs: number;
 }
 
@@ -14,7 +14,7 @@ export interface LocationService {
   getLastKnownFix: () => Promise<DeviceFix | null>;
   /** Reports a fix every few seconds while the app is in the foreground and has a signal. */
   watchPosition: (listener: (fix: DeviceFix) => void) => Promise<Unsubscribe>;
-  /** Starts updates that continue while the screen is locked. Does nothing if they are running. */
+  /** Starts updates that continue while the screen is locked. Does nothing in the background. */
   startBackgroundUpdates: () => Promise<void>;
   stopBackgroundUpdates: () => Promise<void>;
   /** The system keeps the app awake until the promise of `listener` settles. */

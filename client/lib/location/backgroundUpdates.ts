@@ -36,7 +36,8 @@ export function manageBackgroundUpdates(core: SessionCore, shift: ShiftStore): S
       if (state.location !== previousState.location) scheduleUpdate();
     }),
   );
-  // Android refuses to start the updates while the app is in the background.
+  // Android refuses to start the updates while the app is in the background, and restores a killed
+  // task without its foreground service.
   core.onClose(appLifecycle.onForeground(scheduleUpdate));
   core.onClose(scheduleUpdate);
   scheduleUpdate();

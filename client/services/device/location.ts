@@ -9,7 +9,6 @@ import type { AuthState } from "@/stores/authStore";
 import { SECOND_MS } from "@shared/rules/time";
 
 import type { DeviceFix, LocationService } from "../location";
-import { deviceAppLifecycle } from "./system";
 
 /** The system stores this name with the running task, so an app update must not change it. */
 const TASK_NAME = "shift-location";
@@ -40,7 +39,6 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
 };
 
 const backgroundEmitter = createEmitter<DeviceFix[]>();
-let areUpdatesRequested = false;
 
 function toDeviceFix({ coords, timestamp }: Location.LocationObject): DeviceFix {
   const { latitude: lat, longitude: lng, accuracy } = coords;
@@ -49,15 +47,13 @@ function toDeviceFix({ coords, timestamp }: Location.LocationObject): DeviceFix 
 }
 
 async function startBackgroundUpdates(): Promise<void> {
-  areUpdatesRequested = true;
-  // Android throws for a start from the background. `defineLocationTask` retries on foregrounding.
+  // Android throws for a start from the background. The session starts again on foregrounding.
   if (AppState.currentState === "active") {
     await Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS);
   }
 }
 
 async function stopBackgroundUpdates(): Promise<void> {
-  areUpdatesRequested = false;
   try {
     await Location.stopLocationUpdatesAsync(TASK_NAME);
   } catch (error) {
@@ -112,10 +108,5 @@ export function defineLocationTask({ auth, reportError }: LocationTaskDependenci
     } else if (error.code !== NO_SIGNAL_ERROR_CODE) {
       reportError(new Error(`The location task failed: ${error.message}`));
     }
-  });
-
-  // Android restores a killed task without its foreground service. Another start restores that too.
-  deviceAppLifecycle.onForeground(() => {
-    if (areUpdatesRequested) startBackgroundUpdates().catch(reportError);
   });
 }
