@@ -9,6 +9,7 @@ import { CONSOLE_PATH } from "@shared/schemas/console/collection";
 import { SessionGate } from "./components/auth/SessionGate";
 import { queryClient } from "./lib/queryClient";
 import { NAVIGATION_SECTIONS } from "./navigation";
+import { ErrorPage } from "./pages/ErrorPage";
 import { resolveCssVariables, theme } from "./theme/theme";
 
 const pageRoutes = NAVIGATION_SECTIONS.flatMap(({ pages }) => pages).map(({ path, Component }) => ({
@@ -20,6 +21,7 @@ const router = createBrowserRouter(
   [
     {
       Component: SessionGate,
+      ErrorBoundary: ErrorPage,
       children: [...pageRoutes, { path: "*", element: <Navigate to="/" replace /> }],
     },
   ],

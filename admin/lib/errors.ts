@@ -22,8 +22,9 @@ export function getFieldErrors(error: unknown): Record<string, string> {
 }
 
 export function getErrorMessage(error: unknown): string {
-  if (!(error instanceof ApiError))
+  if (!(error instanceof ApiError)) {
     return "We couldn't reach the server. Check your connection and try again.";
+  }
   const { code, fields, message } = error.details;
   return ERROR_MESSAGES[code] ?? (fields ? message : "Something went wrong. Please try again.");
 }

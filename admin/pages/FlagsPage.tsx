@@ -2,6 +2,7 @@ import { Group, Stack } from "@mantine/core";
 import type { ReactNode } from "react";
 import { Flag, XCircle } from "react-feather";
 
+import { QUEUE_OUTCOME_LABELS } from "@shared/format/queue";
 import { flagEndpoints } from "@shared/schemas/console/flags";
 import type { QueueItem, QueueOutcome } from "@shared/schemas/queue";
 
@@ -16,12 +17,11 @@ import { PlateBadge } from "../components/ui/PlateBadge";
 import { StatusBadge } from "../components/ui/StatusBadge";
 import type { Tone } from "../theme/theme";
 
-const OUTCOME_BADGES: Record<QueueOutcome, { tone: Tone; label: string }> = {
-  charged: { tone: "danger", label: "Charged" },
-  gone: { tone: "primary", label: "Vehicle gone" },
-  authorised: { tone: "success", label: "Authorised" },
+const OUTCOME_TONES: Record<QueueOutcome, Tone> = {
+  charged: "danger",
+  gone: "primary",
+  authorised: "success",
 };
-const WITHDRAWN_BADGE = { tone: "muted", label: "Withdrawn" } as const;
 
 function isOpenFlag(flag: QueueItem): boolean {
   return flag.status === "open";
@@ -36,7 +36,11 @@ function renderOutcome({
   if (outcome === null || resolvedAt === null) return <StatusBadge tone="warning" label="Open" />;
   return (
     <Stack gap={2}>
-      <StatusBadge {...(resolutionId === null ? WITHDRAWN_BADGE : OUTCOME_BADGES[outcome])} />
+      {resolutionId === null ? (
+        <StatusBadge tone="muted" label="Withdrawn" />
+      ) : (
+        <StatusBadge tone={OUTCOME_TONES[outcome]} label={QUEUE_OUTCOME_LABELS[outcome]} />
+      )}
       <MutedText>
         {resolvedByName} · <TimeCell timestamp={resolvedAt} />
       </MutedText>

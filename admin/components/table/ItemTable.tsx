@@ -1,6 +1,8 @@
 import { Box, Group, Table, VisuallyHidden } from "@mantine/core";
 import type { ReactNode } from "react";
 
+import classes from "./ItemTable.module.css";
+
 export interface Column<Item> {
   header: string;
   renderCell: (item: Item) => ReactNode;
@@ -23,7 +25,7 @@ export function ItemTable<Item extends { id: string }>({
 }: ItemTableProps<Item>): ReactNode {
   return (
     <Box role="region" aria-label={label} tabIndex={0} pos="relative" style={{ overflowX: "auto" }}>
-      <Table horizontalSpacing="md" verticalSpacing="sm" miw={640} tabularNums>
+      <Table horizontalSpacing="md" verticalSpacing="sm" className={classes.table} tabularNums>
         <Table.Thead>
           <Table.Tr>
             {columns.map(({ header, align, width }) => (
@@ -42,12 +44,17 @@ export function ItemTable<Item extends { id: string }>({
           {items.map((item) => (
             <Table.Tr key={item.id}>
               {columns.map(({ header, align, renderCell }) => (
-                <Table.Td key={header} ta={align}>
-                  {renderCell(item)}
+                <Table.Td
+                  key={header}
+                  className={classes.cell}
+                  data-header={header}
+                  data-align={align}
+                >
+                  <div>{renderCell(item)}</div>
                 </Table.Td>
               ))}
               {renderActions && (
-                <Table.Td py={0} px={8}>
+                <Table.Td className={classes.actions} py={0} px={8}>
                   <Group gap={0} justify="flex-end" wrap="nowrap">
                     {renderActions(item)}
                   </Group>

@@ -62,7 +62,7 @@ export const flagRoutes = defineCollectionRoutes({
     await updateOpenFlag(db, flag.id, values);
   },
 
-  // Phones know only three outcomes. A withdrawal is the one resolution without a resolutionId.
+  // A resolved item needs an outcome. Clients show one without a resolutionId as "Withdrawn".
   archiveItem: ({ db, principal }, flag) =>
     updateOpenFlag(db, flag.id, {
       status: "resolved",

@@ -107,10 +107,9 @@
 }
 
 .photos img {
-  aspect-ratio: 28 / 23;
+  aspect-ratio: auto 3 / 4;
   border: 1px solid var(--outline);
-  background: black;
-  object-fit: contain;
+  background: var(--surface-raised);
 }
 
 .message {
