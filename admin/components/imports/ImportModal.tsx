@@ -1,7 +1,7 @@
 import { Stepper } from "@mantine/core";
 import { useIsMutating } from "@tanstack/react-query";
 import { compact } from "es-toolkit";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 
 import { IMPORT_NOUNS, type ImportEntity } from "@shared/schemas/console/importFields";
 import type { ImportResult } from "@shared/schemas/console/imports";
@@ -24,6 +24,12 @@ export function ImportModal({ entity, onClose }: ImportModalProps): ReactNode {
   const isBusy = useIsMutating() > 0;
   const [, pluralNoun] = IMPORT_NOUNS[entity];
 
+  // A step must not inherit the scroll position of the last one, which would hide its warnings.
+  const stepperRef = useRef<HTMLDivElement>(null);
+  useEffect(() => {
+    stepperRef.current?.closest("[role=dialog]")?.scrollTo({ top: 0 });
+  }, [completedStepCount]);
+
   return (
     <Dialog
       title={`Import ${pluralNoun}`}
@@ -34,7 +40,13 @@ export function ImportModal({ entity, onClose }: ImportModalProps): ReactNode {
       closeButtonProps={{ "aria-label": "Close", size: "lg", disabled: isBusy }}
       onClose={onClose}
     >
-      <Stepper active={completedStepCount} size="sm" contentPadding="lg">
+      <Stepper
+        ref={stepperRef}
+        active={completedStepCount}
+        size="sm"
+        contentPadding="lg"
+        styles={{ separator: { marginInline: 8 } }}
+      >
         <Stepper.Step label="File">
           <FileStep entity={entity} onRead={setDraft} />
         </Stepper.Step>
@@ -48,7 +60,7 @@ export function ImportModal({ entity, onClose }: ImportModalProps): ReactNode {
             />
           )}
         </Stepper.Step>
-        <Stepper.Step label="Check and import">
+        <Stepper.Step label="Check">
           {draft && preview && (
             <PreviewStep
               draft={draft}

@@ -25,7 +25,7 @@ interface PreviewStepProps {
 }
 
 export function PreviewStep({ draft, preview, onImported, onBack }: PreviewStepProps): ReactNode {
-  const { importedCount, unchangedCount, previewRows } = preview;
+  const { importedCount, unchangedCount, warnings, previewRows } = preview;
   const formatRecordCount = (count: number): string =>
     formatCount(count, ...IMPORT_NOUNS[draft.entity]);
   const [progress, setProgress] = useState<ImportProgress | null>(null);
@@ -56,7 +56,7 @@ export function PreviewStep({ draft, preview, onImported, onBack }: PreviewStepP
           )}
         />
       </Group>
-      <ImportWarnings preview={preview} />
+      <ImportWarnings messages={warnings} />
       <Paper>
         <PreviewTable entity={draft.entity} rows={previewRows} />
       </Paper>

@@ -38,6 +38,16 @@ describe("import routes", () => {
     expect(Object.keys(response.error.fields)).toEqual(["columnMapping.reason"]);
   });
 
+  it("warn about a column that is not used", async () => {
+    const { administrator } = await createTestOperator(server);
+
+    const response = await importContent(administrator, "whitelist", CSV, {
+      fixedValues: { reason: "Council fleet" },
+    });
+
+    expect(response.body.warnings).toEqual([expect.stringContaining("Purpose")]);
+  });
+
   it("store nothing in a dry run", async () => {
     const { administrator } = await createTestOperator(server);
 

@@ -4,6 +4,7 @@ import { formatCount } from "@shared/format/text";
 import { IMPORT_NOUNS } from "@shared/schemas/console/importFields";
 import type { ImportResult } from "@shared/schemas/console/imports";
 
+import { listColumnWarnings } from "./columnWarnings";
 import { forEachYielding } from "./forEachYielding";
 import { BATCH_SIZE, type Importer, type ImportSource } from "./importers/importer";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
@@ -65,22 +66,6 @@ async function saveChangedRecords<Item>(
   return changedRecords;
 }
 
-async function listWarnings<Item>(
-  db: ScopedDatabase,
-  importer: Importer<Item>,
-  source: ImportSource,
-  changedRecords: Item[],
-): Promise<string[]> {
-  const warnings = (await importer.listWarnings?.(db, changedRecords, source)) ?? [];
-  // In a file without a header, the first plate or code becomes the name of its column.
-  const keyColumn = source.table.getColumnName("plate") || source.table.getColumnName("code");
-  if (!/\d/.test(keyColumn)) return warnings;
-  return [
-    `“${keyColumn}” was read as a column name, so its row is not imported. If the file has no header row, add one.`,
-    ...warnings,
-  ];
-}
-
 /** Checks every row first, so that the transaction is open only while it compares and saves. */
 export async function runImport<Item>(
   context: ConsoleContext,
@@ -94,12 +79,15 @@ export async function runImport<Item>(
     : await runChange(context, (changeContext) =>
         saveChangedRecords(changeContext, importer, source, records),
       );
+  const warnings = listColumnWarnings(source);
+  if (dryRun && importer.listWarnings) {
+    warnings.push(...(await importer.listWarnings(context.db, changedRecords, source)));
+  }
 
   return {
     importedCount: changedRecords.length,
     unchangedCount: records.length - changedRecords.length,
-    ignoredColumns: source.table.ignoredColumns,
-    warnings: dryRun ? await listWarnings(context.db, importer, source, changedRecords) : [],
+    warnings,
     previewRows: records
       .slice(0, PREVIEW_ROW_COUNT)
       .map((record) => importer.previewRecord(record, source)),

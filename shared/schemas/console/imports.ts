@@ -54,8 +54,7 @@ const importResultSchema = z.object({
   importedCount: z.int(),
   /** Records that were already stored, or that the file repeats. */
   unchangedCount: z.int(),
-  ignoredColumns: z.array(z.string()),
-  /** From a dry run only: valid content that may not mean what the administrator intends. */
+  /** Content that is valid but may be unintended. Only a dry run has warnings about records. */
   warnings: z.array(z.string()),
   previewRows: z.array(previewRowSchema),
 });
