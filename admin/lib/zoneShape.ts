@@ -2,18 +2,13 @@ import { area } from "@turf/area";
 import { bbox } from "@turf/bbox";
 
 import { formatCount, joinDetails } from "@shared/format/text";
+import { getPolygonParts } from "@shared/rules/geoJson";
 import type { ZoneGeometry } from "@shared/schemas/zones";
 
 const SQUARE_METRES_PER_SQUARE_KILOMETRE = 1_000_000;
 
 /** The length of the longer side of a projected shape, in SVG units. */
 const PROJECTED_SIZE = 1000;
-
-function getParts(
-  polygon: ZoneGeometry,
-): Extract<ZoneGeometry, { type: "MultiPolygon" }>["coordinates"] {
-  return polygon.type === "Polygon" ? [polygon.coordinates] : polygon.coordinates;
-}
 
 /** An equirectangular projection with north up, which is accurate at the size of a town. */
 export function projectShape(polygon: ZoneGeometry): { path: string; viewBox: string } {
@@ -22,7 +17,7 @@ export function projectShape(polygon: ZoneGeometry): { path: string; viewBox: st
   const [width, height] = [(east - west) * longitudeRatio, north - south];
   const scale = PROJECTED_SIZE / (Math.max(width, height) || 1);
 
-  const outlines = getParts(polygon)
+  const outlines = getPolygonParts(polygon)
     .flat()
     .map((ring) => {
       const points = ring.map(([lng, lat]) => [(lng - west) * longitudeRatio, north - lat]);
@@ -37,7 +32,7 @@ export function projectShape(polygon: ZoneGeometry): { path: string; viewBox: st
 /** `12,400 m² · 3 parts` */
 export function describeShapeSize(polygon: ZoneGeometry): string {
   const squareMetres = Math.round(area(polygon));
-  const partCount = getParts(polygon).length;
+  const partCount = getPolygonParts(polygon).length;
   return joinDetails(
     squareMetres < SQUARE_METRES_PER_SQUARE_KILOMETRE
       ? `${squareMetres.toLocaleString("en")} m²`

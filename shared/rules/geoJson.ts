@@ -90,12 +90,16 @@ export function parseZoneGeometry(value: unknown): ZoneGeometry {
   );
 }
 
+/** Each part is an outer ring, then any holes. */
+export function getPolygonParts(
+  geometry: ZoneGeometry,
+): Extract<ZoneGeometry, { type: "MultiPolygon" }>["coordinates"] {
+  return geometry.type === "Polygon" ? [geometry.coordinates] : geometry.coordinates;
+}
+
 /** Collects the parts of `geometries` in one geometry, without changing any outline. */
 export function combineGeometries(geometries: ZoneGeometry[]): ZoneGeometry {
   const [firstGeometry] = geometries;
   if (firstGeometry && geometries.length === 1) return firstGeometry;
-  const coordinates = geometries.flatMap((geometry) =>
-    geometry.type === "Polygon" ? [geometry.coordinates] : geometry.coordinates,
-  );
-  return { type: "MultiPolygon", coordinates };
+  return { type: "MultiPolygon", coordinates: geometries.flatMap(getPolygonParts) };
 }

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit";
 import { z } from "zod";
 
 import { paymentSessionSchema, permitSchema, whitelistEntrySchema } from "./authorisations";
@@ -7,6 +8,8 @@ import { queueItemSchema } from "./queue";
 
 const PERIOD_ORDER_MESSAGE = "The end must not be before the start";
 
+const uniqueZoneIdsSchema = permitSchema.shape.zoneIds.overwrite(uniq);
+
 const coordinatePairCheck = z.refine<{ lat?: number | null; lng?: number | null }>(
   ({ lat, lng }) => (typeof lat === "number") === (typeof lng === "number"),
   { path: ["lng"], error: "Enter both latitude and longitude, or neither" },
@@ -14,6 +17,7 @@ const coordinatePairCheck = z.refine<{ lat?: number | null; lng?: number | null 
 
 export const permitValuesSchema = permitSchema
   .omit({ id: true })
+  .extend({ zoneIds: uniqueZoneIdsSchema })
   .partial({ lat: true, lng: true })
   .check(coordinatePairCheck)
   .refine(({ validFrom, validTo }) => validFrom <= validTo, {
@@ -24,6 +28,7 @@ export type PermitValues = z.infer<typeof permitValuesSchema>;
 
 export const whitelistEntryValuesSchema = whitelistEntrySchema
   .omit({ id: true })
+  .extend({ zoneIds: uniqueZoneIdsSchema })
   .partial({ validTo: true });
 export type WhitelistEntryValues = z.infer<typeof whitelistEntryValuesSchema>;
 

@@ -1,7 +1,7 @@
 import { DAY_MS } from "@shared/rules/time";
-import type { PermitValues } from "@shared/schemas/vehicleRecordValues";
 import type { ImportEntity } from "@shared/schemas/console/importFields";
 import { importFileEndpoint, type ImportResult } from "@shared/schemas/console/imports";
+import type { PermitValues } from "@shared/schemas/vehicleRecordValues";
 import type { Zone } from "@shared/schemas/zones";
 
 import { getTimestampFromNow } from "./entities";

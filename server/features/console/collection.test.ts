@@ -32,6 +32,15 @@ describe("POST", () => {
     expect(response).toMatchObject({ status: 201, body: { ...body, plate: "AB12CDE" } });
   });
 
+  it("stores a repeated zone once", async () => {
+    const { administrator, zone } = await createTestOperator(server);
+    const body = buildPermitValues(zone, { zoneIds: [zone.id, zone.id] });
+
+    const response = await administrator.callEndpoint(permitEndpoints.create, { body });
+
+    expect(response.body.zoneIds).toEqual([zone.id]);
+  });
+
   it("accepts a payment that has already ended without its start", async () => {
     const { administrator, zone } = await createTestOperator(server);
     const paidUntil = getTimestampFromNow(-HOUR_MS);
