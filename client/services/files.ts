@@ -7,8 +7,10 @@ export interface PhotoFiles {
   savePhoto: (temporaryUri: string, path: string) => Promise<void>;
   /** Returns a URI that an image view can display. */
   getPhotoUri: (path: string) => string;
-  /** Adds the photo to `form` as its JPEG part named `file`. */
+  /** Adds the photo to `form` as its JPEG part named `file`. Rejects if the file is absent. */
   appendPhoto: (form: FormData, path: string) => Promise<void>;
+  /** Returns the path of each photo in `directory`, which can be absent. */
+  listPhotos: (directory: string) => Promise<string[]>;
   /** Does nothing if the file is absent. */
   deletePhoto: (path: string) => Promise<void>;
   /** Does nothing if the directory is absent. */

@@ -20,15 +20,22 @@ function getPhotoUri(path: string): string {
   return localStorage.getItem(FILE_KEY_PREFIX + path) ?? "data:image/jpeg,";
 }
 
+async function listPhotos(directory: string): Promise<string[]> {
+  return (await storage.listKeys())
+    .filter((key) => key.startsWith(`${FILE_KEY_PREFIX}${directory}/`))
+    .map((key) => key.slice(FILE_KEY_PREFIX.length));
+}
+
 /** A file is the camera stand-in's small SVG data URI, which becomes a JPEG when it is uploaded. */
 export const photoFiles: PhotoFiles = {
   getPhotoUri,
+  listPhotos,
   savePhoto: (temporaryUri, path) => storage.writeEntries([[FILE_KEY_PREFIX + path, temporaryUri]]),
   appendPhoto: async (form, path) => form.append("file", await convertToJpeg(getPhotoUri(path))),
   deletePhoto: (path) => storage.removeKeys([FILE_KEY_PREFIX + path]),
-  deleteDirectory: async (path) => {
-    const keys = await storage.listKeys();
-    await storage.removeKeys(keys.filter((key) => key.startsWith(`${FILE_KEY_PREFIX}${path}/`)));
+  deleteDirectory: async (directory) => {
+    const paths = await listPhotos(directory);
+    await storage.removeKeys(paths.map((path) => FILE_KEY_PREFIX + path));
   },
 };
 

@@ -26,14 +26,15 @@ export class FakePhotoFiles implements PhotoFiles {
     form.append("file", new Blob([new Uint8Array(content)], { type: "image/jpeg" }), "photo.jpg");
   };
 
+  listPhotos = async (directory: string): Promise<string[]> =>
+    [...this.files.keys()].filter((path) => path.startsWith(`${directory}/`));
+
   deletePhoto = async (path: string): Promise<void> => {
     this.files.delete(path);
   };
 
   deleteDirectory = async (directory: string): Promise<void> => {
-    for (const path of this.files.keys()) {
-      if (path.startsWith(`${directory}/`)) this.files.delete(path);
-    }
+    for (const path of await this.listPhotos(directory)) this.files.delete(path);
   };
 }
 

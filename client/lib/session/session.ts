@@ -14,6 +14,7 @@ import { createReferenceCache, type ReferenceCache } from "../cache/referenceCac
 import { type IdleShiftMonitor, startIdleShiftMonitor } from "../location/idleShiftMonitor";
 import { type LocationSharing, startLocationSharing } from "../location/locationSharing";
 import { type FlagAlerts, startFlagAlerts } from "../push/flagAlerts";
+import { deleteOrphanedPhotos } from "../storage/orphanedPhotos";
 
 /** The stores and background work of the signed-in user. Each sign-in builds a new session. */
 export interface Session extends SessionCore {
@@ -47,6 +48,7 @@ export async function createSession(core: SessionCore): Promise<Session> {
     printer: await createPrinterStore(core),
     diagnostics: await createDiagnosticsStore(core),
   };
+  await deleteOrphanedPhotos(core, stores).catch(core.reportError);
 
   // Background work can send the outbox, so it starts once every store listens for confirmations.
   const flagAlerts = await startFlagAlerts(core, stores.queue);

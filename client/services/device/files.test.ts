@@ -1,4 +1,4 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import { deviceFileSharing, devicePhotoFiles } from "./files";
@@ -48,10 +48,30 @@ describe("devicePhotoFiles", () => {
     });
   });
 
+  it("appends a photo after an update has changed the document directory's path", async () => {
+    await saveCameraPicture();
+    const newDirectory = new Directory(Paths.document, "updated");
+    newDirectory.create();
+    await new Directory(Paths.document, "photos").move(newDirectory);
+    jest.spyOn(Paths, "document", "get").mockReturnValueOnce(newDirectory);
+
+    await expect(devicePhotoFiles.appendPhoto(new FormData(), PHOTO_PATH)).resolves.toBeUndefined();
+  });
+
   it("refuses to append a photo whose file is missing", async () => {
     await expect(devicePhotoFiles.appendPhoto(new FormData(), PHOTO_PATH)).rejects.toThrow(
       "does not exist",
     );
+  });
+
+  it("lists the paths of a directory's photos", async () => {
+    await saveCameraPicture();
+
+    expect(await devicePhotoFiles.listPhotos("photos/user-1")).toEqual([PHOTO_PATH]);
+  });
+
+  it("lists no photos for an absent directory", async () => {
+    expect(await devicePhotoFiles.listPhotos("photos/user-1")).toEqual([]);
   });
 
   it("deletes a photo", async () => {

@@ -5,12 +5,28 @@ import type { FileSharing, PhotoFiles } from "../files";
 
 const DOWNLOAD_DIRECTORY_NAME = "downloads";
 
+/** Most calls of the library are synchronous. An exception of `operation` becomes a rejection. */
+function runAsPromise<Result>(operation: () => Result): Promise<Result> {
+  return new Promise((resolve) => resolve(operation()));
+}
+
 function deleteIfPresent(entry: File | Directory): Promise<void> {
-  // The executor turns an exception of the synchronous `delete` into a rejection.
-  return new Promise((resolve) => {
+  return runAsPromise(() => {
     if (entry.exists) entry.delete();
-    resolve();
   });
+}
+
+function appendPhoto(form: FormData, path: string): void {
+  const { exists, uri, name } = new File(Paths.document, path);
+  // XMLHttpRequest would report a missing file as a network error, which hides the cause.
+  if (!exists) throw new Error(`The photo file ${path} does not exist`);
+  // React Native's FormData streams a `{ uri }` part from disk; the DOM types allow only a Blob.
+  form.append("file", { uri, name, type: "image/jpeg" } as unknown as Blob);
+}
+
+function listPhotos(directoryPath: string): string[] {
+  const directory = new Directory(Paths.document, directoryPath);
+  return directory.exists ? directory.list().map(({ name }) => `${directoryPath}/${name}`) : [];
 }
 
 export const devicePhotoFiles: PhotoFiles = {
@@ -20,14 +36,8 @@ export const devicePhotoFiles: PhotoFiles = {
     await new File(temporaryUri).move(destination);
   },
   getPhotoUri: (path) => new File(Paths.document, path).uri,
-  appendPhoto: (form, path) => {
-    const { exists, uri, name } = new File(Paths.document, path);
-    // XMLHttpRequest would report a missing file as a network error, which hides the cause.
-    if (!exists) return Promise.reject(new Error(`The photo file ${path} does not exist`));
-    // React Native's FormData streams a `{ uri }` part from disk; the DOM types allow only a Blob.
-    form.append("file", { uri, name, type: "image/jpeg" } as unknown as Blob);
-    return Promise.resolve();
-  },
+  appendPhoto: (form, path) => runAsPromise(() => appendPhoto(form, path)),
+  listPhotos: (directory) => runAsPromise(() => listPhotos(directory)),
   deletePhoto: (path) => deleteIfPresent(new File(Paths.document, path)),
   deleteDirectory: (path) => deleteIfPresent(new Directory(Paths.document, path)),
 };
