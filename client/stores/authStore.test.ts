@@ -1,14 +1,18 @@
 import { setImmediate } from "node:timers/promises";
 
+import { eq } from "drizzle-orm";
 import { range } from "es-toolkit";
 
+import { users } from "@server/db/schema";
 import { DAY_MS } from "@shared/rules/time";
 import { getProfileEndpoint } from "@shared/schemas/auth";
 import { createChargeEndpoint, listChargesEndpoint } from "@shared/schemas/charges";
 import { createShiftEventEndpoint } from "@shared/schemas/shifts";
 import { buildCharge, buildUser } from "@test/factories/entities";
 import { issueTestCharge } from "@test/factories/issuedCharge";
-import { createFakeApiDevice } from "@test/support/testDevice";
+import { createTestOperator } from "@test/factories/testOperator";
+import { setUpTestServer } from "@test/support/setUpTestServer";
+import { createFakeApiDevice, createRealApiDevice } from "@test/support/testDevice";
 import { getSession, startTestRuntime, startTestSession } from "@test/support/testRuntime";
 import { waitUntil } from "@test/support/waitUntil";
 
@@ -140,6 +144,28 @@ describe("an expired token", () => {
 
     expect(session.outbox.getState().items).toEqual([]);
     expect(api.data.charges).toEqual([]);
+  });
+});
+
+describe("a deactivated user", () => {
+  const server = setUpTestServer();
+
+  it("keeps a pending charge, which syncs after reactivation", async () => {
+    const operator = await createTestOperator(server);
+    const { id, email } = operator.officer;
+    const runtime = await startTestRuntime(createRealApiDevice(server, operator, operator.officer));
+    await getSession(runtime).syncNow();
+    await operator.db.update(users, { active: false }, eq(users.id, id));
+    const notice = await issueTestCharge(getSession(runtime), operator.buildNotice());
+    await waitUntil(() => expect(runtime.auth.getState().status).toBe("signedOut"));
+    await operator.db.update(users, { active: true }, eq(users.id, id));
+
+    await runtime.auth.requestSignInCode(email);
+    await runtime.auth.signIn({ email, code: server.mailer.findLastEmail(email).highlight });
+    await getSession(runtime).syncNow();
+
+    const { body } = await operator.officer.callEndpoint(listChargesEndpoint, { query: {} });
+    expect(body.items).toMatchObject([{ id: notice.id, photos: [{ id: notice.photoIds[0] }] }]);
   });
 });
 

@@ -1,6 +1,6 @@
 import { eq } from "drizzle-orm";
 
-import { createApiClient, REQUEST_TIMEOUT_MS } from "@/lib/api/apiClient";
+import { createApiClient, UPLOAD_TIMEOUT_MS } from "@/lib/api/apiClient";
 import { createOutbox, type Outbox } from "@/lib/outbox/outbox";
 import type { OutboxWrite } from "@/lib/outbox/outboxItem";
 import { createOutboxSenders } from "@/lib/outbox/outboxSenders";
@@ -56,7 +56,7 @@ export async function createSimulatedPhone(
   const httpClient = createFaultyHttpClient(getApiUrl, {
     pickFault,
     killApp,
-    exceedTimeout: () => deviceClock.advanceTime(REQUEST_TIMEOUT_MS),
+    exceedTimeout: () => deviceClock.advanceTime(UPLOAD_TIMEOUT_MS),
     expireToken: async () => {
       const expiresAt = getTimestampFromNow(-DAY_MS);
       await operator.db.update(sessions, { expiresAt }, eq(sessions.userId, officer.id));

@@ -118,7 +118,8 @@ describe("startIdleShiftMonitor", () => {
 
       await startTestSession(services);
 
-      expect(Date.parse(api.data.shiftEvents[1].at) - deadlineMs).toBeLessThan(MINUTE_MS);
+      const errorMs = Date.parse(api.data.shiftEvents[1].at) - deadlineMs;
+      expect(Math.abs(errorMs)).toBeLessThan(MINUTE_MS);
     });
   });
 });

@@ -1,11 +1,14 @@
 import { range } from "es-toolkit";
 
+import { UNDO_INTERVAL_MS } from "@/stores/queueStore";
 import { MINUTE_MS, SECOND_MS } from "@shared/rules/time";
 import { uploadPhotoEndpoint } from "@shared/schemas/chargePhotos";
+import { createPrintEndpoint } from "@shared/schemas/chargePrints";
 import { createChargeEndpoint } from "@shared/schemas/charges";
 import { createPinEndpoint } from "@shared/schemas/pins";
 import { buildCharge, ZONE_CENTRE } from "@test/factories/entities";
 import { issueTestCharge } from "@test/factories/issuedCharge";
+import { addQueueItem, resolveAsOtherUser } from "@test/factories/queue";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { startTestSession } from "@test/support/testRuntime";
 import { waitUntil } from "@test/support/waitUntil";
@@ -153,15 +156,16 @@ describe("a failed attempt", () => {
   });
 
   it.each([
-    ["reconnection", (services) => services.connectivity.setOnline(true)],
-    ["foregrounding", (services) => services.appLifecycle.enterForeground()],
+    ["reconnection", ({ services }) => services.connectivity.setOnline(true)],
+    ["foregrounding", ({ services }) => services.appLifecycle.enterForeground()],
+    ["Sync now", (session) => session.syncNow()],
   ])("is retried at once on %s, despite a 10-minute backoff", async (_description, trigger) => {
     const { services, session, outbox, listItems } = await startPhone({ isOnline: false });
     await issueTestCharge(session);
     while (listItems()[0].attempts < 4) await outbox.flushOutbox();
     services.connectivity.isOnline = true;
 
-    await trigger(services);
+    await trigger(session);
 
     await waitUntil(() => expect(listItems()).toEqual([]));
   });
@@ -195,6 +199,18 @@ describe("40 charges on a connection that never responds", () => {
 
     await expect(sync).resolves.toBeUndefined();
   });
+});
+
+it("removes a resolution that the server answers with already_resolved", async () => {
+  const { api, services, session, outbox, listItems } = await startPhone();
+  const queueItem = addQueueItem(api);
+  await session.queue.resolveItem(queueItem, "gone");
+  resolveAsOtherUser(api, queueItem);
+
+  services.deviceClock.advanceTime(UNDO_INTERVAL_MS);
+  await outbox.sendDueItems();
+
+  expect(listItems()).toEqual([]);
 });
 
 it("offers to discard a photo whose file is missing", async () => {
@@ -244,6 +260,15 @@ describe("a refused item", () => {
     const { api } = await startPhoneWithRefusedCharge();
 
     expect(api.countRequests(uploadPhotoEndpoint)).toBe(0);
+  });
+
+  it("blocks its own prints", async () => {
+    const { api, session, outbox, listItems } = await startPhoneWithRefusedCharge();
+
+    await session.charges.recordPrint(listItems()[0].id);
+    await outbox.flushOutbox();
+
+    expect(api.countRequests(createPrintEndpoint)).toBe(0);
   });
 
   it("syncs when the user retries it", async () => {

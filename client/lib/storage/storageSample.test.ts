@@ -1,0 +1,67 @@
+import { permitSchema } from "@shared/schemas/authorisations";
+import { createFakeApiDevice } from "@test/support/testDevice";
+import { startTestSession } from "@test/support/testRuntime";
+
+import sample from "./storageSample.v1.json";
+import { createFixBuffer } from "../location/fixBuffer";
+
+// Phones hold these values. If a test fails, convert the values on read; never edit the sample.
+
+const SAMPLE_EPOCH_MS = Date.parse("2027-01-07T11:30:00Z");
+
+/** Returns the values of the user's keys that start with `keyPrefix`. */
+function listSampleValues(keyPrefix: string) {
+  return Object.entries(sample)
+    .filter(([key]) => key.startsWith(`user:${sample.profile.value.user.id}:${keyPrefix}`))
+    .map(([, { value }]) => value);
+}
+
+function openSample() {
+  const { services } = createFakeApiDevice();
+  for (const [key, envelope] of Object.entries(sample)) {
+    services.storage.values.set(key, JSON.stringify(envelope));
+  }
+  services.connectivity.setOnline(false);
+  services.deviceClock.moveWallClock(SAMPLE_EPOCH_MS - Date.now());
+  return startTestSession(services);
+}
+
+describe("storage in format version 1", () => {
+  it("restores an outbox item of each entity, with its payload unchanged", async () => {
+    const toWrite = ({ entity, payload }) => ({ entity, payload });
+
+    const { outbox } = await openSample();
+
+    expect(outbox.getState().items.map(toWrite)).toEqual(listSampleValues("outbox:").map(toWrite));
+  });
+
+  it("restores the draft", async () => {
+    const { draft } = await openSample();
+
+    expect(draft.getState().draft).toMatchObject(listSampleValues("chargeDraft")[0]);
+  });
+
+  it("restores the shift", async () => {
+    const { shift } = await openSample();
+
+    expect(shift.getState().shift).toMatchObject(listSampleValues("shift")[0]);
+  });
+
+  it("restores the unsent fixes", async () => {
+    const buffer = await createFixBuffer(await openSample());
+
+    expect(buffer.getFixes()).toMatchObject(listSampleValues("fixes:")[0]);
+  });
+
+  it("finds a cached permit in its shard", async () => {
+    const permit = permitSchema.parse(listSampleValues("cache:permits:items:")[0][0]);
+    const { referenceCache } = await openSample();
+
+    const { records } = await referenceCache.findPlateRecords({
+      plate: permit.plate,
+      zoneId: null,
+    });
+
+    expect(records.permits).toEqual([permit]);
+  });
+});
