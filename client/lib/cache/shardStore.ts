@@ -19,7 +19,7 @@ export interface ShardLayout<Item> {
   isExpired?: (item: Item) => boolean;
 }
 
-export interface ShardChanges<Item> {
+interface ShardChanges<Item> {
   /** The new version of each changed record by id, or null for a removed record. */
   itemsById: Map<string, Item | null>;
   /** The number of the complete download that the records belong to. */
@@ -28,7 +28,7 @@ export interface ShardChanges<Item> {
   removesOlderGenerations: boolean;
 }
 
-export interface ShardStore<Item> {
+interface ShardStore<Item> {
   listShardKeys: () => string[];
   readShard: (shardKey: string) => Promise<Item[]>;
   /** Writes one shard at a time. After an interruption, applying `changes` again is harmless. */

@@ -58,7 +58,7 @@ export interface Outbox extends StoreApi<OutboxState> {
   ) => Unsubscribe;
 }
 
-export interface OutboxDependencies {
+interface OutboxDependencies {
   storage: KeyValueStorage;
   senders: OutboxSenders;
   clock: Pick<ServerClock, "getTimestamp">;

@@ -15,7 +15,7 @@ export interface OutboxState {
 }
 
 /** The outbox's items: one storage key each, mirrored in memory for the screens. */
-export interface OutboxStore extends StoreApi<OutboxState> {
+interface OutboxStore extends StoreApi<OutboxState> {
   addItems: (
     writes: OutboxWrite[],
     createdAt: string,

@@ -9,7 +9,7 @@ export function getRetryDelayMs(failedAttemptCount: number): number {
 }
 
 /** The items that must not be sent yet. Delays are in memory only, so a restart ends them. */
-export interface ItemDelays {
+interface ItemDelays {
   delayItem: (id: string, delayMs: number) => void;
   isDelayed: (id: string) => boolean;
   clearDelays: () => void;

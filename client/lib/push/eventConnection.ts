@@ -8,7 +8,7 @@ import {
   serverMessageSchema,
 } from "@shared/schemas/events";
 
-export const CONNECTION_TIMEOUT_MS = 15 * SECOND_MS;
+const CONNECTION_TIMEOUT_MS = 15 * SECOND_MS;
 /** A mobile network can drop a connection without closing it; only missing heartbeats show that. */
 export const HEARTBEAT_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + CONNECTION_TIMEOUT_MS;
 

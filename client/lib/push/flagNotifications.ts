@@ -6,7 +6,7 @@ import { formatCount, joinDetails } from "@shared/format/text";
 import type { QueueItem } from "@shared/schemas/queue";
 
 /** More flags than this at one time share one notification. */
-export const MAX_SEPARATE_ALERT_COUNT = 5;
+const MAX_SEPARATE_ALERT_COUNT = 5;
 
 const ITEM_ID_PREFIX = "flag:";
 const SUMMARY_ID = "flags";

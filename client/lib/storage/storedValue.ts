@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { KeyValueStorage } from "@/services/storage";
 
 /** The version of the envelope around every stored value. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.literal(STORAGE_FORMAT_VERSION), value: z.unknown() });
 
@@ -24,7 +24,7 @@ export function deserializeValue<Value>(
   }
 }
 
-export interface StoredValue<Value> {
+interface StoredValue<Value> {
   /** Returns null when the value is absent or unreadable. */
   readValue: () => Promise<Value | null>;
   writeValue: (value: Value) => Promise<void>;

@@ -1,6 +1,7 @@
 import type { LatLng, Region } from "react-native-maps";
 
 import type { MapViewport, MapZone } from "@/services/map";
+import { getPolygonParts } from "@shared/rules/geoJson";
 import type { Bounds } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
 
@@ -13,7 +14,7 @@ const FIT_MARGIN_FACTOR = 1.25;
 const MIN_LONGITUDE_DELTA = 0.0022;
 const MIN_LATITUDE_DELTA = 0.0005;
 
-export interface ZonePolygon {
+interface ZonePolygon {
   key: string;
   outline: LatLng[];
   holes: LatLng[][];
@@ -25,8 +26,7 @@ export function toLatLng({ lat, lng }: Coordinates): LatLng {
 
 /** Returns one polygon for each part of `zone`, because the library draws no MultiPolygon. */
 export function toZonePolygons({ id, polygon }: MapZone): ZonePolygon[] {
-  const parts = polygon.type === "Polygon" ? [polygon.coordinates] : polygon.coordinates;
-  return parts.map((rings, partIndex) => {
+  return getPolygonParts(polygon).map((rings, partIndex) => {
     const [outline = [], ...holes] = rings.map((ring) =>
       ring.map(([lng, lat]) => toLatLng({ lat, lng })),
     );
