@@ -20,6 +20,8 @@ export function DeviceCameraView({ ref, isTorchOn, onReady, onError }: CameraVie
     <CameraView
       ref={cameraRef}
       facing="back"
+      // Otherwise an iPhone with its rotation locked stores a landscape picture sideways.
+      responsiveOrientationWhenOrientationLocked
       enableTorch={isTorchOn}
       onCameraReady={onReady}
       onMountError={({ message }) => onError(new Error(message))}

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { CameraView } from "expo-camera";
 import { recognizeText } from "expo-mlkit-ocr";
 import { createRef } from "react";
 
@@ -70,6 +71,14 @@ describe("DeviceCameraView", () => {
 
     expect(pictureUri).toBe("file:///cache/resized.jpg");
     expect(mockDeleteFile.mock.calls).toEqual([["file:///cache/original.jpg"]]);
+  });
+
+  it("orients pictures by how the phone is held, despite a rotation lock", () => {
+    renderCamera();
+
+    expect(screen.UNSAFE_getByType(CameraView).props).toMatchObject({
+      responsiveOrientationWhenOrientationLocked: true,
+    });
   });
 
   it("reports a camera that cannot start", () => {
