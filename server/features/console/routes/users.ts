@@ -19,6 +19,6 @@ export const userRoutes = defineCollectionRoutes({
   }),
   describeItem: (user) => user.name,
   insertItem: inviteUser,
-  updateItem: ({ db }, user, values) => updateUser(db, user, values),
-  archiveItem: ({ db }, user) => updateUser(db, user, { ...user, active: false }),
+  updateItem: updateUser,
+  archiveItem: (context, user) => updateUser(context, user, { ...user, active: false }),
 });
