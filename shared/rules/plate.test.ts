@@ -9,6 +9,12 @@ describe("normalisePlate", () => {
   ])("normalises %s", (_description, typedPlate, expectedPlate) => {
     expect(normalisePlate(typedPlate)).toBe(expectedPlate);
   });
+
+  it("is idempotent when a space separates characters that compose", () => {
+    const plate = normalisePlate("12 ㄱ ㅏ 3456");
+
+    expect(normalisePlate(plate)).toBe(plate);
+  });
 });
 
 describe("isValidPlate", () => {

@@ -1,5 +1,3 @@
-export const MAX_PLATE_LENGTH = 10;
-
 /** Each character of `CONFUSABLE_LETTERS` is often mistaken for the digit at the same index. */
 export const CONFUSABLE_LETTERS = "OILBSZ";
 export const CONFUSABLE_DIGITS = "011852";
@@ -9,7 +7,8 @@ export function normalisePlate(plate: string): string {
   return plate
     .normalize("NFKC")
     .toUpperCase()
-    .replace(/[\s.·\p{Dash_Punctuation}]/gu, "");
+    .replace(/[\s.·\p{Dash_Punctuation}]/gu, "")
+    .normalize("NFC"); // Removing a separator can join two characters that compose into one.
 }
 
 /** Whether `normalisedPlate` has 2 to 10 digits or letters, of any alphabet. */
