@@ -27,7 +27,7 @@ interface AdvisoryInput {
 }
 
 /** Whether data from the time `syncedAt` is absent or older than 60 minutes. */
-export function isCacheStale(syncedAt: string | null, nowMs: number): boolean {
+function isCacheStale(syncedAt: string | null, nowMs: number): boolean {
   return syncedAt === null || nowMs - Date.parse(syncedAt) > MAX_CACHE_AGE_MS;
 }
 

@@ -19,6 +19,12 @@ export function getTimestampFromNow(offsetMs: number): string {
   return toTimestamp(Date.now() + offsetMs);
 }
 
+/** A time zone in which it is now about noon, so that "today" cannot change during a test. */
+export function getNoonTimeZone(): string {
+  const hoursWest = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursWest < 0 ? "" : "+"}${hoursWest}`;
+}
+
 export function buildSquareRing(
   { lat, lng }: Coordinates,
   halfSideDegrees = 0.002,

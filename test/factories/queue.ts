@@ -58,9 +58,3 @@ export function attachFakePushChannel(services: FakeServices): FakePushChannel {
   services.createPushChannel = () => channel;
   return channel;
 }
-
-/** A time zone in which it is now about noon, so that "today" cannot change during a test. */
-export function getNoonTimeZone(): string {
-  const hoursWest = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursWest < 0 ? "" : "+"}${hoursWest}`;
-}

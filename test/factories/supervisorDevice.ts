@@ -2,7 +2,7 @@ import { type Agent, listAgentsEndpoint, listLiveAgentsEndpoint } from "@shared/
 import { getTimelineEndpoint, type Timeline } from "@shared/schemas/timeline";
 
 import { buildLiveAgent, buildTestTimeline } from "./activity";
-import { getNoonTimeZone } from "./queue";
+import { getNoonTimeZone } from "./entities";
 import { createFakeApiDevice } from "../support/testDevice";
 
 /** A supervisor's phone, whose fake API has Tom Reilly on duty and `timeline` for every day. */

@@ -2,10 +2,9 @@ import { eq } from "drizzle-orm";
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@shared/rules/time";
 import { listAgentsEndpoint, listLiveAgentsEndpoint } from "@shared/schemas/agents";
-import { createLocationsEndpoint } from "@shared/schemas/locations";
 import { buildFix, buildFixes, insertShift } from "@test/factories/activity";
 import { getTimestampFromNow } from "@test/factories/entities";
-import { getNoonTimeZone } from "@test/factories/queue";
+import { createOperatorOnDuty, postFixes } from "@test/factories/locations";
 import { createTestOperator, OTHER_ZONE_CENTRE } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
@@ -13,18 +12,8 @@ import { activityEvents, users } from "../../db/schema";
 
 const server = setUpTestServer();
 
-function postFixes(user, locations) {
-  return user.callEndpoint(createLocationsEndpoint, { body: { locations } });
-}
-
 async function listLiveAgents(supervisor) {
   return (await supervisor.callEndpoint(listLiveAgentsEndpoint)).body.items;
-}
-
-async function createOperatorOnDuty(shiftAgeMs = 2 * HOUR_MS) {
-  const operator = await createTestOperator(server, { timeZone: getNoonTimeZone() });
-  await insertShift(operator.db, operator.officer.id, getTimestampFromNow(-shiftAgeMs));
-  return operator;
 }
 
 it.each([listAgentsEndpoint, listLiveAgentsEndpoint])(
@@ -47,7 +36,7 @@ describe("GET /agents", () => {
   });
 
   it("keeps a former agent who has activity", async () => {
-    const { officer, supervisor, db } = await createOperatorOnDuty();
+    const { officer, supervisor, db } = await createOperatorOnDuty(server);
     await db.update(users, { role: null }, eq(users.id, officer.id));
 
     const response = await supervisor.callEndpoint(listAgentsEndpoint);
@@ -58,7 +47,7 @@ describe("GET /agents", () => {
 
 describe("GET /agents/live", () => {
   it("lists an agent on duty with the newest fix and its zone", async () => {
-    const { officer, supervisor } = await createOperatorOnDuty();
+    const { officer, supervisor } = await createOperatorOnDuty(server);
     const newestFix = buildFix(getTimestampFromNow(0), OTHER_ZONE_CENTRE);
     await postFixes(officer, [buildFix(getTimestampFromNow(-MINUTE_MS)), newestFix]);
 
@@ -68,7 +57,7 @@ describe("GET /agents/live", () => {
   });
 
   it("ignores a fix that is dated tomorrow", async () => {
-    const { officer, supervisor } = await createOperatorOnDuty();
+    const { officer, supervisor } = await createOperatorOnDuty(server);
     const currentFix = buildFix(getTimestampFromNow(0));
 
     await postFixes(officer, [currentFix, buildFix(getTimestampFromNow(DAY_MS))]);
@@ -77,7 +66,7 @@ describe("GET /agents/live", () => {
   });
 
   it("keeps the newest fix's own time when an hour of older fixes arrives late", async () => {
-    const { officer, supervisor } = await createOperatorOnDuty();
+    const { officer, supervisor } = await createOperatorOnDuty(server);
     const newestFix = buildFix(getTimestampFromNow(-20 * MINUTE_MS));
     await postFixes(officer, [newestFix]);
 
@@ -90,7 +79,7 @@ describe("GET /agents/live", () => {
   });
 
   it("does not show a position from the previous shift", async () => {
-    const { officer, supervisor, db } = await createOperatorOnDuty();
+    const { officer, supervisor, db } = await createOperatorOnDuty(server);
     await postFixes(officer, [buildFix(getTimestampFromNow(-HOUR_MS))]);
 
     await insertShift(db, officer.id, getTimestampFromNow(-MINUTE_MS));
@@ -99,7 +88,7 @@ describe("GET /agents/live", () => {
   });
 
   it("gives the last activity and counts only today's events", async () => {
-    const { officer, supervisor, db } = await createOperatorOnDuty();
+    const { officer, supervisor, db } = await createOperatorOnDuty(server);
     await db.insert(activityEvents, [
       { agentId: officer.id, type: "charge", at: getTimestampFromNow(-DAY_MS) },
       { agentId: officer.id, type: "charge", at: getTimestampFromNow(-HOUR_MS) },
@@ -119,20 +108,20 @@ describe("GET /agents/live", () => {
   });
 
   it("omits a deactivated agent", async () => {
-    const { officer, supervisor, db } = await createOperatorOnDuty();
+    const { officer, supervisor, db } = await createOperatorOnDuty(server);
     await db.update(users, { active: false }, eq(users.id, officer.id));
 
     expect(await listLiveAgents(supervisor)).toEqual([]);
   });
 
   it("omits an open shift after 12 hours without a record", async () => {
-    const { supervisor } = await createOperatorOnDuty(13 * HOUR_MS);
+    const { supervisor } = await createOperatorOnDuty(server, 13 * HOUR_MS);
 
     expect(await listLiveAgents(supervisor)).toEqual([]);
   });
 
   it("keeps a shift longer than 12 hours that has a recent fix", async () => {
-    const { officer, supervisor } = await createOperatorOnDuty(13 * HOUR_MS);
+    const { officer, supervisor } = await createOperatorOnDuty(server, 13 * HOUR_MS);
     await postFixes(officer, [buildFix(getTimestampFromNow(-HOUR_MS))]);
 
     expect(await listLiveAgents(supervisor)).toHaveLength(1);

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { DAY_MS } from "@shared/rules/time";
 import { createPinEndpoint, listPinsEndpoint } from "@shared/schemas/pins";
-import { getTimestampFromNow, ZONE_CENTRE } from "@test/factories/entities";
+import { getNoonTimeZone, getTimestampFromNow, ZONE_CENTRE } from "@test/factories/entities";
 import { createTestOperator } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
@@ -70,7 +70,9 @@ describe("POST /pins", () => {
 
 describe("GET /pins", () => {
   it("lists only today's pins in the officer's zones", async () => {
-    const { officer, supervisor, zone, otherZone, db } = await createTestOperator(server);
+    const { officer, supervisor, zone, otherZone, db } = await createTestOperator(server, {
+      timeZone: getNoonTimeZone(),
+    });
     const expectedPin = buildPin(zone, { agentId: supervisor.id });
     await db.insert(sweepPins, [
       expectedPin,
@@ -84,7 +86,7 @@ describe("GET /pins", () => {
   });
 
   it("pages through pins that have the same time", async () => {
-    const { officer, zone, db } = await createTestOperator(server);
+    const { officer, zone, db } = await createTestOperator(server, { timeZone: getNoonTimeZone() });
     const commonFields = { agentId: officer.id, createdAt: getTimestampFromNow(0) };
     await db.insert(
       sweepPins,

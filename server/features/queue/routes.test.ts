@@ -7,8 +7,8 @@ import {
   listQueueItemsEndpoint,
   resolveQueueItemEndpoint,
 } from "@shared/schemas/queue";
-import { getTimestampFromNow } from "@test/factories/entities";
-import { buildResolution, createFlag, getNoonTimeZone } from "@test/factories/queue";
+import { getNoonTimeZone, getTimestampFromNow } from "@test/factories/entities";
+import { buildResolution, createFlag } from "@test/factories/queue";
 import { createTestOperator } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
