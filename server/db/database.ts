@@ -1,5 +1,5 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
-import { Pool, type PoolClient, TypeOverrides, types } from "pg";
+import { type ClientBase, Pool, type PoolClient, TypeOverrides, types } from "pg";
 import type { Logger } from "pino";
 
 import { SECOND_MS, toTimestamp } from "@shared/rules/time";
@@ -22,12 +22,14 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const typeOverrides = new TypeOverrides();
   typeOverrides.setTypeParser(types.builtins.TIMESTAMPTZ, toTimestamp);
 
-  const pool = new Pool({
+  const poolConfig = {
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10 * SECOND_MS,
     types: typeOverrides,
-    onConnect: (client) => client.query(SESSION_SETTINGS),
-  });
+    // The pool awaits this promise, although @types/pg declares a void result.
+    onConnect: (client: ClientBase) => client.query(SESSION_SETTINGS),
+  };
+  const pool = new Pool(poolConfig);
 
   // An error event without a listener ends the process. The pool listens only to idle clients.
   const logError = (error: Error): void => logger.warn({ err: error }, "Database connection lost");
