@@ -1,33 +1,38 @@
-import { NumberInput } from "@mantine/core";
-import type { ReactNode } from "react";
+import { TextInput } from "@mantine/core";
+import { type ReactNode, useState } from "react";
 
-import { getMinorDigitCount } from "@shared/format/money";
+import { formatMoney } from "@shared/format/money";
 import { MAX_AMOUNT_MINOR } from "@shared/schemas/common";
 
 import { type FieldProps, useField } from "./useField";
 import { useSession } from "../../hooks/useSession";
+import { parseAmountInput, toAmountInput } from "../../lib/amountInput";
+
+const EXAMPLE_AMOUNT_MINOR = 125_000;
 
 /** Shows major units of the operator's currency. Its value is in minor units. */
 export function MoneyField({ name, label }: FieldProps): ReactNode {
   const { currency } = useSession().operator;
-  const { value, onChange, ...field } = useField<number | null>(name);
-  const digitCount = getMinorDigitCount(currency);
-  const minorUnitsPerMajor = 10 ** digitCount;
+  const { value, onChange, error, ...field } = useField<number | null>(name);
+  const hasAmount = typeof value === "number";
+  const [text, setText] = useState(hasAmount ? toAmountInput(value, currency) : "");
+  const errorMessage = hasAmount
+    ? `Enter at most ${formatMoney(MAX_AMOUNT_MINOR, currency)}`
+    : `Enter an amount such as ${toAmountInput(EXAMPLE_AMOUNT_MINOR, currency)}`;
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    onChange(parseAmountInput(nextText, currency));
+  }
 
   return (
-    <NumberInput
+    <TextInput
       {...field}
       label={`${label} (${currency})`}
-      hideControls
-      allowNegative={false}
-      decimalScale={digitCount}
-      fixedDecimalScale
-      max={MAX_AMOUNT_MINOR / minorUnitsPerMajor}
-      clampBehavior="strict"
-      defaultValue={typeof value === "number" ? value / minorUnitsPerMajor : ""}
-      onValueChange={({ floatValue }) =>
-        onChange(floatValue === undefined ? null : Math.round(floatValue * minorUnitsPerMajor))
-      }
+      inputMode="decimal"
+      value={text}
+      error={error && errorMessage}
+      onChange={(event) => changeText(event.currentTarget.value)}
     />
   );
 }
