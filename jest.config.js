@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 /** Packages that Babel must transform: React Native source, and packages that are ES modules only. */
 const TRANSFORMED_PACKAGES = [
   "(jest-)?react-native",
@@ -47,6 +49,8 @@ function createNativeProject(platform) {
 module.exports = {
   globalSetup: "<rootDir>/test/setup/createTestDatabase.ts",
   globalTeardown: "<rootDir>/test/setup/dropTestDatabase.ts",
+  // Jest's default leaves one core idle. More than six workers could exhaust PostgreSQL's connections.
+  maxWorkers: Math.min(availableParallelism(), 6),
   testTimeout: 120_000,
   workerIdleMemoryLimit: "1.5GB",
   projects: [

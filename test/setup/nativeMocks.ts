@@ -5,6 +5,9 @@ import { configure } from "@testing-library/react-native";
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// React captures a stack trace for every element, which is slow at Jest's depth of 100 frames.
+Error.stackTraceLimit = 15;
+
 // The whole app runs, with timers and requests that update it between a test's steps. The tests
 // await what they assert, so React's warning about each such update is noise.
 beforeEach(() => {
