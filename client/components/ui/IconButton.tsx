@@ -11,8 +11,8 @@ interface IconButtonProps {
   icon: IconName;
   accessibilityLabel: string;
   onPress: () => void;
-  /** `floating` stands on a map, and `scrim` on a camera preview or a photo. */
-  variant?: "plain" | "tile" | "floating" | "scrim";
+  /** `floating` is for a button over a map. */
+  variant?: "plain" | "tile" | "floating";
   colour?: ColourName;
   isDisabled?: boolean;
 }
@@ -30,9 +30,7 @@ export function IconButton({
     plain: null,
     tile: { backgroundColor: palette.surfaceRaised, borderRadius: RADIUS.tile },
     floating: { backgroundColor: palette.surface, borderColor: palette.outline, borderWidth: 1 },
-    scrim: { backgroundColor: palette.scrim },
   }[variant];
-  const defaultColour = variant === "scrim" ? "onHero" : "foreground";
 
   return (
     <SpringPressable
@@ -41,7 +39,7 @@ export function IconButton({
       onPress={onPress}
       style={[styles.button, variantStyle, isDisabled && styles.disabled]}
     >
-      <Icon name={icon} size={variant === "plain" ? 24 : 22} colour={colour ?? defaultColour} />
+      <Icon name={icon} size={variant === "plain" ? 24 : 22} colour={colour} />
     </SpringPressable>
   );
 }

@@ -1,6 +1,10 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/theme";
@@ -45,17 +49,25 @@ export function ScreenFrame({ header, children, footer }: ScreenFrameProps): Rea
 }
 
 interface ScreenProps extends ScreenFrameProps {
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   onRefresh?: () => Promise<unknown>;
 }
 
 /** A screen whose content scrolls, with the standard gutter and gap. */
-export function Screen({ header, children, footer, onRefresh }: ScreenProps): ReactNode {
+export function Screen({
+  header,
+  children,
+  footer,
+  scrollViewRef,
+  onRefresh,
+}: ScreenProps): ReactNode {
   const bottomInset = useBottomInset();
   const paddingBottom = SPACE.lg + (footer ? 0 : bottomInset);
 
   return (
     <ScreenFrame header={header} footer={footer}>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={FOCUSED_FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -9,7 +9,7 @@ import { Text } from "./Text";
 
 interface SectionProps {
   title: string;
-  /** The validation error of the section's field. */
+  /** Shown beside the title, because the end of a tall field can be off screen. */
   error?: string;
   children: ReactNode;
 }
@@ -17,9 +17,11 @@ interface SectionProps {
 export function Section({ title, error, children }: SectionProps): ReactNode {
   return (
     <Column gap="sm">
-      <SectionTitle title={title} />
+      <Row canWrap align="flex-end" justify="space-between">
+        <SectionTitle title={title} />
+        {error !== undefined && <FieldError message={error} />}
+      </Row>
       {children}
-      {error !== undefined && <FieldError message={error} />}
     </Column>
   );
 }
@@ -34,7 +36,7 @@ export function SectionTitle({ title }: { title: string }): ReactNode {
 
 export function FieldError({ message }: { message: string }): ReactNode {
   return (
-    <Row accessible role="alert" aria-live="polite">
+    <Row accessible role="alert" aria-live="polite" style={styles.error}>
       <Icon name="alert-circle" size={16} colour="danger" />
       <Text variant="detailStrong" colour="danger">
         {message}
@@ -43,4 +45,4 @@ export function FieldError({ message }: { message: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ title: { marginTop: SPACE.xs } });
+const styles = StyleSheet.create({ title: { marginTop: SPACE.xs }, error: { maxWidth: "100%" } });

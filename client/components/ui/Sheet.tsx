@@ -4,6 +4,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
+import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -26,17 +27,16 @@ function Backdrop(backdropProps: BottomSheetBackdropProps): ReactNode {
 }
 
 interface SheetProps {
-  /** The user closed the sheet. The parent then stops rendering it. */
+  /** The user closed the sheet or left its screen. The parent then stops rendering it. */
   onClose: () => void;
+  /** By default, a sheet is as high as its content. */
+  isFullHeight?: boolean;
   children: ReactNode;
 }
 
 /** A sheet around one of the library's scrollables. It is open for as long as it is mounted. */
-export function SheetFrame({
-  onClose,
-  isFullHeight = false,
-  children,
-}: SheetProps & { isFullHeight?: boolean }): ReactNode {
+export function SheetFrame({ onClose, isFullHeight = false, children }: SheetProps): ReactNode {
+  const navigation = useNavigation();
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -45,6 +45,8 @@ export function SheetFrame({
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
+  // A sheet is drawn above every screen, so it would cover one that a notification opens.
+  useEffect(() => navigation.addListener("blur", () => onClose()), [navigation, onClose]);
   useHardwareBack(true, onClose);
 
   return (
@@ -67,11 +69,11 @@ export function SheetFrame({
   );
 }
 
-/** A sheet as high as its content, which scrolls when it exceeds the screen. */
-export function Sheet({ onClose, children }: SheetProps): ReactNode {
+/** A sheet whose content scrolls when it exceeds the screen. */
+export function Sheet({ children, ...frameProps }: SheetProps): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
   return (
-    <SheetFrame onClose={onClose}>
+    <SheetFrame {...frameProps}>
       <BottomSheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         {children}
       </BottomSheetScrollView>

@@ -7,7 +7,7 @@ import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 
 interface SkeletonProps {
-  /** The height of the card that each block stands for. */
+  /** The height of each placeholder block. */
   height: number;
   count?: number;
 }

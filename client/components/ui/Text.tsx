@@ -5,6 +5,8 @@ import { type ColourName, TEXT_STYLES, type TextVariant } from "@/constants/them
 import { usePalette } from "@/context/ColourSchemeContext";
 
 export const MAX_FONT_SCALE = 1.5;
+/** For text in a fixed-size cell. */
+export const MAX_CELL_FONT_SCALE = 1.2;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -9,7 +9,7 @@ import { Column, Row } from "./Layout";
 import { FieldError, SectionTitle } from "./Section";
 import { MAX_FONT_SCALE, Text } from "./Text";
 
-export interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
   label: string;
   /** Keeps `label` for screen readers only, as in a search field. */
