@@ -58,7 +58,6 @@ export function Viewfinder({
   );
   const controls = (
     <>
-      {" "}
       <Row>
         <Row isFlexible>{beforeShutter}</Row>
         <ShutterButton

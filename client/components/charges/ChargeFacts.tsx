@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { Card } from "@/components/ui/Card";
 import { DetailRow } from "@/components/ui/DetailRow";
 import { useProfile } from "@/context/SessionContext";
-import { formatVehicle, formatViolation } from "@shared/format/charge";
+import { formatGpsAccuracy, formatVehicleWithBodyType } from "@/lib/charges/chargeText";
+import { formatViolation } from "@shared/format/charge";
 import { formatObservationPeriod } from "@shared/format/observationPeriod";
 import { formatDateTime } from "@shared/format/time";
 import { formatReference } from "@shared/rules/chargeReference";
@@ -11,7 +12,7 @@ import type { Charge } from "@shared/schemas/charges";
 
 function formatPosition({ zoneSource, accuracyM }: Charge): string | null {
   if (zoneSource === "manual") return "Zone chosen by hand";
-  return accuracyM === null ? null : `GPS, within ${Math.ceil(accuracyM)} m`;
+  return accuracyM === null ? null : formatGpsAccuracy(accuracyM);
 }
 
 export function ChargeFacts({ charge }: { charge: Charge }): ReactNode {
@@ -20,7 +21,7 @@ export function ChargeFacts({ charge }: { charge: Charge }): ReactNode {
     Reference: formatReference(charge.reference),
     Time: formatDateTime(charge.issuedAt, operator.timeZone),
     Officer: charge.agentId === user.id ? null : charge.agentName,
-    Vehicle: formatVehicle(charge),
+    Vehicle: formatVehicleWithBodyType(charge),
     Region: charge.region === operator.defaultRegion ? null : charge.region,
     Violation: formatViolation(charge),
     Zone: charge.zoneName,

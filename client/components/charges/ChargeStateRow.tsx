@@ -26,7 +26,7 @@ export function ChargeStateRow({ charge }: { charge: Charge }): ReactNode {
       {reviewStatus && (
         <Badge label={REVIEW_STATUS_LABELS[reviewStatus]} {...REVIEW_APPEARANCES[reviewStatus]} />
       )}
-      {isRefused && <Badge label="Sync refused" tone="danger" icon="alert-triangle" />}
+      {isRefused && <Badge label="Couldn't sync" tone="danger" icon="alert-triangle" />}
       <Row gap="xs" style={styles.printCount}>
         <Icon name="printer" size={14} colour="foregroundMuted" />
         <Text variant="detail" colour="foregroundMuted">

@@ -18,7 +18,7 @@ export function ChargeSyncBanner({ charge }: { charge: Charge }): ReactNode {
       <Banner
         tone="danger"
         icon="alert-triangle"
-        title={`The server refused ${isQueued ? "this charge" : "an update to this charge"}`}
+        title={isQueued ? "Couldn't sync this charge" : "Couldn't sync part of this charge"}
         message="It is still saved on this phone."
       >
         <Button

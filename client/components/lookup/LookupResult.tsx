@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 
+import { Badge } from "@/components/ui/Badge";
+import { Row } from "@/components/ui/Layout";
+import { PickerChip } from "@/components/ui/PickerChip";
+import { VehicleDetails } from "@/components/vehicle/VehicleDetails";
+import { NoZonesState } from "@/components/zones/NoZonesState";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { useVehicleCheck } from "@/hooks/vehicle/useVehicleCheck";
 
 import { ZoneVerdictList } from "./ZoneVerdictList";
-import { Badge } from "../ui/Badge";
-import { EmptyState } from "../ui/EmptyState";
-import { Row } from "../ui/Layout";
-import { PickerChip } from "../ui/PickerChip";
-import { VehicleDetails } from "../vehicle/VehicleDetails";
 
 interface LookupResultProps {
   plate: string;
@@ -21,15 +21,7 @@ export function LookupResult({ plate, zoneId, onSelectZone }: LookupResultProps)
   const { zones, hasZoneList } = useReferenceData();
   const { check, isCheckingLive, getZoneCheck } = useVehicleCheck({ plate, zoneId: null });
 
-  if (hasZoneList && zones.length === 0) {
-    return (
-      <EmptyState
-        icon="map"
-        title="No zones assigned – contact your administrator"
-        message="Plates are checked against the permits and payments of your zones."
-      />
-    );
-  }
+  if (hasZoneList && zones.length === 0) return <NoZonesState />;
   return (
     <>
       <Row canWrap justify="space-between">

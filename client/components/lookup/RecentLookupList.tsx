@@ -1,20 +1,19 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Icon } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Layout";
+import { PlateBadge } from "@/components/ui/PlateBadge";
+import { Section } from "@/components/ui/Section";
+import { SpringPressable } from "@/components/ui/SpringPressable";
+import { Text } from "@/components/ui/Text";
 import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
 import { useNow } from "@/hooks/useNow";
 import type { RecentLookup } from "@/lib/vehicle/recentLookups";
 import { formatAge } from "@shared/format/time";
-
-import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { EmptyState } from "../ui/EmptyState";
-import { Icon } from "../ui/Icon";
-import { Row } from "../ui/Layout";
-import { PlateBadge } from "../ui/PlateBadge";
-import { Section } from "../ui/Section";
-import { SpringPressable } from "../ui/SpringPressable";
-import { Text } from "../ui/Text";
 
 interface RecentLookupListProps {
   lookups: RecentLookup[];

@@ -2,17 +2,16 @@ import { orderBy } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { Badge } from "@/components/ui/Badge";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Row } from "@/components/ui/Layout";
+import { Section } from "@/components/ui/Section";
+import { Text } from "@/components/ui/Text";
+import { formatVerdictLabel, VERDICT_STYLES } from "@/components/vehicle/verdictText";
 import { SPACE } from "@/constants/theme";
 import { useProfile } from "@/context/SessionContext";
 import type { VehicleCheck } from "@/lib/vehicle/vehicleCheck";
-
-import { Badge } from "../ui/Badge";
-import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { Row } from "../ui/Layout";
-import { Section } from "../ui/Section";
-import { Text } from "../ui/Text";
-import { formatVerdictLabel, VERDICT_STYLES } from "../vehicle/verdictText";
 
 const COLLAPSED_ZONE_COUNT = 5;
 

@@ -8,8 +8,8 @@ import { Sheet } from "@/components/ui/Sheet";
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { useAction } from "@/hooks/useAction";
+import { formatViolationCode } from "@/lib/charges/chargeText";
 import { type ActiveObservation, getRemainingMs } from "@/lib/observations/activeObservations";
-import { joinDetails } from "@shared/format/text";
 import { formatTime } from "@shared/format/time";
 
 import { CountdownBadge } from "./CountdownBadge";
@@ -42,10 +42,7 @@ export function ObservationSheet({
         <PlateBadge plate={plate} size="large" />
         <CountdownBadge remainingMs={remainingMs} />
       </Row>
-      <DetailRow
-        label="Violation"
-        value={joinDetails(violationCode.code, violationCode.description)}
-      />
+      <DetailRow label="Violation" value={formatViolationCode(violationCode)} />
       {zone && <DetailRow label="Zone" value={zone.name} />}
       <DetailRow label="First seen" value={`${formatTime(startedAt, timeZone)} by ${agentName}`} />
       <Row canWrap>

@@ -6,10 +6,10 @@ import { useProfile } from "@/context/SessionContext";
 import { useVehicleObservations } from "@/hooks/issue/useObservations";
 import { useStartObservation } from "@/hooks/issue/useStartObservation";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
+import { formatViolationCode } from "@/lib/charges/chargeText";
 import { listZoneCodes } from "@/lib/issue/choiceRanking";
 import { getRemainingMs, getRequiredMs } from "@/lib/observations/activeObservations";
 import { formatRequiredObservation } from "@/lib/observations/observationText";
-import { joinDetails } from "@shared/format/text";
 
 import { CountdownBadge } from "./CountdownBadge";
 
@@ -59,7 +59,7 @@ export function ObserveButton({
           title={`Observe ${plate} for`}
           options={timedCodes.map((code) => ({
             value: code.id,
-            label: joinDetails(code.code, code.description),
+            label: formatViolationCode(code),
             detail: formatRequiredObservation(code),
           }))}
           selectedValue={undefined}

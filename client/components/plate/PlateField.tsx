@@ -11,6 +11,7 @@ import { FONT_FAMILIES, getTint, RADIUS, SPACE } from "@/constants/theme";
 import { useColourScheme, usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
 import { normalisePlate } from "@shared/rules/plate";
+import { plateSchema } from "@shared/schemas/common";
 
 import { PlateScanner } from "./PlateScanner";
 
@@ -27,7 +28,6 @@ interface PlateFieldProps {
   value: string;
   /** Receives the normalised text, typed or scanned. It can be an invalid plate. */
   onChange: (plate: string) => void;
-  onSubmit?: () => void;
   /** Helps the scanner to rank plates. By default, the operator's region. */
   region?: string;
   error?: string;
@@ -42,11 +42,15 @@ function getFontSize(plate: string, inputWidth: number): number {
   return clamp(characterWidth / CHARACTER_WIDTH_RATIO, MIN_FONT_SIZE, MAX_FONT_SIZE);
 }
 
+/** A single character is the start of a plate, so it is not an error yet. */
+function getFormatError(plate: string): string | undefined {
+  return plate.length > 1 ? plateSchema.safeParse(plate).error?.issues[0]?.message : undefined;
+}
+
 export function PlateField({
   ref,
   value,
   onChange,
-  onSubmit,
   region,
   error,
   autoFocus = false,
@@ -57,6 +61,7 @@ export function PlateField({
   const { defaultRegion } = useProfile().operator;
   const [inputWidth, setInputWidth] = useState(Infinity);
   const fontSize = getFontSize(value, inputWidth);
+  const errorMessage = error ?? getFormatError(value);
   const [isScanning, setIsScanning] = useState(opensScanner);
   const closeScanner = (): void => setIsScanning(false);
 
@@ -78,7 +83,6 @@ export function PlateField({
           aria-label="Plate"
           value={value}
           onChangeText={(text) => onChange(normalisePlate(text))}
-          onSubmitEditing={() => onSubmit?.()}
           onLayout={({ nativeEvent }) => setInputWidth(nativeEvent.layout.width)}
           placeholder="Enter plate"
           placeholderTextColor={palette.onPaperMuted}
@@ -105,7 +109,7 @@ export function PlateField({
           <Icon name="camera" size={28} colour="primary" />
         </SpringPressable>
       </Row>
-      {error !== undefined && <FieldError message={error} />}
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
       {isScanning && (
         <FullScreenModal accessibilityLabel="Scanner" onClose={closeScanner}>
           <PlateScanner

@@ -5,10 +5,10 @@ import { OpenSettingsButton } from "@/components/ui/OpenSettingsButton";
 import { usePrinterState } from "@/hooks/printer/usePrinter";
 import type { PrinterFault } from "@/services/printer";
 
-import { FAULT_WORDINGS } from "./printerWording";
+import { FAULT_TEXTS } from "./printerText";
 
 export function FaultBanner({ fault }: { fault: PrinterFault }): ReactNode {
-  const { title, advice } = FAULT_WORDINGS[fault];
+  const { title, advice } = FAULT_TEXTS[fault];
   return (
     <Banner tone="danger" icon="alert-circle" title={title} message={advice}>
       {fault === "permissionDenied" && <OpenSettingsButton variant="secondary" size="small" />}

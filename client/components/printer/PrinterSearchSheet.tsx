@@ -1,15 +1,13 @@
-import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactNode, useState } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ActivityIndicator } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Layout";
 import { ListRow } from "@/components/ui/ListRow";
-import { SheetFrame } from "@/components/ui/Sheet";
+import { Sheet } from "@/components/ui/Sheet";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
-import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
+import { MIN_TOUCH_SIZE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { usePrinterScan } from "@/hooks/printer/usePrinterScan";
 import type { PairedPrinter } from "@/stores/printerStore";
@@ -67,7 +65,6 @@ interface PrinterSearchSheetProps {
 }
 
 export function PrinterSearchSheet({ onSelect, onClose }: PrinterSearchSheetProps): ReactNode {
-  const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
   const [scanIndex, setScanIndex] = useState(0);
 
   function selectPrinter(printer: PairedPrinter): void {
@@ -77,16 +74,12 @@ export function PrinterSearchSheet({ onSelect, onClose }: PrinterSearchSheetProp
 
   // A sheet that grew with each discovered device would move its rows under the user's finger.
   return (
-    <SheetFrame isFullHeight onClose={onClose}>
-      <BottomSheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
-        <ScanResults
-          key={scanIndex}
-          onSelect={selectPrinter}
-          onRetry={() => setScanIndex(scanIndex + 1)}
-        />
-      </BottomSheetScrollView>
-    </SheetFrame>
+    <Sheet isFullHeight onClose={onClose}>
+      <ScanResults
+        key={scanIndex}
+        onSelect={selectPrinter}
+        onRetry={() => setScanIndex(scanIndex + 1)}
+      />
+    </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: SPACE.md, paddingHorizontal: SPACE.lg } });

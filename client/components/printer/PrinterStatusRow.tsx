@@ -7,7 +7,7 @@ import { Column, Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
 import { usePrinterState } from "@/hooks/printer/usePrinter";
 
-import { getStatusBadge, getStatusDetail } from "./printerWording";
+import { getStatusBadge, getStatusDetail } from "./printerText";
 
 /** On a narrow screen the badge moves below the name, so that neither is clipped. */
 export function PrinterStatusRow({ printerName }: { printerName: string }): ReactNode {

@@ -8,7 +8,7 @@ import { drawQrCode } from "@shared/rules/qrCode";
 
 const MODULE_SIZE = 3;
 
-/** Stands on paper, whose white margin a scanner needs. */
+/** The parent must be white, because it provides the code's quiet zone. */
 export function QrCode({ url }: { url: string }): ReactNode {
   const { onPaper } = usePalette();
   const { path, moduleCount } = drawQrCode(url);

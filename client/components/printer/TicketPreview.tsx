@@ -12,7 +12,10 @@ import { QrCode } from "./QrCode";
 
 const TEXT_PROPS: Record<TicketTextStyle, ComponentProps<typeof Text>> = {
   title: { variant: "figure", style: { fontSize: 18, lineHeight: 22 } },
-  plate: { style: { fontFamily: FONT_FAMILIES.plate, fontSize: 30, lineHeight: 38 } },
+  plate: {
+    allowFontScaling: false,
+    style: { fontFamily: FONT_FAMILIES.plate, fontSize: 30, lineHeight: 38 },
+  },
   emphasis: { variant: "detailStrong" },
   body: { variant: "detail", colour: "onPaperMuted" },
   smallPrint: { variant: "caption", colour: "onPaperMuted", align: undefined },

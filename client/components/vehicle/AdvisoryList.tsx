@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
+import { Banner, type BannerProps } from "@/components/ui/Banner";
 import { useProfile } from "@/context/SessionContext";
 import { formatDateTime, formatTime } from "@shared/format/time";
 import type { Advisory } from "@shared/rules/advisories";
 
 import { NearMatchRows } from "./NearMatchRows";
-import { Banner, type BannerProps } from "../ui/Banner";
 
 function describeAdvisory(advisory: Advisory, timeZone: string): Omit<BannerProps, "tone"> {
   switch (advisory.type) {

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
+import { Column } from "@/components/ui/Layout";
+import { ListRow } from "@/components/ui/ListRow";
 import { useProfile } from "@/context/SessionContext";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import type { VehicleCheck } from "@/lib/vehicle/vehicleCheck";
 
 import { EarlierCharges } from "./EarlierCharges";
 import { buildRecordRows } from "./recordRows";
-import { Column } from "../ui/Layout";
-import { ListRow } from "../ui/ListRow";
 
 /** The plate's permits, whitelist entries, payment status and earlier charges. */
 export function AuthorisationRows({ check }: { check: VehicleCheck }): ReactNode {

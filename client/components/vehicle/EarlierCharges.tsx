@@ -1,6 +1,11 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { Icon } from "@/components/ui/Icon";
+import { Column, Row } from "@/components/ui/Layout";
+import { ListRow } from "@/components/ui/ListRow";
+import { SpringPressable } from "@/components/ui/SpringPressable";
+import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
@@ -9,12 +14,6 @@ import { formatMoney } from "@shared/format/money";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatDate, formatDateTime } from "@shared/format/time";
 import type { VehicleCharge, VehicleRecords } from "@shared/schemas/vehicles";
-
-import { Icon } from "../ui/Icon";
-import { Column, Row } from "../ui/Layout";
-import { ListRow } from "../ui/ListRow";
-import { SpringPressable } from "../ui/SpringPressable";
-import { Text } from "../ui/Text";
 
 function EarlierChargeRow({ charge }: { charge: VehicleCharge }): ReactNode {
   const { timeZone } = useProfile().operator;

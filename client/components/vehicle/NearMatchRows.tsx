@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 
+import { Row } from "@/components/ui/Layout";
+import { PlateBadge } from "@/components/ui/PlateBadge";
+import { Text } from "@/components/ui/Text";
 import { useProfile } from "@/context/SessionContext";
 import { useNow } from "@/hooks/useNow";
 import type { AuthorisationRecords } from "@shared/schemas/authorisations";
 
 import { formatPermitTitle, formatWhitelistTitle } from "./recordRows";
 import { formatPaidUntil } from "./verdictText";
-import { Row } from "../ui/Layout";
-import { PlateBadge } from "../ui/PlateBadge";
-import { Text } from "../ui/Text";
 
 export function NearMatchRows({ records }: { records: AuthorisationRecords }): ReactNode {
   const { timeZone } = useProfile().operator;

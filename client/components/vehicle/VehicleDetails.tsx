@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
+import { Card } from "@/components/ui/Card";
+import { Column } from "@/components/ui/Layout";
+import { Skeleton } from "@/components/ui/Skeleton";
 import type { VehicleCheck } from "@/lib/vehicle/vehicleCheck";
 
 import { AdvisoryList } from "./AdvisoryList";
 import { AuthorisationRows } from "./AuthorisationRows";
 import { VerdictBanner } from "./VerdictBanner";
-import { Card } from "../ui/Card";
-import { Column } from "../ui/Layout";
-import { Skeleton } from "../ui/Skeleton";
 
 /** Everything that is known about a plate. `check` is null while the cache is being read. */
 export function VehicleDetails({ check }: { check: VehicleCheck | null }): ReactNode {

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
+import { Badge } from "@/components/ui/Badge";
 import { useProfile } from "@/context/SessionContext";
 import { useVerdict } from "@/hooks/vehicle/useVerdict";
 import { joinDetails } from "@shared/format/text";
 
 import { formatVerdictLabel, VERDICT_STYLES } from "./verdictText";
-import { Badge } from "../ui/Badge";
 
 export function VerdictBadge({ plate, zoneId }: { plate: string; zoneId: string }): ReactNode {
   const { timeZone } = useProfile().operator;

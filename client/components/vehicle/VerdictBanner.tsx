@@ -1,5 +1,9 @@
 import type { ReactNode } from "react";
 
+import { Banner } from "@/components/ui/Banner";
+import { Icon } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Layout";
+import { Text } from "@/components/ui/Text";
 import type { VehicleCheck } from "@/lib/vehicle/vehicleCheck";
 
 import {
@@ -8,10 +12,6 @@ import {
   formatVerdictTitle,
   VERDICT_STYLES,
 } from "./verdictText";
-import { Banner } from "../ui/Banner";
-import { Icon } from "../ui/Icon";
-import { Row } from "../ui/Layout";
-import { Text } from "../ui/Text";
 
 export function VerdictBanner({ check }: { check: VehicleCheck }): ReactNode {
   const { tone, icon } = VERDICT_STYLES[check.verdict];

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
 import type { VehicleCheck } from "@/lib/vehicle/vehicleCheck";
 
 import { VerdictBanner } from "./VerdictBanner";
 import { formatCheckSource } from "./verdictText";
-import { Card } from "../ui/Card";
-import { ListRow } from "../ui/ListRow";
 
 /** The verdict in a charge's review, where "not authorised" is the expected result, not an alarm. */
 export function VerdictCard({ check }: { check: VehicleCheck }): ReactNode {

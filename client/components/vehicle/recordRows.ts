@@ -1,5 +1,6 @@
 import { orderBy } from "es-toolkit";
 
+import type { ListRowProps } from "@/components/ui/ListRow";
 import type { VehicleCheck } from "@/lib/vehicle/vehicleCheck";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatDate, formatDuration } from "@shared/format/time";
@@ -9,7 +10,6 @@ import type { PaymentSession, Permit, WhitelistEntry } from "@shared/schemas/aut
 import type { Zone } from "@shared/schemas/zones";
 
 import { formatPaidUntil } from "./verdictText";
-import type { ListRowProps } from "../ui/ListRow";
 
 const MAX_NAMED_ZONE_COUNT = 2;
 

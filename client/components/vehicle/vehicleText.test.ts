@@ -44,13 +44,13 @@ describe("formatVerdictLabel", () => {
     ["Whitelisted", { whitelistEntries: [buildWhitelistEntry({ zoneIds: [zone.id] })] }],
     ["Paid until 12:30", buildPaymentsUntil("2027-01-07T12:30:00Z")],
     ["Paid until 8 Jan, 09:00", buildPaymentsUntil("2027-01-08T09:00:00Z")],
-  ])("says %s", (expected, records) => {
+  ])("returns %s", (expected, records) => {
     expect(formatVerdictLabel(checkRecords(records), zone.id, context.timeZone)).toBe(expected);
   });
 });
 
 describe("formatRegionMismatch", () => {
-  it("points out a permit under another region", () => {
+  it("names both regions when the permit has another one", () => {
     const check = checkRecords({ permits: [{ ...permit, region: "UK" }] });
 
     expect(formatRegionMismatch(check)).toBe("Registered in UK, not GB");

@@ -1,14 +1,13 @@
 import { uniq } from "es-toolkit";
 
+import type { IconName } from "@/components/ui/Icon";
 import type { Tone } from "@/constants/theme";
 import type { VehicleCheck, Verdict } from "@/lib/vehicle/vehicleCheck";
-import { formatAge, formatInstant, formatTime } from "@shared/format/time";
+import { formatAge, formatTimeWithDay } from "@shared/format/time";
 import { findLatestPayment } from "@shared/rules/advisories";
 import { findAuthorisingRecords } from "@shared/rules/authorisation";
 import { getLocalDay } from "@shared/rules/time";
 import type { PaymentSession } from "@shared/schemas/authorisations";
-
-import type { IconName } from "../ui/Icon";
 
 export const VERDICT_STYLES: Record<Verdict, { tone: Tone; icon: IconName }> = {
   authorised: { tone: "success", icon: "check-circle" },
@@ -22,9 +21,7 @@ export function formatPaidUntil(
   nowMs: number,
   timeZone: string,
 ): string {
-  const isToday = getLocalDay(paidUntil, timeZone) === getLocalDay(nowMs, timeZone);
-  const day = isToday ? "" : `${formatInstant(paidUntil, timeZone, "d MMM")}, `;
-  return `Paid until ${day}${formatTime(paidUntil, timeZone)}`;
+  return `Paid until ${formatTimeWithDay(paidUntil, getLocalDay(nowMs, timeZone), timeZone)}`;
 }
 
 /** `Checked live just now` or `Using records cached 12 min ago` */
@@ -55,7 +52,7 @@ export function formatVerdictTitle({ verdict, zoneVerdicts }: VehicleCheck): str
   return `Not authorised in ${first && !second ? first.zone.name : "any of your zones"}`;
 }
 
-/** Points out an authorising record that is stored under another region than the vehicle's. */
+/** Returns null unless every authorising record has a region other than `check.region`. */
 export function formatRegionMismatch(check: VehicleCheck): string | null {
   const { region, records, zoneVerdicts, nowMs } = check;
   const recordRegions = zoneVerdicts.flatMap(({ zone }) => {

@@ -14,7 +14,7 @@ export function usePrinterState(): PrinterState {
   return useStore(useSession().printer);
 }
 
-/** The printer does not announce changes, so a screen that depends on it asks when it opens. */
+/** The printer sends no status events, so a screen that shows its status queries it on mount. */
 export function useRefreshPrinterOnMount(): void {
   const { printer } = useSession();
   useEffect(() => void printer.refreshStatus(), [printer]);
@@ -33,7 +33,7 @@ export function usePrintCharge(onPrinted?: () => void): (charge: Charge) => void
 
   function reportFailure({ plate }: Charge): void {
     playWarningHaptic();
-    // The screen that started the print shows the printer's status, which a toast would cover.
+    // The screen that started the print shows the printer's status itself.
     if (navigation.isFocused()) return;
     session.toasts.showToast({ tone: "danger", message: `The ticket for ${plate} didn't print` });
   }

@@ -1,4 +1,4 @@
-import { orderBy } from "es-toolkit";
+import { orderBy, unionBy } from "es-toolkit";
 import { useEffect, useState } from "react";
 
 import { useServices } from "@/context/RuntimeContext";
@@ -25,9 +25,7 @@ export function usePrinterScan(): PrinterScan {
     const controller = new AbortController();
 
     function addDevice(device: NearbyDevice): void {
-      setDevices((known) =>
-        known.some(({ id }) => id === device.id) ? known : [...known, device],
-      );
+      setDevices((previousDevices) => unionBy(previousDevices, [device], ({ id }) => id));
     }
 
     async function scanDevices(): Promise<void> {

@@ -13,7 +13,7 @@ import { useRecentCharges } from "../charges/useCharges";
 import { useNow } from "../useNow";
 import { useVehicleSources } from "./useVehicleSources";
 
-export interface VehicleCheckResult {
+interface VehicleCheckResult {
   /** Null for an invalid plate, and until the cache has been read. */
   check: VehicleCheck | null;
   isCheckingLive: boolean;

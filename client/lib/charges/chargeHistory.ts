@@ -44,7 +44,7 @@ export function filterCharges(
     .filter(isInDayRange);
 }
 
-export type HistoryEntry = { type: "day"; day: string } | { type: "charge"; charge: Charge };
+type HistoryEntry = { type: "day"; day: string } | { type: "charge"; charge: Charge };
 
 /** Puts a heading before the charges of each local day, and keeps their order. */
 export function buildHistoryEntries(charges: Charge[], timeZone: string): HistoryEntry[] {

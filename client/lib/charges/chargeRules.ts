@@ -6,7 +6,7 @@ type ReviewStatus = ChargeReview["status"];
 /** A cancellation is final, whatever other reviews are still open. */
 const REVIEW_STATUS_PRECEDENCE: ReviewStatus[] = ["cancelled", "open", "confirmed"];
 
-/** Returns the status that sums up all reviews of a charge, or undefined if it has none. */
+/** Returns the combined status of all reviews of a charge, or undefined if it has none. */
 export function getReviewStatus({ reviews }: Pick<Charge, "reviews">): ReviewStatus | undefined {
   return REVIEW_STATUS_PRECEDENCE.find((status) =>
     reviews.some((review) => review.status === status),

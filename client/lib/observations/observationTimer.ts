@@ -14,7 +14,7 @@ type TimedObservation = Pick<Observation, "id" | "startedAt">;
  * Times observations by the server's clock and the monotonic clock, which the user cannot change.
  * Time that neither can confirm, as while the app is closed offline, counts only after reconnection.
  */
-export interface ObservationTimer {
+interface ObservationTimer {
   /** The `startedAt` of a new observation. Moving the phone's clock back does not backdate it. */
   getStartTimestamp: () => string;
   /** The duration for which the vehicle has certainly been observed. */

@@ -23,13 +23,13 @@ export interface LiveRecords {
 
 export interface VehicleSources {
   cached: CachedRecords | undefined;
-  /** The last answer of the server, of any age. */
+  /** The last response of the server, of any age. */
   live: LiveRecords | undefined;
-  /** Whether the server has failed to answer since `live`. */
+  /** Whether a request has failed since `live`. */
   hasLiveCheckFailed: boolean;
 }
 
-export interface VehicleCheckContext {
+interface VehicleCheckContext {
   /** The user's zones. */
   zones: Zone[];
   /** The user's queued and recent charges, of any plate. */

@@ -23,7 +23,7 @@ export async function fetchLiveRecords(
   return { records, checkedAt: toTimestamp(checkedAtMs) };
 }
 
-/** Asks the server again, for at most 2 seconds. Never rejects: a failure keeps the older data. */
+/** Repeats the live check with a 2-second timeout. Never rejects: a failure keeps the older data. */
 export async function refetchVehicleSources(
   session: Session,
   query: PlateQuery,

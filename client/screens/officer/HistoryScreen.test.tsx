@@ -28,7 +28,7 @@ function openCharge(): Promise<void> {
 }
 
 describe("History", () => {
-  it("says when there are no charges", async () => {
+  it("shows the empty state without charges", async () => {
     await openHistory();
 
     expect(await screen.findByText("No charges yet")).toBeOnTheScreen();
@@ -60,13 +60,23 @@ describe("History", () => {
     expect(screen.queryByText(oldCharge.plate)).not.toBeOnTheScreen();
   });
 
+  it("closes an open sheet when the screen loses focus", async () => {
+    await openHistory();
+    await pressControl(/^Status:/);
+    await screen.findByRole("radio", { name: "Disputed" });
+
+    await pressTab("Home");
+
+    expect(screen.queryByText("Disputed", { includeHiddenElements: true })).toBeNull();
+  });
+
   it("marks a charge that the server refused", async () => {
     const { api, session } = await openHistory();
     api.setFault(createChargeEndpoint, { type: "errorResponse", status: 403, code: "forbidden" });
 
     await act(() => issueTestCharge(session));
 
-    expect(await screen.findByText("Sync refused")).toBeOnTheScreen();
+    expect(await screen.findByText("Couldn't sync")).toBeOnTheScreen();
   });
 });
 
@@ -122,7 +132,7 @@ describe("a void request", () => {
     return app;
   }
 
-  it("needs a reason", async () => {
+  it("shows a field error without a reason", async () => {
     await openVoidRequest();
 
     await pressControl("Send request");

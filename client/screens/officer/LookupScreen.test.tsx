@@ -53,7 +53,7 @@ describe("Lookup", () => {
     expect(await screen.findByText("Not verified")).toBeOnTheScreen();
   });
 
-  it("could not check without a live result or a complete download", async () => {
+  it("shows the unknown verdict without a live result or a complete download", async () => {
     const { api, services } = createFakeApiDevice();
     api.setFault(listPermitsEndpoint, { type: "unreachable" });
     api.setFault(getVehicleEndpoint, { type: "unreachable" });

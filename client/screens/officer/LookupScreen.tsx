@@ -3,7 +3,6 @@ import { Keyboard, type TextInput } from "react-native";
 
 import { LookupResult } from "@/components/lookup/LookupResult";
 import { RecentLookupList } from "@/components/lookup/RecentLookupList";
-import { useDefaultZoneId } from "@/components/lookup/useDefaultZoneId";
 import { ObserveButton } from "@/components/observations/ObserveButton";
 import { PlateField } from "@/components/plate/PlateField";
 import { Button } from "@/components/ui/Button";
@@ -11,20 +10,23 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { useStartCharge } from "@/hooks/issue/useStartCharge";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
+import { useDefaultZoneId } from "@/hooks/vehicle/useDefaultZoneId";
 import { useRecentLookups } from "@/hooks/vehicle/useRecentLookups";
 import type { ScreenProps } from "@/navigation/routes";
-import { plateSchema } from "@shared/schemas/common";
+import { isValidPlate } from "@shared/rules/plate";
 
 export default function LookupScreen({ route: { params } }: ScreenProps<"Lookup">): ReactNode {
   const inputRef = useRef<TextInput>(null);
-  const [plate, setPlate] = useState(params?.plate ?? "");
+  const [plate, setPlate] = useState("");
   const [chosenZoneId, setChosenZoneId] = useState<string | null>();
+  const hasZones = useReferenceData().zones.length > 0;
   const defaultZoneId = useDefaultZoneId();
   const { lookups, clearLookups } = useRecentLookups(plate);
   const startCharge = useStartCharge();
 
   const zoneId = chosenZoneId === undefined ? defaultZoneId : chosenZoneId;
-  const { success: isValid, error } = plateSchema.safeParse(plate);
+  const isValid = isValidPlate(plate);
 
   function clearPlate(): void {
     setPlate("");
@@ -53,14 +55,13 @@ export default function LookupScreen({ route: { params } }: ScreenProps<"Lookup"
   return (
     <Screen
       header={<StackHeader title="Lookup" trailing={plate !== "" && clearButton} />}
-      footer={isValid && actions}
+      footer={isValid && hasZones && actions}
     >
       <PlateField
         ref={inputRef}
         value={plate}
         onChange={setPlate}
-        error={plate.length > 1 ? error?.issues[0]?.message : undefined}
-        autoFocus={!params?.plate}
+        autoFocus
         opensScanner={params?.opensScanner}
       />
       {isValid && <LookupResult plate={plate} zoneId={zoneId} onSelectZone={setChosenZoneId} />}

@@ -12,6 +12,8 @@ import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
 import type { ScreenProps } from "@/navigation/routes";
 import { voidRequestSchema } from "@shared/schemas/chargeReviews";
 
+const reasonSchema = voidRequestSchema.shape.reason;
+
 export default function VoidRequestScreen({
   navigation,
   route,
@@ -22,7 +24,7 @@ export default function VoidRequestScreen({
   const [reasonText, setReasonText] = useState("");
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
-  const reason = voidRequestSchema.shape.reason.safeParse(reasonText);
+  const reason = reasonSchema.safeParse(reasonText);
 
   const [submitRequest, isSubmitting] = useAction(async () => {
     setHasSubmitted(true);
@@ -30,7 +32,7 @@ export default function VoidRequestScreen({
     await charges.requestVoid(chargeId, reason.data);
     toasts.showToast({ tone: "success", message: "Void request saved" });
     setIsSaved(true);
-  }, "Couldn't save the request. Please try again.");
+  }, "Couldn't save the request. Try again.");
 
   useDiscardConfirmation(reasonText.trim() !== "" && !isSaved, {
     title: "Discard this request?",
@@ -62,6 +64,7 @@ export default function VoidRequestScreen({
         error={hasSubmitted ? reason.error?.issues[0]?.message : undefined}
         value={reasonText}
         onChangeText={setReasonText}
+        maxLength={reasonSchema.maxLength ?? undefined}
         multiline
         autoFocus
       />

@@ -2,14 +2,14 @@ import type { BadgeProps } from "@/components/ui/Badge";
 import type { PrinterFault } from "@/services/printer";
 import type { PrinterState } from "@/stores/printerStore";
 
-interface FaultWording {
+interface FaultText {
   /** For a badge. */
   label: string;
   title: string;
   advice: string;
 }
 
-export const FAULT_WORDINGS: Record<PrinterFault, FaultWording> = {
+export const FAULT_TEXTS: Record<PrinterFault, FaultText> = {
   permissionDenied: {
     label: "No access",
     title: "Bluetooth access is needed",
@@ -52,7 +52,7 @@ export function getStatusBadge(state: PrinterState): BadgeProps {
   if (connection === "connecting")
     return { label: "Connecting", tone: "primary", icon: "bluetooth" };
   if (isPrinting) return { label: "Printing", tone: "primary", icon: "printer" };
-  if (fault) return { label: FAULT_WORDINGS[fault].label, tone: "danger", icon: "alert-circle" };
+  if (fault) return { label: FAULT_TEXTS[fault].label, tone: "danger", icon: "alert-circle" };
   if (connection === "disconnected") return { label: "Disconnected", tone: "foregroundMuted" };
   if (isBatteryLow) return { label: "Low battery", tone: "warning", icon: "battery" };
   return { label: "Ready", tone: "success", icon: "check" };
