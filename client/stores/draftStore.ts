@@ -16,7 +16,7 @@ import type { CapturedPhoto } from "./chargeStore";
 
 interface DraftState {
   draft: ChargeDraft | null;
-  /** The draft was issued or discarded. It stays in memory while its screen animates away. */
+  /** The draft was issued or discarded. It stays in memory during its screen's exit transition. */
   isClosed: boolean;
 }
 

@@ -11,11 +11,11 @@ import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
 import { useProfile } from "@/context/SessionContext";
 import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
 import { useNow } from "@/hooks/useNow";
+import { formatVehicleWithBodyType, formatViolationCode } from "@/lib/charges/chargeText";
 import type { IssueStep } from "@/lib/issue/chargeDraft";
 import { getObservedFrom } from "@/lib/issue/chargeNotice";
-import { formatDraftVehicle, formatFix } from "@/lib/issue/draftText";
+import { formatFix } from "@/lib/issue/draftText";
 import { formatObservationPeriod } from "@shared/format/observationPeriod";
-import { joinDetails } from "@shared/format/text";
 import { toTimestamp } from "@shared/rules/time";
 
 interface SummaryRow {
@@ -29,10 +29,13 @@ function listRows(flow: IssueFlow, nowMs: number, timeZone: string): SummaryRow[
   const { draft, violationCode, zone, fix, check } = flow;
   const observedFrom = getObservedFrom(flow.observationRequirement, nowMs);
   const period = formatObservationPeriod({ observedFrom, issuedAt: toTimestamp(nowMs) }, timeZone);
-  const violation = joinDetails(violationCode?.code, violationCode?.description);
+  const { colour } = draft;
+  const vehicle =
+    colour && formatVehicleWithBodyType({ ...draft, colour, model: draft.model.trim() });
+  const violation = violationCode && formatViolationCode(violationCode);
   const overrideReason = check?.verdict === "authorised" ? draft.overrideReason.trim() : null;
   return [
-    { label: "Vehicle", value: formatDraftVehicle(draft), step: "vehicle" },
+    { label: "Vehicle", value: vehicle, step: "vehicle" },
     { label: "Violation", value: violation, step: "violation" },
     { label: "Zone", value: zone?.name, step: "violation" },
     { label: "Observed", value: observedFrom && period, step: "violation" },

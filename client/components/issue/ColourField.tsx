@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Column } from "@/components/ui/Layout";
 import { Section } from "@/components/ui/Section";
 import { SpringPressable } from "@/components/ui/SpringPressable";
-import { Text } from "@/components/ui/Text";
+import { MAX_CELL_FONT_SCALE, Text } from "@/components/ui/Text";
 import { MIN_TOUCH_SIZE, RADIUS, SPACE, VEHICLE_SWATCHES } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { VEHICLE_COLOURS, type VehicleColour } from "@shared/schemas/charges";
@@ -52,7 +52,11 @@ export function ColourField({ value, error, onChange }: ColourFieldProps): React
                   {isSelected && <Icon name="check" colour={checkColour} />}
                 </Column>
               </View>
-              <Text variant="caption" colour={isSelected ? "primary" : "foregroundMuted"}>
+              <Text
+                variant="caption"
+                colour={isSelected ? "primary" : "foregroundMuted"}
+                maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+              >
                 {capitalize(colour)}
               </Text>
             </SpringPressable>
@@ -65,12 +69,14 @@ export function ColourField({ value, error, onChange }: ColourFieldProps): React
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACE.sm, marginHorizontal: -SPACE.xs },
-  cell: { width: "16.66%", minWidth: MIN_TOUCH_SIZE + SPACE.sm, alignItems: "center" },
-  ring: { padding: 2, borderRadius: RADIUS.card, borderWidth: 2, borderColor: "transparent" },
-  swatch: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    borderRadius: RADIUS.tile,
-    borderWidth: 1,
+  cell: { width: "16.66%", alignItems: "center" },
+  ring: {
+    width: "100%",
+    maxWidth: MIN_TOUCH_SIZE + SPACE.sm,
+    padding: 2,
+    borderRadius: RADIUS.card,
+    borderWidth: 2,
+    borderColor: "transparent",
   },
+  swatch: { aspectRatio: 1, borderRadius: RADIUS.tile, borderWidth: 1 },
 });

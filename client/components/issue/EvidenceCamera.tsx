@@ -55,7 +55,7 @@ export function EvidenceCamera({
         thumbnailPhoto && (
           <>
             <DraftPhoto photoId={thumbnailPhoto.id} style={styles.thumbnail} />
-            <Text variant="detailStrong">{`${photos.length} of ${MAX_PHOTO_COUNT}`}</Text>
+            <Text variant="detailStrong">{`${photos.length}/${MAX_PHOTO_COUNT}`}</Text>
           </>
         )
       }

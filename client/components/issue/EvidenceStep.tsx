@@ -18,7 +18,7 @@ import { PhotoField } from "./PhotoField";
 import { StepLayout } from "./StepLayout";
 
 export function EvidenceStep({ flow }: { flow: IssueFlow }): ReactNode {
-  const { canIssue, issueCharge, isIssuing, blockedAttemptCount } = useIssueSubmission(flow);
+  const { canIssue, issueCharge, isIssuing } = useIssueSubmission(flow);
   const isCameraDenied = usePermissionStatus("camera") === "denied";
   // A decision that is made on this step stays visible, so that it can be changed.
   const showsCheck = useLatch(flow.isCheckBlocking);
@@ -36,9 +36,8 @@ export function EvidenceStep({ flow }: { flow: IssueFlow }): ReactNode {
 
   return (
     <StepLayout
-      // A new key returns the scroll position to the top, where the reason for a block appears.
-      key={blockedAttemptCount}
       flow={flow}
+      hasBlockingBanner={flow.isCheckBlocking}
       isLocked={isIssuing}
       footer={
         <Button

@@ -4,9 +4,9 @@ import type { TextInput } from "react-native";
 import { ObservationRow } from "@/components/observations/ObservationRow";
 import { ObserveButton } from "@/components/observations/ObserveButton";
 import { PlateField } from "@/components/plate/PlateField";
-import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
+import { Skeleton } from "@/components/ui/Skeleton";
 import { useServices } from "@/context/RuntimeContext";
 import { useProfile } from "@/context/SessionContext";
 import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
@@ -14,48 +14,21 @@ import { useAction } from "@/hooks/useAction";
 import {
   createEmptyDraft,
   getPlateChanges,
-  hasContent,
   hasDetails,
   hasDetailsOfOtherPlate,
 } from "@/lib/issue/chargeDraft";
 import { DISCARD_CONFIRMATION } from "@/lib/issue/draftText";
 import { getNextVehicleZone } from "@/lib/issue/zoneSelection";
 import { getRemainingMs } from "@/lib/observations/activeObservations";
+import { isValidPlate } from "@shared/rules/plate";
 
 import { CheckDecisions } from "./CheckDecisions";
-import { ContinueButton } from "./ContinueButton";
 import { LocationBanner } from "./LocationBanner";
+import { PlateActions } from "./PlateActions";
 import { PlateChangeBanner } from "./PlateChangeBanner";
 import { RegionChip } from "./RegionChip";
 import { StepLayout } from "./StepLayout";
 import { ZoneField } from "./ZoneField";
-
-interface PlateActionsProps {
-  flow: IssueFlow;
-  onNextVehicle: () => void;
-}
-
-/** For an authorised vehicle, the main action is to move on. */
-function PlateActions({ flow, onNextVehicle }: PlateActionsProps): ReactNode {
-  const isDisabled = flow.isCheckBlocking || hasDetailsOfOtherPlate(flow.draft);
-  const continueProps = { isDisabled, onPress: flow.submitStep };
-  const nextVehicleProps = { label: "Next vehicle", flexGrow: 1, onPress: onNextVehicle };
-
-  if (flow.check?.verdict === "authorised") {
-    return (
-      <>
-        <Button {...continueProps} label="Continue" variant="secondary" flexGrow={1} />
-        <Button {...nextVehicleProps} />
-      </>
-    );
-  }
-  return (
-    <>
-      {hasContent(flow.draft) && <Button {...nextVehicleProps} variant="secondary" />}
-      <ContinueButton {...continueProps} />
-    </>
-  );
-}
 
 export function PlateStep({ flow }: { flow: IssueFlow }): ReactNode {
   const { dialogs } = useServices();
@@ -63,6 +36,7 @@ export function PlateStep({ flow }: { flow: IssueFlow }): ReactNode {
   const plateInputRef = useRef<TextInput>(null);
   const { draft, updateDraft, check, zone } = flow;
   const [observation] = flow.observations;
+  const canCheck = zone !== undefined && isValidPlate(draft.plate);
 
   const [startNextVehicle] = useAction(async () => {
     if (hasDetails(draft) && !(await dialogs.askConfirmation(DISCARD_CONFIRMATION))) return;
@@ -92,7 +66,8 @@ export function PlateStep({ flow }: { flow: IssueFlow }): ReactNode {
       <LocationBanner />
       {hasDetailsOfOtherPlate(draft) && <PlateChangeBanner flow={flow} />}
       <CheckDecisions flow={flow} showsEveryVerdict />
-      {!check && (
+      {canCheck && !check && <Skeleton height={66} count={3} />}
+      {!canCheck && (
         <Card>
           <ListRow
             icon="search"

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Layout";
 import { SpringPressable } from "@/components/ui/SpringPressable";
-import { Text } from "@/components/ui/Text";
+import { MAX_CELL_FONT_SCALE, Text } from "@/components/ui/Text";
 import { MIN_TOUCH_SIZE, RADIUS, SPACE, type Tone } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { ISSUE_STEPS, type IssueStep } from "@/lib/issue/chargeDraft";
@@ -45,7 +45,7 @@ export function StepIndicator({ currentStep, onSelect }: StepIndicatorProps): Re
                 {isComplete ? (
                   <Icon name="check" size={16} colour={tone} />
                 ) : (
-                  <Text variant="badge" colour={tone}>
+                  <Text variant="badge" colour={tone} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
                     {index + 1}
                   </Text>
                 )}
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   row: { gap: 0, marginTop: -SPACE.xs, paddingHorizontal: SPACE.lg },
   centred: { alignItems: "center", justifyContent: "center" },
   touchTarget: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
-  circle: { minWidth: 28, minHeight: 28, borderRadius: RADIUS.pill, borderWidth: 2 },
+  circle: { width: 28, height: 28, borderRadius: RADIUS.pill, borderWidth: 2 },
   connector: { flexShrink: 1, width: 40, height: 2 },
 });

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Column, Row } from "@/components/ui/Layout";
@@ -20,6 +21,8 @@ import { StepIndicator } from "./StepIndicator";
 interface StepLayoutProps {
   flow: ChargeForm;
   hasPlateBadge?: boolean;
+  /** Scrolls to the top when it becomes true, to show a banner that blocks the step. */
+  hasBlockingBanner?: boolean;
   /** Ignores touches and the back button, so that the draft cannot change while it is issued. */
   isLocked?: boolean;
   footer?: ReactNode;
@@ -29,6 +32,7 @@ interface StepLayoutProps {
 export function StepLayout({
   flow: { draft, updateDraft },
   hasPlateBadge = false,
+  hasBlockingBanner = false,
   isLocked = false,
   footer,
   children,
@@ -36,6 +40,11 @@ export function StepLayout({
   const navigation = useNavigation();
   const [isLeaveSheetOpen, setIsLeaveSheetOpen] = useState(false);
   const previousStep = ISSUE_STEPS[ISSUE_STEPS.indexOf(draft.step) - 1];
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  useEffect(() => {
+    if (hasBlockingBanner) scrollViewRef.current?.scrollTo({ y: 0 });
+  }, [hasBlockingBanner]);
 
   function leaveFlow(): void {
     setIsLeaveSheetOpen(false);
@@ -69,7 +78,7 @@ export function StepLayout({
 
   return (
     <Column isFlexible style={isLocked && styles.locked}>
-      <Screen header={header} footer={footer}>
+      <Screen header={header} footer={footer} scrollViewRef={scrollViewRef}>
         <Row canWrap justify="space-between" style={styles.titleRow}>
           <Text role="heading" variant="display">
             {STEP_TITLES[draft.step]}

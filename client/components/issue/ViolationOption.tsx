@@ -13,6 +13,8 @@ import { formatMoney } from "@shared/format/money";
 import { joinDetails } from "@shared/format/text";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
 
+const MAX_COLLAPSED_LINE_COUNT = 4;
+
 interface ViolationOptionProps {
   violationCode: ViolationCode;
   isSelected: boolean;
@@ -44,7 +46,10 @@ export function ViolationOption({
           colour={isSelected ? "primary" : "foregroundMuted"}
         />
         <Column isFlexible>
-          <Text variant="bodyStrong" numberOfLines={isSelected ? undefined : 2}>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={isSelected ? undefined : MAX_COLLAPSED_LINE_COUNT}
+          >
             {description}
           </Text>
           <Text variant="detail" colour="foregroundMuted">

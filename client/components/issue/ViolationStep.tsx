@@ -22,6 +22,7 @@ export function ViolationStep({ flow }: { flow: IssueFlow }): ReactNode {
     <StepLayout
       flow={flow}
       hasPlateBadge
+      hasBlockingBanner={isCheckBlocking}
       footer={<ContinueButton isDisabled={isBlocked} onPress={flow.submitStep} />}
     >
       <ZoneField flow={flow} />
@@ -37,7 +38,7 @@ export function ViolationStep({ flow }: { flow: IssueFlow }): ReactNode {
       )}
       <TextField
         label="Notes (optional)"
-        placeholder="Bay number, signs, anything the driver said"
+        placeholder="Bay, signs, what the driver said"
         value={draft.notes}
         error={errors.notes?.message}
         onChangeText={(notes) => flow.updateDraft({ notes })}

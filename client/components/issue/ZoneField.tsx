@@ -54,6 +54,7 @@ export function ZoneField({ flow, leading }: ZoneFieldProps): ReactNode {
           onSelect={pickZone}
         />
       </ChipGroup>
+      {error !== undefined && <FieldError message={error} />}
       {hint !== null && (
         <ChipGroup>
           <Text variant="detail" colour="foregroundMuted">
@@ -72,7 +73,6 @@ export function ZoneField({ flow, leading }: ZoneFieldProps): ReactNode {
             ))}
         </ChipGroup>
       )}
-      {error !== undefined && <FieldError message={error} />}
     </Column>
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 
 import { playSuccessHaptic, playWarningHaptic } from "@/components/ui/haptics";
 import { useProfile, useSession } from "@/context/SessionContext";
@@ -18,8 +17,6 @@ interface IssueSubmission {
   canIssue: boolean;
   issueCharge: () => void;
   isIssuing: boolean;
-  /** How often the check at Issue has stopped the charge. */
-  blockedAttemptCount: number;
 }
 
 export function useIssueSubmission(flow: IssueFlow): IssueSubmission {
@@ -30,18 +27,20 @@ export function useIssueSubmission(flow: IssueFlow): IssueSubmission {
   const { zone, violationCode, fix, observationRequirement } = flow;
   const hasPosition = usePermissionStatus("location") === "granted" && fix !== null;
   const isObserved = observationRequirement === null || observationRequirement.status === "met";
-  const [blockedAttemptCount, setBlockedAttemptCount] = useState(0);
 
   async function issueDraft(draft: CompleteDraft): Promise<void> {
-    // A closed draft is a second tap while the screen animates away.
+    // The draft is already closed on a second tap during the exit transition.
     if (!zone || !violationCode || !fix || session.draft.getState().isClosed) return;
     if (!(await ensureOnDuty())) return;
 
     const check = await flow.recheckVehicle();
+    // A 401 from the check ends the session. The draft is offered again after sign-in.
+    if (session.signal.aborted) return;
+    const isAuthorised = check.verdict === "authorised";
     if (isBlockedByCheck(draft, check)) {
+      const reason = isAuthorised ? "the vehicle is now authorised" : "there is a new warning";
       playWarningHaptic();
-      session.toasts.showToast({ tone: "warning", message: "Not issued: the check has changed" });
-      setBlockedAttemptCount((count) => count + 1);
+      session.toasts.showToast({ tone: "warning", message: `Not issued: ${reason}` });
       return;
     }
 
@@ -51,7 +50,7 @@ export function useIssueSubmission(flow: IssueFlow): IssueSubmission {
       violationCode,
       fix,
       observationRequirement,
-      isAuthorised: check.verdict === "authorised",
+      isAuthorised,
       issuedAtMs: session.clock.getEpochMs(),
     });
     const resolutions = session.queue.buildChargeResolutions(
@@ -69,5 +68,5 @@ export function useIssueSubmission(flow: IssueFlow): IssueSubmission {
     "Not issued: the charge couldn't be saved. Free up storage and try again.",
   );
   const canIssue = hasPosition && isObserved && !flow.isCheckBlocking;
-  return { canIssue, issueCharge, isIssuing, blockedAttemptCount };
+  return { canIssue, issueCharge, isIssuing };
 }

@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useProfile, useSession } from "@/context/SessionContext";
-import type { ChargeDraft } from "@/lib/issue/chargeDraft";
+import { type ChargeDraft, isDraftOfVehicle } from "@/lib/issue/chargeDraft";
 import type { ChargePrefill } from "@/navigation/routes";
 import { selectUnfinishedDraft } from "@/stores/draftStore";
 
 import { useDuty } from "../shift/useDuty";
 import { useAction } from "../useAction";
 
-/** Returns the function that opens the issue flow. A draft of the prefilled plate is resumed. */
+/** Returns the function that opens the issue flow. A draft of the same vehicle is resumed. */
 export function useStartCharge(): (prefill?: ChargePrefill) => void {
   const navigation = useNavigation();
   const session = useSession();
@@ -27,7 +27,7 @@ export function useStartCharge(): (prefill?: ChargePrefill) => void {
 
   async function prepareDraft(prefill: ChargePrefill | undefined): Promise<void> {
     const draft = selectUnfinishedDraft(session.draft.getState());
-    if (draft && draft.plate === prefill?.plate) {
+    if (draft && prefill && isDraftOfVehicle(draft, prefill)) {
       const queueItemId = prefill.queueItemId ?? draft.queueItemId;
       await session.draft.saveDraft({ ...draft, queueItemId }).catch(session.reportError);
     } else if (!draft || (await confirmReplacement(draft))) {

@@ -2,7 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import { buildDraft } from "@test/factories/issuing";
 
-import { getPlateChanges, getViolationChanges } from "./chargeDraft";
+import { getPlateChanges, getViolationChanges, isDraftOfVehicle } from "./chargeDraft";
+
+const ZONE_ID = randomUUID();
 
 it("resets the override, acknowledgements and observation confirmation for another plate", () => {
   expect(getPlateChanges(buildDraft({ plate: "KL68XRT" }), "MT70WFA")).toEqual({
@@ -11,6 +13,17 @@ it("resets the override, acknowledgements and observation confirmation for anoth
     acknowledgedAdvisories: [],
     confirmedObservationId: null,
   });
+});
+
+it.each([
+  ["the same plate and zone", { plate: "KL68XRT", zoneId: ZONE_ID }, true],
+  ["the same plate without a zone", { plate: "KL68XRT" }, true],
+  ["the same plate in another zone", { plate: "KL68XRT", zoneId: randomUUID() }, false],
+  ["another plate", { plate: "MT70WFA", zoneId: ZONE_ID }, false],
+])("compares a draft with %s", (_description, vehicle, expected) => {
+  const draft = buildDraft({ plate: "KL68XRT", zoneId: ZONE_ID });
+
+  expect(isDraftOfVehicle(draft, vehicle)).toBe(expected);
 });
 
 it("resets only the duplicate_charge acknowledgement for another violation", () => {

@@ -92,6 +92,14 @@ export function hasDetailsOfOtherPlate(draft: ChargeDraft): boolean {
   return hasDetails(draft) && draft.detailsPlate !== draft.plate;
 }
 
+/** Compares the zone only if `zoneId` is given. */
+export function isDraftOfVehicle(
+  draft: ChargeDraft,
+  { plate, zoneId }: { plate: string; zoneId?: string },
+): boolean {
+  return draft.plate === plate && (zoneId === undefined || draft.zoneId === zoneId);
+}
+
 export function getPlateChanges(draft: ChargeDraft, plate: string): DraftChanges {
   return plate === draft.plate ? {} : { plate, ...EMPTY_DECISIONS };
 }

@@ -1,11 +1,11 @@
 import type { ConfirmationRequest } from "@/services/system";
 import { isFreshFix } from "@/stores/positionStore";
-import { BODY_TYPE_LABELS, formatVehicle } from "@shared/format/charge";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatAge } from "@shared/format/time";
 import type { AgentLocation } from "@shared/schemas/locations";
 
 import { type ChargeDraft, ISSUE_STEPS, type IssueStep } from "./chargeDraft";
+import { formatGpsAccuracy } from "../charges/chargeText";
 
 export const STEP_TITLES: Record<IssueStep, string> = {
   plate: "Plate",
@@ -33,18 +33,10 @@ export function formatDraftSummary({ plate, step, photos }: ChargeDraft): string
   return joinDetails(plate, formatStepNumber(step), photoCount);
 }
 
-/** `Blue Volkswagen Golf` or `White Ford Transit · Van` */
-export function formatDraftVehicle({ colour, make, model, bodyType }: ChargeDraft): string {
-  return joinDetails(
-    colour && formatVehicle({ colour, make, model: model.trim() }),
-    bodyType !== "car" && BODY_TYPE_LABELS[bodyType],
-  );
-}
-
 /** `GPS, within 6 m` or `Last known, 12 min ago` */
 export function formatFix(fix: AgentLocation, nowMs: number): string {
   const { at, accuracyM } = fix;
   return isFreshFix(fix, nowMs)
-    ? `GPS, within ${Math.ceil(accuracyM)} m`
+    ? formatGpsAccuracy(accuracyM)
     : `Last known, ${formatAge(at, nowMs)}`;
 }

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { DeviceEventEmitter, Platform } from "react-native";
+import { DeviceEventEmitter, Keyboard, Platform } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { MINUTE_MS } from "@shared/rules/time";
 import { createChargeEndpoint } from "@shared/schemas/charges";
+import { getVehicleEndpoint } from "@shared/schemas/vehicles";
 import { buildCharge, buildPaymentSession, getTimestampFromNow } from "@test/factories/entities";
 import { buildObservation } from "@test/factories/issuing";
 import {
@@ -92,6 +94,22 @@ describe("plate step", () => {
 
     expect(await screen.findByText(/details and 1 photo of KL68XRT/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+  });
+});
+
+describe("plate step with the keyboard visible", () => {
+  beforeEach(() => useKeyboardState.mockReturnValue(true));
+  afterEach(() => useKeyboardState.mockReturnValue(false));
+
+  it("offers to dismiss the keyboard for an advisory", async () => {
+    addPayment({ plate: "KL6BXRT" });
+    await renderOnDuty();
+    await openPlateStep();
+    const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+
+    await pressControl("See warning");
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 });
 
@@ -203,6 +221,26 @@ describe("Issue", () => {
 
     await waitForCharge({ photos: [expect.anything()] });
     expect(api.countRequests(createChargeEndpoint)).toBe(1);
+  });
+
+  it("keeps the draft for the next sign-in when the check returns 401", async () => {
+    const { auth } = await renderOnDuty();
+    const { email } = api.data.user;
+    await openReview();
+    await screen.findByText(/Checked live/);
+    api.setFault(getVehicleEndpoint, {
+      type: "errorResponse",
+      status: 401,
+      code: "unauthenticated",
+    });
+
+    await pressControl("Issue");
+    await screen.findByLabelText("Email");
+    api.clearFaults();
+    await auth.requestSignInCode(email);
+    await act(() => auth.signIn({ email, code: api.data.signInCode }));
+
+    expect(await screen.findByText("Unfinished charge")).toBeOnTheScreen();
   });
 
   it("succeeds on a second attempt after a failed save", async () => {
