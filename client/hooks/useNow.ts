@@ -3,8 +3,10 @@ import { useEffect, useState } from "react";
 import { useRuntime } from "@/context/RuntimeContext";
 import { SECOND_MS } from "@shared/rules/time";
 
+const DEFAULT_INTERVAL_MS = 15 * SECOND_MS;
+
 /** Returns the corrected time in milliseconds, and renders again every `intervalMs`. */
-export function useNow(intervalMs = 15 * SECOND_MS): number {
+export function useNow(intervalMs = DEFAULT_INTERVAL_MS): number {
   const { clock, services } = useRuntime();
   const [nowMs, setNowMs] = useState(clock.getEpochMs);
 

@@ -4,6 +4,7 @@ import { formatCount } from "./text";
 import {
   addCalendarDays,
   DAY_MS,
+  getLocalDay,
   HOUR_MS,
   type Instant,
   MINUTE_MS,
@@ -19,6 +20,12 @@ export function formatInstant(instant: Instant, timeZone: string, pattern: strin
 /** `11:42` */
 export function formatTime(instant: Instant, timeZone: string): string {
   return formatInstant(instant, timeZone, "HH:mm");
+}
+
+/** `11:42` on the YYYY-MM-DD day `today`, and `6 Jan, 11:42` on any other day. */
+export function formatTimeWithDay(instant: Instant, today: string, timeZone: string): string {
+  const isToday = getLocalDay(instant, timeZone) === today;
+  return formatInstant(instant, timeZone, isToday ? "HH:mm" : "d MMM, HH:mm");
 }
 
 /** `31 March 2027` */

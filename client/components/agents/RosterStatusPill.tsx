@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 
-import { useProfile } from "@/context/SessionContext";
 import type { AgentRoster } from "@/hooks/supervisor/useAgents";
+import { useLastSyncText } from "@/hooks/sync/useLastSyncText";
 import { isStale } from "@/lib/agents/agentStatus";
-import { formatSyncFailure } from "@/lib/agents/syncFailure";
 import { joinDetails } from "@shared/format/text";
 
 import { MapStatusPill } from "../map/MapStatusPill";
@@ -15,13 +14,11 @@ export function RosterStatusPill({
   roster: AgentRoster;
   nowMs: number;
 }): ReactNode {
-  const { timeZone } = useProfile().operator;
   const { onDutyAgents, error, syncedAtMs } = roster;
+  const lastSyncText = useLastSyncText(syncedAtMs, error);
 
   if (error) {
-    const label = onDutyAgents
-      ? formatSyncFailure(error, syncedAtMs, timeZone)
-      : "No live positions";
+    const label = onDutyAgents ? lastSyncText : "No live positions";
     return <MapStatusPill icon="wifi-off" colour="warning" label={label} />;
   }
   if (!onDutyAgents) return <MapStatusPill icon="users" label="Finding agents…" />;

@@ -14,7 +14,7 @@ export const OVERLAY_ROW_HEIGHT = MIN_TOUCH_SIZE + SPACE.sm;
 interface MapLayoutProps extends Omit<MapViewProps, "insets"> {
   /** A `MapStatusPill` with `floating` icon buttons. */
   topBar: ReactNode;
-  /** A `ChipScroller`, below the top bar. */
+  /** `FilterChips`, below the top bar. */
   filters?: ReactNode;
   /** The height that `children` cover at the bottom of the map. */
   bottomInset: number;

@@ -8,18 +8,23 @@ import { useSweepVehicles } from "@/hooks/sweep/useSweepVehicles";
 import { useTodayPins } from "@/hooks/sweep/useTodayPins";
 import { usePosition } from "@/hooks/usePosition";
 import { useToday } from "@/hooks/useToday";
-import { searchVehicles, type SweepFilter, type SweepVehicle } from "@/lib/sweep/sweepVehicles";
+import {
+  searchVehicles,
+  SWEEP_FILTERS,
+  type SweepFilter,
+  type SweepVehicle,
+} from "@/lib/sweep/sweepVehicles";
 import { joinDetails } from "@shared/format/text";
 import { formatTime } from "@shared/format/time";
 import type { SweepPin } from "@shared/schemas/pins";
 import type { Zone } from "@shared/schemas/zones";
 
 import { DropPinButton } from "./DropPinButton";
-import { SweepFilterChips } from "./SweepFilterChips";
 import { SyncStatusPill } from "./SyncStatusPill";
 import { VehicleRow } from "./VehicleRow";
 import { ZoneSweepCards } from "./ZoneSweepCards";
 import { EmptyState } from "../ui/EmptyState";
+import { FilterChips } from "../ui/FilterChips";
 import { Column, Row } from "../ui/Layout";
 import { List } from "../ui/List";
 import { ListRow } from "../ui/ListRow";
@@ -82,7 +87,7 @@ export function SweepList({ zones, onSelectVehicle }: SweepListProps): ReactNode
               <SyncStatusPill cacheStatus={cacheStatus} />
             </Row>
             <ZoneSweepCards zones={zones} pins={pins} fix={fix} />
-            <SweepFilterChips filter={filter} onChange={setFilter} />
+            <FilterChips options={SWEEP_FILTERS} selectedValue={filter} onSelect={setFilter} />
             {!isPinList && (
               <SearchField label="Search plates" value={searchText} onChangeText={setSearchText} />
             )}

@@ -8,8 +8,12 @@ import { useSweepVehicles } from "@/hooks/sweep/useSweepVehicles";
 import { useTodayPins } from "@/hooks/sweep/useTodayPins";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { usePosition } from "@/hooks/usePosition";
-import { useSheetState } from "@/hooks/useSheetState";
-import { isKindShown, type SweepFilter, type SweepVehicle } from "@/lib/sweep/sweepVehicles";
+import {
+  isKindShown,
+  SWEEP_FILTERS,
+  type SweepFilter,
+  type SweepVehicle,
+} from "@/lib/sweep/sweepVehicles";
 import type { ClusterContents } from "@/lib/sweep/vehicleClusters";
 import type { MapHandle } from "@/services/map";
 import { formatTime } from "@shared/format/time";
@@ -19,11 +23,11 @@ import type { Zone } from "@shared/schemas/zones";
 
 import { DropPinButton } from "./DropPinButton";
 import { LocateButton } from "./LocateButton";
-import { SweepFilterChips } from "./SweepFilterChips";
 import { SyncStatusPill } from "./SyncStatusPill";
 import { VehicleListSheet } from "./VehicleListSheet";
 import { ZoneSweepCards } from "./ZoneSweepCards";
 import { MapLayout } from "../map/MapLayout";
+import { FilterChips } from "../ui/FilterChips";
 import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Layout";
 
@@ -41,7 +45,7 @@ export function SweepMap({ zones, initialBounds, onSelectVehicle }: SweepMapProp
   const tabBarHeight = useBottomInset();
   const mapRef = useRef<MapHandle>(null);
   const [filter, setFilter] = useState<SweepFilter>("all");
-  const [listedVehicles, setListedVehicles] = useSheetState<SweepVehicle[]>();
+  const [listedVehicles, setListedVehicles] = useState<SweepVehicle[] | null>(null);
   const fix = usePosition();
   const pins = useTodayPins();
   const { vehicles, cacheStatus } = useSweepVehicles(filter);
@@ -90,7 +94,7 @@ export function SweepMap({ zones, initialBounds, onSelectVehicle }: SweepMapProp
           <LocateButton onLocate={(position) => fitBounds(getBounds([], [position]))} />
         </>
       }
-      filters={<SweepFilterChips filter={filter} onChange={setFilter} />}
+      filters={<FilterChips options={SWEEP_FILTERS} selectedValue={filter} onSelect={setFilter} />}
     >
       <Column gap="sm" style={[styles.bottomControls, { marginBottom: tabBarHeight }]}>
         <ZoneSweepCards

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 
 import { useProfile } from "@/context/SessionContext";
-import { formatTimeWithDay } from "@/lib/sweep/formatTimeWithDay";
 import type { SweepVehicle } from "@/lib/sweep/sweepVehicles";
 import { joinDetails } from "@shared/format/text";
-import { formatInstant } from "@shared/format/time";
+import { formatInstant, formatTimeWithDay } from "@shared/format/time";
 
 import { ListRow, type ListRowProps } from "../ui/ListRow";
 import { PlateBadge } from "../ui/PlateBadge";

@@ -9,7 +9,7 @@ import { Text } from "./Text";
 
 const MIN_BAR_HEIGHT = 3;
 
-export interface ChartBar {
+interface ChartBar {
   key: string;
   value: number;
   /** A few characters, below the bar. */

@@ -7,7 +7,9 @@ import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { Skeleton } from "../ui/Skeleton";
 
-/** Tells a user without zones apart from one whose zones have not been downloaded. */
+export const NO_ZONES_TITLE = "No zones assigned – contact your administrator";
+
+/** Distinguishes a user without zones from one whose zones have not been downloaded. */
 export function NoZonesState(): ReactNode {
   const { syncNow } = useSession();
   const { hasZoneList, isRefreshing } = useReferenceData();
@@ -16,7 +18,7 @@ export function NoZonesState(): ReactNode {
     return (
       <EmptyState
         icon="map"
-        title="No zones assigned – contact your administrator"
+        title={NO_ZONES_TITLE}
         message="Your zones appear here as soon as they are assigned to you."
       />
     );

@@ -1,3 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
 import { playSuccessHaptic, playWarningHaptic } from "@/components/ui/haptics";
 import { useSession } from "@/context/SessionContext";
 import { NO_FIX_MESSAGE, waitForFreshFix } from "@/lib/sweep/waitForFreshFix";
@@ -7,7 +10,6 @@ import type { Zone } from "@shared/schemas/zones";
 
 import { useDuty } from "../shift/useDuty";
 import { useAction } from "../useAction";
-import { useSheetState } from "../useSheetState";
 
 const FAILURE_MESSAGE = "Couldn't save the pin. Try again.";
 
@@ -22,9 +24,10 @@ interface PinDrop {
 }
 
 export function useDropPin(zones: Zone[]): PinDrop {
+  const navigation = useNavigation();
   const session = useSession();
   const { ensureOnDuty } = useDuty();
-  const [outsidePosition, setOutsidePosition] = useSheetState<Coordinates>();
+  const [outsidePosition, setOutsidePosition] = useState<Coordinates | null>(null);
 
   async function savePin(zone: Zone, position: Coordinates): Promise<void> {
     await session.pins.dropPin(zone.id, position);
@@ -44,7 +47,7 @@ export function useDropPin(zones: Zone[]): PinDrop {
 
     const [zone] = findZonesContainingPoint(zones, fix);
     if (zone) await savePin(zone, fix);
-    else setOutsidePosition(fix);
+    else if (navigation.isFocused()) setOutsidePosition(fix);
   }, FAILURE_MESSAGE);
 
   const clearOutsidePosition = (): void => setOutsidePosition(null);

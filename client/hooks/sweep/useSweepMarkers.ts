@@ -27,7 +27,7 @@ interface SweepMarkers {
   /** Empty until the map has reported its viewport. */
   markers: MapMarker[];
   setViewport: (viewport: MapViewport) => void;
-  /** Returns undefined for a marker that stands for no vehicle. */
+  /** Returns undefined for a marker that is not a vehicle or a cluster. */
   findClusterContents: (markerId: string) => ClusterContents | undefined;
 }
 

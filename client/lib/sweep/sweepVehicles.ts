@@ -22,7 +22,15 @@ export type SweepVehicle = VehicleSource & {
   position: Coordinates | null;
 };
 
-export type SweepFilter = "all" | SweepVehicle["kind"] | "pin";
+export const SWEEP_FILTERS = [
+  { value: "all", label: "All" },
+  { value: "flag", label: "Flagged" },
+  { value: "permit", label: "Permits" },
+  { value: "payment", label: "Paid" },
+  { value: "pin", label: "Pins" },
+] as const;
+
+export type SweepFilter = (typeof SWEEP_FILTERS)[number]["value"];
 
 export interface SweepRecords {
   flags: QueueItem[];

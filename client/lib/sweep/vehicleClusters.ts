@@ -19,7 +19,7 @@ const MAX_FITTED_ZOOM = 17;
 
 type VehicleIndex = Supercluster<VehiclePoint, ClusterTotals>;
 
-export interface VehicleLayer {
+interface VehicleLayer {
   name: string;
   index: VehicleIndex;
   maxClusterCount: number;

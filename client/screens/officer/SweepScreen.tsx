@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { SweepList } from "@/components/sweep/SweepList";
 import { SweepMap } from "@/components/sweep/SweepMap";
@@ -8,14 +8,13 @@ import { TabHeader } from "@/components/ui/ScreenHeader";
 import { NoZonesState } from "@/components/zones/NoZonesState";
 import { useSession } from "@/context/SessionContext";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
-import { useSheetState } from "@/hooks/useSheetState";
 import type { SweepVehicle } from "@/lib/sweep/sweepVehicles";
 import { getBounds } from "@shared/rules/geometry";
 
 export default function SweepScreen(): ReactNode {
   const { services, syncNow } = useSession();
   const { zones } = useReferenceData();
-  const [selectedVehicle, setSelectedVehicle] = useSheetState<SweepVehicle>();
+  const [selectedVehicle, setSelectedVehicle] = useState<SweepVehicle | null>(null);
   const zoneBounds = getBounds(zones.map(({ polygon }) => polygon));
 
   if (!zoneBounds) {
