@@ -11,7 +11,7 @@ import { getCoordinates } from "@shared/rules/geometry";
 import type { QueueItem } from "@shared/schemas/queue";
 
 import { FlagMap } from "./FlagMap";
-import { useFreshPosition } from "./useQueueDistances";
+import { useFreshPosition } from "../../hooks/queue/useQueueDistances";
 import { Badge } from "../ui/Badge";
 import { Card } from "../ui/Card";
 import { Row } from "../ui/Layout";
@@ -29,10 +29,10 @@ export function FlagDetails({ item }: { item: QueueItem }): ReactNode {
   const nowMs = useNow();
 
   const measureDistance = createDistanceMeasure(userPosition, zones);
-  const positionText = joinDetails(
-    formatItemDistance(item, measureDistance(item)),
-    !getCoordinates(item) && "No exact position",
-  );
+  const distanceText = formatItemDistance(item, measureDistance(item));
+  const positionText = getCoordinates(item)
+    ? distanceText && `${distanceText} away`
+    : joinDetails(distanceText, "No exact position");
 
   return (
     <>

@@ -1,7 +1,7 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { unionBy } from "es-toolkit";
 import { type ReactNode, useRef } from "react";
-import { LayoutAnimation, StyleSheet, View } from "react-native";
+import { LayoutAnimation, StyleSheet } from "react-native";
 
 import { useSession } from "@/context/SessionContext";
 import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
@@ -14,9 +14,13 @@ import type { Zone } from "@shared/schemas/zones";
 import { CardTransition } from "./CardTransition";
 import { QueueCard } from "./QueueCard";
 import { QueueEmptyState } from "./QueueEmptyState";
-import { QueueNotices } from "./QueueNotices";
-import { CARD_TRANSITION_MS, useExitingItems, usePressLockRef } from "./useCardTransitions";
-import { useQueueDistances } from "./useQueueDistances";
+import { PermissionNotices, SyncNotice } from "./QueueNotices";
+import {
+  CARD_TRANSITION_MS,
+  useExitingItems,
+  usePressLockRef,
+} from "../../hooks/queue/useCardTransitions";
+import { useQueueDistances } from "../../hooks/queue/useQueueDistances";
 import { List } from "../ui/List";
 
 interface OpenQueueListProps {
@@ -47,8 +51,9 @@ export function OpenQueueList({ order, zone }: OpenQueueListProps): ReactNode {
       data={sortQueueItems(items, order, measureDistance)}
       keyExtractor={({ id }) => id}
       onRefresh={syncNow}
-      ListHeaderComponent={QueueNotices}
-      ListFooterComponent={<View style={styles.toastClearance} />}
+      ListHeaderComponent={SyncNotice}
+      ListFooterComponent={PermissionNotices}
+      ListFooterComponentStyle={styles.listFooter}
       ListEmptyComponent={
         <QueueEmptyState
           icon="check-circle"
@@ -72,4 +77,4 @@ export function OpenQueueList({ order, zone }: OpenQueueListProps): ReactNode {
 }
 
 // Lets the last card's buttons scroll above the Undo toast.
-const styles = StyleSheet.create({ toastClearance: { height: 72 } });
+const styles = StyleSheet.create({ listFooter: { paddingBottom: 72 } });

@@ -6,7 +6,7 @@ import { SPACE } from "@/constants/theme";
 import { joinDetails } from "@shared/format/text";
 import type { QueueItem, QueueOutcome } from "@shared/schemas/queue";
 
-import { useResolveItem } from "./useResolveItem";
+import { useResolveItem } from "../../hooks/queue/useResolveItem";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Layout";

@@ -7,6 +7,7 @@ import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { EmptyState } from "../ui/EmptyState";
 import { ErrorState } from "../ui/ErrorState";
 import { Skeleton } from "../ui/Skeleton";
+import { NoZonesState } from "../zones/NoZonesState";
 
 const CARD_HEIGHT = 176;
 
@@ -27,15 +28,6 @@ export function QueueEmptyState(emptyStateProps: ComponentProps<typeof EmptyStat
       />
     );
   }
-  if (hasZoneList && zones.length === 0) {
-    return (
-      <EmptyState
-        icon="map"
-        tone="warning"
-        title="No zones assigned – contact your administrator"
-        message="The queue lists the vehicles flagged in your zones."
-      />
-    );
-  }
+  if (hasZoneList && zones.length === 0) return <NoZonesState />;
   return <EmptyState {...emptyStateProps} />;
 }

@@ -5,32 +5,27 @@ import { useStore } from "zustand";
 import { SPACE } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
-import { useAction } from "@/hooks/useAction";
-import { useNow } from "@/hooks/useNow";
+import { useLastSyncText } from "@/hooks/sync/useLastSyncText";
+import { usePermissionPrompt } from "@/hooks/usePermissionPrompt";
 import { usePermissionStatus } from "@/hooks/usePermissionStatus";
 import type { PermissionName } from "@/services/permissions";
-import { joinDetails } from "@shared/format/text";
-import { formatAge } from "@shared/format/time";
 
 import { Banner } from "../ui/Banner";
 import { Card } from "../ui/Card";
 import { Column } from "../ui/Layout";
 import { ListRow, type ListRowProps } from "../ui/ListRow";
 
-function SyncNotice(): ReactNode {
+/** Shown while the queue may be out of date. */
+export function SyncNotice(): ReactNode {
   const { refreshedAt, refreshError } = useStore(useSession().queue);
   const isOnline = useIsOnline();
-  const nowMs = useNow();
+  const lastSyncText = useLastSyncText(refreshedAt, refreshError);
 
   if (refreshedAt === null || (isOnline && refreshError === null)) return null;
-  const cause = isOnline ? "Couldn't refresh" : "Offline";
+
   return (
-    <Column style={styles.notice}>
-      <Banner
-        tone="warning"
-        icon="wifi-off"
-        title={joinDetails(cause, `Last synced ${formatAge(refreshedAt, nowMs)}`)}
-      />
+    <Column style={styles.sync}>
+      <Banner tone="warning" icon="wifi-off" title={lastSyncText} />
     </Column>
   );
 }
@@ -40,27 +35,21 @@ interface PermissionNoticeProps extends Pick<ListRowProps, "icon" | "title" | "s
 }
 
 function PermissionNotice({ name, ...rowProps }: PermissionNoticeProps): ReactNode {
-  const { permissions, services } = useSession();
   const status = usePermissionStatus(name);
-  const [requestAccess] = useAction(() =>
-    status === "undetermined"
-      ? permissions.requestPermission(name)
-      : services.permissions.openSystemSettings(),
-  );
+  const promptForPermission = usePermissionPrompt(name);
 
   if (status === "granted") return null;
   return (
-    <Card style={[styles.notice, styles.permission]}>
-      <ListRow {...rowProps} onPress={requestAccess} />
+    <Card style={styles.permission}>
+      <ListRow {...rowProps} onPress={promptForPermission} />
     </Card>
   );
 }
 
-/** Says why the queue may be out of date, raise no alerts or show no distances. */
-export function QueueNotices(): ReactNode {
+/** Offers each missing permission that alerts or distances need. */
+export function PermissionNotices(): ReactNode {
   return (
     <>
-      <SyncNotice />
       <PermissionNotice
         name="notifications"
         icon="bell"
@@ -78,6 +67,6 @@ export function QueueNotices(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginBottom: SPACE.md },
-  permission: { paddingVertical: SPACE.sm },
+  sync: { marginBottom: SPACE.md },
+  permission: { marginTop: SPACE.md, paddingVertical: SPACE.sm },
 });

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import type { QueueItem } from "@shared/schemas/queue";
 
 import { getResolutionAppearance } from "./outcomeAppearance";
-import { useResolutionSummary } from "./useResolutionSummary";
+import { useResolutionSummary } from "../../hooks/queue/useResolutionSummary";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { QUEUE_OUTCOMES, type QueueItem, type QueueOutcome } from "@shared/schemas/queue";
 
 import { OUTCOME_APPEARANCES } from "./outcomeAppearance";
-import { useResolveItem } from "./useResolveItem";
+import { useResolveItem } from "../../hooks/queue/useResolveItem";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
 import { ListRow } from "../ui/ListRow";

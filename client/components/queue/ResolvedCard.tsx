@@ -5,7 +5,7 @@ import { joinDetails } from "@shared/format/text";
 import type { QueueItem } from "@shared/schemas/queue";
 
 import { getResolutionAppearance } from "./outcomeAppearance";
-import { useResolutionSummary } from "./useResolutionSummary";
+import { useResolutionSummary } from "../../hooks/queue/useResolutionSummary";
 import { Badge } from "../ui/Badge";
 import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Layout";

@@ -1,17 +1,19 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { intersection, range } from "es-toolkit";
+import { intersection, noop, range } from "es-toolkit";
 
-import { PRESS_LOCK_MS } from "@/components/queue/useCardTransitions";
 import * as plateBadgeModule from "@/components/ui/PlateBadge";
+import { TOAST_ACTION_DELAY_MS } from "@/components/ui/ToastHost";
+import { PRESS_LOCK_MS } from "@/hooks/queue/useCardTransitions";
+import { VERDICT_POLL_INTERVAL_MS } from "@/hooks/queue/useQueueRefresh";
 import { getNotificationId } from "@/lib/push/flagNotifications";
 import { getQueueItemEndpoint, listQueueItemsEndpoint } from "@shared/schemas/queue";
-import { buildPaymentSession, buildZone, ZONE_CENTRE } from "@test/factories/entities";
 import {
-  addQueueItem,
-  attachFakePushChannel,
+  buildPaymentSession,
+  buildZone,
   getNoonTimeZone,
-  resolveAsOtherUser,
-} from "@test/factories/queue";
+  ZONE_CENTRE,
+} from "@test/factories/entities";
+import { addQueueItem, attachFakePushChannel, resolveAsOtherUser } from "@test/factories/queue";
 import { pressControl, pressTab, renderApp } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { getSession } from "@test/support/testRuntime";
@@ -39,6 +41,10 @@ function createDevice(flags = [NEAR_FLAG, FAR_FLAG]) {
   return { api, services, items: flags.map((flag) => addQueueItem(api, flag)) };
 }
 
+function addPayment(api, { plate, zoneId }) {
+  api.data.paymentSessions.push(buildPaymentSession({ plate, zoneId }));
+}
+
 async function openQueue(services) {
   const session = getSession(await renderApp(services, { isOnDuty: true }));
   await pressTab("Queue");
@@ -47,7 +53,12 @@ async function openQueue(services) {
 
 /** Keeps the undo interval and the press lock from ending while a slow machine renders. */
 function pauseNewTimers({ deviceClock }) {
-  jest.spyOn(deviceClock, "startTimer").mockReturnValue(() => {});
+  const { startTimer } = deviceClock;
+  jest
+    .spyOn(deviceClock, "startTimer")
+    .mockImplementation((callback, delayMs) =>
+      delayMs === TOAST_ACTION_DELAY_MS ? startTimer(callback, delayMs) : noop,
+    );
 }
 
 function getListedPlates() {
@@ -55,13 +66,25 @@ function getListedPlates() {
 }
 
 describe("the list", () => {
-  it("shows that a flagged vehicle has since paid", async () => {
-    const { api, services } = createDevice([NEAR_FLAG]);
-    api.data.paymentSessions.push(
-      buildPaymentSession({ plate: NEAR_FLAG.plate, zoneId: api.data.zone.id }),
-    );
-
+  it("shows a payment that started while another tab was open", async () => {
+    const { api, services, items } = createDevice([NEAR_FLAG]);
     await openQueue(services);
+    await screen.findByText("Not authorised");
+    await pressTab("Home");
+    addPayment(api, items[0]);
+
+    await pressTab("Queue");
+
+    expect(await screen.findByText(/^Paid until/)).toBeOnTheScreen();
+  });
+
+  it("shows a payment that starts while the list is open", async () => {
+    const { api, services, items } = createDevice([NEAR_FLAG]);
+    await openQueue(services);
+    await screen.findByText("Not authorised");
+    addPayment(api, items[0]);
+
+    await act(async () => services.deviceClock.advanceTime(VERDICT_POLL_INTERVAL_MS));
 
     expect(await screen.findByText(/^Paid until/)).toBeOnTheScreen();
   });
@@ -76,7 +99,7 @@ describe("the list", () => {
     expect(await screen.findByText(NEAR_FLAG.plate)).toBeOnTheScreen();
   });
 
-  it("does not call a queue that never loaded clear", async () => {
+  it("shows an error when the first request fails", async () => {
     const { api, services } = createDevice();
     api.setFault(listQueueItemsEndpoint, { type: "unreachable" });
 
@@ -142,7 +165,7 @@ describe("one-tap resolution", () => {
     expect(outbox.getState().items).toEqual([]);
   });
 
-  it("ignores a second tap that lands on the next card", async () => {
+  it("ignores the second tap of a double tap on the next card", async () => {
     const { services } = createDevice();
     const { outbox } = await openQueue(services);
     pauseNewTimers(services);
@@ -151,6 +174,20 @@ describe("one-tap resolution", () => {
     await pressControl("Mark RV22OLM as gone");
 
     expect(outbox.getState().items).toMatchObject([{ payload: { plate: "YE19KPD" } }]);
+  });
+
+  it.each([
+    ["another user's resolution", (api, item) => resolveAsOtherUser(api, item)],
+    ["a new flag", (api) => addQueueItem(api)],
+  ])("ignores a tap while %s moves the cards", async (_cause, buildChangedItem) => {
+    const { api, services, items } = createDevice();
+    const { outbox, queue } = await openQueue(services);
+    pauseNewTimers(services);
+    await act(() => queue.upsertItems([buildChangedItem(api, items[0])]));
+
+    await pressControl("Mark RV22OLM as gone");
+
+    expect(outbox.getState().items).toEqual([]);
   });
 
   it("accepts a tap on the next card once it has moved up", async () => {

@@ -1,5 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import { OpenQueueList } from "@/components/queue/OpenQueueList";
 import { QueueFilters, type QueueView } from "@/components/queue/QueueFilters";
@@ -7,21 +6,17 @@ import { ResolvedQueueList } from "@/components/queue/ResolvedQueueList";
 import { Badge } from "@/components/ui/Badge";
 import { ScreenFrame } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
-import { useSession } from "@/context/SessionContext";
 import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
+import { useQueueRefresh } from "@/hooks/queue/useQueueRefresh";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
 
 export default function QueueScreen(): ReactNode {
-  const { queue } = useSession();
-  const isFocused = useIsFocused();
   const openCount = useOpenQueueItems().length;
   const [view, setView] = useState<QueueView>("nearest");
   const [zoneId, setZoneId] = useState<string | null>(null);
   const zone = useReferenceData().zones.find(({ id }) => id === zoneId);
 
-  useEffect(() => {
-    if (isFocused) void queue.refreshItems();
-  }, [isFocused, queue]);
+  useQueueRefresh();
 
   const countBadge = <Badge label={`${openCount} open`} tone="warning" />;
   return (

@@ -1,11 +1,11 @@
 import { useStore } from "zustand";
 
 import { useProfile, useSession } from "@/context/SessionContext";
-import { useToday } from "@/hooks/useToday";
 import { joinDetails } from "@shared/format/text";
-import { formatDateTime, formatTime } from "@shared/format/time";
-import { getLocalDay } from "@shared/rules/time";
+import { formatTimeWithDay } from "@shared/format/time";
 import type { QueueItem } from "@shared/schemas/queue";
+
+import { useToday } from "../useToday";
 
 /** `By Sam Okafor · 11:42`, or `By you · 11:42 · Waiting to sync` */
 export function useResolutionSummary({
@@ -14,21 +14,17 @@ export function useResolutionSummary({
   resolvedByName,
   resolvedAt,
 }: QueueItem): string {
-  const {
-    user,
-    operator: { timeZone },
-  } = useProfile();
+  const { user, operator } = useProfile();
   const today = useToday();
   const isUnsynced = useStore(useSession().outbox, ({ items }) =>
     items.some(({ id }) => id === resolutionId),
   );
 
   const name = resolvedBy === user.id ? "you" : resolvedByName;
-  const isToday = resolvedAt !== null && getLocalDay(resolvedAt, timeZone) === today;
-  const formatResolvedAt = isToday ? formatTime : formatDateTime;
+
   return joinDetails(
     name && `By ${name}`,
-    resolvedAt && formatResolvedAt(resolvedAt, timeZone),
+    resolvedAt && formatTimeWithDay(resolvedAt, today, operator.timeZone),
     isUnsynced && "Waiting to sync",
   );
 }

@@ -1,8 +1,7 @@
-import { differenceBy } from "es-toolkit";
+import { differenceBy, xorBy } from "es-toolkit";
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useSession } from "@/context/SessionContext";
-import type { QueueState } from "@/stores/queueStore";
 import type { QueueItem } from "@shared/schemas/queue";
 
 export const CARD_TRANSITION_MS = 220;
@@ -36,18 +35,19 @@ export function useExitingItems(onBeforeRemoval: () => void): QueueItem[] {
   return exitingItems;
 }
 
-/** True just after the user resolves or undoes, when a second tap would land on another card. */
+function canMoveCards(previousItems: QueueItem[], items: QueueItem[]): boolean {
+  return previousItems.length > 0 && xorBy(previousItems, items, ({ id }) => id).length > 0;
+}
+
+/** True just after an item enters or leaves the queue, when a press could reach the wrong card. */
 export function usePressLockRef(): RefObject<boolean> {
-  const { queue, services, userId } = useSession();
+  const { queue, services } = useSession();
   const isLockedRef = useRef(false);
 
   useEffect(() => {
-    const countOwnResolutions = ({ resolvedItems }: QueueState): number =>
-      resolvedItems.filter(({ resolvedBy }) => resolvedBy === userId).length;
-
     let cancelTimer: (() => void) | undefined;
     const unsubscribe = queue.subscribe((state, previousState) => {
-      if (countOwnResolutions(state) === countOwnResolutions(previousState)) return;
+      if (!canMoveCards(previousState.openItems, state.openItems)) return;
       isLockedRef.current = true;
       cancelTimer?.();
       cancelTimer = services.deviceClock.startTimer(() => {
@@ -58,7 +58,7 @@ export function usePressLockRef(): RefObject<boolean> {
       unsubscribe();
       cancelTimer?.();
     };
-  }, [queue, services, userId]);
+  }, [queue, services]);
 
   return isLockedRef;
 }
