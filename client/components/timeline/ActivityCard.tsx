@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
+import { formatGaps } from "@/lib/timeline/locationGaps";
 import { formatMoney } from "@shared/format/money";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatDuration, formatInstant, formatTime } from "@shared/format/time";
@@ -14,6 +15,7 @@ import { DaySummarySheet } from "./DaySummarySheet";
 import { BarChart } from "../ui/BarChart";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
+import { Row } from "../ui/Layout";
 import { SpringPressable } from "../ui/SpringPressable";
 import { Text } from "../ui/Text";
 
@@ -54,9 +56,16 @@ export function ActivityCard({
 
   return (
     <Card style={styles.card}>
-      <Text role="heading" variant="label" colour="foregroundMuted">
-        Activity by hour
-      </Text>
+      <Row canWrap gap="xs" justify="space-between">
+        <Text role="heading" variant="label" colour="foregroundMuted">
+          Activity by hour
+        </Text>
+        {timeline.gaps.length > 0 && (
+          <Text variant="badge" colour="warning">
+            {formatGaps(timeline.gaps)}
+          </Text>
+        )}
+      </Row>
       <BarChart
         bars={bars}
         height={CHART_HEIGHT}

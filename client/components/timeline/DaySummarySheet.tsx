@@ -1,12 +1,11 @@
-import { sumBy } from "es-toolkit";
 import type { ReactNode } from "react";
 
 import { useProfile } from "@/context/SessionContext";
 import { OUTSIDE_ZONES_LABEL } from "@/lib/agents/agentStatus";
+import { getTotalGapMs } from "@/lib/timeline/locationGaps";
 import { formatMoney } from "@shared/format/money";
 import { formatDistance, joinDetails } from "@shared/format/text";
 import { formatDuration } from "@shared/format/time";
-import { getElapsedMs } from "@shared/rules/agentRoute";
 import { MINUTE_MS } from "@shared/rules/time";
 import type { Timeline } from "@shared/schemas/timeline";
 
@@ -34,8 +33,7 @@ function buildZoneShares({ summary, gaps }: Timeline): Share[] {
       zoneName ? "primary" : "foregroundMuted",
     ),
   );
-  const gapMs = sumBy(gaps, ({ start, end }) => getElapsedMs(start, end));
-  const shares = [...zoneShares, buildShare("No location", gapMs, "warning")];
+  const shares = [...zoneShares, buildShare("No location", getTotalGapMs(gaps), "warning")];
   return shares.filter((share) => share.value >= MINUTE_MS);
 }
 

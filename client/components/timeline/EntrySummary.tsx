@@ -43,12 +43,17 @@ interface EntrySummaryProps {
   entry: TimelineEntry;
   /** Draws the line down to the next entry's tile. */
   hasConnector?: boolean;
+  maxSubtitleLineCount?: number;
 }
 
 /** An entry's time, numbered tile and text. */
-export function EntrySummary({ entry, hasConnector = false }: EntrySummaryProps): ReactNode {
+export function EntrySummary({
+  entry,
+  hasConnector = false,
+  maxSubtitleLineCount,
+}: EntrySummaryProps): ReactNode {
   const { timeZone } = useProfile().operator;
-  const { outline } = usePalette();
+  const { outlineStrong } = usePalette();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const { title, subtitle, plate, badges = [] } = entry;
 
@@ -63,14 +68,14 @@ export function EntrySummary({ entry, hasConnector = false }: EntrySummaryProps)
       </Text>
       <Column align="center">
         <EntryTile entry={entry} />
-        {hasConnector && <View style={[styles.connector, { backgroundColor: outline }]} />}
+        {hasConnector && <View style={[styles.connector, { backgroundColor: outlineStrong }]} />}
       </Column>
       <Column isFlexible style={styles.text}>
         <Row canWrap justify="space-between" style={styles.titleRow}>
           <Text variant="bodyStrong">{title}</Text>
           {plate !== undefined && <PlateBadge plate={plate} size="small" />}
         </Row>
-        <Text variant="detail" colour="foregroundMuted">
+        <Text variant="detail" colour="foregroundMuted" numberOfLines={maxSubtitleLineCount}>
           {subtitle}
         </Text>
         {badges.length > 0 && (

@@ -8,7 +8,7 @@ import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { buildEntryMarkers, buildRouteLines, getRoutePaths } from "@/lib/timeline/routeLayers";
 import { getRouteMoment, type RouteMoment } from "@/lib/timeline/routeMoment";
-import { filterEntries, type TimelineFilter } from "@/lib/timeline/timelineEntry";
+import { filterEntries, TIMELINE_FILTERS, type TimelineFilter } from "@/lib/timeline/timelineEntry";
 import type { MapHandle, MapMarker } from "@/services/map";
 import { getInitials, joinDetails } from "@shared/format/text";
 import { formatDay } from "@shared/format/time";
@@ -16,9 +16,9 @@ import type { Bounds } from "@shared/rules/geometry";
 import { type TimeRange, toTimestamp } from "@shared/rules/time";
 
 import { ROUTE_PANEL_HEIGHT, RouteTimePanel } from "./RouteTimePanel";
-import { TimelineFilters } from "./TimelineFilters";
 import { MapLayout } from "../map/MapLayout";
 import { MapStatusPill } from "../map/MapStatusPill";
+import { FilterChips } from "../ui/FilterChips";
 import { IconButton } from "../ui/IconButton";
 
 function clampTime(at: string, { start, end }: TimeRange): string {
@@ -88,7 +88,9 @@ export function RouteReplay({
         setSelectedAt(entries.find(({ id }) => id === markerId)?.at ?? at)
       }
       bottomInset={bottomInset}
-      filters={<TimelineFilters selectedFilter={filter} onSelect={setFilter} />}
+      filters={
+        <FilterChips options={TIMELINE_FILTERS} selectedValue={filter} onSelect={setFilter} />
+      }
       topBar={
         <>
           <IconButton
@@ -97,7 +99,7 @@ export function RouteReplay({
             accessibilityLabel="Back"
             onPress={() => navigation.goBack()}
           />
-          <MapStatusPill icon="user" label={joinDetails(agentName, formatDay(day, "d MMM"))} />
+          <MapStatusPill icon="user" label={joinDetails(formatDay(day, "d MMM"), agentName)} />
           <IconButton
             icon="crosshair"
             variant="floating"

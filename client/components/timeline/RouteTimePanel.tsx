@@ -1,19 +1,18 @@
-import Slider from "@react-native-community/slider";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACE } from "@/constants/theme";
+import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import type { RouteMoment } from "@/lib/timeline/routeMoment";
 import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
 import { formatTime } from "@shared/format/time";
-import { getElapsedMs } from "@shared/rules/agentRoute";
-import { MINUTE_MS, type TimeRange, toTimestamp } from "@shared/rules/time";
+import { type TimeRange } from "@shared/rules/time";
 
 import { EntrySummary } from "./EntrySummary";
+import { TimeSlider } from "./TimeSlider";
 import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Layout";
 import { SpringPressable } from "../ui/SpringPressable";
@@ -32,13 +31,13 @@ function LatestEntry({ entry }: { entry: TimelineEntry | undefined }): ReactNode
     );
   }
   const { chargeId } = entry;
-  if (chargeId === undefined) return <EntrySummary entry={entry} />;
+  if (chargeId === undefined) return <EntrySummary entry={entry} maxSubtitleLineCount={2} />;
   return (
     <SpringPressable
       accessibilityHint="Opens the charge"
       onPress={() => navigation.navigate("ChargeDetail", { chargeId })}
     >
-      <EntrySummary entry={entry} />
+      <EntrySummary entry={entry} maxSubtitleLineCount={2} />
     </SpringPressable>
   );
 }
@@ -64,13 +63,6 @@ export function RouteTimePanel({
   const paddingBottom = useBottomInset() + SPACE.xs;
   const previousEntry = entries.findLast((entry) => entry.at < at);
   const nextEntry = entries.find((entry) => entry.at > at);
-  const timeLabel = formatTime(at, timeZone);
-
-  // The native sliders hold 32-bit floats, which are too coarse for epoch milliseconds.
-  const toSliderValue = (time: string): number =>
-    Math.ceil(getElapsedMs(range.start, time) / MINUTE_MS);
-  const toTime = (minutes: number): string =>
-    toTimestamp(Date.parse(range.start) + minutes * MINUTE_MS);
 
   return (
     <Column style={[styles.panel, { backgroundColor: palette.surface, paddingBottom }]}>
@@ -87,7 +79,7 @@ export function RouteTimePanel({
         />
         <Column isFlexible align="center">
           <Text role="heading" variant="display">
-            {timeLabel}
+            {formatTime(at, timeZone)}
           </Text>
           <Text
             variant="detailStrong"
@@ -105,26 +97,7 @@ export function RouteTimePanel({
           onPress={() => onTimeChange(nextEntry?.at ?? at)}
         />
       </Row>
-      <Row>
-        <Text variant="caption" colour="foregroundMuted">
-          {formatTime(range.start, timeZone)}
-        </Text>
-        <Slider
-          aria-label="Time of day"
-          aria-valuetext={timeLabel}
-          step={1}
-          maximumValue={Math.max(1, toSliderValue(range.end))}
-          value={toSliderValue(at)}
-          onValueChange={(minutes) => onTimeChange(toTime(minutes))}
-          minimumTrackTintColor={palette.primary}
-          maximumTrackTintColor={palette.switchTrackOff}
-          thumbTintColor={palette.primary}
-          style={styles.slider}
-        />
-        <Text variant="caption" colour="foregroundMuted">
-          {formatTime(range.end, timeZone)}
-        </Text>
-      </Row>
+      <TimeSlider range={range} at={at} entries={entries} onTimeChange={onTimeChange} />
     </Column>
   );
 }
@@ -137,5 +110,4 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
   },
   entry: { minHeight: 68, marginBottom: SPACE.md, borderBottomWidth: 1 },
-  slider: { flex: 1, height: MIN_TOUCH_SIZE },
 });

@@ -5,19 +5,20 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { SPACE } from "@/constants/theme";
 import type { AgentDay } from "@/hooks/supervisor/useAgentDay";
 import { useTimelineSelection } from "@/hooks/supervisor/useTimelineSelection";
-import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
+import { TIMELINE_FILTERS, type TimelineEntry } from "@/lib/timeline/timelineEntry";
 import type { TimeRange } from "@shared/rules/time";
 
 import { ActivityCard } from "./ActivityCard";
-import { TimelineFilters } from "./TimelineFilters";
 import { TimelineMap } from "./TimelineMap";
 import { TimelineRow } from "./TimelineRow";
+import { FilterChips } from "../ui/FilterChips";
 import { playSelectionHaptic } from "../ui/haptics";
 import { Column } from "../ui/Layout";
 import { List } from "../ui/List";
 import { Text } from "../ui/Text";
 
-const MAP_HEIGHT_RATIO = 0.2;
+const MAP_HEIGHT_RATIO = 0.22;
+const MIN_MAP_HEIGHT = 150;
 
 interface TimelineContentProps {
   agentName: string;
@@ -82,7 +83,7 @@ export function TimelineContent({
           agentDay={agentDay}
           dayBounds={agentDay.bounds}
           selection={selection}
-          height={Math.round(height * MAP_HEIGHT_RATIO)}
+          height={Math.max(MIN_MAP_HEIGHT, Math.round(height * MAP_HEIGHT_RATIO))}
           onMarkerPress={handleMarkerPress}
           onShowWholeDay={showWholeDay}
           onExpand={() => onOpenRoute(selectedEntry?.at ?? selectedHour?.start)}
@@ -105,7 +106,11 @@ export function TimelineContent({
                 onHourPress={handleHourPress}
               />
             )}
-            <TimelineFilters selectedFilter={selection.filter} onSelect={selection.setFilter} />
+            <FilterChips
+              options={TIMELINE_FILTERS}
+              selectedValue={selection.filter}
+              onSelect={selection.setFilter}
+            />
           </Column>
         }
         ListEmptyComponent={

@@ -12,6 +12,7 @@ import {
   getRouteBounds,
   getRoutePaths,
 } from "@/lib/timeline/routeLayers";
+import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
 import type { MapHandle } from "@/services/map";
 import { joinDetails } from "@shared/format/text";
 import { formatTime } from "@shared/format/time";
@@ -28,6 +29,16 @@ function formatSelectionTime(
   if (selectedEntry) return formatTime(selectedEntry.at, timeZone);
   if (!selectedHour) return null;
   return `${formatTime(selectedHour.start, timeZone)}–${formatTime(selectedHour.end, timeZone)}`;
+}
+
+/** At the scale of a whole day, the markers of pins and resolutions would hide the route. */
+function selectMarkedEntries(selection: TimelineSelection): TimelineEntry[] {
+  const { filter, visibleEntries, selectedEntry, selectedHour } = selection;
+  if (selectedHour) {
+    return visibleEntries.filter(({ at }) => at >= selectedHour.start && at < selectedHour.end);
+  }
+  if (selectedEntry || filter !== "all") return visibleEntries;
+  return visibleEntries.filter(({ type }) => type !== "pin" && type !== "resolve");
 }
 
 interface TimelineMapProps {
@@ -55,11 +66,10 @@ export function TimelineMap({
   const { MapView } = useServices();
   const { timeZone } = useProfile().operator;
   const mapRef = useRef<MapHandle>(null);
-  const { filter, visibleEntries, selectedEntry, selectedHour } = selection;
+  const { filter, selectedEntry, selectedHour } = selection;
+
   const paths = getRoutePaths(agentDay.segments, selectedHour);
-  const entries = visibleEntries.filter(
-    ({ at }) => !selectedHour || (at >= selectedHour.start && at < selectedHour.end),
-  );
+  const entries = selectMarkedEntries(selection);
   const selectionBounds = selectedEntry
     ? getRouteBounds([], [selectedEntry])
     : getRouteBounds(paths, entries);

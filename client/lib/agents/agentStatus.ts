@@ -14,9 +14,9 @@ const STALE_AGE_MS = 5 * MINUTE_MS;
 const ACTIVITY_LABELS: Record<ActivityType, string> = {
   shift_start: "Shift started",
   shift_end: "Shift ended",
-  pin: "Pin",
-  charge: "Charge",
-  print: "Print",
+  pin: "Pin dropped",
+  charge: "Charge issued",
+  print: "Ticket printed",
   resolve: "Flag resolved",
 };
 
@@ -28,7 +28,7 @@ export function getAgentTone(lastSeenAt: string | null, nowMs: number): Tone {
   return isStale(lastSeenAt, nowMs) ? "foregroundMuted" : "primary";
 }
 
-/** `Charge 4 min ago` */
+/** `Charge issued 4 min ago` */
 export function formatLastActivity(agent: AgentActivity, nowMs: number): string {
   if (!agent.lastActivityType || !agent.lastActivityAt) return "No activity yet";
   return `${ACTIVITY_LABELS[agent.lastActivityType]} ${formatAge(agent.lastActivityAt, nowMs)}`;

@@ -12,7 +12,7 @@ import type { TimelineEvent } from "@shared/schemas/timeline";
 
 import type { EntryContent } from "./timelineEntry";
 
-/** A shorter delay is an ordinary retry or an undo period, and is not worth mentioning. */
+/** A shorter delay is an ordinary retry or an undo interval. */
 const MIN_LATE_SYNC_MS = 2 * MINUTE_MS;
 
 const SIMPLE_EVENT_CONTENT = {

@@ -28,7 +28,16 @@ export interface TimelineEntry extends EntryContent {
   sequenceNumber?: number;
 }
 
-export type TimelineFilter = "all" | "charge" | "resolve" | "pin" | "print" | "gap";
+export const TIMELINE_FILTERS = [
+  { value: "all", label: "All" },
+  { value: "charge", label: "Charges" },
+  { value: "resolve", label: "Queue" },
+  { value: "pin", label: "Pins" },
+  { value: "print", label: "Prints" },
+  { value: "gap", label: "Gaps" },
+] as const;
+
+export type TimelineFilter = (typeof TIMELINE_FILTERS)[number]["value"];
 
 export function filterEntries(entries: TimelineEntry[], filter: TimelineFilter): TimelineEntry[] {
   return filter === "all" ? entries : entries.filter((entry) => entry.type === filter);

@@ -19,7 +19,7 @@ const pinEvent = buildEvent("pin", getTimestampAt("09:40"));
 const timeline = buildTestTimeline(
   [
     buildEvent("shift_start", getTimestampAt("08:00")),
-    buildEvent("charge", getTimestampAt("08:31"), { chargeId: charge.id }),
+    buildEvent("charge", getTimestampAt("08:31:40"), { chargeId: charge.id }),
     pinEvent,
     buildEvent("shift_end", getTimestampAt("10:00")),
   ],
@@ -47,7 +47,9 @@ describe("the timeline", () => {
   it("shows a gap as a row and as a break in the line", async () => {
     await openTimeline();
 
-    expect(await screen.findByText("No location for 22 min")).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("button", { name: /No location for 22 min/, expanded: false }),
+    ).toBeOnTheScreen();
     expect(getMapProps().lines).toHaveLength(2);
   });
 
@@ -63,9 +65,9 @@ describe("the timeline", () => {
   it("selects the row of a pressed marker", async () => {
     await openTimeline();
 
-    await pressControl(/^Sweep pin at/);
+    await pressControl(/^Charge · £70.00 at/);
 
-    expect(screen.getByRole("button", { expanded: true })).toHaveTextContent(/Sweep pin/);
+    expect(screen.getByRole("button", { expanded: true })).toHaveTextContent(/Paid time expired/);
   });
 
   it("limits the map to an hour that is pressed in the chart", async () => {
@@ -137,5 +139,14 @@ describe("the full-screen route", () => {
 
     const agentMarker = getMapProps().markers.find((marker) => marker.label === "TR");
     expect(agentMarker.position.lat).toBeCloseTo(getPositionNorth(40 * 4).lat, 5);
+  });
+
+  it("shows an event from any second of the selected minute", async () => {
+    await openTimeline();
+    await pressControl("Open the route");
+
+    fireEvent(await screen.findByLabelText("Time of day"), "valueChange", 31);
+
+    expect(screen.getByHintText("Opens the charge")).toHaveTextContent(/Paid time expired/);
   });
 });

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { DayHero } from "@/components/timeline/DayHero";
 import { TimelineContent } from "@/components/timeline/TimelineContent";
@@ -11,36 +11,26 @@ import { ScreenFrame } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { SPACE } from "@/constants/theme";
-import { useProfile } from "@/context/SessionContext";
 import { useAgentDay } from "@/hooks/supervisor/useAgentDay";
+import { useLastSyncText } from "@/hooks/sync/useLastSyncText";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useToday } from "@/hooks/useToday";
-import { formatSyncFailure } from "@/lib/agents/syncFailure";
 import type { ScreenProps } from "@/navigation/routes";
-
-/** In a shorter window, or with larger text, the hero scrolls away to leave room for the list. */
-const MIN_FIXED_HERO_WINDOW_HEIGHT = 700;
 
 export default function AgentTimelineScreen({
   route,
   navigation,
 }: ScreenProps<"AgentTimeline">): ReactNode {
   const { agentId, agentName } = route.params;
-  const { timeZone } = useProfile().operator;
-  const { height, fontScale } = useWindowDimensions();
   const [day, setDay] = useState(useToday());
   const { agentDay, error, syncedAtMs, refreshDay } = useAgentDay(agentId, day);
 
-  const isHeroFixed = height / fontScale >= MIN_FIXED_HERO_WINDOW_HEIGHT;
+  const lastSyncText = useLastSyncText(syncedAtMs, error);
+  const isHeroFixed = !useIsShortWindow();
   const hero = (
     <Column gap="sm" style={isHeroFixed && styles.content}>
       <DayHero day={day} summary={agentDay?.summary} onDayChange={setDay} />
-      {agentDay && error && (
-        <Banner
-          tone="warning"
-          icon="wifi-off"
-          title={formatSyncFailure(error, syncedAtMs, timeZone)}
-        />
-      )}
+      {agentDay && error && <Banner tone="warning" icon="wifi-off" title={lastSyncText} />}
     </Column>
   );
 
