@@ -1,22 +1,25 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
 
 import { Row } from "@/components/ui/Layout";
 import { StatCard } from "@/components/ui/StatCard";
+import { useSession } from "@/context/SessionContext";
 import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
 import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
 
 export function HomeCounts(): ReactNode {
   const navigation = useNavigation();
   const openItemCount = useOpenQueueItems().length;
+  const isQueueLoaded = useStore(useSession().queue, (state) => state.refreshedAt !== null);
   const sync = useSyncSummary();
 
   return (
     <Row align="stretch">
       <StatCard
         icon="flag"
-        tone={openItemCount > 0 ? "warning" : "success"}
-        value={openItemCount}
+        tone={isQueueLoaded && openItemCount === 0 ? "success" : "warning"}
+        value={isQueueLoaded || openItemCount > 0 ? openItemCount : "–"}
         label="In queue"
         onPress={() => navigation.navigate("Tabs", { screen: "Queue" })}
       />

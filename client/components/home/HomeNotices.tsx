@@ -6,6 +6,8 @@ import { useIsOnline } from "@/hooks/sync/useIsOnline";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { usePermissionStatus } from "@/hooks/usePermissionStatus";
 
+import { NO_ZONES_TITLE } from "../zones/NoZonesState";
+
 /** The conditions that change what an officer can do. */
 export function HomeNotices(): ReactNode {
   const isOnline = useIsOnline();
@@ -19,13 +21,13 @@ export function HomeNotices(): ReactNode {
           tone="danger"
           icon="map-pin"
           title="Precise location is off"
-          message="You can't go on duty or issue charges without it."
+          message="You need it to go on duty and issue charges."
         >
           <OpenSettingsButton variant="secondary" size="small" />
         </Banner>
       )}
       {hasZoneList && zones.length === 0 && (
-        <Banner tone="warning" icon="map" title="No zones assigned – contact your administrator" />
+        <Banner tone="warning" icon="map" title={NO_ZONES_TITLE} />
       )}
       {!isOnline && (
         <Banner

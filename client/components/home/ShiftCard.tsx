@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
@@ -9,31 +8,58 @@ import { Toggle } from "@/components/ui/Toggle";
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useTodayCharges } from "@/hooks/charges/useTodayCharges";
 import { useDuty } from "@/hooks/shift/useDuty";
+import { useShiftTotals } from "@/hooks/shift/useShiftTotals";
 import { useTodayPins } from "@/hooks/sweep/useTodayPins";
 import { useAction } from "@/hooks/useAction";
 import { useNow } from "@/hooks/useNow";
+import type { ConfirmationRequest } from "@/services/system";
 import type { Shift } from "@/stores/shiftStore";
 import { joinDetails } from "@shared/format/text";
 import { formatDuration, formatTime } from "@shared/format/time";
 
-export function ShiftCard(): ReactNode {
-  const navigation = useNavigation();
-  const session = useSession();
-  const { user, operator } = useProfile();
-  const { shift, goOnDuty } = useDuty();
-  const isSharing = useStore(session.locationSharing, (state) => state.isSharing);
-  const nowMs = useNow();
-  const chargeCount = useTodayCharges().length;
-  const pinCount = useTodayPins().filter(({ agentId }) => agentId === user.id).length;
+const END_SHIFT_CONFIRMATION: ConfirmationRequest = {
+  title: "End your shift?",
+  message: "Location sharing stops until your next shift.",
+  confirmLabel: "End shift",
+  cancelLabel: "Stay on duty",
+};
 
-  async function goOffDuty({ startedAt }: Shift): Promise<void> {
-    await session.shift.endShift();
-    navigation.navigate("ShiftSummary", { startedAt, endedAt: session.clock.getTimestamp() });
-  }
-  const [toggleShift] = useAction(
-    () => (shift ? goOffDuty(shift) : goOnDuty()),
-    "Couldn't save that. Please try again.",
+function ShiftFigures({ shift: { startedAt } }: { shift: Shift }): ReactNode {
+  const { charges, pinCount } = useShiftTotals(startedAt);
+  const durationMs = useNow() - Date.parse(startedAt);
+
+  return (
+    <>
+      <HeroFigure label="Shift" value={formatDuration(durationMs)} />
+      <HeroFigure label="Charges" value={charges.length} />
+      <HeroFigure label="Pins" value={pinCount} />
+    </>
   );
+}
+
+function TodayFigures(): ReactNode {
+  const { userId } = useSession();
+  const chargeCount = useTodayCharges().length;
+  const pinCount = useTodayPins().filter(({ agentId }) => agentId === userId).length;
+
+  return (
+    <>
+      <HeroFigure label="Charges today" value={chargeCount} />
+      <HeroFigure label="Pins today" value={pinCount} />
+    </>
+  );
+}
+
+export function ShiftCard(): ReactNode {
+  const { locationSharing, services } = useSession();
+  const { operator } = useProfile();
+  const { shift, goOnDuty, goOffDuty } = useDuty();
+  const isSharing = useStore(locationSharing, (state) => state.isSharing);
+
+  const [toggleShift] = useAction(async () => {
+    if (!shift) await goOnDuty();
+    else if (await services.dialogs.askConfirmation(END_SHIFT_CONFIRMATION)) await goOffDuty();
+  }, "Couldn't save that. Try again.");
 
   return (
     <HeroCard gradient={shift ? "green" : "navy"}>
@@ -54,12 +80,7 @@ export function ShiftCard(): ReactNode {
         <Toggle accessibilityLabel="On duty" isOn={shift !== null} onChange={toggleShift} />
       </Row>
       <Row gap="md" canWrap>
-        <HeroFigure
-          label="Shift"
-          value={shift ? formatDuration(nowMs - Date.parse(shift.startedAt)) : "–"}
-        />
-        <HeroFigure label="Charges" value={chargeCount} />
-        <HeroFigure label="Pins" value={pinCount} />
+        {shift ? <ShiftFigures shift={shift} /> : <TodayFigures />}
       </Row>
     </HeroCard>
   );

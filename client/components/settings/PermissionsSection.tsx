@@ -1,45 +1,43 @@
 import type { ReactNode } from "react";
 
-import { Badge, type BadgeProps } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
 import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
-import { useSession } from "@/context/SessionContext";
-import { useAction } from "@/hooks/useAction";
+import type { Tone } from "@/constants/theme";
+import { usePermissionPrompt } from "@/hooks/usePermissionPrompt";
 import { usePermissionStatus } from "@/hooks/usePermissionStatus";
 import {
   PERMISSION_NAMES,
   type PermissionName,
   type PermissionStatus,
 } from "@/services/permissions";
+import { joinDetails } from "@shared/format/text";
 
 const PERMISSION_ROWS: Record<PermissionName, ListRowProps> = {
-  location: { icon: "map-pin", title: "Location", subtitle: "Shifts and charges" },
-  camera: { icon: "camera", title: "Camera", subtitle: "Evidence and plates" },
-  notifications: { icon: "bell", title: "Notifications", subtitle: "Flagged vehicles" },
+  location: { icon: "map-pin", title: "Location", subtitle: "for shifts and charges" },
+  camera: { icon: "camera", title: "Camera", subtitle: "for photos and plates" },
+  notifications: { icon: "bell", title: "Notifications", subtitle: "for flag alerts" },
 };
 
-const STATUS_BADGES: Record<PermissionStatus, BadgeProps> = {
-  granted: { label: "Allowed", tone: "success", icon: "check" },
+const STATUS_APPEARANCES: Record<PermissionStatus, { label: string; tone: Tone }> = {
+  granted: { label: "Allowed", tone: "success" },
   approximate: { label: "Not precise", tone: "warning" },
-  denied: { label: "Denied", tone: "danger", icon: "x" },
+  denied: { label: "Denied", tone: "danger" },
   undetermined: { label: "Not asked", tone: "foregroundMuted" },
 };
 
 function PermissionRow({ name }: { name: PermissionName }): ReactNode {
-  const { permissions, services } = useSession();
-  const status = usePermissionStatus(name);
-  const [changePermission] = useAction(() =>
-    status === "undetermined"
-      ? permissions.requestPermission(name)
-      : services.permissions.openSystemSettings(),
-  );
+  const { icon, title, subtitle } = PERMISSION_ROWS[name];
+  const { label, tone } = STATUS_APPEARANCES[usePermissionStatus(name)];
+  const promptForPermission = usePermissionPrompt(name);
 
   return (
     <ListRow
-      {...PERMISSION_ROWS[name]}
-      trailing={<Badge {...STATUS_BADGES[status]} />}
-      onPress={changePermission}
+      icon={icon}
+      tone={tone}
+      title={title}
+      subtitle={joinDetails(label, subtitle)}
+      onPress={promptForPermission}
     />
   );
 }

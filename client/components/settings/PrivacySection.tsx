@@ -21,7 +21,7 @@ export function PrivacySection(): ReactNode {
         <ListRow
           icon="shield"
           title="Data we collect"
-          subtitle="What, when and who sees it"
+          subtitle="And who can see it"
           onPress={() => navigation.navigate("DataCollection")}
         />
         <ListRow

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile, useSession } from "@/context/SessionContext";
+import { useDuty } from "@/hooks/shift/useDuty";
 import { useAction } from "@/hooks/useAction";
 import { formatTime } from "@shared/format/time";
 
@@ -15,13 +16,11 @@ import { Text } from "../ui/Text";
 
 /** Not a system dialog, which the app could not close when the shift ends unanswered. */
 export function IdleShiftPrompt({ deadlineMs }: { deadlineMs: number }): ReactNode {
-  const { shift, idleShiftMonitor } = useSession();
+  const { idleShiftMonitor } = useSession();
+  const { goOffDuty } = useDuty();
   const deadline = formatTime(deadlineMs, useProfile().operator.timeZone);
   const backgroundColor = usePalette().scrim;
-  const [endShift, isEnding] = useAction(
-    () => shift.endShift(),
-    "Couldn't end your shift. Try again.",
-  );
+  const [endShift, isEnding] = useAction(goOffDuty, "Couldn't end your shift. Try again.");
 
   return (
     <Column

@@ -12,11 +12,14 @@ import type { PendingEntry } from "@/lib/outbox/pendingEntries";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatAge } from "@shared/format/time";
 
+import { Row } from "../ui/Layout";
+
 export function PendingEntryCard({ entry }: { entry: PendingEntry }): ReactNode {
   const { outbox, services } = useSession();
   const age = formatAge(entry.createdAt, useNow());
   const isRefused = entry.refusalReason !== undefined;
 
+  const [retryRefusedItems, isRetrying] = useAction(outbox.retryRefusedItems);
   const [discardEntry] = useAction(async () => {
     const isConfirmed = await services.dialogs.askConfirmation({
       title: "Discard this item?",
@@ -42,15 +45,33 @@ export function PendingEntryCard({ entry }: { entry: PendingEntry }): ReactNode 
         trailing={entry.plate && <PlateBadge plate={entry.plate} size="small" />}
       />
       {isRefused && (
-        <Banner
-          tone="danger"
-          icon="x-circle"
-          title="Refused by the server"
-          message={`${entry.refusalReason} It stays on this phone. Tell your supervisor, then retry.`}
-        />
-      )}
-      {isRefused && entry.isDiscardable && (
-        <Button label="Discard" variant="secondary" size="small" onPress={discardEntry} />
+        <>
+          <Banner
+            tone="danger"
+            icon="x-circle"
+            title="Couldn't sync"
+            message={`${entry.refusalReason} Tell your supervisor, then try again.`}
+          />
+          <Row canWrap>
+            {entry.isDiscardable && (
+              <Button
+                label="Discard"
+                variant="danger"
+                size="small"
+                flexGrow={1}
+                onPress={discardEntry}
+              />
+            )}
+            <Button
+              label="Try again"
+              variant="secondary"
+              size="small"
+              flexGrow={1}
+              isLoading={isRetrying}
+              onPress={retryRefusedItems}
+            />
+          </Row>
+        </>
       )}
     </Card>
   );

@@ -3,29 +3,19 @@ import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
 import { Banner } from "@/components/ui/Banner";
-import { Card } from "@/components/ui/Card";
 import { HeroCard } from "@/components/ui/HeroCard";
 import { Icon } from "@/components/ui/Icon";
 import { Column, Row } from "@/components/ui/Layout";
-import { ListRow } from "@/components/ui/ListRow";
 import { SectionTitle } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
-import { useIsOnline } from "@/hooks/sync/useIsOnline";
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
-import { useNow } from "@/hooks/useNow";
 import { formatCount } from "@shared/format/text";
-import { formatAge } from "@shared/format/time";
 
 export function SyncOverview(): ReactNode {
-  const { pendingItemCount, title, icon } = useSyncSummary();
+  const { isSynced, title, message, icon } = useSyncSummary();
   const { items, unreadableItemCount } = useStore(useSession().outbox);
-  const { lastSyncedAt } = useReferenceData();
-  const isOnline = useIsOnline();
-  const nowMs = useNow();
-  const isSynced = pendingItemCount === 0;
 
   return (
     <Column gap="md" style={styles.overview}>
@@ -37,33 +27,11 @@ export function SyncOverview(): ReactNode {
               {title}
             </Text>
             <Text variant="detail" colour="onHeroMuted">
-              {isSynced
-                ? "The server has all of your work."
-                : "Your work stays on this phone until the server has it."}
+              {message}
             </Text>
           </Column>
         </Row>
       </HeroCard>
-      <Card>
-        {isOnline ? (
-          <ListRow icon="wifi" tone="success" title="Online" subtitle="The server is reachable" />
-        ) : (
-          <ListRow
-            icon="wifi-off"
-            tone="warning"
-            title="Offline"
-            subtitle="Syncing resumes by itself"
-          />
-        )}
-        <ListRow
-          icon="database"
-          tone={lastSyncedAt ? "primary" : "warning"}
-          title="Permits and payments"
-          subtitle={
-            lastSyncedAt ? `Downloaded ${formatAge(lastSyncedAt, nowMs)}` : "Not downloaded yet"
-          }
-        />
-      </Card>
       {unreadableItemCount > 0 && (
         <Banner
           tone="danger"

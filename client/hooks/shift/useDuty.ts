@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useStore } from "zustand";
 
 import { useSession } from "@/context/SessionContext";
@@ -8,11 +9,14 @@ interface Duty {
   shift: Shift | null;
   /** Asks for the permissions and starts a shift. Resolves to false if location is refused. */
   goOnDuty: () => Promise<boolean>;
+  /** Ends the shift and opens its summary. */
+  goOffDuty: () => Promise<void>;
   /** Call before issuing, observing or dropping a pin. Off duty, it offers to start a shift. */
   ensureOnDuty: () => Promise<boolean>;
 }
 
 export function useDuty(): Duty {
+  const navigation = useNavigation();
   const session = useSession();
   const { dialogs, permissions } = session.services;
   const shift = useStore(session.shift, (state) => state.shift);
@@ -36,6 +40,13 @@ export function useDuty(): Duty {
     return true;
   }
 
+  async function goOffDuty(): Promise<void> {
+    if (!shift) return;
+    await session.shift.endShift();
+    const endedAt = session.clock.getTimestamp();
+    navigation.navigate("ShiftSummary", { startedAt: shift.startedAt, endedAt });
+  }
+
   async function ensureOnDuty(): Promise<boolean> {
     if (session.shift.getState().shift) return ensureLocationPermission();
     const shouldStartShift = await dialogs.askConfirmation({
@@ -47,5 +58,5 @@ export function useDuty(): Duty {
     return shouldStartShift && goOnDuty();
   }
 
-  return { shift, goOnDuty, ensureOnDuty };
+  return { shift, goOnDuty, goOffDuty, ensureOnDuty };
 }

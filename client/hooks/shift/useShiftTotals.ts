@@ -17,11 +17,11 @@ interface ShiftTotals {
   pinCount: number;
 }
 
-/** Returns what the user did from `startedAt` to `endedAt`, synced or not. It works offline. */
-export function useShiftTotals(startedAt: string, endedAt: string): ShiftTotals {
+/** Returns what the user did in a shift, synced or not. An open shift has no `endedAt`. */
+export function useShiftTotals(startedAt: string, endedAt?: string): ShiftTotals {
   const outboxItems = useOutboxItems();
   const confirmedActions = useStore(useSession().shiftActions, (state) => state.actions);
-  const isInShift = (at: string): boolean => at >= startedAt && at <= endedAt;
+  const isInShift = (at: string): boolean => at >= startedAt && (!endedAt || at <= endedAt);
 
   const pendingActions = [
     ...selectPayloads(outboxItems, "pin").map(({ id, createdAt }): ShiftAction => ({

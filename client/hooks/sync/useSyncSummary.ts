@@ -3,37 +3,54 @@ import { useStore } from "zustand";
 import type { IconName } from "@/components/ui/Icon";
 import type { Tone } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
-import type { OutboxState } from "@/lib/outbox/outboxStore";
+import { type OutboxState, selectPendingItemCount } from "@/lib/outbox/outboxStore";
 import { formatCount } from "@shared/format/text";
-
-import { usePendingItemCount } from "./useOutboxItems";
 
 interface SyncSummary {
   pendingItemCount: number;
+  /** False while any item is pending, refused or unreadable. */
+  isSynced: boolean;
   title: string;
+  message: string;
   icon: IconName;
   tone: Tone;
 }
 
-function selectNeedsAttention({ items, unreadableItemCount }: OutboxState): boolean {
+function selectHasFailedItems({ items, unreadableItemCount }: OutboxState): boolean {
   return unreadableItemCount > 0 || items.some((item) => item.refusalCode !== null);
 }
 
 export function useSyncSummary(): SyncSummary {
-  const pendingItemCount = usePendingItemCount();
-  const needsAttention = useStore(useSession().outbox, selectNeedsAttention);
+  const { outbox } = useSession();
+  const pendingItemCount = useStore(outbox, selectPendingItemCount);
+  const hasFailedItems = useStore(outbox, selectHasFailedItems);
 
-  if (needsAttention) {
+  if (hasFailedItems) {
     return {
       pendingItemCount,
+      isSynced: false,
       title: "Sync needs attention",
+      message: "Some work couldn't sync. It is still on this phone.",
       icon: "alert-triangle",
       tone: "danger",
     };
   }
   if (pendingItemCount > 0) {
-    const title = `${formatCount(pendingItemCount, "item")} waiting to sync`;
-    return { pendingItemCount, title, icon: "upload-cloud", tone: "warning" };
+    return {
+      pendingItemCount,
+      isSynced: false,
+      title: `${formatCount(pendingItemCount, "item")} waiting to sync`,
+      message: "Saved on this phone. It syncs when Kerbline is open and has signal.",
+      icon: "upload-cloud",
+      tone: "warning",
+    };
   }
-  return { pendingItemCount, title: "Everything is synced", icon: "upload-cloud", tone: "success" };
+  return {
+    pendingItemCount,
+    isSynced: true,
+    title: "Everything is synced",
+    message: "Your work has reached the office.",
+    icon: "upload-cloud",
+    tone: "success",
+  };
 }

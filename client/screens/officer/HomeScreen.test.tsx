@@ -22,6 +22,17 @@ describe("HomeScreen", () => {
     expect(screen.getByRole("switch", { name: "On duty" })).toBeChecked();
   });
 
+  it("stays on duty when the officer declines to end the shift", async () => {
+    const { services } = createFakeApiDevice();
+    services.dialogs.answer = false;
+    await renderApp(services, { isOnDuty: true });
+
+    await pressControl("On duty", "switch");
+
+    expect(services.dialogs.requests).toMatchObject([{ title: "End your shift?" }]);
+    expect(screen.getByRole("switch", { name: "On duty" })).toBeChecked();
+  });
+
   it.each(["denied", "approximate"])(
     "stays off duty and links to Settings when location is %s",
     async (status) => {

@@ -15,6 +15,7 @@ import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useStartCharge } from "@/hooks/issue/useStartCharge";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useNow } from "@/hooks/useNow";
 import { formatInstant } from "@shared/format/time";
 import { MINUTE_MS } from "@shared/rules/time";
@@ -30,6 +31,8 @@ export default function HomeScreen(): ReactNode {
   const { user, operator } = useProfile();
   const startCharge = useStartCharge();
   const localHour = Number(formatInstant(useNow(MINUTE_MS), operator.timeZone, "H"));
+  // The header does not scroll, and the longer greetings would add a line to it.
+  const greeting = useIsShortWindow() ? "Hello" : getGreeting(localHour);
   const [firstName] = user.name.split(" ");
 
   return (
@@ -38,7 +41,7 @@ export default function HomeScreen(): ReactNode {
       header={
         <TabHeader
           caption={operator.name}
-          title={`${getGreeting(localHour)}, ${firstName}`}
+          title={`${greeting}, ${firstName}`}
           trailing={
             <IconButton
               icon="settings"

@@ -75,13 +75,14 @@ describe("the idle shift prompt", () => {
     expect(screen.getByRole("switch", { name: "On duty" })).toBeChecked();
   });
 
-  it("ends the shift on request", async () => {
-    const { services } = await renderOnDuty();
+  it("ends the shift with its summary on request", async () => {
+    const { services, session } = await renderOnDuty();
     await advanceTime(services, IDLE_TIMEOUT_MS + MINUTE_MS);
 
     await pressControl("End shift now");
 
-    expect(await screen.findByRole("switch", { name: "On duty" })).not.toBeChecked();
+    expect(await screen.findByText("Shift complete")).toBeOnTheScreen();
+    expect(session.shift.getState().shift).toBeNull();
   });
 
   it("is postponed by a touch", async () => {

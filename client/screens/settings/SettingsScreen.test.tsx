@@ -42,6 +42,16 @@ describe("sign-out", () => {
     expect(api.data.shiftEvents.at(-1).type).toBe("shift_end");
   });
 
+  it("keeps the shift when an officer on duty declines", async () => {
+    const { services, session } = await openSettings();
+    services.dialogs.answer = false;
+
+    await pressControl("Sign out");
+
+    expect(services.dialogs.requests).toMatchObject([{ title: "Sign out and end your shift?" }]);
+    expect(session.shift.getState().shift).not.toBeNull();
+  });
+
   it("is blocked while a charge is unsynced and the user declines the loss", async () => {
     const { services, session } = await openSettings({ chargeFault: { type: "unreachable" } });
     services.dialogs.answer = false;
@@ -66,7 +76,7 @@ describe("sign-out", () => {
 describe("Sync status", () => {
   const chargeFault = { type: "errorResponse", status: 403, code: "forbidden" };
 
-  it("explains a refusal in plain words", async () => {
+  it("shows the reason for a refusal", async () => {
     await openSettings({ chargeFault });
 
     await pressControl(/^Sync status/);
@@ -79,7 +89,7 @@ describe("Sync status", () => {
     await pressControl(/^Sync status/);
     api.clearFaults();
 
-    await pressControl("Retry refused");
+    await pressControl("Try again");
 
     expect(await screen.findByText("Everything is synced")).toBeOnTheScreen();
   });

@@ -5,7 +5,7 @@ import { AppearanceSection } from "@/components/settings/AppearanceSection";
 import { PermissionsSection } from "@/components/settings/PermissionsSection";
 import { PrivacySection } from "@/components/settings/PrivacySection";
 import { ProfileCard } from "@/components/settings/ProfileCard";
-import { Button } from "@/components/ui/Button";
+import { SignOutButton } from "@/components/settings/SignOutButton";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
@@ -13,17 +13,12 @@ import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useRuntime } from "@/context/RuntimeContext";
-import { useSession } from "@/context/SessionContext";
 import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
-import { useAction } from "@/hooks/useAction";
-import { endShiftAndSignOut } from "@/lib/session/signOut";
 import type { ScreenProps } from "@/navigation/routes";
 
 export default function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
-  const session = useSession();
-  const { auth, services } = useRuntime();
+  const { services } = useRuntime();
   const sync = useSyncSummary();
-  const [signOut, isSigningOut] = useAction(() => endShiftAndSignOut(session, auth));
 
   return (
     <Screen header={<StackHeader title="Settings" />}>
@@ -43,13 +38,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<"Settings">):
       </Section>
       <PermissionsSection />
       <PrivacySection />
-      <Button
-        label="Sign out"
-        icon="log-out"
-        variant="danger"
-        isLoading={isSigningOut}
-        onPress={signOut}
-      />
+      <SignOutButton />
       <Text variant="detail" colour="foregroundMuted" align="center">
         Kerbline {services.appLifecycle.appVersion}
       </Text>

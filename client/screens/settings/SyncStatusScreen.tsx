@@ -1,11 +1,15 @@
+import { partition } from "es-toolkit";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
+import { ConnectionSection } from "@/components/sync/ConnectionSection";
 import { PendingEntryCard } from "@/components/sync/PendingEntryCard";
 import { SyncOverview } from "@/components/sync/SyncOverview";
 import { Button } from "@/components/ui/Button";
 import { List } from "@/components/ui/List";
 import { ScreenFrame } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
+import { SPACE } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
 import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { useAction } from "@/hooks/useAction";
@@ -13,41 +17,36 @@ import { listPendingEntries } from "@/lib/outbox/pendingEntries";
 
 export default function SyncStatusScreen(): ReactNode {
   const session = useSession();
-  const entries = listPendingEntries(useOutboxItems());
+  const [refusedEntries, waitingEntries] = partition(
+    listPendingEntries(useOutboxItems()),
+    (entry) => entry.refusalReason !== undefined,
+  );
   const [syncNow, isSyncing] = useAction(session.syncNow);
-  const [retryRefusedItems, isRetrying] = useAction(session.outbox.retryRefusedItems);
 
   return (
     <ScreenFrame
       header={<StackHeader title="Sync status" />}
       footer={
-        <>
-          {entries.some((entry) => entry.refusalReason !== undefined) && (
-            <Button
-              label="Retry refused"
-              variant="secondary"
-              flexGrow={1}
-              isLoading={isRetrying}
-              onPress={retryRefusedItems}
-            />
-          )}
-          <Button
-            label="Sync now"
-            icon="refresh-cw"
-            flexGrow={1}
-            isLoading={isSyncing}
-            onPress={syncNow}
-          />
-        </>
+        <Button
+          label="Sync now"
+          icon="refresh-cw"
+          flexGrow={1}
+          isLoading={isSyncing}
+          onPress={syncNow}
+        />
       }
     >
       <List
-        data={entries}
+        data={[...refusedEntries, ...waitingEntries]}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <PendingEntryCard entry={item} />}
         ListHeaderComponent={SyncOverview}
+        ListFooterComponent={ConnectionSection}
+        ListFooterComponentStyle={styles.listFooter}
         onRefresh={session.syncNow}
       />
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ listFooter: { paddingTop: SPACE.sm } });

@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { useIsOnline } from "@/hooks/sync/useIsOnline";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
+import { useNow } from "@/hooks/useNow";
+import { formatAge } from "@shared/format/time";
+
+import { Section } from "../ui/Section";
+
+export function ConnectionSection(): ReactNode {
+  const { lastSyncedAt } = useReferenceData();
+  const isOnline = useIsOnline();
+  const nowMs = useNow();
+
+  return (
+    <Section title="Connection">
+      <Card>
+        {isOnline ? (
+          <ListRow
+            icon="wifi"
+            tone="success"
+            title="Online"
+            subtitle="This phone has a connection"
+          />
+        ) : (
+          <ListRow
+            icon="wifi-off"
+            tone="warning"
+            title="Offline"
+            subtitle="Syncing resumes by itself"
+          />
+        )}
+        <ListRow
+          icon="database"
+          tone={lastSyncedAt ? "primary" : "warning"}
+          title="Permits and payments"
+          subtitle={
+            lastSyncedAt ? `Downloaded ${formatAge(lastSyncedAt, nowMs)}` : "Not downloaded yet"
+          }
+        />
+      </Card>
+    </Section>
+  );
+}
