@@ -6,6 +6,7 @@ import { HeroCard } from "@/components/ui/HeroCard";
 import { Column, Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
 import { HERO_GRADIENTS, PALETTES, SPACE } from "@/constants/theme";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 
 import { Logo } from "./Logo";
 
@@ -53,6 +54,8 @@ function StreetIllustration(): ReactNode {
 }
 
 export function BrandHero(): ReactNode {
+  const isShortWindow = useIsShortWindow();
+
   return (
     <HeroCard style={styles.card}>
       <Row gap="md" style={styles.brand}>
@@ -64,12 +67,12 @@ export function BrandHero(): ReactNode {
           <Text colour="onHeroMuted">Parking enforcement</Text>
         </Column>
       </Row>
-      <StreetIllustration />
+      {!isShortWindow && <StreetIllustration />}
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: "hidden" },
-  brand: { padding: SPACE.lg, paddingBottom: SPACE.sm },
+  brand: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 });

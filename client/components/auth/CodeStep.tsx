@@ -9,6 +9,8 @@ import { FONT_FAMILIES } from "@/constants/theme";
 import { useRuntime } from "@/context/RuntimeContext";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useNow } from "@/hooks/useNow";
+import { getErrorMessage } from "@/lib/api/errors";
+import { SIGN_IN_ERROR_MESSAGES } from "@shared/format/signIn";
 import { SECOND_MS } from "@shared/rules/time";
 import { SIGN_IN_CODE_LENGTH } from "@shared/schemas/auth";
 
@@ -39,11 +41,13 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
       toasts.showToast({ tone: "success", message: "New code sent" });
     },
   });
+  const error = signIn.error ?? codeRequest.error;
 
-  /** A pasted code can include spaces, so the field has no `maxLength` to cut it short. */
+  /** A pasted code can include spaces, so the field has no `maxLength` to truncate it. */
   function changeCode(text: string): void {
     const digits = text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH);
     setCode(digits);
+    if (signIn.isError) signIn.reset();
     if (digits !== code && digits.length === SIGN_IN_CODE_LENGTH) {
       signIn.mutate({ email, code: digits });
     }
@@ -53,7 +57,6 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
     <SignInLayout
       title="Check your email"
       message={`We sent a ${SIGN_IN_CODE_LENGTH}-digit code to ${email}.`}
-      error={signIn.error ?? codeRequest.error}
       footer={
         <Button
           label="Sign in"
@@ -68,6 +71,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
         label="Code"
         value={code}
         onChangeText={changeCode}
+        error={error ? getErrorMessage(error, SIGN_IN_ERROR_MESSAGES) : undefined}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

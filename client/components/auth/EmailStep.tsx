@@ -4,6 +4,8 @@ import { type ReactNode, useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { TextField } from "@/components/ui/TextField";
 import { useRuntime } from "@/context/RuntimeContext";
+import { getErrorMessage } from "@/lib/api/errors";
+import { SIGN_IN_ERROR_MESSAGES } from "@shared/format/signIn";
 import { emailSchema } from "@shared/schemas/common";
 
 import { SignInLayout } from "./SignInLayout";
@@ -25,6 +27,16 @@ export function EmailStep({ initialEmail, onCodeSent, children }: EmailStepProps
     onSuccess: (_result, sentEmail) => onCodeSent(sentEmail),
   });
 
+  const validationMessage = hasSubmitted ? email.error?.issues[0]?.message : undefined;
+  const errorMessage = codeRequest.error
+    ? getErrorMessage(codeRequest.error, SIGN_IN_ERROR_MESSAGES)
+    : validationMessage;
+
+  function changeEmail(text: string): void {
+    setEmailText(text);
+    if (codeRequest.isError) codeRequest.reset();
+  }
+
   function submitEmail(): void {
     setHasSubmitted(true);
     if (email.success && !codeRequest.isPending) codeRequest.mutate(email.data);
@@ -34,7 +46,6 @@ export function EmailStep({ initialEmail, onCodeSent, children }: EmailStepProps
     <SignInLayout
       title="Sign in"
       message="We'll send a code to your work email."
-      error={codeRequest.error}
       footer={
         <Button
           label="Continue"
@@ -49,9 +60,9 @@ export function EmailStep({ initialEmail, onCodeSent, children }: EmailStepProps
         label="Email"
         icon="mail"
         value={emailText}
-        onChangeText={setEmailText}
+        onChangeText={changeEmail}
         onSubmitEditing={submitEmail}
-        error={hasSubmitted ? email.error?.issues[0]?.message : undefined}
+        error={errorMessage}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
