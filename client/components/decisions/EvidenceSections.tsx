@@ -23,6 +23,9 @@ export function EvidenceSections({ detail }: { detail: CaseDetail }): ReactNode 
 
   return (
     <>
+      <Section title="Photos">
+        <ChargePhotos charge={charge} />
+      </Section>
       <Section title={`Permits and payments around ${formatTime(charge.issuedAt, timeZone)}`}>
         <EvidenceRecords records={records} charge={charge} />
       </Section>
@@ -46,9 +49,6 @@ export function EvidenceSections({ detail }: { detail: CaseDetail }): ReactNode 
           </Card>
         </Section>
       )}
-      <Section title="Photos">
-        <ChargePhotos charge={charge} />
-      </Section>
       <Section title="Charge">
         <ChargeFacts charge={charge} />
       </Section>

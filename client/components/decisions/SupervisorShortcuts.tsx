@@ -32,14 +32,12 @@ function Shortcut({ route, icon, openCount = 0 }: ShortcutProps): ReactNode {
       <Row gap="xs" justify="space-between">
         <IconTile icon={icon} tone={hasOpenCases ? "warning" : "primary"} size={30} />
         {hasOpenCases && (
-          <Text variant="title" colour="warning" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="title" colour="warning">
             {openCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : openCount}
           </Text>
         )}
       </Row>
-      <Text variant="detailStrong" numberOfLines={1} adjustsFontSizeToFit>
-        {route}
-      </Text>
+      <Text variant="detailStrong">{route}</Text>
     </Card>
   );
 }
@@ -47,7 +45,7 @@ function Shortcut({ route, icon, openCount = 0 }: ShortcutProps): ReactNode {
 export function SupervisorShortcuts(): ReactNode {
   const openCounts = useOpenCaseCounts();
   return (
-    <Row align="stretch">
+    <Row canWrap align="stretch">
       <Shortcut route="Disputes" icon={CASE_ICONS.dispute} openCount={openCounts.dispute} />
       <Shortcut route="Reviews" icon={CASE_ICONS.review} openCount={openCounts.review} />
       <Shortcut route="Reports" icon="bar-chart-2" />
@@ -56,5 +54,12 @@ export function SupervisorShortcuts(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: SPACE.xs, padding: 10, paddingBottom: SPACE.sm },
+  card: {
+    flexGrow: 1,
+    minWidth: "31%",
+    justifyContent: "space-between",
+    gap: SPACE.xs,
+    padding: 10,
+    paddingBottom: SPACE.sm,
+  },
 });
