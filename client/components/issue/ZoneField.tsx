@@ -1,7 +1,7 @@
 import { sortBy, union } from "es-toolkit";
 import type { ReactNode } from "react";
 
-import { Chip, ChipGroup } from "@/components/ui/Chip";
+import { Chip, ChipGroup, ChipScroller } from "@/components/ui/Chip";
 import { Column } from "@/components/ui/Layout";
 import { PickerChip } from "@/components/ui/PickerChip";
 import { FieldError } from "@/components/ui/Section";
@@ -39,7 +39,7 @@ export function ZoneField({ flow, leading }: ZoneFieldProps): ReactNode {
 
   return (
     <Column gap="xs">
-      <ChipGroup>
+      <ChipScroller>
         {leading}
         <PickerChip
           title="Zone"
@@ -53,7 +53,7 @@ export function ZoneField({ flow, leading }: ZoneFieldProps): ReactNode {
           selectedValue={zone?.id}
           onSelect={pickZone}
         />
-      </ChipGroup>
+      </ChipScroller>
       {error !== undefined && <FieldError message={error} />}
       {hint !== null && (
         <ChipGroup>
