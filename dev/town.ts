@@ -20,7 +20,7 @@ export const ZONE_AREAS = {
   "Market Square": { west: -2, south: -2, east: 2, north: 2 },
   "Station Road": { west: 0, south: 3, east: 3, north: 6 },
   "Quay Garage": { west: -1, south: -5, east: 1, north: -3 },
-  "Harbour View": { west: -5, south: -1, east: -3, north: 4 },
+  "Harbour View": { west: -6, south: -2, east: -3, north: 2 },
 } satisfies Record<string, GridArea>;
 export type ZoneName = keyof typeof ZONE_AREAS;
 
@@ -32,4 +32,16 @@ export function toCoordinates([x, y]: GridPoint): Coordinates {
     lat: ORIGIN.lat + northMetres / METRES_PER_DEGREE,
     lng: ORIGIN.lng + eastMetres / (METRES_PER_DEGREE * Math.cos((ORIGIN.lat * Math.PI) / 180)),
   };
+}
+
+/** Returns the corners of `area` as a closed ring. */
+export function listCorners({ west, south, east, north }: GridArea): Coordinates[] {
+  const corners: GridPoint[] = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+  return corners.map(toCoordinates);
 }

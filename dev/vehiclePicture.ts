@@ -9,7 +9,7 @@ export interface PicturedVehicle {
 }
 
 /** The part of the street scene that each shot frames: the plate, the vehicle, then the sign. */
-const SHOT_VIEW_BOXES = ["270 560 360 480", "120 320 660 880", "560 90 330 440"];
+const SHOT_VIEW_BOXES = ["270 560 360 480", "50 110 810 1080", "560 90 330 440"];
 
 /** Draws a parked car from behind, as SVG. `shotIndex` cycles through the three shots. */
 export function drawVehiclePicture({ plate, colour }: PicturedVehicle, shotIndex: number): string {

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { desc, eq, getTableColumns, lt } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, inArray, lt } from "drizzle-orm";
 
 import { charges, disputes, disputeStatements, paymentSessions, reviews } from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
@@ -130,12 +130,10 @@ export async function seedDecisions(db: ScopedDatabase): Promise<void> {
   const [existingDispute] = await db.select({ id: disputes.id }, disputes).limit(1);
   if (existingDispute) return;
 
+  const isOldEnough = lt(charges.issuedAt, toTimestamp(Date.now() - 5 * HOUR_MS));
+  const concernsPayment = inArray(charges.violationCode, ["05", "06"]);
   const recentCharges = await db
-    .select(
-      getTableColumns(charges),
-      charges,
-      lt(charges.issuedAt, toTimestamp(Date.now() - 5 * HOUR_MS)),
-    )
+    .select(getTableColumns(charges), charges, and(isOldEnough, concernsPayment))
     .orderBy(desc(charges.issuedAt))
     .limit(REVIEW_CASES.length + DISPUTE_CASES.length);
 

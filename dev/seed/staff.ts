@@ -36,10 +36,10 @@ export const STAFF: StaffMember[] = [
   {
     name: "Aisha Khan",
     role: "officer",
-    zoneNames: ["Market Square", "Station Road"],
+    zoneNames: ["Market Square", "Harbour View"],
     today: "moving",
   },
-  { name: "Marek Nowak", role: "officer", zoneNames: ["Harbour View"], today: "moving" },
+  { name: "Marek Nowak", role: "officer", zoneNames: ["Station Road"], today: "moving" },
   { name: "Grace Bennett", role: "officer", zoneNames: ["Quay Garage"], today: "stale" },
 ];
 

@@ -3,7 +3,7 @@ import type { ViolationCode } from "@shared/schemas/violationCodes";
 import type { ZoneGeometry } from "@shared/schemas/zones";
 
 import { deriveId } from "./random";
-import { type GridArea, type GridPoint, toCoordinates, ZONE_AREAS, type ZoneName } from "../town";
+import { type GridArea, listCorners, ZONE_AREAS, type ZoneName } from "../town";
 
 /** A zone includes both kerbs of the streets on its edge. */
 const ZONE_MARGIN_BLOCKS = 0.25;
@@ -41,15 +41,12 @@ export function getZoneId(zoneName: ZoneName): string {
   return deriveId(`zone ${zoneName}`);
 }
 
-export function buildZonePolygon(area: GridArea): ZoneGeometry {
-  const [west, south] = [area.west - ZONE_MARGIN_BLOCKS, area.south - ZONE_MARGIN_BLOCKS];
-  const [east, north] = [area.east + ZONE_MARGIN_BLOCKS, area.north + ZONE_MARGIN_BLOCKS];
-  const corners: GridPoint[] = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
-  return { type: "Polygon", coordinates: [corners.map(toCoordinates).map(toGeoJsonPosition)] };
+export function buildZonePolygon({ west, south, east, north }: GridArea): ZoneGeometry {
+  const corners = listCorners({
+    west: west - ZONE_MARGIN_BLOCKS,
+    south: south - ZONE_MARGIN_BLOCKS,
+    east: east + ZONE_MARGIN_BLOCKS,
+    north: north + ZONE_MARGIN_BLOCKS,
+  });
+  return { type: "Polygon", coordinates: [corners.map(toGeoJsonPosition)] };
 }

@@ -1,30 +1,13 @@
-import { range } from "es-toolkit";
 import type { ReactNode } from "react";
 import Svg, { Path, Rect } from "react-native-svg";
 
 import { useColourScheme, usePalette } from "@/context/ColourSchemeContext";
 import type { MapViewProps } from "@/services/map";
-import { type GridPoint, toCoordinates } from "@dev/town";
 import type { Coordinates } from "@shared/schemas/common";
 import type { ZoneGeometry } from "@shared/schemas/zones";
 
+import { BASEMAP_COLOURS, LANDMARKS, STREETS } from "./basemap";
 import type { ScreenPoint } from "./projection";
-
-const GROUND_COLOURS = {
-  light: { block: "#E2E8EF", street: "#FFFFFF" },
-  dark: { block: "#0E141B", street: "#212B36" },
-};
-
-const GRID_RADIUS = 30;
-const STREETS = range(-GRID_RADIUS, GRID_RADIUS + 1).flatMap((offset) => {
-  const northSouth: GridPoint[] = [
-    [offset, -GRID_RADIUS],
-    [offset, GRID_RADIUS],
-  ];
-  const westEast = northSouth.map(([x, y]): GridPoint => [y, x]);
-  const isMainRoad = offset % 4 === 0;
-  return [northSouth, westEast].map((ends) => ({ points: ends.map(toCoordinates), isMainRoad }));
-});
 
 interface MapShapesProps extends Pick<MapViewProps, "zones" | "lines"> {
   zoom: number;
@@ -38,7 +21,7 @@ export function MapShapes({
   toScreenPoint,
 }: MapShapesProps): ReactNode {
   const palette = usePalette();
-  const ground = GROUND_COLOURS[useColourScheme()];
+  const basemapColours = BASEMAP_COLOURS[useColourScheme()];
   const streetWidth = 2 ** (zoom - 13.4);
 
   function buildLinePath(points: Coordinates[]): string {
@@ -57,14 +40,17 @@ export function MapShapes({
 
   return (
     <Svg width="100%" height="100%" aria-hidden>
-      <Rect width="100%" height="100%" fill={ground.block} />
+      <Rect width="100%" height="100%" fill={basemapColours.block} />
       {STREETS.map(({ points, isMainRoad }, index) => (
         <Path
           key={index}
           d={buildLinePath(points)}
-          stroke={ground.street}
+          stroke={basemapColours.street}
           strokeWidth={isMainRoad ? 2 * streetWidth : streetWidth}
         />
+      ))}
+      {LANDMARKS.map(({ kind, corners }, index) => (
+        <Path key={index} d={buildLinePath(corners)} fill={basemapColours[kind]} />
       ))}
       {zones.map((zone) => (
         <Path
