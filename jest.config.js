@@ -1,5 +1,8 @@
 const { availableParallelism } = require("node:os");
 
+// Neither UTC nor the test operator's zone, so that a test fails if code uses the machine's own.
+process.env.TZ = "Asia/Tokyo";
+
 /** Packages that Babel must transform: React Native source, and packages that are ES modules only. */
 const TRANSFORMED_PACKAGES = [
   "(jest-)?react-native",
