@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
-import { formatGaps } from "@/lib/timeline/locationGaps";
+import { getTotalGapMs } from "@/lib/timeline/locationGaps";
 import { formatMoney } from "@shared/format/money";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatDuration, formatInstant, formatTime } from "@shared/format/time";
@@ -22,6 +22,11 @@ import { Text } from "../ui/Text";
 const CHART_HEIGHT = 32;
 /** With more bars than this, a label has room for "09" but not for "09:00". */
 const MAX_FULLY_LABELLED_BAR_COUNT = 6;
+
+/** `2 GPS gaps · 42 min` */
+function formatGapTotals({ gaps }: Timeline): string {
+  return joinDetails(formatCount(gaps.length, "GPS gap"), formatDuration(getTotalGapMs(gaps)));
+}
 
 interface ActivityCardProps {
   timeline: Timeline;
@@ -62,7 +67,7 @@ export function ActivityCard({
         </Text>
         {timeline.gaps.length > 0 && (
           <Text variant="badge" colour="warning">
-            {formatGaps(timeline.gaps)}
+            {formatGapTotals(timeline)}
           </Text>
         )}
       </Row>
@@ -101,5 +106,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     borderTopWidth: 1,
   },
-  totalsText: { flex: 1 },
+  totalsText: { flex: 1, paddingVertical: SPACE.sm },
 });

@@ -95,5 +95,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: SPACE.sm,
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACE.sm,
   },
 });

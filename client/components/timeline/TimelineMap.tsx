@@ -21,6 +21,9 @@ import type { Bounds } from "@shared/rules/geometry";
 import { Chip } from "../ui/Chip";
 import { IconButton } from "../ui/IconButton";
 
+/** Keeps an hour's markers below the selection chip. A selected entry is centred, and needs none. */
+const SELECTION_CHIP_INSET = 36;
+
 /** `10:40` or `10:00–11:00` */
 function formatSelectionTime(
   { selectedEntry, selectedHour }: TimelineSelection,
@@ -87,6 +90,7 @@ export function TimelineMap({
       <MapView
         ref={mapRef}
         initialBounds={dayBounds}
+        insets={{ top: selectedHour ? SELECTION_CHIP_INSET : 0, bottom: 0 }}
         isInteractive={false}
         lines={buildRouteLines(paths, "primary")}
         markers={buildEntryMarkers(entries, markerOptions)}

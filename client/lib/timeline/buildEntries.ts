@@ -1,7 +1,7 @@
 import { sortBy } from "es-toolkit";
 
-import { formatAge } from "@shared/format/time";
-import { selectFixes } from "@shared/rules/agentRoute";
+import { formatAge, formatDuration } from "@shared/format/time";
+import { getElapsedMs, selectFixes } from "@shared/rules/agentRoute";
 import { getCoordinates } from "@shared/rules/geometry";
 import type { AgentLocation } from "@shared/schemas/locations";
 import type {
@@ -13,7 +13,6 @@ import type {
 } from "@shared/schemas/timeline";
 
 import { describeEvent } from "./eventContent";
-import { formatGaps } from "./locationGaps";
 import type { EntryContent, TimelineEntry } from "./timelineEntry";
 import { getAgentTone } from "../agents/agentStatus";
 
@@ -66,7 +65,7 @@ function buildGapEntry(gap: LocationGap): TimelineEntry {
     position,
     icon: "wifi-off",
     tone: "warning",
-    title: formatGaps([gap]),
+    title: `No location for ${formatDuration(getElapsedMs(gap.start, gap.end))}`,
     subtitle: position ? lastSeenText : "No earlier position",
   };
 }
