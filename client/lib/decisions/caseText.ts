@@ -4,7 +4,7 @@ import type { ReviewReason } from "@shared/schemas/chargeReviews";
 
 import type { CaseDetail, CaseKind } from "./caseRequests";
 
-/** The decision by which the charge stands. */
+/** The labels of the decision that leaves the charge payable. */
 export const KEEP_CHARGE_LABELS: Record<CaseKind, string> = {
   dispute: "Uphold charge",
   review: "Confirm charge",
