@@ -18,10 +18,9 @@ async function queryServer(query: string, values?: unknown[]): Promise<unknown[]
   try {
     await client.connect();
   } catch (cause) {
-    const reason = cause instanceof Error && cause.message ? cause.message : "connection refused";
     throw new Error(
-      `Cannot connect to PostgreSQL at ${new URL(url).host} (${reason}). ` +
-        "Start PostgreSQL, or set DATABASE_URL in the environment or in .env.",
+      "Start PostgreSQL, or set DATABASE_URL in the environment or in .env. " +
+        `Connecting to ${new URL(url).host} failed`,
       { cause },
     );
   }

@@ -25,15 +25,24 @@ function findLanAddress(): string {
 
 function startMetro(isForDevice: boolean, port: string, apiUrl: string): ChildProcess {
   const projectArguments = isForDevice ? [".", "--dev-client"] : ["dev", "--localhost"];
-  return fork(require.resolve("expo/bin/cli"), ["start", ...projectArguments, "--port", port], {
-    execArgv: [],
-    env: {
-      ...process.env,
-      EXPO_PUBLIC_API_URL: apiUrl,
-      EXPO_NO_METRO_LAZY: "1",
-      EXPO_NO_TYPESCRIPT_SETUP: "1",
+  const metro = fork(
+    require.resolve("expo/bin/cli"),
+    ["start", ...projectArguments, "--port", port],
+    {
+      execArgv: [],
+      // On a terminal Expo prints a QR code for phones, which cannot run the browser's stand-ins.
+      silent: !isForDevice,
+      env: {
+        ...process.env,
+        EXPO_PUBLIC_API_URL: apiUrl,
+        EXPO_NO_METRO_LAZY: "1",
+        EXPO_NO_TYPESCRIPT_SETUP: "1",
+      },
     },
-  });
+  );
+  metro.stdout?.pipe(process.stdout);
+  metro.stderr?.pipe(process.stderr);
+  return metro;
 }
 
 function printTable(title: string, rows: Record<string, string>): void {
@@ -72,6 +81,7 @@ runCommand(async () => {
     "Inbox with sign-in codes": `${url}/dev/inbox`,
   });
   printTable("Test logins", TEST_LOGINS);
+  console.log("\nThe app's first load takes about a minute. Press Ctrl-C to stop.\n");
 
   const metro = startMetro(values.device, metroPort, url);
   await Promise.race([once(metro, "exit"), once(process, "SIGINT"), once(process, "SIGTERM")]);
