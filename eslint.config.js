@@ -26,6 +26,11 @@ const REACT_MODULES = ["react", "react-native"].map((name) => ({
   message: "client/lib/ and client/stores/ are plain TypeScript that also runs in Node.",
 }));
 
+function restrictClientImports(paths) {
+  const patterns = [{ regex: "^\\.\\.", message: "Import from another directory with @/." }];
+  return { "no-restricted-imports": ["error", { paths, patterns }] };
+}
+
 /** Node and Chromium have these, so no test would notice that the phone's runtime does not. */
 const MISSING_FROM_HERMES = [
   { property: "toSorted" },
@@ -44,6 +49,7 @@ module.exports = defineConfig([
   {
     settings: { "import/resolver": { typescript: { project: "./tsconfig.json" } } },
     rules: {
+      curly: ["error", "multi-line"],
       // TypeScript checks these four, without parsing every dependency again.
       "import/default": "off",
       "import/namespace": "off",
@@ -88,14 +94,11 @@ module.exports = defineConfig([
       "no-nested-ternary": "error",
     },
   },
-  {
-    files: ["client/**"],
-    ignores: ["client/services/device/**"],
-    rules: { "no-restricted-imports": ["error", { paths: DEVICE_MODULES }] },
-  },
+  { files: ["client/**"], rules: restrictClientImports(DEVICE_MODULES) },
+  { files: ["client/services/device/**"], rules: restrictClientImports([]) },
   {
     files: ["client/{lib,stores}/**"],
-    rules: { "no-restricted-imports": ["error", { paths: [...DEVICE_MODULES, ...REACT_MODULES] }] },
+    rules: restrictClientImports([...DEVICE_MODULES, ...REACT_MODULES]),
   },
   {
     files: ["client/**"],

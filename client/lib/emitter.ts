@@ -2,7 +2,7 @@ import type { Unsubscribe } from "@/services/system";
 
 type Listener<Event> = (event: Event) => void | Promise<void>;
 
-export interface Emitter<Event> {
+interface Emitter<Event> {
   addListener: (listener: Listener<Event>) => Unsubscribe;
   /** Calls every listener, and resolves when all have finished. */
   emitEvent: (event: Event) => Promise<void>;

@@ -70,8 +70,9 @@ export async function createQueueStore(core: SessionCore): Promise<QueueStore> {
 
   async function undoResolution(resolutionId: string, plate: string): Promise<void> {
     const isWithdrawn = await outbox.withdrawItem(resolutionId).catch(core.reportError);
-    if (!isWithdrawn)
+    if (!isWithdrawn) {
       toasts.showToast({ tone: "warning", message: `Couldn't undo. ${plate} stays resolved.` });
+    }
   }
 
   /** A new resolution replaces any of the same item that the server refused. */

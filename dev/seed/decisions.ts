@@ -119,10 +119,12 @@ async function insertReview(
     ...(decision && { ...decision, ...buildDecisionFields(charge) }),
   });
   if (hasPayment) await insertPayment(db, charge, charge.plate, reason === "late_authorisation");
-  if (reason === "override")
+  if (reason === "override") {
     await db.update(charges, { overrideReason: detail }, eq(charges.id, charge.id));
-  if (decision?.status === "cancelled")
+  }
+  if (decision?.status === "cancelled") {
     await db.update(charges, { status: "cancelled" }, eq(charges.id, charge.id));
+  }
 }
 
 /** Adds disputes and reviews to recent charges, unless the operator has a dispute. */

@@ -10,7 +10,7 @@ const STEP_BLOCKS = 0.25;
 const STEP_COUNT_PER_ZONE = 70;
 const TOWN_RADIUS_BLOCKS = 6;
 
-export interface Patrol {
+interface Patrol {
   /** Walks 25 metres along the streets, and returns the new position. */
   takeStep: () => GridPoint;
 }

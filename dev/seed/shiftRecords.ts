@@ -146,8 +146,9 @@ export function simulateShift(
     const position = toCoordinates(gridPoint);
     const at = getTimestamp(minute);
     const hasSignal = minute < OUTAGE.startMinute || minute >= OUTAGE.endMinute;
-    if (hasSignal)
+    if (hasSignal) {
       records.locations.push({ agentId, at, accuracyM: randomInt(4, 12), ...position });
+    }
 
     const zoneName = findZoneAt(gridPoint, member.zoneNames);
     if (zoneName && minute >= nextActionMinute) {

@@ -66,8 +66,9 @@ export const permissions: Permissions = {
 const notificationPressEmitter = createEmitter<string>();
 
 function hideNotification(id: string): void {
-  if (outputsStore.getState().notification?.id === id)
+  if (outputsStore.getState().notification?.id === id) {
     outputsStore.setState({ notification: null });
+  }
 }
 
 export const notifications: Notifications = {

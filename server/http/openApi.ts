@@ -51,8 +51,9 @@ function describeJsonResponse(description: string, schema: z.ZodType): object {
 
 function describeSuccess({ response, responseMediaType }: Endpoint): object {
   if (response) return { "2XX": describeJsonResponse("Success", response) };
-  if (responseMediaType)
+  if (responseMediaType) {
     return { 200: { description: "Success", content: { [responseMediaType]: {} } } };
+  }
   return { 204: { description: "Success" } };
 }
 

@@ -39,7 +39,7 @@ export type TicketCharge = Pick<
   | "printCount"
 >;
 
-export type TicketOperator = Pick<
+type TicketOperator = Pick<
   Operator,
   "name" | "postalAddress" | "timeZone" | "portalUrl" | "noticeWording"
 >;

@@ -16,8 +16,9 @@ function dropFirstChargeResponse(httpClient: AxiosInstance): number[] {
   const statuses: number[] = [];
   httpClient.interceptors.response.use((response) => {
     const { method, url } = response.config;
-    if (method !== createChargeEndpoint.method || url !== createChargeEndpoint.path)
+    if (method !== createChargeEndpoint.method || url !== createChargeEndpoint.path) {
       return response;
+    }
     statuses.push(response.status);
     if (statuses.length === 1) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK);
     return response;

@@ -66,8 +66,9 @@ async function countWrongPhotos(
   for (const [photoId, content] of jobs.flatMap((job) => [...job.photos])) {
     const row = rowsById[photoId];
     const storedContent = row && (await photoStorage.readPhoto(row.remoteKey));
-    if (row?.sha256 !== hash("sha256", content) || !storedContent?.equals(content))
+    if (row?.sha256 !== hash("sha256", content) || !storedContent?.equals(content)) {
       wrongPhotoCount++;
+    }
   }
   return wrongPhotoCount;
 }

@@ -90,8 +90,9 @@ export async function createSimulatedPhone(
 
   return {
     recordWrites: async (writes, photos) => {
-      for (const [id, content] of photos)
+      for (const [id, content] of photos) {
         photoFiles.files.set(getPhotoPath(officer.id, id), content);
+      }
       await (await openApp()).enqueueWrites(writes);
     },
     flushOutbox: async () => {

@@ -13,7 +13,7 @@ import { DEFAULT_PICTURE } from "../fakes/FakeFiles";
 
 const FLUSH_INTERVAL_MS = 20;
 
-export interface JobPlan {
+interface JobPlan {
   photoCount: number;
   printCount: number;
   hasPin: boolean;
@@ -34,8 +34,9 @@ export function buildJob(operator: TestOperator, plan: JobPlan): Job {
   const { id: chargeId, issuedAt: at, plate, zoneId } = notice;
 
   const writes: OutboxWrite[] = [{ entity: "charge", payload: notice }];
-  for (const id of photoIds)
+  for (const id of photoIds) {
     writes.push({ entity: "photo", payload: { id, chargeId, takenAt: at } });
+  }
   for (const id of range(plan.printCount).map(() => randomUUID())) {
     writes.push({ entity: "print", payload: { id, chargeId, printedAt: at } });
   }

@@ -5,7 +5,7 @@ import { WebSocket } from "ws";
 import { EVENTS_PATH, type ServerMessage, serverMessageSchema } from "@shared/schemas/events";
 import type { QueueItem } from "@shared/schemas/queue";
 
-export interface TestSocket {
+interface TestSocket {
   socket: WebSocket;
   messages: ServerMessage[];
   /** The items of every message so far, in order. */

@@ -2,6 +2,14 @@ import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
+import { SupervisorShortcuts } from "@/components/decisions/SupervisorShortcuts";
+import { ErrorState } from "@/components/ui/ErrorState";
+import { Column } from "@/components/ui/Layout";
+import { PullToRefresh } from "@/components/ui/PullToRefresh";
+import { SearchField } from "@/components/ui/SearchField";
+import { SectionTitle } from "@/components/ui/Section";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
 import type { AgentRoster } from "@/hooks/supervisor/useAgents";
 import { useBottomInset } from "@/hooks/useBottomInset";
@@ -9,14 +17,6 @@ import { matchesSearch } from "@/lib/matchesSearch";
 import type { Agent, LiveAgent } from "@shared/schemas/agents";
 
 import { OffDutyAgentRow, OnDutyAgentRow } from "./AgentRow";
-import { SupervisorShortcuts } from "../decisions/SupervisorShortcuts";
-import { ErrorState } from "../ui/ErrorState";
-import { Column } from "../ui/Layout";
-import { PullToRefresh } from "../ui/PullToRefresh";
-import { SearchField } from "../ui/SearchField";
-import { SectionTitle } from "../ui/Section";
-import { Skeleton } from "../ui/Skeleton";
-import { Text } from "../ui/Text";
 
 /** A longer list has a search field. */
 const MAX_UNSEARCHABLE_AGENT_COUNT = 12;

@@ -2,6 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { Avatar } from "@/components/ui/Avatar";
+import { Badge } from "@/components/ui/Badge";
+import { Icon } from "@/components/ui/Icon";
+import { Column, Row } from "@/components/ui/Layout";
+import { SpringPressable } from "@/components/ui/SpringPressable";
+import { Text } from "@/components/ui/Text";
 import { SPACE, type Tone } from "@/constants/theme";
 import {
   formatLastActivity,
@@ -13,13 +19,6 @@ import {
 import { joinDetails } from "@shared/format/text";
 import { formatAge } from "@shared/format/time";
 import type { Agent, AgentActivity, LiveAgent } from "@shared/schemas/agents";
-
-import { Avatar } from "../ui/Avatar";
-import { Badge } from "../ui/Badge";
-import { Icon } from "../ui/Icon";
-import { Column, Row } from "../ui/Layout";
-import { SpringPressable } from "../ui/SpringPressable";
-import { Text } from "../ui/Text";
 
 interface AgentRowProps {
   agentId: string;

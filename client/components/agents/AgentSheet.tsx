@@ -4,10 +4,9 @@ import { type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { OVERLAY_ROW_HEIGHT } from "@/components/map/MapLayout";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
-
-import { OVERLAY_ROW_HEIGHT } from "../map/MapLayout";
 
 interface AgentSheetProps {
   collapsedHeight: number;

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 
+import { MapStatusPill } from "@/components/map/MapStatusPill";
 import type { AgentRoster } from "@/hooks/supervisor/useAgents";
 import { useLastSyncText } from "@/hooks/sync/useLastSyncText";
 import { isStale } from "@/lib/agents/agentStatus";
 import { joinDetails } from "@shared/format/text";
-
-import { MapStatusPill } from "../map/MapStatusPill";
 
 export function RosterStatusPill({
   roster,

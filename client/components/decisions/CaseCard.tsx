@@ -1,5 +1,10 @@
 import type { ReactNode } from "react";
 
+import { Badge } from "@/components/ui/Badge";
+import { Card } from "@/components/ui/Card";
+import { Column, Row } from "@/components/ui/Layout";
+import { PlateBadge } from "@/components/ui/PlateBadge";
+import { Text } from "@/components/ui/Text";
 import type { CaseSummary } from "@/lib/decisions/caseRequests";
 import { formatViolation } from "@shared/format/charge";
 import { formatMoney } from "@shared/format/money";
@@ -9,11 +14,6 @@ import { formatAge } from "@shared/format/time";
 
 import { CASE_STATUS_APPEARANCES } from "./caseAppearances";
 import { Quotation } from "./Quotation";
-import { Badge } from "../ui/Badge";
-import { Card } from "../ui/Card";
-import { Column, Row } from "../ui/Layout";
-import { PlateBadge } from "../ui/PlateBadge";
-import { Text } from "../ui/Text";
 
 interface CardContent {
   title: string;

@@ -1,5 +1,12 @@
 import type { ReactNode } from "react";
 
+import { ChargeHero } from "@/components/charges/ChargeHero";
+import { ChargeStatusBadge } from "@/components/charges/ChargeStatusBadge";
+import { ErrorState } from "@/components/ui/ErrorState";
+import { ListRow } from "@/components/ui/ListRow";
+import { Screen } from "@/components/ui/Screen";
+import { StackHeader } from "@/components/ui/ScreenHeader";
+import { Skeleton } from "@/components/ui/Skeleton";
 import { useProfile } from "@/context/SessionContext";
 import { useCaseDetail } from "@/hooks/supervisor/useCases";
 import type { CaseKind } from "@/lib/decisions/caseRequests";
@@ -12,13 +19,6 @@ import { DecisionForm } from "./DecisionForm";
 import { DisputeStatements } from "./DisputeStatements";
 import { EvidenceSections } from "./EvidenceSections";
 import { ReviewReasonCard } from "./ReviewReasonCard";
-import { ChargeHero } from "../charges/ChargeHero";
-import { ChargeStatusBadge } from "../charges/ChargeStatusBadge";
-import { ErrorState } from "../ui/ErrorState";
-import { ListRow } from "../ui/ListRow";
-import { Screen } from "../ui/Screen";
-import { StackHeader } from "../ui/ScreenHeader";
-import { Skeleton } from "../ui/Skeleton";
 
 interface CaseDetailLayoutProps {
   kind: CaseKind;

@@ -1,6 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ErrorState } from "@/components/ui/ErrorState";
+import { List } from "@/components/ui/List";
+import { Skeleton } from "@/components/ui/Skeleton";
 import { SPACE } from "@/constants/theme";
 import { useCaseList } from "@/hooks/supervisor/useCases";
 import { useNow } from "@/hooks/useNow";
@@ -11,12 +17,6 @@ import type { CaseListStatus } from "@shared/schemas/decisions";
 
 import { CASE_ICONS } from "./caseAppearances";
 import { CaseCard } from "./CaseCard";
-import { Banner } from "../ui/Banner";
-import { Button } from "../ui/Button";
-import { EmptyState } from "../ui/EmptyState";
-import { ErrorState } from "../ui/ErrorState";
-import { List } from "../ui/List";
-import { Skeleton } from "../ui/Skeleton";
 
 const CARD_HEIGHT = 180;
 
@@ -38,8 +38,9 @@ export function CaseList({ kind, status, onOpenCase }: CaseListProps): ReactNode
   const hasCases = data !== undefined && data.length > 0;
 
   function renderEmptyList(): ReactNode {
-    if (error)
+    if (error) {
       return <ErrorState title={`Couldn't load ${kind}s`} error={error} onRetry={refetch} />;
+    }
     if (!data) return <Skeleton height={CARD_HEIGHT} count={3} />;
     return status === "open" ? (
       <EmptyState

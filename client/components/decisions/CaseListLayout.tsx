@@ -1,6 +1,10 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { Chip } from "@/components/ui/Chip";
+import { Row } from "@/components/ui/Layout";
+import { ScreenFrame } from "@/components/ui/Screen";
+import { StackHeader } from "@/components/ui/ScreenHeader";
 import { SPACE } from "@/constants/theme";
 import { useOpenCaseCounts } from "@/hooks/supervisor/useCases";
 import type { CaseKind } from "@/lib/decisions/caseRequests";
@@ -8,10 +12,6 @@ import { joinDetails } from "@shared/format/text";
 import type { CaseListStatus } from "@shared/schemas/decisions";
 
 import { CaseList } from "./CaseList";
-import { Chip } from "../ui/Chip";
-import { Row } from "../ui/Layout";
-import { ScreenFrame } from "../ui/Screen";
-import { StackHeader } from "../ui/ScreenHeader";
 
 interface CaseListLayoutProps {
   kind: CaseKind;

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
+import { Banner } from "@/components/ui/Banner";
+import { Text } from "@/components/ui/Text";
 import { useProfile } from "@/context/SessionContext";
 import type { CaseDetail } from "@/lib/decisions/caseRequests";
 import { joinDetails } from "@shared/format/text";
 import { formatDateTime } from "@shared/format/time";
 
 import { CASE_STATUS_APPEARANCES } from "./caseAppearances";
-import { Banner } from "../ui/Banner";
-import { Text } from "../ui/Text";
 
 /** Who decided the case, when and why. An open case has no outcome. */
 export function CaseOutcome({ detail }: { detail: CaseDetail }): ReactNode {

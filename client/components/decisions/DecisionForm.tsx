@@ -1,6 +1,10 @@
 import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, type TextInput } from "react-native";
 
+import { Button } from "@/components/ui/Button";
+import { playSuccessHaptic, playWarningHaptic } from "@/components/ui/haptics";
+import { Column, Row } from "@/components/ui/Layout";
+import { TextField } from "@/components/ui/TextField";
 import { useSession } from "@/context/SessionContext";
 import { useDecideCase } from "@/hooks/supervisor/useDecideCase";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
@@ -14,11 +18,6 @@ import {
   KEEP_CHARGE_LABELS,
 } from "@/lib/decisions/caseText";
 import { decisionRequestSchema } from "@shared/schemas/decisions";
-
-import { Button } from "../ui/Button";
-import { playSuccessHaptic, playWarningHaptic } from "../ui/haptics";
-import { Column, Row } from "../ui/Layout";
-import { TextField } from "../ui/TextField";
 
 const DISCARD_QUESTION = {
   title: "Discard your note?",

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
 import { useProfile } from "@/context/SessionContext";
 import { formatDateTime } from "@shared/format/time";
 import type { DisputeStatement } from "@shared/schemas/disputes";
 
 import { CASE_ICONS } from "./caseAppearances";
 import { Quotation } from "./Quotation";
-import { Card } from "../ui/Card";
-import { ListRow } from "../ui/ListRow";
 
 export function DisputeStatements({ statements }: { statements: DisputeStatement[] }): ReactNode {
   const { timeZone } = useProfile().operator;

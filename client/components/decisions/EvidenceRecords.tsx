@@ -1,5 +1,12 @@
 import type { ReactNode } from "react";
 
+import { Card } from "@/components/ui/Card";
+import type { IconName } from "@/components/ui/Icon";
+import { IconTile } from "@/components/ui/IconTile";
+import { Column, Row } from "@/components/ui/Layout";
+import { ListRow } from "@/components/ui/ListRow";
+import { PlateBadge } from "@/components/ui/PlateBadge";
+import { Text } from "@/components/ui/Text";
 import type { Tone } from "@/constants/theme";
 import { useProfile } from "@/context/SessionContext";
 import {
@@ -9,14 +16,6 @@ import {
 } from "@/lib/decisions/evidenceText";
 import type { Charge } from "@shared/schemas/charges";
 import type { CaseEvidence, EvidenceRecord } from "@shared/schemas/decisions";
-
-import { Card } from "../ui/Card";
-import type { IconName } from "../ui/Icon";
-import { IconTile } from "../ui/IconTile";
-import { Column, Row } from "../ui/Layout";
-import { ListRow } from "../ui/ListRow";
-import { PlateBadge } from "../ui/PlateBadge";
-import { Text } from "../ui/Text";
 
 const RECORD_ICONS: Record<EvidenceRecord["kind"], IconName> = {
   permit: "award",

@@ -1,6 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import { ChargeFacts } from "@/components/charges/ChargeFacts";
+import { ChargePhotos } from "@/components/charges/ChargePhotos";
+import { ChargeReviewCard } from "@/components/charges/ChargeReviewCard";
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { Section } from "@/components/ui/Section";
 import { useProfile } from "@/context/SessionContext";
 import type { CaseDetail } from "@/lib/decisions/caseRequests";
 import { CHARGE_STATUS_LABELS, formatViolation } from "@shared/format/charge";
@@ -8,12 +14,6 @@ import { joinDetails } from "@shared/format/text";
 import { formatDateTime, formatTime } from "@shared/format/time";
 
 import { EvidenceRecords } from "./EvidenceRecords";
-import { ChargeFacts } from "../charges/ChargeFacts";
-import { ChargePhotos } from "../charges/ChargePhotos";
-import { ChargeReviewCard } from "../charges/ChargeReviewCard";
-import { Card } from "../ui/Card";
-import { ListRow } from "../ui/ListRow";
-import { Section } from "../ui/Section";
 
 export function EvidenceSections({ detail }: { detail: CaseDetail }): ReactNode {
   const navigation = useNavigation();

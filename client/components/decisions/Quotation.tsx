@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Text } from "@/components/ui/Text";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
-
-import { Text } from "../ui/Text";
 
 interface QuotationProps {
   text: string;

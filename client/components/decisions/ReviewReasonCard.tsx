@@ -1,5 +1,8 @@
 import type { ReactNode } from "react";
 
+import { Card } from "@/components/ui/Card";
+import { DetailRow } from "@/components/ui/DetailRow";
+import { ListRow } from "@/components/ui/ListRow";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { REVIEW_EXPLANATIONS } from "@/lib/decisions/caseText";
 import { formatMoney } from "@shared/format/money";
@@ -8,9 +11,6 @@ import type { ReviewDetail } from "@shared/schemas/reviews";
 
 import { CASE_ICONS } from "./caseAppearances";
 import { Quotation } from "./Quotation";
-import { Card } from "../ui/Card";
-import { DetailRow } from "../ui/DetailRow";
-import { ListRow } from "../ui/ListRow";
 
 export function ReviewReasonCard({ review }: { review: ReviewDetail }): ReactNode {
   const { reason, detail, charge } = review;

@@ -2,15 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { Card } from "@/components/ui/Card";
+import type { IconName } from "@/components/ui/Icon";
+import { IconTile } from "@/components/ui/IconTile";
+import { Row } from "@/components/ui/Layout";
+import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
 import { useOpenCaseCounts } from "@/hooks/supervisor/useCases";
 
 import { CASE_ICONS } from "./caseAppearances";
-import { Card } from "../ui/Card";
-import type { IconName } from "../ui/Icon";
-import { IconTile } from "../ui/IconTile";
-import { Row } from "../ui/Layout";
-import { Text } from "../ui/Text";
 
 const MAX_SHOWN_COUNT = 99;
 

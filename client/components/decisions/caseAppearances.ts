@@ -1,6 +1,5 @@
+import type { BadgeProps } from "@/components/ui/Badge";
 import type { CaseSummary } from "@/lib/decisions/caseRequests";
-
-import type { BadgeProps } from "../ui/Badge";
 
 export const CASE_ICONS = { dispute: "message-square", review: "eye" } as const;
 

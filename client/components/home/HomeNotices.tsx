@@ -2,11 +2,10 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { OpenSettingsButton } from "@/components/ui/OpenSettingsButton";
+import { NO_ZONES_TITLE } from "@/components/zones/NoZonesState";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { usePermissionStatus } from "@/hooks/usePermissionStatus";
-
-import { NO_ZONES_TITLE } from "../zones/NoZonesState";
 
 /** The conditions that change what an officer can do. */
 export function HomeNotices(): ReactNode {

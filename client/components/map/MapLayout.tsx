@@ -2,12 +2,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Row } from "@/components/ui/Layout";
 import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useServices } from "@/context/RuntimeContext";
 import type { MapViewProps } from "@/services/map";
-
-import { Row } from "../ui/Layout";
 
 export const OVERLAY_ROW_HEIGHT = MIN_TOUCH_SIZE + SPACE.sm;
 

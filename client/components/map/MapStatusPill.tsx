@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Layout";
+import { Text } from "@/components/ui/Text";
 import { type ColourName, MIN_TOUCH_SIZE, RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
-
-import { Icon, type IconName } from "../ui/Icon";
-import { Row } from "../ui/Layout";
-import { Text } from "../ui/Text";
 
 interface MapStatusPillProps {
   icon: IconName;

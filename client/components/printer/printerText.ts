@@ -49,8 +49,9 @@ export const FAULT_TEXTS: Record<PrinterFault, FaultText> = {
 
 export function getStatusBadge(state: PrinterState): BadgeProps {
   const { connection, fault, isPrinting, isBatteryLow } = state;
-  if (connection === "connecting")
+  if (connection === "connecting") {
     return { label: "Connecting", tone: "primary", icon: "bluetooth" };
+  }
   if (isPrinting) return { label: "Printing", tone: "primary", icon: "printer" };
   if (fault) return { label: FAULT_TEXTS[fault].label, tone: "danger", icon: "alert-circle" };
   if (connection === "disconnected") return { label: "Disconnected", tone: "foregroundMuted" };

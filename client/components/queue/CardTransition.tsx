@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
-import { CARD_TRANSITION_MS } from "../../hooks/queue/useCardTransitions";
+import { CARD_TRANSITION_MS } from "@/hooks/queue/useCardTransitions";
 
 const EXIT_OFFSET = 120;
 const EXIT_TIMING = { duration: CARD_TRANSITION_MS };

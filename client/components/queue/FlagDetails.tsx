@@ -1,6 +1,13 @@
 import type { ReactNode } from "react";
 
+import { Badge } from "@/components/ui/Badge";
+import { Card } from "@/components/ui/Card";
+import { Row } from "@/components/ui/Layout";
+import { ListRow } from "@/components/ui/ListRow";
+import { PlateBadge } from "@/components/ui/PlateBadge";
+import { VehicleDetails } from "@/components/vehicle/VehicleDetails";
 import { useProfile } from "@/context/SessionContext";
+import { useFreshPosition } from "@/hooks/queue/useQueueDistances";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { useNow } from "@/hooks/useNow";
 import { useVehicleCheck } from "@/hooks/vehicle/useVehicleCheck";
@@ -11,13 +18,6 @@ import { getCoordinates } from "@shared/rules/geometry";
 import type { QueueItem } from "@shared/schemas/queue";
 
 import { FlagMap } from "./FlagMap";
-import { useFreshPosition } from "../../hooks/queue/useQueueDistances";
-import { Badge } from "../ui/Badge";
-import { Card } from "../ui/Card";
-import { Row } from "../ui/Layout";
-import { ListRow } from "../ui/ListRow";
-import { PlateBadge } from "../ui/PlateBadge";
-import { VehicleDetails } from "../vehicle/VehicleDetails";
 
 /** The flag, its map, and the vehicle's permits, payments and charges. */
 export function FlagDetails({ item }: { item: QueueItem }): ReactNode {

@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { Card } from "@/components/ui/Card";
 import { useServices } from "@/context/RuntimeContext";
 import type { MapMarker } from "@/services/map";
 import { type Bounds, getBounds, getCoordinates, getDistanceMetres } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
 import type { QueueItem } from "@shared/schemas/queue";
 import type { Zone } from "@shared/schemas/zones";
-
-import { Card } from "../ui/Card";
 
 /** A map that also included a more distant user would not show the flag's street. */
 const MAX_USER_DISTANCE_METRES = 500;

@@ -3,7 +3,14 @@ import { unionBy } from "es-toolkit";
 import { type ReactNode, useRef } from "react";
 import { LayoutAnimation, StyleSheet } from "react-native";
 
+import { List } from "@/components/ui/List";
 import { useSession } from "@/context/SessionContext";
+import {
+  CARD_TRANSITION_MS,
+  useExitingItems,
+  usePressLockRef,
+} from "@/hooks/queue/useCardTransitions";
+import { useQueueDistances } from "@/hooks/queue/useQueueDistances";
 import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
 import { useNow } from "@/hooks/useNow";
 import { formatItemDistance, type QueueOrder, sortQueueItems } from "@/lib/queue/queueOrder";
@@ -15,13 +22,6 @@ import { CardTransition } from "./CardTransition";
 import { QueueCard } from "./QueueCard";
 import { QueueEmptyState } from "./QueueEmptyState";
 import { PermissionNotices, SyncNotice } from "./QueueNotices";
-import {
-  CARD_TRANSITION_MS,
-  useExitingItems,
-  usePressLockRef,
-} from "../../hooks/queue/useCardTransitions";
-import { useQueueDistances } from "../../hooks/queue/useQueueDistances";
-import { List } from "../ui/List";
 
 interface OpenQueueListProps {
   order: QueueOrder;

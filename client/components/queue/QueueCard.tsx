@@ -2,18 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactNode, type RefObject } from "react";
 import { StyleSheet } from "react-native";
 
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Column, Row } from "@/components/ui/Layout";
+import { PlateBadge } from "@/components/ui/PlateBadge";
+import { SpringPressable } from "@/components/ui/SpringPressable";
+import { Text } from "@/components/ui/Text";
+import { VerdictBadge } from "@/components/vehicle/VerdictBadge";
 import { SPACE } from "@/constants/theme";
+import { useResolveItem } from "@/hooks/queue/useResolveItem";
 import { joinDetails } from "@shared/format/text";
 import type { QueueItem, QueueOutcome } from "@shared/schemas/queue";
-
-import { useResolveItem } from "../../hooks/queue/useResolveItem";
-import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { Column, Row } from "../ui/Layout";
-import { PlateBadge } from "../ui/PlateBadge";
-import { SpringPressable } from "../ui/SpringPressable";
-import { Text } from "../ui/Text";
-import { VerdictBadge } from "../vehicle/VerdictBadge";
 
 interface QueueCardProps {
   item: QueueItem;

@@ -1,13 +1,12 @@
 import type { ComponentProps, ReactNode } from "react";
 import { useStore } from "zustand";
 
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ErrorState } from "@/components/ui/ErrorState";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { NoZonesState } from "@/components/zones/NoZonesState";
 import { useSession } from "@/context/SessionContext";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
-
-import { EmptyState } from "../ui/EmptyState";
-import { ErrorState } from "../ui/ErrorState";
-import { Skeleton } from "../ui/Skeleton";
-import { NoZonesState } from "../zones/NoZonesState";
 
 const CARD_HEIGHT = 176;
 
@@ -17,8 +16,9 @@ export function QueueEmptyState(emptyStateProps: ComponentProps<typeof EmptyStat
   const { refreshedAt, refreshError } = useStore(queue);
   const { zones, hasZoneList } = useReferenceData();
 
-  if (refreshedAt === null && refreshError === null)
+  if (refreshedAt === null && refreshError === null) {
     return <Skeleton height={CARD_HEIGHT} count={3} />;
+  }
   if (refreshedAt === null) {
     return (
       <ErrorState

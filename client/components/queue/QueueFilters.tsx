@@ -2,14 +2,13 @@ import { countBy } from "es-toolkit";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Chip, ChipScroller } from "@/components/ui/Chip";
+import { PickerChip } from "@/components/ui/PickerChip";
+import type { PickerOption } from "@/components/ui/PickerSheet";
 import { SPACE } from "@/constants/theme";
 import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import type { QueueOrder } from "@/lib/queue/queueOrder";
-
-import { Chip, ChipScroller } from "../ui/Chip";
-import { PickerChip } from "../ui/PickerChip";
-import type { PickerOption } from "../ui/PickerSheet";
 
 export type QueueView = QueueOrder | "resolved";
 

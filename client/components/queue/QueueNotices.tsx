@@ -2,6 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
+import { Banner } from "@/components/ui/Banner";
+import { Card } from "@/components/ui/Card";
+import { Column } from "@/components/ui/Layout";
+import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
 import { SPACE } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
@@ -9,11 +13,6 @@ import { useLastSyncText } from "@/hooks/sync/useLastSyncText";
 import { usePermissionPrompt } from "@/hooks/usePermissionPrompt";
 import { usePermissionStatus } from "@/hooks/usePermissionStatus";
 import type { PermissionName } from "@/services/permissions";
-
-import { Banner } from "../ui/Banner";
-import { Card } from "../ui/Card";
-import { Column } from "../ui/Layout";
-import { ListRow, type ListRowProps } from "../ui/ListRow";
 
 /** Shown while the queue may be out of date. */
 export function SyncNotice(): ReactNode {

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { useResolutionSummary } from "@/hooks/queue/useResolutionSummary";
 import type { QueueItem } from "@shared/schemas/queue";
 
 import { getResolutionAppearance } from "./outcomeAppearance";
-import { useResolutionSummary } from "../../hooks/queue/useResolutionSummary";
-import { Banner } from "../ui/Banner";
-import { Button } from "../ui/Button";
 
 export function ResolutionBanner({ item }: { item: QueueItem }): ReactNode {
   const navigation = useNavigation();

@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from "react";
 
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Layout";
+import { ListRow } from "@/components/ui/ListRow";
+import { PlateBadge } from "@/components/ui/PlateBadge";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import { useResolveItem } from "@/hooks/queue/useResolveItem";
 import { QUEUE_OUTCOMES, type QueueItem, type QueueOutcome } from "@shared/schemas/queue";
 
 import { OUTCOME_APPEARANCES } from "./outcomeAppearance";
-import { useResolveItem } from "../../hooks/queue/useResolveItem";
-import { Button } from "../ui/Button";
-import { Row } from "../ui/Layout";
-import { ListRow } from "../ui/ListRow";
-import { PlateBadge } from "../ui/PlateBadge";
-import { Sheet } from "../ui/Sheet";
-import { Text } from "../ui/Text";
 
 const OUTCOME_DESCRIPTIONS: Record<QueueOutcome, string> = {
   charged: "Issue a charge notice now",

@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import { Badge } from "@/components/ui/Badge";
+import { Card } from "@/components/ui/Card";
+import { Column, Row } from "@/components/ui/Layout";
+import { PlateBadge } from "@/components/ui/PlateBadge";
+import { Text } from "@/components/ui/Text";
+import { useResolutionSummary } from "@/hooks/queue/useResolutionSummary";
 import { joinDetails } from "@shared/format/text";
 import type { QueueItem } from "@shared/schemas/queue";
 
 import { getResolutionAppearance } from "./outcomeAppearance";
-import { useResolutionSummary } from "../../hooks/queue/useResolutionSummary";
-import { Badge } from "../ui/Badge";
-import { Card } from "../ui/Card";
-import { Column, Row } from "../ui/Layout";
-import { PlateBadge } from "../ui/PlateBadge";
-import { Text } from "../ui/Text";
 
 export function ResolvedCard({ item }: { item: QueueItem }): ReactNode {
   const navigation = useNavigation();

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { List } from "@/components/ui/List";
+import { SectionTitle } from "@/components/ui/Section";
 import { SPACE } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
 import { useResolvedQueueItems } from "@/hooks/queue/useQueueItems";
@@ -8,8 +10,6 @@ import type { Zone } from "@shared/schemas/zones";
 
 import { QueueEmptyState } from "./QueueEmptyState";
 import { ResolvedCard } from "./ResolvedCard";
-import { List } from "../ui/List";
-import { SectionTitle } from "../ui/Section";
 
 /** Lists today's resolutions in `zone`, or in every zone when it is undefined. */
 export function ResolvedQueueList({ zone }: { zone: Zone | undefined }): ReactNode {

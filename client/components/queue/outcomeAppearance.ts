@@ -1,7 +1,6 @@
+import type { BadgeProps } from "@/components/ui/Badge";
 import { QUEUE_OUTCOME_LABELS } from "@shared/format/queue";
 import type { QueueItem, QueueOutcome } from "@shared/schemas/queue";
-
-import type { BadgeProps } from "../ui/Badge";
 
 type OutcomeAppearance = Required<BadgeProps>;
 

@@ -1,15 +1,14 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 
+import { Button } from "@/components/ui/Button";
+import { Column, Row } from "@/components/ui/Layout";
+import { Text } from "@/components/ui/Text";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useSession } from "@/context/SessionContext";
 import { useReportExport } from "@/hooks/supervisor/useReport";
 import { getReportRangeError } from "@shared/rules/reportRange";
 import type { ReportFilter } from "@shared/schemas/reports";
-
-import { Button } from "../ui/Button";
-import { Column, Row } from "../ui/Layout";
-import { Text } from "../ui/Text";
 
 const KILOBYTE = 1000;
 const MEGABYTE = 1000 * KILOBYTE;
@@ -32,8 +31,9 @@ export function ExportBar({ filter }: { filter: ReportFilter }): ReactNode {
     else toasts.showToast({ tone: "danger", message: "Choose a shorter range to export" });
   }
 
-  if (!isExporting)
+  if (!isExporting) {
     return <Button label="Export CSV" icon="share" flexGrow={1} onPress={exportReport} />;
+  }
   return (
     <>
       <Row accessible role="progressbar" isFlexible gap="md">

@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from "react";
 
+import { CalendarRangeSheet } from "@/components/ui/CalendarSheet";
+import { Chip, ChipScroller } from "@/components/ui/Chip";
 import { useToday } from "@/hooks/useToday";
 import { DEFAULT_RANGE_PRESET, RANGE_PRESETS, type RangePreset } from "@/lib/reports/rangePresets";
 import { type DayRange, formatDayRange } from "@shared/format/dayRange";
-
-import { CalendarRangeSheet } from "../ui/CalendarSheet";
-import { Chip, ChipScroller } from "../ui/Chip";
 
 interface RangeChipsProps {
   selectedRange: DayRange;

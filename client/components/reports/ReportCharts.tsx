@@ -1,15 +1,14 @@
 import type { ReactNode } from "react";
 
+import { BarChart } from "@/components/ui/BarChart";
+import { Card } from "@/components/ui/Card";
+import { Section } from "@/components/ui/Section";
+import { ShareBars } from "@/components/ui/ShareBars";
+import { Text } from "@/components/ui/Text";
 import { formatViolation } from "@shared/format/charge";
 import { formatCount } from "@shared/format/text";
 import { formatDay } from "@shared/format/time";
 import type { ReportSummary } from "@shared/schemas/reports";
-
-import { BarChart } from "../ui/BarChart";
-import { Card } from "../ui/Card";
-import { Section } from "../ui/Section";
-import { ShareBars } from "../ui/ShareBars";
-import { Text } from "../ui/Text";
 
 const CHART_HEIGHT = 96;
 const DAYS_PER_WEEK = 7;

@@ -1,16 +1,16 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
+import { Banner } from "@/components/ui/Banner";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ErrorState } from "@/components/ui/ErrorState";
+import { Skeleton } from "@/components/ui/Skeleton";
 import { type DayRange, formatDayRange } from "@shared/format/dayRange";
 import { getReportRangeError } from "@shared/rules/reportRange";
 import type { ReportSummary } from "@shared/schemas/reports";
 
 import { ReportCharts } from "./ReportCharts";
 import { ReportTotals } from "./ReportTotals";
-import { Banner } from "../ui/Banner";
-import { EmptyState } from "../ui/EmptyState";
-import { ErrorState } from "../ui/ErrorState";
-import { Skeleton } from "../ui/Skeleton";
 
 interface ReportContentProps {
   range: DayRange;
@@ -21,7 +21,7 @@ export function ReportContent({ range, summaryQuery }: ReportContentProps): Reac
   const { data: summary, error, refetch } = summaryQuery;
   const rangeError = getReportRangeError(range);
 
-  if (rangeError)
+  if (rangeError) {
     return (
       <Banner
         tone="danger"
@@ -31,6 +31,7 @@ export function ReportContent({ range, summaryQuery }: ReportContentProps): Reac
         isBlocking
       />
     );
+  }
   if (error) return <ErrorState title="Couldn't load the report" error={error} onRetry={refetch} />;
   if (!summary) return <Skeleton height={180} count={3} />;
   if (summary.chargeCount === 0) {

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 
+import { ChipGroup } from "@/components/ui/Chip";
+import { Column } from "@/components/ui/Layout";
+import { PickerChip } from "@/components/ui/PickerChip";
+import type { PickerOption } from "@/components/ui/PickerSheet";
 import { useAgents } from "@/hooks/supervisor/useAgents";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import type { ReportFilter } from "@shared/schemas/reports";
 
 import { RangeChips } from "./RangeChips";
-import { ChipGroup } from "../ui/Chip";
-import { Column } from "../ui/Layout";
-import { PickerChip } from "../ui/PickerChip";
-import type { PickerOption } from "../ui/PickerSheet";
 
 function buildOptions(
   unfilteredLabel: string,

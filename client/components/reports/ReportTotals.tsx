@@ -1,15 +1,14 @@
 import type { ReactNode } from "react";
 
+import { HeroCard, HeroFigure } from "@/components/ui/HeroCard";
+import { Column, Row } from "@/components/ui/Layout";
+import { Text } from "@/components/ui/Text";
 import { useProfile } from "@/context/SessionContext";
 import { CHARGE_STATUS_LABELS } from "@shared/format/charge";
 import { type DayRange, formatDayRange } from "@shared/format/dayRange";
 import { formatMoney } from "@shared/format/money";
 import { formatCount } from "@shared/format/text";
 import type { ReportSummary } from "@shared/schemas/reports";
-
-import { HeroCard, HeroFigure } from "../ui/HeroCard";
-import { Column, Row } from "../ui/Layout";
-import { Text } from "../ui/Text";
 
 const SHOWN_STATUSES = ["disputed", "upheld", "cancelled"] as const;
 

@@ -14,8 +14,9 @@ function ZoneBadges(): ReactNode {
   const { zones } = useReferenceData();
 
   if (user.role === "supervisor") return <Badge icon="map" tone="primary" label="All zones" />;
-  if (user.zoneIds.length === 0)
+  if (user.zoneIds.length === 0) {
     return <Badge icon="map" tone="warning" label="No zones assigned" />;
+  }
   return zones.map((zone) => <Badge key={zone.id} tone="primary" label={zone.name} />);
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { Button } from "@/components/ui/Button";
 import { useRuntime } from "@/context/RuntimeContext";
 import { useSession } from "@/context/SessionContext";
 import { useDuty } from "@/hooks/shift/useDuty";
@@ -7,8 +8,6 @@ import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
 import { useAction } from "@/hooks/useAction";
 import { endShiftAndSignOut } from "@/lib/session/signOut";
 import type { ConfirmationRequest } from "@/services/system";
-
-import { Button } from "../ui/Button";
 
 const ON_DUTY_CONFIRMATION: ConfirmationRequest = {
   title: "Sign out and end your shift?",
@@ -27,8 +26,9 @@ export function SignOutButton(): ReactNode {
   const [signOut, isSigningOut] = useAction(async () => {
     // With pending items, `endShiftAndSignOut` asks about their loss instead.
     const needsConfirmation = shift !== null && pendingItemCount === 0;
-    if (needsConfirmation && !(await services.dialogs.askConfirmation(ON_DUTY_CONFIRMATION)))
+    if (needsConfirmation && !(await services.dialogs.askConfirmation(ON_DUTY_CONFIRMATION))) {
       return;
+    }
     await endShiftAndSignOut(session, auth);
   });
 

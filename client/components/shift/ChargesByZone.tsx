@@ -1,12 +1,11 @@
 import { groupBy, orderBy } from "es-toolkit";
 import type { ReactNode } from "react";
 
+import { Card } from "@/components/ui/Card";
+import { Section } from "@/components/ui/Section";
+import { ShareBars } from "@/components/ui/ShareBars";
 import { formatCount } from "@shared/format/text";
 import type { Charge } from "@shared/schemas/charges";
-
-import { Card } from "../ui/Card";
-import { Section } from "../ui/Section";
-import { ShareBars } from "../ui/ShareBars";
 
 export function ChargesByZone({ charges }: { charges: Charge[] }): ReactNode {
   if (charges.length === 0) return null;

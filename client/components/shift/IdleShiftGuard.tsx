@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
+import { Column } from "@/components/ui/Layout";
 import { useSession } from "@/context/SessionContext";
 
 import { IdleShiftPrompt } from "./IdleShiftPrompt";
-import { Column } from "../ui/Layout";
 
 /** Records each touch in `children` as a user action, and covers them while the monitor asks. */
 export function IdleShiftGuard({ children }: { children: ReactNode }): ReactNode {

@@ -1,18 +1,17 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { Column } from "@/components/ui/Layout";
+import { Text } from "@/components/ui/Text";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useDuty } from "@/hooks/shift/useDuty";
 import { useAction } from "@/hooks/useAction";
 import { formatTime } from "@shared/format/time";
-
-import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { IconTile } from "../ui/IconTile";
-import { Column } from "../ui/Layout";
-import { Text } from "../ui/Text";
 
 /** Not a system dialog, which the app could not close when the shift ends unanswered. */
 export function IdleShiftPrompt({ deadlineMs }: { deadlineMs: number }): ReactNode {

@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
 import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
-
-import { Card } from "../ui/Card";
-import { ListRow } from "../ui/ListRow";
 
 /** The state of the outbox and of location sharing after a shift. */
 export function ShiftSyncCard(): ReactNode {

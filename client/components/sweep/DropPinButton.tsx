@@ -1,14 +1,13 @@
 import { sortBy } from "es-toolkit";
 import type { ReactNode } from "react";
 
+import { Button } from "@/components/ui/Button";
+import { type PickerOption, PickerSheet } from "@/components/ui/PickerSheet";
 import { useDropPin } from "@/hooks/sweep/useDropPin";
 import { formatDistance } from "@shared/format/text";
 import { getDistanceToZoneMetres } from "@shared/rules/zoneDistance";
 import type { Coordinates } from "@shared/schemas/common";
 import type { Zone } from "@shared/schemas/zones";
-
-import { Button } from "../ui/Button";
-import { type PickerOption, PickerSheet } from "../ui/PickerSheet";
 
 function listZoneOptions(zones: Zone[], position: Coordinates): PickerOption<Zone>[] {
   const zoneDistances = zones.map((zone) => ({

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 
+import { IconButton } from "@/components/ui/IconButton";
 import { useSession } from "@/context/SessionContext";
 import { useAction } from "@/hooks/useAction";
 import { NO_FIX_MESSAGE, waitForFreshFix } from "@/lib/sweep/waitForFreshFix";
 import type { Coordinates } from "@shared/schemas/common";
-
-import { IconButton } from "../ui/IconButton";
 
 export function LocateButton({
   onLocate,

@@ -2,6 +2,14 @@ import { orderBy } from "es-toolkit";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { EmptyState } from "@/components/ui/EmptyState";
+import { FilterChips } from "@/components/ui/FilterChips";
+import { Column, Row } from "@/components/ui/Layout";
+import { List } from "@/components/ui/List";
+import { ListRow } from "@/components/ui/ListRow";
+import { ScreenFrame } from "@/components/ui/Screen";
+import { TabHeader } from "@/components/ui/ScreenHeader";
+import { SearchField } from "@/components/ui/SearchField";
 import { SPACE } from "@/constants/theme";
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useSweepVehicles } from "@/hooks/sweep/useSweepVehicles";
@@ -23,14 +31,6 @@ import { DropPinButton } from "./DropPinButton";
 import { SyncStatusPill } from "./SyncStatusPill";
 import { VehicleRow } from "./VehicleRow";
 import { ZoneSweepCards } from "./ZoneSweepCards";
-import { EmptyState } from "../ui/EmptyState";
-import { FilterChips } from "../ui/FilterChips";
-import { Column, Row } from "../ui/Layout";
-import { List } from "../ui/List";
-import { ListRow } from "../ui/ListRow";
-import { ScreenFrame } from "../ui/Screen";
-import { TabHeader } from "../ui/ScreenHeader";
-import { SearchField } from "../ui/SearchField";
 
 const NO_PINS = {
   icon: "map-pin",
@@ -62,8 +62,9 @@ export function SweepList({ zones, onSelectVehicle }: SweepListProps): ReactNode
   const isPinList = filter === "pin";
 
   function renderRow({ item }: { item: SweepVehicle | SweepPin }): ReactElement {
-    if ("plate" in item)
+    if ("plate" in item) {
       return <VehicleRow vehicle={item} today={today} onSelect={onSelectVehicle} />;
+    }
     const zoneName = zones.find(({ id }) => id === item.zoneId)?.name;
     const title = `Swept at ${formatTime(item.createdAt, timeZone)}`;
     return (

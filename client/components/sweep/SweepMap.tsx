@@ -1,6 +1,10 @@
 import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { MapLayout } from "@/components/map/MapLayout";
+import { FilterChips } from "@/components/ui/FilterChips";
+import { IconButton } from "@/components/ui/IconButton";
+import { Column, Row } from "@/components/ui/Layout";
 import { SPACE } from "@/constants/theme";
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useSweepMarkers } from "@/hooks/sweep/useSweepMarkers";
@@ -26,10 +30,6 @@ import { LocateButton } from "./LocateButton";
 import { SyncStatusPill } from "./SyncStatusPill";
 import { VehicleListSheet } from "./VehicleListSheet";
 import { ZoneSweepCards } from "./ZoneSweepCards";
-import { MapLayout } from "../map/MapLayout";
-import { FilterChips } from "../ui/FilterChips";
-import { IconButton } from "../ui/IconButton";
-import { Column, Row } from "../ui/Layout";
 
 const BOTTOM_CONTROLS_HEIGHT = 128;
 

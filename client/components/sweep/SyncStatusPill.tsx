@@ -1,11 +1,10 @@
 import type { QueryStatus } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
+import { MapStatusPill } from "@/components/map/MapStatusPill";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
 import { useLastSyncText } from "@/hooks/sync/useLastSyncText";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
-
-import { MapStatusPill } from "../map/MapStatusPill";
 
 /** `cacheStatus` is the state of reading the cached permits and payments. */
 export function SyncStatusPill({ cacheStatus }: { cacheStatus: QueryStatus }): ReactNode {

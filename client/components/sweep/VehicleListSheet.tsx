@@ -3,16 +3,16 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Column } from "@/components/ui/Layout";
+import { SearchField } from "@/components/ui/SearchField";
+import { SheetFrame } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
 import { useToday } from "@/hooks/useToday";
 import { searchVehicles, type SweepVehicle } from "@/lib/sweep/sweepVehicles";
 import { formatCount, joinDetails } from "@shared/format/text";
 
 import { VehicleRow } from "./VehicleRow";
-import { Column } from "../ui/Layout";
-import { SearchField } from "../ui/SearchField";
-import { SheetFrame } from "../ui/Sheet";
-import { Text } from "../ui/Text";
 
 /** A longer list fills the screen and has a search field. */
 const MAX_UNSEARCHABLE_VEHICLE_COUNT = 6;

@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
 
+import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
+import { PlateBadge } from "@/components/ui/PlateBadge";
+import { SpringPressable } from "@/components/ui/SpringPressable";
 import { useProfile } from "@/context/SessionContext";
 import type { SweepVehicle } from "@/lib/sweep/sweepVehicles";
 import { joinDetails } from "@shared/format/text";
 import { formatInstant, formatTimeWithDay } from "@shared/format/time";
-
-import { ListRow, type ListRowProps } from "../ui/ListRow";
-import { PlateBadge } from "../ui/PlateBadge";
-import { SpringPressable } from "../ui/SpringPressable";
 
 function describeVehicle(
   { kind, record }: SweepVehicle,

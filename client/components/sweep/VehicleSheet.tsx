@@ -1,20 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import { ObserveButton } from "@/components/observations/ObserveButton";
+import { Badge } from "@/components/ui/Badge";
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Layout";
+import { ListRow } from "@/components/ui/ListRow";
+import { PlateBadge } from "@/components/ui/PlateBadge";
+import { Sheet } from "@/components/ui/Sheet";
+import { VehicleDetails } from "@/components/vehicle/VehicleDetails";
 import { useStartCharge } from "@/hooks/issue/useStartCharge";
 import { useNow } from "@/hooks/useNow";
 import { useVehicleCheck } from "@/hooks/vehicle/useVehicleCheck";
 import type { SweepVehicle } from "@/lib/sweep/sweepVehicles";
 import { formatAge } from "@shared/format/time";
-
-import { ObserveButton } from "../observations/ObserveButton";
-import { Badge } from "../ui/Badge";
-import { Button } from "../ui/Button";
-import { Row } from "../ui/Layout";
-import { ListRow } from "../ui/ListRow";
-import { PlateBadge } from "../ui/PlateBadge";
-import { Sheet } from "../ui/Sheet";
-import { VehicleDetails } from "../vehicle/VehicleDetails";
 
 interface VehicleSheetProps {
   vehicle: SweepVehicle;

@@ -1,6 +1,10 @@
 import type { ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { Column, Row } from "@/components/ui/Layout";
+import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
 import { useNow } from "@/hooks/useNow";
 import { listZoneSweeps, type ZoneSweep } from "@/lib/sweep/zoneSweeps";
@@ -11,11 +15,6 @@ import { HOUR_MS } from "@shared/rules/time";
 import type { AgentLocation } from "@shared/schemas/locations";
 import type { SweepPin } from "@shared/schemas/pins";
 import type { Zone } from "@shared/schemas/zones";
-
-import { Card } from "../ui/Card";
-import { Icon } from "../ui/Icon";
-import { Column, Row } from "../ui/Layout";
-import { Text } from "../ui/Text";
 
 /** A zone whose newest pin is older than this is highlighted as due. */
 const RECENT_SWEEP_AGE_MS = HOUR_MS;

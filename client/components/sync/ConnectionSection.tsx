@@ -2,12 +2,11 @@ import type { ReactNode } from "react";
 
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
+import { Section } from "@/components/ui/Section";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { useNow } from "@/hooks/useNow";
 import { formatAge } from "@shared/format/time";
-
-import { Section } from "../ui/Section";
 
 export function ConnectionSection(): ReactNode {
   const { lastSyncedAt } = useReferenceData();

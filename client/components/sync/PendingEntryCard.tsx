@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { Row } from "@/components/ui/Layout";
 import { ListRow } from "@/components/ui/ListRow";
 import { PlateBadge } from "@/components/ui/PlateBadge";
 import { useSession } from "@/context/SessionContext";
@@ -11,8 +12,6 @@ import { useNow } from "@/hooks/useNow";
 import type { PendingEntry } from "@/lib/outbox/pendingEntries";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatAge } from "@shared/format/time";
-
-import { Row } from "../ui/Layout";
 
 export function PendingEntryCard({ entry }: { entry: PendingEntry }): ReactNode {
   const { outbox, services } = useSession();

@@ -1,6 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { BarChart } from "@/components/ui/BarChart";
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Layout";
+import { SpringPressable } from "@/components/ui/SpringPressable";
+import { Text } from "@/components/ui/Text";
 import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
@@ -12,12 +18,6 @@ import type { TimeRange } from "@shared/rules/time";
 import type { Timeline } from "@shared/schemas/timeline";
 
 import { DaySummarySheet } from "./DaySummarySheet";
-import { BarChart } from "../ui/BarChart";
-import { Card } from "../ui/Card";
-import { Icon } from "../ui/Icon";
-import { Row } from "../ui/Layout";
-import { SpringPressable } from "../ui/SpringPressable";
-import { Text } from "../ui/Text";
 
 const CHART_HEIGHT = 32;
 /** With more bars than this, a label has room for "09" but not for "09:00". */

@@ -1,19 +1,18 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { CalendarSheet } from "@/components/ui/CalendarSheet";
+import { HeroCard, HeroFigure } from "@/components/ui/HeroCard";
+import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
+import { Row } from "@/components/ui/Layout";
+import { SpringPressable } from "@/components/ui/SpringPressable";
+import { Text } from "@/components/ui/Text";
 import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
 import { useToday } from "@/hooks/useToday";
 import { formatRelativeDay } from "@shared/format/time";
 import { addCalendarDays, HOUR_MS, MINUTE_MS } from "@shared/rules/time";
 import type { DaySummary } from "@shared/schemas/timeline";
-
-import { CalendarSheet } from "../ui/CalendarSheet";
-import { HeroCard, HeroFigure } from "../ui/HeroCard";
-import { Icon } from "../ui/Icon";
-import { IconButton } from "../ui/IconButton";
-import { Row } from "../ui/Layout";
-import { SpringPressable } from "../ui/SpringPressable";
-import { Text } from "../ui/Text";
 
 const METRES_PER_KILOMETRE = 1000;
 

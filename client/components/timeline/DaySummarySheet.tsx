@@ -1,5 +1,10 @@
 import type { ReactNode } from "react";
 
+import { DetailRow } from "@/components/ui/DetailRow";
+import { Section } from "@/components/ui/Section";
+import { type Share, ShareBars } from "@/components/ui/ShareBars";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
 import { useProfile } from "@/context/SessionContext";
 import { OUTSIDE_ZONES_LABEL } from "@/lib/agents/agentStatus";
 import { getTotalGapMs } from "@/lib/timeline/locationGaps";
@@ -8,12 +13,6 @@ import { formatDistance, joinDetails } from "@shared/format/text";
 import { formatDuration } from "@shared/format/time";
 import { MINUTE_MS } from "@shared/rules/time";
 import type { Timeline } from "@shared/schemas/timeline";
-
-import { DetailRow } from "../ui/DetailRow";
-import { Section } from "../ui/Section";
-import { type Share, ShareBars } from "../ui/ShareBars";
-import { Sheet } from "../ui/Sheet";
-import { Text } from "../ui/Text";
 
 function buildShare(label: string, durationMs: number, tone: Share["tone"]): Share {
   return {

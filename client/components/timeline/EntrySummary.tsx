@@ -1,17 +1,16 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { Badge } from "@/components/ui/Badge";
+import { IconTile } from "@/components/ui/IconTile";
+import { Column, Row } from "@/components/ui/Layout";
+import { PlateBadge } from "@/components/ui/PlateBadge";
+import { MAX_FONT_SCALE, Text } from "@/components/ui/Text";
 import { FONT_FAMILIES, RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
 import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
 import { formatTime } from "@shared/format/time";
-
-import { Badge } from "../ui/Badge";
-import { IconTile } from "../ui/IconTile";
-import { Column, Row } from "../ui/Layout";
-import { PlateBadge } from "../ui/PlateBadge";
-import { MAX_FONT_SCALE, Text } from "../ui/Text";
 
 const TIME_WIDTH = 40;
 const TILE_SIZE = 32;

@@ -2,6 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { clamp } from "es-toolkit";
 import { type ReactNode, useRef, useState } from "react";
 
+import { MapLayout } from "@/components/map/MapLayout";
+import { MapStatusPill } from "@/components/map/MapStatusPill";
+import { FilterChips } from "@/components/ui/FilterChips";
+import { IconButton } from "@/components/ui/IconButton";
 import { useProfile } from "@/context/SessionContext";
 import type { AgentDay } from "@/hooks/supervisor/useAgentDay";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
@@ -16,10 +20,6 @@ import type { Bounds } from "@shared/rules/geometry";
 import { type TimeRange, toTimestamp } from "@shared/rules/time";
 
 import { ROUTE_PANEL_HEIGHT, RouteTimePanel } from "./RouteTimePanel";
-import { MapLayout } from "../map/MapLayout";
-import { MapStatusPill } from "../map/MapStatusPill";
-import { FilterChips } from "../ui/FilterChips";
-import { IconButton } from "../ui/IconButton";
 
 function clampTime(at: string, { start, end }: TimeRange): string {
   return toTimestamp(clamp(Date.parse(at), Date.parse(start), Date.parse(end)));

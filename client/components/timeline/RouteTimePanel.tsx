@@ -2,6 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { IconButton } from "@/components/ui/IconButton";
+import { Column, Row } from "@/components/ui/Layout";
+import { SpringPressable } from "@/components/ui/SpringPressable";
+import { Text } from "@/components/ui/Text";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
@@ -13,10 +17,6 @@ import { type TimeRange } from "@shared/rules/time";
 
 import { EntrySummary } from "./EntrySummary";
 import { TimeSlider } from "./TimeSlider";
-import { IconButton } from "../ui/IconButton";
-import { Column, Row } from "../ui/Layout";
-import { SpringPressable } from "../ui/SpringPressable";
-import { Text } from "../ui/Text";
 
 /** Without the bottom safe area, and with an entry of two lines. */
 export const ROUTE_PANEL_HEIGHT = 196;

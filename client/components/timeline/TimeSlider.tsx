@@ -2,15 +2,14 @@ import Slider from "@react-native-community/slider";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { Row } from "@/components/ui/Layout";
+import { Text } from "@/components/ui/Text";
 import { MIN_TOUCH_SIZE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
 import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
 import { formatTime } from "@shared/format/time";
 import { MINUTE_MS, type TimeRange, toTimestamp } from "@shared/rules/time";
-
-import { Row } from "../ui/Layout";
-import { Text } from "../ui/Text";
 
 function toEpochMinute(timestamp: string): number {
   return Math.floor(Date.parse(timestamp) / MINUTE_MS);

@@ -2,6 +2,11 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactNode, useRef } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
+import { FilterChips } from "@/components/ui/FilterChips";
+import { playSelectionHaptic } from "@/components/ui/haptics";
+import { Column } from "@/components/ui/Layout";
+import { List } from "@/components/ui/List";
+import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
 import type { AgentDay } from "@/hooks/supervisor/useAgentDay";
 import { useTimelineSelection } from "@/hooks/supervisor/useTimelineSelection";
@@ -11,11 +16,6 @@ import type { TimeRange } from "@shared/rules/time";
 import { ActivityCard } from "./ActivityCard";
 import { TimelineMap } from "./TimelineMap";
 import { TimelineRow } from "./TimelineRow";
-import { FilterChips } from "../ui/FilterChips";
-import { playSelectionHaptic } from "../ui/haptics";
-import { Column } from "../ui/Layout";
-import { List } from "../ui/List";
-import { Text } from "../ui/Text";
 
 const MAP_HEIGHT_RATIO = 0.22;
 const MIN_MAP_HEIGHT = 150;

@@ -1,6 +1,8 @@
 import { type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Chip } from "@/components/ui/Chip";
+import { IconButton } from "@/components/ui/IconButton";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useServices } from "@/context/RuntimeContext";
 import { useProfile } from "@/context/SessionContext";
@@ -17,9 +19,6 @@ import type { MapHandle } from "@/services/map";
 import { joinDetails } from "@shared/format/text";
 import { formatTime } from "@shared/format/time";
 import type { Bounds } from "@shared/rules/geometry";
-
-import { Chip } from "../ui/Chip";
-import { IconButton } from "../ui/IconButton";
 
 /** Keeps an hour's markers below the selection chip. A selected entry is centred, and needs none. */
 const SELECTION_CHIP_INSET = 36;

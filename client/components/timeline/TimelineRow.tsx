@@ -2,15 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Button } from "@/components/ui/Button";
+import { Column } from "@/components/ui/Layout";
+import { SpringPressable } from "@/components/ui/SpringPressable";
+import { Text } from "@/components/ui/Text";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
 
 import { EntrySummary } from "./EntrySummary";
-import { Button } from "../ui/Button";
-import { Column } from "../ui/Layout";
-import { SpringPressable } from "../ui/SpringPressable";
-import { Text } from "../ui/Text";
 
 function EntryDetails({ entry: { note, chargeId } }: { entry: TimelineEntry }): ReactNode {
   const navigation = useNavigation();

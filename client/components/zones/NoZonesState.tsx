@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Skeleton } from "@/components/ui/Skeleton";
 import { useSession } from "@/context/SessionContext";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
-
-import { Button } from "../ui/Button";
-import { EmptyState } from "../ui/EmptyState";
-import { Skeleton } from "../ui/Skeleton";
 
 export const NO_ZONES_TITLE = "No zones assigned – contact your administrator";
 

@@ -4,13 +4,12 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 
 import { useProfile, useSession } from "@/context/SessionContext";
+import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { type ChargeFilter, filterCharges } from "@/lib/charges/chargeHistory";
 import { mergePendingCharges } from "@/lib/charges/localCharges";
 import { CHARGES_QUERY_KEY } from "@/stores/chargeStore";
 import { type Charge, listChargesEndpoint } from "@shared/schemas/charges";
-
-import { useOutboxItems } from "../sync/useOutboxItems";
-import { useDebouncedValue } from "../useDebouncedValue";
 
 const SEARCH_DEBOUNCE_MS = 300;
 

@@ -2,11 +2,10 @@ import { useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
 
 import { useProfile, useSession } from "@/context/SessionContext";
+import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { mergePendingCharges } from "@/lib/charges/localCharges";
 import { CHARGES_QUERY_KEY } from "@/stores/chargeStore";
 import { type Charge, getChargeEndpoint } from "@shared/schemas/charges";
-
-import { useOutboxItems } from "../sync/useOutboxItems";
 
 /** Returns the user's unsynced and recent charges, newest first. It works offline. */
 export function useRecentCharges(): Charge[] {
@@ -35,8 +34,9 @@ export function useCharge(chargeId: string): ChargeResult {
     enabled: !recentCharge,
   });
 
-  if (recentCharge)
+  if (recentCharge) {
     return { charge: recentCharge, error: null, refetchCharge: charges.refreshItems };
+  }
   const charge = data && mergePendingCharges([data], outboxItems, user).find(isRequestedCharge);
   return { charge, error, refetchCharge: refetch };
 }

@@ -1,9 +1,9 @@
 import { useProfile } from "@/context/SessionContext";
+import { useToday } from "@/hooks/useToday";
 import { getDayRange } from "@shared/rules/time";
 import type { Charge } from "@shared/schemas/charges";
 
 import { useRecentCharges } from "./useCharges";
-import { useToday } from "../useToday";
 
 /** Returns the charges that the user issued today, newest first. */
 export function useTodayCharges(): Charge[] {

@@ -1,9 +1,8 @@
 import { type RefObject, useEffect, useRef, useState } from "react";
 
 import { useSession } from "@/context/SessionContext";
+import { useAction } from "@/hooks/useAction";
 import type { CameraHandle } from "@/services/camera";
-
-import { useAction } from "../useAction";
 
 interface Camera {
   cameraRef: RefObject<CameraHandle | null>;

@@ -1,5 +1,8 @@
 import { useEffect } from "react";
 
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
+import { useNow } from "@/hooks/useNow";
+import { usePosition } from "@/hooks/usePosition";
 import { EMPTY_ZONE } from "@/lib/issue/chargeDraft";
 import { listZoneCodes } from "@/lib/issue/choiceRanking";
 import {
@@ -13,9 +16,6 @@ import type { ViolationCode } from "@shared/schemas/violationCodes";
 import type { Zone } from "@shared/schemas/zones";
 
 import type { ChargeForm } from "./useChargeForm";
-import { useReferenceData } from "../sync/useReferenceData";
-import { useNow } from "../useNow";
-import { usePosition } from "../usePosition";
 
 export interface DraftZone {
   zone: Zone | undefined;

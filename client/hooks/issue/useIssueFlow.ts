@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 
 import { useSession } from "@/context/SessionContext";
+import { useVehicleCheck } from "@/hooks/vehicle/useVehicleCheck";
 import type { ChargeDraft } from "@/lib/issue/chargeDraft";
 import {
   getObservationRequirement,
@@ -13,7 +14,6 @@ import type { VehicleCheck } from "@/lib/vehicle/vehicleCheck";
 import { type ChargeForm, useChargeForm } from "./useChargeForm";
 import { type DraftZone, useDraftZone } from "./useDraftZone";
 import { useVehicleObservations } from "./useObservations";
-import { useVehicleCheck } from "../vehicle/useVehicleCheck";
 
 /** What the four steps share: the form, and everything that follows from its values. */
 export interface IssueFlow extends ChargeForm, DraftZone {

@@ -2,15 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 
 import { playSuccessHaptic, playWarningHaptic } from "@/components/ui/haptics";
 import { useProfile, useSession } from "@/context/SessionContext";
+import { useDuty } from "@/hooks/shift/useDuty";
+import { useAction } from "@/hooks/useAction";
+import { usePermissionStatus } from "@/hooks/usePermissionStatus";
 import type { CompleteDraft } from "@/lib/issue/chargeForm";
 import { toChargeNotice } from "@/lib/issue/chargeNotice";
 import { isBlockedByCheck } from "@/lib/issue/issueRequirements";
 import type { ScreenProps } from "@/navigation/routes";
 
-import { useDuty } from "../shift/useDuty";
-import { useAction } from "../useAction";
 import type { IssueFlow } from "./useIssueFlow";
-import { usePermissionStatus } from "../usePermissionStatus";
 
 interface IssueSubmission {
   /** Invalid fields do not make this false, because tapping Issue shows their errors. */

@@ -2,15 +2,14 @@ import { isEqual } from "es-toolkit";
 import { useEffect, useState } from "react";
 
 import { useSession } from "@/context/SessionContext";
+import { useRecentCharges } from "@/hooks/charges/useCharges";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import {
   type ActiveObservation,
   type MeasuredObservation,
   selectActiveObservations,
 } from "@/lib/observations/activeObservations";
 import { SECOND_MS } from "@shared/rules/time";
-
-import { useRecentCharges } from "../charges/useCharges";
-import { useReferenceData } from "../sync/useReferenceData";
 
 /** Measures again when the observations change, and every second while there are any. */
 function useMeasuredObservations(): MeasuredObservation[] {

@@ -1,9 +1,8 @@
 import { playSuccessHaptic } from "@/components/ui/haptics";
 import { useSession } from "@/context/SessionContext";
+import { useDuty } from "@/hooks/shift/useDuty";
+import { useAction } from "@/hooks/useAction";
 import type { NewObservation } from "@/stores/observationStore";
-
-import { useDuty } from "../shift/useDuty";
-import { useAction } from "../useAction";
 
 type ObservedVehicle = Omit<NewObservation, "lat" | "lng">;
 

@@ -4,11 +4,10 @@ import { useStore } from "zustand";
 
 import { playSuccessHaptic, playWarningHaptic } from "@/components/ui/haptics";
 import { useSession } from "@/context/SessionContext";
+import { useAction } from "@/hooks/useAction";
 import { printCharge } from "@/lib/printer/printJobs";
 import type { PrinterState } from "@/stores/printerStore";
 import type { Charge } from "@shared/schemas/charges";
-
-import { useAction } from "../useAction";
 
 export function usePrinterState(): PrinterState {
   return useStore(useSession().printer);

@@ -1,13 +1,12 @@
 import { useState } from "react";
 
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
+import { useNow } from "@/hooks/useNow";
+import { usePosition } from "@/hooks/usePosition";
 import { createDistanceMeasure, type MeasureDistance } from "@/lib/queue/queueOrder";
 import { isFreshFix } from "@/stores/positionStore";
 import { getDistanceMetres } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
-
-import { useReferenceData } from "../sync/useReferenceData";
-import { useNow } from "../useNow";
-import { usePosition } from "../usePosition";
 
 /** Following every fix would reorder the cards while the officer is about to press one. */
 const MIN_ORIGIN_MOVEMENT_METRES = 50;

@@ -3,10 +3,9 @@ import { orderBy } from "es-toolkit";
 import { useStore } from "zustand";
 
 import { useProfile, useSession } from "@/context/SessionContext";
+import { useToday } from "@/hooks/useToday";
 import { getDayRange } from "@shared/rules/time";
 import { getQueueItemEndpoint, type QueueItem } from "@shared/schemas/queue";
-
-import { useToday } from "../useToday";
 
 /** Returns the open flags in the user's zones, without those that the user has just resolved. */
 export function useOpenQueueItems(): QueueItem[] {

@@ -2,10 +2,9 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 
 import { useSession } from "@/context/SessionContext";
+import { usePolling } from "@/hooks/usePolling";
 import { getLiveQueryKey } from "@/lib/vehicle/vehicleSources";
 import { MINUTE_MS } from "@shared/rules/time";
-
-import { usePolling } from "../usePolling";
 
 export const VERDICT_POLL_INTERVAL_MS = MINUTE_MS;
 

@@ -1,11 +1,10 @@
 import { useStore } from "zustand";
 
 import { useProfile, useSession } from "@/context/SessionContext";
+import { useToday } from "@/hooks/useToday";
 import { joinDetails } from "@shared/format/text";
 import { formatTimeWithDay } from "@shared/format/time";
 import type { QueueItem } from "@shared/schemas/queue";
-
-import { useToday } from "../useToday";
 
 /** `By Sam Okafor · 11:42`, or `By you · 11:42 · Waiting to sync` */
 export function useResolutionSummary({

@@ -1,10 +1,9 @@
 import { playSuccessHaptic } from "@/components/ui/haptics";
 import { useSession } from "@/context/SessionContext";
+import { useStartCharge } from "@/hooks/issue/useStartCharge";
+import { useAction } from "@/hooks/useAction";
 import type { OneTapOutcome } from "@/stores/queueStore";
 import type { QueueItem, QueueOutcome } from "@shared/schemas/queue";
-
-import { useStartCharge } from "../issue/useStartCharge";
-import { useAction } from "../useAction";
 
 /** Returns the handler of an outcome. "charged" only opens the issue flow, which resolves `item`. */
 export function useResolveItem(

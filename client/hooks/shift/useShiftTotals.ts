@@ -2,12 +2,11 @@ import { sumBy, unionBy } from "es-toolkit";
 import { useStore } from "zustand";
 
 import { useSession } from "@/context/SessionContext";
+import { useRecentCharges } from "@/hooks/charges/useCharges";
+import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { selectPayloads } from "@/lib/outbox/outboxItem";
 import type { ShiftAction } from "@/stores/shiftActionStore";
 import type { Charge } from "@shared/schemas/charges";
-
-import { useRecentCharges } from "../charges/useCharges";
-import { useOutboxItems } from "../sync/useOutboxItems";
 
 interface ShiftTotals {
   charges: Charge[];

@@ -1,6 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { useProfile, useSession } from "@/context/SessionContext";
+import { useNow } from "@/hooks/useNow";
+import { usePolling } from "@/hooks/usePolling";
+import { useToday } from "@/hooks/useToday";
 import { buildEntries } from "@/lib/timeline/buildEntries";
 import {
   buildRouteSegments,
@@ -12,10 +15,6 @@ import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
 import type { Bounds } from "@shared/rules/geometry";
 import { SECOND_MS } from "@shared/rules/time";
 import { getTimelineEndpoint, type Timeline } from "@shared/schemas/timeline";
-
-import { useNow } from "../useNow";
-import { usePolling } from "../usePolling";
-import { useToday } from "../useToday";
 
 export const TIMELINE_POLL_INTERVAL_MS = 30 * SECOND_MS;
 

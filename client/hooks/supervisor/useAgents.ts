@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useSession } from "@/context/SessionContext";
+import { usePolling } from "@/hooks/usePolling";
 import { MINUTE_MS, SECOND_MS } from "@shared/rules/time";
 import {
   type Agent,
@@ -9,8 +10,6 @@ import {
   listLiveAgentsEndpoint,
   type LiveAgent,
 } from "@shared/schemas/agents";
-
-import { usePolling } from "../usePolling";
 
 export const LIVE_POLL_INTERVAL_MS = 15 * SECOND_MS;
 

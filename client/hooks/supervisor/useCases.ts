@@ -8,6 +8,7 @@ import {
 } from "@tanstack/react-query";
 
 import { useSession } from "@/context/SessionContext";
+import { usePolling } from "@/hooks/usePolling";
 import {
   CASE_REQUESTS,
   type CaseDetail,
@@ -16,8 +17,6 @@ import {
 } from "@/lib/decisions/caseRequests";
 import { MINUTE_MS } from "@shared/rules/time";
 import { type CaseListStatus, countOpenCasesEndpoint } from "@shared/schemas/decisions";
-
-import { usePolling } from "../usePolling";
 
 /** Every TanStack Query that returns disputes or reviews has a key that starts with this. */
 export const CASES_QUERY_KEY = "cases";

@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 
 import { useSession } from "@/context/SessionContext";
+import { useAction } from "@/hooks/useAction";
 import { downloadReport } from "@/lib/reports/downloadReport";
 import { getReportRangeError } from "@shared/rules/reportRange";
 import {
@@ -9,8 +10,6 @@ import {
   type ReportFilter,
   type ReportSummary,
 } from "@shared/schemas/reports";
-
-import { useAction } from "../useAction";
 
 /** Requests nothing while the range of `filter` is invalid. */
 export function useReportSummary(filter: ReportFilter): UseQueryResult<ReportSummary> {

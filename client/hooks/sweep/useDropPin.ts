@@ -3,13 +3,12 @@ import { useState } from "react";
 
 import { playSuccessHaptic, playWarningHaptic } from "@/components/ui/haptics";
 import { useSession } from "@/context/SessionContext";
+import { useDuty } from "@/hooks/shift/useDuty";
+import { useAction } from "@/hooks/useAction";
 import { NO_FIX_MESSAGE, waitForFreshFix } from "@/lib/sweep/waitForFreshFix";
 import { findZonesContainingPoint } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
 import type { Zone } from "@shared/schemas/zones";
-
-import { useDuty } from "../shift/useDuty";
-import { useAction } from "../useAction";
 
 const FAILURE_MESSAGE = "Couldn't save the pin. Try again.";
 

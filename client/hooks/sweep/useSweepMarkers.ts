@@ -1,6 +1,7 @@
 import { useMemo, useState } from "react";
 
 import { useSession } from "@/context/SessionContext";
+import { useNow } from "@/hooks/useNow";
 import { buildSweepMarkers, expandBounds } from "@/lib/sweep/sweepMarkers";
 import type { SweepVehicle } from "@/lib/sweep/sweepVehicles";
 import {
@@ -13,8 +14,6 @@ import type { MapMarker, MapViewport } from "@/services/map";
 import type { AgentLocation } from "@shared/schemas/locations";
 import type { SweepPin } from "@shared/schemas/pins";
 import type { Zone } from "@shared/schemas/zones";
-
-import { useNow } from "../useNow";
 
 interface SweepMapContent {
   zones: Zone[];

@@ -3,6 +3,10 @@ import { type QueryStatus, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { useSession } from "@/context/SessionContext";
+import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
+import { useReferenceData } from "@/hooks/sync/useReferenceData";
+import { useFocusedValue } from "@/hooks/useFocusedValue";
+import { useNow } from "@/hooks/useNow";
 import { CACHED_RECORDS_QUERY_KEY } from "@/lib/cache/referenceCache";
 import {
   isKindShown,
@@ -11,11 +15,6 @@ import {
   type SweepVehicle,
 } from "@/lib/sweep/sweepVehicles";
 import { MINUTE_MS } from "@shared/rules/time";
-
-import { useOpenQueueItems } from "../queue/useQueueItems";
-import { useReferenceData } from "../sync/useReferenceData";
-import { useFocusedValue } from "../useFocusedValue";
-import { useNow } from "../useNow";
 
 interface SweepVehicles {
   vehicles: SweepVehicle[];

@@ -2,12 +2,11 @@ import { unionBy } from "es-toolkit";
 import { useStore } from "zustand";
 
 import { useProfile, useSession } from "@/context/SessionContext";
+import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
+import { useToday } from "@/hooks/useToday";
 import { selectPayloads } from "@/lib/outbox/outboxItem";
 import { getDayRange } from "@shared/rules/time";
 import type { SweepPin } from "@shared/schemas/pins";
-
-import { useOutboxItems } from "../sync/useOutboxItems";
-import { useToday } from "../useToday";
 
 /** Returns today's pins in the user's zones, including the user's own unsynced ones. */
 export function useTodayPins(): SweepPin[] {

@@ -1,11 +1,11 @@
 import { useProfile } from "@/context/SessionContext";
+import { useToday } from "@/hooks/useToday";
 import { NetworkError } from "@/lib/api/errors";
 import { joinDetails } from "@shared/format/text";
 import { formatTimeWithDay } from "@shared/format/time";
 import type { Instant } from "@shared/rules/time";
 
 import { useIsOnline } from "./useIsOnline";
-import { useToday } from "../useToday";
 
 /** `Last synced 11:30`. Offline or with a `refreshError`, the cause precedes it. */
 export function useLastSyncText(syncedAt: Instant | null, refreshError?: unknown): string {

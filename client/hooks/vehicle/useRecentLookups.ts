@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
 import { useSession } from "@/context/SessionContext";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { createStoredValue } from "@/lib/storage/storedValue";
 import {
   addRecentLookup,
@@ -9,8 +10,6 @@ import {
   recentLookupsSchema,
 } from "@/lib/vehicle/recentLookups";
 import { isValidPlate } from "@shared/rules/plate";
-
-import { useDebouncedValue } from "../useDebouncedValue";
 
 const STORAGE_KEY = "recentLookups";
 const RECORDING_DEBOUNCE_MS = 800;

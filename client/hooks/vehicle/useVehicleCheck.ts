@@ -1,6 +1,8 @@
 import { useStore } from "zustand";
 
 import { useProfile, useSession } from "@/context/SessionContext";
+import { useRecentCharges } from "@/hooks/charges/useCharges";
+import { useNow } from "@/hooks/useNow";
 import {
   buildVehicleCheck,
   type VehicleCheck,
@@ -9,8 +11,6 @@ import {
 import { refetchVehicleSources } from "@/lib/vehicle/vehicleSources";
 import { normalisePlate } from "@shared/rules/plate";
 
-import { useRecentCharges } from "../charges/useCharges";
-import { useNow } from "../useNow";
 import { useVehicleSources } from "./useVehicleSources";
 
 interface VehicleCheckResult {

@@ -1,13 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { useSession } from "@/context/SessionContext";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import type { PlateQuery } from "@/lib/cache/cachedRecords";
 import { CACHED_RECORDS_QUERY_KEY } from "@/lib/cache/referenceCache";
 import type { VehicleSources } from "@/lib/vehicle/vehicleCheck";
 import { fetchLiveRecords, getLiveQueryKey } from "@/lib/vehicle/vehicleSources";
 import { isValidPlate } from "@shared/rules/plate";
-
-import { useDebouncedValue } from "../useDebouncedValue";
 
 const LIVE_CHECK_DEBOUNCE_MS = 300;
 

@@ -1,10 +1,10 @@
 import { useStore } from "zustand";
 
 import { useProfile, useSession } from "@/context/SessionContext";
+import { useNow } from "@/hooks/useNow";
 import { buildVehicleCheck, type VehicleCheck } from "@/lib/vehicle/vehicleCheck";
 import { MINUTE_MS } from "@shared/rules/time";
 
-import { useNow } from "../useNow";
 import { useVehicleSources } from "./useVehicleSources";
 
 /**

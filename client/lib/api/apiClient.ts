@@ -1,5 +1,6 @@
 import type { AxiosRequestConfig, AxiosResponse } from "axios";
 
+import type { ServerClock } from "@/lib/serverClock";
 import type { Services } from "@/services";
 import type { DownloadSource } from "@/services/files";
 import type { DeviceClock } from "@/services/system";
@@ -14,7 +15,6 @@ import { errorResponseSchema } from "@shared/schemas/errors";
 import { SERVER_TIME_HEADER } from "@shared/schemas/health";
 
 import { ApiError, NetworkError } from "./errors";
-import type { ServerClock } from "../serverClock";
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -130,8 +130,9 @@ export function createApiClient(
     const request = buildRequest(endpoint, input);
     if (appendFile) {
       const form = new FormData();
-      for (const [name, value] of Object.entries(input.body ?? {}))
+      for (const [name, value] of Object.entries(input.body ?? {})) {
         form.append(name, String(value));
+      }
       await appendFile(form);
       request.data = form;
       // Without this header, axios can fall back to a form-urlencoded type, which Android refuses.

@@ -1,10 +1,10 @@
 import { range } from "es-toolkit";
 
+import { ApiError, NetworkError } from "@/lib/api/errors";
+import { createUserStorage } from "@/lib/storage/userStorage";
 import { FakeStorage } from "@test/fakes/FakeStorage";
 
 import { createCachedList } from "./cachedList";
-import { ApiError, NetworkError } from "../api/errors";
-import { createUserStorage } from "../storage/userStorage";
 
 const COVERAGE = { zoneIds: ["zone"], syncedAt: "2027-01-07T11:30:00.000Z" };
 const FIRST_ITEM = { id: "first", shardKey: "a" };

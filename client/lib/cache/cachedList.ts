@@ -1,11 +1,12 @@
 import pLimit from "p-limit";
 import { z } from "zod";
 
+import type { SessionCore } from "@/lib/session/sessionCore";
+import { deserializeValue, serializeValue } from "@/lib/storage/storedValue";
+
 import { type ChangeBatch, fetchChangeBatch, type FetchChangePage } from "./changeBatch";
 import { createChunkedStorage } from "./chunkedStorage";
 import { createShardStore, type ShardLayout, UnreadableShardError } from "./shardStore";
-import type { SessionCore } from "../session/sessionCore";
-import { deserializeValue, serializeValue } from "../storage/storedValue";
 
 /** The zones for which a list is complete, and the time at which it was current. */
 const coverageSchema = z.object({ zoneIds: z.array(z.string()), syncedAt: z.string() });

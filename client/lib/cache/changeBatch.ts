@@ -1,6 +1,5 @@
+import { ApiError } from "@/lib/api/errors";
 import type { ChangePage } from "@shared/schemas/cachedLists";
-
-import { ApiError } from "../api/errors";
 
 /** A page has records of nearly every shard, so many pages are stored together. */
 const MAX_BATCH_ITEM_COUNT = 25_000;

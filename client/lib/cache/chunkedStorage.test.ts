@@ -1,7 +1,7 @@
+import { createUserStorage } from "@/lib/storage/userStorage";
 import { FakeStorage } from "@test/fakes/FakeStorage";
 
 import { createChunkedStorage } from "./chunkedStorage";
-import { createUserStorage } from "../storage/userStorage";
 
 const LONG_TEXT = "€".repeat(1_000_000);
 

@@ -1,9 +1,8 @@
 import { countBy, range } from "es-toolkit";
 import pLimit from "p-limit";
 
+import type { UserStorage } from "@/lib/storage/userStorage";
 import type { StorageEntry } from "@/services/storage";
-
-import type { UserStorage } from "../storage/userStorage";
 
 /** A UTF-16 code unit takes at most 3 bytes, so a chunk stays under 1 MB. */
 const MAX_CHUNK_LENGTH = 300_000;

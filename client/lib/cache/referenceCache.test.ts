@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import { range } from "es-toolkit";
 
+import { SYNC_INTERVAL_MS } from "@/lib/session/syncTriggers";
 import { permits, zoneAssignments } from "@server/db/schema";
 import { listPermitsEndpoint } from "@shared/schemas/cachedLists";
 import {
@@ -15,8 +16,6 @@ import { setUpTestServer } from "@test/support/setUpTestServer";
 import { createFakeApiDevice, createRealApiDevice } from "@test/support/testDevice";
 import { startTestSession } from "@test/support/testRuntime";
 import { waitUntil } from "@test/support/waitUntil";
-
-import { SYNC_INTERVAL_MS } from "../session/syncTriggers";
 
 function findPlate(session, plate = TEST_PLATE) {
   return session.referenceCache.findPlateRecords({ plate, zoneId: null });

@@ -1,6 +1,8 @@
 import { isEqual } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { coalesceRuns } from "@/lib/coalesceRuns";
+import type { SessionCore } from "@/lib/session/sessionCore";
 import { toTimestamp } from "@shared/rules/time";
 import type { AuthorisationRecords } from "@shared/schemas/authorisations";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
@@ -16,8 +18,6 @@ import {
   type PlateQuery,
 } from "./cachedRecords";
 import { openReferenceLists, SINGLE_SHARD_KEY } from "./referenceLists";
-import { coalesceRuns } from "../coalesceRuns";
-import type { SessionCore } from "../session/sessionCore";
 
 /** A TanStack Query whose key starts with this is refetched whenever the cache changes. */
 export const CACHED_RECORDS_QUERY_KEY = "cachedRecords";

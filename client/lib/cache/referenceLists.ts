@@ -1,3 +1,4 @@
+import type { SessionCore } from "@/lib/session/sessionCore";
 import { foldPlate } from "@shared/rules/plate";
 import { PAYMENT_RETENTION_MS, PERMIT_RETENTION_MS } from "@shared/rules/retention";
 import type { PaymentSession, Permit, WhitelistEntry } from "@shared/schemas/authorisations";
@@ -12,7 +13,6 @@ import type { ViolationCode } from "@shared/schemas/violationCodes";
 import type { Zone } from "@shared/schemas/zones";
 
 import { type CachedList, createCachedList } from "./cachedList";
-import type { SessionCore } from "../session/sessionCore";
 
 /** With 100,000 permits, a shard holds about 400. */
 const PLATE_SHARD_COUNT = 251;

@@ -1,8 +1,9 @@
 import { groupBy, isPlainObject, omit, union } from "es-toolkit";
 import { z } from "zod";
 
+import { deserializeValue, serializeValue } from "@/lib/storage/storedValue";
+
 import type { ChunkedStorage } from "./chunkedStorage";
-import { deserializeValue, serializeValue } from "../storage/storedValue";
 
 const ITEMS_PREFIX = "items:";
 const INDEX_PREFIX = "index:";

@@ -1,7 +1,6 @@
+import { getDependencyId, type OutboxItem, selectPayloads } from "@/lib/outbox/outboxItem";
 import { formatCount } from "@shared/format/text";
 import type { Charge } from "@shared/schemas/charges";
-
-import { getDependencyId, type OutboxItem, selectPayloads } from "../outbox/outboxItem";
 
 export type UploadState = "pending" | "uploaded" | "failed";
 

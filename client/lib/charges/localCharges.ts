@@ -1,11 +1,10 @@
 import { unionBy } from "es-toolkit";
 
+import { type OutboxItem, selectPayloads } from "@/lib/outbox/outboxItem";
 import { getChargeReference } from "@shared/rules/chargeReference";
 import type { User } from "@shared/schemas/accounts";
 import type { ChargeReview } from "@shared/schemas/chargeReviews";
 import type { Charge, ChargeNotice } from "@shared/schemas/charges";
-
-import { type OutboxItem, selectPayloads } from "../outbox/outboxItem";
 
 export type ChargeRecords = Partial<Pick<Charge, "photos" | "prints" | "reviews">>;
 

@@ -1,3 +1,4 @@
+import type { ApiClient } from "@/lib/api/apiClient";
 import type { Page } from "@shared/schemas/common";
 import type { CaseListQuery, DecisionRequest } from "@shared/schemas/decisions";
 import {
@@ -14,8 +15,6 @@ import {
   type ReviewDetail,
   type ReviewSummary,
 } from "@shared/schemas/reviews";
-
-import type { ApiClient } from "../api/apiClient";
 
 export type CaseKind = "dispute" | "review";
 export type CaseSummary = DisputeSummary | ReviewSummary;

@@ -1,3 +1,4 @@
+import { formatGpsAccuracy } from "@/lib/charges/chargeText";
 import type { ConfirmationRequest } from "@/services/system";
 import { isFreshFix } from "@/stores/positionStore";
 import { formatCount, joinDetails } from "@shared/format/text";
@@ -5,7 +6,6 @@ import { formatAge } from "@shared/format/time";
 import type { AgentLocation } from "@shared/schemas/locations";
 
 import { type ChargeDraft, ISSUE_STEPS, type IssueStep } from "./chargeDraft";
-import { formatGpsAccuracy } from "../charges/chargeText";
 
 export const STEP_TITLES: Record<IssueStep, string> = {
   plate: "Plate",

@@ -1,15 +1,15 @@
 import { difference, uniq } from "es-toolkit";
 
-import { type AdvisoryType, overrideReasonSchema } from "@shared/schemas/charges";
-import type { ViolationCode } from "@shared/schemas/violationCodes";
-
-import type { ChargeDraft } from "./chargeDraft";
 import {
   type ActiveObservation,
   findObservationForCode,
   getRemainingMs,
-} from "../observations/activeObservations";
-import type { VehicleCheck } from "../vehicle/vehicleCheck";
+} from "@/lib/observations/activeObservations";
+import type { VehicleCheck } from "@/lib/vehicle/vehicleCheck";
+import { type AdvisoryType, overrideReasonSchema } from "@shared/schemas/charges";
+import type { ViolationCode } from "@shared/schemas/violationCodes";
+
+import type { ChargeDraft } from "./chargeDraft";
 
 type CheckResult = Pick<VehicleCheck, "verdict" | "advisories">;
 

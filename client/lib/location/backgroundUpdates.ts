@@ -1,9 +1,8 @@
 import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { SessionCore } from "@/lib/session/sessionCore";
 import type { ShiftStore } from "@/stores/shiftStore";
-
-import type { SessionCore } from "../session/sessionCore";
 
 /** `isSharing` is false on duty if the permission was withdrawn or the updates failed to start. */
 export type SharingStatus = StoreApi<{ isSharing: boolean }>;

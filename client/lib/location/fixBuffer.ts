@@ -2,11 +2,10 @@ import { difference, groupBy, partition, sortBy, uniq } from "es-toolkit";
 import pLimit from "p-limit";
 import { z } from "zod";
 
+import type { SessionCore } from "@/lib/session/sessionCore";
+import { deserializeValue, serializeValue } from "@/lib/storage/storedValue";
 import { MINUTE_MS } from "@shared/rules/time";
 import { type AgentLocation, agentLocationSchema } from "@shared/schemas/locations";
-
-import type { SessionCore } from "../session/sessionCore";
-import { deserializeValue, serializeValue } from "../storage/storedValue";
 
 /** About ten shifts on foot, in about 1 MB. Beyond it the oldest fixes are dropped. */
 export const MAX_BUFFERED_FIX_COUNT = 10_000;

@@ -1,5 +1,10 @@
 import { chunk } from "es-toolkit";
 
+import { isRefusal } from "@/lib/api/errors";
+import { coalesceRuns } from "@/lib/coalesceRuns";
+import { type OutboxItem, selectPayloads } from "@/lib/outbox/outboxItem";
+import type { FlagAlerts } from "@/lib/push/flagAlerts";
+import type { SessionCore } from "@/lib/session/sessionCore";
 import {
   type AgentLocation,
   createLocationsEndpoint,
@@ -8,11 +13,6 @@ import {
 import type { ShiftEvent } from "@shared/schemas/shifts";
 
 import type { FixBuffer } from "./fixBuffer";
-import { isRefusal } from "../api/errors";
-import { coalesceRuns } from "../coalesceRuns";
-import { type OutboxItem, selectPayloads } from "../outbox/outboxItem";
-import type { FlagAlerts } from "../push/flagAlerts";
-import type { SessionCore } from "../session/sessionCore";
 
 interface FixSender {
   /** Resolves to whether the server answered every batch, and at least one. Never rejects. */

@@ -1,12 +1,11 @@
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { SessionCore } from "@/lib/session/sessionCore";
+import { createStoredValue } from "@/lib/storage/storedValue";
 import type { ShiftStore } from "@/stores/shiftStore";
 import { formatTime } from "@shared/format/time";
 import { HOUR_MS, MINUTE_MS, toTimestamp } from "@shared/rules/time";
-
-import type { SessionCore } from "../session/sessionCore";
-import { createStoredValue } from "../storage/storedValue";
 
 export const IDLE_TIMEOUT_MS = 2 * HOUR_MS;
 export const ANSWER_TIMEOUT_MS = 15 * MINUTE_MS;

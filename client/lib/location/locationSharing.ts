@@ -1,3 +1,5 @@
+import type { FlagAlerts } from "@/lib/push/flagAlerts";
+import type { SessionCore } from "@/lib/session/sessionCore";
 import type { DeviceFix } from "@/services/location";
 import type { PositionStore } from "@/stores/positionStore";
 import type { ShiftStore } from "@/stores/shiftStore";
@@ -10,8 +12,6 @@ import { manageBackgroundUpdates, type SharingStatus } from "./backgroundUpdates
 import { createFixBuffer } from "./fixBuffer";
 import { startFixSender } from "./fixSender";
 import type { IdleShiftMonitor } from "./idleShiftMonitor";
-import type { FlagAlerts } from "../push/flagAlerts";
-import type { SessionCore } from "../session/sessionCore";
 
 const SHARING_INTERVAL_MS = 30 * SECOND_MS;
 const SHARING_DISTANCE_M = 50;

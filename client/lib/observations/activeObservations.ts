@@ -1,13 +1,12 @@
 import { sortBy, unionBy } from "es-toolkit";
 
+import { type OutboxItem, selectPayloads } from "@/lib/outbox/outboxItem";
 import { OBSERVATION_EXPIRY_MINUTES } from "@shared/rules/observation";
 import { MINUTE_MS } from "@shared/rules/time";
 import type { User } from "@shared/schemas/accounts";
 import type { Charge } from "@shared/schemas/charges";
 import type { Observation } from "@shared/schemas/observations";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
-
-import { type OutboxItem, selectPayloads } from "../outbox/outboxItem";
 
 const EXPIRY_MS = OBSERVATION_EXPIRY_MINUTES * MINUTE_MS;
 

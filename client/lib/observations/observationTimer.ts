@@ -1,12 +1,11 @@
 import { mapValues } from "es-toolkit";
 import { z } from "zod";
 
+import type { ServerTimeSample } from "@/lib/serverClock";
+import type { SessionCore } from "@/lib/session/sessionCore";
+import { createStoredValue } from "@/lib/storage/storedValue";
 import { toTimestamp } from "@shared/rules/time";
 import type { Observation } from "@shared/schemas/observations";
-
-import type { ServerTimeSample } from "../serverClock";
-import type { SessionCore } from "../session/sessionCore";
-import { createStoredValue } from "../storage/storedValue";
 
 type TimedObservation = Pick<Observation, "id" | "startedAt">;
 

@@ -1,5 +1,6 @@
 import { range } from "es-toolkit";
 
+import { REQUEST_TIMEOUT_MS } from "@/lib/api/apiClient";
 import { UNDO_INTERVAL_MS } from "@/stores/queueStore";
 import { MINUTE_MS, SECOND_MS } from "@shared/rules/time";
 import { uploadPhotoEndpoint } from "@shared/schemas/chargePhotos";
@@ -17,7 +18,6 @@ import { MAX_CONCURRENT_UPLOAD_COUNT } from "./outbox";
 import { selectPendingItemCount } from "./outboxStore";
 import { listPendingEntries } from "./pendingEntries";
 import { getRetryDelayMs } from "./retrySchedule";
-import { REQUEST_TIMEOUT_MS } from "../api/apiClient";
 
 const NO_RESPONSE = { type: "delay", until: new Promise(() => {}) };
 const REFUSAL = { type: "errorResponse", status: 403, code: "forbidden" };

@@ -1,6 +1,10 @@
 import pLimit from "p-limit";
 import type { StoreApi } from "zustand/vanilla";
 
+import { isRefusal } from "@/lib/api/errors";
+import { coalesceRuns } from "@/lib/coalesceRuns";
+import { createEmitter } from "@/lib/emitter";
+import type { ServerClock } from "@/lib/serverClock";
 import type { KeyValueStorage, StorageEntry } from "@/services/storage";
 import type { DeviceClock, Unsubscribe } from "@/services/system";
 
@@ -14,10 +18,6 @@ import {
 import { getRefusalCode, type OutboxConfirmations, type OutboxSenders } from "./outboxSenders";
 import { createOutboxStore, type OutboxState } from "./outboxStore";
 import { createItemDelays, getRetryDelayMs } from "./retrySchedule";
-import { isRefusal } from "../api/errors";
-import { coalesceRuns } from "../coalesceRuns";
-import { createEmitter } from "../emitter";
-import type { ServerClock } from "../serverClock";
 
 export const MAX_CONCURRENT_UPLOAD_COUNT = 2;
 

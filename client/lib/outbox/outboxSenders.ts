@@ -1,3 +1,6 @@
+import type { ApiClient } from "@/lib/api/apiClient";
+import { isRefusal, NetworkError } from "@/lib/api/errors";
+import { getPhotoPath } from "@/lib/storage/photoPaths";
 import type { PhotoFiles } from "@/services/files";
 import { type ChargePhoto, uploadPhotoEndpoint } from "@shared/schemas/chargePhotos";
 import { type ChargePrint, createPrintEndpoint } from "@shared/schemas/chargePrints";
@@ -13,9 +16,6 @@ import { type QueueItem, resolveQueueItemEndpoint } from "@shared/schemas/queue"
 import { createShiftEventEndpoint, type ShiftEvent } from "@shared/schemas/shifts";
 
 import type { OutboxEntity, OutboxPayloads } from "./outboxItem";
-import type { ApiClient } from "../api/apiClient";
-import { isRefusal, NetworkError } from "../api/errors";
-import { getPhotoPath } from "../storage/photoPaths";
 
 /** The record with which the server confirms each entity. */
 export interface OutboxConfirmations {

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { deserializeValue, serializeValue } from "@/lib/storage/storedValue";
 import type { KeyValueStorage, StorageEntry } from "@/services/storage";
 
 import { getGroupId, type OutboxItem, outboxItemSchema, type OutboxWrite } from "./outboxItem";
-import { deserializeValue, serializeValue } from "../storage/storedValue";
 
 const KEY_PREFIX = "outbox:";
 

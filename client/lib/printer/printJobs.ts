@@ -1,8 +1,7 @@
+import type { Session } from "@/lib/session/session";
 import type { ConfirmationRequest } from "@/services/system";
 import { buildTestTicket, buildTicket } from "@shared/rules/ticket";
 import type { Charge } from "@shared/schemas/charges";
-
-import type { Session } from "../session/session";
 
 function buildOutcomeQuestion(plate: string): ConfirmationRequest {
   return {

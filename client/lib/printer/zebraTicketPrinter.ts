@@ -1,5 +1,6 @@
 import pLimit from "p-limit";
 
+import { createEmitter } from "@/lib/emitter";
 import {
   type PaperWidthMm,
   PrinterError,
@@ -22,7 +23,6 @@ import {
   ZPL_MODE_QUERY,
 } from "./printerQueries";
 import { buildTicketZpl } from "./ticketZpl";
-import { createEmitter } from "../emitter";
 
 /** A printer in line-print mode would print ZPL commands as text. */
 async function selectZplMode(channel: PrinterChannel): Promise<void> {

@@ -2,6 +2,8 @@ import { differenceBy } from "es-toolkit";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { SessionCore } from "@/lib/session/sessionCore";
+import { createStoredValue } from "@/lib/storage/storedValue";
 import type { PushChannel } from "@/services/push";
 import type { QueueState, QueueStore } from "@/stores/queueStore";
 import { idSchema, timestampSchema } from "@shared/schemas/common";
@@ -9,8 +11,6 @@ import { EVENTS_PATH } from "@shared/schemas/events";
 import { MAX_POLLED_ITEM_COUNT, type QueueItem } from "@shared/schemas/queue";
 
 import { type AlertTarget, getAlertTarget, updateNotifications } from "./flagNotifications";
-import type { SessionCore } from "../session/sessionCore";
-import { createStoredValue } from "../storage/storedValue";
 
 const registrationSchema = z.object({ deviceId: idSchema, signedInAt: timestampSchema });
 type Registration = z.infer<typeof registrationSchema>;

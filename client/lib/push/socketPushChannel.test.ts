@@ -1,5 +1,6 @@
 import { EventEmitter } from "node:events";
 
+import { systemClock } from "@/services/systemClock";
 import { CLOSE_CODES, HEARTBEAT_INTERVAL_MS } from "@shared/schemas/events";
 import { buildQueueItem } from "@test/factories/entities";
 
@@ -10,7 +11,6 @@ import {
   INITIAL_RECONNECT_DELAY_MS,
   MAX_RECONNECT_DELAY_MS,
 } from "./socketPushChannel";
-import { systemClock } from "../../services/systemClock";
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -1,3 +1,5 @@
+import { coalesceRuns } from "@/lib/coalesceRuns";
+import { createEmitter } from "@/lib/emitter";
 import type { PushChannel, PushChannelOptions } from "@/services/push";
 import { SECOND_MS } from "@shared/rules/time";
 import { registerDeviceEndpoint } from "@shared/schemas/devices";
@@ -5,8 +7,6 @@ import { CLOSE_CODES, type ServerMessage } from "@shared/schemas/events";
 import type { QueueItem } from "@shared/schemas/queue";
 
 import { type EventConnection, type EventSocket, startEventConnection } from "./eventConnection";
-import { coalesceRuns } from "../coalesceRuns";
-import { createEmitter } from "../emitter";
 
 export const INITIAL_RECONNECT_DELAY_MS = SECOND_MS;
 export const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;

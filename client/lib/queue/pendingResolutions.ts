@@ -1,9 +1,8 @@
 import { keyBy } from "es-toolkit";
 
+import { type OutboxItem, selectPayloads } from "@/lib/outbox/outboxItem";
 import type { User } from "@shared/schemas/accounts";
 import type { QueueItem } from "@shared/schemas/queue";
-
-import { type OutboxItem, selectPayloads } from "../outbox/outboxItem";
 
 /**
  * Returns `items` as they will be once the outbox is sent. A resolution that the server refused, or

@@ -1,12 +1,11 @@
 import { differenceBy } from "es-toolkit";
 
+import { type OutboxPayloads, selectPayloads } from "@/lib/outbox/outboxItem";
+import type { OutboxState } from "@/lib/outbox/outboxStore";
+import type { SessionCore } from "@/lib/session/sessionCore";
 import type { SyncedList } from "@/stores/syncedList";
 import type { Toast } from "@/stores/toastStore";
 import type { QueueItem } from "@shared/schemas/queue";
-
-import { type OutboxPayloads, selectPayloads } from "../outbox/outboxItem";
-import type { OutboxState } from "../outbox/outboxStore";
-import type { SessionCore } from "../session/sessionCore";
 
 export function buildConflictToast(resolvedByName: string | null): Toast {
   return { tone: "warning", message: `Already resolved by ${resolvedByName ?? "another officer"}` };

@@ -1,10 +1,9 @@
 import { differenceBy, isEqual } from "es-toolkit";
 
+import { fetchAllPages } from "@/lib/api/fetchAllPages";
+import type { SessionCore } from "@/lib/session/sessionCore";
 import { createSyncedList, type SyncedList } from "@/stores/syncedList";
 import { listQueueItemsEndpoint, type QueueItem, queueItemSchema } from "@shared/schemas/queue";
-
-import { fetchAllPages } from "../api/fetchAllPages";
-import type { SessionCore } from "../session/sessionCore";
 
 /** The open items and those resolved today, as the server last reported them. */
 export async function createServerQueue(core: SessionCore): Promise<SyncedList<QueueItem>> {

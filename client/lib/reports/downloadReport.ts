@@ -1,10 +1,9 @@
+import { NetworkError } from "@/lib/api/errors";
+import type { SessionCore } from "@/lib/session/sessionCore";
 import type { DownloadOptions } from "@/services/files";
 import { getReportFileName } from "@shared/rules/reportRange";
 import { SECOND_MS } from "@shared/rules/time";
 import { exportChargesEndpoint, type ReportFilter } from "@shared/schemas/reports";
-
-import { NetworkError } from "../api/errors";
-import type { SessionCore } from "../session/sessionCore";
 
 /** Longer than a request's timeout, because the server can queue an export behind others. */
 export const DOWNLOAD_IDLE_TIMEOUT_MS = 45 * SECOND_MS;

@@ -1,13 +1,12 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { createEmitter } from "@/lib/emitter";
+import { createServerClock, type ServerClock } from "@/lib/serverClock";
 import type { Services } from "@/services";
 import type { Unsubscribe } from "@/services/system";
 import { createPermissionsStore, type PermissionsStore } from "@/stores/permissionsStore";
 import { createPreferencesStore, type PreferencesStore } from "@/stores/preferencesStore";
 import { createToastStore, type ToastStore } from "@/stores/toastStore";
-
-import { createEmitter } from "../emitter";
-import { createServerClock, type ServerClock } from "../serverClock";
 
 /** The state that exists whether or not a user is signed in. */
 export interface AppCore {

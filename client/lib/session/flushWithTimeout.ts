@@ -1,6 +1,5 @@
+import type { Outbox } from "@/lib/outbox/outbox";
 import type { DeviceClock } from "@/services/system";
-
-import type { Outbox } from "../outbox/outbox";
 
 /** Flushes `outbox`, and resolves after at most `timeoutMs`. Sending continues in the background. */
 export function flushWithTimeout(

@@ -1,3 +1,4 @@
+import { printCharge } from "@/lib/printer/printJobs";
 import { buildCharge } from "@test/factories/entities";
 import { pairFakePrinter } from "@test/factories/printing";
 import { createFakeApiDevice } from "@test/support/testDevice";
@@ -8,7 +9,6 @@ import { createAppCore } from "./appCore";
 import { createSession } from "./session";
 import { createSessionCore } from "./sessionCore";
 import { startSyncTriggers } from "./syncTriggers";
-import { printCharge } from "../printer/printJobs";
 
 /** Returns the subscriptions to the event sources of `app` that start from now on, until they end. */
 function trackSubscriptions(app) {

@@ -1,3 +1,8 @@
+import { createReferenceCache, type ReferenceCache } from "@/lib/cache/referenceCache";
+import { type IdleShiftMonitor, startIdleShiftMonitor } from "@/lib/location/idleShiftMonitor";
+import { type LocationSharing, startLocationSharing } from "@/lib/location/locationSharing";
+import { type FlagAlerts, startFlagAlerts } from "@/lib/push/flagAlerts";
+import { deleteOrphanedPhotos } from "@/lib/storage/orphanedPhotos";
 import { type ChargeStore, createChargeStore } from "@/stores/chargeStore";
 import { createDiagnosticsStore, type DiagnosticsStore } from "@/stores/diagnosticsStore";
 import { createDraftStore, type DraftStore } from "@/stores/draftStore";
@@ -10,11 +15,6 @@ import { createShiftActionStore, type ShiftActionStore } from "@/stores/shiftAct
 import { createShiftStore, type ShiftStore } from "@/stores/shiftStore";
 
 import type { SessionCore } from "./sessionCore";
-import { createReferenceCache, type ReferenceCache } from "../cache/referenceCache";
-import { type IdleShiftMonitor, startIdleShiftMonitor } from "../location/idleShiftMonitor";
-import { type LocationSharing, startLocationSharing } from "../location/locationSharing";
-import { type FlagAlerts, startFlagAlerts } from "../push/flagAlerts";
-import { deleteOrphanedPhotos } from "../storage/orphanedPhotos";
 
 /** The stores and background work of the signed-in user. Each sign-in builds a new session. */
 export interface Session extends SessionCore {

@@ -1,23 +1,23 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { Unsubscribe } from "@/services/system";
-import type { Profile } from "@shared/schemas/accounts";
-
-import type { AppCore } from "./appCore";
-import { flushWithTimeout } from "./flushWithTimeout";
 import {
   type ApiClient,
   type ApiCredentials,
   createApiClient,
   REQUEST_TIMEOUT_MS,
-} from "../api/apiClient";
-import { ApiError, NetworkError } from "../api/errors";
-import { createQueryClient } from "../api/queryClient";
-import { createEmitter } from "../emitter";
-import { createOutbox, type Outbox } from "../outbox/outbox";
-import { createOutboxSenders } from "../outbox/outboxSenders";
-import { createUserStorage, type UserStorage } from "../storage/userStorage";
+} from "@/lib/api/apiClient";
+import { ApiError, NetworkError } from "@/lib/api/errors";
+import { createQueryClient } from "@/lib/api/queryClient";
+import { createEmitter } from "@/lib/emitter";
+import { createOutbox, type Outbox } from "@/lib/outbox/outbox";
+import { createOutboxSenders } from "@/lib/outbox/outboxSenders";
+import { createUserStorage, type UserStorage } from "@/lib/storage/userStorage";
+import type { Unsubscribe } from "@/services/system";
+import type { Profile } from "@shared/schemas/accounts";
+
+import type { AppCore } from "./appCore";
+import { flushWithTimeout } from "./flushWithTimeout";
 
 /** On a stalled connection a whole flush takes one request timeout for each item. */
 const SYNC_FLUSH_TIMEOUT_MS = 2 * REQUEST_TIMEOUT_MS;

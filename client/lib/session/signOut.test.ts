@@ -1,3 +1,4 @@
+import { printCharge } from "@/lib/printer/printJobs";
 import { createChargeEndpoint } from "@shared/schemas/charges";
 import { buildCharge } from "@test/factories/entities";
 import { issueTestCharge } from "@test/factories/issuedCharge";
@@ -6,7 +7,6 @@ import { createFakeApiDevice } from "@test/support/testDevice";
 import { getSession, startTestRuntime } from "@test/support/testRuntime";
 
 import { endShiftAndSignOut } from "./signOut";
-import { printCharge } from "../printer/printJobs";
 
 describe("endShiftAndSignOut", () => {
   it("does not offer to delete unsynced work once the token has been refused", async () => {

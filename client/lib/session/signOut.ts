@@ -1,10 +1,10 @@
+import { selectPendingItemCount } from "@/lib/outbox/outboxStore";
 import type { AuthStore } from "@/stores/authStore";
 import { formatCount } from "@shared/format/text";
 import { SECOND_MS } from "@shared/rules/time";
 
 import { flushWithTimeout } from "./flushWithTimeout";
 import type { Session } from "./session";
-import { selectPendingItemCount } from "../outbox/outboxStore";
 
 const FLUSH_TIMEOUT_MS = 5 * SECOND_MS;
 

@@ -1,11 +1,11 @@
 import { difference } from "es-toolkit";
 
+import { selectPayloads } from "@/lib/outbox/outboxItem";
+import type { SessionCore } from "@/lib/session/sessionCore";
 import type { ChargeStore } from "@/stores/chargeStore";
 import type { DraftStore } from "@/stores/draftStore";
 
 import { getPhotoDirectory, getPhotoPath } from "./photoPaths";
-import { selectPayloads } from "../outbox/outboxItem";
-import type { SessionCore } from "../session/sessionCore";
 
 /**
  * Deletes the user's photo files that no stored record refers to, as after a kill during a capture.

@@ -1,9 +1,9 @@
+import { createFixBuffer } from "@/lib/location/fixBuffer";
 import { permitSchema } from "@shared/schemas/authorisations";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { startTestSession } from "@test/support/testRuntime";
 
 import sample from "./storageSample.v1.json";
-import { createFixBuffer } from "../location/fixBuffer";
 
 // Phones hold these values. If a test fails, convert the values on read; never edit the sample.
 

@@ -1,7 +1,6 @@
+import { createEmitter } from "@/lib/emitter";
 import type { KeyValueStorage, StorageEntry } from "@/services/storage";
 import type { Unsubscribe } from "@/services/system";
-
-import { createEmitter } from "../emitter";
 
 /** One user's keys. Several users can share a phone, and none can read another's data. */
 export interface UserStorage extends KeyValueStorage {

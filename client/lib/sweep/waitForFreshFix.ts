@@ -1,8 +1,7 @@
+import type { Session } from "@/lib/session/session";
 import { isFreshFix } from "@/stores/positionStore";
 import { SECOND_MS } from "@shared/rules/time";
 import type { AgentLocation } from "@shared/schemas/locations";
-
-import type { Session } from "../session/session";
 
 export const FIX_TIMEOUT_MS = 8 * SECOND_MS;
 export const NO_FIX_MESSAGE = "No position yet. Move into the open and try again.";

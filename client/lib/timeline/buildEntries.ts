@@ -1,5 +1,6 @@
 import { sortBy } from "es-toolkit";
 
+import { getAgentTone } from "@/lib/agents/agentStatus";
 import { formatAge, formatDuration } from "@shared/format/time";
 import { getElapsedMs, selectFixes } from "@shared/rules/agentRoute";
 import { getCoordinates } from "@shared/rules/geometry";
@@ -14,7 +15,6 @@ import type {
 
 import { describeEvent } from "./eventContent";
 import type { EntryContent, TimelineEntry } from "./timelineEntry";
-import { getAgentTone } from "../agents/agentStatus";
 
 const NUMBERED_TYPES: ActivityType[] = ["charge", "resolve", "pin"];
 

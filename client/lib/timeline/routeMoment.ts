@@ -1,5 +1,6 @@
 import { compact, maxBy } from "es-toolkit";
 
+import { OUTSIDE_ZONES_LABEL } from "@/lib/agents/agentStatus";
 import { findPositionAt } from "@shared/rules/agentRoute";
 import { findZonesContainingPoint, getCoordinates } from "@shared/rules/geometry";
 import type { TimeRange } from "@shared/rules/time";
@@ -9,7 +10,6 @@ import type { Timeline, TimelineEvent } from "@shared/schemas/timeline";
 import type { Zone } from "@shared/schemas/zones";
 
 import type { RouteSegment } from "./routeLayers";
-import { OUTSIDE_ZONES_LABEL } from "../agents/agentStatus";
 
 export interface RouteMoment {
   /** Unless `isLocated`, the last known position. */

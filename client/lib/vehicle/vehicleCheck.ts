@@ -1,11 +1,10 @@
 import { orderBy, unionBy } from "es-toolkit";
 
+import type { CachedRecords, PlateQuery } from "@/lib/cache/cachedRecords";
 import { type Advisory, findAdvisories } from "@shared/rules/advisories";
 import { isAuthorised } from "@shared/rules/authorisation";
 import type { VehicleCharge, VehicleRecords } from "@shared/schemas/vehicles";
 import type { Zone } from "@shared/schemas/zones";
-
-import type { CachedRecords, PlateQuery } from "../cache/cachedRecords";
 
 /** `unknown` means that the zone's records are incomplete and none of them authorises the plate. */
 export type Verdict = "authorised" | "not_authorised" | "unknown";

@@ -1,3 +1,4 @@
+import { REQUEST_TIMEOUT_MS } from "@/lib/api/apiClient";
 import { SECOND_MS } from "@shared/rules/time";
 import { getVehicleEndpoint } from "@shared/schemas/vehicles";
 import { buildPaymentSession, TEST_PLATE } from "@test/factories/entities";
@@ -5,7 +6,6 @@ import { createFakeApiDevice } from "@test/support/testDevice";
 import { startTestSession } from "@test/support/testRuntime";
 
 import { refetchVehicleSources } from "./vehicleSources";
-import { REQUEST_TIMEOUT_MS } from "../api/apiClient";
 
 async function setUpRecheck() {
   const { api, services } = createFakeApiDevice();

@@ -1,9 +1,9 @@
+import type { PlateQuery } from "@/lib/cache/cachedRecords";
+import type { Session } from "@/lib/session/session";
 import { SECOND_MS, toTimestamp } from "@shared/rules/time";
 import { getVehicleEndpoint } from "@shared/schemas/vehicles";
 
 import type { LiveRecords, VehicleSources } from "./vehicleCheck";
-import type { PlateQuery } from "../cache/cachedRecords";
-import type { Session } from "../session/session";
 
 const RECHECK_TIMEOUT_MS = 2 * SECOND_MS;
 

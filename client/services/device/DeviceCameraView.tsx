@@ -2,7 +2,8 @@ import { CameraView } from "expo-camera";
 import { type ReactNode, useImperativeHandle, useRef } from "react";
 import { StyleSheet } from "react-native";
 
-import type { CameraViewProps } from "../camera";
+import type { CameraViewProps } from "@/services/camera";
+
 import { resizePicture } from "./resizePicture";
 
 export function DeviceCameraView({ ref, isTorchOn, onReady, onError }: CameraViewProps): ReactNode {

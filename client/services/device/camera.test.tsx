@@ -3,7 +3,8 @@ import { CameraView } from "expo-camera";
 import { recognizeText } from "expo-mlkit-ocr";
 import { createRef } from "react";
 
-import type { CameraHandle } from "../camera";
+import type { CameraHandle } from "@/services/camera";
+
 import { DeviceCameraView } from "./DeviceCameraView";
 import { deviceTextRecogniser } from "./textRecogniser";
 

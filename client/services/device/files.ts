@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-import type { FileSharing, PhotoFiles } from "../files";
+import type { FileSharing, PhotoFiles } from "@/services/files";
 
 const DOWNLOAD_DIRECTORY_NAME = "downloads";
 

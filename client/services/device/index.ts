@@ -2,8 +2,9 @@ import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { Platform } from "react-native";
 
-import type { Services } from "..";
-import { systemClock } from "../systemClock";
+import type { Services } from "@/services";
+import { systemClock } from "@/services/systemClock";
+
 import { DeviceCameraView } from "./DeviceCameraView";
 import { deviceFileSharing, devicePhotoFiles } from "./files";
 import { deviceLocation } from "./location";

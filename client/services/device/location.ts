@@ -5,10 +5,9 @@ import type { StoreApi } from "zustand/vanilla";
 
 import { PALETTES } from "@/constants/theme";
 import { createEmitter } from "@/lib/emitter";
+import type { DeviceFix, LocationService } from "@/services/location";
 import type { AuthState } from "@/stores/authStore";
 import { SECOND_MS } from "@shared/rules/time";
-
-import type { DeviceFix, LocationService } from "../location";
 
 /** The system stores this name with the running task, so an app update must not change it. */
 const TASK_NAME = "shift-location";

@@ -1,9 +1,8 @@
 import NetInfo from "@react-native-community/netinfo";
 import axios, { type AxiosInstance } from "axios";
 
+import type { Connectivity } from "@/services/system";
 import { getHealthEndpoint } from "@shared/schemas/health";
-
-import type { Connectivity } from "../system";
 
 /** Returns the value of EXPO_PUBLIC_API_URL without a trailing slash, or throws if it is invalid. */
 export function parseApiUrl(
@@ -40,8 +39,9 @@ export function createDeviceConnectivity(apiUrl: string): Connectivity {
       let wasReachable: boolean | undefined;
       return NetInfo.addEventListener(({ isInternetReachable }) => {
         // `isInternetReachable` has no value until the first request after a reconnection settles.
-        if (typeof isInternetReachable !== "boolean" || isInternetReachable === wasReachable)
+        if (typeof isInternetReachable !== "boolean" || isInternetReachable === wasReachable) {
           return;
+        }
         wasReachable = isInternetReachable;
         listener(isInternetReachable);
       });

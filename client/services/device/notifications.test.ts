@@ -1,7 +1,8 @@
 import * as ExpoNotifications from "expo-notifications";
 import { Platform } from "react-native";
 
-import type { LocalNotification } from "../notifications";
+import type { LocalNotification } from "@/services/notifications";
+
 import { createDeviceNotifications } from "./notifications";
 
 let mockLastResponse: ExpoNotifications.NotificationResponse | null = null;

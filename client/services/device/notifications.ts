@@ -1,7 +1,7 @@
 import * as ExpoNotifications from "expo-notifications";
 import { Platform } from "react-native";
 
-import type { LocalNotification, Notifications } from "../notifications";
+import type { LocalNotification, Notifications } from "@/services/notifications";
 
 const CHANNEL_NAMES: Record<LocalNotification["channel"], string> = {
   flags: "Flagged vehicles",

@@ -4,7 +4,7 @@ import * as Location from "expo-location";
 import * as ExpoNotifications from "expo-notifications";
 import { Linking } from "react-native";
 
-import type { PermissionName, Permissions, PermissionStatus } from "../permissions";
+import type { PermissionName, Permissions, PermissionStatus } from "@/services/permissions";
 
 type PermissionCalls = Record<PermissionName, () => Promise<PermissionStatus>>;
 

@@ -3,10 +3,10 @@ import { BleManager, type Device, State } from "react-native-ble-plx";
 
 import type { BleConnection, BleListeners } from "@/lib/printer/bleTransport";
 import { createZebraTicketPrinter } from "@/lib/printer/zebraTicketPrinter";
+import { type NearbyDevice, PrinterError, type TicketPrinter } from "@/services/printer";
+import { systemClock } from "@/services/systemClock";
 import { SECOND_MS } from "@shared/rules/time";
 
-import { type NearbyDevice, PrinterError, type TicketPrinter } from "../printer";
-import { systemClock } from "../systemClock";
 import { hasBluetoothPermissions, requestBluetoothPermissions } from "./printerPermissions";
 
 const PARSER_SERVICE_UUID = "38eb4a80-c570-11e3-9507-0002a5d5c51b";

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
 
-import type { KeyValueStorage, TokenStorage } from "../storage";
+import type { KeyValueStorage, TokenStorage } from "@/services/storage";
 
 const TOKEN_KEY = "sessionToken";
 

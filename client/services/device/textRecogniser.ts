@@ -1,6 +1,6 @@
 import { recognizeText } from "expo-mlkit-ocr";
 
-import type { TextRecogniser } from "../camera";
+import type { TextRecogniser } from "@/services/camera";
 
 export const deviceTextRecogniser: TextRecogniser = {
   recogniseLines: async (pictureUri) => {

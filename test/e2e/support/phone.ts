@@ -1,7 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
 import type { ReceivedEmail } from "@dev/server/inbox";
-import type { Controls } from "@dev/standIns/controls";
 
 /** Returns the newest code that the development server's inbox has for `email`. */
 export async function readSignInCode(page: Page, email: string): Promise<string> {
@@ -30,13 +29,4 @@ export async function goOnDuty(page: Page): Promise<void> {
   const dutySwitch = page.getByRole("switch", { name: "On duty" });
   await dutySwitch.click();
   await expect(dutySwitch).toBeChecked();
-}
-
-/** Sets one of the dev panel's controls, without opening the panel. */
-export async function setControl<Name extends keyof Controls>(
-  page: Page,
-  name: Name,
-  value: Controls[Name],
-): Promise<void> {
-  await page.locator(`select[name="${name}"]`).selectOption(value, { force: true });
 }

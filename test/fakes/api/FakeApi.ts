@@ -13,7 +13,7 @@ import { createFakeData, type FakeData } from "./fakeData";
 import { addReadHandlers } from "./readHandlers";
 import { addWriteHandlers } from "./writeHandlers";
 
-export type Fault =
+type Fault =
   /** The request does not reach the API. */
   | { type: "unreachable" }
   /** The API handles the request, and its response does not arrive. */
@@ -87,16 +87,18 @@ export class FakeApi {
       [...this.handlers].find(
         ([candidate]) => candidate.method === config.method && matchPath(candidate, url.pathname),
       ) ?? [];
-    if (!endpoint || !handler)
+    if (!endpoint || !handler) {
       return this.buildErrorResponse(new HttpError(404, "route_not_found", url.pathname));
+    }
 
     const body = parseBody(config.data);
     this.requests.push({ endpoint, body });
 
     const fault = this.faults.get(endpoint);
     if (fault?.type === "unreachable") throw new Error("Network Error");
-    if (fault?.type === "captivePortal")
+    if (fault?.type === "captivePortal") {
       return { status: 200, data: "<h1>Wi-Fi</h1>", headers: {} };
+    }
     if (fault?.type === "errorResponse") {
       return this.buildErrorResponse(new HttpError(fault.status, fault.code, "Injected fault"));
     }
