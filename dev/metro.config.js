@@ -1,5 +1,10 @@
+const { availableParallelism } = require("node:os");
 const path = require("node:path");
 
 const { getDefaultConfig } = require("expo/metro-config");
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.join(__dirname, "..")] };
+module.exports = {
+  ...getDefaultConfig(__dirname),
+  watchFolders: [path.join(__dirname, "..")],
+  maxWorkers: Math.min(availableParallelism(), 8),
+};

@@ -75,7 +75,7 @@ async function inviteStaff(page: Page, email: string, role: string): Promise<voi
   await page.getByRole("combobox", { name: "Zones" }).fill("Old");
   await page.getByRole("option", { name: "Old Town" }).click();
   await page.getByRole("textbox", { name: "Name" }).press("Enter");
-  await getTableRow(page, email).waitFor();
+  await expect(page.getByRole("dialog")).toBeHidden();
 }
 
 test("operator:create lets the first administrator sign in", async ({ page }) => {

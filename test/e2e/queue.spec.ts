@@ -14,6 +14,8 @@ test("an officer opens a flag from its alert and resolves it", async ({ page }) 
   await page.goto("/");
   await signIn(page, TEST_LOGINS.Officer);
   await page.getByRole("tab", { name: "Queue" }).click();
+  // A flag in the first download raises no alert.
+  await page.getByText("YE19KPD").first().waitFor();
   const plate = await flagRandomPlate(page);
 
   await page.getByText(`${plate} flagged`).click();
