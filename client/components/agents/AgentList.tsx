@@ -97,7 +97,12 @@ export function AgentList({ roster, nowMs, isInSheet = false }: AgentListProps):
       </Column>
     ),
     ListEmptyComponent: error ? (
-      <ErrorState title="Couldn't load agents" error={error} onRetry={refreshRoster} />
+      <ErrorState
+        title="Couldn't load agents"
+        error={error}
+        isCompact={isInSheet}
+        onRetry={refreshRoster}
+      />
     ) : (
       <Skeleton height={68} count={3} />
     ),

@@ -3,19 +3,19 @@ import type { ReactNode } from "react";
 import { getErrorMessage, NetworkError } from "@/lib/api/errors";
 
 import { Button } from "./Button";
-import { EmptyState } from "./EmptyState";
+import { EmptyState, type EmptyStateProps } from "./EmptyState";
 
-interface ErrorStateProps {
+interface ErrorStateProps extends Pick<EmptyStateProps, "isCompact"> {
   /** Such as "Couldn't load disputes". */
   title: string;
   error: unknown;
   onRetry: () => unknown;
 }
 
-export function ErrorState({ title, error, onRetry }: ErrorStateProps): ReactNode {
+export function ErrorState({ error, onRetry, ...stateProps }: ErrorStateProps): ReactNode {
   const icon = error instanceof NetworkError ? "wifi-off" : "alert-triangle";
   return (
-    <EmptyState icon={icon} tone="warning" title={title} message={getErrorMessage(error)}>
+    <EmptyState icon={icon} tone="warning" message={getErrorMessage(error)} {...stateProps}>
       <Button label="Try again" icon="refresh-cw" variant="secondary" onPress={onRetry} />
     </EmptyState>
   );
