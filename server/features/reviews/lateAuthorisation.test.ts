@@ -1,15 +1,28 @@
+import { randomUUID } from "node:crypto";
+
 import { sql } from "drizzle-orm";
 import { range } from "es-toolkit";
 
 import { DAY_MS, HOUR_MS } from "@shared/rules/time";
 import { createChargeEndpoint } from "@shared/schemas/charges";
-import { buildPermit, getTimestampFromNow, TEST_PLATE } from "@test/factories/entities";
+import { permitEndpoints } from "@shared/schemas/console/authorisations";
+import { ingestPaymentSessionsEndpoint } from "@shared/schemas/ingest";
+import {
+  buildPaymentSession,
+  buildPermit,
+  getTimestampFromNow,
+  TEST_PLATE,
+} from "@test/factories/entities";
 import { createTestOperator } from "@test/factories/testOperator";
 import { getReviewReasons } from "@test/support/chargeReviews";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 import { waitUntil } from "@test/support/waitUntil";
 
-import { openLateAuthorisationReviews } from "./lateAuthorisation";
+import {
+  BATCH_SIZE,
+  openLateAuthorisationReviews,
+  RECENT_CHARGE_AGE_MS,
+} from "./lateAuthorisation";
 import { permits } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement } from "../../db/statements";
@@ -24,9 +37,9 @@ const blockedSessionsStatement = defineStatement(
   sql`select pid from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`,
 );
 
-function waitUntilBlocking(transaction: ScopedDatabase): Promise<void> {
+function waitUntilBlocking(transaction: ScopedDatabase, sessionCount = 1): Promise<void> {
   return waitUntil(async () =>
-    expect(await transaction.execute(blockedSessionsStatement)).toHaveLength(1),
+    expect(await transaction.execute(blockedSessionsStatement)).toHaveLength(sessionCount),
   );
 }
 
@@ -120,5 +133,56 @@ describe("openLateAuthorisationReviews", () => {
     await pendingPermit;
 
     expect(await getReviewReasons(db, notice.id)).toEqual(["late_authorisation"]);
+  });
+
+  it("accepts two concurrent writes when a charge is recent for only the first", async () => {
+    const operator = await createTestOperator(server);
+    const { db, zone, officer, administrator, buildNotice, insertCharge } = operator;
+    const ingestClient = await operator.createIngestClient();
+    const permit = buildPermit({ zoneIds: [zone.id] });
+    const payment = { ...buildPaymentSession({ zoneId: zone.id }), externalId: randomUUID() };
+
+    // The uncommitted charge blocks both writes, so that they overlap.
+    const pendingWrites = await db.runTransaction(async (transaction) => {
+      await createCharge(transaction, officer.id, buildNotice());
+      const pendingPermit = administrator.callEndpoint(permitEndpoints.create, { body: permit });
+      await waitUntilBlocking(transaction);
+      await insertCharge({ receivedAt: getTimestampFromNow(-RECENT_CHARGE_AGE_MS) });
+      const pendingPayment = ingestClient.callEndpoint(ingestPaymentSessionsEndpoint, {
+        body: { items: [payment] },
+      });
+      await waitUntilBlocking(transaction, 2);
+      return [pendingPermit, pendingPayment];
+    });
+
+    const responses = await Promise.all(pendingWrites);
+    expect(responses.map(({ status }) => status)).toEqual([201, 200]);
+  });
+
+  it("reviews each charge once when two imports list the plates in opposite orders", async () => {
+    const { db, zone, insertCharge } = await createTestOperator(server);
+    const chargeIds: string[] = [];
+    const plates: string[] = [];
+    for (const plate of ["FIRST", "MIDDLE", "LAST"]) {
+      chargeIds.push((await insertCharge({ plate, receivedAt: YESTERDAY })).id);
+      await db.insert(permits, buildPermit({ plate, zoneIds: [zone.id] }));
+      plates.push(plate, ...range(BATCH_SIZE - 1).map((index) => `${plate}${index}`));
+    }
+
+    // The uncommitted review blocks both imports, so that they overlap.
+    const pendingImports = await db.runTransaction(async (transaction) => {
+      await openLateAuthorisationReviews(transaction, ["MIDDLE"]);
+      const pendingImports = [
+        openLateAuthorisationReviews(db, plates),
+        openLateAuthorisationReviews(db, plates.toReversed()),
+      ];
+      await waitUntilBlocking(transaction, 2);
+      return pendingImports;
+    });
+    await Promise.all(pendingImports);
+
+    for (const chargeId of chargeIds) {
+      expect(await getReviewReasons(db, chargeId)).toEqual(["late_authorisation"]);
+    }
   });
 });

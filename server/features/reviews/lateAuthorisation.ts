@@ -2,20 +2,31 @@ import { and, gte, isNull, lt, ne, type SQL, sql } from "drizzle-orm";
 import { chunk, uniq } from "es-toolkit";
 
 import { isAuthorised } from "@shared/rules/authorisation";
+import { MINUTE_MS } from "@shared/rules/time";
 import type { ChargeNotice } from "@shared/schemas/charges";
 
 import { loadAuthorisationHistory } from "./authorisationHistory";
 import { lockAllPlates } from "./locks";
 import { charges, reviews } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { defineStatement } from "../../db/statements";
 
 type CandidateCharge = Pick<ChargeNotice, "id" | "plate" | "zoneId" | "issuedAt">;
 
 /** Bounds the parameters of one statement, and the time for which the event loop is blocked. */
-const BATCH_SIZE = 2000;
+export const BATCH_SIZE = 2000;
 
-/** A charge's transaction takes milliseconds, so every charge received before this has committed. */
-const RECENT_CHARGE_CUTOFF = sql`now() - interval '5 minutes'`;
+/** A charge's transaction takes milliseconds, so every charge older than this has committed. */
+export const RECENT_CHARGE_AGE_MS = 5 * MINUTE_MS;
+const RECENT_CHARGE_CUTOFF = sql`now() - ${RECENT_CHARGE_AGE_MS} * interval '1 millisecond'`;
+
+const insertReviews = defineStatement(
+  "insert_late_authorisation_reviews",
+  sql`insert into ${reviews} (operator_id, charge_id, reason)
+    select ${sql.placeholder("scopeOperatorId")}, charge_id, 'late_authorisation'
+    from unnest(${sql.placeholder("chargeIds")}::uuid[]) charge_id
+    on conflict do nothing`,
+);
 
 /** Lists the charges that match `condition` and have no override, oldest first. */
 function listCandidateCharges(
@@ -31,25 +42,22 @@ function listCandidateCharges(
     .orderBy(charges.issuedAt, charges.id);
 }
 
-async function reviewAuthorisedCharges(
+/** Returns the ids of the `candidates` whose vehicle was authorised when they were issued. */
+async function selectAuthorisedChargeIds(
   db: ScopedDatabase,
   candidates: CandidateCharge[],
-): Promise<void> {
+): Promise<string[]> {
   const [oldestCharge] = candidates;
-  if (!oldestCharge) return;
+  if (!oldestCharge) return [];
 
   const plates = uniq(candidates.map(({ plate }) => plate));
   const history = await loadAuthorisationHistory(db, plates, oldestCharge.issuedAt);
-  const newReviews = candidates
+  return candidates
     .filter(({ plate, zoneId, issuedAt }) => {
       const issuedAtMs = Date.parse(issuedAt);
       return isAuthorised(history.getRecords(plate, issuedAtMs), zoneId, issuedAtMs);
     })
-    .map(({ id }) => ({ chargeId: id, reason: "late_authorisation" as const }));
-
-  for (const batch of chunk(newReviews, BATCH_SIZE)) {
-    await db.insert(reviews, batch).onConflictDoNothing();
-  }
+    .map(({ id }) => id);
 }
 
 /**
@@ -70,22 +78,22 @@ export async function openLateAuthorisationReviews(
   const isInPeriod = earliestStart ? gte(charges.issuedAt, earliestStart) : undefined;
 
   await db.runTransaction(async (transaction) => {
-    // The older charges are nearly all of the work, and need no lock.
+    const chargeIdBatches: string[][] = [];
+
+    // The older charges are nearly all of the work, and reading them needs no lock.
     for (const batch of chunk([...plateSet], BATCH_SIZE)) {
       const hasPlate = sql`${charges.plate} = any(${sql.param(batch)})`;
       const condition = and(hasPlate, isInPeriod, lt(charges.receivedAt, RECENT_CHARGE_CUTOFF));
-      await reviewAuthorisedCharges(
-        transaction,
-        await listCandidateCharges(transaction, condition),
-      );
+      const olderCandidates = await listCandidateCharges(transaction, condition);
+      chargeIdBatches.push(await selectAuthorisedChargeIds(transaction, olderCandidates));
     }
 
     await lockAllPlates(transaction);
     const isRecent = gte(charges.receivedAt, RECENT_CHARGE_CUTOFF);
     const recentCharges = await listCandidateCharges(transaction, isRecent);
-    await reviewAuthorisedCharges(
-      transaction,
-      recentCharges.filter(({ plate }) => plateSet.has(plate)),
-    );
+    const recentCandidates = recentCharges.filter(({ plate }) => plateSet.has(plate));
+    chargeIdBatches.push(await selectAuthorisedChargeIds(transaction, recentCandidates));
+
+    await transaction.execute(insertReviews, { chargeIds: chargeIdBatches.flat() });
   });
 }

@@ -3,6 +3,9 @@ import type { ScopedDatabase } from "../../db/ScopedDatabase";
 
 // Two concurrent transactions cannot see each other's rows, so neither would open the review that
 // the pair needs. These locks last until commit, which makes the second one see the first.
+//
+// Take the lock before inserting a review. An insert waits for an uncommitted review of the same
+// charge and reason, so inserting first can deadlock with the lock's holder.
 
 const ALL_PLATES_LOCK_NAME = "reviews";
 
