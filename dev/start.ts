@@ -8,7 +8,7 @@ import { Router } from "express";
 import { runCommand } from "@server/cli/runCommand";
 import { getDefaultPortalUrl } from "@server/features/operators/queries";
 
-import { OPERATOR_ID } from "./seed/operators";
+import { OPERATOR_SLUG } from "./seed/operators";
 import { TEST_LOGINS } from "./seed/staff";
 import { startDevServer } from "./server";
 
@@ -77,7 +77,7 @@ runCommand(async () => {
   printTable("Addresses", {
     "Phone app": `http://${host}:${metroPort}`,
     Console: `${url}/admin/`,
-    "Motorist portal": getDefaultPortalUrl(url, OPERATOR_ID),
+    "Motorist portal": getDefaultPortalUrl(url, OPERATOR_SLUG),
     "Inbox with sign-in codes": `${url}/dev/inbox`,
   });
   printTable("Test logins", TEST_LOGINS);

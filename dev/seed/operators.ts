@@ -11,6 +11,7 @@ import { buildZonePolygon, getZoneId, VIOLATION_CODES, ZONE_NAMES } from "./zone
 import { ZONE_AREAS } from "../town";
 
 export const OPERATOR_ID = deriveId("operator Harbourside");
+export const OPERATOR_SLUG = "harbourside-parking";
 const SECOND_OPERATOR_ID = deriveId("operator Northgate");
 
 export const OPERATOR_SETTINGS = {
@@ -89,6 +90,7 @@ export async function seedOperators(database: Database): Promise<void> {
       {
         ...OPERATOR_SETTINGS,
         id: OPERATOR_ID,
+        slug: OPERATOR_SLUG,
         name: "Harbourside Parking",
         postalAddress: "4 Custom House Quay, Westhaven WH1 3QD",
         paymentUrl: "https://pay.harbourside.test",

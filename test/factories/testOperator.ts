@@ -1,5 +1,6 @@
 import { omit } from "es-toolkit";
 
+import { requireRow } from "@server/db/requireRow";
 import {
   apiKeys,
   charges,
@@ -39,6 +40,7 @@ export interface TestUser extends User, TestClient {
 }
 
 export interface TestOperator extends Operator {
+  slug: string;
   /** Every row of this operator. */
   db: ScopedDatabase;
   violationCode: ViolationCode;
@@ -72,6 +74,7 @@ export async function createTestOperator(
     .insert(operators)
     .values({ ...omit(operator, ["portalUrl"]), ...overrides })
     .onConflictDoNothing();
+  const { slug } = await requireRow(db, operators, operator.id);
   await db.insert(violationCodes, violationCode);
   await db.insert(zones, [zone, otherZone]);
 
@@ -106,6 +109,7 @@ export async function createTestOperator(
 
   return {
     ...operator,
+    slug,
     db,
     violationCode,
     zone,

@@ -8,6 +8,8 @@ export const operators = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     name: text().notNull(),
+    /** Names the portal's address. The trigger `set_operator_slug` replaces the empty default. */
+    slug: text().notNull().default("").unique(),
     postalAddress: text().notNull().default(""),
     timeZone: text().notNull(),
     currency: text().notNull(),

@@ -1,19 +1,50 @@
+import { eq } from "drizzle-orm";
 import { omit } from "es-toolkit";
 
 import type { Operator } from "@shared/schemas/accounts";
+import { idSchema } from "@shared/schemas/common";
+import type { OperatorDetails } from "@shared/schemas/console/operator";
 
+import type { Database } from "../../db/database";
 import { requireRow } from "../../db/requireRow";
 import { operators } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { getPortalPath } from "../portal/paths";
 
-export function getDefaultPortalUrl(publicUrl: string, operatorId: string): string {
-  return `${publicUrl}/portal/${operatorId}`;
+const SLUG_PATTERN = /^[a-z0-9-]+$/i;
+
+export function getDefaultPortalUrl(publicUrl: string, slug: string): string {
+  return `${publicUrl}${getPortalPath(slug)}`;
+}
+
+export async function getOperatorDetails(
+  db: ScopedDatabase,
+  publicUrl: string,
+): Promise<OperatorDetails> {
+  const row = await requireRow(db, operators, db.scope.operatorId);
+  const defaultPortalUrl = getDefaultPortalUrl(publicUrl, row.slug);
+  return {
+    ...omit(row, ["slug", "createdAt"]),
+    portalUrl: row.portalUrl ?? defaultPortalUrl,
+    defaultPortalUrl,
+  };
 }
 
 export async function getOperator(db: ScopedDatabase, publicUrl: string): Promise<Operator> {
-  const row = await requireRow(db, operators, db.scope.operatorId);
-  return {
-    ...omit(row, ["createdAt"]),
-    portalUrl: row.portalUrl ?? getDefaultPortalUrl(publicUrl, row.id),
-  };
+  return omit(await getOperatorDetails(db, publicUrl), ["defaultPortalUrl"]);
+}
+
+/** Finds an operator by its slug in any case, or by its id, which tickets of version 1.0 carry. */
+export async function findOperatorKeys(
+  database: Database,
+  slugOrId: string,
+): Promise<{ id: string; slug: string } | undefined> {
+  if (!SLUG_PATTERN.test(slugOrId)) return undefined;
+
+  const column = idSchema.safeParse(slugOrId).success ? operators.id : operators.slug;
+  const [keys] = await database
+    .select({ id: operators.id, slug: operators.slug })
+    .from(operators)
+    .where(eq(column, slugOrId.toLowerCase()));
+  return keys;
 }

@@ -14,20 +14,20 @@ export function withCharge(
   handlePage: (context: PageContext, charge: Charge) => Promise<void> | void,
 ): (context: PageContext) => Promise<void> {
   return async (context) => {
-    const { db, operator, request } = context;
+    const { db, request, slug } = context;
     const chargeId = requirePathId(request, "chargeId");
     const charge = await findCharge(db, chargeId);
     if (charge) return handlePage(context, charge);
 
     sendMessagePage(context, 404, MESSAGES.chargeNotSynced, [
-      { label: "Try again", path: getChargePath(operator.id, chargeId) },
-      { label: "Find another charge", path: getPortalPath(operator.id) },
+      { label: "Try again", path: getChargePath(slug, chargeId) },
+      { label: "Find another charge", path: getPortalPath(slug) },
     ]);
   };
 }
 
 export function showCharge(context: PageContext, charge: Charge): void {
-  sendPage(context, 200, "charge", { charge: buildChargeView(charge, context.operator.timeZone) });
+  sendPage(context, 200, "charge", { charge: buildChargeView(context, charge) });
 }
 
 /** The original is never public, because its metadata can identify the officer's phone. */

@@ -11,6 +11,7 @@ import { getLocalDay } from "@shared/rules/time";
 import type { Charge, ChargeStatus } from "@shared/schemas/charges";
 
 import type { Message } from "./messages";
+import type { PageContext } from "./pageContext";
 import { getChargePath } from "./paths";
 import { DECISION_MESSAGES } from "../disputes/decisionEmail";
 import { isDisputable } from "../disputes/submitDispute";
@@ -100,8 +101,9 @@ function listFacts(charge: Charge, timeZone: string): Fact[] {
   ]);
 }
 
-export function buildChargeView(charge: Charge, timeZone: string): ChargeView {
-  const path = getChargePath(charge.operatorId, charge.id);
+export function buildChargeView({ operator, slug }: PageContext, charge: Charge): ChargeView {
+  const { timeZone } = operator;
+  const path = getChargePath(slug, charge.id);
   const pendingPhotoCount = charge.photoIds.length - charge.photos.length;
   return {
     ...buildAmountView(charge, timeZone, Date.now()),

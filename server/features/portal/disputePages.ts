@@ -12,15 +12,15 @@ import { RateLimitError } from "../../http/HttpError";
 import { submitDispute } from "../disputes/submitDispute";
 
 export function showDisputeForm(context: PageContext, charge: Charge): void {
-  const view = buildChargeView(charge, context.operator.timeZone);
+  const view = buildChargeView(context, charge);
   if (!view.isDisputable) return context.response.redirect(303, view.path);
 
   sendPage(context, 200, "dispute", { charge: view, form: EMPTY_FORM });
 }
 
 export async function submitDisputeForm(context: PageContext, charge: Charge): Promise<void> {
-  const { db, operator, rateLimiter, request, response } = context;
-  const view = buildChargeView(charge, operator.timeZone);
+  const { db, rateLimiter, request, response } = context;
+  const view = buildChargeView(context, charge);
   const { form, data } = parseForm(disputeFormSchema, request.body);
   if (!data) return sendPage(context, 400, "dispute", { charge: view, form });
 
@@ -40,7 +40,7 @@ export async function submitDisputeForm(context: PageContext, charge: Charge): P
 }
 
 export function showDisputeConfirmation(context: PageContext, charge: Charge): void {
-  const path = getChargePath(charge.operatorId, charge.id);
+  const path = getChargePath(context.slug, charge.id);
   if (charge.status !== "disputed") return context.response.redirect(303, path);
 
   sendMessagePage(context, 200, MESSAGES.disputeReceived, [{ label: "Back to the charge", path }]);

@@ -12,7 +12,7 @@ export function showLookupForm(context: PageContext): void {
 }
 
 export async function submitLookupForm(context: PageContext): Promise<void> {
-  const { db, operator, rateLimiter, request, response } = context;
+  const { db, rateLimiter, request, response, slug } = context;
   const { form, data } = parseForm(lookupFormSchema, request.body);
   if (!data) return sendPage(context, 400, "lookup", { form });
 
@@ -20,5 +20,5 @@ export async function submitLookupForm(context: PageContext): Promise<void> {
   const chargeId = await findChargeId(db, data);
   if (!chargeId) return sendPage(context, 404, "lookup", { form, isNotFound: true });
 
-  response.redirect(303, getChargePath(operator.id, chargeId));
+  response.redirect(303, getChargePath(slug, chargeId));
 }

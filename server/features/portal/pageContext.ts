@@ -6,7 +6,7 @@ import { idSchema } from "@shared/schemas/common";
 import { type ScopedDatabase, scopeToOperator } from "../../db/ScopedDatabase";
 import type { Dependencies } from "../../dependencies";
 import { HttpError } from "../../http/HttpError";
-import { getOperator } from "../operators/queries";
+import { findOperatorKeys, getOperator } from "../operators/queries";
 
 export interface PageContext extends Pick<Dependencies, "photoStorage" | "rateLimiter"> {
   request: Request;
@@ -14,6 +14,7 @@ export interface PageContext extends Pick<Dependencies, "photoStorage" | "rateLi
   /** Scoped to the operator in the path. */
   db: ScopedDatabase;
   operator: Operator;
+  slug: string;
 }
 
 /** Returns the path parameter `name`. A mistyped address is 404 to a motorist, not 400. */
@@ -28,7 +29,10 @@ export async function createPageContext(
   request: Request,
   response: Response,
 ): Promise<PageContext> {
-  const db = scopeToOperator(database, requirePathId(request, "operatorId"));
+  const keys = await findOperatorKeys(database, String(request.params.slugOrId));
+  if (!keys) throw new HttpError(404, "not_found", "Path parameter slugOrId names no operator");
+
+  const db = scopeToOperator(database, keys.id);
   const operator = await getOperator(db, config.PUBLIC_URL);
-  return { request, response, db, operator, photoStorage, rateLimiter };
+  return { request, response, db, operator, slug: keys.slug, photoStorage, rateLimiter };
 }

@@ -1,7 +1,7 @@
-export function getPortalPath(operatorId: string): string {
-  return `/portal/${operatorId}`;
+export function getPortalPath(slug: string): string {
+  return `/portal/${slug}`;
 }
 
-export function getChargePath(operatorId: string, chargeId: string): string {
-  return `${getPortalPath(operatorId)}/charges/${chargeId}`;
+export function getChargePath(slug: string, chargeId: string): string {
+  return `${getPortalPath(slug)}/charges/${chargeId}`;
 }

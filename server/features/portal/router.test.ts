@@ -28,13 +28,13 @@ let http: TestClient["http"];
 beforeEach(async () => {
   operator = await createTestOperator(server, { paymentUrl: PAYMENT_URL });
   charge = await operator.insertCharge();
-  chargePath = getChargePath(operator.id, charge.id);
+  chargePath = getChargePath(operator.slug, charge.id);
   http = createTestClient(server.url).http;
 });
 
 function postLookupForm(overrides = {}) {
   const fields = { reference: getChargeReference(charge.id), plate: charge.plate, ...overrides };
-  return http.post<string>(getPortalPath(operator.id), new URLSearchParams(fields));
+  return http.post<string>(getPortalPath(operator.slug), new URLSearchParams(fields));
 }
 
 function postDisputeForm(overrides = {}) {
@@ -49,6 +49,21 @@ function listStatements() {
 function matchPage(status: number, text: string) {
   return { status, data: expect.stringContaining(text) };
 }
+
+describe("address", () => {
+  it("accepts the slug in upper case", async () => {
+    expect((await http.get(getPortalPath(operator.slug.toUpperCase()))).status).toBe(200);
+  });
+
+  it.each([
+    ["lookup", (slugOrId: string) => getPortalPath(slugOrId)],
+    ["charge", (slugOrId: string) => getChargePath(slugOrId, charge.id)],
+  ])("serves the same %s page under the operator's id", async (_name, getPath) => {
+    const { data } = await http.get<string>(getPath(operator.slug));
+
+    expect(await http.get(getPath(operator.id))).toMatchObject({ status: 200, data });
+  });
+});
 
 describe("lookup form", () => {
   it("opens the charge for a reference and a plate as typed", async () => {
@@ -66,7 +81,7 @@ describe("lookup form", () => {
   });
 
   it("returns the form with errors for a request without a body", async () => {
-    const response = await http.post(getPortalPath(operator.id));
+    const response = await http.post(getPortalPath(operator.slug));
 
     expect(response).toMatchObject(matchPage(400, "Enter 2 to 10 letters or digits"));
   });
@@ -115,7 +130,7 @@ describe("charge page", () => {
   });
 
   it("explains that an unknown charge may not have synced", async () => {
-    const response = await http.get(getChargePath(operator.id, randomUUID()));
+    const response = await http.get(getChargePath(operator.slug, randomUUID()));
 
     expect(response).toMatchObject(matchPage(404, "This charge isn’t here yet"));
   });
@@ -123,7 +138,7 @@ describe("charge page", () => {
   it("returns 404 under another operator's address", async () => {
     const otherOperator = await createTestOperator(server);
 
-    expect((await http.get(getChargePath(otherOperator.id, charge.id))).status).toBe(404);
+    expect((await http.get(getChargePath(otherOperator.slug, charge.id))).status).toBe(404);
   });
 
   it("forbids indexing", async () => {
@@ -204,8 +219,9 @@ describe("dispute form", () => {
 describe("error pages", () => {
   it.each([
     ["no operator", "/portal"],
-    ["a mistyped operator id", "/portal/harbourside"],
-    ["an unknown operator", getPortalPath(randomUUID())],
+    ["an unknown slug", "/portal/no-such-operator"],
+    ["a slug with a NUL byte", "/portal/harbour%00side"],
+    ["an unknown operator id", getPortalPath(randomUUID())],
   ])("returns an HTML 404 for %s", async (_description, path) => {
     expect(await http.get(path)).toMatchObject(matchPage(404, "<h1>Page not found</h1>"));
   });

@@ -10,6 +10,7 @@ interface PageTarget {
   response: Response;
   /** Absent on an error page, where the operator may be unknown. */
   operator?: Operator;
+  slug?: string;
 }
 
 interface Link {
@@ -18,12 +19,12 @@ interface Link {
 }
 
 export function sendPage(
-  { response, operator }: PageTarget,
+  { response, operator, slug }: PageTarget,
   status: number,
   templateName: "lookup" | "charge" | "dispute" | "message",
   data: object,
 ): void {
-  const portalPath = operator && getPortalPath(operator.id);
+  const portalPath = slug && getPortalPath(slug);
   const html = renderTemplate(`portal/${templateName}`, { ...data, operator, portalPath });
   response.status(status).send(html);
 }
