@@ -5,6 +5,9 @@ import type { PermissionName, PermissionStatus } from "@/services/permissions";
 import type { ConfirmationRequest } from "@/services/system";
 
 import type { GridPoint } from "../town";
+import type { PrinterCondition } from "./printer/conditions";
+
+export { PRINTER_CONDITIONS } from "./printer/conditions";
 
 export const POSITIONS = {
   "Market Square": [-1, -0.4],
@@ -15,19 +18,10 @@ export const POSITIONS = {
   "No GPS signal": null,
 } satisfies Record<string, GridPoint | null>;
 
-export const PRINTER_CONDITIONS = [
-  "ready",
-  "off",
-  "paperOut",
-  "headOpen",
-  "lowBattery",
-  "disconnectsWhilePrinting",
-] as const;
-
 export interface Controls extends Record<PermissionName, PermissionStatus> {
   network: "online" | "offline";
   position: keyof typeof POSITIONS;
-  printer: (typeof PRINTER_CONDITIONS)[number];
+  printer: PrinterCondition;
 }
 
 /** The state of the simulated phone, which the dev panel changes and the stand-ins read. */

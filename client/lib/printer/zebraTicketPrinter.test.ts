@@ -1,6 +1,6 @@
 import { PrinterError } from "@/services/printer";
 import { systemClock } from "@/services/systemClock";
-import type { PrinterCondition } from "@dev/standIns/printer";
+import type { PrinterCondition } from "@dev/standIns/printer/conditions";
 import { createSimulatedTransport } from "@dev/standIns/printer/simulatedTransport";
 import { buildTicket } from "@shared/rules/ticket";
 import { buildCharge, buildOperator } from "@test/factories/entities";
@@ -53,6 +53,20 @@ describe("connectPrinter", () => {
 
     expect(device.chunks).toContain('! U1 setvar "device.languages" "zpl"\r\n');
   });
+
+  it.each([
+    ["connectionTimeout", "unreachable"],
+    ["bluetoothOff", "bluetoothOff"],
+    ["permissionDenied", "permissionDenied"],
+  ] as const)("rejects in condition %s", async (condition, expectedFault) => {
+    const { printer, device } = await connectSimulatedPrinter();
+    await printer.disconnectPrinter();
+    device.condition = condition;
+
+    await expect(runWithTimers(printer.connectPrinter("printer-1"))).rejects.toMatchObject({
+      fault: expectedFault,
+    });
+  });
 });
 
 describe("getStatus", () => {
@@ -60,6 +74,8 @@ describe("getStatus", () => {
     ["ready", { fault: null, batteryPercent: 82, isBatteryLow: false }],
     ["paperOut", { fault: "paperOut" }],
     ["headOpen", { fault: "headOpen" }],
+    ["overheated", { fault: "overheated" }],
+    ["paused", { fault: "notReady" }],
     ["lowBattery", { fault: null, batteryPercent: 9, isBatteryLow: true }],
   ] as const)("reports condition %s", async (condition, expectedStatus) => {
     const { printer, device } = await connectSimulatedPrinter();

@@ -1,17 +1,13 @@
 import { ETX, STX } from "@/lib/printer/printerQueries";
 
-export type PrinterCondition =
-  "ready" | "off" | "paperOut" | "headOpen" | "lowBattery" | "disconnectsWhilePrinting";
-
-export interface SimulatorOptions {
-  getCondition: () => PrinterCondition;
-  onTicketPrinted: (zpl: string) => void;
-}
+import type { PrinterCondition, SimulatorOptions } from "./conditions";
 
 const NO_ERRORS = "0 00000000 00000000";
 const ERRORS_BY_CONDITION: Partial<Record<PrinterCondition, string>> = {
   paperOut: "1 00000000 00010001",
   headOpen: "1 00000000 00010005",
+  overheated: "1 00000000 00010010",
+  paused: "1 00000000 00010000",
 };
 
 const IDLE_HOST_STATUS_FRAMES = [
