@@ -13,7 +13,7 @@ import type { ScopedDatabase } from "../../../db/ScopedDatabase";
 import { defineRoute } from "../../../http/defineRoute";
 import { createFieldError } from "../../../http/HttpError";
 import { parseInput } from "../../../http/parseInput";
-import { getDefaultPortalUrl, getOperator } from "../../operators/queries";
+import { getOperatorDetails } from "../../operators/queries";
 import { knownCurrencySchema, timeZoneSchema } from "../../operators/validation";
 import { getChangedFields, recordChange } from "../auditLog";
 import { type ConsoleContext, runChange } from "../changes";
@@ -24,11 +24,6 @@ const supportedSettingsSchema = operatorSettingsSchema.safeExtend({
   timeZone: timeZoneSchema,
   currency: knownCurrencySchema,
 });
-
-async function getOperatorDetails({ db, config }: ConsoleContext): Promise<OperatorDetails> {
-  const operator = await getOperator(db, config.PUBLIC_URL);
-  return { ...operator, defaultPortalUrl: getDefaultPortalUrl(config.PUBLIC_URL, operator.id) };
-}
 
 /** The amounts of existing codes would mean something else in another currency. */
 async function requireNoViolationCodes(db: ScopedDatabase): Promise<void> {
@@ -43,16 +38,16 @@ async function updateOperator(
   context: ConsoleContext,
   changes: Partial<OperatorSettings>,
 ): Promise<OperatorDetails> {
-  const { db } = context;
+  const { db, config } = context;
   await lockCollection(db, "operator");
-  const stored = await getOperatorDetails(context);
+  const stored = await getOperatorDetails(db, config.PUBLIC_URL);
   const settings = parseInput(supportedSettingsSchema, { ...stored, ...changes }, "body");
   if (settings.currency !== stored.currency) await requireNoViolationCodes(db);
 
   const portalUrl = settings.portalUrl === stored.defaultPortalUrl ? null : settings.portalUrl;
   await db.update(operators, { ...settings, portalUrl }, undefined);
 
-  const operator = await getOperatorDetails(context);
+  const operator = await getOperatorDetails(db, config.PUBLIC_URL);
   await recordChange(context, {
     entity: "operator",
     entityId: operator.id,
@@ -64,7 +59,7 @@ async function updateOperator(
 }
 
 export const operatorRoutes = [
-  defineRoute(getOperatorEndpoint, getOperatorDetails),
+  defineRoute(getOperatorEndpoint, ({ db, config }) => getOperatorDetails(db, config.PUBLIC_URL)),
 
   defineRoute(updateOperatorEndpoint, ({ body, ...context }) =>
     runChange(context, (changeContext) => updateOperator(changeContext, body)),
