@@ -8,6 +8,8 @@ const ANDROID_MAX_VALUE_BYTES = 2 * 1024 * 1024;
 export class FakeStorage implements KeyValueStorage {
   readonly values = new Map<string, string>();
   capacityBytes = Infinity;
+  /** Writing fails after this many entries, even within one call, as when iOS kills the app. */
+  remainingWriteCount = Infinity;
 
   getUsedBytes(values = this.values): number {
     return sumBy([...values.values()], (value) => Buffer.byteLength(value));
@@ -32,7 +34,11 @@ export class FakeStorage implements KeyValueStorage {
     ) {
       throw new Error("database or disk is full (code 13 SQLITE_FULL)");
     }
-    for (const [key, value] of entries) this.values.set(key, value);
+    for (const [key, value] of entries) {
+      if (this.remainingWriteCount === 0) throw new Error("remainingWriteCount is 0");
+      this.remainingWriteCount--;
+      this.values.set(key, value);
+    }
   };
 
   removeKeys = async (keys: string[]): Promise<void> => {

@@ -146,6 +146,18 @@ describe("a refresh", () => {
     expect(list.fetchPage).toHaveBeenLastCalledWith("downloaded");
   });
 
+  it.each([1, 2, 3])("removes a record whose write stopped after %i keys", async (keyCount) => {
+    const { deviceStorage, refreshWith } = await openDownloadedList();
+    deviceStorage.remainingWriteCount = keyCount;
+    await refreshWith({ items: [SECOND_ITEM] });
+    deviceStorage.remainingWriteCount = Infinity;
+    const list = await openList(deviceStorage);
+
+    await list.refreshWith({ deletedIds: [SECOND_ITEM.id] });
+
+    expect(await list.readShard("a")).toEqual([FIRST_ITEM]);
+  });
+
   it("downloads again when the server refuses the cursor", async () => {
     const list = await openDownloadedList();
     const error = new ApiError(400, {

@@ -57,7 +57,7 @@ export async function createCachedList<Item extends { id: string }>(
   let state = storedState ?? EMPTY_STATE;
 
   async function saveState(changes: Partial<ListState>): Promise<void> {
-    await listStorage.writeTexts({ [STATE_NAME]: serializeValue({ ...state, ...changes }) });
+    await listStorage.writeText(STATE_NAME, serializeValue({ ...state, ...changes }));
     state = { ...state, ...changes };
   }
 

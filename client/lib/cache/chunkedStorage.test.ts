@@ -11,7 +11,7 @@ async function openStorage(deviceStorage: FakeStorage) {
 }
 
 async function storeText(text: string, deviceStorage = new FakeStorage()): Promise<FakeStorage> {
-  await (await openStorage(deviceStorage)).writeTexts({ zones: text });
+  await (await openStorage(deviceStorage)).writeText("zones", text);
   return deviceStorage;
 }
 
@@ -33,6 +33,16 @@ describe("chunked storage", () => {
     const { values } = await storeText(`x${"🚗".repeat(200_000)}`);
 
     expect(Array.from(values.values(), (value) => value.isWellFormed())).toEqual([true, true]);
+  });
+
+  it("does not join new chunks to old ones after an interrupted write", async () => {
+    const deviceStorage = await storeText(LONG_TEXT);
+    deviceStorage.remainingWriteCount = 2;
+    await Promise.allSettled([storeText(LONG_TEXT.replaceAll("€", "£"), deviceStorage)]);
+
+    const storage = await openStorage(deviceStorage);
+
+    expect(await storage.readText("zones")).toBeNull();
   });
 
   it("removes the surplus chunks of a text that became shorter", async () => {

@@ -8,14 +8,15 @@ import type { StorageEntry } from "@/services/storage";
 const MAX_CHUNK_LENGTH = 300_000;
 const MAX_SINGLE_UNIT_CODE_POINT = 0xffff;
 const CHUNK_SEPARATOR = "#";
+const INCOMPLETE_MARKER = "incomplete";
 
 /** Named texts of any length. Android cannot read a stored value of more than 2 MB. */
 export interface ChunkedStorage {
   listNames: () => string[];
-  /** Returns an empty text for an absent name, and null if one of its chunks is missing. */
+  /** Returns an empty text for an absent name, and null for a text whose write was interrupted. */
   readText: (name: string) => Promise<string | null>;
-  /** Stores all of `texts` in one write. An empty text removes its name. */
-  writeTexts: (texts: Record<string, string>) => Promise<void>;
+  /** An empty `text` removes `name`. */
+  writeText: (name: string, text: string) => Promise<void>;
   removeAllTexts: () => Promise<void>;
 }
 
@@ -30,6 +31,13 @@ function splitText(text: string): string[] {
     startIndex = endIndex;
   }
   return chunks;
+}
+
+/** iOS writes keys one by one, so the first chunk holds a marker until the others are stored. */
+function markUntilComplete(entries: StorageEntry[]): StorageEntry[] {
+  const [firstEntry, ...otherEntries] = entries;
+  if (!firstEntry || otherEntries.length === 0) return entries;
+  return [[firstEntry[0], INCOMPLETE_MARKER], ...otherEntries, firstEntry];
 }
 
 /** Stores each text under `<prefix><name>#<chunk index>`. `storedKeys` lists all of `storage`. */
@@ -53,33 +61,30 @@ export function createChunkedStorage(
     return Object.keys(chunkCounts).filter((name) => chunkCounts[name] !== 0);
   }
 
-  async function writeTexts(texts: Record<string, string>): Promise<void> {
-    const entries: StorageEntry[] = [];
-    const newChunkCounts: Record<string, number> = {};
-    for (const [name, text] of Object.entries(texts)) {
-      const chunks = splitText(text);
-      const keys = getChunkKeys(name, Math.max(chunks.length, chunkCounts[name] ?? 0));
-      // Only a write is atomic, so the surplus chunks of a shorter text are emptied, then removed.
-      entries.push(...keys.map((key, index): StorageEntry => [key, chunks[index] ?? ""]));
-      newChunkCounts[name] = chunks.length;
-    }
-    await storage.writeCacheEntries(entries);
-    Object.assign(chunkCounts, newChunkCounts);
+  async function readText(name: string): Promise<string | null> {
+    const keys = getChunkKeys(name);
+    const chunks = keys.length === 0 ? [] : await storage.readValues(keys);
+    // iOS can also list a key whose file it has deleted.
+    const isIncomplete = chunks[0] === INCOMPLETE_MARKER || chunks.includes(null);
+    return isIncomplete ? null : chunks.join("");
+  }
 
-    const surplusKeys = entries.filter(([, chunk]) => chunk === "").map(([key]) => key);
+  async function writeText(name: string, text: string): Promise<void> {
+    const chunks = splitText(text);
+    const keys = getChunkKeys(name, Math.max(chunks.length, chunkCounts[name] ?? 0));
+    // The surplus chunks of a shorter text are emptied in the same write, and then removed.
+    const entries = keys.map((key, index): StorageEntry => [key, chunks[index] ?? ""]);
+    await storage.writeCacheEntries(markUntilComplete(entries));
+    chunkCounts[name] = chunks.length;
+
+    const surplusKeys = keys.slice(chunks.length);
     if (surplusKeys.length > 0) await storage.removeKeys(surplusKeys);
   }
 
   return {
     listNames,
-    readText: (name) =>
-      runExclusively(async () => {
-        const keys = getChunkKeys(name);
-        const chunks = keys.length === 0 ? [] : await storage.readValues(keys);
-        // After an interrupted write, iOS can list a key whose file it has deleted.
-        return chunks.includes(null) ? null : chunks.join("");
-      }),
-    writeTexts: (texts) => runExclusively(writeTexts, texts),
+    readText: (name) => runExclusively(readText, name),
+    writeText: (name, text) => runExclusively(writeText, name, text),
     removeAllTexts: () =>
       runExclusively(async () => {
         await storage.removeKeys(listNames().flatMap((name) => getChunkKeys(name)));

@@ -1,4 +1,4 @@
-import { groupBy, isPlainObject, omit, union } from "es-toolkit";
+import { groupBy, isPlainObject, pick, union } from "es-toolkit";
 import { z } from "zod";
 
 import { deserializeValue, serializeValue } from "@/lib/storage/storedValue";
@@ -73,15 +73,8 @@ export function createShardStore<Item extends { id: string }>(
     }
   }
 
-  async function writeShard(shardKey: string, items: Item[], index: ShardIndex): Promise<void> {
-    const currentItems = items.filter((item) => !isExpired(item));
-    const expiredIds = items.filter(isExpired).map((item) => item.id);
-    const isEmpty = currentItems.length === 0;
-    await storage.writeTexts({
-      [ITEMS_PREFIX + shardKey]: isEmpty ? "" : serializeValue(currentItems),
-      [INDEX_PREFIX + shardKey]: isEmpty ? "" : serializeValue(omit(index, expiredIds)),
-    });
-    loadedShards.delete(shardKey);
+  function writeValue(name: string, value: Item[] | ShardIndex): Promise<void> {
+    return storage.writeText(name, Object.keys(value).length === 0 ? "" : serializeValue(value));
   }
 
   async function updateShard(
@@ -92,13 +85,18 @@ export function createShardStore<Item extends { id: string }>(
     const index = (await readValue(INDEX_PREFIX + shardKey, indexSchema)) ?? {};
     const isOutdated = (id: string): boolean =>
       itemsById.has(id) || (removesOlderGenerations && index[id] !== generation);
-    const outdatedIds = Object.keys(index).filter(isOutdated);
-    if (outdatedIds.length === 0 && newItems.length === 0) return;
+    if (newItems.length === 0 && !Object.keys(index).some(isOutdated)) return;
 
     const unchangedItems = (await readItems(shardKey)).filter((item) => !isOutdated(item.id));
-    const newIndex: ShardIndex = omit(index, outdatedIds);
-    for (const { id } of newItems) newIndex[id] = generation;
-    await writeShard(shardKey, [...unchangedItems, ...newItems], newIndex);
+    const items = [...unchangedItems, ...newItems].filter((item) => !isExpired(item));
+    const itemIds = items.map((item) => item.id);
+    for (const { id } of newItems) index[id] = generation;
+
+    // A removal finds a record through the index, which must list it wherever these writes stop.
+    await writeValue(INDEX_PREFIX + shardKey, index);
+    await writeValue(ITEMS_PREFIX + shardKey, items);
+    loadedShards.delete(shardKey);
+    await writeValue(INDEX_PREFIX + shardKey, pick(index, itemIds));
   }
 
   function listShardKeys(): string[] {
