@@ -6,8 +6,12 @@ import { createServerClock } from "./serverClock";
 const DEVICE_EPOCH_MS = Date.UTC(2027, 0, 7, 12);
 
 function createClock(storage = new FakeStorage()) {
-  const deviceClock = { getEpochMs: () => DEVICE_EPOCH_MS, getMonotonicMs: () => 0 };
-  return createServerClock({ deviceClock, storage }, jest.fn());
+  const device = { epochMs: DEVICE_EPOCH_MS, monotonicMs: 0 };
+  const deviceClock = {
+    getEpochMs: () => device.epochMs,
+    getMonotonicMs: () => device.monotonicMs,
+  };
+  return { ...createServerClock({ deviceClock, storage }, jest.fn()), device };
 }
 
 describe("ServerClock", () => {
@@ -25,6 +29,25 @@ describe("ServerClock", () => {
     clock.recordServerTime(DEVICE_EPOCH_MS - 11_000, 12_000);
 
     expect(clock.getEpochMs()).toBe(DEVICE_EPOCH_MS);
+  });
+
+  it("does not follow a phone's clock that is set back offline", () => {
+    const clock = createClock();
+    clock.recordServerTime(DEVICE_EPOCH_MS, 0);
+    clock.device.monotonicMs += HOUR_MS;
+
+    clock.device.epochMs -= HOUR_MS;
+
+    expect(clock.getTimestamp()).toBe("2027-01-07T12:59:58.000Z");
+  });
+
+  it("counts the time for which the monotonic clock paused in sleep", () => {
+    const clock = createClock();
+    clock.recordServerTime(DEVICE_EPOCH_MS, 0);
+
+    clock.device.epochMs += HOUR_MS;
+
+    expect(clock.getEpochMs()).toBe(DEVICE_EPOCH_MS + HOUR_MS);
   });
 
   it("restores its offset after a restart", async () => {

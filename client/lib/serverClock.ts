@@ -35,12 +35,23 @@ export function createServerClock(
   let offsetMs = 0;
   let lastSample: ServerTimeSample | null = null;
 
-  const getEpochMs = (): number => deviceClock.getEpochMs() + offsetMs;
+  /**
+   * The monotonic time since the last response has certainly passed, so a wall clock that is set
+   * back gets a larger offset. One that is set forward looks the same as a phone that has slept.
+   */
+  function getOffsetMs(): number {
+    if (!lastSample) return offsetMs;
+    const elapsedMs = Math.floor(deviceClock.getMonotonicMs() - lastSample.monotonicMs);
+    const minEpochMs = lastSample.epochMs + elapsedMs - MIN_OFFSET_CHANGE_MS;
+    return Math.max(offsetMs, minEpochMs - deviceClock.getEpochMs());
+  }
+
+  const getEpochMs = (): number => deviceClock.getEpochMs() + getOffsetMs();
 
   return {
     getEpochMs,
     getTimestamp: () => toTimestamp(getEpochMs()),
-    correctDeviceTime: (deviceEpochMs) => deviceEpochMs + offsetMs,
+    correctDeviceTime: (deviceEpochMs) => deviceEpochMs + getOffsetMs(),
     getLastSample: () => lastSample,
 
     recordServerTime: (serverEpochMs, roundTripMs) => {
@@ -48,7 +59,7 @@ export function createServerClock(
 
       // The server read its clock at an unknown moment of the round trip.
       const uncertaintyMs = roundTripMs / 2;
-      const errorMs = serverEpochMs + uncertaintyMs - getEpochMs();
+      const errorMs = serverEpochMs + uncertaintyMs - (deviceClock.getEpochMs() + offsetMs);
       if (Math.abs(errorMs) <= uncertaintyMs + MIN_OFFSET_CHANGE_MS) return;
       offsetMs += Math.round(errorMs);
       storedOffset.writeValue(offsetMs).catch(reportError);
