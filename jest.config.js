@@ -3,7 +3,10 @@ const { availableParallelism } = require("node:os");
 // Neither UTC nor the test operator's zone, so that a test fails if code uses the machine's own.
 process.env.TZ = "Asia/Tokyo";
 
-/** Packages that Babel must transform: React Native source, and packages that are ES modules only. */
+// Babel and React allocate many short-lived objects, so workers get a larger young generation.
+process.env.NODE_OPTIONS ??= "--max-semi-space-size=64";
+
+/** Packages that Jest must transform: React Native source, and packages that are ES modules only. */
 const TRANSFORMED_PACKAGES = [
   "(jest-)?react-native",
   "@react-native",
@@ -61,6 +64,7 @@ module.exports = {
       ...commonOptions,
       displayName: "node",
       testEnvironment: "node",
+      transform: { "\\.[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },
       testMatch: ["<rootDir>/**/*.test.ts"],
       testPathIgnorePatterns: ["/node_modules/", "<rootDir>/client/services/device/"],
     },
