@@ -139,10 +139,12 @@ export async function seedDecisions(db: ScopedDatabase): Promise<void> {
     .orderBy(desc(charges.issuedAt))
     .limit(REVIEW_CASES.length + DISPUTE_CASES.length);
 
-  for (const [index, charge] of recentCharges.entries()) {
-    const reviewCase = REVIEW_CASES[index];
-    const disputeCase = DISPUTE_CASES[index - REVIEW_CASES.length];
-    if (reviewCase) await insertReview(db, charge, reviewCase);
-    if (disputeCase) await insertDispute(db, charge, disputeCase);
+  for (const reviewCase of REVIEW_CASES) {
+    const charge = recentCharges.shift();
+    if (charge) await insertReview(db, charge, reviewCase);
+  }
+  for (const disputeCase of DISPUTE_CASES) {
+    const charge = recentCharges.shift();
+    if (charge) await insertDispute(db, charge, disputeCase);
   }
 }
