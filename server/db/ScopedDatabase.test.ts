@@ -1,4 +1,4 @@
-import { eq, sql } from "drizzle-orm";
+import { eq, getTableColumns, sql } from "drizzle-orm";
 
 import { buildPermit } from "@test/factories/entities";
 import { createTestOperator } from "@test/factories/testOperator";
@@ -7,7 +7,7 @@ import { setUpTestServer } from "@test/support/setUpTestServer";
 import { requireRow } from "./requireRow";
 import { apiKeys, permits, zones } from "./schema";
 import { ScopedDatabase } from "./ScopedDatabase";
-import { defineStatement, scopeTable } from "./statements";
+import { defineSelect, defineStatement, scopeTable } from "./statements";
 
 const server = setUpTestServer();
 
@@ -30,6 +30,16 @@ describe("ScopedDatabase", () => {
     const statement = defineStatement("select_zone_ids", sql`select id from ${scopeTable(zones)}`);
 
     expect(await scopeToOfficer(officer).execute(statement)).toEqual([{ id: zone.id }]);
+  });
+
+  it("returns the same rows from a prepared select as from the query builder", async () => {
+    const { officer } = await createTestOperator(server);
+    const db = scopeToOfficer(officer);
+    const fields = getTableColumns(zones);
+
+    const rows = await db.execute(defineSelect("select_zones", fields, zones, sql`true`));
+
+    expect(rows).toEqual(await db.select(fields, zones));
   });
 
   it("gives an officer no rows of a table without an officer condition", async () => {

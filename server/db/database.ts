@@ -18,9 +18,10 @@ export function createOrm<Client extends Pool | PoolClient>(client: Client): Dat
 }
 
 export function connectDatabase(databaseUrl: string, logger: Logger): Database {
-  // Prepared statements then return timestamps in the same form as Drizzle queries do.
+  // Prepared statements then return these types in the same form as Drizzle queries do.
   const typeOverrides = new TypeOverrides();
   typeOverrides.setTypeParser(types.builtins.TIMESTAMPTZ, toTimestamp);
+  typeOverrides.setTypeParser(types.builtins.INT8, Number);
 
   const poolConfig = {
     connectionString: databaseUrl,

@@ -1,8 +1,10 @@
-import { eq, getTableColumns, getTableName, type InferSelectModel } from "drizzle-orm";
+import { eq, getTableColumns, getTableName, type InferSelectModel, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
+import { memoize } from "es-toolkit";
 
 import type { ScopedTable } from "./accessScope";
 import type { ScopedDatabase } from "./ScopedDatabase";
+import { defineSelect } from "./statements";
 import { HttpError } from "../http/HttpError";
 
 type TableWithId = ScopedTable & { id: PgColumn };
@@ -28,14 +30,22 @@ export async function getMissingRowError(
     : new HttpError(404, "not_found", `${getTableName(table)} has no row with id ${id}`);
 }
 
+const getRowStatement = memoize((table: TableWithId) =>
+  defineSelect(
+    `select_${getTableName(table)}_row`,
+    getTableColumns(table),
+    table,
+    eq(table.id, sql.placeholder("id")),
+  ),
+);
+
 /** Returns the row `id` of `table`, or throws 403 or 404. */
 export async function requireRow<Table extends TableWithId>(
   db: ScopedDatabase,
   table: Table,
   id: string,
 ): Promise<InferSelectModel<Table>> {
-  const source: TableWithId = table;
-  const [row] = await db.select(getTableColumns(source), source, eq(source.id, id));
+  const [row] = await db.execute(getRowStatement(table), { id });
   if (!row) throw await getMissingRowError(db, table, id);
   return row as InferSelectModel<Table>;
 }

@@ -1,5 +1,6 @@
 import { fillPlaceholders, getTableName, type SQL, sql } from "drizzle-orm";
-import { PgDialect } from "drizzle-orm/pg-core";
+import { PgDialect, type SelectedFieldsFlat } from "drizzle-orm/pg-core";
+import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 import type { Pool, PoolClient, QueryResultRow } from "pg";
 
 import { getScopeCondition, type ScopedTable } from "./accessScope";
@@ -39,4 +40,23 @@ export function scopeTable(table: ScopedTable): SQL {
     zoneIds: sql.placeholder("scopeZoneIds"),
   });
   return sql`(select * from ${table} where ${condition}) ${sql.identifier(getTableName(table))}`;
+}
+
+/**
+ * The prepared form of `ScopedDatabase.select`, for frequent lookups by key. PostgreSQL may reuse one
+ * plan for all values, so it does not suit a condition whose best plan depends on them.
+ */
+export function defineSelect<Fields extends SelectedFieldsFlat>(
+  name: string,
+  fields: Fields,
+  table: ScopedTable,
+  condition: SQL | undefined,
+): Statement<SelectResultFields<Fields>> {
+  const columns = Object.entries(fields).map(
+    ([key, field]) => sql`${field} as ${sql.identifier(key)}`,
+  );
+  return defineStatement(
+    name,
+    sql`select ${sql.join(columns, sql`, `)} from ${scopeTable(table)} where ${condition}`,
+  );
 }

@@ -12,6 +12,7 @@ import { createKeyset } from "../../db/pagination";
 import { getMissingRowError, requireRow } from "../../db/requireRow";
 import { charges } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { defineSelect } from "../../db/statements";
 import { HttpError } from "../../http/HttpError";
 import type { UserPrincipal } from "../auth/principals";
 
@@ -20,8 +21,15 @@ type ChargeQuery = EndpointRequest<typeof listChargesEndpoint>["query"];
 
 const PAGE_SIZE = 50;
 
+const selectCharge = defineSelect(
+  "select_charge",
+  chargeFields,
+  charges,
+  eq(charges.id, sql.placeholder("id")),
+);
+
 export async function findCharge(db: ScopedDatabase, id: string): Promise<Charge | undefined> {
-  const [charge] = await db.select(chargeFields, charges, eq(charges.id, id));
+  const [charge] = await db.execute(selectCharge, { id });
   return charge;
 }
 

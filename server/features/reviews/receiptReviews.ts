@@ -1,4 +1,4 @@
-import { and, eq, gte, lt, ne } from "drizzle-orm";
+import { and, eq, gte, lt, ne, sql } from "drizzle-orm";
 
 import { isAuthorised } from "@shared/rules/authorisation";
 import { getLocalDayRange, toTimestamp } from "@shared/rules/time";
@@ -8,6 +8,7 @@ import { loadAuthorisationHistory } from "./authorisationHistory";
 import { lockPlate } from "./locks";
 import { charges, reviews } from "../../db/schema";
 import type { NewRow, ScopedDatabase } from "../../db/ScopedDatabase";
+import { defineSelect } from "../../db/statements";
 
 /** What the server knows when it receives a charge. */
 interface ReceiptContext {
@@ -33,22 +34,28 @@ async function hasAuthorisation(
   );
 }
 
+const selectDuplicates = defineSelect(
+  "select_duplicate_charges",
+  { id: charges.id },
+  charges,
+  and(
+    ne(charges.id, sql.placeholder("id")),
+    ne(charges.status, "cancelled"),
+    eq(charges.plate, sql.placeholder("plate")),
+    eq(charges.zoneId, sql.placeholder("zoneId")),
+    eq(charges.violationCodeId, sql.placeholder("violationCodeId")),
+    gte(charges.issuedAt, sql.placeholder("start")),
+    lt(charges.issuedAt, sql.placeholder("end")),
+  ),
+);
+
 async function hasDuplicate(
   db: ScopedDatabase,
   charge: CreateCharge,
   timeZone: string,
 ): Promise<boolean> {
   const dayRange = getLocalDayRange(charge.issuedAt, timeZone);
-  const isDuplicate = and(
-    ne(charges.id, charge.id),
-    ne(charges.status, "cancelled"),
-    eq(charges.plate, charge.plate),
-    eq(charges.zoneId, charge.zoneId),
-    eq(charges.violationCodeId, charge.violationCodeId),
-    gte(charges.issuedAt, dayRange.start),
-    lt(charges.issuedAt, dayRange.end),
-  );
-  const duplicates = await db.select({ id: charges.id }, charges, isDuplicate).limit(1);
+  const duplicates = await db.execute(selectDuplicates, { ...charge, ...dayRange });
   return duplicates.length > 0;
 }
 

@@ -1,8 +1,9 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import { requireRow } from "../../db/requireRow";
 import { zoneAssignments, zones } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { defineSelect } from "../../db/statements";
 import { HttpError } from "../../http/HttpError";
 
 interface WritableZone {
@@ -10,6 +11,16 @@ interface WritableZone {
   /** Whether the zone had been taken from the officer, and not returned, at the record's time. */
   wasUnassigned: boolean;
 }
+
+const selectAssignments = defineSelect(
+  "select_zone_assignments",
+  { assignedAt: zoneAssignments.assignedAt, unassignedAt: zoneAssignments.unassignedAt },
+  zoneAssignments,
+  and(
+    eq(zoneAssignments.userId, sql.placeholder("userId")),
+    eq(zoneAssignments.zoneId, sql.placeholder("zoneId")),
+  ),
+);
 
 /**
  * Returns the zone of a record that the phone made at the time `recordedAt`. The phone may have
@@ -24,11 +35,8 @@ export async function requireWritableZone(
   const zone = await requireRow(db.widenToOperator(), zones, zoneId);
   if (db.scope.officer === null) return { zone, wasUnassigned: false };
 
-  const assignments = await db.select(
-    { assignedAt: zoneAssignments.assignedAt, unassignedAt: zoneAssignments.unassignedAt },
-    zoneAssignments,
-    and(eq(zoneAssignments.userId, db.scope.officer.userId), eq(zoneAssignments.zoneId, zoneId)),
-  );
+  const { userId } = db.scope.officer;
+  const assignments = await db.execute(selectAssignments, { userId, zoneId });
   if (assignments.length === 0) {
     throw new HttpError(403, "forbidden", `zoneId ${zoneId} was never assigned to the officer`);
   }
