@@ -201,4 +201,15 @@ describe("the summary", () => {
       { violationCode: "01", chargeCount: 1 },
     ]);
   });
+
+  it("lists an edited violation code once, with its newest description", async () => {
+    const { supervisor, insertCharge } = await createTestOperator(server);
+    for (const day of ["2026-07-01", "2026-07-03", "2026-07-02"]) {
+      await insertCharge({ issuedAt: `${day}T12:00:00Z`, violationDescription: day });
+    }
+
+    expect((await getSummary(supervisor)).violations).toMatchObject([
+      { violationDescription: "2026-07-03", chargeCount: 3 },
+    ]);
+  });
 });

@@ -1,4 +1,4 @@
-import { count, desc, sql, sum } from "drizzle-orm";
+import { count, sql, sum } from "drizzle-orm";
 import { groupBy, mapValues, orderBy, pick, range, sumBy, uniqBy } from "es-toolkit";
 
 import { addCalendarDays, countCalendarDays } from "@shared/rules/time";
@@ -17,7 +17,7 @@ interface ChargeGroup extends Pick<typeof charges.$inferSelect, (typeof GROUP_KE
 }
 
 /** One query, so that all totals describe the same charges. The newest day comes first. */
-function listChargeGroups(
+async function listChargeGroups(
   db: ScopedDatabase,
   filter: ReportFilter,
   timeZone: string,
@@ -25,10 +25,11 @@ function listChargeGroups(
   const groupColumns = pick(charges, GROUP_KEYS);
   const day = sql<string>`${getLocalIssueTime(timeZone)}::date`.as("day");
   const totals = { chargeCount: count(), amountMinor: sum(charges.amountMinor).mapWith(Number) };
-  return db
+  const groups = await db
     .select({ ...groupColumns, ...totals, day }, charges, matchesReportFilter(filter, timeZone))
-    .groupBy(day, ...Object.values(groupColumns))
-    .orderBy(desc(day));
+    .groupBy(day, ...Object.values(groupColumns));
+  // ORDER BY would make PostgreSQL sort every charge before grouping.
+  return orderBy(groups, ["day"], ["desc"]);
 }
 
 function countCharges(groups: ChargeGroup[] = []): number {
