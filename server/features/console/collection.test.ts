@@ -88,6 +88,19 @@ describe("GET", () => {
     expect(response.body.items).toEqual([permit]);
   });
 
+  it.each([
+    ["marsh", 1],
+    ["okafor", 0],
+  ])("matches audit entries by the user's name %j", async (search, expectedCount) => {
+    const { administrator } = await createOperatorWithPermit();
+
+    const response = await administrator.callEndpoint(listAuditEntriesEndpoint, {
+      query: { search },
+    });
+
+    expect(response.body.totalCount).toBe(expectedCount);
+  });
+
   it("does not treat % in a search as a wildcard", async () => {
     const { administrator } = await createOperatorWithPermit();
 

@@ -1,4 +1,4 @@
-import { and, count, eq, ilike, like, or, type SQL, sql } from "drizzle-orm";
+import { and, count, eq, like, or, type SQL, sql } from "drizzle-orm";
 import type { PgColumn, SelectedFieldsFlat } from "drizzle-orm/pg-core";
 import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 
@@ -10,7 +10,6 @@ import {
 } from "@shared/schemas/console/collection";
 
 import type { OperatorTable } from "../../db/accessScope";
-import { zones } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { HttpError } from "../../http/HttpError";
 
@@ -19,7 +18,7 @@ interface TableDefinition<Fields> {
   fields: Fields;
   /** Selects the rows that the console shows. By default, all. */
   isListed?: SQL;
-  matchSearch: (search: string, operatorId: string) => SQL[];
+  matchSearch: (search: string, db: ScopedDatabase) => SQL[] | Promise<SQL[]>;
   order: (SQL | PgColumn)[];
 }
 
@@ -33,8 +32,9 @@ function toSubstringPattern(text: string): string {
   return `%${text.replace(/[\\%_]/g, "\\$&")}%`;
 }
 
-export function matchText(column: PgColumn | SQL, search: string): SQL {
-  return ilike(column, toSubstringPattern(search));
+/** ILIKE has the same result, but converts the pattern to lower case again for every row. */
+export function matchText(column: PgColumn, search: string): SQL {
+  return sql`lower(${column}) like lower(${toSubstringPattern(search)})`;
 }
 
 export function matchPlate(column: PgColumn, search: string): SQL {
@@ -42,10 +42,19 @@ export function matchPlate(column: PgColumn, search: string): SQL {
   return plate === "" ? sql`false` : like(column, toSubstringPattern(plate));
 }
 
-/** Matches by the zone's name. `column` holds one zone id or an array of them. */
-export function matchZone(column: PgColumn, search: string, operatorId: string): SQL {
-  const isMatch = and(eq(zones.operatorId, operatorId), matchText(zones.name, search));
-  return sql`array[${column}] && array(select ${zones.id} from ${zones} where ${isMatch})`;
+/**
+ * Matches by the name of the `table` row that `column` refers to, with one id or an array of them.
+ * The ids are read first, because a subquery hides from the planner that there are usually none.
+ */
+export async function matchReferencedName(
+  db: ScopedDatabase,
+  column: PgColumn,
+  table: OperatorTable & { id: PgColumn; name: PgColumn },
+  search: string,
+): Promise<SQL> {
+  const rows = await db.select({ id: table.id }, table, matchText(table.name, search));
+  const ids = rows.map(({ id }) => id);
+  return ids.length === 0 ? sql`false` : sql`array[${column}] && ${sql.param(ids)}`;
 }
 
 export function createTableReader<Fields extends SelectedFieldsFlat>({
@@ -71,7 +80,7 @@ export function createTableReader<Fields extends SelectedFieldsFlat>({
 
   return {
     listItems: async (db, { search, cursor }) => {
-      const searchConditions = search ? matchSearch(search, db.scope.operatorId) : [];
+      const searchConditions = search ? await matchSearch(search, db) : [];
       const condition = and(isListed, or(...searchConditions));
       const offset = Number(cursor ?? 0);
       const items = await selectPage(db, condition, offset);

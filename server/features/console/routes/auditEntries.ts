@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
+import { desc, getTableColumns } from "drizzle-orm";
 import { omit } from "es-toolkit";
 
 import { listAuditEntriesEndpoint } from "@shared/schemas/console/auditEntries";
@@ -6,12 +6,7 @@ import { listAuditEntriesEndpoint } from "@shared/schemas/console/auditEntries";
 import { auditEntries, users } from "../../../db/schema";
 import { defineRoute } from "../../../http/defineRoute";
 import { selectUserName } from "../../users/fields";
-import { createTableReader, matchPlate, matchText } from "../tables";
-
-function matchUser(search: string, operatorId: string): SQL {
-  const isMatch = and(eq(users.operatorId, operatorId), matchText(users.name, search));
-  return sql`${auditEntries.userId} in (select ${users.id} from ${users} where ${isMatch})`;
-}
+import { createTableReader, matchPlate, matchReferencedName, matchText } from "../tables";
 
 const reader = createTableReader({
   table: auditEntries,
@@ -19,10 +14,10 @@ const reader = createTableReader({
     ...omit(getTableColumns(auditEntries), ["operatorId"]),
     userName: selectUserName(auditEntries.userId),
   },
-  matchSearch: (search, operatorId) => [
+  matchSearch: async (search, db) => [
     matchText(auditEntries.summary, search),
     matchPlate(auditEntries.summary, search),
-    matchUser(search, operatorId),
+    await matchReferencedName(db, auditEntries.userId, users, search),
   ],
   order: [desc(auditEntries.at)],
 });

@@ -14,7 +14,7 @@ import { queueItemFields } from "../../queue/queries";
 import { createFlags } from "../../queue/service";
 import { defineCollectionRoutes } from "../collection";
 import { requireCurrentRows } from "../rows";
-import { createTableReader, matchPlate, matchText, matchZone } from "../tables";
+import { createTableReader, matchPlate, matchReferencedName, matchText } from "../tables";
 
 /** An officer may have resolved the flag offline, for the vehicle that these fields identify. */
 const IMMUTABLE_FIELDS = ["plate", "zoneId"] as const;
@@ -38,10 +38,10 @@ export const flagRoutes = defineCollectionRoutes({
   reader: createTableReader({
     table: queueItems,
     fields: queueItemFields,
-    matchSearch: (search, operatorId) => [
+    matchSearch: async (search, db) => [
       matchPlate(queueItems.plate, search),
       matchText(queueItems.reason, search),
-      matchZone(queueItems.zoneId, search, operatorId),
+      await matchReferencedName(db, queueItems.zoneId, zones, search),
     ],
     order: [queueItems.status, desc(queueItems.flaggedAt)],
   }),

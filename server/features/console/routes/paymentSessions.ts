@@ -9,7 +9,7 @@ import { paymentSessionFields } from "../../cachedLists/fields";
 import { openLateAuthorisationReviews } from "../../reviews/lateAuthorisation";
 import { defineCollectionRoutes } from "../collection";
 import { archiveRow, insertRow, requireCurrentRows } from "../rows";
-import { createTableReader, matchPlate, matchZone } from "../tables";
+import { createTableReader, matchPlate, matchReferencedName } from "../tables";
 
 export const paymentSessionRoutes = defineCollectionRoutes({
   entity: "payment_session",
@@ -18,9 +18,9 @@ export const paymentSessionRoutes = defineCollectionRoutes({
     table: paymentSessions,
     fields: paymentSessionFields,
     isListed: isNull(paymentSessions.archivedAt),
-    matchSearch: (search, operatorId) => [
+    matchSearch: async (search, db) => [
       matchPlate(paymentSessions.plate, search),
-      matchZone(paymentSessions.zoneId, search, operatorId),
+      await matchReferencedName(db, paymentSessions.zoneId, zones, search),
     ],
     // Last written first: this table grows without limit, and only that order has an index.
     order: [desc(paymentSessions.changeXid), desc(paymentSessions.startedAt)],

@@ -8,7 +8,7 @@ import { permitFields } from "../../cachedLists/fields";
 import { openLateAuthorisationReviews } from "../../reviews/lateAuthorisation";
 import { defineCollectionRoutes } from "../collection";
 import { archiveRow, insertRow, requireCurrentRows } from "../rows";
-import { createTableReader, matchPlate, matchText, matchZone } from "../tables";
+import { createTableReader, matchPlate, matchReferencedName, matchText } from "../tables";
 
 export const permitRoutes = defineCollectionRoutes({
   entity: "permit",
@@ -17,10 +17,10 @@ export const permitRoutes = defineCollectionRoutes({
     table: permits,
     fields: permitFields,
     isListed: isNull(permits.archivedAt),
-    matchSearch: (search, operatorId) => [
+    matchSearch: async (search, db) => [
       matchPlate(permits.plate, search),
       matchText(permits.type, search),
-      matchZone(permits.zoneIds, search, operatorId),
+      await matchReferencedName(db, permits.zoneIds, zones, search),
     ],
     order: [desc(permits.createdAt), permits.plate],
   }),

@@ -8,7 +8,7 @@ import { whitelistEntryFields } from "../../cachedLists/fields";
 import { openLateAuthorisationReviews } from "../../reviews/lateAuthorisation";
 import { defineCollectionRoutes } from "../collection";
 import { archiveRow, insertRow, requireCurrentRows } from "../rows";
-import { createTableReader, matchPlate, matchText, matchZone } from "../tables";
+import { createTableReader, matchPlate, matchReferencedName, matchText } from "../tables";
 
 export const whitelistRoutes = defineCollectionRoutes({
   entity: "whitelist_entry",
@@ -17,10 +17,10 @@ export const whitelistRoutes = defineCollectionRoutes({
     table: whitelistEntries,
     fields: whitelistEntryFields,
     isListed: isNull(whitelistEntries.archivedAt),
-    matchSearch: (search, operatorId) => [
+    matchSearch: async (search, db) => [
       matchPlate(whitelistEntries.plate, search),
       matchText(whitelistEntries.reason, search),
-      matchZone(whitelistEntries.zoneIds, search, operatorId),
+      await matchReferencedName(db, whitelistEntries.zoneIds, zones, search),
     ],
     order: [desc(whitelistEntries.createdAt), whitelistEntries.plate],
   }),
