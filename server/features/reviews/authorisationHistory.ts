@@ -1,12 +1,19 @@
 import { and, getTableColumns, gte, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
-import { groupBy } from "es-toolkit";
+import { groupBy, uniq } from "es-toolkit";
 
+import { isAuthorised } from "@shared/rules/authorisation";
 import { foldPlate } from "@shared/rules/plate";
+import { toEpochMs } from "@shared/rules/time";
 import type { AuthorisationRecords } from "@shared/schemas/authorisations";
 
-import { paymentSessions, permits, whitelistEntries } from "../../db/schema";
+import { type charges, paymentSessions, permits, whitelistEntries } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+
+export type ReceivedCharge = Pick<
+  typeof charges.$inferSelect,
+  "plate" | "zoneId" | "issuedAt" | "receivedAt"
+>;
 
 interface AuthorisationHistory {
   /** Returns the records of `plate` that had not been archived at the time `atMs`. */
@@ -23,14 +30,16 @@ function createRowLookup<Row extends { plate: string; archivedAt: string | null 
     );
 }
 
-/** Loads the records of `plates`, archived ones included, that can apply at `since` or later. */
+/** Loads the records, archived ones included, that can cover the issue or receipt of a charge. */
 export async function loadAuthorisationHistory(
   db: ScopedDatabase,
-  plates: string[],
-  since: string,
+  receivedCharges: ReceivedCharge[],
 ): Promise<AuthorisationHistory> {
+  const since = receivedCharges
+    .flatMap(({ issuedAt, receivedAt }) => [issuedAt, receivedAt])
+    .reduce((earliest, time) => (time < earliest ? time : earliest));
   // These tables are indexed by folded plate only.
-  const foldedPlates = sql.param(plates.map(foldPlate));
+  const foldedPlates = sql.param(uniq(receivedCharges.map(({ plate }) => foldPlate(plate))));
   const hasPlate = (table: { foldedPlate: PgColumn }): SQL =>
     sql`${table.foldedPlate} = any(${foldedPlates})`;
 
@@ -60,4 +69,15 @@ export async function loadAuthorisationHistory(
       paymentSessions: getPaymentSessions(plate, atMs),
     }),
   };
+}
+
+/** An `issuedAt` after `receivedAt` shows that the phone's clock was ahead, so both times count. */
+export function wasAuthorisedAtIssue(
+  history: AuthorisationHistory,
+  { plate, zoneId, issuedAt, receivedAt }: ReceivedCharge,
+): boolean {
+  const times = issuedAt > receivedAt ? [issuedAt, receivedAt] : [issuedAt];
+  return times
+    .map(toEpochMs)
+    .some((atMs) => isAuthorised(history.getRecords(plate, atMs), zoneId, atMs));
 }

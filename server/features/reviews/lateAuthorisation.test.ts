@@ -63,6 +63,15 @@ describe("openLateAuthorisationReviews", () => {
     expect(await getReviewReasons(db, charge.id)).toEqual(["late_authorisation"]);
   });
 
+  it("opens a review when a permit covers the receipt of a charge dated in the future", async () => {
+    const { db, zone, insertCharge } = await createTestOperator(server);
+    const charge = await insertCharge({ issuedAt: getTimestampFromNow(2 * HOUR_MS) });
+
+    await addPermit(db, zone.id, { validTo: getTimestampFromNow(HOUR_MS) });
+
+    expect(await getReviewReasons(db, charge.id)).toEqual(["late_authorisation"]);
+  });
+
   it("opens no second review for a second permit", async () => {
     const { db, zone, insertCharge } = await createTestOperator(server);
     const charge = await insertCharge();

@@ -1,17 +1,19 @@
 import { and, gte, isNull, lt, ne, type SQL, sql } from "drizzle-orm";
-import { chunk, uniq } from "es-toolkit";
+import { chunk, pick } from "es-toolkit";
 
-import { isAuthorised } from "@shared/rules/authorisation";
 import { MINUTE_MS } from "@shared/rules/time";
-import type { ChargeNotice } from "@shared/schemas/charges";
 
-import { loadAuthorisationHistory } from "./authorisationHistory";
+import {
+  loadAuthorisationHistory,
+  type ReceivedCharge,
+  wasAuthorisedAtIssue,
+} from "./authorisationHistory";
 import { lockAllPlates } from "./locks";
 import { charges, reviews } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement } from "../../db/statements";
 
-type CandidateCharge = Pick<ChargeNotice, "id" | "plate" | "zoneId" | "issuedAt">;
+type CandidateCharge = ReceivedCharge & { id: string };
 
 /** Bounds the parameters of one statement, and the time for which the event loop is blocked. */
 export const BATCH_SIZE = 2000;
@@ -28,18 +30,16 @@ const insertReviews = defineStatement(
     on conflict do nothing`,
 );
 
-/** Lists the charges that match `condition` and have no override, oldest first. */
+/** Lists the charges that match `condition` and have no override. */
 function listCandidateCharges(
   db: ScopedDatabase,
   condition: SQL | undefined,
 ): Promise<CandidateCharge[]> {
-  return db
-    .select(
-      { id: charges.id, plate: charges.plate, zoneId: charges.zoneId, issuedAt: charges.issuedAt },
-      charges,
-      and(condition, isNull(charges.overrideReason), ne(charges.status, "cancelled")),
-    )
-    .orderBy(charges.issuedAt, charges.id);
+  return db.select(
+    pick(charges, ["id", "plate", "zoneId", "issuedAt", "receivedAt"]),
+    charges,
+    and(condition, isNull(charges.overrideReason), ne(charges.status, "cancelled")),
+  );
 }
 
 /** Returns the ids of the `candidates` whose vehicle was authorised when they were issued. */
@@ -47,17 +47,9 @@ async function selectAuthorisedChargeIds(
   db: ScopedDatabase,
   candidates: CandidateCharge[],
 ): Promise<string[]> {
-  const [oldestCharge] = candidates;
-  if (!oldestCharge) return [];
-
-  const plates = uniq(candidates.map(({ plate }) => plate));
-  const history = await loadAuthorisationHistory(db, plates, oldestCharge.issuedAt);
-  return candidates
-    .filter(({ plate, zoneId, issuedAt }) => {
-      const issuedAtMs = Date.parse(issuedAt);
-      return isAuthorised(history.getRecords(plate, issuedAtMs), zoneId, issuedAtMs);
-    })
-    .map(({ id }) => id);
+  if (candidates.length === 0) return [];
+  const history = await loadAuthorisationHistory(db, candidates);
+  return candidates.filter((charge) => wasAuthorisedAtIssue(history, charge)).map(({ id }) => id);
 }
 
 /**

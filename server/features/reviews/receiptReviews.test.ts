@@ -94,6 +94,14 @@ describe("late_authorisation", () => {
     expect(await submitCharge()).toEqual([]);
   });
 
+  it("opens for a payment that covers the receipt of a charge dated in the future", async () => {
+    await insertPayment({ paidUntil: getTimestampFromNow(HOUR_MS) });
+
+    const reviews = await submitCharge({ issuedAt: getTimestampFromNow(2 * HOUR_MS) });
+
+    expect(reviews).toMatchObject(EXPECTED_REVIEWS);
+  });
+
   it("opens although the officer can no longer read the zone's permits", async () => {
     await insertPermit();
     await operator.db.update(zoneAssignments, { unassignedAt: AFTER_ISSUE }, undefined);

@@ -4,7 +4,7 @@ import { isAuthorised } from "@shared/rules/authorisation";
 import { getLocalDayRange, toTimestamp } from "@shared/rules/time";
 import type { CreateCharge } from "@shared/schemas/charges";
 
-import { loadAuthorisationHistory } from "./authorisationHistory";
+import { loadAuthorisationHistory, wasAuthorisedAtIssue } from "./authorisationHistory";
 import { lockPlate } from "./locks";
 import { charges, reviews } from "../../db/schema";
 import type { NewRow, ScopedDatabase } from "../../db/ScopedDatabase";
@@ -17,20 +17,16 @@ interface ReceiptContext {
   wasZoneUnassigned: boolean;
 }
 
-async function hasAuthorisation(
-  db: ScopedDatabase,
-  { plate, zoneId, issuedAt }: CreateCharge,
-): Promise<boolean> {
-  const issuedAtMs = Date.parse(issuedAt);
+async function hasAuthorisation(db: ScopedDatabase, charge: CreateCharge): Promise<boolean> {
   const nowMs = Date.now();
-  const since = toTimestamp(Math.min(issuedAtMs, nowMs));
-  const history = await loadAuthorisationHistory(db, [plate], since);
+  const receivedCharge = { ...charge, receivedAt: toTimestamp(nowMs) };
+  const history = await loadAuthorisationHistory(db, [receivedCharge]);
 
   // Paying after the ticket was issued does not excuse it.
-  const currentRecords = { ...history.getRecords(plate, nowMs), paymentSessions: [] };
+  const currentRecords = { ...history.getRecords(charge.plate, nowMs), paymentSessions: [] };
   return (
-    isAuthorised(history.getRecords(plate, issuedAtMs), zoneId, issuedAtMs) ||
-    isAuthorised(currentRecords, zoneId, nowMs)
+    wasAuthorisedAtIssue(history, receivedCharge) ||
+    isAuthorised(currentRecords, charge.zoneId, nowMs)
   );
 }
 
