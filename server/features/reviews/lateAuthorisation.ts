@@ -22,6 +22,8 @@ export const BATCH_SIZE = 2000;
 export const RECENT_CHARGE_AGE_MS = 5 * MINUTE_MS;
 const RECENT_CHARGE_CUTOFF = sql`now() - ${RECENT_CHARGE_AGE_MS} * interval '1 millisecond'`;
 
+const candidateFields = pick(charges, ["id", "plate", "zoneId", "issuedAt", "receivedAt"]);
+
 const insertReviews = defineStatement(
   "insert_late_authorisation_reviews",
   sql`insert into ${reviews} (operator_id, charge_id, reason)
@@ -36,7 +38,7 @@ function listCandidateCharges(
   condition: SQL | undefined,
 ): Promise<CandidateCharge[]> {
   return db.select(
-    pick(charges, ["id", "plate", "zoneId", "issuedAt", "receivedAt"]),
+    candidateFields,
     charges,
     and(condition, isNull(charges.overrideReason), ne(charges.status, "cancelled")),
   );
