@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { playSelectionHaptic } from "@/components/ui/haptics";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { FONT_FAMILIES, TAB_BAR_HEIGHT } from "@/constants/theme";
+import { FONT_FAMILIES, TAB_BAR_HEIGHT, SPACE } from "@/constants/theme";
 import { useColourScheme, usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
 import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
@@ -29,6 +29,12 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Supervisor: "users",
 };
 
+const MAX_BADGE_COUNT = 99;
+
+function formatBadgeCount(count: number): string {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+}
+
 function BlurredBackground(): ReactNode {
   return <BlurView tint={useColourScheme()} intensity={100} style={StyleSheet.absoluteFill} />;
 }
@@ -45,6 +51,7 @@ export function AppTabs(): ReactNode {
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarAccessibilityLabel: route.name,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: "below-icon",
         tabBarStyle: [styles.tabBar, { height }],
         tabBarBackground: Platform.OS === "ios" ? () => <BlurredBackground /> : undefined,
@@ -77,7 +84,7 @@ export function AppTabs(): ReactNode {
         name="Queue"
         component={QueueScreen}
         options={{
-          tabBarBadge: openItemCount > 0 ? openItemCount : undefined,
+          tabBarBadge: openItemCount > 0 ? formatBadgeCount(openItemCount) : undefined,
           tabBarAccessibilityLabel: `Queue, ${openItemCount} open`,
         }}
       />
@@ -88,8 +95,13 @@ export function AppTabs(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tabBar: { position: "absolute", borderTopWidth: 0, elevation: 0, paddingTop: 2 },
+  tabBar: {
+    position: "absolute",
+    elevation: 0,
+    paddingTop: SPACE.xxs,
+    paddingHorizontal: SPACE.sm,
+  },
   // Wider than a tab's padded content, so that "Supervisor" fits on a 320-point screen.
   label: { fontFamily: FONT_FAMILIES.semibold, flexShrink: 0, width: 64, textAlign: "center" },
-  badge: { fontFamily: FONT_FAMILIES.bold, fontSize: 12, end: -8 },
+  badge: { fontFamily: FONT_FAMILIES.bold, fontSize: 12, end: -10, paddingHorizontal: 3 },
 });

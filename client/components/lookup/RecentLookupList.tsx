@@ -59,6 +59,6 @@ export function RecentLookupList({ lookups, onSelect, onClear }: RecentLookupLis
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACE.sm },
-  row: { minHeight: MIN_TOUCH_SIZE },
+  row: { minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACE.sm },
   age: { flex: 1 },
 });

@@ -10,6 +10,7 @@ import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { formatVerdictLabel, VERDICT_STYLES } from "@/components/vehicle/verdictText";
 import { SPACE } from "@/constants/theme";
+import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
 import type { VehicleCheck } from "@/lib/vehicle/vehicleCheck";
 
@@ -18,6 +19,7 @@ const COLLAPSED_ZONE_COUNT = 5;
 /** The verdict in each of the user's zones, authorised zones first. Absent for a single zone. */
 export function ZoneVerdictList({ check }: { check: VehicleCheck }): ReactNode {
   const { timeZone } = useProfile().operator;
+  const borderColor = usePalette().outline;
   const [visibleCount, setVisibleCount] = useState(COLLAPSED_ZONE_COUNT);
   const rows = orderBy(check.zoneVerdicts, [({ verdict }) => verdict === "authorised"], ["desc"]);
   if (rows.length <= 1) return null;
@@ -25,7 +27,7 @@ export function ZoneVerdictList({ check }: { check: VehicleCheck }): ReactNode {
   return (
     <Section title="In each of your zones">
       <Card style={styles.card}>
-        {rows.slice(0, visibleCount).map(({ zone, verdict }) => {
+        {rows.slice(0, visibleCount).map(({ zone, verdict }, index) => {
           const label = formatVerdictLabel(check, zone.id, timeZone);
           return (
             <Row
@@ -33,7 +35,10 @@ export function ZoneVerdictList({ check }: { check: VehicleCheck }): ReactNode {
               accessible
               aria-label={`${zone.name}: ${label}`}
               canWrap
-              style={styles.row}
+              style={[
+                styles.row,
+                index > 0 && { borderColor, borderTopWidth: StyleSheet.hairlineWidth },
+              ]}
             >
               <Text variant="bodyStrong">{zone.name}</Text>
               <Badge {...VERDICT_STYLES[verdict]} label={label} />

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Layout";
-import { Text } from "@/components/ui/Text";
+import { Text, MAX_CELL_FONT_SCALE } from "@/components/ui/Text";
 import { type ColourName, MIN_TOUCH_SIZE, RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 
@@ -28,7 +28,12 @@ export function MapStatusPill({
       style={[styles.pill, { backgroundColor: surface, borderColor: outline }]}
     >
       <Icon name={icon} size={16} colour={colour} />
-      <Text variant="detailStrong" colour={colour} numberOfLines={2}>
+      <Text
+        variant="detailStrong"
+        colour={colour}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+      >
         {label}
       </Text>
     </Row>

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { Badge } from "@/components/ui/Badge";
@@ -7,7 +8,6 @@ import { Column, Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
 import { useProfile } from "@/context/SessionContext";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
-import { joinDetails } from "@shared/format/text";
 
 function ZoneBadges(): ReactNode {
   const { user } = useProfile();
@@ -24,21 +24,26 @@ export function ProfileCard(): ReactNode {
   const { user, operator } = useProfile();
   return (
     <Card>
-      <Row gap="lg">
-        <Avatar name={user.name} size={60} />
-        <Column isFlexible>
+      <Row gap="md" canWrap>
+        <Avatar name={user.name} size={52} />
+        <Column style={styles.name}>
           <Text variant="title">{user.name}</Text>
           <Text variant="detail" colour="foregroundMuted">
-            {joinDetails(user.role === "supervisor" ? "Supervisor" : "Officer", operator.name)}
-          </Text>
-          <Text variant="detail" colour="foregroundMuted" numberOfLines={1}>
-            {user.email}
+            {user.role === "supervisor" ? "Supervisor" : "Officer"}
           </Text>
         </Column>
       </Row>
+      <Column>
+        <Text variant="detailStrong">{operator.name}</Text>
+        <Text variant="detail" colour="foregroundMuted" numberOfLines={1} ellipsizeMode="middle">
+          {user.email}
+        </Text>
+      </Column>
       <Row canWrap>
         <ZoneBadges />
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ name: { maxWidth: "100%" } });

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { MIN_TOUCH_SIZE, type Tone } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, type Tone, SPACE } from "@/constants/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { IconTile } from "./IconTile";
@@ -13,7 +13,10 @@ export interface ListRowProps {
   icon?: IconName;
   tone?: Tone;
   title: string;
+  /** Follows the title, or wraps below it. Unlike `trailing`, it takes no width from the subtitle. */
+  badge?: ReactNode;
   subtitle?: string;
+  maxSubtitleLineCount?: number;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -23,17 +26,31 @@ export function ListRow({
   icon,
   tone,
   title,
+  badge,
   subtitle,
+  maxSubtitleLineCount,
   trailing,
   onPress,
 }: ListRowProps): ReactNode {
+  const titleText = <Text variant="bodyStrong">{title}</Text>;
   const content = (
     <Row gap="md" style={styles.row}>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && (
+        <Column style={styles.icon}>
+          <IconTile icon={icon} tone={tone} />
+        </Column>
+      )}
       <Column isFlexible>
-        <Text variant="bodyStrong">{title}</Text>
+        {badge ? (
+          <Row canWrap justify="space-between" style={styles.titleRow}>
+            {titleText}
+            {badge}
+          </Row>
+        ) : (
+          titleText
+        )}
         {subtitle !== undefined && (
-          <Text variant="detail" colour="foregroundMuted">
+          <Text variant="detail" colour="foregroundMuted" numberOfLines={maxSubtitleLineCount}>
             {subtitle}
           </Text>
         )}
@@ -44,4 +61,8 @@ export function ListRow({
   return onPress ? <SpringPressable onPress={onPress}>{content}</SpringPressable> : content;
 }
 
-const styles = StyleSheet.create({ row: { minHeight: MIN_TOUCH_SIZE } });
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE },
+  icon: { alignSelf: "flex-start", height: MIN_TOUCH_SIZE, justifyContent: "center" },
+  titleRow: { rowGap: SPACE.xxs, marginBottom: SPACE.xxs },
+});

@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
 
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
-import { Text } from "./Text";
+import { Text, MAX_CELL_FONT_SCALE } from "./Text";
 
 interface StackHeaderProps {
   title: string;
@@ -58,7 +58,12 @@ export function TabHeader({ title, caption, trailing }: TabHeaderProps): ReactNo
             {caption}
           </Text>
         )}
-        <Text role="heading" variant="display" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="display"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        >
           {title}
         </Text>
       </Column>

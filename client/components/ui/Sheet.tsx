@@ -5,13 +5,15 @@ import {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useEffect, useRef } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
+
+import { Row } from "./Layout";
 
 const FULL_HEIGHT = ["100%"];
 
@@ -26,7 +28,7 @@ function Backdrop(backdropProps: BottomSheetBackdropProps): ReactNode {
   );
 }
 
-interface SheetProps {
+interface SheetFrameProps {
   /** The user closed the sheet or left its screen. The parent then stops rendering it. */
   onClose: () => void;
   /** By default, a sheet is as high as its content. */
@@ -35,7 +37,11 @@ interface SheetProps {
 }
 
 /** A sheet around one of the library's scrollables. It is open for as long as it is mounted. */
-export function SheetFrame({ onClose, isFullHeight = false, children }: SheetProps): ReactNode {
+export function SheetFrame({
+  onClose,
+  isFullHeight = false,
+  children,
+}: SheetFrameProps): ReactNode {
   const navigation = useNavigation();
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
@@ -69,14 +75,35 @@ export function SheetFrame({ onClose, isFullHeight = false, children }: SheetPro
   );
 }
 
+interface SheetProps extends SheetFrameProps {
+  /** Buttons that stay at the bottom while the content scrolls. Give each a `flexGrow`. */
+  footer?: ReactNode;
+}
+
 /** A sheet whose content scrolls when it exceeds the screen. */
-export function Sheet({ children, ...frameProps }: SheetProps): ReactNode {
-  const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
+export function Sheet({ children, footer, ...frameProps }: SheetProps): ReactNode {
+  const backgroundColor = usePalette().surface;
+  const bottomPadding = useSafeAreaInsets().bottom + SPACE.lg;
+  const [footerHeight, setFooterHeight] = useState(0);
+  // The library sizes a sheet by its scrollable's content, so the footer overlaps a spacer there.
+  const spacerStyle = { height: footer ? footerHeight : bottomPadding };
+  const footerStyle = { backgroundColor, marginTop: -footerHeight, paddingBottom: bottomPadding };
+
   return (
     <SheetFrame {...frameProps}>
-      <BottomSheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
-        {children}
+      <BottomSheetScrollView>
+        <View style={styles.content}>{children}</View>
+        <View style={spacerStyle} />
       </BottomSheetScrollView>
+      {footer && (
+        <Row
+          canWrap
+          style={[styles.footer, footerStyle]}
+          onLayout={({ nativeEvent }) => setFooterHeight(Math.round(nativeEvent.layout.height))}
+        >
+          {footer}
+        </Row>
+      )}
     </SheetFrame>
   );
 }
@@ -85,4 +112,5 @@ const styles = StyleSheet.create({
   background: { borderRadius: RADIUS.sheet },
   handle: { width: 40, opacity: 0.5 },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
+  footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
 });

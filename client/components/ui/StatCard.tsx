@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import type { Tone } from "@/constants/theme";
+import { SPACE } from "@/constants/theme";
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 
 import { Card } from "./Card";
 import type { IconName } from "./Icon";
@@ -19,19 +21,31 @@ interface StatCardProps {
 
 /** Two of these share a `Row`. */
 export function StatCard({ icon, tone, value, label, onPress }: StatCardProps): ReactNode {
+  const isNarrowWindow = useIsNarrowWindow();
+  const labelText = (
+    <Text variant="detail" colour="foregroundMuted">
+      {label}
+    </Text>
+  );
   return (
-    <Card onPress={onPress} accessibilityLabel={`${label}: ${value}`} style={styles.card}>
+    <Card
+      onPress={onPress}
+      accessibilityLabel={`${label}: ${value}`}
+      style={[styles.card, isNarrowWindow && styles.narrowCard]}
+    >
       <Row gap="md">
-        <IconTile icon={icon} tone={tone} size={40} />
+        <IconTile icon={icon} tone={tone} size={isNarrowWindow ? 32 : 40} />
         <Column isFlexible>
           <Text variant="title">{value}</Text>
-          <Text variant="detail" colour="foregroundMuted">
-            {label}
-          </Text>
+          {!isNarrowWindow && labelText}
         </Column>
       </Row>
+      {isNarrowWindow && labelText}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { flex: 1, justifyContent: "center" } });
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+  narrowCard: { gap: SPACE.xs, paddingVertical: SPACE.md },
+});

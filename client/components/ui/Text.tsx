@@ -5,7 +5,7 @@ import { type ColourName, TEXT_STYLES, type TextVariant } from "@/constants/them
 import { usePalette } from "@/context/ColourSchemeContext";
 
 export const MAX_FONT_SCALE = 1.5;
-/** For text in a fixed-size cell. */
+/** For text in a fixed-size cell, or in a header that does not scroll. */
 export const MAX_CELL_FONT_SCALE = 1.2;
 
 interface TextProps extends NativeTextProps {
