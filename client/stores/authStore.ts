@@ -48,7 +48,7 @@ export function createAuthStore(app: AppCore): AuthStore {
 
   function closeSession(): void {
     sessionController.abort();
-    app.toasts.hideToast();
+    app.toasts.hideToasts();
   }
 
   async function showSignIn({ hasSessionExpired }: { hasSessionExpired: boolean }): Promise<void> {

@@ -113,6 +113,16 @@ describe("when another user resolves first", () => {
     expect(toasts.getState().toast.message).toBe("Already resolved by Sam Okafor");
   });
 
+  it("names the plate in the toast, which can appear long after the tap", async () => {
+    const { api, queue, toasts, item, endUndoInterval } = await startSessionWithItem();
+    await queue.resolveItem(item, "gone");
+    resolveAsOtherUser(api, item);
+
+    await endUndoInterval();
+
+    expect(toasts.getState().toast.detail).toContain(item.plate);
+  });
+
   it("keeps the item resolved although the queue cannot refresh", async () => {
     const { api, queue, item, endUndoInterval } = await startSessionWithItem();
     await queue.resolveItem(item, "gone");

@@ -85,7 +85,9 @@ export async function createQueueStore(core: SessionCore): Promise<QueueStore> {
   async function resolveItem(item: QueueItem, outcome: OneTapOutcome): Promise<void> {
     const resolvedItem = store.getState().resolvedItems.find(({ id }) => id === item.id);
     if (resolvedItem?.resolvedBy === core.userId) return;
-    if (resolvedItem) return toasts.showToast(buildConflictToast(resolvedItem.resolvedByName));
+    if (resolvedItem) {
+      return toasts.showToast(buildConflictToast(item.plate, resolvedItem.resolvedByName));
+    }
 
     await withdrawRefusedResolutions(item);
     const write = buildWrite(item, { outcome, resolvedAt: clock.getTimestamp() });

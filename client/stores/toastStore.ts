@@ -6,31 +6,46 @@ const DEFAULT_DURATION_MS = 3500;
 
 export interface Toast {
   message: string;
+  /** A second line, in smaller text. */
+  detail?: string;
   tone: "primary" | "success" | "warning" | "danger";
   action?: { label: string; onPress: () => void };
   durationMs?: number;
 }
 
-export interface ToastStore extends StoreApi<{ toast: Toast | null }> {
-  /** Replaces the visible toast. */
-  showToast: (toast: Toast) => void;
-  hideToast: () => void;
+interface ToastState {
+  toast: Toast | null;
+  /** Separate from `toast`, so that a message never removes an Undo before its interval ends. */
+  actionToast: Toast | null;
 }
 
-export function createToastStore(deviceClock: DeviceClock): ToastStore {
-  const store = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
-  let cancelTimer: (() => void) | undefined;
+export interface ToastStore extends StoreApi<ToastState> {
+  /** Replaces `actionToast` if `toast` has an action, and otherwise `toast`. */
+  showToast: (toast: Toast) => void;
+  hideToasts: () => void;
+}
 
-  function hideToast(): void {
-    cancelTimer?.();
-    store.setState({ toast: null });
+const NO_TOASTS: ToastState = { toast: null, actionToast: null };
+
+export function createToastStore(deviceClock: DeviceClock): ToastStore {
+  const store = createStore(() => NO_TOASTS);
+  const timerCancellers = new Map<keyof ToastState, () => void>();
+
+  function hideToasts(): void {
+    timerCancellers.forEach((cancelTimer) => cancelTimer());
+    store.setState(NO_TOASTS);
   }
 
   function showToast(toast: Toast): void {
-    cancelTimer?.();
-    cancelTimer = deviceClock.startTimer(hideToast, toast.durationMs ?? DEFAULT_DURATION_MS);
-    store.setState({ toast });
+    const key = toast.action ? "actionToast" : "toast";
+    const hideToast = (): void => store.setState({ [key]: null });
+    timerCancellers.get(key)?.();
+    timerCancellers.set(
+      key,
+      deviceClock.startTimer(hideToast, toast.durationMs ?? DEFAULT_DURATION_MS),
+    );
+    store.setState({ [key]: toast });
   }
 
-  return { ...store, showToast, hideToast };
+  return { ...store, showToast, hideToasts };
 }

@@ -18,11 +18,7 @@ export function LocateButton({
   const [locateUser, isLocating] = useAction(async () => {
     if (!(await session.permissions.requestPermission("location"))) {
       const action = { label: "Settings", onPress: openSettings };
-      showToast({
-        tone: "warning",
-        message: "Allow precise location to see your position.",
-        action,
-      });
+      showToast({ tone: "warning", message: "Precise location is off", action });
       return;
     }
     const fix = await waitForFreshFix(session);

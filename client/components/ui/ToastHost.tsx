@@ -4,16 +4,17 @@ import Animated, { FadeInDown, FadeInUp, FadeOut } from "react-native-reanimated
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
-import { MIN_TOUCH_SIZE, RADIUS, SPACE, TAB_BAR_HEIGHT, TOAST_SHADOW } from "@/constants/theme";
+import { RADIUS, SPACE, TAB_BAR_HEIGHT, TOAST_SHADOW, MAX_CONTENT_WIDTH } from "@/constants/theme";
 import { ColourSchemeContext, usePalette } from "@/context/ColourSchemeContext";
 import { useRuntime } from "@/context/RuntimeContext";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import type { Toast } from "@/stores/toastStore";
+import { joinDetails } from "@shared/format/text";
 
 import { Button } from "./Button";
 import type { IconName } from "./Icon";
 import { IconTile } from "./IconTile";
-import { Row } from "./Layout";
+import { Row, Column } from "./Layout";
 import { Text } from "./Text";
 
 /** The second tap of a double tap must not press an action that has appeared under it. */
@@ -30,51 +31,66 @@ function ToastCard({ toast, children }: { toast: Toast; children?: ReactNode }):
   const { surfaceRaised, outlineStrong } = usePalette();
   const colourStyle = { backgroundColor: surfaceRaised, borderColor: outlineStrong };
 
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(joinDetails(toast.message, toast.detail));
+  }, [toast]);
+
   return (
     <Row gap="md" style={[styles.card, colourStyle]}>
       <IconTile icon={TOAST_ICONS[toast.tone]} tone={toast.tone} size={32} />
-      <Text variant="bodyStrong" style={styles.message}>
-        {toast.message}
-      </Text>
+      <Column isFlexible>
+        <Text variant="bodyStrong" style={styles.message}>
+          {toast.message}
+        </Text>
+        {toast.detail !== undefined && (
+          <Text variant="detail" colour="foregroundMuted">
+            {toast.detail}
+          </Text>
+        )}
+      </Column>
       {children}
     </Row>
   );
 }
 
 /**
- * Shows the current toast. One with an action appears above the tab bar. Any other appears between
- * the header's buttons, where the keyboard cannot hide it, and lets touches through.
+ * Shows the current toasts. One with an action appears above the tab bar. Any other appears over the
+ * header, where the keyboard cannot hide it, and lets touches through.
  */
 export function ToastHost(): ReactNode {
   const { toasts } = useRuntime();
-  const toast = useStore(toasts, (state) => state.toast);
-  const isNew = useDebouncedValue(toast, TOAST_ACTION_DELAY_MS) !== toast;
+  const { toast, actionToast } = useStore(toasts);
+  const isActionNew = useDebouncedValue(actionToast, TOAST_ACTION_DELAY_MS) !== actionToast;
   const { top, bottom } = useSafeAreaInsets();
 
-  useEffect(() => {
-    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
-  }, [toast]);
-
   function runAction(): void {
-    toasts.hideToast();
-    toast?.action?.onPress();
+    toasts.hideToasts();
+    actionToast?.action?.onPress();
   }
 
   return (
     <ColourSchemeContext value="dark">
-      {toast && !toast.action && (
-        <Animated.View entering={FadeInUp} exiting={FadeOut} style={[styles.top, { top }]}>
+      {toast && (
+        <Animated.View
+          entering={FadeInUp}
+          exiting={FadeOut}
+          style={[styles.container, styles.top, { top }]}
+        >
           <ToastCard toast={toast} />
         </Animated.View>
       )}
-      {toast?.action && (
-        <Animated.View entering={FadeInDown} exiting={FadeOut} style={[styles.bottom, { bottom }]}>
-          <ToastCard toast={toast}>
+      {actionToast?.action && (
+        <Animated.View
+          entering={FadeInDown}
+          exiting={FadeOut}
+          style={[styles.container, styles.bottom, { bottom }]}
+        >
+          <ToastCard toast={actionToast}>
             <Button
-              label={toast.action.label}
+              label={actionToast.action.label}
               variant="plain"
               size="small"
-              isDisabled={isNew}
+              isDisabled={isActionNew}
               onPress={runAction}
             />
           </ToastCard>
@@ -84,26 +100,14 @@ export function ToastHost(): ReactNode {
   );
 }
 
-const HEADER_BUTTON_CLEARANCE = MIN_TOUCH_SIZE + SPACE.xs;
-
 const styles = StyleSheet.create({
-  top: {
-    position: "absolute",
-    left: HEADER_BUTTON_CLEARANCE,
-    right: HEADER_BUTTON_CLEARANCE,
-    alignItems: "center",
-    paddingTop: SPACE.xs,
-    pointerEvents: "none",
-  },
-  bottom: {
-    position: "absolute",
-    left: SPACE.lg,
-    right: SPACE.lg,
-    marginBottom: TAB_BAR_HEIGHT + SPACE.lg,
-  },
+  container: { position: "absolute", left: SPACE.md, right: SPACE.md, alignItems: "center" },
+  top: { paddingTop: SPACE.xxs, pointerEvents: "none" },
+  bottom: { marginBottom: TAB_BAR_HEIGHT + SPACE.md, pointerEvents: "box-none" },
   card: {
-    maxWidth: "100%",
-    minHeight: 52,
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    minHeight: 56,
     paddingHorizontal: SPACE.md,
     paddingVertical: 6,
     borderRadius: RADIUS.card,

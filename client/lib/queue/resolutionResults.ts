@@ -7,8 +7,12 @@ import type { SyncedList } from "@/stores/syncedList";
 import type { Toast } from "@/stores/toastStore";
 import type { QueueItem } from "@shared/schemas/queue";
 
-export function buildConflictToast(resolvedByName: string | null): Toast {
-  return { tone: "warning", message: `Already resolved by ${resolvedByName ?? "another officer"}` };
+export function buildConflictToast(plate: string, resolvedByName: string | null): Toast {
+  return {
+    tone: "warning",
+    message: `Already resolved by ${resolvedByName ?? "another officer"}`,
+    detail: `Their outcome for ${plate} stands`,
+  };
 }
 
 export function selectRefusedResolutions({ items }: OutboxState): OutboxPayloads["resolution"][] {
@@ -24,8 +28,8 @@ export function handleResolutionResults(
   outbox.onConfirmed("resolution", (item) => serverQueue.upsertItems([item]));
 
   outbox.onResolutionConflict(async ({ resolution, resolvedByName = null }) => {
-    const { queueItemId, resolvedAt } = resolution;
-    toasts.showToast(buildConflictToast(resolvedByName));
+    const { queueItemId, plate, resolvedAt } = resolution;
+    toasts.showToast(buildConflictToast(plate, resolvedByName));
     const item = serverQueue.getState().items.find(({ id }) => id === queueItemId);
     if (item?.status !== "open") return;
     // The item must stay resolved even if the refresh, which fetches the winner's outcome, fails.
