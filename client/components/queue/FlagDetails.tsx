@@ -19,7 +19,7 @@ import type { QueueItem } from "@shared/schemas/queue";
 
 import { FlagMap } from "./FlagMap";
 
-/** The flag, its map, and the vehicle's permits, payments and charges. */
+/** The flag, the vehicle's permits, payments and charges, and the flag's map. */
 export function FlagDetails({ item }: { item: QueueItem }): ReactNode {
   const { plate, zoneId, zoneName, reason, flaggedAt } = item;
   const { timeZone } = useProfile().operator;
@@ -51,12 +51,12 @@ export function FlagDetails({ item }: { item: QueueItem }): ReactNode {
         />
         <ListRow icon="map-pin" title={zoneName} subtitle={positionText || undefined} />
       </Card>
+      <VehicleDetails check={check} />
       <FlagMap
         item={item}
         zone={zones.find(({ id }) => id === zoneId)}
         userPosition={userPosition}
       />
-      <VehicleDetails check={check} />
     </>
   );
 }

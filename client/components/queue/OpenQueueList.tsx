@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { unionBy } from "es-toolkit";
+import { unionBy, intersection } from "es-toolkit";
 import { type ReactNode, useRef } from "react";
 import { LayoutAnimation, StyleSheet } from "react-native";
 
@@ -35,20 +35,21 @@ export function OpenQueueList({ order, zone }: OpenQueueListProps): ReactNode {
   const nowMs = useNow();
   const measureDistance = useQueueDistances();
   const openItems = useOpenQueueItems();
-  const pressLockRef = usePressLockRef();
   const exitingItems = useExitingItems(() => {
     listRef.current?.prepareForLayoutAnimationRender();
     LayoutAnimation.configureNext({ duration: CARD_TRANSITION_MS, update: { type: "easeOut" } });
   });
 
-  const items = unionBy(openItems, exitingItems, ({ id }) => id).filter(
+  const zoneItems = unionBy(openItems, exitingItems, ({ id }) => id).filter(
     ({ zoneId }) => !zone || zoneId === zone.id,
   );
+  const items = sortQueueItems(zoneItems, order, measureDistance);
+  const pressLockRef = usePressLockRef(intersection(items, openItems).map(({ id }) => id));
 
   return (
     <List
       ref={listRef}
-      data={sortQueueItems(items, order, measureDistance)}
+      data={items}
       keyExtractor={({ id }) => id}
       onRefresh={syncNow}
       ListHeaderComponent={SyncNotice}

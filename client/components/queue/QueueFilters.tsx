@@ -51,19 +51,21 @@ export function QueueFilters({
           isSelected={view === "oldest"}
           onPress={() => onViewChange("oldest")}
         />
-        <PickerChip
-          title="Zone"
-          options={zoneOptions}
-          selectedValue={zoneId}
-          isSelected={zoneId !== null}
-          onSelect={onZoneChange}
-        />
         <Chip
           label="Done"
           accessibilityLabel="Done today"
           isSelected={view === "resolved"}
           onPress={() => onViewChange("resolved")}
         />
+        {zones.length > 1 && (
+          <PickerChip
+            title="Zone"
+            options={zoneOptions}
+            selectedValue={zoneId}
+            isSelected={zoneId !== null}
+            onSelect={onZoneChange}
+          />
+        )}
       </ChipScroller>
     </View>
   );

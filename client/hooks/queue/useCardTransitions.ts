@@ -1,6 +1,14 @@
-import { differenceBy, xorBy } from "es-toolkit";
-import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
+import { differenceBy } from "es-toolkit";
+import {
+  type RefObject,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  useLayoutEffect,
+} from "react";
 
+import { useServices } from "@/context/RuntimeContext";
 import { useSession } from "@/context/SessionContext";
 import type { QueueItem } from "@shared/schemas/queue";
 
@@ -35,30 +43,21 @@ export function useExitingItems(onBeforeRemoval: () => void): QueueItem[] {
   return exitingItems;
 }
 
-function canMoveCards(previousItems: QueueItem[], items: QueueItem[]): boolean {
-  return previousItems.length > 0 && xorBy(previousItems, items, ({ id }) => id).length > 0;
-}
-
-/** True just after an item enters or leaves the queue, when a press could reach the wrong card. */
-export function usePressLockRef(): RefObject<boolean> {
-  const { queue, services } = useSession();
+/** True just after `itemIds` or their order changed, when a press could reach the wrong card. */
+export function usePressLockRef(itemIds: string[]): RefObject<boolean> {
+  const { deviceClock } = useServices();
   const isLockedRef = useRef(false);
+  const previousOrderKeyRef = useRef("");
+  const orderKey = itemIds.join();
 
-  useEffect(() => {
-    let cancelTimer: (() => void) | undefined;
-    const unsubscribe = queue.subscribe((state, previousState) => {
-      if (!canMoveCards(previousState.openItems, state.openItems)) return;
-      isLockedRef.current = true;
-      cancelTimer?.();
-      cancelTimer = services.deviceClock.startTimer(() => {
-        isLockedRef.current = false;
-      }, PRESS_LOCK_MS);
-    });
-    return () => {
-      unsubscribe();
-      cancelTimer?.();
-    };
-  }, [queue, services]);
+  useLayoutEffect(() => {
+    // An empty list had no card that the user could be about to press.
+    isLockedRef.current = previousOrderKeyRef.current !== "";
+    previousOrderKeyRef.current = orderKey;
+    return deviceClock.startTimer(() => {
+      isLockedRef.current = false;
+    }, PRESS_LOCK_MS);
+  }, [orderKey, deviceClock]);
 
   return isLockedRef;
 }

@@ -48,6 +48,8 @@ function addPayment(api, { plate, zoneId }) {
 async function openQueue(services) {
   const session = getSession(await renderApp(services, { isOnDuty: true }));
   await pressTab("Queue");
+  // The first fix sorts the cards by distance, which starts the press lock.
+  await act(async () => services.deviceClock.advanceTime(PRESS_LOCK_MS));
   return session;
 }
 
@@ -184,6 +186,17 @@ describe("one-tap resolution", () => {
     const { outbox, queue } = await openQueue(services);
     pauseNewTimers(services);
     await act(() => queue.upsertItems([buildChangedItem(api, items[0])]));
+
+    await pressControl("Mark RV22OLM as gone");
+
+    expect(outbox.getState().items).toEqual([]);
+  });
+
+  it("ignores a tap while the officer's movement reorders the cards", async () => {
+    const { services } = createDevice();
+    const { outbox } = await openQueue(services);
+    pauseNewTimers(services);
+    await act(() => services.location.emitFix(getPointNorth(0.001)));
 
     await pressControl("Mark RV22OLM as gone");
 
