@@ -1,3 +1,4 @@
+import type { FeatherIconName } from "@react-native-vector-icons/feather";
 import type { Ref } from "react";
 
 import type { Tone } from "@/constants/theme";
@@ -21,10 +22,14 @@ export interface MapMarker {
   id: string;
   position: Coordinates;
   tone: Tone;
-  /** `dot` is 14 points wide, `badge` is 32 and shows `label`, and `self` is a dot with a halo. */
-  shape: "dot" | "badge" | "self";
+  /**
+   * `dot` is 14 points wide, and `badge` is 32 and shows `label` or `icon`. A `pin` has its tip at
+   * `position`. `self` is a dot above every other marker.
+   */
+  shape: "dot" | "badge" | "pin" | "self";
   /** At most three characters: a count, an event number, initials or "!". */
   label?: string;
+  icon?: FeatherIconName;
   /** Draws the marker larger, and above the others. */
   isSelected?: boolean;
   accessibilityLabel: string;

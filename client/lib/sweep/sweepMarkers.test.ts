@@ -59,6 +59,15 @@ it.each([
   },
 );
 
+it("draws one permit as an icon", () => {
+  const zone = buildZone();
+  const permits = [buildPermit({ zoneIds: [zone.id], ...ZONE_CENTRE })];
+  const layers = buildVehicleLayers(buildSweepVehicles({ permits }, [zone]), [zone]);
+  const clusters = listClusters(layers, { bounds: BOUNDS, zoom: 16 });
+
+  expect(buildSweepMarkers({ ...NO_SOURCES, clusters }, BOUNDS)).toMatchObject([{ icon: "award" }]);
+});
+
 it("omits a pin outside the bounds", () => {
   const pins = [buildSweepPin({ lat: 52 })];
 

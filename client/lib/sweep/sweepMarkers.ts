@@ -19,6 +19,11 @@ const KIND_DESCRIPTIONS: Record<SweepVehicle["kind"], string> = {
   permit: "permit",
 };
 
+const KIND_ICONS: Partial<Record<SweepVehicle["kind"], MapMarker["icon"]>> = {
+  payment: "credit-card",
+  permit: "award",
+};
+
 /** A marker's label holds three characters: `999`, `1k` or `99k`. */
 function formatMarkerCount(count: number): string {
   return count < 1000 ? String(count) : `${Math.min(Math.floor(count / 1000), 99)}k`;
@@ -40,12 +45,14 @@ function formatClusterDescription(cluster: VehicleCluster): string {
 function buildClusterMarker(cluster: VehicleCluster): MapMarker {
   const { id, position, vehicleCount, flagCount } = cluster;
   const isSingleFlag = vehicleCount === 1 && flagCount === 1;
+  const [singleVehicle] = vehicleCount === 1 && "vehicles" in cluster ? cluster.vehicles : [];
   return {
     id,
     position,
     shape: "badge",
     tone: flagCount > 0 ? "warning" : "success",
     label: isSingleFlag ? "!" : formatMarkerCount(vehicleCount),
+    icon: singleVehicle && KIND_ICONS[singleVehicle.kind],
     accessibilityLabel: formatClusterDescription(cluster),
   };
 }
@@ -55,7 +62,7 @@ function buildPinMarker({ id, lat, lng, agentId, agentName }: SweepPin, userId: 
   return {
     id,
     position: { lat, lng },
-    shape: "dot",
+    shape: "pin",
     tone: isOwn ? "primary" : "foregroundMuted",
     accessibilityLabel: isOwn ? "Your sweep pin" : `Sweep pin by ${agentName}`,
   };

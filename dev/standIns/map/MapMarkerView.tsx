@@ -1,15 +1,16 @@
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 
-import { Text } from "@/components/ui/Text";
-import { RADIUS } from "@/constants/theme";
-import { usePalette } from "@/context/ColourSchemeContext";
+import {
+  getMarkerFrameSize,
+  getMarkerZIndex,
+  MARKER_Z_INDEXES,
+  MarkerHalo,
+  MarkerSymbol,
+} from "@/components/map/MarkerSymbol";
 import type { MapMarker } from "@/services/map";
 
 import type { ScreenPoint } from "./projection";
-
-const MARKER_SIZES = { dot: 14, self: 20, badge: 32 };
-const SELECTED_SCALE = 1.3;
 
 interface MapMarkerViewProps {
   marker: MapMarker;
@@ -18,39 +19,31 @@ interface MapMarkerViewProps {
 }
 
 export function MapMarkerView({ marker, point, onPress }: MapMarkerViewProps): ReactNode {
-  const palette = usePalette();
-  const size = MARKER_SIZES[marker.shape] * (marker.isSelected ? SELECTED_SCALE : 1);
-  const markerStyle = {
-    left: point.x - size / 2,
-    top: point.y - size / 2,
-    width: size,
-    height: size,
-    zIndex: Math.round(size),
-    backgroundColor: palette[marker.tone],
-    borderColor: palette.onPrimary,
-    boxShadow: marker.shape === "self" ? `0 0 0 12px ${palette[marker.tone]}33` : undefined,
-  };
+  const frameSize = getMarkerFrameSize(marker);
+  const anchorStyle = [styles.centred, styles.anchor, { left: point.x, top: point.y }];
 
   return (
-    <Pressable
-      role="button"
-      aria-label={marker.accessibilityLabel}
-      onPress={onPress}
-      style={[styles.marker, markerStyle]}
-    >
-      <Text variant="badge" colour="onPrimary">
-        {marker.label}
-      </Text>
-    </Pressable>
+    <>
+      {marker.shape === "self" && (
+        <View style={[anchorStyle, { zIndex: MARKER_Z_INDEXES.halo }]}>
+          <MarkerHalo tone={marker.tone} />
+        </View>
+      )}
+      <View style={[anchorStyle, { zIndex: getMarkerZIndex(marker) }]}>
+        <Pressable
+          role="button"
+          aria-label={marker.accessibilityLabel}
+          onPress={onPress}
+          style={[styles.centred, { width: frameSize, height: frameSize }]}
+        >
+          <MarkerSymbol marker={marker} />
+        </Pressable>
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  marker: {
-    position: "absolute",
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADIUS.pill,
-    borderWidth: 2,
-  },
+  centred: { alignItems: "center", justifyContent: "center" },
+  anchor: { position: "absolute", width: 0, height: 0 },
 });

@@ -2,17 +2,18 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Marker } from "react-native-maps";
 
-import { Text } from "@/components/ui/Text";
-import { FONT_FAMILIES, getTint, MIN_TOUCH_SIZE, RADIUS } from "@/constants/theme";
-import { usePalette } from "@/context/ColourSchemeContext";
+import {
+  getMarkerFrameSize,
+  getMarkerZIndex,
+  MARKER_Z_INDEXES,
+  MarkerHalo,
+  MarkerSymbol,
+} from "@/components/map/MarkerSymbol";
 import type { MapMarker } from "@/services/map";
 
 import { toLatLng } from "./mapGeometry";
 
 const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
-const DIAMETERS = { dot: 14, self: 18, badge: 32 };
-const SELECTED_DIAMETER_INCREASE = 8;
-const Z_INDEXES = { dot: 1, self: 2, badge: 3, selected: 4 };
 
 interface DeviceMapMarkerProps {
   marker: MapMarker;
@@ -26,62 +27,48 @@ interface DeviceMapMarkerProps {
  * has a fixed size and is exempt from view flattening; otherwise the bitmap clips its content.
  */
 export function DeviceMapMarker({ marker, onPress }: DeviceMapMarkerProps): ReactNode {
-  const { id, position, tone, shape, label, isSelected = false, accessibilityLabel } = marker;
-  const palette = usePalette();
-  const diameter = DIAMETERS[shape] + (isSelected ? SELECTED_DIAMETER_INCREASE : 0);
-  const haloStyle = shape === "self" && { backgroundColor: getTint(palette, tone) };
-  const circleStyle = {
-    width: diameter,
-    height: diameter,
-    backgroundColor: palette[tone],
-    borderColor: palette.background,
-  };
+  const { id, position, tone, shape, accessibilityLabel } = marker;
+  const coordinate = toLatLng(position);
+  const frameSize = getMarkerFrameSize(marker);
 
   return (
-    <Marker
-      identifier={id}
-      coordinate={toLatLng(position)}
-      anchor={CENTRE_ANCHOR}
-      zIndex={Z_INDEXES[isSelected ? "selected" : shape]}
-      onPress={() => onPress?.(id)}
-    >
-      <View
-        collapsable={false}
-        accessible
-        role={onPress ? "button" : "img"}
-        aria-label={accessibilityLabel}
-        style={[styles.frame, haloStyle]}
+    <>
+      {shape === "self" && (
+        <Marker coordinate={coordinate} anchor={CENTRE_ANCHOR} zIndex={MARKER_Z_INDEXES.halo}>
+          <MarkerHalo tone={tone} />
+        </Marker>
+      )}
+      <Marker
+        identifier={id}
+        coordinate={coordinate}
+        anchor={CENTRE_ANCHOR}
+        zIndex={getMarkerZIndex(marker)}
+        onPress={() => onPress?.(id)}
       >
-        <View style={[styles.circle, circleStyle]}>
-          {shape === "badge" && (
-            <Text variant="badge" colour="onPrimary" allowFontScaling={false} style={styles.label}>
-              {label}
-            </Text>
-          )}
+        <View
+          collapsable={false}
+          accessible
+          role={onPress ? "button" : "img"}
+          aria-label={accessibilityLabel}
+          style={[styles.frame, { width: frameSize, height: frameSize }]}
+        >
+          <MarkerSymbol marker={marker} />
         </View>
-      </View>
-    </Marker>
+      </Marker>
+    </>
   );
 }
 
 /** Android does not redraw the bitmap for a change of colour, so a new look needs a new marker. */
-export function getMarkerKey({ id, tone, shape, label, isSelected = false }: MapMarker): string {
-  return [id, tone, shape, label, isSelected].join(":");
+export function getMarkerKey({
+  id,
+  tone,
+  shape,
+  label,
+  icon,
+  isSelected = false,
+}: MapMarker): string {
+  return [id, tone, shape, label, icon, isSelected].join(":");
 }
 
-const styles = StyleSheet.create({
-  frame: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADIUS.pill,
-  },
-  circle: {
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADIUS.pill,
-    borderWidth: 2,
-  },
-  label: { fontFamily: FONT_FAMILIES.bold },
-});
+const styles = StyleSheet.create({ frame: { alignItems: "center", justifyContent: "center" } });

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { createRef } from "react";
 
+import { MarkerSymbol } from "@/components/map/MarkerSymbol";
 import { PALETTES } from "@/constants/theme";
 import { ColourSchemeContext } from "@/context/ColourSchemeContext";
 import type { MapHandle, MapMarker, MapViewProps } from "@/services/map";
@@ -19,7 +20,9 @@ jest.mock("react-native-maps", () => {
       useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
       return <View testID="map" {...mapProps} />;
     },
-    Marker: View,
+    Marker: (markerProps: { identifier?: string }) => (
+      <View testID={markerProps.identifier} {...markerProps} />
+    ),
     Polygon: (polygonProps: object) => <View testID="polygon" {...polygonProps} />,
   };
 });
@@ -77,8 +80,16 @@ it("draws each part of a MultiPolygon", () => {
 it("draws a grey marker as a view, because a pin would be red on Android", () => {
   renderMap({ markers: [STALE_AGENT] });
 
-  const [circle] = screen.getByLabelText("Priya Nair").children;
+  const [circle] = screen.UNSAFE_getByType(MarkerSymbol).children;
   expect(circle).toHaveProperty("props.style.1.backgroundColor", PALETTES.dark.foregroundMuted);
+});
+
+it("draws the user's position above a badge", () => {
+  renderMap({ markers: [{ ...STALE_AGENT, id: "self", shape: "self" }, STALE_AGENT] });
+
+  expect(screen.getByTestId("self").props.zIndex).toBeGreaterThan(
+    screen.getByTestId(STALE_AGENT.id).props.zIndex,
+  );
 });
 
 it("reports the id of a pressed marker", () => {

@@ -1,0 +1,79 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { FONT_FAMILIES, getTint, MIN_TOUCH_SIZE, RADIUS, type Tone } from "@/constants/theme";
+import { usePalette } from "@/context/ColourSchemeContext";
+import type { MapMarker } from "@/services/map";
+
+const DIAMETERS = { dot: 14, pin: 20, self: 18, badge: 32 };
+const SELECTED_DIAMETER_INCREASE = 8;
+
+export const MARKER_Z_INDEXES = { halo: 0, dot: 1, pin: 1, badge: 2, selected: 3, self: 4 };
+
+export function getMarkerZIndex({ shape, isSelected }: MapMarker): number {
+  return MARKER_Z_INDEXES[isSelected ? "selected" : shape];
+}
+
+/** The square around a symbol. That of `self` is small, so that markers below it receive presses. */
+export function getMarkerFrameSize({ shape }: MapMarker): number {
+  return shape === "self" ? DIAMETERS.self : MIN_TOUCH_SIZE;
+}
+
+/** Its parent centres it on the marker's position. */
+export function MarkerSymbol({ marker }: { marker: MapMarker }): ReactNode {
+  const { tone, shape, label, icon, isSelected } = marker;
+  const palette = usePalette();
+  const diameter = DIAMETERS[shape] + (isSelected ? SELECTED_DIAMETER_INCREASE : 0);
+  const circleStyle = {
+    width: diameter,
+    height: diameter,
+    backgroundColor: palette[tone],
+    borderColor: palette.onPrimary,
+  };
+
+  return (
+    <View style={[styles.circle, circleStyle, shape === "pin" && styles.pin]}>
+      {shape === "pin" && (
+        <View style={[styles.pinCentre, { backgroundColor: palette.onPrimary }]} />
+      )}
+      {icon && <Icon name={icon} size={16} colour="onPrimary" />}
+      {shape === "badge" && !icon && (
+        <Text variant="badge" colour="onPrimary" allowFontScaling={false} style={styles.label}>
+          {label}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Surrounds a `self` marker, below every other marker. */
+export function MarkerHalo({ tone }: { tone: Tone }): ReactNode {
+  const palette = usePalette();
+  const colourStyle = { backgroundColor: getTint(palette, tone), borderColor: palette[tone] };
+  return <View collapsable={false} style={[styles.halo, colourStyle]} />;
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+  },
+  // The square corner is rotated to the bottom, and moved up to the position.
+  pin: {
+    borderRadius: DIAMETERS.pin / 2,
+    borderBottomRightRadius: 0,
+    transform: [{ translateY: -DIAMETERS.pin / Math.SQRT2 }, { rotate: "45deg" }],
+  },
+  pinCentre: { width: 6, height: 6, borderRadius: RADIUS.pill },
+  label: { fontFamily: FONT_FAMILIES.bold },
+  halo: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: RADIUS.pill,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
+});
