@@ -24,7 +24,7 @@ export type RootRoutes = {
   ChargeDetail: { chargeId: string };
   VoidRequest: { chargeId: string };
   PhotoViewer: { chargeId: string; photoId: string };
-  Lookup: { opensScanner?: boolean } | undefined;
+  Lookup: { plate?: string; opensScanner?: boolean } | undefined;
   QueueItem: { queueItemId: string };
   ShiftSummary: { startedAt: string; endedAt: string };
   Printer: undefined;

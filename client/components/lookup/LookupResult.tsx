@@ -1,10 +1,13 @@
 import type { ReactNode } from "react";
 
+import { OpenFlagRow } from "@/components/queue/OpenFlagRow";
 import { Badge } from "@/components/ui/Badge";
+import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Layout";
 import { PickerChip } from "@/components/ui/PickerChip";
 import { VehicleDetails } from "@/components/vehicle/VehicleDetails";
 import { NoZonesState } from "@/components/zones/NoZonesState";
+import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { useVehicleCheck } from "@/hooks/vehicle/useVehicleCheck";
 
@@ -20,6 +23,9 @@ interface LookupResultProps {
 export function LookupResult({ plate, zoneId, onSelectZone }: LookupResultProps): ReactNode {
   const { zones, hasZoneList } = useReferenceData();
   const { check, isCheckingLive, getZoneCheck } = useVehicleCheck({ plate, zoneId: null });
+  const flags = useOpenQueueItems().filter(
+    (item) => item.plate === plate && (zoneId === null || item.zoneId === zoneId),
+  );
 
   if (hasZoneList && zones.length === 0) return <NoZonesState />;
   return (
@@ -40,6 +46,13 @@ export function LookupResult({ plate, zoneId, onSelectZone }: LookupResultProps)
         )}
       </Row>
       <VehicleDetails check={getZoneCheck(zoneId)} />
+      {flags.length > 0 && (
+        <Card>
+          {flags.map((item) => (
+            <OpenFlagRow key={item.id} item={item} />
+          ))}
+        </Card>
+      )}
       {check && <ZoneVerdictList check={check} />}
     </>
   );

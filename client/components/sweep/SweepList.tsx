@@ -28,21 +28,21 @@ import type { SweepPin } from "@shared/schemas/pins";
 import type { Zone } from "@shared/schemas/zones";
 
 import { DropPinButton } from "./DropPinButton";
+import { NoVehiclesState } from "./NoVehiclesState";
 import { SyncStatusPill } from "./SyncStatusPill";
 import { VehicleRow } from "./VehicleRow";
 import { ZoneSweepCards } from "./ZoneSweepCards";
 
-const NO_PINS = {
-  icon: "map-pin",
-  title: "No pins today",
-  message: "Drop a pin to mark where you have patrolled.",
-} as const;
-
-const NO_VEHICLES = {
-  icon: "search",
-  title: "No vehicles found",
-  message: "Flagged vehicles and those with a valid permit or payment are listed here.",
-} as const;
+function NoPinsState(): ReactNode {
+  return (
+    <EmptyState
+      isCompact
+      icon="map-pin"
+      title="No pins today"
+      message="Drop a pin to mark where you have patrolled."
+    />
+  );
+}
 
 interface SweepListProps {
   zones: Zone[];
@@ -81,13 +81,20 @@ export function SweepList({ zones, onSelectVehicle }: SweepListProps): ReactNode
         keyExtractor={({ id }) => id}
         renderItem={renderRow}
         onRefresh={syncNow}
-        ListEmptyComponent={<EmptyState {...(isPinList ? NO_PINS : NO_VEHICLES)} />}
+        ListEmptyComponent={
+          isPinList ? <NoPinsState /> : <NoVehiclesState searchText={searchText} />
+        }
         ListHeaderComponent={
           <Column gap="sm" style={styles.header}>
-            <Row>
-              <SyncStatusPill cacheStatus={cacheStatus} />
-            </Row>
-            <ZoneSweepCards zones={zones} pins={pins} fix={fix} />
+            {/* During a search, the results need the height that the keyboard leaves. */}
+            {(isPinList || searchText === "") && (
+              <>
+                <Row>
+                  <SyncStatusPill cacheStatus={cacheStatus} />
+                </Row>
+                <ZoneSweepCards zones={zones} pins={pins} fix={fix} />
+              </>
+            )}
             <FilterChips options={SWEEP_FILTERS} selectedValue={filter} onSelect={setFilter} />
             {!isPinList && (
               <SearchField label="Search plates" value={searchText} onChangeText={setSearchText} />

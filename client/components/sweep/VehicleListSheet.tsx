@@ -12,6 +12,7 @@ import { useToday } from "@/hooks/useToday";
 import { searchVehicles, type SweepVehicle } from "@/lib/sweep/sweepVehicles";
 import { formatCount, joinDetails } from "@shared/format/text";
 
+import { NoVehiclesState } from "./NoVehiclesState";
 import { VehicleRow } from "./VehicleRow";
 
 /** A longer list fills the screen and has a search field. */
@@ -65,7 +66,7 @@ export function VehicleListSheet({
             )}
           </Column>
         }
-        ListEmptyComponent={<Text colour="foregroundMuted">No plate matches your search.</Text>}
+        ListEmptyComponent={<NoVehiclesState searchText={searchText} />}
         renderItem={({ item }: { item: SweepVehicle }) => (
           <VehicleRow vehicle={item} today={today} onSelect={onSelect} />
         )}

@@ -36,12 +36,18 @@ interface VehicleRowProps {
 
 export function VehicleRow({ vehicle, today, onSelect }: VehicleRowProps): ReactNode {
   const rowProps = describeVehicle(vehicle, today, useProfile().operator.timeZone);
+  const subtitle = joinDetails(vehicle.zoneName, rowProps.subtitle);
   return (
     <SpringPressable
-      aria-label={joinDetails(vehicle.plate, rowProps.title, rowProps.subtitle)}
+      aria-label={joinDetails(vehicle.plate, rowProps.title, subtitle)}
       onPress={() => onSelect(vehicle)}
     >
-      <ListRow {...rowProps} trailing={<PlateBadge plate={vehicle.plate} size="small" />} />
+      <ListRow
+        {...rowProps}
+        subtitle={subtitle}
+        maxSubtitleLineCount={2}
+        badge={<PlateBadge plate={vehicle.plate} size="small" />}
+      />
     </SpringPressable>
   );
 }

@@ -10,6 +10,7 @@ import {
   buildZone,
   TEST_PLATE,
 } from "@test/factories/entities";
+import { addQueueItem } from "@test/factories/queue";
 import { enterText, pressControl, renderApp } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
 
@@ -28,6 +29,17 @@ describe("Lookup", () => {
 
     expect(await screen.findByText("Vehicle has valid authorisation")).toBeOnTheScreen();
     expect(screen.getByText(/^Checked live/)).toBeOnTheScreen();
+  });
+
+  it("opens the flag of a flagged plate", async () => {
+    const { api, services } = createFakeApiDevice();
+    addQueueItem(api, { plate: TEST_PLATE });
+    await renderApp(services);
+    await lookUpPlate();
+
+    await pressControl(/^Flagged/);
+
+    expect(await screen.findByRole("button", { name: "Resolve" })).toBeOnTheScreen();
   });
 
   it("labels an offline result as cached", async () => {
@@ -119,7 +131,7 @@ describe("Lookup", () => {
 
     await pressControl("Issue charge");
 
-    expect(await screen.findByRole("heading", { name: "Issue charge" })).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name: "Continue" })).toBeOnTheScreen();
     expect(screen.getByLabelText("Plate")).toHaveDisplayValue(TEST_PLATE);
   });
 });

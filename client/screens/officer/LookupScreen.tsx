@@ -18,7 +18,7 @@ import { isValidPlate } from "@shared/rules/plate";
 
 export default function LookupScreen({ route: { params } }: ScreenProps<"Lookup">): ReactNode {
   const inputRef = useRef<TextInput>(null);
-  const [plate, setPlate] = useState("");
+  const [plate, setPlate] = useState(params?.plate ?? "");
   const [chosenZoneId, setChosenZoneId] = useState<string | null>();
   const hasZones = useReferenceData().zones.length > 0;
   const defaultZoneId = useDefaultZoneId();
@@ -61,7 +61,7 @@ export default function LookupScreen({ route: { params } }: ScreenProps<"Lookup"
         ref={inputRef}
         value={plate}
         onChange={setPlate}
-        autoFocus
+        autoFocus={params?.plate === undefined}
         opensScanner={params?.opensScanner}
       />
       {isValid && <LookupResult plate={plate} zoneId={zoneId} onSelectZone={setChosenZoneId} />}

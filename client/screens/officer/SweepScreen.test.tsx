@@ -85,6 +85,15 @@ describe("vehicles", () => {
     expect(screen.getByText(/^AB\d$/)).toHaveTextContent("AB7");
   });
 
+  it("opens Lookup for a searched plate that is not listed", async () => {
+    await openSweep(createDeviceWithVehicles(), { MapView: null });
+    await enterText("Search plates", "hm20 whv");
+
+    await pressControl("Look up HM20WHV");
+
+    expect(await screen.findByLabelText("Plate")).toHaveDisplayValue("HM20WHV");
+  });
+
   it("lists the vehicles in a build without a map", async () => {
     await openSweep(createDeviceWithVehicles(), { MapView: null });
 
