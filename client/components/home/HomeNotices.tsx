@@ -1,14 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
 import { OpenSettingsButton } from "@/components/ui/OpenSettingsButton";
 import { NO_ZONES_TITLE } from "@/components/zones/NoZonesState";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
+import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
 import { usePermissionStatus } from "@/hooks/usePermissionStatus";
 
 /** The conditions that change what an officer can do. */
 export function HomeNotices(): ReactNode {
+  const navigation = useNavigation();
+  const sync = useSyncSummary();
   const isOnline = useIsOnline();
   const locationStatus = usePermissionStatus("location");
   const { zones, hasZoneList } = useReferenceData();
@@ -23,6 +28,16 @@ export function HomeNotices(): ReactNode {
           message="You need it to go on duty and issue charges."
         >
           <OpenSettingsButton variant="secondary" size="small" />
+        </Banner>
+      )}
+      {sync.status === "failed" && (
+        <Banner tone={sync.tone} icon={sync.icon} title={sync.title} message={sync.message}>
+          <Button
+            label="Open Sync status"
+            variant="secondary"
+            size="small"
+            onPress={() => navigation.navigate("SyncStatus")}
+          />
         </Banner>
       )}
       {hasZoneList && zones.length === 0 && (

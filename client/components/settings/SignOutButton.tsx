@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/Button";
 import { useRuntime } from "@/context/RuntimeContext";
@@ -8,27 +9,37 @@ import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
 import { useAction } from "@/hooks/useAction";
 import { endShiftAndSignOut } from "@/lib/session/signOut";
 import type { ConfirmationRequest } from "@/services/system";
+import { selectUnfinishedDraft } from "@/stores/draftStore";
 
-const ON_DUTY_CONFIRMATION: ConfirmationRequest = {
-  title: "Sign out and end your shift?",
-  message: "You will need signal and a new code to sign in again.",
-  confirmLabel: "Sign out",
-  cancelLabel: "Stay signed in",
-  isDestructive: true,
-};
+function buildConfirmation({
+  isOnDuty,
+  hasDraft,
+}: {
+  isOnDuty: boolean;
+  hasDraft: boolean;
+}): ConfirmationRequest {
+  const draftWarning = hasDraft ? "Your unfinished charge and its photos will be deleted. " : "";
+  return {
+    title: isOnDuty ? "Sign out and end your shift?" : "Sign out?",
+    message: `${draftWarning}You will need signal and a new code to sign in again.`,
+    confirmLabel: "Sign out",
+    cancelLabel: "Stay signed in",
+    isDestructive: true,
+  };
+}
 
 export function SignOutButton(): ReactNode {
   const session = useSession();
   const { auth, services } = useRuntime();
-  const { shift } = useDuty();
+  const isOnDuty = useDuty().shift !== null;
+  const hasDraft = useStore(session.draft, selectUnfinishedDraft) !== null;
   const { pendingItemCount } = useSyncSummary();
 
   const [signOut, isSigningOut] = useAction(async () => {
-    // With pending items, `endShiftAndSignOut` asks about their loss instead.
-    const needsConfirmation = shift !== null && pendingItemCount === 0;
-    if (needsConfirmation && !(await services.dialogs.askConfirmation(ON_DUTY_CONFIRMATION))) {
-      return;
-    }
+    // `endShiftAndSignOut` asks about the loss of pending items, but not about a draft.
+    const needsConfirmation = hasDraft || pendingItemCount === 0;
+    const confirmation = buildConfirmation({ isOnDuty, hasDraft });
+    if (needsConfirmation && !(await services.dialogs.askConfirmation(confirmation))) return;
     await endShiftAndSignOut(session, auth);
   });
 

@@ -8,7 +8,7 @@ import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
 /** The state of the outbox and of location sharing after a shift. */
 export function ShiftSyncCard(): ReactNode {
   const navigation = useNavigation();
-  const { isSynced, title, message, icon, tone } = useSyncSummary();
+  const { status, title, message, icon, tone } = useSyncSummary();
 
   return (
     <Card>
@@ -17,7 +17,7 @@ export function ShiftSyncCard(): ReactNode {
         tone={tone}
         title={title}
         subtitle={message}
-        onPress={isSynced ? undefined : () => navigation.navigate("SyncStatus")}
+        onPress={status === "synced" ? undefined : () => navigation.navigate("SyncStatus")}
       />
       <ListRow
         icon="eye-off"

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -9,20 +10,42 @@ import { PlateBadge } from "@/components/ui/PlateBadge";
 import { useSession } from "@/context/SessionContext";
 import { useAction } from "@/hooks/useAction";
 import { useNow } from "@/hooks/useNow";
+import { MISSING_PHOTO_CODE } from "@/lib/outbox/outboxSenders";
 import type { PendingEntry } from "@/lib/outbox/pendingEntries";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatAge } from "@shared/format/time";
+
+const ITEM_WORDING = {
+  advice: "Tell your supervisor, then try again.",
+  discardLabel: "Discard",
+  question: {
+    title: "Discard this item?",
+    message: "It will be deleted from this phone and never reach the server.",
+  },
+};
+
+const MISSING_PHOTO_WORDING = {
+  advice: "The charge itself has synced. Tell your supervisor, then discard the photo.",
+  discardLabel: "Discard photo",
+  question: {
+    title: "Discard the missing photo?",
+    message: "The charge and its other photos are kept.",
+  },
+};
 
 export function PendingEntryCard({ entry }: { entry: PendingEntry }): ReactNode {
   const { outbox, services } = useSession();
   const age = formatAge(entry.createdAt, useNow());
   const isRefused = entry.refusalReason !== undefined;
+  const isPhotoMissing = useStore(outbox, ({ items }) =>
+    items.some(({ id, refusalCode }) => id === entry.id && refusalCode === MISSING_PHOTO_CODE),
+  );
+  const { advice, discardLabel, question } = isPhotoMissing ? MISSING_PHOTO_WORDING : ITEM_WORDING;
 
   const [retryRefusedItems, isRetrying] = useAction(outbox.retryRefusedItems);
   const [discardEntry] = useAction(async () => {
     const isConfirmed = await services.dialogs.askConfirmation({
-      title: "Discard this item?",
-      message: "It will be deleted from this phone and never reach the server.",
+      ...question,
       confirmLabel: "Discard",
       cancelLabel: "Keep",
       isDestructive: true,
@@ -41,7 +64,7 @@ export function PendingEntryCard({ entry }: { entry: PendingEntry }): ReactNode 
           entry.attachments,
           entry.attempts > 1 && formatCount(entry.attempts, "try", "tries"),
         )}
-        trailing={entry.plate && <PlateBadge plate={entry.plate} size="small" />}
+        badge={entry.plate && <PlateBadge plate={entry.plate} size="small" />}
       />
       {isRefused && (
         <>
@@ -49,12 +72,12 @@ export function PendingEntryCard({ entry }: { entry: PendingEntry }): ReactNode 
             tone="danger"
             icon="x-circle"
             title="Couldn't sync"
-            message={`${entry.refusalReason} Tell your supervisor, then try again.`}
+            message={`${entry.refusalReason} ${advice}`}
           />
           <Row canWrap>
             {entry.isDiscardable && (
               <Button
-                label="Discard"
+                label={discardLabel}
                 variant="danger"
                 size="small"
                 flexGrow={1}

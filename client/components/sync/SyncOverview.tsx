@@ -14,7 +14,8 @@ import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
 import { formatCount } from "@shared/format/text";
 
 export function SyncOverview(): ReactNode {
-  const { isSynced, title, message, icon } = useSyncSummary();
+  const { status, title, message, icon } = useSyncSummary();
+  const isSynced = status === "synced";
   const { items, unreadableItemCount } = useStore(useSession().outbox);
 
   return (

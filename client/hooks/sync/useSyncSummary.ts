@@ -6,10 +6,12 @@ import { useSession } from "@/context/SessionContext";
 import { type OutboxState, selectPendingItemCount } from "@/lib/outbox/outboxStore";
 import { formatCount } from "@shared/format/text";
 
+import { useIsOnline } from "./useIsOnline";
+
 interface SyncSummary {
   pendingItemCount: number;
-  /** False while any item is pending, refused or unreadable. */
-  isSynced: boolean;
+  /** `failed` means that an item is refused or unreadable, and so is not retried automatically. */
+  status: "synced" | "pending" | "failed";
   title: string;
   message: string;
   icon: IconName;
@@ -24,11 +26,12 @@ export function useSyncSummary(): SyncSummary {
   const { outbox } = useSession();
   const pendingItemCount = useStore(outbox, selectPendingItemCount);
   const hasFailedItems = useStore(outbox, selectHasFailedItems);
+  const isOnline = useIsOnline();
 
   if (hasFailedItems) {
     return {
       pendingItemCount,
-      isSynced: false,
+      status: "failed",
       title: "Sync needs attention",
       message: "Some work couldn't sync. It is still on this phone.",
       icon: "alert-triangle",
@@ -38,16 +41,18 @@ export function useSyncSummary(): SyncSummary {
   if (pendingItemCount > 0) {
     return {
       pendingItemCount,
-      isSynced: false,
+      status: "pending",
       title: `${formatCount(pendingItemCount, "item")} waiting to sync`,
-      message: "Saved on this phone. It syncs when Kerbline is open and has signal.",
+      message: isOnline
+        ? "Saved on this phone. Keep Kerbline open to finish syncing."
+        : "No signal. Your work is saved, and syncs when Kerbline is open with signal.",
       icon: "upload-cloud",
       tone: "warning",
     };
   }
   return {
     pendingItemCount,
-    isSynced: true,
+    status: "synced",
     title: "Everything is synced",
     message: "Your work has reached the office.",
     icon: "upload-cloud",

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { PALETTES } from "@/constants/theme";
+import { getPhotoDirectory } from "@/lib/storage/photoPaths";
 import { createChargeEndpoint } from "@shared/schemas/charges";
 import { issueTestCharge } from "@test/factories/issuedCharge";
 import { pressControl, renderApp } from "@test/support/renderApp";
@@ -52,6 +53,26 @@ describe("sign-out", () => {
     expect(session.shift.getState().shift).not.toBeNull();
   });
 
+  it("warns that an unfinished charge will be deleted", async () => {
+    const { services, session } = await openSettings();
+    await act(() => session.draft.startDraft({ plate: "KL68XRT", make: "Ford" }));
+    services.dialogs.answer = false;
+
+    await pressControl("Sign out");
+
+    expect(services.dialogs.requests[0].message).toMatch(/unfinished charge/);
+  });
+
+  it("asks an officer who is off duty", async () => {
+    const { services, session } = await openSettings();
+    await act(() => session.shift.endShift().then(session.outbox.flushOutbox));
+    services.dialogs.answer = false;
+
+    await pressControl("Sign out");
+
+    expect(services.dialogs.requests).toMatchObject([{ title: "Sign out?" }]);
+  });
+
   it("is blocked while a charge is unsynced and the user declines the loss", async () => {
     const { services, session } = await openSettings({ chargeFault: { type: "unreachable" } });
     services.dialogs.answer = false;
@@ -82,6 +103,47 @@ describe("Sync status", () => {
     await pressControl(/^Sync status/);
 
     expect(await screen.findByText(/isn't assigned to you/)).toBeOnTheScreen();
+  });
+
+  it("opens from Home's notice of a refusal", async () => {
+    await openSettings({ chargeFault });
+    await pressControl("Back");
+
+    await pressControl("Open Sync status");
+
+    expect(await screen.findByText(/isn't assigned to you/)).toBeOnTheScreen();
+  });
+
+  it("says when Sync now has no signal", async () => {
+    const { services } = await openSettings();
+    await pressControl(/^Sync status/);
+    await act(async () => services.connectivity.setOnline(false));
+
+    await pressControl("Sync now");
+
+    expect(await screen.findByText("No signal. Syncing resumes by itself.")).toBeOnTheScreen();
+  });
+
+  it("says when Sync now leaves an item unsent", async () => {
+    await openSettings({ chargeFault: { type: "unreachable" } });
+    await pressControl(/^Sync status/);
+
+    await pressControl("Sync now");
+
+    expect(await screen.findByText("Not synced yet. Kerbline keeps trying.")).toBeOnTheScreen();
+  });
+
+  it("discards only the photo whose file is missing", async () => {
+    const { api, services, session } = await openSettings({ chargeFault });
+    await services.photoFiles.deleteDirectory(getPhotoDirectory(session.userId));
+    api.clearFaults();
+    await act(session.outbox.retryRefusedItems);
+    await pressControl(/^Sync status/);
+
+    await pressControl("Discard photo");
+
+    expect(await screen.findByText("Everything is synced")).toBeOnTheScreen();
+    expect(api.data.charges).toHaveLength(1);
   });
 
   it("retries a refused charge", async () => {

@@ -13,7 +13,12 @@ import { SPACE } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
 import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { useAction } from "@/hooks/useAction";
+import type { OutboxItem } from "@/lib/outbox/outboxItem";
 import { listPendingEntries } from "@/lib/outbox/pendingEntries";
+
+function isAwaitingRetry({ lastError, refusalCode }: OutboxItem): boolean {
+  return lastError !== null && refusalCode === null;
+}
 
 export default function SyncStatusScreen(): ReactNode {
   const session = useSession();
@@ -21,7 +26,20 @@ export default function SyncStatusScreen(): ReactNode {
     listPendingEntries(useOutboxItems()),
     (entry) => entry.refusalReason !== undefined,
   );
-  const [syncNow, isSyncing] = useAction(session.syncNow);
+  const [syncNow, isSyncing] = useAction(async () => {
+    await session.syncNow();
+    if (!session.connectivity.getState().isOnline) {
+      session.toasts.showToast({
+        tone: "warning",
+        message: "No signal. Syncing resumes by itself.",
+      });
+    } else if (session.outbox.getState().items.some(isAwaitingRetry)) {
+      session.toasts.showToast({
+        tone: "warning",
+        message: "Not synced yet. Kerbline keeps trying.",
+      });
+    }
+  });
 
   return (
     <ScreenFrame
