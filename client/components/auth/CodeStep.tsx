@@ -5,11 +5,11 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Layout";
 import { TextField } from "@/components/ui/TextField";
-import { FONT_FAMILIES } from "@/constants/theme";
+import { FONT_FAMILIES, SPACE } from "@/constants/theme";
 import { useRuntime } from "@/context/RuntimeContext";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useNow } from "@/hooks/useNow";
-import { getErrorMessage } from "@/lib/api/errors";
+import { getErrorMessage, ApiError } from "@/lib/api/errors";
 import { SIGN_IN_ERROR_MESSAGES } from "@shared/format/signIn";
 import { SECOND_MS } from "@shared/rules/time";
 import { SIGN_IN_CODE_LENGTH } from "@shared/schemas/auth";
@@ -31,7 +31,13 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
   const secondsUntilResend = Math.ceil((sentAtMs + RESEND_DELAY_MS - nowMs) / SECOND_MS);
   useHardwareBack(true, onChangeEmail);
 
-  const signIn = useMutation({ mutationFn: auth.signIn });
+  const signIn = useMutation({
+    mutationFn: auth.signIn,
+    // A full field ignores further digits, and sending a rejected code again uses up an attempt.
+    onError: (error) => {
+      if (error instanceof ApiError && error.status === 401) setCode("");
+    },
+  });
   const codeRequest = useMutation({
     mutationFn: auth.requestSignInCode,
     onMutate: signIn.reset,
@@ -48,6 +54,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
     const digits = text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH);
     setCode(digits);
     if (signIn.isError) signIn.reset();
+    if (codeRequest.isError) codeRequest.reset();
     if (digits !== code && digits.length === SIGN_IN_CODE_LENGTH) {
       signIn.mutate({ email, code: digits });
     }
@@ -77,7 +84,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
         autoFocus
         style={styles.code}
       />
-      <Row justify="space-between" canWrap>
+      <Row justify="space-between" canWrap style={styles.links}>
         <Button label="Change email" variant="plain" size="small" onPress={onChangeEmail} />
         <Button
           label={secondsUntilResend > 0 ? `Resend in ${secondsUntilResend} s` : "Resend code"}
@@ -94,4 +101,6 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
 
 const styles = StyleSheet.create({
   code: { fontFamily: FONT_FAMILIES.plate, fontSize: 28, letterSpacing: 10, textAlign: "center" },
+  // Offsets the buttons' padding, so that their labels align with the field.
+  links: { marginHorizontal: -SPACE.md },
 });

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { SECOND_MS } from "@shared/rules/time";
 import { startSignInEndpoint } from "@shared/schemas/auth";
@@ -44,6 +44,16 @@ describe("SignInScreen", () => {
     await enterText("Code", "222222");
 
     expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
+  });
+
+  it("clears an incorrect code", async () => {
+    const device = createFakeApiDevice({ isSignedIn: false });
+    await submitEmail(device);
+    device.api.data.signInCode = "111111";
+
+    await enterText("Code", "222222");
+
+    await waitFor(() => expect(screen.getByLabelText("Code")).toHaveDisplayValue(""));
   });
 
   it("says when the phone holds unsynced work", async () => {
