@@ -29,7 +29,7 @@ async function listChargeGroups(
     .select({ ...groupColumns, ...totals, day }, charges, matchesReportFilter(filter, timeZone))
     .groupBy(day, ...Object.values(groupColumns));
   // ORDER BY would make PostgreSQL sort every charge before grouping.
-  return orderBy(groups, ["day"], ["desc"]);
+  return orderBy(groups, ["day", ...GROUP_KEYS], ["desc", "asc"]);
 }
 
 function countCharges(groups: ChargeGroup[] = []): number {
