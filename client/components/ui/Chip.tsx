@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 
 import { playSelectionHaptic } from "./haptics";
 import { Icon, type IconName } from "./Icon";
@@ -29,6 +30,7 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps): ReactNode {
   const palette = usePalette();
+  const isNarrowWindow = useIsNarrowWindow();
   const colour = isSelected ? "onPrimary" : "foreground";
   const colourStyle = isSelected
     ? { backgroundColor: palette.primary, borderColor: palette.primary }
@@ -46,7 +48,7 @@ export function Chip({
       onPress={handlePress}
       style={styles.touchTarget}
     >
-      <Row style={[styles.chip, colourStyle]}>
+      <Row style={[styles.chip, isNarrowWindow && styles.narrow, colourStyle]}>
         {icon && <Icon name={icon} size={14} colour={colour} />}
         <Text variant="detailStrong" colour={colour} numberOfLines={1}>
           {label}
@@ -88,7 +90,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },
-  group: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.sm },
+  narrow: { paddingHorizontal: 10 },
+  group: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACE.sm },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
   scrollerContent: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
 });

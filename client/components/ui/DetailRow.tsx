@@ -1,23 +1,23 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { SPACE } from "@/constants/theme";
+
 import { Row } from "./Layout";
 import { Text } from "./Text";
 
+/** A `value` that does not fit beside its label moves below it and takes the full width. */
 export function DetailRow({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Row accessible gap="lg" align="baseline">
-      <Text variant="detail" colour="foregroundMuted" style={styles.label}>
+    <Row accessible canWrap gap="xxs" justify="space-between" style={styles.row}>
+      <Text variant="detail" colour="foregroundMuted">
         {label}
       </Text>
-      <Text variant="bodyStrong" align="right" style={styles.value}>
+      <Text variant="bodyStrong" style={styles.value}>
         {value}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  label: { flexShrink: 0, maxWidth: "50%" },
-  value: { flex: 1, fontSize: 15 },
-});
+const styles = StyleSheet.create({ row: { columnGap: SPACE.lg }, value: { fontSize: 15 } });

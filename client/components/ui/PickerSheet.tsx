@@ -1,9 +1,10 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { type ListRenderItemInfo, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACE } from "@/constants/theme";
+import { usePalette } from "@/context/ColourSchemeContext";
 import { matchesSearch } from "@/lib/matchesSearch";
 
 import { Icon } from "./Icon";
@@ -43,6 +44,7 @@ export function PickerSheet<Value>({
   createCustomOption,
 }: PickerSheetProps<Value>): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
+  const borderColor = usePalette().outline;
   const [searchText, setSearchText] = useState("");
   const isSearchable = options.length > MAX_UNSEARCHABLE_OPTION_COUNT;
 
@@ -74,14 +76,16 @@ export function PickerSheet<Value>({
           </Column>
         }
         ListEmptyComponent={<Text colour="foregroundMuted">Nothing matches your search.</Text>}
-        renderItem={({ item }: { item: PickerOption<Value> }) => (
+        renderItem={({ item, index }: ListRenderItemInfo<PickerOption<Value>>) => (
           <SpringPressable
             role="radio"
             aria-label={item.label}
             aria-checked={item.value === selectedValue}
             onPress={() => selectValue(item.value)}
+            style={[styles.option, index > 0 && styles.separated, { borderColor }]}
           >
             <ListRow
+              icon={item === customOption ? "plus" : undefined}
               title={item.label}
               subtitle={item.detail}
               trailing={item.value === selectedValue && <Icon name="check" colour="primary" />}
@@ -94,6 +98,8 @@ export function PickerSheet<Value>({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.xs, paddingHorizontal: SPACE.lg },
+  content: { paddingHorizontal: SPACE.lg },
   header: { paddingBottom: SPACE.xs },
+  option: { paddingVertical: SPACE.xs },
+  separated: { borderTopWidth: StyleSheet.hairlineWidth },
 });
