@@ -36,6 +36,13 @@ function fillLines(
   return lines;
 }
 
+/** Splits a `word` that does not fit after a slash, or failing that between characters. */
+function splitWord(word: string, isFitting: (line: string) => boolean): string[] {
+  const segments = word.match(/[^/]*\/|[^/]+/g) ?? [];
+  const parts = segments.flatMap((segment) => (isFitting(segment) ? segment : Array.from(segment)));
+  return fillLines(parts, "", isFitting);
+}
+
 /**
  * Splits `text` into lines of at most `maxWidth` dots. The printer's own wrapping overprints excess
  * lines, and adds a hyphen to a long word, which would corrupt a URL.
@@ -46,9 +53,7 @@ export function wrapText(text: string, fontSize: number, maxWidth: number): stri
     .normalize("NFC")
     .split("\n")
     .flatMap((paragraph) => {
-      const words = paragraph
-        .split(/\s+/)
-        .flatMap((word) => fillLines(Array.from(word), "", isFitting));
+      const words = paragraph.split(/\s+/).flatMap((word) => splitWord(word, isFitting));
       return words.length === 0 ? [""] : fillLines(words, " ", isFitting);
     });
 }
