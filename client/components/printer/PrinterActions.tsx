@@ -7,14 +7,16 @@ import { useProfile, useSession } from "@/context/SessionContext";
 import { useRecentCharges } from "@/hooks/charges/useCharges";
 import { usePrintCharge, usePrinterState } from "@/hooks/printer/usePrinter";
 import { useAction } from "@/hooks/useAction";
+import { useToday } from "@/hooks/useToday";
 import { canPrintCharge } from "@/lib/charges/chargeRules";
 import { printTestTicket } from "@/lib/printer/printJobs";
 import { joinDetails } from "@shared/format/text";
-import { formatDateTime } from "@shared/format/time";
+import { formatTimeWithDay } from "@shared/format/time";
 
 export function PrinterActions(): ReactNode {
   const session = useSession();
   const { timeZone } = useProfile().operator;
+  const today = useToday();
   const { isPrinting } = usePrinterState();
   const lastCharge = useRecentCharges().find(canPrintCharge);
   const printCharge = usePrintCharge();
@@ -42,7 +44,7 @@ export function PrinterActions(): ReactNode {
       </Row>
       <Text variant="detail" colour="foregroundMuted" align="center">
         {lastCharge
-          ? `Last charge: ${joinDetails(lastCharge.plate, formatDateTime(lastCharge.issuedAt, timeZone))}`
+          ? `Last charge: ${joinDetails(lastCharge.plate, formatTimeWithDay(lastCharge.issuedAt, today, timeZone))}`
           : "You have no charge to reprint yet."}
       </Text>
     </>

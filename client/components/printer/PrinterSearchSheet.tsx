@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { ActivityIndicator } from "react-native";
 
 import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { Row } from "@/components/ui/Layout";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
@@ -22,13 +23,27 @@ interface ScanResultsProps {
 function ScanResults({ onSelect, onRetry }: ScanResultsProps): ReactNode {
   const { primary } = usePalette();
   const { devices, isScanning, fault } = usePrinterScan();
-  const hasFoundNothing = !isScanning && !fault && devices.length === 0;
+  const retryButton = (
+    <Button label="Search again" icon="refresh-cw" variant="secondary" onPress={onRetry} />
+  );
 
+  if (!isScanning && !fault && devices.length === 0) {
+    return (
+      <EmptyState
+        icon="printer"
+        tone="warning"
+        title="No printers found"
+        message="Check that the printer is turned on, close to you, and not connected to another phone."
+      >
+        {retryButton}
+      </EmptyState>
+    );
+  }
   return (
     <>
       <Row justify="space-between">
         <Text role="heading" variant="title">
-          {hasFoundNothing ? "No printers found" : "Nearby printers"}
+          Nearby printers
         </Text>
         {isScanning && <ActivityIndicator aria-label="Searching" color={primary} />}
       </Row>
@@ -49,11 +64,7 @@ function ScanResults({ onSelect, onRetry }: ScanResultsProps): ReactNode {
           onPress={() => onSelect({ id, name })}
         />
       ))}
-      {isScanning ? (
-        <Skeleton height={MIN_TOUCH_SIZE} />
-      ) : (
-        <Button label="Search again" icon="refresh-cw" variant="secondary" onPress={onRetry} />
-      )}
+      {isScanning ? <Skeleton height={MIN_TOUCH_SIZE} /> : retryButton}
     </>
   );
 }

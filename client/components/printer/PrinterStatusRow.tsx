@@ -7,7 +7,7 @@ import { Column, Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
 import { usePrinterState } from "@/hooks/printer/usePrinter";
 
-import { getStatusBadge, getStatusDetail } from "./printerText";
+import { getStatusBadge } from "./printerText";
 
 /** On a narrow screen the badge moves below the name, so that neither is clipped. */
 export function PrinterStatusRow({ printerName }: { printerName: string }): ReactNode {
@@ -18,9 +18,11 @@ export function PrinterStatusRow({ printerName }: { printerName: string }): Reac
       <Row isFlexible canWrap gap="xs" justify="space-between" aria-live="polite">
         <Column style={styles.text}>
           <Text variant="bodyStrong">{printerName}</Text>
-          <Text variant="detail" colour="foregroundMuted">
-            {getStatusDetail(state)}
-          </Text>
+          {state.batteryPercent !== null && (
+            <Text variant="detail" colour="foregroundMuted">
+              Battery {state.batteryPercent}%
+            </Text>
+          )}
         </Column>
         <Badge {...getStatusBadge(state)} />
       </Row>

@@ -58,8 +58,3 @@ export function getStatusBadge(state: PrinterState): BadgeProps {
   if (isBatteryLow) return { label: "Low battery", tone: "warning", icon: "battery" };
   return { label: "Ready", tone: "success", icon: "check" };
 }
-
-export function getStatusDetail({ connection, batteryPercent }: PrinterState): string {
-  if (batteryPercent !== null) return `Battery ${batteryPercent}%`;
-  return connection === "connected" ? "Connected" : "Not connected";
-}

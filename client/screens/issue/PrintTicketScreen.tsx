@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { ChargeLoader } from "@/components/charges/ChargeLoader";
@@ -12,7 +12,8 @@ import { ScreenFrame } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { SPACE } from "@/constants/theme";
 import { useProfile } from "@/context/SessionContext";
-import { useRefreshPrinterOnMount } from "@/hooks/printer/usePrinter";
+import { usePrinterState, useRefreshPrinterOnMount } from "@/hooks/printer/usePrinter";
+import { useScrollReset } from "@/hooks/useScrollReset";
 import type { ScreenProps } from "@/navigation/routes";
 import { buildTicket } from "@shared/rules/ticket";
 import type { Charge } from "@shared/schemas/charges";
@@ -31,6 +32,10 @@ export default function PrintTicketScreen({
   route,
 }: ScreenProps<"PrintTicket">): ReactNode {
   const { chargeId, isJustIssued } = route.params;
+  const { fault, isPrinting } = usePrinterState();
+  const scrollViewRef = useRef<ScrollView>(null);
+  // The advice about a fault is above the ticket.
+  useScrollReset(scrollViewRef, fault !== null && !isPrinting);
   useRefreshPrinterOnMount();
 
   function closeScreen(): void {
@@ -52,7 +57,7 @@ export default function PrintTicketScreen({
             </>
           }
         >
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
             {isJustIssued && <IssuedHeading charge={charge} />}
             <PrinterProblemBanner />
             <ChargeTicket charge={charge} />

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
 import type { PrintOutcome } from "@/services/printer";
 import { buildCharge, TEST_PLATE } from "@test/factories/entities";
@@ -96,6 +97,17 @@ describe("the Ticket screen", () => {
     await pressControl(/Zebra ZQ511/);
 
     await waitFor(() => expect(charge.printCount).toBe(1));
+  });
+
+  it("scrolls to the advice when a print fails", async () => {
+    const { printer } = await renderAppWithCharge();
+    await openTicket();
+    printer.connectionFault = "bluetoothOff";
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await pressControl("Print");
+
+    await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 0 }));
   });
 
   it("counts a print that finishes after the user has left", async () => {

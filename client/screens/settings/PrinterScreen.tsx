@@ -86,7 +86,7 @@ export default function PrinterScreen(): ReactNode {
         <EmptyState
           icon="printer"
           title="No printer paired"
-          message="Turn on your Zebra ZQ511 and hold it close to this phone, then find it below."
+          message="Turn on your Zebra ZQ511 and hold it close to this phone, then tap Find printers."
         />
       )}
       {pairedPrinters.length > 0 && (
