@@ -7,44 +7,64 @@ import { Column, Row } from "@/components/ui/Layout";
 import { PlateBadge } from "@/components/ui/PlateBadge";
 import { Text } from "@/components/ui/Text";
 import { useProfile } from "@/context/SessionContext";
+import { useFontScale } from "@/hooks/useFontScale";
 import { formatMoney } from "@shared/format/money";
 import { formatCount } from "@shared/format/text";
 import { getDiscount } from "@shared/rules/discount";
-import type { ChargeNotice } from "@shared/schemas/charges";
+import type { Charge } from "@shared/schemas/charges";
 
-/** On a narrower screen, a large plate leaves no room for the amounts beside it. */
+/** Beyond these limits, a large plate leaves no room for the amounts beside it. */
 const LARGE_PLATE_MIN_SCREEN_WIDTH = 360;
+const LARGE_PLATE_MAX_LENGTH = 8;
 
-interface ChargeHeroProps {
-  charge: Pick<
-    ChargeNotice,
-    "plate" | "amountMinor" | "currency" | "discountPercent" | "discountDays" | "issuedAt"
-  >;
+type HeroCharge = Pick<
+  Charge,
+  "plate" | "status" | "amountMinor" | "currency" | "discountPercent" | "discountDays" | "issuedAt"
+>;
+
+/** `£42.00 within 14 days`, or null for a payable charge without a discount. */
+function formatPaymentTerms(charge: HeroCharge, timeZone: string): string | null {
+  if (charge.status === "cancelled") return "Nothing to pay";
+  const discount = getDiscount(charge, timeZone);
+  if (!discount || charge.discountDays === null) return null;
+  const amount = formatMoney(discount.amountMinor, charge.currency);
+  return `${amount} within ${formatCount(charge.discountDays, "day")}`;
 }
 
-export function ChargeHero({ charge }: ChargeHeroProps): ReactNode {
-  const { plate, amountMinor, currency, discountDays } = charge;
-  const discount = getDiscount(charge, useProfile().operator.timeZone);
-  const plateSize = useSafeAreaFrame().width < LARGE_PLATE_MIN_SCREEN_WIDTH ? "medium" : "large";
+export function ChargeHero({ charge }: { charge: HeroCharge }): ReactNode {
+  const { plate, status, amountMinor, currency } = charge;
+  const terms = formatPaymentTerms(charge, useProfile().operator.timeZone);
+  const scaledWidth = useSafeAreaFrame().width / useFontScale();
+  const hasLargePlate =
+    scaledWidth >= LARGE_PLATE_MIN_SCREEN_WIDTH && plate.length <= LARGE_PLATE_MAX_LENGTH;
+  const termsText = terms !== null && (
+    <Text variant="detail" colour="onHeroMuted" align="right">
+      {terms}
+    </Text>
+  );
 
   return (
-    <HeroCard>
+    <HeroCard style={styles.card}>
       <Row canWrap>
-        <PlateBadge plate={plate} size={plateSize} />
+        <PlateBadge plate={plate} size={hasLargePlate ? "large" : "medium"} />
         <Column align="flex-end" style={styles.amounts}>
-          <Text variant="display" colour="onHero">
+          <Text
+            variant="display"
+            colour="onHero"
+            style={status === "cancelled" && styles.cancelled}
+          >
             {formatMoney(amountMinor, currency)}
           </Text>
-          {discount && discountDays !== null && (
-            <Text variant="detail" colour="onHeroMuted">
-              {formatMoney(discount.amountMinor, currency)} within{" "}
-              {formatCount(discountDays, "day")}
-            </Text>
-          )}
+          {hasLargePlate && termsText}
         </Column>
       </Row>
+      {!hasLargePlate && termsText}
     </HeroCard>
   );
 }
 
-const styles = StyleSheet.create({ amounts: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+  amounts: { flexGrow: 1 },
+  cancelled: { textDecorationLine: "line-through" },
+});

@@ -1,13 +1,14 @@
 import { Image } from "expo-image";
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { type ReactNode, useState } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
 import { Column } from "@/components/ui/Layout";
-import { Text } from "@/components/ui/Text";
+import { usePalette } from "@/context/ColourSchemeContext";
 import { usePhotoSource } from "@/hooks/charges/usePhotoSource";
 import type { EvidencePhoto } from "@/lib/charges/chargeSync";
 import type { PhotoVariant } from "@shared/schemas/chargePhotos";
+
+import { MissingPhoto, MissingThumbnail } from "./MissingPhotoStates";
 
 interface ChargeImageProps {
   photo: EvidencePhoto;
@@ -16,27 +17,36 @@ interface ChargeImageProps {
 
 /** Fills its parent. A thumbnail is cropped to do so. */
 export function ChargeImage({ photo, variant }: ChargeImageProps): ReactNode {
-  const { source, handleLoadError } = usePhotoSource(photo, variant);
+  const { foregroundMuted } = usePalette();
+  const { source, handleLoadError, retryDownload } = usePhotoSource(photo, variant);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const isThumbnail = variant === "thumbnail";
+  const isUploaded = photo.uploadState === "uploaded";
 
   if (!source) {
     return (
-      <Column isFlexible gap="xs" align="center" justify="center">
-        <Icon name="image" colour="foregroundMuted" />
-        <Text variant="caption" colour="foregroundMuted" align="center">
-          {photo.uploadState === "uploaded" ? "Couldn't load" : "Not received yet"}
-        </Text>
+      <Column isFlexible justify="center">
+        {isThumbnail ? (
+          <MissingThumbnail isUploaded={isUploaded} />
+        ) : (
+          <MissingPhoto isUploaded={isUploaded} onRetry={retryDownload} />
+        )}
       </Column>
     );
   }
   return (
-    <Image
-      source={source}
-      contentFit={variant === "thumbnail" ? "cover" : "contain"}
-      // A disk cache would keep the photos on the phone after sign-out.
-      cachePolicy="memory"
-      accessibilityLabel="Evidence photo"
-      onError={handleLoadError}
-      style={StyleSheet.absoluteFill}
-    />
+    <Column isFlexible justify="center">
+      {!isLoaded && <ActivityIndicator aria-hidden color={foregroundMuted} />}
+      <Image
+        source={source}
+        contentFit={isThumbnail ? "cover" : "contain"}
+        // A disk cache would keep the photos on the phone after sign-out.
+        cachePolicy="memory"
+        accessibilityLabel="Evidence photo"
+        onLoad={() => setIsLoaded(true)}
+        onError={handleLoadError}
+        style={StyleSheet.absoluteFill}
+      />
+    </Column>
   );
 }

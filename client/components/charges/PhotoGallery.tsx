@@ -1,7 +1,7 @@
 import { clamp } from "es-toolkit";
 import { type ReactNode, useRef, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FlatList, StyleSheet } from "react-native";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Column, Row } from "@/components/ui/Layout";
@@ -40,9 +40,9 @@ interface PhotoGalleryProps {
 
 /** Fills the screen with one zoomable photo at a time. */
 export function PhotoGallery({ charge, initialPhotoId }: PhotoGalleryProps): ReactNode {
-  const { viewfinder, scrim } = usePalette();
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const insets = useSafeAreaInsets();
+  const backgroundColor = usePalette().viewfinder;
+  const [{ width, height }, setSize] = useState(useSafeAreaFrame());
+  const { top, bottom } = useSafeAreaInsets();
   const photos = getEvidencePhotos(charge, useOutboxItems());
   const listRef = useRef<FlatList<EvidencePhoto>>(null);
   const initialIndex = charge.photoIds.indexOf(initialPhotoId);
@@ -57,13 +57,9 @@ export function PhotoGallery({ charge, initialPhotoId }: PhotoGalleryProps): Rea
   }
 
   return (
-    <Column
-      isFlexible
-      justify="space-between"
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      style={{ backgroundColor: viewfinder }}
-    >
-      {width > 0 && (
+    <Column isFlexible style={{ backgroundColor, paddingTop: top, paddingBottom: bottom }}>
+      <StackHeader title={`Photo ${currentIndex + 1} of ${photos.length}`} />
+      <Column isFlexible onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
         <FlatList
           ref={listRef}
           data={photos}
@@ -83,29 +79,24 @@ export function PhotoGallery({ charge, initialPhotoId }: PhotoGalleryProps): Rea
           )}
           style={StyleSheet.absoluteFill}
         />
-      )}
-      <View style={{ backgroundColor: scrim, paddingTop: insets.top }}>
-        <StackHeader title={`Photo ${currentIndex + 1} of ${photos.length}`} />
-      </View>
-      <View style={{ backgroundColor: scrim, paddingBottom: insets.bottom }}>
-        <Row style={styles.controls}>
-          <IconButton
-            icon="arrow-left"
-            variant="tile"
-            accessibilityLabel="Previous photo"
-            isDisabled={isZoomed || currentIndex === 0}
-            onPress={() => showPhoto(currentIndex - 1)}
-          />
-          {currentPhoto && <PhotoCaption photo={currentPhoto} />}
-          <IconButton
-            icon="arrow-right"
-            variant="tile"
-            accessibilityLabel="Next photo"
-            isDisabled={isZoomed || currentIndex === lastIndex}
-            onPress={() => showPhoto(currentIndex + 1)}
-          />
-        </Row>
-      </View>
+      </Column>
+      <Row style={styles.controls}>
+        <IconButton
+          icon="arrow-left"
+          variant="tile"
+          accessibilityLabel="Previous photo"
+          isDisabled={isZoomed || currentIndex === 0}
+          onPress={() => showPhoto(currentIndex - 1)}
+        />
+        {currentPhoto && <PhotoCaption photo={currentPhoto} />}
+        <IconButton
+          icon="arrow-right"
+          variant="tile"
+          accessibilityLabel="Next photo"
+          isDisabled={isZoomed || currentIndex === lastIndex}
+          onPress={() => showPhoto(currentIndex + 1)}
+        />
+      </Row>
     </Column>
   );
 }

@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 import type { BadgeProps } from "@/components/ui/Badge";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Layout";
-import { Text } from "@/components/ui/Text";
+import { MAX_CELL_FONT_SCALE, Text } from "@/components/ui/Text";
 import type { UploadState } from "@/lib/charges/chargeSync";
 
 export const UPLOAD_STATE_APPEARANCES: Record<UploadState, Required<BadgeProps>> = {
   pending: { label: "Pending", tone: "warning", icon: "clock" },
   uploaded: { label: "Uploaded", tone: "success", icon: "check" },
-  failed: { label: "Upload failed", tone: "danger", icon: "alert-circle" },
+  failed: { label: "Not sent", tone: "danger", icon: "alert-circle" },
 };
 
 export function UploadStateLabel({ uploadState }: { uploadState: UploadState }): ReactNode {
@@ -17,7 +17,7 @@ export function UploadStateLabel({ uploadState }: { uploadState: UploadState }):
   return (
     <Row gap="xs" justify="center">
       <Icon name={icon} size={14} colour={tone} />
-      <Text variant="badge" colour={tone}>
+      <Text variant="badge" colour={tone} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
         {label}
       </Text>
     </Row>

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { ChargeStateRow } from "@/components/charges/ChargeStateRow";
 import { Card } from "@/components/ui/Card";
@@ -28,11 +29,18 @@ export function ChargeCard({ charge }: { charge: Charge }): ReactNode {
         <Text variant="bodyStrong" numberOfLines={2}>
           {formatViolation(charge)}
         </Text>
-        <Text variant="detail" colour="foregroundMuted">
-          {joinDetails(time, charge.zoneName, formatReference(charge.reference))}
-        </Text>
+        <Row canWrap justify="space-between" style={styles.details}>
+          <Text variant="detail" colour="foregroundMuted">
+            {joinDetails(time, charge.zoneName)}
+          </Text>
+          <Text variant="detail" colour="foregroundMuted">
+            {formatReference(charge.reference)}
+          </Text>
+        </Row>
       </Column>
       <ChargeStateRow charge={charge} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ details: { rowGap: 0 } });

@@ -22,7 +22,8 @@ export function EmptyHistory({ history, isFiltered, onClearFilter }: EmptyHistor
   const { isLoading, error, refreshHistory } = history;
   if (isLoading) return <Skeleton height={CARD_HEIGHT} count={3} />;
   if (error) {
-    return <ErrorState title="Couldn't load your charges" error={error} onRetry={refreshHistory} />;
+    const title = isFiltered ? "No match on this phone" : "Couldn't load your charges";
+    return <ErrorState title={title} error={error} onRetry={refreshHistory} />;
   }
   if (isFiltered) {
     return (

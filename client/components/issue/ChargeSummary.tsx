@@ -61,6 +61,7 @@ export function ChargeSummary({ flow }: { flow: IssueFlow }): ReactNode {
           <ChargeHero
             charge={{
               plate: draft.plate,
+              status: "draft",
               amountMinor: violationCode.amountMinor,
               currency: violationCode.currency,
               discountPercent,
@@ -90,5 +91,5 @@ export function ChargeSummary({ flow }: { flow: IssueFlow }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACE.xs, paddingRight: SPACE.md },
-  row: { minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACE.xs },
+  row: { minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACE.sm },
 });

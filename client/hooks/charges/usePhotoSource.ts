@@ -13,6 +13,7 @@ interface PhotoSource {
   /** Null when neither the phone nor the server can supply the photo. */
   source: ImageSource | null;
   handleLoadError: () => void;
+  retryDownload: () => void;
 }
 
 /**
@@ -26,10 +27,11 @@ export function usePhotoSource(photo: EvidencePhoto, variant: PhotoVariant): Pho
   const [isFileAbsent, setIsFileAbsent] = useState(false);
   // A failed download is tried again after the next successful refresh.
   const [refreshedAtOnFailure, setRefreshedAtOnFailure] = useState<string | null>();
+  const retryDownload = (): void => setRefreshedAtOnFailure(undefined);
 
   if (isRecent && !isFileAbsent) {
     const uri = services.photoFiles.getPhotoUri(getPhotoPath(userId, photo.id));
-    return { source: { uri }, handleLoadError: () => setIsFileAbsent(true) };
+    return { source: { uri }, handleLoadError: () => setIsFileAbsent(true), retryDownload };
   }
 
   const canDownload = photo.uploadState === "uploaded" && refreshedAtOnFailure !== refreshedAt;
@@ -37,5 +39,6 @@ export function usePhotoSource(photo: EvidencePhoto, variant: PhotoVariant): Pho
   return {
     source: canDownload ? api.getDownloadSource(getPhotoEndpoint, input) : null,
     handleLoadError: () => setRefreshedAtOnFailure(refreshedAt),
+    retryDownload,
   };
 }

@@ -27,6 +27,10 @@ function openCharge(): Promise<void> {
   return pressControl(new RegExp(TEST_PLATE));
 }
 
+function failPhotoLoad(): void {
+  fireEvent(screen.getByLabelText("Evidence photo"), "error", { nativeEvent: {} });
+}
+
 describe("History", () => {
   it("shows the empty state without charges", async () => {
     await openHistory();
@@ -100,13 +104,21 @@ describe("a charge", () => {
     expect(screen.queryByRole("button", { name: "Reprint" })).not.toBeOnTheScreen();
   });
 
+  it("asks for no payment once it is cancelled", async () => {
+    await openHistory([buildCharge({ status: "cancelled" })]);
+
+    await openCharge();
+
+    expect(await screen.findByText("Nothing to pay")).toBeOnTheScreen();
+  });
+
   it("loads a photo from the server when the phone's file is absent", async () => {
     const { session } = await openHistory();
     await act(() => issueTestCharge(session));
     await openCharge();
     await screen.findByText("Uploaded");
 
-    fireEvent(screen.getByLabelText("Evidence photo"), "error", { nativeEvent: {} });
+    failPhotoLoad();
 
     expect(screen.getByLabelText("Evidence photo").props.source).toMatchObject([
       { uri: expect.stringContaining("variant=thumbnail") },
@@ -121,6 +133,21 @@ describe("a charge", () => {
     await pressControl(/^Photo 2/);
 
     expect(await screen.findByText("Photo 2 of 3")).toBeOnTheScreen();
+  });
+
+  it("retries a failed download from the viewer", async () => {
+    const { session } = await openHistory();
+    await act(() => issueTestCharge(session));
+    await openCharge();
+    await pressControl("Photo 1: Uploaded");
+    failPhotoLoad(); // The phone's file.
+    failPhotoLoad(); // The download.
+
+    await pressControl("Try again");
+
+    expect(screen.getByLabelText("Evidence photo").props.source).toMatchObject([
+      { uri: expect.stringContaining("variant=stamped") },
+    ]);
   });
 });
 
