@@ -14,7 +14,11 @@ interface CameraHintProps {
 /** An instruction that stays readable over a camera preview. */
 export function CameraHint({ message, children }: CameraHintProps): ReactNode {
   return (
-    <Column gap="sm" align="center" style={[styles.hint, { backgroundColor: usePalette().scrim }]}>
+    <Column
+      gap="sm"
+      align="center"
+      style={[styles.hint, { backgroundColor: usePalette().surface }]}
+    >
       <Text aria-live="polite" variant="bodyStrong" colour="onHero" align="center">
         {message}
       </Text>

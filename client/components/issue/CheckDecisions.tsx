@@ -18,7 +18,10 @@ interface CheckDecisionsProps {
   showsEveryVerdict?: boolean;
 }
 
-/** The result of the vehicle check, with the acknowledgement and the override that it needs. */
+/**
+ * The result of the vehicle check, with the acknowledgement and the override that it needs.
+ * Whatever blocks the step comes first, so that a small screen shows it without scrolling.
+ */
 export function CheckDecisions({
   flow,
   showsEveryVerdict = false,
@@ -36,7 +39,7 @@ export function CheckDecisions({
 
   return (
     <>
-      {showsVerdict && <VerdictBanner check={check} />}
+      {isAuthorised && <VerdictBanner check={check} />}
       <AdvisoryList advisories={check.advisories} />
       {pendingAdvisories.length > 0 && (
         <Button label="Acknowledge" icon="check" size="small" onPress={acknowledgeAdvisories} />
@@ -46,6 +49,7 @@ export function CheckDecisions({
           <Badge label="Acknowledged" tone="success" icon="check" />
         </Row>
       )}
+      {showsVerdict && !isAuthorised && <VerdictBanner check={check} />}
       {showsVerdict && (
         <Card>
           <AuthorisationRows check={check} />

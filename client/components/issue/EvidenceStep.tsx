@@ -15,6 +15,7 @@ import { LocationBanner } from "./LocationBanner";
 import { ObservationPanel } from "./ObservationPanel";
 import { PhotoAgeBanner } from "./PhotoAgeBanner";
 import { PhotoField } from "./PhotoField";
+import { StartObservationButton } from "./StartObservationButton";
 import { StepLayout } from "./StepLayout";
 
 export function EvidenceStep({ flow }: { flow: IssueFlow }): ReactNode {
@@ -37,16 +38,20 @@ export function EvidenceStep({ flow }: { flow: IssueFlow }): ReactNode {
   return (
     <StepLayout
       flow={flow}
-      hasBlockingBanner={flow.isCheckBlocking}
+      hasBlockingBanner={!canIssue}
       isLocked={isIssuing}
       footer={
-        <Button
-          label="Issue"
-          flexGrow={1}
-          isDisabled={!canIssue}
-          isLoading={isIssuing}
-          onPress={issueCharge}
-        />
+        flow.observationRequirement?.status === "not_started" ? (
+          <StartObservationButton flow={flow} />
+        ) : (
+          <Button
+            label="Issue"
+            flexGrow={1}
+            isDisabled={!canIssue}
+            isLoading={isIssuing}
+            onPress={issueCharge}
+          />
+        )
       }
     >
       <LocationBanner />

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { ObservationRow } from "@/components/observations/ObservationRow";
-import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Layout";
@@ -12,20 +11,16 @@ import { Text } from "@/components/ui/Text";
 import { getTint, MIN_TOUCH_SIZE, RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
-import { useStartObservation } from "@/hooks/issue/useStartObservation";
 import { getRequiredMs } from "@/lib/observations/activeObservations";
 import { formatDuration } from "@shared/format/time";
 
 /** The observation that the chosen code needs. Absent for a code that needs none. */
 export function ObservationPanel({ flow }: { flow: IssueFlow }): ReactNode {
   const backgroundColor = getTint(usePalette(), "primary");
-  const startObservation = useStartObservation();
-  const { observationRequirement: requirement, violationCode, zone } = flow;
-  if (!requirement || !violationCode || !zone) return null;
+  const { observationRequirement: requirement, violationCode } = flow;
+  if (!requirement || !violationCode) return null;
 
   if (requirement.status === "not_started") {
-    const { plate, region } = flow.draft;
-    const vehicle = { plate, region, zoneId: zone.id, violationCodeId: violationCode.id };
     return (
       <Card>
         <ListRow
@@ -34,7 +29,6 @@ export function ObservationPanel({ flow }: { flow: IssueFlow }): ReactNode {
           title={`Observe for ${formatDuration(getRequiredMs(violationCode))} first`}
           subtitle="The countdown also shows on Home, for every officer in this zone."
         />
-        <Button label="Start observation" size="small" onPress={() => startObservation(vehicle)} />
       </Card>
     );
   }

@@ -13,7 +13,7 @@ interface PlateActionsProps {
   onNextVehicle: () => void;
 }
 
-/** The footer of the plate step. For an authorised vehicle, "Next vehicle" is the primary action. */
+/** The footer of the plate step. "Next vehicle" is primary until an authorisation is overridden. */
 export function PlateActions({ flow, onNextVehicle }: PlateActionsProps): ReactNode {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isBlocked = flow.isCheckBlocking || hasDetailsOfOtherPlate(flow.draft);
@@ -23,8 +23,8 @@ export function PlateActions({ flow, onNextVehicle }: PlateActionsProps): ReactN
   if (flow.check?.verdict === "authorised") {
     return (
       <>
-        <Button {...continueProps} label="Continue" variant="secondary" flexGrow={1} />
-        <Button {...nextVehicleProps} />
+        <Button {...continueProps} label="Continue" flexGrow={1} />
+        <Button {...nextVehicleProps} variant={isBlocked ? "primary" : "secondary"} />
       </>
     );
   }

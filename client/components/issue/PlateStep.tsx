@@ -39,7 +39,8 @@ export function PlateStep({ flow }: { flow: IssueFlow }): ReactNode {
   const canCheck = zone !== undefined && isValidPlate(draft.plate);
 
   const [startNextVehicle] = useAction(async () => {
-    if (hasDetails(draft) && !(await dialogs.askConfirmation(DISCARD_CONFIRMATION))) return;
+    const hasInput = hasDetails(draft) || draft.overrideReason !== "";
+    if (hasInput && !(await dialogs.askConfirmation(DISCARD_CONFIRMATION))) return;
     updateDraft({
       ...createEmptyDraft(draft.id, defaultRegion),
       ...getNextVehicleZone(draft, flow.zoneDetection),
@@ -71,7 +72,7 @@ export function PlateStep({ flow }: { flow: IssueFlow }): ReactNode {
         <Card>
           <ListRow
             icon="search"
-            title={zone ? "Type or scan the plate" : "Enter the plate and its zone"}
+            title={zone ? "Type or scan the plate" : "Choose the zone to check a plate"}
             subtitle="Permits, the whitelist and payments are checked as you type."
           />
         </Card>

@@ -5,6 +5,7 @@ import { PickerChip } from "@/components/ui/PickerChip";
 import type { PickerOption } from "@/components/ui/PickerSheet";
 import { REGION_NAMES } from "@/constants/plateRegions";
 import { useProfile } from "@/context/SessionContext";
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 import { joinDetails } from "@shared/format/text";
 import { regionSchema } from "@shared/schemas/common";
 
@@ -15,6 +16,7 @@ interface RegionChipProps {
 
 export function RegionChip({ region, onChange }: RegionChipProps): ReactNode {
   const { defaultRegion } = useProfile().operator;
+  const isNarrowWindow = useIsNarrowWindow();
   const regions = uniq([defaultRegion, region, ...Object.keys(REGION_NAMES)]);
 
   function createCustomOption(searchText: string): PickerOption<string> | null {
@@ -25,7 +27,8 @@ export function RegionChip({ region, onChange }: RegionChipProps): ReactNode {
   return (
     <PickerChip
       title="Region"
-      label={`Region ${region}`}
+      label={isNarrowWindow ? region : `Region ${region}`}
+      icon={isNarrowWindow ? "globe" : undefined}
       options={regions.map((value) => ({ value, label: joinDetails(value, REGION_NAMES[value]) }))}
       selectedValue={region}
       onSelect={onChange}

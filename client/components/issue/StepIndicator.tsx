@@ -59,9 +59,9 @@ export function StepIndicator({ currentStep, onSelect }: StepIndicatorProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 0, marginTop: -SPACE.xs, paddingHorizontal: SPACE.lg },
+  row: { gap: 0 },
   centred: { alignItems: "center", justifyContent: "center" },
   touchTarget: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
   circle: { width: 28, height: 28, borderRadius: RADIUS.pill, borderWidth: 2 },
-  connector: { flexShrink: 1, width: 40, height: 2 },
+  connector: { flexShrink: 1, width: 48, height: 2, marginHorizontal: -SPACE.xs },
 });

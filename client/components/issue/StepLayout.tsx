@@ -1,22 +1,21 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
-import { IconButton } from "@/components/ui/IconButton";
 import { Column, Row } from "@/components/ui/Layout";
 import { PlateBadge } from "@/components/ui/PlateBadge";
 import { Screen } from "@/components/ui/Screen";
-import { StackHeader } from "@/components/ui/ScreenHeader";
-import { Text } from "@/components/ui/Text";
+import { MAX_CELL_FONT_SCALE, Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
 import type { ChargeForm } from "@/hooks/issue/useChargeForm";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
+import { useScrollReset } from "@/hooks/useScrollReset";
 import { hasContent, ISSUE_STEPS } from "@/lib/issue/chargeDraft";
 import { STEP_TITLES } from "@/lib/issue/draftText";
 
 import { LeaveSheet } from "./LeaveSheet";
-import { StepIndicator } from "./StepIndicator";
+import { StepHeader } from "./StepHeader";
 
 interface StepLayoutProps {
   flow: ChargeForm;
@@ -30,7 +29,7 @@ interface StepLayoutProps {
 }
 
 export function StepLayout({
-  flow: { draft, updateDraft },
+  flow: { draft, updateDraft, failedSubmitCount },
   hasPlateBadge = false,
   hasBlockingBanner = false,
   isLocked = false,
@@ -41,10 +40,9 @@ export function StepLayout({
   const [isLeaveSheetOpen, setIsLeaveSheetOpen] = useState(false);
   const previousStep = ISSUE_STEPS[ISSUE_STEPS.indexOf(draft.step) - 1];
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-
-  useEffect(() => {
-    if (hasBlockingBanner) scrollViewRef.current?.scrollTo({ y: 0 });
-  }, [hasBlockingBanner]);
+  useScrollReset(scrollViewRef, hasBlockingBanner);
+  // Every step has its required fields first.
+  useScrollReset(scrollViewRef, failedSubmitCount);
 
   function leaveFlow(): void {
     setIsLeaveSheetOpen(false);
@@ -63,24 +61,20 @@ export function StepLayout({
   }
   useHardwareBack(useIsFocused(), goBack);
 
-  const backButton = <IconButton icon="chevron-left" accessibilityLabel="Back" onPress={goBack} />;
-  const closeButton = <IconButton icon="x" accessibilityLabel="Close" onPress={requestLeave} />;
   const header = (
-    <>
-      <StackHeader
-        title="Issue charge"
-        leading={previousStep ? backButton : closeButton}
-        trailing={previousStep && closeButton}
-      />
-      <StepIndicator currentStep={draft.step} onSelect={(step) => updateDraft({ step })} />
-    </>
+    <StepHeader
+      currentStep={draft.step}
+      onSelectStep={(step) => updateDraft({ step })}
+      onBack={goBack}
+      onClose={requestLeave}
+    />
   );
 
   return (
     <Column isFlexible style={isLocked && styles.locked}>
       <Screen header={header} footer={footer} scrollViewRef={scrollViewRef}>
         <Row canWrap justify="space-between" style={styles.titleRow}>
-          <Text role="heading" variant="display">
+          <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
             {STEP_TITLES[draft.step]}
           </Text>
           {hasPlateBadge && <PlateBadge plate={draft.plate} />}

@@ -52,13 +52,15 @@ export function ViolationOption({
           >
             {description}
           </Text>
-          <Text variant="detail" colour="foregroundMuted">
-            {joinDetails(`Code ${code}`, formatRequiredObservation(violationCode))}
-          </Text>
+          <Row align="baseline">
+            <Text variant="detail" colour="foregroundMuted" style={styles.code}>
+              {joinDetails(`Code ${code}`, formatRequiredObservation(violationCode))}
+            </Text>
+            <Text variant="button" colour={isSelected ? "primary" : "foreground"}>
+              {formatMoney(amountMinor, currency)}
+            </Text>
+          </Row>
         </Column>
-        <Text variant="button" colour={isSelected ? "primary" : "foreground"}>
-          {formatMoney(amountMinor, currency)}
-        </Text>
       </Row>
     </SpringPressable>
   );
@@ -71,4 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },
+  code: { flex: 1 },
 });

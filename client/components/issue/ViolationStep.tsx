@@ -8,6 +8,7 @@ import { chargeFormSchema } from "@/lib/issue/chargeForm";
 
 import { CheckDecisions } from "./CheckDecisions";
 import { ContinueButton } from "./ContinueButton";
+import { StartObservationButton } from "./StartObservationButton";
 import { StepLayout } from "./StepLayout";
 import { ViolationField } from "./ViolationField";
 import { ZoneField } from "./ZoneField";
@@ -16,24 +17,35 @@ export function ViolationStep({ flow }: { flow: IssueFlow }): ReactNode {
   const { draft, errors, zone, zoneCodes, isCheckBlocking } = flow;
   // The override field must not disappear when its text becomes long enough.
   const showsCheck = useLatch(isCheckBlocking);
-  const isBlocked = isCheckBlocking || flow.observationRequirement?.status === "not_started";
+  const isZoneWithoutCodes = zone !== undefined && zoneCodes.length === 0;
+  const needsObservation = flow.observationRequirement?.status === "not_started";
 
   return (
     <StepLayout
       flow={flow}
       hasPlateBadge
       hasBlockingBanner={isCheckBlocking}
-      footer={<ContinueButton isDisabled={isBlocked} onPress={flow.submitStep} />}
+      footer={
+        needsObservation ? (
+          <StartObservationButton flow={flow} />
+        ) : (
+          <ContinueButton
+            isDisabled={isCheckBlocking || isZoneWithoutCodes}
+            onPress={flow.submitStep}
+          />
+        )
+      }
     >
       <ZoneField flow={flow} />
       {showsCheck && <CheckDecisions flow={flow} />}
       {zone && zoneCodes.length > 0 && <ViolationField key={zone.id} flow={flow} />}
-      {zone && zoneCodes.length === 0 && (
+      {isZoneWithoutCodes && (
         <Banner
           tone="warning"
           icon="alert-triangle"
           title={`${zone.name} has no violation codes`}
           message="Choose another zone, or contact your administrator."
+          isBlocking
         />
       )}
       <TextField

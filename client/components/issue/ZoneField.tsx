@@ -1,8 +1,8 @@
 import { sortBy, union } from "es-toolkit";
 import type { ReactNode } from "react";
 
-import { Chip, ChipGroup, ChipScroller } from "@/components/ui/Chip";
-import { Column } from "@/components/ui/Layout";
+import { Chip, ChipGroup } from "@/components/ui/Chip";
+import { Column, Row } from "@/components/ui/Layout";
 import { PickerChip } from "@/components/ui/PickerChip";
 import { FieldError } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
@@ -39,21 +39,23 @@ export function ZoneField({ flow, leading }: ZoneFieldProps): ReactNode {
 
   return (
     <Column gap="xs">
-      <ChipScroller>
+      <Row>
         {leading}
-        <PickerChip
-          title="Zone"
-          label={zone?.name ?? "Choose zone"}
-          icon={draft.zoneSource === "gps" ? "navigation" : "map-pin"}
-          options={union(detectedZones, sortBy(zones, ["name"])).map((option) => ({
-            value: option.id,
-            label: option.name,
-            detail: detectedZones.includes(option) ? "You are here" : undefined,
-          }))}
-          selectedValue={zone?.id}
-          onSelect={pickZone}
-        />
-      </ChipScroller>
+        <Row isFlexible>
+          <PickerChip
+            title="Zone"
+            label={zone?.name ?? "Choose zone"}
+            icon={draft.zoneSource === "gps" ? "navigation" : "map-pin"}
+            options={union(detectedZones, sortBy(zones, ["name"])).map((option) => ({
+              value: option.id,
+              label: option.name,
+              detail: detectedZones.includes(option) ? "You are here" : undefined,
+            }))}
+            selectedValue={zone?.id}
+            onSelect={pickZone}
+          />
+        </Row>
+      </Row>
       {error !== undefined && <FieldError message={error} />}
       {hint !== null && (
         <ChipGroup>

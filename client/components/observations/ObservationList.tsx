@@ -1,10 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect, useState } from "react";
-import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Row } from "@/components/ui/Layout";
+import { Column, Row } from "@/components/ui/Layout";
 import { PlateBadge } from "@/components/ui/PlateBadge";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
@@ -42,13 +41,15 @@ export function ObservationList(): ReactNode {
     <Section title="Under observation">
       {observations.slice(0, visibleCount).map((observation) => (
         <Card key={observation.id} onPress={() => setSelectedId(observation.id)}>
-          <Row canWrap gap="md">
-            <PlateBadge plate={observation.plate} />
-            <Text variant="detail" colour="foregroundMuted" numberOfLines={2} style={styles.reason}>
+          <Column gap="sm">
+            <Row canWrap justify="space-between">
+              <PlateBadge plate={observation.plate} />
+              <CountdownBadge remainingMs={getRemainingMs(observation)} />
+            </Row>
+            <Text variant="detail" colour="foregroundMuted" numberOfLines={2}>
               {observation.violationCode.description}
             </Text>
-            <CountdownBadge remainingMs={getRemainingMs(observation)} />
-          </Row>
+          </Column>
         </Card>
       ))}
       {observations.length > visibleCount && (
@@ -69,5 +70,3 @@ export function ObservationList(): ReactNode {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ reason: { flex: 1, minWidth: 80 } });

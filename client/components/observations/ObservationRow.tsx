@@ -18,7 +18,7 @@ export function ObservationRow({ observation, remainingMs }: ObservationRowProps
     <ListRow
       title="Under observation"
       subtitle={`Since ${formatTime(observation.startedAt, timeZone)}, by ${observation.agentName}`}
-      trailing={<CountdownBadge remainingMs={remainingMs} />}
+      badge={<CountdownBadge remainingMs={remainingMs} />}
     />
   );
 }

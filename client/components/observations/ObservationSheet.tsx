@@ -37,7 +37,19 @@ export function ObservationSheet({
   });
 
   return (
-    <Sheet onClose={onClose}>
+    <Sheet
+      onClose={onClose}
+      footer={
+        <>
+          <Button label="Vehicle gone" variant="secondary" flexGrow={1} onPress={markGone} />
+          <Button
+            label={remainingMs > 0 ? "Prepare charge" : "Charge vehicle"}
+            flexGrow={1}
+            onPress={onCharge}
+          />
+        </>
+      }
+    >
       <Row canWrap justify="space-between">
         <PlateBadge plate={plate} size="large" />
         <CountdownBadge remainingMs={remainingMs} />
@@ -45,14 +57,6 @@ export function ObservationSheet({
       <DetailRow label="Violation" value={formatViolationCode(violationCode)} />
       {zone && <DetailRow label="Zone" value={zone.name} />}
       <DetailRow label="First seen" value={`${formatTime(startedAt, timeZone)} by ${agentName}`} />
-      <Row canWrap>
-        <Button label="Vehicle gone" variant="secondary" flexGrow={1} onPress={markGone} />
-        <Button
-          label={remainingMs > 0 ? "Prepare charge" : "Charge vehicle"}
-          flexGrow={1}
-          onPress={onCharge}
-        />
-      </Row>
     </Sheet>
   );
 }

@@ -28,6 +28,7 @@ export function PlateScanner({ region, onConfirm, onClose }: PlateScannerProps):
   const { textRecogniser } = useServices();
   const borderColor = usePalette().plate;
   const [candidates, setCandidates] = useState<string[] | null>(null);
+  const hasCandidates = candidates !== null && candidates.length > 0;
 
   async function readPlate(pictureUri: string): Promise<void> {
     setCandidates(null);
@@ -42,11 +43,13 @@ export function PlateScanner({ region, onConfirm, onClose }: PlateScannerProps):
       onPicture={readPlate}
       onClose={onClose}
     >
-      <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
-        <View style={[styles.frame, { borderColor }]} />
-      </Column>
+      {!hasCandidates && (
+        <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
+          <View style={[styles.frame, { borderColor }]} />
+        </Column>
+      )}
       <CameraHint message={getHint(candidates)}>
-        {candidates !== null && candidates.length > 0 && (
+        {hasCandidates && (
           <Row canWrap justify="center">
             {candidates.map((plate) => (
               <SpringPressable

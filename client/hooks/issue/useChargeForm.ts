@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { type FieldErrors, useForm, useFormState, useWatch } from "react-hook-form";
 
 import { playWarningHaptic } from "@/components/ui/haptics";
@@ -15,6 +15,8 @@ import {
 export interface ChargeForm {
   draft: ChargeDraft;
   errors: FieldErrors<ChargeDraft>;
+  /** How often `submitStep` or `submitForm` has found an invalid field. */
+  failedSubmitCount: number;
   /** Also clears the errors of the changed fields. */
   updateDraft: (changes: DraftChanges) => void;
   /** Opens the next step, or shows the errors of the current one. */
@@ -33,6 +35,7 @@ export function useChargeForm(initialDraft: ChargeDraft): ChargeForm {
   // Without `compute`, the result's type would make every field optional.
   const draft = useWatch({ control, compute: (values: ChargeDraft) => ({ ...values }) });
   const { errors } = useFormState({ control });
+  const [failedSubmitCount, setFailedSubmitCount] = useState(0);
 
   useEffect(() => {
     function showSaveFailure(error: unknown): void {
@@ -52,22 +55,28 @@ export function useChargeForm(initialDraft: ChargeDraft): ChargeForm {
     if (invalidFields.length > 0) clearErrors(invalidFields);
   }
 
+  function reportFailedSubmit(): void {
+    playWarningHaptic();
+    setFailedSubmitCount((count) => count + 1);
+  }
+
   async function submitStep(): Promise<void> {
     const isValid = await trigger(STEP_FIELDS[draft.step]);
     const nextStep = ISSUE_STEPS[ISSUE_STEPS.indexOf(draft.step) + 1];
-    if (!isValid || !nextStep) return playWarningHaptic();
+    if (!isValid || !nextStep) return reportFailedSubmit();
     clearErrors();
     setValues({ step: nextStep, detailsPlate: draft.plate });
   }
 
   function showInvalidStep(fieldErrors: FieldErrors<ChargeDraft>): void {
-    playWarningHaptic();
+    reportFailedSubmit();
     setValues({ step: findStepOfFields(Object.keys(fieldErrors)) ?? draft.step });
   }
 
   return {
     draft,
     errors,
+    failedSubmitCount,
     updateDraft,
     submitStep: () => void submitStep(),
     submitForm: (onComplete) => handleSubmit(onComplete, showInvalidStep)(),

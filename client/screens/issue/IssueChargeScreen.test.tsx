@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { DeviceEventEmitter, Keyboard, Platform } from "react-native";
+import { DeviceEventEmitter, Keyboard, Platform, ScrollView } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { MINUTE_MS } from "@shared/rules/time";
@@ -71,6 +71,18 @@ describe("plate step", () => {
     expect(screen.getByLabelText("Plate")).toHaveDisplayValue("");
   });
 
+  it("keeps a typed override reason when the officer declines to discard it", async () => {
+    addPayment();
+    await renderOnDuty();
+    await openPlateStep();
+    await enterText("Override reason", "Parked across two bays");
+    services.dialogs.answer = false;
+
+    await pressControl("Next vehicle");
+
+    expect(screen.getByDisplayValue("Parked across two bays")).toBeOnTheScreen();
+  });
+
   it("records an acknowledged advisory on the charge", async () => {
     addPayment({ plate: "KL6BXRT" });
     await renderOnDuty();
@@ -123,6 +135,32 @@ describe("vehicle step", () => {
 
     expect(await screen.findByRole("button", { name: "Škoda", selected: true })).toBeOnTheScreen();
   });
+
+  it("scrolls to its errors on every failed Continue", async () => {
+    await renderOnDuty();
+    await openPlateStep();
+    await pressControl("Continue");
+    await pressControl("Continue");
+    await screen.findByText("Choose the make");
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await pressControl("Continue");
+
+    await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 0 }));
+  });
+});
+
+describe("violation step", () => {
+  it("disables Continue in a zone without violation codes", async () => {
+    api.data.zone.violationCodeIds = [];
+    await renderOnDuty();
+    await openPlateStep();
+
+    await continueToViolationStep();
+
+    await screen.findByText("Market Square has no violation codes");
+    expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+  });
 });
 
 describe("a code that needs observation", () => {
@@ -141,6 +179,18 @@ describe("a code that needs observation", () => {
 
     expect(screen.getByRole("button", { name: "Issue" })).toBeDisabled();
     expect(screen.getByText(/^\d:\d\d left$/)).toBeOnTheScreen();
+  });
+
+  it("offers Continue only after Start observation", async () => {
+    await renderOnDuty();
+    await openPlateStep();
+    await continueToViolationStep();
+    await pressControl(/Paid time expired/, "radio");
+    expect(screen.queryByRole("button", { name: "Continue" })).toBeNull();
+
+    await pressControl("Start observation");
+
+    expect(await screen.findByRole("button", { name: "Continue" })).toBeEnabled();
   });
 
   it("continues a colleague's finished observation from Home into a charge", async () => {
