@@ -30,7 +30,7 @@ export interface MapMarker {
   /** At most three characters: a count, an event number, initials or "!". */
   label?: string;
   icon?: FeatherIconName;
-  /** Draws the marker larger, and above the others. */
+  /** Draws the marker above the others, and a dot or badge also larger. */
   isSelected?: boolean;
   accessibilityLabel: string;
 }

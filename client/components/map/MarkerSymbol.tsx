@@ -8,7 +8,8 @@ import { usePalette } from "@/context/ColourSchemeContext";
 import type { MapMarker } from "@/services/map";
 
 const DIAMETERS = { dot: 14, pin: 20, self: 18, badge: 32 };
-const SELECTED_DIAMETER_INCREASE = 8;
+/** A larger pin would not fit in its frame. */
+const SELECTED_DIAMETERS = { ...DIAMETERS, dot: 22, badge: 40 };
 
 export const MARKER_Z_INDEXES = { halo: 0, dot: 1, pin: 1, badge: 2, selected: 3, self: 4 };
 
@@ -25,7 +26,7 @@ export function getMarkerFrameSize({ shape }: MapMarker): number {
 export function MarkerSymbol({ marker }: { marker: MapMarker }): ReactNode {
   const { tone, shape, label, icon, isSelected } = marker;
   const palette = usePalette();
-  const diameter = DIAMETERS[shape] + (isSelected ? SELECTED_DIAMETER_INCREASE : 0);
+  const diameter = isSelected ? SELECTED_DIAMETERS[shape] : DIAMETERS[shape];
   const circleStyle = {
     width: diameter,
     height: diameter,

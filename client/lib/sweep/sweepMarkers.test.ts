@@ -68,6 +68,16 @@ it("draws one permit as an icon", () => {
   expect(buildSweepMarkers({ ...NO_SOURCES, clusters }, BOUNDS)).toMatchObject([{ icon: "award" }]);
 });
 
+it("raises only the pin that the user has just dropped", () => {
+  const pins = [0, -HOUR_MS].map((offsetMs) =>
+    buildSweepPin({ agentId: NO_SOURCES.userId, createdAt: getTimestampFromNow(offsetMs) }),
+  );
+
+  const markers = buildSweepMarkers({ ...NO_SOURCES, pins }, BOUNDS);
+
+  expect(markers.map(({ isSelected }) => isSelected)).toEqual([true, false]);
+});
+
 it("omits a pin outside the bounds", () => {
   const pins = [buildSweepPin({ lat: 52 })];
 

@@ -4,6 +4,7 @@ import type { MapMarker } from "@/services/map";
 import { isFreshFix } from "@/stores/positionStore";
 import { formatCount } from "@shared/format/text";
 import type { Bounds } from "@shared/rules/geometry";
+import { SECOND_MS } from "@shared/rules/time";
 import type { Coordinates } from "@shared/schemas/common";
 import type { AgentLocation } from "@shared/schemas/locations";
 import type { SweepPin } from "@shared/schemas/pins";
@@ -12,6 +13,8 @@ import type { SweepVehicle } from "./sweepVehicles";
 import type { VehicleCluster } from "./vehicleClusters";
 
 const MAX_MARKER_COUNT = 200;
+/** A newer pin is drawn above the vehicles. An older one would take presses meant for them. */
+const NEW_PIN_AGE_MS = 3 * SECOND_MS;
 
 const KIND_DESCRIPTIONS: Record<SweepVehicle["kind"], string> = {
   flag: "flagged",
@@ -57,13 +60,15 @@ function buildClusterMarker(cluster: VehicleCluster): MapMarker {
   };
 }
 
-function buildPinMarker({ id, lat, lng, agentId, agentName }: SweepPin, userId: string): MapMarker {
+function buildPinMarker(pin: SweepPin, userId: string, nowMs: number): MapMarker {
+  const { id, lat, lng, agentId, agentName, createdAt } = pin;
   const isOwn = agentId === userId;
   return {
     id,
     position: { lat, lng },
     shape: "pin",
     tone: isOwn ? "primary" : "foregroundMuted",
+    isSelected: isOwn && nowMs - Date.parse(createdAt) < NEW_PIN_AGE_MS,
     accessibilityLabel: isOwn ? "Your sweep pin" : `Sweep pin by ${agentName}`,
   };
 }
@@ -107,6 +112,6 @@ export function buildSweepMarkers(
   const visiblePins = pins.filter((pin) => isInBounds(pin, bounds));
   const pinMarkers = orderBy(visiblePins, ["createdAt"], ["desc"])
     .slice(0, MAX_MARKER_COUNT - clusters.length - selfMarkers.length)
-    .map((pin) => buildPinMarker(pin, userId));
+    .map((pin) => buildPinMarker(pin, userId, nowMs));
   return [...pinMarkers, ...selfMarkers, ...clusters.map(buildClusterMarker)];
 }
