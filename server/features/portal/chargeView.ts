@@ -19,6 +19,7 @@ import { isDisputable } from "../disputes/submitDispute";
 interface AmountView {
   amountDue: string;
   amountExplanation: string | null;
+  isDiscounted?: true;
 }
 
 interface Fact {
@@ -42,6 +43,9 @@ interface ChargeView extends AmountView {
   isDisputable: boolean;
   hasOpenDispute: boolean;
 }
+
+/** A motorist can read "Upheld" as the success of their dispute. */
+const STATUS_LABELS = { ...CHARGE_STATUS_LABELS, upheld: "Charge stands" };
 
 const STATUS_BANNERS: Partial<Record<ChargeStatus, Message>> = {
   disputed: {
@@ -87,13 +91,13 @@ export function buildAmountView(charge: Charge, timeZone: string, nowMs: number)
   return {
     amountDue: formatMoney(discount.amountMinor, charge.currency),
     amountExplanation: `Reduced by ${charge.discountPercent}% if you pay by ${lastDay}. After that it is ${fullAmount}.`,
+    isDiscounted: true,
   };
 }
 
 function listFacts(charge: Charge, timeZone: string): Fact[] {
   const observationPeriod = formatObservationPeriod(charge, timeZone);
   return compact([
-    { label: "Reference", value: formatReference(charge.reference) },
     { label: "Vehicle", value: formatVehicle(charge) },
     { label: "Location", value: charge.zoneName },
     observationPeriod ? { label: "Observed", value: observationPeriod } : null,
@@ -112,7 +116,7 @@ export function buildChargeView({ operator, slug }: PageContext, charge: Charge)
     plate: charge.plate,
     violationCode: charge.violationCode,
     violationDescription: charge.violationDescription,
-    statusLabel: CHARGE_STATUS_LABELS[charge.status],
+    statusLabel: STATUS_LABELS[charge.status],
     banner: STATUS_BANNERS[charge.status],
     facts: listFacts(charge, timeZone),
     photoPaths: charge.photos.map(({ id }) => `${path}/photos/${id}`),

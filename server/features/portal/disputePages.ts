@@ -6,9 +6,8 @@ import { EMPTY_FORM, parseForm } from "./forms";
 import { MESSAGES } from "./messages";
 import type { PageContext } from "./pageContext";
 import { getChargePath } from "./paths";
-import { DISPUTE_LIMIT } from "./rateLimits";
+import { admitSubmission, DISPUTE_LIMIT } from "./rateLimits";
 import { sendMessagePage, sendPage } from "./sendPage";
-import { RateLimitError } from "../../http/HttpError";
 import { submitDispute } from "../disputes/submitDispute";
 
 export function showDisputeForm(context: PageContext, charge: Charge): void {
@@ -19,16 +18,12 @@ export function showDisputeForm(context: PageContext, charge: Charge): void {
 }
 
 export async function submitDisputeForm(context: PageContext, charge: Charge): Promise<void> {
-  const { db, rateLimiter, request, response } = context;
+  const { db, request, response } = context;
   const view = buildChargeView(context, charge);
   const { form, data } = parseForm(disputeFormSchema, request.body);
   if (!data) return sendPage(context, 400, "dispute", { charge: view, form });
 
-  try {
-    await rateLimiter.countRequest(DISPUTE_LIMIT, String(request.ip));
-  } catch (error) {
-    if (!(error instanceof RateLimitError)) throw error;
-    // The general error page would lose the motorist's statement.
+  if (!(await admitSubmission(context, DISPUTE_LIMIT))) {
     return sendPage(context, 429, "dispute", { charge: view, form, banner: MESSAGES.rateLimited });
   }
 

@@ -1,8 +1,11 @@
-import type { ErrorRequestHandler } from "express";
+import { compact } from "es-toolkit";
+import type { ErrorRequestHandler, Request } from "express";
 import type { Logger } from "pino";
 
 import { type Message, MESSAGES } from "./messages";
-import { sendMessagePage } from "./sendPage";
+import type { PageContext } from "./pageContext";
+import { getPortalPath } from "./paths";
+import { type Link, sendMessagePage } from "./sendPage";
 import { RateLimitError } from "../../http/HttpError";
 import { toHttpError } from "../../middleware/errorResponses";
 
@@ -11,6 +14,14 @@ const MESSAGES_BY_STATUS: Record<number, Message> = {
   429: MESSAGES.rateLimited,
   500: MESSAGES.serverError,
 };
+
+function listLinks(request: Request, status: number, context: PageContext | undefined): Link[] {
+  const canRetry = request.method === "GET" && (status === 429 || status === 500);
+  return compact([
+    canRetry && { label: "Try again", path: request.baseUrl + request.path },
+    context && { label: "Find your charge", path: getPortalPath(context.slug) },
+  ]);
+}
 
 export function createErrorPageHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, next) => {
@@ -21,6 +32,9 @@ export function createErrorPageHandler(logger: Logger): ErrorRequestHandler {
     if (error instanceof RateLimitError) response.set("Retry-After", `${error.retryAfterSeconds}`);
 
     const status = httpError?.status ?? 500;
-    sendMessagePage({ response }, status, MESSAGES_BY_STATUS[status] ?? MESSAGES.invalidRequest);
+    const message = MESSAGES_BY_STATUS[status] ?? MESSAGES.invalidRequest;
+    // The router stores the context once it has found the operator.
+    const context = response.locals.pageContext as PageContext | undefined;
+    sendMessagePage(context ?? { response }, status, message, listLinks(request, status, context));
   };
 }

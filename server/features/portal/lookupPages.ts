@@ -1,9 +1,10 @@
 import { lookupFormSchema } from "@shared/schemas/portal";
 
 import { EMPTY_FORM, parseForm } from "./forms";
+import { MESSAGES } from "./messages";
 import type { PageContext } from "./pageContext";
 import { getChargePath } from "./paths";
-import { LOOKUP_LIMIT } from "./rateLimits";
+import { admitSubmission, LOOKUP_LIMIT } from "./rateLimits";
 import { sendPage } from "./sendPage";
 import { findChargeId } from "../charges/queries";
 
@@ -12,13 +13,16 @@ export function showLookupForm(context: PageContext): void {
 }
 
 export async function submitLookupForm(context: PageContext): Promise<void> {
-  const { db, rateLimiter, request, response, slug } = context;
+  const { db, request, response, slug } = context;
   const { form, data } = parseForm(lookupFormSchema, request.body);
   if (!data) return sendPage(context, 400, "lookup", { form });
 
-  await rateLimiter.countRequest(LOOKUP_LIMIT, String(request.ip));
+  if (!(await admitSubmission(context, LOOKUP_LIMIT))) {
+    return sendPage(context, 429, "lookup", { form, banner: MESSAGES.rateLimited });
+  }
+
   const chargeId = await findChargeId(db, data);
-  if (!chargeId) return sendPage(context, 404, "lookup", { form, isNotFound: true });
+  if (!chargeId) return sendPage(context, 404, "lookup", { form, banner: MESSAGES.lookupFailed });
 
   response.redirect(303, getChargePath(slug, chargeId));
 }

@@ -19,6 +19,14 @@ export const MESSAGES = {
       "A new notice can take a few hours to reach us if it was issued without signal. " +
       "Keep your notice and try again later. If it still isn’t here tomorrow, contact us.",
   },
+  lookupFailed: {
+    tone: "warning",
+    icon: "clock",
+    heading: "We can’t find that charge yet",
+    text:
+      "Check both details against your notice. A new notice can take a few hours to appear " +
+      "here, so keep it and try again later.",
+  },
   disputeReceived: {
     tone: "success",
     icon: "check-circle",

@@ -1,5 +1,7 @@
 import { MINUTE_MS } from "@shared/rules/time";
 
+import type { PageContext } from "./pageContext";
+import { RateLimitError } from "../../http/HttpError";
 import type { RateLimit } from "../../middleware/rateLimiter";
 
 // Every limit counts by network address. A limit per charge would let a passer-by lock the
@@ -14,3 +16,21 @@ export const PAGE_LIMIT: RateLimit = { name: "portal_page", maxRequestCount: 600
 export const LOOKUP_LIMIT: RateLimit = { name: "portal_lookup", maxRequestCount: 20, windowMs };
 
 export const DISPUTE_LIMIT: RateLimit = { name: "portal_dispute", maxRequestCount: 10, windowMs };
+
+/**
+ * Counts a form's submission, and returns whether it is within `limit`. A thrown `RateLimitError`
+ * would reach the error page, which loses what the motorist typed.
+ */
+export async function admitSubmission(
+  { rateLimiter, request, response }: PageContext,
+  limit: RateLimit,
+): Promise<boolean> {
+  try {
+    await rateLimiter.countRequest(limit, String(request.ip));
+    return true;
+  } catch (error) {
+    if (!(error instanceof RateLimitError)) throw error;
+    response.set("Retry-After", `${error.retryAfterSeconds}`);
+    return false;
+  }
+}

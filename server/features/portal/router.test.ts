@@ -13,7 +13,8 @@ import { createTestClient, type TestClient } from "@test/support/testClient";
 
 import { getChargePath, getPortalPath } from "./paths";
 import { DISPUTE_LIMIT, LOOKUP_LIMIT } from "./rateLimits";
-import { charges, disputes, disputeStatements } from "../../db/schema";
+import { charges, disputes, disputeStatements, operators } from "../../db/schema";
+import { RateLimitError } from "../../http/HttpError";
 import { getCharge } from "../charges/queries";
 import { storePhoto } from "../photos/service";
 
@@ -92,11 +93,23 @@ describe("lookup form", () => {
 
     expect(await postLookupForm()).toMatchObject(matchPage(429, "Too many attempts"));
   });
+
+  it("keeps the typed plate when it refuses too many attempts", async () => {
+    await Promise.all(range(LOOKUP_LIMIT.maxRequestCount).map(() => postLookupForm()));
+
+    expect(await postLookupForm()).toMatchObject(matchPage(429, `value="${charge.plate}"`));
+  });
 });
 
 describe("charge page", () => {
   it("links to the operator's payment URL", async () => {
     expect(await http.get(chargePath)).toMatchObject(matchPage(200, `href="${PAYMENT_URL}"`));
+  });
+
+  it("asks the motorist to make contact when there is no payment URL", async () => {
+    await operator.db.update(operators, { paymentUrl: null }, undefined);
+
+    expect(await http.get(chargePath)).toMatchObject(matchPage(200, "Contact us to pay"));
   });
 
   it.each([
@@ -159,6 +172,12 @@ describe("charge page", () => {
 });
 
 describe("dispute form", () => {
+  it("warns that a dispute does not extend a current discount", async () => {
+    const response = await http.get(`${chargePath}/dispute`);
+
+    expect(response).toMatchObject(matchPage(200, "doesn’t extend the discount"));
+  });
+
   it("marks the charge as disputed", async () => {
     await postDisputeForm();
 
@@ -224,6 +243,20 @@ describe("error pages", () => {
     ["an unknown operator id", getPortalPath(randomUUID())],
   ])("returns an HTML 404 for %s", async (_description, path) => {
     expect(await http.get(path)).toMatchObject(matchPage(404, "<h1>Page not found</h1>"));
+  });
+
+  it("offers to load the page again when the page limit refuses it", async () => {
+    jest.spyOn(server.rateLimiter, "countRequest").mockRejectedValueOnce(new RateLimitError(60));
+
+    expect(await http.get(chargePath)).toMatchObject(
+      matchPage(429, `href="${chargePath}">Try again`),
+    );
+  });
+
+  it("links to the operator's lookup form for a truncated charge id", async () => {
+    const response = await http.get(chargePath.slice(0, -4));
+
+    expect(response).toMatchObject(matchPage(404, `href="${getPortalPath(operator.slug)}"`));
   });
 });
 

@@ -25,7 +25,9 @@ export function createPortalRouter(dependencies: Dependencies): Router {
   ): RequestHandler {
     return async (request, response) => {
       await dependencies.rateLimiter.countRequest(PAGE_LIMIT, String(request.ip));
-      await handlePage(await createPageContext(dependencies, request, response));
+      const context = await createPageContext(dependencies, request, response);
+      response.locals.pageContext = context;
+      await handlePage(context);
     };
   }
 

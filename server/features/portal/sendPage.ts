@@ -8,12 +8,12 @@ import { renderTemplate } from "../../renderTemplate";
 
 interface PageTarget {
   response: Response;
-  /** Absent on an error page, where the operator may be unknown. */
+  /** Absent, with `slug`, on an error page for an unknown operator. */
   operator?: Operator;
   slug?: string;
 }
 
-interface Link {
+export interface Link {
   label: string;
   path: string;
 }

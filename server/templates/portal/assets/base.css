@@ -12,6 +12,7 @@
   --on-primary: #ffffff;
   --success: #046c4e;
   --warning: #8a4b00;
+  --amber: #ffb300;
   --danger: #b01818;
   --plate: #ffd53d;
   --on-plate: #0d0d0d;
@@ -43,6 +44,11 @@
   margin: 0;
 }
 
+/* Keeps the error below a focused field in view. */
+html {
+  scroll-padding-bottom: 4rem;
+}
+
 body {
   display: flex;
   flex-direction: column;
@@ -57,7 +63,7 @@ body {
 }
 
 h1 {
-  font-size: 1.75rem;
+  font-size: clamp(1.375rem, 7vw, 1.75rem);
   line-height: 1.2;
 }
 
@@ -88,6 +94,10 @@ main {
 .site-footer {
   padding: 32px 0 24px;
   text-align: center;
+}
+
+.site-footer p {
+  white-space: pre-line;
 }
 
 .stack {
@@ -131,7 +141,7 @@ main {
 /* A tone sets the colour and the tint of a badge, an icon tile or a banner. */
 [data-tone] {
   --tone: var(--primary);
-  --tint: color-mix(in srgb, var(--tone) 13%, var(--surface));
+  --tint: color-mix(in srgb, var(--tint-base, var(--tone)) 13%, var(--surface));
 }
 
 [data-tone="success"] {
@@ -140,6 +150,7 @@ main {
 
 [data-tone="warning"] {
   --tone: var(--warning);
+  --tint-base: var(--amber);
 }
 
 [data-tone="danger"] {

@@ -62,14 +62,14 @@
   border-radius: 6px;
   background: var(--plate);
   color: var(--on-plate);
-  font: 700 1.375rem var(--font-plate);
+  font: 700 clamp(1.0625rem, 5.5vw, 1.375rem) var(--font-plate);
   letter-spacing: 1px;
 }
 
 .amount {
   font-size: 2.25rem;
   font-weight: 700;
-  line-height: 1.1;
+  line-height: 1.25;
 }
 
 .facts div {

@@ -73,6 +73,7 @@
   background: var(--surface);
   color: inherit;
   font: inherit;
+  outline-offset: -1px;
 }
 
 .field textarea {
