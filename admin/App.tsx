@@ -7,6 +7,7 @@ import { createBrowserRouter, Navigate, RouterProvider } from "react-router";
 import { CONSOLE_PATH } from "@shared/schemas/console/collection";
 
 import { SessionGate } from "./components/auth/SessionGate";
+import { StandaloneLayout } from "./components/layout/StandaloneLayout";
 import { queryClient } from "./lib/queryClient";
 import { NAVIGATION_SECTIONS } from "./navigation";
 import { ErrorPage } from "./pages/ErrorPage";
@@ -15,13 +16,19 @@ import { resolveCssVariables, theme } from "./theme/theme";
 const pageRoutes = NAVIGATION_SECTIONS.flatMap(({ pages }) => pages).map(({ path, Component }) => ({
   path,
   Component,
+  // A page's own boundary keeps the navigation available.
+  ErrorBoundary: ErrorPage,
 }));
 
 const router = createBrowserRouter(
   [
     {
       Component: SessionGate,
-      ErrorBoundary: ErrorPage,
+      errorElement: (
+        <StandaloneLayout>
+          <ErrorPage />
+        </StandaloneLayout>
+      ),
       children: [...pageRoutes, { path: "*", element: <Navigate to="/" replace /> }],
     },
   ],

@@ -11,7 +11,7 @@ const ENTITY_NOUNS: Record<AuditEntity, string> = {
   payment_session: "a payment for",
   flag: "a flag for",
   operator: "the settings of",
-  api_key: "API key",
+  api_key: "an API key for",
 };
 
 const ACTION_VERBS: Record<AuditAction, string> = {

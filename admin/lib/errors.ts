@@ -10,6 +10,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   last_administrator: "This is the only administrator. Make someone else an administrator first.",
   not_found: "This record is no longer available. Someone may have archived it.",
   rate_limited: "Too many attempts. Wait a while, then try again.",
+  unauthenticated: "Your session had ended, so nothing was saved. Sign in and try again.",
 };
 
 export function isUnauthenticatedError(error: unknown): boolean {
@@ -26,5 +27,7 @@ export function getErrorMessage(error: unknown): string {
     return "We couldn't reach the server. Check your connection and try again.";
   }
   const { code, fields, message } = error.details;
-  return ERROR_MESSAGES[code] ?? (fields ? message : "Something went wrong. Please try again.");
+  return (
+    ERROR_MESSAGES[code] ?? (fields ? message : "The server had a problem. Try again shortly.")
+  );
 }

@@ -1,3 +1,5 @@
+import { isEqual, pick } from "es-toolkit";
+
 import type { ImportEntity } from "@shared/schemas/console/importFields";
 import {
   type FileSummary,
@@ -47,6 +49,17 @@ export async function createImportDraft(
     summary,
     choices: { columnMapping: summary.columnMapping, fixedValues: {} },
   };
+}
+
+function listColumnNames({ summary }: ImportDraft): string[] {
+  return summary.columns.map(({ name }) => name);
+}
+
+/** A file with the columns of the previous one, such as its corrected copy, keeps its mapping. */
+export function inheritMapping(draft: ImportDraft, previousDraft: ImportDraft | null): ImportDraft {
+  return previousDraft && isEqual(listColumnNames(draft), listColumnNames(previousDraft))
+    ? { ...draft, choices: pick(previousDraft.choices, ["columnMapping", "fixedValues"]) }
+    : draft;
 }
 
 function buildInput(

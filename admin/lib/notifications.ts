@@ -9,5 +9,7 @@ export function showSuccess(message: string): void {
 }
 
 export function showError(error: Error): void {
-  notifications.show({ ...NOTIFICATION_OPTIONS, color: "danger", message: getErrorMessage(error) });
+  const message = getErrorMessage(error);
+  // The id prevents a second copy of a visible message.
+  notifications.show({ ...NOTIFICATION_OPTIONS, id: message, color: "danger", message });
 }

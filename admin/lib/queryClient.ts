@@ -1,6 +1,7 @@
 import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
 
 import { isUnauthenticatedError } from "./errors";
+import { showError } from "./notifications";
 import { sessionQuery } from "./session";
 
 function endExpiredSession(error: Error): void {
@@ -15,7 +16,11 @@ export const queryClient: QueryClient = new QueryClient({
   },
   queryCache: new QueryCache({ onError: endExpiredSession }),
   mutationCache: new MutationCache({
-    onError: endExpiredSession,
+    onError: (error) => {
+      // The sign-in page replaces the form that would have shown this error.
+      if (isUnauthenticatedError(error)) showError(error);
+      endExpiredSession(error);
+    },
     // One change can affect any page, and only the visible page fetches again.
     onSuccess: () => queryClient.invalidateQueries(),
   }),

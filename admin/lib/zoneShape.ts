@@ -45,6 +45,6 @@ export function describeShapeSize(polygon: ZoneGeometry): string {
 export function describeShapeCentre(polygon: ZoneGeometry): string {
   const [west, south, east, north] = bbox(polygon);
   const [lat, lng] = [(south + north) / 2, (west + east) / 2];
-  const latitudeText = `${Math.abs(lat).toFixed(3)}° ${lat < 0 ? "S" : "N"}`;
-  return `${latitudeText}, ${Math.abs(lng).toFixed(3)}° ${lng < 0 ? "W" : "E"}`;
+  const latitudeText = `${Math.abs(lat).toFixed(3)}°\u00a0${lat < 0 ? "S" : "N"}`;
+  return `${latitudeText}, ${Math.abs(lng).toFixed(3)}°\u00a0${lng < 0 ? "W" : "E"}`;
 }

@@ -1,4 +1,4 @@
-import { Button, Center } from "@mantine/core";
+import { Button } from "@mantine/core";
 import type { ReactNode } from "react";
 import { AlertTriangle } from "react-feather";
 
@@ -6,14 +6,12 @@ import { EmptyState } from "../components/ui/EmptyState";
 
 export function ErrorPage(): ReactNode {
   return (
-    <Center component="main" h="100dvh">
-      <EmptyState
-        icon={AlertTriangle}
-        tone="danger"
-        title="Something went wrong"
-        message="This page could not be shown. Changes that you had saved are safe."
-        action={<Button onClick={() => location.reload()}>Reload</Button>}
-      />
-    </Center>
+    <EmptyState
+      icon={AlertTriangle}
+      tone="danger"
+      title="Something went wrong"
+      message="This page could not be shown. Changes that you had saved are safe."
+      action={<Button onClick={() => location.reload()}>Reload</Button>}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { Group, Stack } from "@mantine/core";
+import { Group, Stack, Text } from "@mantine/core";
 import type { ReactNode } from "react";
 import { Flag, XCircle } from "react-feather";
 
@@ -73,6 +73,11 @@ function renderFields(flag: QueueItem | undefined): ReactNode {
         <NumberField name="lat" label="Latitude (optional)" allowDecimal allowNegative />
         <NumberField name="lng" label="Longitude (optional)" allowDecimal allowNegative />
       </Group>
+      <Text size="sm" c="dimmed">
+        {flag
+          ? "To change the plate or the zone, withdraw this flag and add another."
+          : "A position shows officers exactly where the vehicle is."}
+      </Text>
     </>
   );
 }
@@ -83,6 +88,7 @@ export function FlagsPage(): ReactNode {
       title="Flags"
       description="Vehicles that you asked officers to check, and what they found."
       endpoints={flagEndpoints}
+      isZoneRequired
       columns={COLUMNS}
       searchLabel="Search by plate, reason or zone"
       emptyState={{

@@ -39,6 +39,7 @@ export function PaymentsPage(): ReactNode {
       title="Payments"
       description="Parking that motorists have paid for."
       endpoints={paymentSessionEndpoints}
+      isZoneRequired
       columns={COLUMNS}
       searchLabel="Search by plate or zone"
       emptyState={{

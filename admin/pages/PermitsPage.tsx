@@ -57,6 +57,7 @@ export function PermitsPage(): ReactNode {
       description="Vehicles that may park in certain zones for a period."
       endpoints={permitEndpoints}
       importEntity="permits"
+      isZoneRequired
       columns={COLUMNS}
       searchLabel="Search by plate, type or zone"
       emptyState={{

@@ -23,7 +23,7 @@ export function SignInPage(): ReactNode {
         </Stack>
         <Box style={{ borderTop: "30px double var(--plate)" }} />
       </Stack>
-      <Center flex={1} p="lg">
+      <Center flex={1} miw={0} p="lg">
         <Stack gap="xl" w="100%" maw={380}>
           <Brand />
           {email ? (

@@ -95,6 +95,7 @@ export function StaffPage(): ReactNode {
         message: "Invite your officers and supervisors by email.",
       }}
       addLabel="Invite staff"
+      addedVerb="Emailed an invitation to"
       describeItem={(user) => user.name}
       getNewValues={() => ({
         name: "",
@@ -109,7 +110,7 @@ export function StaffPage(): ReactNode {
         verb: "Deactivate",
         icon: UserX,
         consequence:
-          "They will be signed out at once. Their records are kept, and work still on their phone syncs if you reactivate them.",
+          "They will be signed out at once. Their records are kept. To reactivate them, edit them and turn on Active; work still on their phone then syncs.",
       }}
     />
   );

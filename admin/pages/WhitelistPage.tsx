@@ -41,6 +41,7 @@ export function WhitelistPage(): ReactNode {
       description="Vehicles that need no permit or payment."
       endpoints={whitelistEndpoints}
       importEntity="whitelist"
+      isZoneRequired
       columns={COLUMNS}
       searchLabel="Search by plate, reason or zone"
       emptyState={{

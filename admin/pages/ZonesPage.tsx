@@ -46,7 +46,8 @@ export function ZonesPage(): ReactNode {
       emptyState={{
         icon: Map,
         title: "No zones yet",
-        message: "Import a GeoJSON file from your mapping tool, or add zones one at a time.",
+        message:
+          "Draw your zones in a mapping tool such as QGIS or geojson.io, save them as GeoJSON, and import the file.",
       }}
       addLabel="Add zone"
       describeItem={(zone) => zone.name}
@@ -64,6 +65,7 @@ export function ZonesPage(): ReactNode {
             name="violationCodeIds"
             label="Violation codes"
             description="A zone that has every code also gets codes that you add later."
+            emptyDescription="You have no codes yet. This zone will get those that you add."
             options={codeOptions}
           />
           <NumberField

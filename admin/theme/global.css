@@ -7,6 +7,7 @@
 
 body {
   background: var(--background);
+  overflow-wrap: break-word;
 }
 
 .mantine-Paper-root,
@@ -44,4 +45,71 @@ body {
 .mantine-Stepper-stepCompletedIcon,
 .mantine-Radio-icon {
   color: var(--on-primary);
+}
+
+.mantine-Input-input {
+  /* Mantine fades a disabled field until its value is unreadable. */
+  opacity: 1;
+  text-overflow: ellipsis;
+}
+
+.mantine-Input-input:not(:focus-within, [data-error], [data-disabled]),
+.mantine-Radio-radio:not(:checked) {
+  border-color: var(--field-outline);
+}
+
+.mantine-Switch-input:not(:checked) + .mantine-Switch-track {
+  background: var(--field-outline);
+}
+
+.mantine-Menu-dropdown,
+.mantine-Notification-root,
+.mantine-Popover-dropdown {
+  border-color: var(--field-outline);
+  box-shadow: var(--mantine-shadow-md);
+}
+
+.mantine-Skeleton-root::before {
+  background: var(--surface-raised);
+}
+
+.mantine-Skeleton-root::after {
+  background: var(--outline);
+}
+
+/* Mantine centres the loader with a transition, which reduced motion turns off. */
+.mantine-Button-loader {
+  transform: translate(-50%, -50%);
+}
+
+/* A focused field must not scroll under a sticky header or footer. */
+html,
+[role="dialog"] {
+  scroll-padding-block: 7rem;
+}
+
+@media (pointer: coarse), (max-width: 42em) {
+  .mantine-Input-wrapper {
+    --input-height-md: var(--touch-target);
+    --input-padding-y-md: 10px;
+  }
+
+  .mantine-ActionIcon-root,
+  .mantine-Button-root,
+  .mantine-Menu-item,
+  .mantine-NavLink-root,
+  .mantine-Pagination-control,
+  [data-combobox-option] {
+    min-width: var(--touch-target);
+    min-height: var(--touch-target);
+  }
+}
+
+/* On a phone, notifications leave the menu button and a dialog's close button uncovered. */
+@media (max-width: 42em) {
+  .mantine-Notifications-root {
+    left: var(--mantine-spacing-sm);
+    width: calc(100% - 5rem);
+    transform: none;
+  }
 }

@@ -11,12 +11,16 @@ const TONES = ["primary", "success", "warning", "danger", "muted"] as const;
 /** The meaning of a status colour. Each is also a Mantine colour name. */
 export type Tone = (typeof TONES)[number];
 
+/** The style sheets repeat this width, because a media query cannot use a variable. */
+export const PHONE_MEDIA_QUERY = "(max-width: 42em)";
+
 const LIGHT_PALETTE = {
   background: "#F0F4F8",
   sidebar: "#FFFFFF",
   surface: "#FFFFFF",
   surfaceRaised: "#E2EAF2",
   outline: "#CDD5E0",
+  fieldOutline: "#828C9B",
   foreground: "#0D0D0D",
   muted: "#4A4A4A",
   primary: "#0055B3",
@@ -33,6 +37,7 @@ const DARK_PALETTE: Palette = {
   surface: "#141414",
   surfaceRaised: "#1F1F1F",
   outline: "rgba(255, 255, 255, 0.09)",
+  fieldOutline: "#6B6B6B",
   foreground: "#F0F0F0",
   muted: "#A0A0A0",
   primary: "#4A9CC6",
@@ -49,6 +54,8 @@ function getPaletteVariables(palette: Palette): Record<string, string> {
     "--mantine-color-text": palette.foreground,
     "--mantine-color-dimmed": palette.muted,
     "--mantine-color-placeholder": palette.muted,
+    "--mantine-color-disabled": palette.surfaceRaised,
+    "--mantine-color-disabled-color": palette.muted,
     "--mantine-color-anchor": palette.primary,
     "--mantine-color-error": palette.danger,
     "--mantine-color-default-border": palette.outline,
@@ -56,12 +63,14 @@ function getPaletteVariables(palette: Palette): Record<string, string> {
   for (const [name, colour] of Object.entries(palette)) variables[`--${kebabCase(name)}`] = colour;
   for (const tone of TONES) {
     const [prefix, colour] = [`--mantine-color-${tone}`, palette[tone]];
+    // The light theme's warning colour is brown, which would give a beige tint.
+    const tint = tone === "warning" ? DARK_PALETTE.warning : colour;
     variables[`${prefix}-text`] = colour;
     variables[`${prefix}-filled`] = colour;
     variables[`${prefix}-filled-hover`] =
       `color-mix(in srgb, ${colour} 88%, ${palette.foreground})`;
-    variables[`${prefix}-light`] = `color-mix(in srgb, ${colour} 13%, transparent)`;
-    variables[`${prefix}-light-hover`] = `color-mix(in srgb, ${colour} 17%, transparent)`;
+    variables[`${prefix}-light`] = `color-mix(in srgb, ${tint} 13%, transparent)`;
+    variables[`${prefix}-light-hover`] = `color-mix(in srgb, ${tint} 17%, transparent)`;
     variables[`${prefix}-light-color`] = colour;
   }
   return variables;
@@ -69,6 +78,7 @@ function getPaletteVariables(palette: Palette): Record<string, string> {
 
 export const resolveCssVariables: CSSVariablesResolver = () => ({
   variables: {
+    "--touch-target": "48px",
     "--plate": "#FFD53D",
     "--on-plate": "#0D0D0D",
     "--hero": "linear-gradient(135deg, #0A1F3A, #0F2855, #14124A)",
@@ -81,10 +91,22 @@ export const resolveCssVariables: CSSVariablesResolver = () => ({
   dark: getPaletteVariables(DARK_PALETTE),
 });
 
+export const CLOSE_BUTTON_PROPS = { "aria-label": "Close", size: 48, iconSize: 24, m: -8 };
+
 const dialogProps = {
   padding: "lg",
-  closeButtonProps: { "aria-label": "Close", size: "lg" },
+  closeButtonProps: CLOSE_BUTTON_PROPS,
   overlayProps: { backgroundOpacity: 0.6 },
+};
+
+const dropdownTheme = {
+  defaultProps: {
+    // A form focuses its first invalid field, whose error an open dropdown would cover.
+    openOnFocus: false,
+    // The listbox scrolls itself, so that assistive technology knows the arrow keys scroll it.
+    withScrollArea: false,
+  },
+  styles: { options: { maxHeight: 220, overflowY: "auto" } },
 };
 
 export const theme = createTheme({
@@ -120,6 +142,8 @@ export const theme = createTheme({
   components: {
     Button: { defaultProps: { radius: "xl", size: "md", variant: "filled" } },
     Paper: { defaultProps: { radius: "lg", withBorder: true } },
+    Select: dropdownTheme,
+    MultiSelect: dropdownTheme,
     Modal: { defaultProps: { ...dialogProps, radius: "lg", centered: true } },
     Drawer: { defaultProps: { ...dialogProps, position: "right", size: 480 } },
   },

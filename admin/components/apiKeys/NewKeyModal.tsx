@@ -1,6 +1,7 @@
-import { Button, Code, CopyButton, Group, Stack, Text } from "@mantine/core";
+import { Button, Code, CopyButton, Stack, Text } from "@mantine/core";
 import type { ReactNode } from "react";
 
+import { ButtonRow } from "../ui/ButtonRow";
 import { Dialog } from "../ui/Dialog";
 
 export function NewKeyModal({
@@ -26,7 +27,7 @@ export function NewKeyModal({
         >
           {apiKey}
         </Code>
-        <Group justify="flex-end" gap="xs">
+        <ButtonRow>
           <Button variant="default" onClick={onClose}>
             Done
           </Button>
@@ -37,7 +38,7 @@ export function NewKeyModal({
               </Button>
             )}
           </CopyButton>
-        </Group>
+        </ButtonRow>
       </Stack>
     </Dialog>
   );

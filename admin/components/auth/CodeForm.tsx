@@ -51,13 +51,14 @@ export function CodeForm({ email, onBack }: { email: string; onBack: () => void 
       <Button type="submit" loading={isSaving}>
         Sign in
       </Button>
-      <Group justify="space-between" gap={0}>
-        <Button variant="subtle" size="sm" onClick={onBack}>
+      <Group justify="space-around" gap={0}>
+        <Button variant="subtle" size="sm" px={8} onClick={onBack}>
           Use another email
         </Button>
         <Button
           variant="subtle"
           size="sm"
+          px={8}
           loading={resend.isPending}
           onClick={() => resend.mutate()}
         >

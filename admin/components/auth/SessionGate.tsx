@@ -1,4 +1,4 @@
-import { Center, Loader } from "@mantine/core";
+import { Loader } from "@mantine/core";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
@@ -6,29 +6,28 @@ import { SessionContext } from "../../hooks/useSession";
 import { sessionQuery } from "../../lib/session";
 import { SignInPage } from "../../pages/SignInPage";
 import { ConsoleLayout } from "../layout/ConsoleLayout";
-import { QueryContent } from "../ui/QueryContent";
+import { StandaloneLayout } from "../layout/StandaloneLayout";
+import { LoadError } from "../ui/LoadError";
 
 /** Shows the requested page to a signed-in administrator, and the sign-in page to anyone else. */
 export function SessionGate(): ReactNode {
   const query = useQuery(sessionQuery);
-  if (query.isPending) {
+  if (query.data === undefined) {
     return (
-      <Center h="100dvh">
-        <Loader role="status" aria-label="Loading" />
-      </Center>
+      <StandaloneLayout>
+        {query.isError ? (
+          <LoadError query={query} />
+        ) : (
+          <Loader role="status" aria-label="Loading" />
+        )}
+      </StandaloneLayout>
     );
   }
+  if (query.data === null) return <SignInPage />;
+
   return (
-    <QueryContent query={query}>
-      {(session) =>
-        session ? (
-          <SessionContext value={session}>
-            <ConsoleLayout />
-          </SessionContext>
-        ) : (
-          <SignInPage />
-        )
-      }
-    </QueryContent>
+    <SessionContext value={query.data}>
+      <ConsoleLayout />
+    </SessionContext>
   );
 }

@@ -1,7 +1,8 @@
-import { Button, Group, Stack, Text } from "@mantine/core";
+import { Button, Stack, Text } from "@mantine/core";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
+import { ButtonRow } from "../ui/ButtonRow";
 import { Dialog } from "../ui/Dialog";
 import { ErrorAlert } from "../ui/ErrorAlert";
 
@@ -26,14 +27,14 @@ export function ArchiveModal({
       <Stack gap="lg">
         <Text c="dimmed">{consequence}</Text>
         <ErrorAlert error={error} />
-        <Group justify="flex-end" gap="xs">
+        <ButtonRow>
           <Button variant="default" onClick={onClose} data-autofocus>
             Cancel
           </Button>
           <Button color="danger" loading={isPending} onClick={() => mutate()}>
             {verb}
           </Button>
-        </Group>
+        </ButtonRow>
       </Stack>
     </Dialog>
   );

@@ -7,11 +7,13 @@ import type { ImportEntity } from "@shared/schemas/console/importFields";
 
 import { ArchiveModal } from "./ArchiveModal";
 import { ItemDrawer, type ItemFormProps } from "./ItemDrawer";
+import { useSession } from "../../hooks/useSession";
 import { callEndpoint } from "../../lib/api";
 import { ImportButton } from "../imports/ImportButton";
 import { PageLayout } from "../layout/PageLayout";
 import { ServerTable, type ServerTableProps } from "../table/ServerTable";
 import { IconButton } from "../ui/IconButton";
+import { NoZonesNotice } from "../zones/NoZonesNotice";
 
 interface CollectionPageProps<Item, Values>
   extends
@@ -20,6 +22,8 @@ interface CollectionPageProps<Item, Values>
   title: string;
   description: string;
   importEntity?: ImportEntity;
+  /** Whether an item cannot exist without a zone. */
+  isZoneRequired?: boolean;
   archiveAction: { consequence: string; verb?: string; icon?: Icon };
   canEdit?: (item: Item) => boolean;
   canArchive?: (item: Item) => boolean;
@@ -35,6 +39,7 @@ export function CollectionPage<Item extends Values & { id: string }, Values exte
   searchLabel,
   emptyState,
   importEntity,
+  isZoneRequired = false,
   archiveAction: { consequence, verb = "Archive", icon = Archive },
   canEdit = () => true,
   canArchive = () => true,
@@ -43,6 +48,15 @@ export function CollectionPage<Item extends Values & { id: string }, Values exte
   const { endpoints, addLabel, describeItem } = formProps;
   const [dialog, setDialog] = useState<OpenDialog<Item> | null>(null);
   const closeDialog = (): void => setDialog(null);
+  const { zones } = useSession();
+
+  if (isZoneRequired && zones.length === 0) {
+    return (
+      <PageLayout title={title} description={description}>
+        <NoZonesNotice />
+      </PageLayout>
+    );
+  }
 
   function renderActions(item: Item): ReactNode {
     return (

@@ -11,6 +11,8 @@ import { FormDrawer } from "../form/FormDrawer";
 export interface ItemFormProps<Item, Values> {
   endpoints: CollectionEndpoints<Item, Values>;
   addLabel: string;
+  /** Precedes the item's name in the confirmation of a new item. */
+  addedVerb?: string;
   /** Names the item after a verb, as in "Edit the permit for AB12CDE". */
   describeItem: (item: Item) => string;
   getNewValues: () => NoInfer<Partial<Values>>;
@@ -26,6 +28,7 @@ interface ItemDrawerProps<Item, Values> extends ItemFormProps<Item, Values> {
 export function ItemDrawer<Item extends Values & { id: string }, Values extends FieldValues>({
   endpoints,
   addLabel,
+  addedVerb = "Added",
   describeItem,
   getNewValues,
   renderFields,
@@ -47,7 +50,7 @@ export function ItemDrawer<Item extends Values & { id: string }, Values extends 
       defaultValues={item ?? getNewValues()}
       saveValues={saveValues}
       onSaved={(savedItem) => {
-        showSuccess(`${item ? "Saved" : "Added"} ${describeItem(savedItem)}`);
+        showSuccess(`${item ? "Saved" : addedVerb} ${describeItem(savedItem)}`);
         onClose();
       }}
       onClose={onClose}

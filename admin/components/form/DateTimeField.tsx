@@ -37,13 +37,13 @@ export function DateTimeField({
   }
 
   return (
-    <Group align="flex-start" gap="sm" wrap="nowrap">
+    <Group align="flex-start" gap="sm">
       <TextInput
         {...field}
         {...props}
         type="date"
         max={MAX_DAY}
-        flex={3}
+        flex="3 1 10rem"
         error={error && !isIncomplete.time && (input.day === "" ? "Enter a valid date" : error)}
         value={input.day}
         onChange={(event) => readInput("day", event.currentTarget)}
@@ -53,7 +53,7 @@ export function DateTimeField({
       <TextInput
         type="time"
         size="md"
-        flex={2}
+        flex="2 1 9rem"
         label="Time (optional)"
         aria-label={`Time (optional) of the ${boundary}`}
         error={error && isIncomplete.time && "Complete or clear the time"}

@@ -1,6 +1,7 @@
-import { Button, Group, Text } from "@mantine/core";
+import { Button, Text } from "@mantine/core";
 import type { ReactNode } from "react";
 
+import { ButtonRow } from "../ui/ButtonRow";
 import { Dialog } from "../ui/Dialog";
 
 interface DiscardModalProps {
@@ -11,15 +12,17 @@ interface DiscardModalProps {
 export function DiscardModal({ onDiscard, onCancel }: DiscardModalProps): ReactNode {
   return (
     <Dialog title="Discard your changes?" onClose={onCancel}>
-      <Text c="dimmed">What you entered has not been saved.</Text>
-      <Group justify="flex-end" gap="xs" mt="lg">
+      <Text c="dimmed" mb="lg">
+        What you entered has not been saved.
+      </Text>
+      <ButtonRow>
         <Button variant="default" onClick={onCancel} data-autofocus>
           Keep editing
         </Button>
         <Button color="danger" onClick={onDiscard}>
           Discard
         </Button>
-      </Group>
+      </ButtonRow>
     </Dialog>
   );
 }

@@ -1,4 +1,4 @@
-import { Button, Drawer, Group } from "@mantine/core";
+import { Button, Drawer } from "@mantine/core";
 import { useDisclosure, useMounted } from "@mantine/hooks";
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
@@ -7,6 +7,8 @@ import { DiscardModal } from "./DiscardModal";
 import { Form } from "./Form";
 import { useFocusRestoration } from "../../hooks/useFocusRestoration";
 import { type ServerFormOptions, useServerForm } from "../../hooks/useServerForm";
+import { useUnsavedChangesBlocker } from "../../hooks/useUnsavedChangesBlocker";
+import { ButtonRow } from "../ui/ButtonRow";
 import { DialogFooter } from "../ui/DialogFooter";
 import { ErrorAlert } from "../ui/ErrorAlert";
 
@@ -27,10 +29,18 @@ export function FormDrawer<Values extends FieldValues, Result>({
 }: FormDrawerProps<Values, Result>): ReactNode {
   useFocusRestoration();
   const { form, submitForm, isSaving, formError } = useServerForm(formOptions);
-  const [isConfirmingDiscard, discardConfirmation] = useDisclosure();
-  const requestClose = form.formState.isDirty ? discardConfirmation.open : onClose;
+  const { isDirty } = form.formState;
+  const blocker = useUnsavedChangesBlocker(isDirty);
+  const [isCloseRequested, closeRequest] = useDisclosure();
+  const isConfirmingDiscard = isCloseRequested || blocker.state === "blocked";
+  const requestClose = isDirty ? closeRequest.open : onClose;
   // The drawer slides in only if its first render is closed.
   const isOpen = useMounted();
+
+  function keepEditing(): void {
+    blocker.reset?.();
+    closeRequest.close();
+  }
 
   return (
     <Drawer
@@ -43,18 +53,18 @@ export function FormDrawer<Values extends FieldValues, Result>({
         {children}
         <DialogFooter>
           <ErrorAlert error={formError} />
-          <Group justify="flex-end" gap="xs">
+          <ButtonRow>
             <Button variant="default" onClick={requestClose}>
               Cancel
             </Button>
             <Button type="submit" loading={isSaving}>
               {submitLabel}
             </Button>
-          </Group>
+          </ButtonRow>
         </DialogFooter>
       </Form>
       {isConfirmingDiscard && (
-        <DiscardModal onDiscard={onClose} onCancel={discardConfirmation.close} />
+        <DiscardModal onDiscard={blocker.proceed ?? onClose} onCancel={keepEditing} />
       )}
     </Drawer>
   );

@@ -1,12 +1,20 @@
 import { Button, type ComboboxItem, Group, MultiSelect } from "@mantine/core";
 import type { ReactNode } from "react";
 
+import { NoOptions } from "./NoOptions";
 import { type FieldProps, useField } from "./useField";
+
+interface MultiSelectFieldProps extends FieldProps {
+  options: ComboboxItem[];
+  /** Replaces `description` when there are no options. */
+  emptyDescription: string;
+}
 
 export function MultiSelectField({
   options,
+  emptyDescription,
   ...props
-}: FieldProps & { options: ComboboxItem[] }): ReactNode {
+}: MultiSelectFieldProps): ReactNode {
   const { value = [], onChange, ...field } = useField<string[]>(props.name);
   const allValues = options.map((option) => option.value);
   const hasAll = value.length === allValues.length;
@@ -17,7 +25,8 @@ export function MultiSelectField({
         {...field}
         {...props}
         searchable
-        nothingFoundMessage="Nothing found"
+        nothingFoundMessage={<NoOptions />}
+        {...(options.length === 0 && { disabled: true, description: emptyDescription })}
         styles={{ pillsList: { maxHeight: 188, overflowY: "auto" } }}
         data={options}
         value={value}

@@ -10,6 +10,7 @@ import {
 } from "@mantine/core";
 import type { ReactNode } from "react";
 
+import { NoOptions } from "./NoOptions";
 import { type FieldProps, useField } from "./useField";
 
 export function TextField(props: FieldProps & TextInputProps): ReactNode {
@@ -75,7 +76,7 @@ export function SelectField(props: FieldProps & SelectProps): ReactNode {
     <Select
       searchable
       allowDeselect={false}
-      nothingFoundMessage="Nothing found"
+      nothingFoundMessage={<NoOptions />}
       {...field}
       {...props}
       value={value ?? null}

@@ -20,11 +20,11 @@ export function PlateField({ disabled }: Pick<FieldProps, "disabled">): ReactNod
 
 export function PlateAndRegionFields(): ReactNode {
   return (
-    <Group align="flex-start" gap="sm" wrap="nowrap">
-      <Box flex={3}>
+    <Group align="flex-start" gap={8} wrap="nowrap">
+      <Box flex={1}>
         <PlateField />
       </Box>
-      <TextField name="region" label="Region" flex={2} />
+      <TextField name="region" label="Region" w="30%" />
     </Group>
   );
 }

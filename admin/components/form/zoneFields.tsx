@@ -15,6 +15,12 @@ export function ZoneField({ disabled }: Pick<FieldProps, "disabled">): ReactNode
 export function ZonesField({ description }: Pick<FieldProps, "description">): ReactNode {
   const options = useZoneOptions(useWatch<{ zoneIds: string[] }, "zoneIds">({ name: "zoneIds" }));
   return (
-    <MultiSelectField name="zoneIds" label="Zones" description={description} options={options} />
+    <MultiSelectField
+      name="zoneIds"
+      label="Zones"
+      description={description}
+      emptyDescription="You have no zones yet. Add them on the Zones page."
+      options={options}
+    />
   );
 }

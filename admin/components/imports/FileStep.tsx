@@ -1,6 +1,6 @@
-import { Box, Button, FileButton, Stack, Text } from "@mantine/core";
+import { Box, Stack, Text } from "@mantine/core";
 import { useMutation } from "@tanstack/react-query";
-import { type DragEvent, type ReactNode, useRef } from "react";
+import { type DragEvent, type ReactNode } from "react";
 import { UploadCloud } from "react-feather";
 
 import { formatCount } from "@shared/format/text";
@@ -10,6 +10,7 @@ import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from "@shared/schemas/cons
 import { FILE_FORMATS } from "./fileFormats";
 import { ImportErrors } from "./ImportErrors";
 import { createImportDraft, type ImportDraft } from "../../lib/imports";
+import { ChooseFileButton } from "../ui/ChooseFileButton";
 import { EmptyState } from "../ui/EmptyState";
 
 interface FileStepProps {
@@ -19,44 +20,34 @@ interface FileStepProps {
 
 export function FileStep({ entity, onRead }: FileStepProps): ReactNode {
   const format = FILE_FORMATS[entity];
-  const resetInputRef = useRef<() => void>(null);
   const { mutate, isPending, error } = useMutation({
     mutationFn: (file: File) => createImportDraft(entity, file),
     onSuccess: (draft) => onRead(draft),
   });
 
-  function readFile(file: File | null): void {
-    if (file) mutate(file);
-    // Otherwise, choosing the same file after correcting it fires no event.
-    resetInputRef.current?.();
-  }
-
   function readDroppedFile(event: DragEvent): void {
     event.preventDefault();
-    readFile(event.dataTransfer.files.item(0));
+    const file = event.dataTransfer.files.item(0);
+    if (file) mutate(file);
   }
 
   return (
     <Stack>
       <ImportErrors error={error} />
       <Box
-        bd="2px dashed var(--outline)"
+        bd="1px dashed var(--field-outline)"
         bdrs="lg"
         onDragOver={(event) => event.preventDefault()}
         onDrop={readDroppedFile}
       >
         <EmptyState
           icon={UploadCloud}
-          title={`Drop a ${format.name} file here`}
+          title={`Choose or drop a ${format.name} file`}
           message={format.contents}
           action={
-            <FileButton accept={format.extensions} resetRef={resetInputRef} onChange={readFile}>
-              {(props) => (
-                <Button {...props} loading={isPending}>
-                  Choose file
-                </Button>
-              )}
-            </FileButton>
+            <ChooseFileButton extensions={format.extensions} loading={isPending} onChoose={mutate}>
+              Choose file
+            </ChooseFileButton>
           }
         />
       </Box>

@@ -5,8 +5,10 @@ import { AlertCircle } from "react-feather";
 import { getFieldErrors } from "../../lib/errors";
 import { ErrorAlert } from "../ui/ErrorAlert";
 
-/** Keys that name a part of the request. Every other key is a position in the file. */
-const REQUEST_FIELD = /^(file|columnMapping)/;
+/** An error's key names either a part of the request or a position in the file. */
+function isFilePosition(key: string): boolean {
+  return !/^(file|columnMapping)/.test(key);
+}
 
 export function ImportErrors({ error }: { error: Error | null }): ReactNode {
   const problems = Object.entries(getFieldErrors(error));
@@ -15,9 +17,14 @@ export function ImportErrors({ error }: { error: Error | null }): ReactNode {
   return (
     <Alert color="danger" icon={<AlertCircle aria-hidden />} title="Nothing has been imported">
       <Stack gap={6}>
-        {problems.map(([position, message]) => (
-          <Text key={position} size="sm">
-            {!REQUEST_FIELD.test(position) && <strong>{position} · </strong>}
+        {problems.filter(([key]) => isFilePosition(key)).length > 1 && (
+          <Text size="sm">
+            Correct these errors, and any like them in later rows. Then choose the file again.
+          </Text>
+        )}
+        {problems.map(([key, message]) => (
+          <Text key={key} size="sm">
+            {isFilePosition(key) && <strong>{key} · </strong>}
             {message}
           </Text>
         ))}

@@ -1,4 +1,5 @@
 import { Stepper } from "@mantine/core";
+import { useMediaQuery } from "@mantine/hooks";
 import { useIsMutating } from "@tanstack/react-query";
 import { compact } from "es-toolkit";
 import { type ReactNode, useEffect, useRef, useState } from "react";
@@ -9,7 +10,8 @@ import type { ImportResult } from "@shared/schemas/console/imports";
 import { FileStep } from "./FileStep";
 import { MappingStep } from "./MappingStep";
 import { PreviewStep } from "./PreviewStep";
-import type { ImportDraft } from "../../lib/imports";
+import { type ImportDraft, inheritMapping } from "../../lib/imports";
+import { CLOSE_BUTTON_PROPS, PHONE_MEDIA_QUERY } from "../../theme/theme";
 import { Dialog } from "../ui/Dialog";
 
 interface ImportModalProps {
@@ -19,9 +21,11 @@ interface ImportModalProps {
 
 export function ImportModal({ entity, onClose }: ImportModalProps): ReactNode {
   const [draft, setDraft] = useState<ImportDraft | null>(null);
+  const [previousDraft, setPreviousDraft] = useState<ImportDraft | null>(null);
   const [preview, setPreview] = useState<ImportResult | null>(null);
   const completedStepCount = compact([draft, preview]).length;
   const isBusy = useIsMutating() > 0;
+  const isPhone = useMediaQuery(PHONE_MEDIA_QUERY, false, { getInitialValueInEffect: false });
   const [, pluralNoun] = IMPORT_NOUNS[entity];
 
   // A step must not inherit the scroll position of the last one, which would hide its warnings.
@@ -30,25 +34,36 @@ export function ImportModal({ entity, onClose }: ImportModalProps): ReactNode {
     stepperRef.current?.closest("[role=dialog]")?.scrollTo({ top: 0 });
   }, [completedStepCount]);
 
+  function returnToFileStep(): void {
+    setPreviousDraft(draft);
+    setDraft(null);
+  }
+
   return (
     <Dialog
       title={`Import ${pluralNoun}`}
       size={920}
       centered={false}
+      {...(isPhone && { fullScreen: true, radius: 0 })}
       closeOnClickOutside={false}
       closeOnEscape={!isBusy}
-      closeButtonProps={{ "aria-label": "Close", size: "lg", disabled: isBusy }}
+      closeButtonProps={{ ...CLOSE_BUTTON_PROPS, disabled: isBusy }}
       onClose={onClose}
     >
       <Stepper
         ref={stepperRef}
         active={completedStepCount}
         size="sm"
+        iconSize={28}
+        wrap={false}
         contentPadding="lg"
-        styles={{ separator: { marginInline: 8 } }}
+        styles={{ separator: { marginInline: 6 }, stepBody: { marginInlineStart: 6 } }}
       >
         <Stepper.Step label="File">
-          <FileStep entity={entity} onRead={setDraft} />
+          <FileStep
+            entity={entity}
+            onRead={(newDraft) => setDraft(inheritMapping(newDraft, previousDraft))}
+          />
         </Stepper.Step>
         <Stepper.Step label="Columns">
           {draft && (
@@ -56,11 +71,11 @@ export function ImportModal({ entity, onClose }: ImportModalProps): ReactNode {
               draft={draft}
               onChange={setDraft}
               onChecked={setPreview}
-              onBack={() => setDraft(null)}
+              onBack={returnToFileStep}
             />
           )}
         </Stepper.Step>
-        <Stepper.Step label="Check">
+        <Stepper.Step label="Preview">
           {draft && preview && (
             <PreviewStep
               draft={draft}

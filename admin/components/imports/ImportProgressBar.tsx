@@ -22,7 +22,7 @@ function describeProgress({ phase, completedCount, totalCount }: ImportProgress)
 /** `progress` is null until the server has read the file. */
 export function ImportProgressBar({ progress }: { progress: ImportProgress | null }): ReactNode {
   return (
-    <Stack gap={6} flex={1}>
+    <Stack gap={6}>
       <Text size="sm" c="dimmed">
         {progress ? describeProgress(progress) : "Uploading and reading the file"}
       </Text>

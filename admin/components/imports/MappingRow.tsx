@@ -19,14 +19,15 @@ interface FixedValueProps {
 
 function FixedValueInput({ field, fixedValue, onChangeFixedValue }: FixedValueProps): ReactNode {
   const zoneOptions = useZoneOptions([]);
-  const labelProps = {
+  const inputProps = {
     "aria-label": `${field.label} for every row`,
     placeholder: fixedValue ? undefined : "Or use one value for every row",
+    size: "md",
   };
 
   return field.name === "zoneIds" ? (
     <MultiSelect
-      {...labelProps}
+      {...inputProps}
       searchable
       data={zoneOptions}
       value={fixedValue.split(ZONE_SEPARATOR).filter(Boolean)}
@@ -34,7 +35,7 @@ function FixedValueInput({ field, fixedValue, onChangeFixedValue }: FixedValuePr
     />
   ) : (
     <TextInput
-      {...labelProps}
+      {...inputProps}
       value={fixedValue}
       onChange={(event) => onChangeFixedValue(event.target.value)}
     />
@@ -44,12 +45,14 @@ function FixedValueInput({ field, fixedValue, onChangeFixedValue }: FixedValuePr
 interface MappingRowProps extends FixedValueProps {
   columns: FileSummary["columns"];
   columnName: string | null;
+  hasError: boolean;
   onChangeColumn: (columnName: string | null) => void;
 }
 
 export function MappingRow({
   columns,
   columnName,
+  hasError,
   onChangeColumn,
   ...fixedValueProps
 }: MappingRowProps): ReactNode {
@@ -65,6 +68,8 @@ export function MappingRow({
         <Select
           aria-label={`Column for ${label}`}
           placeholder="Choose a column"
+          size="md"
+          error={hasError}
           clearable
           data={uniq(columns.map(({ name }) => name))}
           value={columnName}
@@ -74,7 +79,7 @@ export function MappingRow({
       <Grid.Col span={{ base: 12, xs: 5 }}>
         {column ? (
           <Text size="sm" c="dimmed" truncate>
-            {joinDetails(...column.sampleValues)}
+            {joinDetails(...uniq(column.sampleValues))}
           </Text>
         ) : (
           <FixedValueInput {...fixedValueProps} />

@@ -1,6 +1,6 @@
 import { Button, Group, Stack } from "@mantine/core";
 import { useMutation } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { FileText } from "react-feather";
 
 import { formatCount } from "@shared/format/text";
@@ -10,8 +10,11 @@ import type { ImportResult } from "@shared/schemas/console/imports";
 import { ImportErrors } from "./ImportErrors";
 import { MappingRow } from "./MappingRow";
 import { isNotationQuestion, NotationQuestions } from "./NotationQuestions";
+import { getFieldErrors } from "../../lib/errors";
 import { type ImportChoices, type ImportDraft, previewImport } from "../../lib/imports";
+import { ButtonRow } from "../ui/ButtonRow";
 import { DetailText } from "../ui/DetailText";
+import { DialogFooter } from "../ui/DialogFooter";
 import { IconTile } from "../ui/IconTile";
 
 interface MappingStepProps {
@@ -29,13 +32,19 @@ export function MappingStep({ draft, onChange, onChecked, onBack }: MappingStepP
     onSuccess: (preview) => onChecked(preview),
   });
 
+  // Errors and questions come after the columns, which can fill the window.
+  const stepRef = useRef<HTMLDivElement>(null);
+  useEffect(() => {
+    if (error) stepRef.current?.querySelector("[role=alert]")?.scrollIntoView();
+  }, [error]);
+
   function changeChoices(changes: Partial<ImportChoices>): void {
     // The import must use the choices that its preview showed.
     if (!isPending) onChange({ ...draft, choices: { ...choices, ...changes } });
   }
 
   return (
-    <Stack>
+    <Stack ref={stepRef}>
       <Group gap="sm" wrap="nowrap">
         <IconTile icon={FileText} />
         <DetailText
@@ -49,6 +58,7 @@ export function MappingStep({ draft, onChange, onChecked, onBack }: MappingStepP
           field={field}
           columns={summary.columns}
           columnName={columnMapping[field.name] ?? null}
+          hasError={`columnMapping.${field.name}` in getFieldErrors(error)}
           onChangeColumn={(name) =>
             changeChoices({ columnMapping: { ...columnMapping, [field.name]: name } })
           }
@@ -60,14 +70,16 @@ export function MappingStep({ draft, onChange, onChecked, onBack }: MappingStepP
       ))}
       <NotationQuestions error={error} choices={choices} onChange={changeChoices} />
       {!isNotationQuestion(error) && <ImportErrors error={error} />}
-      <Group justify="space-between" mt="xs">
-        <Button variant="default" disabled={isPending} onClick={onBack}>
-          Choose another file
-        </Button>
-        <Button loading={isPending} onClick={() => mutate(draft)}>
-          Preview
-        </Button>
-      </Group>
+      <DialogFooter>
+        <ButtonRow>
+          <Button variant="default" disabled={isPending} onClick={onBack}>
+            Change file
+          </Button>
+          <Button loading={isPending} onClick={() => mutate(draft)}>
+            Preview
+          </Button>
+        </ButtonRow>
+      </DialogFooter>
     </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import { Group, Paper, Radio } from "@mantine/core";
+import { Paper, Radio, SimpleGrid } from "@mantine/core";
 import type { ReactNode } from "react";
 
 import { getFieldErrors } from "../../lib/errors";
@@ -46,11 +46,11 @@ export function NotationQuestions({ error, choices, onChange }: NotationQuestion
         value={choices[optionName] ?? null}
         onChange={(answer) => onChange({ [optionName]: answer })}
       >
-        <Group mt="sm" gap="xl">
+        <SimpleGrid mt="sm" cols={{ base: 1, sm: 2 }}>
           {Object.entries(answers).map(([value, text]) => (
-            <Radio key={value} size="sm" value={value} label={text} />
+            <Radio key={value} value={value} label={text} />
           ))}
-        </Group>
+        </SimpleGrid>
       </Radio.Group>
     </Paper>
   ));

@@ -13,6 +13,7 @@ import { ImportWarnings } from "./ImportWarnings";
 import { PreviewTable } from "./PreviewTable";
 import { type ImportDraft, runImport } from "../../lib/imports";
 import { showSuccess } from "../../lib/notifications";
+import { ButtonRow } from "../ui/ButtonRow";
 import { DetailText } from "../ui/DetailText";
 import { DialogFooter } from "../ui/DialogFooter";
 import { IconTile } from "../ui/IconTile";
@@ -62,11 +63,11 @@ export function PreviewStep({ draft, preview, onImported, onBack }: PreviewStepP
       </Paper>
       <DialogFooter>
         <ImportErrors error={error} />
-        <Group justify="space-between" gap="lg">
+        {isPending && <ImportProgressBar progress={progress} />}
+        <ButtonRow>
           <Button variant="default" disabled={isPending} onClick={onBack}>
             Back
           </Button>
-          {isPending && <ImportProgressBar progress={progress} />}
           {importedCount > 0 ? (
             <Button loading={isPending} onClick={() => mutate()}>
               Import {formatRecordCount(importedCount)}
@@ -74,7 +75,7 @@ export function PreviewStep({ draft, preview, onImported, onBack }: PreviewStepP
           ) : (
             <Button onClick={onImported}>Done</Button>
           )}
-        </Group>
+        </ButtonRow>
       </DialogFooter>
     </Stack>
   );

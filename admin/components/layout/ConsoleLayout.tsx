@@ -18,6 +18,10 @@ export function ConsoleLayout(): ReactNode {
         <Group h="100%" px="md" justify="space-between">
           <Brand />
           <Burger
+            w="var(--touch-target)"
+            h="var(--touch-target)"
+            p="sm"
+            mr="-sm"
             opened={isMenuOpen}
             onClick={menu.toggle}
             aria-label="Menu"

@@ -14,11 +14,11 @@ export function PageLayout({ title, description, actions, children }: PageLayout
   return (
     <Stack gap="lg" maw={1200} mx="auto">
       <Group>
-        <Box flex="1 1 18rem">
-          <Title>{title}</Title>
+        <Box flex="1 1 18rem" miw={0}>
+          <Title fz={{ base: 24, xs: "h1" }}>{title}</Title>
           <Text c="dimmed">{description}</Text>
         </Box>
-        <Group gap="xs">{actions}</Group>
+        {actions && <Group gap="xs">{actions}</Group>}
       </Group>
       {children}
     </Stack>

@@ -13,10 +13,17 @@ const FIGURES: { countName: keyof Overview; label: string; path: string }[] = [
 
 export function OverviewFigures({ overview }: { overview: Overview }): ReactNode {
   return (
-    <SimpleGrid cols={{ base: 2, sm: FIGURES.length }} p="xl" bdrs={20} bg="var(--hero)">
+    <SimpleGrid
+      cols={{ base: 2, sm: FIGURES.length }}
+      p={{ base: "lg", xs: "xl" }}
+      spacing={0}
+      verticalSpacing="md"
+      bdrs={20}
+      bg="var(--hero)"
+    >
       {FIGURES.map(({ countName, label, path }) => (
         <Anchor key={countName} component={Link} to={path} c="var(--on-hero)">
-          <Text fz={40} fw={700} lh={1.2}>
+          <Text fz={{ base: 28, xs: 40 }} fw={700} lh={1.2}>
             {overview[countName].toLocaleString("en")}
           </Text>
           <Text className="section-label" c="var(--on-hero-muted)">

@@ -24,7 +24,7 @@ export function RecentChanges(): ReactNode {
     <SectionCard
       title="Recent changes"
       accessory={
-        <Anchor component={Link} to="/change-log" size="sm" fw={600}>
+        <Anchor component={Link} to="/change-log" size="sm" fw={600} p="md" m="-md">
           See all
         </Anchor>
       }

@@ -49,7 +49,7 @@ const STEPS: SetupStep[] = [
   },
   {
     title: "Complete your ticket",
-    hint: "Enter your postal address and check the wording",
+    hint: "Enter your postal address and payment page",
     path: "/settings",
     icon: Settings,
     isDone: (_overview, { postalAddress }) => postalAddress !== "",

@@ -1,8 +1,9 @@
-import { SimpleGrid } from "@mantine/core";
+import { Anchor, SimpleGrid, Text } from "@mantine/core";
 import { union } from "es-toolkit";
 import type { ReactNode } from "react";
 
-import { useSession } from "../../hooks/useSession";
+import type { OperatorDetails } from "@shared/schemas/console/operator";
+
 import {
   NumberField,
   OptionalUrlField,
@@ -15,8 +16,8 @@ import { SectionCard } from "../ui/SectionCard";
 const CURRENCIES = Intl.supportedValuesOf("currency");
 const TIME_ZONES = Intl.supportedValuesOf("timeZone");
 
-export function SettingsFields(): ReactNode {
-  const { timeZone } = useSession().operator;
+export function SettingsFields({ operator }: { operator: OperatorDetails }): ReactNode {
+  const { timeZone, defaultPortalUrl } = operator;
   return (
     <>
       <SectionCard title="Operator">
@@ -39,8 +40,17 @@ export function SettingsFields(): ReactNode {
       </SectionCard>
       <SectionCard title="Ticket">
         <SimpleGrid cols={{ base: 1, xs: 2 }}>
-          <NumberField name="discountPercent" label="Discount (%)" />
-          <NumberField name="discountDays" label="If paid within (days)" />
+          <NumberField
+            name="discountPercent"
+            label="Discount (optional)"
+            suffix="%"
+            description="The percentage off for paying early."
+          />
+          <NumberField
+            name="discountDays"
+            label="Discount period (days)"
+            description="How long the discount lasts."
+          />
         </SimpleGrid>
         <TextAreaField
           name="noticeWording"
@@ -52,13 +62,19 @@ export function SettingsFields(): ReactNode {
         <OptionalUrlField
           name="paymentUrl"
           label="Payment page (optional)"
-          description="The web address where motorists pay a charge."
+          description="Where motorists pay a charge. Without it, the portal asks them to contact you."
         />
         <OptionalUrlField
           name="portalUrl"
           label="Your own portal (optional)"
-          description="Leave this empty to use Kerbline's motorist portal."
+          description="Tickets then send motorists here to view or dispute a charge."
         />
+        <Text size="sm" c="dimmed" style={{ overflowWrap: "anywhere" }}>
+          Without one, tickets use your Kerbline portal:{" "}
+          <Anchor href={defaultPortalUrl} target="_blank" underline="always" inherit>
+            {defaultPortalUrl}
+          </Anchor>
+        </Text>
       </SectionCard>
     </>
   );

@@ -1,6 +1,5 @@
 import { Button, Flex, Group, Paper, Stack, Text } from "@mantine/core";
 import type { ReactNode } from "react";
-import { useBlocker } from "react-router";
 
 import {
   type OperatorDetails,
@@ -11,6 +10,7 @@ import {
 import { SettingsFields } from "./SettingsFields";
 import { TicketPreview } from "./TicketPreview";
 import { useServerForm } from "../../hooks/useServerForm";
+import { useUnsavedChangesBlocker } from "../../hooks/useUnsavedChangesBlocker";
 import { callEndpoint } from "../../lib/api";
 import { showSuccess } from "../../lib/notifications";
 import { DiscardModal } from "../form/DiscardModal";
@@ -29,15 +29,22 @@ export function SettingsForm({ operator }: { operator: OperatorDetails }): React
     },
   });
   const { isDirty } = form.formState;
-  const blocker = useBlocker(isDirty);
+  const blocker = useUnsavedChangesBlocker(isDirty);
 
   return (
     <Form form={form} onSubmit={submitForm}>
       <Flex gap="lg" align="flex-start" justify="center" wrap="wrap">
         <Stack flex="1 1 22rem">
-          <SettingsFields />
+          <SettingsFields operator={operator} />
           {isDirty && (
-            <Paper pos="sticky" bottom={16} p="sm" shadow="lg" style={{ zIndex: 2 }}>
+            <Paper
+              pos="sticky"
+              bottom={16}
+              p="sm"
+              shadow="lg"
+              bd="1px solid var(--primary)"
+              style={{ zIndex: 2 }}
+            >
               <Stack gap="sm">
                 <ErrorAlert error={formError} />
                 <Group justify="space-between" pl={8}>

@@ -20,10 +20,6 @@
     padding-block: 0;
   }
 
-  .cell:first-child {
-    padding-right: 0;
-  }
-
   .cell + .cell {
     display: grid;
     grid-column: 1 / -1;
@@ -39,5 +35,14 @@
 
   .actions {
     grid-area: 1 / 2;
+    margin-left: calc(-1 * var(--mantine-spacing-lg));
+  }
+}
+
+/* On the narrowest phones the first cell needs the whole width, so the actions go last. */
+@media (max-width: 22em) {
+  .actions {
+    grid-area: auto / 1;
+    margin-block: calc(-1 * var(--mantine-spacing-xs));
   }
 }

@@ -32,6 +32,7 @@ export function ServerTable<Item extends { id: string }>({
 }: ServerTableProps<Item>): ReactNode {
   const { pageQuery, searchText, changeSearchText, pageNumber, pageCount, setPageNumber } =
     useTablePage(endpoint);
+  const isCollectionEmpty = pageQuery.data?.search === "" && pageQuery.data.totalCount === 0;
 
   function openPage(nextPageNumber: number): void {
     setPageNumber(nextPageNumber);
@@ -40,23 +41,25 @@ export function ServerTable<Item extends { id: string }>({
 
   return (
     <Paper>
-      <Group p="md" pb={8} justify="space-between">
-        <TextInput
-          type="search"
-          size="md"
-          radius="xl"
-          flex="0 1 22rem"
-          aria-label={searchLabel}
-          placeholder={searchLabel}
-          leftSection={<Search size={18} aria-hidden />}
-          maxLength={MAX_SEARCH_LENGTH}
-          value={searchText}
-          onChange={(event) => changeSearchText(event.target.value)}
-        />
-        <Text size="sm" c="dimmed" role="status">
-          {pageQuery.data && formatCount(pageQuery.data.totalCount, "record")}
-        </Text>
-      </Group>
+      {!isCollectionEmpty && (
+        <Group p="md" pb={4} gap="xs" justify="space-between">
+          <TextInput
+            type="search"
+            size="md"
+            radius="xl"
+            flex="0 1 22rem"
+            aria-label={searchLabel}
+            placeholder={searchLabel}
+            leftSection={<Search size={18} aria-hidden />}
+            maxLength={MAX_SEARCH_LENGTH}
+            value={searchText}
+            onChange={(event) => changeSearchText(event.target.value)}
+          />
+          <Text size="sm" c="dimmed" role="status">
+            {pageQuery.data && formatCount(pageQuery.data.totalCount, "record")}
+          </Text>
+        </Group>
+      )}
       <QueryContent query={pageQuery}>
         {({ items, search }) =>
           items.length > 0 ? (
@@ -69,14 +72,16 @@ export function ServerTable<Item extends { id: string }>({
       {pageCount > 1 && (
         <>
           <Divider color="var(--outline)" />
-          <Group p="md" justify="center">
-            <Pagination
-              total={pageCount}
-              value={pageNumber}
-              onChange={openPage}
-              getControlProps={(control) => ({ "aria-label": `Go to the ${control} page` })}
-            />
-          </Group>
+          <Pagination
+            m="md"
+            layout="responsive"
+            display="grid"
+            style={{ justifyItems: "center" }}
+            total={pageCount}
+            value={pageNumber}
+            onChange={openPage}
+            getControlProps={(control) => ({ "aria-label": `Go to the ${control} page` })}
+          />
         </>
       )}
     </Paper>

@@ -4,7 +4,17 @@ import type { ReactNode } from "react";
 /** Keeps the buttons of a drawer or a modal visible while its content scrolls. */
 export function DialogFooter({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Stack pos="sticky" bottom={0} py="md" mb="-lg" bg="var(--surface)" style={{ zIndex: 2 }}>
+    <Stack
+      pos="sticky"
+      bottom={0}
+      px="lg"
+      py="sm"
+      mx="-lg"
+      mb="-lg"
+      gap="sm"
+      bg="var(--surface)"
+      style={{ zIndex: 2, borderTop: "1px solid var(--outline)" }}
+    >
       {children}
     </Stack>
   );

@@ -15,12 +15,12 @@ export interface EmptyStateProps {
 
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactNode {
   return (
-    <Stack align="center" gap="xs" px="lg" py={72} ta="center">
+    <Stack align="center" gap="xs" px="lg" py="min(6vw, 72px)" ta="center">
       <IconTile icon={icon} tone={tone} size={56} />
       <Title order={2} mt="xs">
         {title}
       </Title>
-      <Text c="dimmed" maw={440} mb="xs">
+      <Text c="dimmed" maw={440} mb="xs" style={{ textWrap: "balance" }}>
         {message}
       </Text>
       {action}

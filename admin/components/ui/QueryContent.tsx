@@ -1,11 +1,9 @@
-import { Button, Skeleton, Stack } from "@mantine/core";
+import { Skeleton, Stack } from "@mantine/core";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { range } from "es-toolkit";
 import type { ReactNode } from "react";
-import { AlertTriangle } from "react-feather";
 
-import { EmptyState } from "./EmptyState";
-import { getErrorMessage } from "../../lib/errors";
+import { LoadError } from "./LoadError";
 
 const SKELETON_ROW_COUNT = 6;
 
@@ -17,18 +15,7 @@ interface QueryContentProps<Data> {
 /** Renders the data of `query`, or else its error or a skeleton. */
 export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
-
-  if (query.isError) {
-    return (
-      <EmptyState
-        icon={AlertTriangle}
-        tone="danger"
-        title="This didn't load"
-        message={getErrorMessage(query.error)}
-        action={<Button onClick={() => void query.refetch()}>Try again</Button>}
-      />
-    );
-  }
+  if (query.isError) return <LoadError query={query} />;
 
   return (
     <Stack p="md" gap="sm" role="status" aria-label="Loading">

@@ -1,4 +1,4 @@
-import { Button, FileButton, Stack, Text, Textarea } from "@mantine/core";
+import { Stack, Text, Textarea } from "@mantine/core";
 import { type ReactNode, useState } from "react";
 import { Upload } from "react-feather";
 
@@ -15,6 +15,7 @@ import { ZoneShape } from "./ZoneShape";
 import { describeShapeCentre, describeShapeSize } from "../../lib/zoneShape";
 import { useField } from "../form/useField";
 import { GEOJSON_EXTENSIONS } from "../imports/fileFormats";
+import { ChooseFileButton } from "../ui/ChooseFileButton";
 
 function parseShape(text: string): ZoneGeometry {
   return combineGeometries(parseFeatures(text).map(({ geometry }) => parseZoneGeometry(geometry)));
@@ -59,22 +60,16 @@ export function ShapeField(): ReactNode {
         value={text}
         onChange={(event) => changeText(event.target.value)}
       />
-      <FileButton
-        accept={GEOJSON_EXTENSIONS}
-        onChange={(file) => void file?.text().then(changeText)}
+      <ChooseFileButton
+        extensions={GEOJSON_EXTENSIONS}
+        variant="default"
+        size="sm"
+        mr="auto"
+        leftSection={<Upload size={16} aria-hidden />}
+        onChoose={(file) => void file.text().then(changeText)}
       >
-        {(props) => (
-          <Button
-            {...props}
-            variant="default"
-            size="sm"
-            mr="auto"
-            leftSection={<Upload size={16} aria-hidden />}
-          >
-            Choose a GeoJSON file
-          </Button>
-        )}
-      </FileButton>
+        Choose a GeoJSON file
+      </ChooseFileButton>
     </Stack>
   );
 }
