@@ -3,13 +3,13 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { SupervisorShortcuts } from "@/components/decisions/SupervisorShortcuts";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Column } from "@/components/ui/Layout";
 import { PullToRefresh } from "@/components/ui/PullToRefresh";
 import { SearchField } from "@/components/ui/SearchField";
 import { SectionTitle } from "@/components/ui/Section";
 import { Skeleton } from "@/components/ui/Skeleton";
-import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
 import type { AgentRoster } from "@/hooks/supervisor/useAgents";
 import { useBottomInset } from "@/hooks/useBottomInset";
@@ -21,15 +21,24 @@ import { OffDutyAgentRow, OnDutyAgentRow } from "./AgentRow";
 /** A longer list has a search field. */
 const MAX_UNSEARCHABLE_AGENT_COUNT = 12;
 
+const EMPTY_STATES = {
+  noneOnDuty: {
+    icon: "moon",
+    title: "No shifts in progress",
+    message: "Agents appear here when they start a shift.",
+  },
+  noMatch: { icon: "search", title: "Nobody matches", message: "Try another name or zone." },
+} as const;
+
 type ListItem =
-  | { key: string; type: "heading" | "message"; text: string }
+  | { key: string; type: "heading"; text: string }
+  | { key: keyof typeof EMPTY_STATES; type: "empty" }
   | { key: string; type: "onDuty"; agent: LiveAgent }
   | { key: string; type: "offDuty"; agent: Agent };
 
-function buildSection(title: string, rows: ListItem[], emptyMessage: string): ListItem[] {
-  const heading: ListItem = { key: title, type: "heading", text: `${title} · ${rows.length}` };
-  const message: ListItem = { key: `${title} message`, type: "message", text: emptyMessage };
-  return rows.length > 0 ? [heading, ...rows] : [heading, message];
+function buildSection(title: string, rows: ListItem[]): ListItem[] {
+  if (rows.length === 0) return [];
+  return [{ key: title, type: "heading", text: `${title} · ${rows.length}` }, ...rows];
 }
 
 function buildItems({ onDutyAgents, offDutyAgents }: AgentRoster, searchText: string): ListItem[] {
@@ -41,23 +50,17 @@ function buildItems({ onDutyAgents, offDutyAgents }: AgentRoster, searchText: st
     .filter((agent) => matchesSearch(agent.name, searchText))
     .map((agent): ListItem => ({ key: agent.id, type: "offDuty", agent }));
 
-  const searchMessage = searchText === "" ? null : "Nobody matches your search.";
-  return [
-    ...buildSection(
-      "On duty",
-      onDutyRows,
-      searchMessage ?? "Agents appear here when they start a shift.",
-    ),
-    ...buildSection("Off duty", offDutyRows, searchMessage ?? "Agents appear here between shifts."),
-  ];
+  const items = [...buildSection("On duty", onDutyRows), ...buildSection("Off duty", offDutyRows)];
+  if (searchText !== "") return items.length > 0 ? items : [{ key: "noMatch", type: "empty" }];
+  return onDutyRows.length > 0 ? items : [{ key: "noneOnDuty", type: "empty" }, ...items];
 }
 
 function renderItem(item: ListItem, nowMs: number): ReactElement {
   switch (item.type) {
     case "heading":
       return <SectionTitle title={item.text} />;
-    case "message":
-      return <Text colour="foregroundMuted">{item.text}</Text>;
+    case "empty":
+      return <EmptyState {...EMPTY_STATES[item.key]} isCompact />;
     case "onDuty":
       return <OnDutyAgentRow agent={item.agent} nowMs={nowMs} />;
     case "offDuty":

@@ -37,19 +37,21 @@ function AgentRow({ agentId, agent, tone, subtitle, badge }: AgentRowProps): Rea
       accessibilityHint="Opens the timeline"
       onPress={() => navigation.navigate("AgentTimeline", { agentId, agentName: agent.name })}
     >
-      <Row gap="md" style={styles.row}>
+      <Row gap="md" align="flex-start" style={styles.row}>
         <Avatar name={agent.name} tone={tone} />
-        <Column isFlexible>
-          <Row canWrap justify="space-between" style={styles.titleRow}>
-            <Text variant="bodyStrong">{agent.name}</Text>
-            {badge}
-          </Row>
-          <Text variant="detail" colour="foregroundMuted">
-            {subtitle}
-          </Text>
-          {hasCounts && <Text variant="detail">{formatTodayCounts(agent)}</Text>}
-        </Column>
-        {!badge && <Icon name="chevron-right" colour="foregroundMuted" />}
+        <Row isFlexible>
+          <Column isFlexible>
+            <Row canWrap justify="space-between" style={styles.titleRow}>
+              <Text variant="bodyStrong">{agent.name}</Text>
+              {badge}
+            </Row>
+            <Text variant="detail" colour="foregroundMuted">
+              {subtitle}
+            </Text>
+            {hasCounts && <Text variant="detail">{formatTodayCounts(agent)}</Text>}
+          </Column>
+          {!badge && <Icon name="chevron-right" colour="foregroundMuted" />}
+        </Row>
       </Row>
     </SpringPressable>
   );

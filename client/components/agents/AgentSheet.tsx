@@ -1,6 +1,6 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, type RefObject, useEffect } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -9,16 +9,16 @@ import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 
 interface AgentSheetProps {
+  sheetRef: RefObject<BottomSheet | null>;
   collapsedHeight: number;
   children: ReactNode;
 }
 
 /** A sheet that stays over the live map, and can be pulled up as far as the map's top bar. */
-export function AgentSheet({ collapsedHeight, children }: AgentSheetProps): ReactNode {
+export function AgentSheet({ sheetRef, collapsedHeight, children }: AgentSheetProps): ReactNode {
   const palette = usePalette();
   const topInset = useSafeAreaInsets().top + OVERLAY_ROW_HEIGHT + SPACE.sm;
   const isFocused = useIsFocused();
-  const sheetRef = useRef<BottomSheet>(null);
 
   // The keyboard would cover the search results in the collapsed sheet.
   useEffect(() => {

@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { MapStatusPill } from "@/components/map/MapStatusPill";
 import type { AgentRoster } from "@/hooks/supervisor/useAgents";
 import { useLastSyncText } from "@/hooks/sync/useLastSyncText";
-import { isStale } from "@/lib/agents/agentStatus";
-import { joinDetails } from "@shared/format/text";
+import { formatDutyCounts } from "@/lib/agents/agentStatus";
 
 export function RosterStatusPill({
   roster,
@@ -22,11 +21,5 @@ export function RosterStatusPill({
   }
   if (!onDutyAgents) return <MapStatusPill icon="users" label="Finding agents…" />;
   if (onDutyAgents.length === 0) return <MapStatusPill icon="users" label="Nobody on duty" />;
-
-  const staleCount = onDutyAgents.filter((agent) => isStale(agent.at, nowMs)).length;
-  const label = joinDetails(
-    `${onDutyAgents.length} on duty`,
-    staleCount > 0 && `${staleCount} out of touch`,
-  );
-  return <MapStatusPill icon="radio" label={label} />;
+  return <MapStatusPill icon="radio" label={formatDutyCounts(onDutyAgents, nowMs)} />;
 }

@@ -6,7 +6,7 @@ import { Card } from "@/components/ui/Card";
 import type { IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Layout";
-import { Text } from "@/components/ui/Text";
+import { MAX_CELL_FONT_SCALE, Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
 import { useOpenCaseCounts } from "@/hooks/supervisor/useCases";
 
@@ -32,7 +32,7 @@ function Shortcut({ route, icon, openCount = 0 }: ShortcutProps): ReactNode {
       <Row gap="xs" justify="space-between">
         <IconTile icon={icon} tone={hasOpenCases ? "warning" : "primary"} size={30} />
         {hasOpenCases && (
-          <Text variant="title" colour="warning">
+          <Text variant="title" colour="warning" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
             {openCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : openCount}
           </Text>
         )}

@@ -1,8 +1,6 @@
 import type { Tone } from "@/constants/theme";
-import type { MapMarker } from "@/services/map";
-import { formatCount, getInitials, joinDetails } from "@shared/format/text";
+import { formatCount, joinDetails } from "@shared/format/text";
 import { formatAge } from "@shared/format/time";
-import { getCoordinates } from "@shared/rules/geometry";
 import { MINUTE_MS } from "@shared/rules/time";
 import type { AgentActivity, LiveAgent } from "@shared/schemas/agents";
 import type { ActivityType } from "@shared/schemas/timeline";
@@ -43,17 +41,12 @@ export function formatTodayCounts({ today }: AgentActivity): string {
   );
 }
 
-export function buildAgentMarkers(agents: LiveAgent[], nowMs: number): MapMarker[] {
-  return agents.flatMap((agent) => {
-    const position = getCoordinates(agent);
-    if (!position || !agent.at) return [];
-    return {
-      id: agent.agentId,
-      position,
-      shape: "badge",
-      tone: getAgentTone(agent.at, nowMs),
-      label: getInitials(agent.name),
-      accessibilityLabel: `${agent.name}, last seen ${formatAge(agent.at, nowMs)}`,
-    };
-  });
+export function countStaleAgents(agents: LiveAgent[], nowMs: number): number {
+  return agents.filter(({ at }) => isStale(at, nowMs)).length;
+}
+
+/** `4 on duty · 1 out of touch` */
+export function formatDutyCounts(agents: LiveAgent[], nowMs: number): string {
+  const staleCount = countStaleAgents(agents, nowMs);
+  return joinDetails(`${agents.length} on duty`, staleCount > 0 && `${staleCount} out of touch`);
 }

@@ -3,10 +3,11 @@ import { range } from "es-toolkit";
 
 import { LIVE_POLL_INTERVAL_MS } from "@/hooks/supervisor/useAgents";
 import { MINUTE_MS } from "@shared/rules/time";
-import { listLiveAgentsEndpoint } from "@shared/schemas/agents";
-import { buildAgent } from "@test/factories/activity";
+import { listLiveAgentsEndpoint, type LiveAgent } from "@shared/schemas/agents";
+import { buildAgent, buildLiveAgent, getPositionNorth } from "@test/factories/activity";
 import { createSupervisorDevice } from "@test/factories/supervisorDevice";
-import { getMapProps } from "@test/fakes/FakeViews";
+import { buildPage } from "@test/fakes/api/readHandlers";
+import { fakeMap, getMapProps } from "@test/fakes/FakeViews";
 import { enterText, pressControl, pressTab, renderApp } from "@test/support/renderApp";
 
 async function openLiveMap(device = createSupervisorDevice(), renderOptions = {}) {
@@ -16,7 +17,31 @@ async function openLiveMap(device = createSupervisorDevice(), renderOptions = {}
   return device;
 }
 
+/** Tom Reilly is on duty too, at the centre of the zone. */
+async function openLiveMapWith(otherAgents: LiveAgent[]): Promise<void> {
+  const device = createSupervisorDevice();
+  const page = buildPage([buildLiveAgent(), ...otherAgents]);
+  device.api.setHandler(listLiveAgentsEndpoint, () => page);
+  await openLiveMap(device);
+}
+
 describe("the live map", () => {
+  it("opens wide enough for an agent outside the zones", async () => {
+    const position = getPositionNorth(3000);
+
+    await openLiveMapWith([buildLiveAgent({ name: "Owen Price", ...position })]);
+
+    expect(fakeMap.fitBounds).toHaveBeenLastCalledWith(expect.arrayContaining([position.lat]));
+  });
+
+  it("lists a group of agents that no zoom separates", async () => {
+    await openLiveMapWith(range(3).map((index) => buildLiveAgent({ name: `Officer ${index}` })));
+
+    await pressControl("Group of 4 on duty");
+
+    expect(await screen.findByRole("heading", { name: "4 agents here" })).toBeOnTheScreen();
+  });
+
   it("turns a marker grey when no new data arrives", async () => {
     const { api, services } = await openLiveMap();
     api.setFault(listLiveAgentsEndpoint, { type: "unreachable" });
