@@ -60,21 +60,21 @@ export function CalendarRangeSheet({
   }
 
   return (
-    <Sheet onClose={onClose}>
-      <Row canWrap justify="space-between">
+    <Sheet
+      onClose={onClose}
+      footer={<Button label="Apply" flexGrow={1} isDisabled={!range} onPress={applyRange} />}
+    >
+      <Row canWrap justify="space-between" aria-live="polite">
         <Text role="heading" variant="title">
-          {title}
+          {range ? formatDayRange(range) : title}
         </Text>
-        <Text
-          variant="detailStrong"
-          colour={range ? "primary" : "foregroundMuted"}
-          aria-live="polite"
-        >
-          {range ? formatDayRange(range) : "First day, then last"}
-        </Text>
+        {to === undefined && (
+          <Text variant="detailStrong" colour="primary">
+            {range ? "Now the last day" : "First day, then last"}
+          </Text>
+        )}
       </Row>
       <DayRangePicker range={{ from, to }} maxDay={maxDay} onChange={setDays} />
-      <Button label="Apply" isDisabled={!range} onPress={applyRange} />
     </Sheet>
   );
 }

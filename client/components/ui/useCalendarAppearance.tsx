@@ -17,7 +17,7 @@ const HEADER_BUTTON_STYLE = {
 
 type CalendarAppearance = Pick<
   DatePickerBaseProps,
-  "firstDayOfWeek" | "containerHeight" | "weekdaysHeight" | "components" | "styles"
+  "firstDayOfWeek" | "monthsFormat" | "containerHeight" | "weekdaysHeight" | "components" | "styles"
 >;
 
 /** Returns the props that give the date picker the app's theme. */
@@ -30,6 +30,7 @@ export function useCalendarAppearance(): CalendarAppearance {
 
   return {
     firstDayOfWeek: MONDAY,
+    monthsFormat: "short",
     weekdaysHeight: WEEKDAYS_HEIGHT,
     containerHeight: WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * MIN_TOUCH_SIZE,
     components: { IconPrev: <Icon name="chevron-left" />, IconNext: <Icon name="chevron-right" /> },
@@ -46,10 +47,10 @@ export function useCalendarAppearance(): CalendarAppearance {
       year_label: cellLabel,
       selected: selectedCell,
       selected_month: selectedCell,
-      selected_year: selectedCell,
+      active_year: selectedCell,
       selected_label: selectedLabel,
       selected_month_label: selectedLabel,
-      selected_year_label: selectedLabel,
+      active_year_label: selectedLabel,
       range_fill: { backgroundColor: getTint(palette, "primary") },
       range_middle: { backgroundColor: "transparent" },
       range_middle_label: cellLabel,
