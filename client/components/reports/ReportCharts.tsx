@@ -4,7 +4,6 @@ import { BarChart } from "@/components/ui/BarChart";
 import { Card } from "@/components/ui/Card";
 import { Section } from "@/components/ui/Section";
 import { ShareBars } from "@/components/ui/ShareBars";
-import { Text } from "@/components/ui/Text";
 import { formatViolation } from "@shared/format/charge";
 import { formatCount } from "@shared/format/text";
 import { formatDay } from "@shared/format/time";
@@ -12,8 +11,6 @@ import type { ReportSummary } from "@shared/schemas/reports";
 
 const CHART_HEIGHT = 96;
 const DAYS_PER_WEEK = 7;
-/** The widest phones fit this many bars. */
-const MAX_VISIBLE_BAR_COUNT = 13;
 
 /** `Mon` within a week; otherwise `31`, or `1 Jan` where a month starts. */
 function formatBarLabel(day: string, dayCount: number): string {
@@ -41,12 +38,12 @@ export function ReportCharts({ summary }: { summary: ReportSummary }): ReactNode
       {days.length > 1 && (
         <Section title="By day">
           <Card>
-            <BarChart bars={bars} height={CHART_HEIGHT} startsAtEnd />
-            {days.length > MAX_VISIBLE_BAR_COUNT && (
-              <Text variant="caption" colour="foregroundMuted" align="center">
-                Swipe the chart for earlier days
-              </Text>
-            )}
+            <BarChart
+              bars={bars}
+              height={CHART_HEIGHT}
+              startsAtEnd
+              overflowHint="Swipe the chart for earlier days"
+            />
           </Card>
         </Section>
       )}

@@ -8,9 +8,9 @@ import { Row } from "@/components/ui/Layout";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Text } from "@/components/ui/Text";
 import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
-import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
 import { getTotalGapMs } from "@/lib/timeline/locationGaps";
+import { selectWorkedHours } from "@/lib/timeline/workedHours";
 import { formatMoney } from "@shared/format/money";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatDuration, formatInstant, formatTime } from "@shared/format/time";
@@ -34,17 +34,17 @@ interface ActivityCardProps {
   onHourPress: (hour: TimeRange) => void;
 }
 
-/** The chart of activity by hour, above the totals that open the full summary. */
+/** The chart of activity by hour, below the totals that open the full summary. */
 export function ActivityCard({
   timeline,
   selectedHour,
   onHourPress,
 }: ActivityCardProps): ReactNode {
   const { timeZone, currency } = useProfile().operator;
-  const borderColor = usePalette().outline;
   const [isSummaryOpen, setIsSummaryOpen] = useState(false);
-  const { hours, chargeAmountMinor, pinCount, medianResponseMs } = timeline.summary;
+  const { chargeAmountMinor, pinCount } = timeline.summary;
 
+  const hours = selectWorkedHours(timeline);
   const labelPattern = hours.length > MAX_FULLY_LABELLED_BAR_COUNT ? "HH" : "HH:mm";
   const bars = hours.map(({ actionCount, ...hour }) => ({
     hour,
@@ -56,40 +56,40 @@ export function ActivityCard({
   const totals = joinDetails(
     formatMoney(chargeAmountMinor, currency),
     formatCount(pinCount, "pin"),
-    medianResponseMs !== null && `${formatDuration(medianResponseMs)} response`,
   );
 
   return (
     <Card style={styles.card}>
-      <Row canWrap gap="xs" justify="space-between">
-        <Text role="heading" variant="label" colour="foregroundMuted">
-          Activity by hour
-        </Text>
-        {timeline.gaps.length > 0 && (
-          <Text variant="badge" colour="warning">
-            {formatGapTotals(timeline)}
+      <SpringPressable
+        accessibilityHint="Opens the day summary"
+        onPress={() => setIsSummaryOpen(true)}
+        style={styles.header}
+      >
+        <Row gap="xxs">
+          <Text variant="label" colour="foregroundMuted" style={styles.title}>
+            Activity by hour
           </Text>
-        )}
-      </Row>
+          <Text variant="detailStrong" colour="primary">
+            Summary
+          </Text>
+          <Icon name="chevron-right" size={16} colour="primary" />
+        </Row>
+        <Row canWrap gap="xxs" justify="space-between">
+          <Text variant="detail">{totals}</Text>
+          {timeline.gaps.length > 0 && (
+            <Text variant="badge" colour="warning">
+              {formatGapTotals(timeline)}
+            </Text>
+          )}
+        </Row>
+      </SpringPressable>
       <BarChart
         bars={bars}
         height={CHART_HEIGHT}
         selectedKey={selectedHour?.start}
+        overflowHint="Swipe the chart for later hours"
         onBarPress={(bar) => onHourPress(bar.hour)}
       />
-      <SpringPressable
-        aria-label={`Day summary: ${totals}`}
-        onPress={() => setIsSummaryOpen(true)}
-        style={[styles.totals, { borderColor }]}
-      >
-        <Text variant="detail" style={styles.totalsText}>
-          {totals}
-        </Text>
-        <Text variant="detailStrong" colour="primary">
-          Summary
-        </Text>
-        <Icon name="chevron-right" size={16} colour="primary" />
-      </SpringPressable>
       {isSummaryOpen && (
         <DaySummarySheet timeline={timeline} onClose={() => setIsSummaryOpen(false)} />
       )}
@@ -98,13 +98,7 @@ export function ActivityCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.xs, paddingTop: SPACE.md, paddingBottom: 0 },
-  totals: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.xxs,
-    minHeight: MIN_TOUCH_SIZE,
-    borderTopWidth: 1,
-  },
-  totalsText: { flex: 1, paddingVertical: SPACE.sm },
+  card: { gap: 0, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+  header: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", paddingVertical: SPACE.xs },
+  title: { flex: 1 },
 });

@@ -9,8 +9,10 @@ import { Row } from "@/components/ui/Layout";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Text } from "@/components/ui/Text";
 import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useToday } from "@/hooks/useToday";
-import { formatRelativeDay } from "@shared/format/time";
+import { formatCount, formatDistance, joinDetails } from "@shared/format/text";
+import { formatDuration, formatRelativeDay } from "@shared/format/time";
 import { addCalendarDays, HOUR_MS, MINUTE_MS } from "@shared/rules/time";
 import type { DaySummary } from "@shared/schemas/timeline";
 
@@ -22,6 +24,31 @@ function formatHoursAndMinutes(durationMs: number): string {
   return `${Math.floor(durationMs / HOUR_MS)}:${String(minutes).padStart(2, "0")}`;
 }
 
+/** `3h 44m · 12 charges · 6.2 km` */
+function formatDayTotals({ onDutyMs, chargeCount, distanceM }: DaySummary): string {
+  return joinDetails(
+    formatDuration(onDutyMs),
+    formatCount(chargeCount, "charge"),
+    formatDistance(distanceM),
+  );
+}
+
+function DayFigures({ summary }: Pick<DayHeroProps, "summary">): ReactNode {
+  const figures = [
+    { label: "On duty", value: summary && formatHoursAndMinutes(summary.onDutyMs) },
+    { label: "Charges", value: summary?.chargeCount },
+    { label: "Resolved", value: summary?.resolutionCount },
+    { label: "km", value: summary && (summary.distanceM / METRES_PER_KILOMETRE).toFixed(1) },
+  ];
+  return (
+    <Row canWrap gap="xs" style={styles.figures}>
+      {figures.map(({ label, value = "–" }) => (
+        <HeroFigure key={label} label={label} value={value} align="center" />
+      ))}
+    </Row>
+  );
+}
+
 interface DayHeroProps {
   day: string;
   /** Undefined while the day loads. */
@@ -29,16 +56,12 @@ interface DayHeroProps {
   onDayChange: (day: string) => void;
 }
 
+/** The day and its totals. In a short window the totals are one line, to leave room for entries. */
 export function DayHero({ day, summary, onDayChange }: DayHeroProps): ReactNode {
   const today = useToday();
+  const isShortWindow = useIsShortWindow();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const dayLabel = formatRelativeDay(day, today);
-  const figures = [
-    { label: "On duty", value: summary && formatHoursAndMinutes(summary.onDutyMs) },
-    { label: "Charges", value: summary?.chargeCount },
-    { label: "Resolved", value: summary?.resolutionCount },
-    { label: "km", value: summary && (summary.distanceM / METRES_PER_KILOMETRE).toFixed(1) },
-  ];
 
   return (
     <HeroCard style={styles.card}>
@@ -50,14 +73,21 @@ export function DayHero({ day, summary, onDayChange }: DayHeroProps): ReactNode 
           onPress={() => onDayChange(addCalendarDays(day, -1))}
         />
         <SpringPressable
-          aria-label={`${dayLabel}, choose a day`}
+          accessibilityHint="Opens the calendar"
           onPress={() => setIsCalendarOpen(true)}
           style={styles.dayButton}
         >
-          <Text variant="bodyStrong" colour="onHero" align="center">
-            {dayLabel}
-          </Text>
-          <Icon name="calendar" size={15} colour="onHeroMuted" />
+          <Row>
+            <Text variant="bodyStrong" colour="onHero" align="center">
+              {dayLabel}
+            </Text>
+            <Icon name="calendar" size={15} colour="onHeroMuted" />
+          </Row>
+          {isShortWindow && (
+            <Text variant="caption" colour="onHeroMuted" align="center">
+              {summary ? formatDayTotals(summary) : "–"}
+            </Text>
+          )}
         </SpringPressable>
         <IconButton
           icon="chevron-right"
@@ -67,11 +97,7 @@ export function DayHero({ day, summary, onDayChange }: DayHeroProps): ReactNode 
           onPress={() => onDayChange(addCalendarDays(day, 1))}
         />
       </Row>
-      <Row canWrap gap="xs">
-        {figures.map(({ label, value = "–" }) => (
-          <HeroFigure key={label} label={label} value={value} align="center" />
-        ))}
-      </Row>
+      {!isShortWindow && <DayFigures summary={summary} />}
       {isCalendarOpen && (
         <CalendarSheet
           title="Choose a day"
@@ -86,14 +112,13 @@ export function DayHero({ day, summary, onDayChange }: DayHeroProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: 0, paddingHorizontal: SPACE.xs, paddingBottom: SPACE.md },
+  card: { gap: 0, paddingVertical: 0, paddingHorizontal: SPACE.xs },
   dayButton: {
     flex: 1,
-    flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: SPACE.sm,
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: SPACE.sm,
   },
+  figures: { paddingBottom: SPACE.md },
 });

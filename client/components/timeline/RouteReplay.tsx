@@ -9,8 +9,8 @@ import { IconButton } from "@/components/ui/IconButton";
 import { useProfile } from "@/context/SessionContext";
 import type { AgentDay } from "@/hooks/supervisor/useAgentDay";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
-import { useBottomInset } from "@/hooks/useBottomInset";
-import { buildEntryMarkers, buildRouteLines, getRoutePaths } from "@/lib/timeline/routeLayers";
+import { buildEntryMarkers } from "@/lib/timeline/entryMarkers";
+import { buildRouteLines, getRoutePaths } from "@/lib/timeline/routeLayers";
 import { getRouteMoment, type RouteMoment } from "@/lib/timeline/routeMoment";
 import { filterEntries, TIMELINE_FILTERS, type TimelineFilter } from "@/lib/timeline/timelineEntry";
 import type { MapHandle, MapMarker } from "@/services/map";
@@ -19,7 +19,7 @@ import { formatDay } from "@shared/format/time";
 import type { Bounds } from "@shared/rules/geometry";
 import { type TimeRange, toTimestamp } from "@shared/rules/time";
 
-import { ROUTE_PANEL_HEIGHT, RouteTimePanel } from "./RouteTimePanel";
+import { RouteTimePanel, useRoutePanelHeight } from "./RouteTimePanel";
 
 function clampTime(at: string, { start, end }: TimeRange): string {
   return toTimestamp(clamp(Date.parse(at), Date.parse(start), Date.parse(end)));
@@ -61,16 +61,17 @@ export function RouteReplay({
   const navigation = useNavigation();
   const { timeZone } = useProfile().operator;
   const { zones } = useReferenceData();
-  const bottomInset = useBottomInset() + ROUTE_PANEL_HEIGHT;
+  const bottomInset = useRoutePanelHeight();
   const mapRef = useRef<MapHandle>(null);
   const [filter, setFilter] = useState<TimelineFilter>("all");
   const [selectedAt, setSelectedAt] = useState(initialAt);
+  const [zoom, setZoom] = useState<number | null>(null);
 
   // The moving marker replaces the one at the last known position.
   const entries = filterEntries(agentDay.entries, filter).filter(
     ({ type }) => type !== "last_seen",
   );
-  const entryMarkers = buildEntryMarkers(entries, { agentName, timeZone, filter });
+  const entryMarkers = buildEntryMarkers(entries, { agentName, timeZone, filter, zoom });
   const dayLines = buildRouteLines(getRoutePaths(agentDay.segments), "foregroundMuted");
 
   const at = clampTime(selectedAt ?? range.end, range);
@@ -87,6 +88,7 @@ export function RouteReplay({
       onMarkerPress={(markerId) =>
         setSelectedAt(entries.find(({ id }) => id === markerId)?.at ?? at)
       }
+      onViewportChange={(viewport) => setZoom(viewport.zoom)}
       bottomInset={bottomInset}
       filters={
         <FilterChips options={TIMELINE_FILTERS} selectedValue={filter} onSelect={setFilter} />
@@ -113,6 +115,7 @@ export function RouteReplay({
         range={range}
         at={at}
         moment={moment}
+        filter={filter}
         entries={entries}
         onTimeChange={setSelectedAt}
       />

@@ -1,51 +1,41 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Column, Row } from "@/components/ui/Layout";
-import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Text } from "@/components/ui/Text";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
 import { useBottomInset } from "@/hooks/useBottomInset";
+import { useFontScale } from "@/hooks/useFontScale";
 import type { RouteMoment } from "@/lib/timeline/routeMoment";
-import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
+import {
+  FILTER_NOUNS,
+  type TimelineEntry,
+  type TimelineFilter,
+} from "@/lib/timeline/timelineEntry";
 import { formatTime } from "@shared/format/time";
-import { type TimeRange } from "@shared/rules/time";
+import type { TimeRange } from "@shared/rules/time";
 
-import { EntrySummary } from "./EntrySummary";
+import { RouteEntry } from "./RouteEntry";
 import { TimeSlider } from "./TimeSlider";
 
-/** Without the bottom safe area, and with an entry of two lines. */
-export const ROUTE_PANEL_HEIGHT = 196;
+/** The parts of the panel's height that do and do not grow with the text size. */
+const TEXT_HEIGHT = 120;
+const FIXED_HEIGHT = 76;
 
-function LatestEntry({ entry }: { entry: TimelineEntry | undefined }): ReactNode {
-  const navigation = useNavigation();
-  if (!entry) {
-    return (
-      <Text colour="foregroundMuted" align="center">
-        None up to this time
-      </Text>
-    );
-  }
-  const { chargeId } = entry;
-  if (chargeId === undefined) return <EntrySummary entry={entry} maxSubtitleLineCount={2} />;
-  return (
-    <SpringPressable
-      accessibilityHint="Opens the charge"
-      onPress={() => navigation.navigate("ChargeDetail", { chargeId })}
-    >
-      <EntrySummary entry={entry} maxSubtitleLineCount={2} />
-    </SpringPressable>
-  );
+/** An estimate, because the map fits the route before the panel has been measured. */
+export function useRoutePanelHeight(): number {
+  return useBottomInset() + FIXED_HEIGHT + TEXT_HEIGHT * useFontScale();
 }
 
 interface RouteTimePanelProps {
   range: TimeRange;
   at: string;
   moment: RouteMoment;
+  filter: TimelineFilter;
+  /** Those that match `filter`. */
   entries: TimelineEntry[];
   onTimeChange: (at: string) => void;
 }
@@ -55,19 +45,27 @@ export function RouteTimePanel({
   range,
   at,
   moment,
+  filter,
   entries,
   onTimeChange,
 }: RouteTimePanelProps): ReactNode {
   const palette = usePalette();
   const { timeZone } = useProfile().operator;
   const paddingBottom = useBottomInset() + SPACE.xs;
+  const latestEntry = entries.findLast((entry) => entry.at <= at);
   const previousEntry = entries.findLast((entry) => entry.at < at);
   const nextEntry = entries.find((entry) => entry.at > at);
 
   return (
     <Column style={[styles.panel, { backgroundColor: palette.surface, paddingBottom }]}>
       <Column justify="center" style={[styles.entry, { borderColor: palette.outline }]}>
-        <LatestEntry entry={entries.findLast((entry) => entry.at <= at)} />
+        {latestEntry ? (
+          <RouteEntry entry={latestEntry} />
+        ) : (
+          <Text colour="foregroundMuted" align="center">
+            No {FILTER_NOUNS[filter]} up to this time
+          </Text>
+        )}
       </Column>
       <Row>
         <IconButton

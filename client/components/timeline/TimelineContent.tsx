@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
 import type { AgentDay } from "@/hooks/supervisor/useAgentDay";
 import { useTimelineSelection } from "@/hooks/supervisor/useTimelineSelection";
-import { TIMELINE_FILTERS, type TimelineEntry } from "@/lib/timeline/timelineEntry";
+import { FILTER_NOUNS, TIMELINE_FILTERS, type TimelineEntry } from "@/lib/timeline/timelineEntry";
 import type { TimeRange } from "@shared/rules/time";
 
 import { ActivityCard } from "./ActivityCard";
@@ -18,13 +18,10 @@ import { TimelineMap } from "./TimelineMap";
 import { TimelineRow } from "./TimelineRow";
 
 const MAP_HEIGHT_RATIO = 0.22;
-const MIN_MAP_HEIGHT = 150;
 
 interface TimelineContentProps {
   agentName: string;
   agentDay: AgentDay;
-  /** Scrolls with the list, above the chart. */
-  listHeader: ReactNode;
   onRefresh: () => Promise<unknown>;
   /** `at` is the time of the selection, if there is one. */
   onOpenRoute: (at: string | undefined) => void;
@@ -34,7 +31,6 @@ interface TimelineContentProps {
 export function TimelineContent({
   agentName,
   agentDay,
-  listHeader,
   onRefresh,
   onOpenRoute,
 }: TimelineContentProps): ReactNode {
@@ -83,7 +79,7 @@ export function TimelineContent({
           agentDay={agentDay}
           dayBounds={agentDay.bounds}
           selection={selection}
-          height={Math.max(MIN_MAP_HEIGHT, Math.round(height * MAP_HEIGHT_RATIO))}
+          height={Math.round(height * MAP_HEIGHT_RATIO)}
           onMarkerPress={handleMarkerPress}
           onShowWholeDay={showWholeDay}
           onExpand={() => onOpenRoute(selectedEntry?.at ?? selectedHour?.start)}
@@ -98,7 +94,6 @@ export function TimelineContent({
         ItemSeparatorComponent={null}
         ListHeaderComponent={
           <Column gap="sm" style={styles.listHeader}>
-            {listHeader}
             {agentDay.summary.hours.length > 0 && (
               <ActivityCard
                 timeline={agentDay}
@@ -115,7 +110,7 @@ export function TimelineContent({
         }
         ListEmptyComponent={
           <Text colour="foregroundMuted" align="center" style={styles.emptyMessage}>
-            None on this day. Choose All to see everything.
+            No {FILTER_NOUNS[selection.filter]} on this day. Choose All to see everything.
           </Text>
         }
         renderItem={({ item, index }) => (

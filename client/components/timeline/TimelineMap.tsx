@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
@@ -8,12 +8,8 @@ import { useServices } from "@/context/RuntimeContext";
 import { useProfile } from "@/context/SessionContext";
 import type { AgentDay } from "@/hooks/supervisor/useAgentDay";
 import type { TimelineSelection } from "@/hooks/supervisor/useTimelineSelection";
-import {
-  buildEntryMarkers,
-  buildRouteLines,
-  getRouteBounds,
-  getRoutePaths,
-} from "@/lib/timeline/routeLayers";
+import { buildEntryMarkers } from "@/lib/timeline/entryMarkers";
+import { buildRouteLines, getRouteBounds, getRoutePaths } from "@/lib/timeline/routeLayers";
 import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
 import type { MapHandle } from "@/services/map";
 import { joinDetails } from "@shared/format/text";
@@ -68,6 +64,7 @@ export function TimelineMap({
   const { MapView } = useServices();
   const { timeZone } = useProfile().operator;
   const mapRef = useRef<MapHandle>(null);
+  const [zoom, setZoom] = useState<number | null>(null);
   const { filter, selectedEntry, selectedHour } = selection;
 
   const paths = getRoutePaths(agentDay.segments, selectedHour);
@@ -76,7 +73,7 @@ export function TimelineMap({
     ? getRouteBounds([], [selectedEntry])
     : getRouteBounds(paths, entries);
   const selectionTime = formatSelectionTime(selection, timeZone);
-  const markerOptions = { agentName, timeZone, filter, selectedEntryId: selectedEntry?.id };
+  const markerOptions = { agentName, timeZone, filter, zoom, selectedEntryId: selectedEntry?.id };
 
   const [west, south, east, north] = selectionBounds ?? dayBounds;
   useEffect(() => {
@@ -94,6 +91,7 @@ export function TimelineMap({
         lines={buildRouteLines(paths, "primary")}
         markers={buildEntryMarkers(entries, markerOptions)}
         onMarkerPress={onMarkerPress}
+        onViewportChange={(viewport) => setZoom(viewport.zoom)}
       />
       {selectionTime !== null && (
         <View style={styles.selection}>

@@ -2,15 +2,39 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
-import { Column } from "@/components/ui/Layout";
+import { Column, Row } from "@/components/ui/Layout";
+import { PlateBadge } from "@/components/ui/PlateBadge";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Text } from "@/components/ui/Text";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
 
-import { EntrySummary } from "./EntrySummary";
+import { EntryLayout } from "./EntryLayout";
+
+function EntryText({ entry }: { entry: TimelineEntry }): ReactNode {
+  const { title, subtitle, plate, badges = [] } = entry;
+  return (
+    <>
+      <Row canWrap justify="space-between" style={styles.titleRow}>
+        <Text variant="bodyStrong">{title}</Text>
+        {plate !== undefined && <PlateBadge plate={plate} size="small" />}
+      </Row>
+      <Text variant="detail" colour="foregroundMuted">
+        {subtitle}
+      </Text>
+      {badges.length > 0 && (
+        <Row canWrap gap="xs" style={styles.badges}>
+          {badges.map((badge) => (
+            <Badge key={badge.label} {...badge} />
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
 
 function EntryDetails({ entry: { note, chargeId } }: { entry: TimelineEntry }): ReactNode {
   const navigation = useNavigation();
@@ -43,7 +67,9 @@ export function TimelineRow({ entry, isSelected, isLast, onPress }: TimelineRowP
   return (
     <View style={[styles.row, isSelected && { backgroundColor: surface, borderColor: primary }]}>
       <SpringPressable aria-expanded={isSelected} onPress={onPress}>
-        <EntrySummary entry={entry} hasConnector={!isLast && !isSelected} />
+        <EntryLayout entry={entry} hasConnector={!isLast && !isSelected}>
+          <EntryText entry={entry} />
+        </EntryLayout>
       </SpringPressable>
       {isSelected && <EntryDetails entry={entry} />}
     </View>
@@ -58,5 +84,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: "transparent",
   },
+  titleRow: { rowGap: SPACE.xxs },
+  badges: { marginTop: SPACE.xs },
   details: { paddingBottom: SPACE.sm },
 });

@@ -1,9 +1,10 @@
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 
+import { Column } from "./Layout";
 import { SpringPressable } from "./SpringPressable";
 import { Text } from "./Text";
 
@@ -26,6 +27,8 @@ interface BarChartProps<Bar extends ChartBar> {
   selectedKey?: string;
   /** Shows the last bars first, when they do not all fit. */
   startsAtEnd?: boolean;
+  /** Shown below the bars, when they do not all fit. */
+  overflowHint: string;
   onBarPress?: (bar: Bar) => void;
 }
 
@@ -35,11 +38,19 @@ export function BarChart<Bar extends ChartBar>({
   height,
   selectedKey,
   startsAtEnd = false,
+  overflowHint,
   onBarPress,
 }: BarChartProps<Bar>): ReactNode {
   const palette = usePalette();
   const scrollRef = useRef<ScrollView>(null);
+  const [visibleWidth, setVisibleWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
   const maxValue = Math.max(1, ...bars.map((bar) => bar.value));
+
+  function handleContentSizeChange(width: number): void {
+    setContentWidth(Math.floor(width));
+    if (startsAtEnd) scrollRef.current?.scrollToEnd({ animated: false });
+  }
 
   function renderBar({ key, value, label }: Bar): ReactNode {
     const isSelected = key === selectedKey;
@@ -47,7 +58,7 @@ export function BarChart<Bar extends ChartBar>({
     const barHeight = Math.max(MIN_BAR_HEIGHT, (height * value) / maxValue);
     return (
       <>
-        <Text variant="badge">{value > 0 ? value : ""}</Text>
+        <Text variant="badge">{value > 0 ? value.toLocaleString("en") : ""}</Text>
         <View
           style={[
             styles.bar,
@@ -67,37 +78,45 @@ export function BarChart<Bar extends ChartBar>({
   }
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      onContentSizeChange={() => startsAtEnd && scrollRef.current?.scrollToEnd({ animated: false })}
-      style={styles.scroller}
-      contentContainerStyle={styles.columns}
-    >
-      {bars.map((bar) =>
-        onBarPress ? (
-          <SpringPressable
-            key={bar.key}
-            aria-label={bar.accessibilityLabel}
-            aria-selected={bar.key === selectedKey}
-            onPress={() => onBarPress(bar)}
-            style={styles.column}
-          >
-            {renderBar(bar)}
-          </SpringPressable>
-        ) : (
-          <View
-            key={bar.key}
-            accessible
-            role="img"
-            aria-label={bar.accessibilityLabel}
-            style={styles.column}
-          >
-            {renderBar(bar)}
-          </View>
-        ),
+    <Column gap="xs">
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        onLayout={({ nativeEvent }) => setVisibleWidth(Math.ceil(nativeEvent.layout.width))}
+        onContentSizeChange={handleContentSizeChange}
+        style={styles.scroller}
+        contentContainerStyle={styles.columns}
+      >
+        {bars.map((bar) =>
+          onBarPress ? (
+            <SpringPressable
+              key={bar.key}
+              aria-label={bar.accessibilityLabel}
+              aria-selected={bar.key === selectedKey}
+              onPress={() => onBarPress(bar)}
+              style={styles.column}
+            >
+              {renderBar(bar)}
+            </SpringPressable>
+          ) : (
+            <View
+              key={bar.key}
+              accessible
+              role="img"
+              aria-label={bar.accessibilityLabel}
+              style={styles.column}
+            >
+              {renderBar(bar)}
+            </View>
+          ),
+        )}
+      </ScrollView>
+      {contentWidth > visibleWidth && (
+        <Text variant="caption" colour="foregroundMuted" align="center">
+          {overflowHint}
+        </Text>
       )}
-    </ScrollView>
+    </Column>
   );
 }
 

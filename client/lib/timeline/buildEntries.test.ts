@@ -51,6 +51,15 @@ describe("buildEntries", () => {
     expect(entry.subtitle).toBe(expectedSubtitle);
   });
 
+  it.each([
+    ["Outside zones", { lat: 51, lng: -2 }],
+    ["No location", { lat: null, lng: null }],
+  ])('describes an event without a zone as "%s"', (expectedSubtitle, position) => {
+    const [entry] = buildEventEntries(buildEvent("shift_start", AT, position));
+
+    expect(entry.subtitle).toBe(expectedSubtitle);
+  });
+
   it("inserts a gap between the events around it", () => {
     const events = [
       buildEvent("shift_start", getTimestampAt("08:49")),

@@ -1,12 +1,14 @@
 import { compact } from "es-toolkit";
 
 import type { BadgeProps } from "@/components/ui/Badge";
+import { OUTSIDE_ZONES_LABEL } from "@/lib/agents/agentStatus";
 import { CHARGE_STATUS_LABELS } from "@shared/format/charge";
 import { formatMoney } from "@shared/format/money";
 import { QUEUE_OUTCOME_LABELS } from "@shared/format/queue";
 import { joinDetails } from "@shared/format/text";
 import { formatDay, formatDuration, formatTime } from "@shared/format/time";
 import { getElapsedMs } from "@shared/rules/agentRoute";
+import { getCoordinates } from "@shared/rules/geometry";
 import { getLocalDay, MINUTE_MS } from "@shared/rules/time";
 import type { TimelineEvent } from "@shared/schemas/timeline";
 
@@ -58,11 +60,15 @@ function describeResolution(resolution: EventOfType<"resolve">): EntryContent {
     icon: "flag",
     tone: "success",
     title: QUEUE_OUTCOME_LABELS[resolution.outcome],
-    subtitle: resolution.zoneName ?? "",
+    subtitle: joinDetails("Flag resolved", resolution.zoneName),
     note: `Flagged ${responseTime} earlier: ${resolution.reason}`,
     plate: resolution.plate,
     chargeId: resolution.chargeId ?? undefined,
   };
+}
+
+function formatEventZone(event: TimelineEvent): string {
+  return event.zoneName ?? (getCoordinates(event) ? OUTSIDE_ZONES_LABEL : "No location");
 }
 
 function describeAction(event: TimelineEvent): EntryContent {
@@ -74,7 +80,7 @@ function describeAction(event: TimelineEvent): EntryContent {
     case "resolve":
       return describeResolution(event);
     default:
-      return { ...SIMPLE_EVENT_CONTENT[event.type], subtitle: event.zoneName ?? "" };
+      return { ...SIMPLE_EVENT_CONTENT[event.type], subtitle: formatEventZone(event) };
   }
 }
 

@@ -39,6 +39,16 @@ export const TIMELINE_FILTERS = [
 
 export type TimelineFilter = (typeof TIMELINE_FILTERS)[number]["value"];
 
+/** Completes a sentence such as "No charges on this day". */
+export const FILTER_NOUNS: Record<TimelineFilter, string> = {
+  all: "events",
+  charge: "charges",
+  resolve: "resolved flags",
+  pin: "sweep pins",
+  print: "printed tickets",
+  gap: "GPS gaps",
+};
+
 export function filterEntries(entries: TimelineEntry[], filter: TimelineFilter): TimelineEntry[] {
   return filter === "all" ? entries : entries.filter((entry) => entry.type === filter);
 }

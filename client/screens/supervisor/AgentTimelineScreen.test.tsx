@@ -1,13 +1,16 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { TIMELINE_POLL_INTERVAL_MS } from "@/hooks/supervisor/useAgentDay";
 import { getTimelineEndpoint } from "@shared/schemas/timeline";
 import {
+  buildAgent,
   buildEvent,
   buildFixes,
   buildTestTimeline,
   getPositionNorth,
   getTimestampAt,
+  TEST_DAY,
 } from "@test/factories/activity";
 import { buildCharge, ZONE_CENTRE } from "@test/factories/entities";
 import { createSupervisorDevice } from "@test/factories/supervisorDevice";
@@ -36,7 +39,21 @@ async function openTimeline(device = createSupervisorDevice({ timeline })) {
   return device;
 }
 
+function setWindowSize(width: number, height: number): void {
+  Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
+}
+
+beforeEach(() => setWindowSize(390, 844));
+
 describe("the timeline", () => {
+  it("shows the day's totals in one line on a small phone", async () => {
+    setWindowSize(320, 568);
+
+    await openTimeline();
+
+    expect(await screen.findByRole("button", { name: /2h 0m · 1 charge/ })).toBeOnTheScreen();
+  });
+
   it("shows the day's totals", async () => {
     await openTimeline();
 
@@ -107,12 +124,42 @@ describe("the timeline", () => {
     expect(await screen.findByRole("heading", { name: "No activity" })).toBeOnTheScreen();
   });
 
+  it("leads from an empty day to the agent's last active day", async () => {
+    const agent = buildAgent({ name: "Owen Price", lastActivityAt: getTimestampAt("10:00") });
+    const { api, services } = createSupervisorDevice({ agents: [agent] });
+    api.data.operator.timeZone = "UTC";
+    api.setHandler(getTimelineEndpoint, ({ query }) =>
+      query.day === TEST_DAY ? timeline : buildTestTimeline([]),
+    );
+    await renderApp(services);
+    await pressTab("Supervisor");
+    await pressControl(/Owen Price/);
+
+    await pressControl("Show last active day");
+
+    expect(await screen.findByText("Shift started")).toBeOnTheScreen();
+  });
+
   it("updates today by itself", async () => {
     const { api, services } = await openTimeline(createSupervisorDevice());
     await screen.findByRole("heading", { name: "No activity" });
     api.setHandler(getTimelineEndpoint, () => timeline);
 
     await act(async () => services.deviceClock.advanceTime(TIMELINE_POLL_INTERVAL_MS));
+
+    expect(await screen.findByText("Shift started")).toBeOnTheScreen();
+  });
+
+  it("retries a failed update from its notice", async () => {
+    const { api, services } = await openTimeline(createSupervisorDevice());
+    await screen.findByRole("heading", { name: "No activity" });
+    api.setFault(getTimelineEndpoint, { type: "unreachable" });
+    await act(async () => services.deviceClock.advanceTime(TIMELINE_POLL_INTERVAL_MS));
+    await screen.findByText(/^Offline · Last synced/);
+    api.clearFaults();
+    api.setHandler(getTimelineEndpoint, () => timeline);
+
+    await pressControl(/^Offline · Last synced/);
 
     expect(await screen.findByText("Shift started")).toBeOnTheScreen();
   });

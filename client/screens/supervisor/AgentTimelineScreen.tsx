@@ -2,18 +2,16 @@ import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { DayHero } from "@/components/timeline/DayHero";
+import { EmptyDay } from "@/components/timeline/EmptyDay";
 import { TimelineContent } from "@/components/timeline/TimelineContent";
-import { Banner } from "@/components/ui/Banner";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Column } from "@/components/ui/Layout";
 import { ScreenFrame } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton } from "@/components/ui/Skeleton";
+import { StaleDataNotice } from "@/components/ui/StaleDataNotice";
 import { SPACE } from "@/constants/theme";
 import { useAgentDay } from "@/hooks/supervisor/useAgentDay";
-import { useLastSyncText } from "@/hooks/sync/useLastSyncText";
-import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useToday } from "@/hooks/useToday";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -25,37 +23,25 @@ export default function AgentTimelineScreen({
   const [day, setDay] = useState(useToday());
   const { agentDay, error, syncedAtMs, refreshDay } = useAgentDay(agentId, day);
 
-  const lastSyncText = useLastSyncText(syncedAtMs, error);
-  const isHeroFixed = !useIsShortWindow();
-  const hero = (
-    <Column gap="sm" style={isHeroFixed && styles.content}>
-      <DayHero day={day} summary={agentDay?.summary} onDayChange={setDay} />
-      {agentDay && error && <Banner tone="warning" icon="wifi-off" title={lastSyncText} />}
-    </Column>
-  );
-
   return (
     <ScreenFrame header={<StackHeader title={agentName} />}>
-      {isHeroFixed && hero}
+      <Column gap="sm" style={styles.content}>
+        <DayHero day={day} summary={agentDay?.summary} onDayChange={setDay} />
+        {agentDay && error && (
+          <StaleDataNotice syncedAtMs={syncedAtMs} error={error} onRetry={refreshDay} />
+        )}
+      </Column>
       {agentDay && agentDay.entries.length > 0 ? (
         <TimelineContent
           key={day}
           agentName={agentName}
           agentDay={agentDay}
-          listHeader={!isHeroFixed && hero}
           onRefresh={refreshDay}
           onOpenRoute={(at) => navigation.navigate("AgentRoute", { agentId, agentName, day, at })}
         />
       ) : (
         <ScrollView contentContainerStyle={styles.content}>
-          {!isHeroFixed && hero}
-          {agentDay && (
-            <EmptyState
-              icon="calendar"
-              title="No activity"
-              message={`${agentName} has no shift on this day. Choose another day above.`}
-            />
-          )}
+          {agentDay && <EmptyDay agentId={agentId} agentName={agentName} onDayChange={setDay} />}
           {!agentDay && error && (
             <ErrorState title="Couldn't load the timeline" error={error} onRetry={refreshDay} />
           )}
@@ -67,5 +53,5 @@ export default function AgentTimelineScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  content: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
 });

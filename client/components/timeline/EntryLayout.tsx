@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { Badge } from "@/components/ui/Badge";
 import { IconTile } from "@/components/ui/IconTile";
 import { Column, Row } from "@/components/ui/Layout";
-import { PlateBadge } from "@/components/ui/PlateBadge";
-import { MAX_FONT_SCALE, Text } from "@/components/ui/Text";
+import { Text } from "@/components/ui/Text";
 import { FONT_FAMILIES, RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
+import { useFontScale } from "@/hooks/useFontScale";
 import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
 import { formatTime } from "@shared/format/time";
 
@@ -38,26 +37,25 @@ function EntryTile({ entry }: { entry: TimelineEntry }): ReactNode {
   );
 }
 
-interface EntrySummaryProps {
+interface EntryLayoutProps {
   entry: TimelineEntry;
   /** Draws the line down to the next entry's tile. */
   hasConnector?: boolean;
-  maxSubtitleLineCount?: number;
+  children: ReactNode;
 }
 
-/** An entry's time, numbered tile and text. */
-export function EntrySummary({
+/** An entry's time and numbered tile, beside its text. */
+export function EntryLayout({
   entry,
   hasConnector = false,
-  maxSubtitleLineCount,
-}: EntrySummaryProps): ReactNode {
+  children,
+}: EntryLayoutProps): ReactNode {
   const { timeZone } = useProfile().operator;
   const { outlineStrong } = usePalette();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const { title, subtitle, plate, badges = [] } = entry;
+  const fontScale = useFontScale();
 
   return (
-    <Row align="stretch" style={styles.summary}>
+    <Row align="stretch" style={styles.layout}>
       <Text
         variant="detail"
         colour="foregroundMuted"
@@ -70,27 +68,14 @@ export function EntrySummary({
         {hasConnector && <View style={[styles.connector, { backgroundColor: outlineStrong }]} />}
       </Column>
       <Column isFlexible style={styles.text}>
-        <Row canWrap justify="space-between" style={styles.titleRow}>
-          <Text variant="bodyStrong">{title}</Text>
-          {plate !== undefined && <PlateBadge plate={plate} size="small" />}
-        </Row>
-        <Text variant="detail" colour="foregroundMuted" numberOfLines={maxSubtitleLineCount}>
-          {subtitle}
-        </Text>
-        {badges.length > 0 && (
-          <Row canWrap gap="xs" style={styles.badges}>
-            {badges.map((badge) => (
-              <Badge key={badge.label} {...badge} />
-            ))}
-          </Row>
-        )}
+        {children}
       </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { minHeight: 52, paddingVertical: VERTICAL_PADDING },
+  layout: { minHeight: 52, paddingVertical: VERTICAL_PADDING },
   time: { flexShrink: 0, paddingTop: 6 },
   connector: { flex: 1, width: 2, marginBottom: -2 * VERTICAL_PADDING },
   numberBadge: {
@@ -103,6 +88,4 @@ const styles = StyleSheet.create({
   },
   number: { fontFamily: FONT_FAMILIES.bold },
   text: { marginStart: SPACE.xs },
-  titleRow: { rowGap: SPACE.xxs },
-  badges: { marginTop: SPACE.xs },
 });
