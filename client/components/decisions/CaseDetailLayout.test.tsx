@@ -102,6 +102,35 @@ describe("a dispute", () => {
     expect(await screen.findByText("No open disputes")).toBeOnTheScreen();
   });
 
+  it("leads to the next open dispute after its decision", async () => {
+    const { api, dispute } = await showDispute();
+    const nextDispute = buildDisputeDetail({ charge: buildCharge({ plate: "NX22TUP" }) });
+    api.setHandler(listDisputesEndpoint, () => buildPage([nextDispute]));
+    api.setHandler(getDisputeEndpoint, ({ params }) =>
+      params.id === dispute.id ? dispute : nextDispute,
+    );
+    await enterText("Decision note", NOTE);
+    await pressControl("Uphold charge");
+
+    await pressControl("Next dispute");
+
+    expect(await screen.findByLabelText("Decision note")).toHaveDisplayValue("");
+    expect(screen.getByText("NX22TUP")).toBeOnTheScreen();
+  });
+
+  it("offers no retry when it no longer exists", async () => {
+    const { api, services } = createFakeApiDevice({ user: { role: "supervisor" } });
+    api.setHandler(listDisputesEndpoint, () => buildPage([buildDisputeDetail()]));
+    api.setHandler(getDisputeEndpoint, () => {
+      throw new HttpError(404, "not_found", "No dispute has this id");
+    });
+
+    await openFirstCase(services, /^Disputes/);
+
+    await screen.findByText("This is no longer available.");
+    expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
+  });
+
   it("is decided by a retry after a lost response", async () => {
     const { api } = await showDispute();
     api.setFault(decideDisputeEndpoint, { type: "lostResponse" });

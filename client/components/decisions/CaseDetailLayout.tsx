@@ -9,6 +9,7 @@ import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useProfile } from "@/context/SessionContext";
 import { useCaseDetail } from "@/hooks/supervisor/useCases";
+import { useLatch } from "@/hooks/useLatch";
 import type { CaseKind } from "@/lib/decisions/caseRequests";
 import { formatViolation } from "@shared/format/charge";
 import { joinDetails } from "@shared/format/text";
@@ -18,17 +19,25 @@ import { CaseOutcome } from "./CaseOutcome";
 import { DecisionForm } from "./DecisionForm";
 import { DisputeStatements } from "./DisputeStatements";
 import { EvidenceSections } from "./EvidenceSections";
+import { NextCaseButton } from "./NextCaseButton";
 import { ReviewReasonCard } from "./ReviewReasonCard";
 
 interface CaseDetailLayoutProps {
   kind: CaseKind;
   caseId: string;
   title: string;
+  onOpenCase: (caseId: string) => void;
 }
 
-export function CaseDetailLayout({ kind, caseId, title }: CaseDetailLayoutProps): ReactNode {
+export function CaseDetailLayout({
+  kind,
+  caseId,
+  title,
+  onOpenCase,
+}: CaseDetailLayoutProps): ReactNode {
   const { timeZone } = useProfile().operator;
   const { data: detail, error, refetch } = useCaseDetail(kind, caseId);
+  const wasOpen = useLatch(detail?.status === "open");
   const header = <StackHeader title={title} />;
 
   if (!detail) {
@@ -44,19 +53,26 @@ export function CaseDetailLayout({ kind, caseId, title }: CaseDetailLayoutProps)
   }
 
   const { charge, status } = detail;
+  const footer =
+    status === "open" ? (
+      <DecisionForm kind={kind} detail={detail} />
+    ) : (
+      <NextCaseButton kind={kind} decidedCaseId={caseId} onOpenCase={onOpenCase} />
+    );
+
   return (
     <Screen
       // A decision returns the screen to the top, where its outcome appears.
       key={status}
       header={header}
-      footer={status === "open" && <DecisionForm kind={kind} detail={detail} />}
+      footer={wasOpen && footer}
       onRefresh={refetch}
     >
       <ChargeHero charge={charge} />
       <ListRow
         title={formatViolation(charge)}
+        badge={<ChargeStatusBadge status={charge.status} />}
         subtitle={joinDetails(charge.zoneName, formatDateTime(charge.issuedAt, timeZone))}
-        trailing={<ChargeStatusBadge status={charge.status} />}
       />
       <CaseOutcome detail={detail} />
       {"reason" in detail ? (

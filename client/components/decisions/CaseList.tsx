@@ -1,16 +1,15 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Banner } from "@/components/ui/Banner";
-import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { List } from "@/components/ui/List";
 import { Skeleton } from "@/components/ui/Skeleton";
+import { StaleDataNotice } from "@/components/ui/StaleDataNotice";
 import { SPACE } from "@/constants/theme";
+import { useSession } from "@/context/SessionContext";
 import { useCaseList } from "@/hooks/supervisor/useCases";
 import { useNow } from "@/hooks/useNow";
-import { getErrorMessage } from "@/lib/api/errors";
 import type { CaseKind } from "@/lib/decisions/caseRequests";
 import { MINUTE_MS } from "@shared/rules/time";
 import type { CaseListStatus } from "@shared/schemas/decisions";
@@ -32,9 +31,18 @@ interface CaseListProps {
 }
 
 export function CaseList({ kind, status, onOpenCase }: CaseListProps): ReactNode {
+  const { clock } = useSession();
   const nowMs = useNow(MINUTE_MS);
-  const { data, error, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } =
-    useCaseList(kind, status);
+  const {
+    data,
+    dataUpdatedAt,
+    error,
+    isFetching,
+    isFetchingNextPage,
+    hasNextPage,
+    fetchNextPage,
+    refetch,
+  } = useCaseList(kind, status);
   const hasCases = data !== undefined && data.length > 0;
 
   function renderEmptyList(): ReactNode {
@@ -66,20 +74,11 @@ export function CaseList({ kind, status, onOpenCase }: CaseListProps): ReactNode
     <>
       {error && hasCases && (
         <View style={styles.banner}>
-          <Banner
-            tone="warning"
-            icon="wifi-off"
-            title="This list may be out of date"
-            message={getErrorMessage(error)}
-          >
-            <Button
-              label="Try again"
-              variant="secondary"
-              size="small"
-              isLoading={isFetching}
-              onPress={() => void refetch()}
-            />
-          </Banner>
+          <StaleDataNotice
+            syncedAtMs={clock.correctDeviceTime(dataUpdatedAt)}
+            error={error}
+            onRetry={refetch}
+          />
         </View>
       )}
       <List

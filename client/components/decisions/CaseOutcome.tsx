@@ -15,12 +15,12 @@ export function CaseOutcome({ detail }: { detail: CaseDetail }): ReactNode {
   const { status, decidedAt, decidedByName, note } = detail;
   if (decidedAt === null) return null;
 
-  const { tone, icon } = CASE_STATUS_APPEARANCES[status];
+  const { label, tone, icon } = CASE_STATUS_APPEARANCES[status];
   return (
     <Banner
       tone={tone}
       icon={icon}
-      title={`Charge ${status}`}
+      title={label}
       message={joinDetails(decidedByName, formatDateTime(decidedAt, timeZone))}
     >
       <Text selectable>{note}</Text>

@@ -5,6 +5,8 @@ import { Button } from "@/components/ui/Button";
 import { playSuccessHaptic, playWarningHaptic } from "@/components/ui/haptics";
 import { Column, Row } from "@/components/ui/Layout";
 import { TextField } from "@/components/ui/TextField";
+import { SPACE } from "@/constants/theme";
+import { usePalette } from "@/context/ColourSchemeContext";
 import { useSession } from "@/context/SessionContext";
 import { useDecideCase } from "@/hooks/supervisor/useDecideCase";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
@@ -26,6 +28,7 @@ const DISCARD_QUESTION = {
 
 export function DecisionForm({ kind, detail }: { kind: CaseKind; detail: CaseDetail }): ReactNode {
   const { services, toasts } = useSession();
+  const borderColor = usePalette().outlineStrong;
   const isOnline = useIsOnline();
   const decideCase = useDecideCase(kind, detail.id);
   const inputRef = useRef<TextInput>(null);
@@ -67,7 +70,7 @@ export function DecisionForm({ kind, detail }: { kind: CaseKind; detail: CaseDet
   }
 
   return (
-    <Column isFlexible gap="sm">
+    <Column isFlexible gap="sm" style={[styles.form, { borderColor }]}>
       <TextField
         ref={inputRef}
         label="Decision note"
@@ -88,4 +91,14 @@ export function DecisionForm({ kind, detail }: { kind: CaseKind; detail: CaseDet
   );
 }
 
-const styles = StyleSheet.create({ note: { minHeight: 50, maxHeight: 112 } });
+const styles = StyleSheet.create({
+  // Without a rule across the screen, the note looks like the last card of the evidence.
+  form: {
+    marginHorizontal: -SPACE.lg,
+    marginTop: -SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.sm,
+    borderTopWidth: 1,
+  },
+  note: { minHeight: 50, maxHeight: 112 },
+});

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { getErrorMessage, NetworkError } from "@/lib/api/errors";
+import { getErrorMessage, isRefusal, NetworkError } from "@/lib/api/errors";
 
 import { Button } from "./Button";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
@@ -16,7 +16,9 @@ export function ErrorState({ error, onRetry, ...stateProps }: ErrorStateProps): 
   const icon = error instanceof NetworkError ? "wifi-off" : "alert-triangle";
   return (
     <EmptyState icon={icon} tone="warning" message={getErrorMessage(error)} {...stateProps}>
-      <Button label="Try again" icon="refresh-cw" variant="secondary" onPress={onRetry} />
+      {!isRefusal(error) && (
+        <Button label="Try again" icon="refresh-cw" variant="secondary" onPress={onRetry} />
+      )}
     </EmptyState>
   );
 }

@@ -17,4 +17,12 @@ describe("buildDecisionConfirmation", () => {
 
     expect(message).toContain("every open dispute or review of it will close");
   });
+
+  it("says when the charge is already cancelled", () => {
+    const dispute = buildDisputeDetail({ charge: buildCharge({ status: "cancelled" }) });
+
+    const { message } = buildDecisionConfirmation("dispute", dispute, true);
+
+    expect(message).toContain("The £70.00 charge for KL68XRT is already cancelled.");
+  });
 });

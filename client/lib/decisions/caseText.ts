@@ -31,6 +31,7 @@ function describeDecision(
   isCancellation: boolean,
 ): string {
   const subject = `The ${formatMoney(charge.amountMinor, charge.currency)} charge for ${charge.plate}`;
+  if (charge.status === "cancelled") return `${subject} is already cancelled.`;
   if (!isCancellation) return `${subject} stays payable.`;
 
   const hasOtherOpenCase =

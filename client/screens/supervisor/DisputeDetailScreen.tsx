@@ -3,6 +3,16 @@ import type { ReactNode } from "react";
 import { CaseDetailLayout } from "@/components/decisions/CaseDetailLayout";
 import type { ScreenProps } from "@/navigation/routes";
 
-export default function DisputeDetailScreen({ route }: ScreenProps<"DisputeDetail">): ReactNode {
-  return <CaseDetailLayout kind="dispute" caseId={route.params.disputeId} title="Dispute" />;
+export default function DisputeDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<"DisputeDetail">): ReactNode {
+  return (
+    <CaseDetailLayout
+      kind="dispute"
+      caseId={route.params.disputeId}
+      title="Dispute"
+      onOpenCase={(disputeId) => navigation.replace("DisputeDetail", { disputeId })}
+    />
+  );
 }
