@@ -19,10 +19,12 @@ import { REVIEW_APPEARANCES } from "./reviewAppearances";
 export function ChargeStateRow({ charge }: { charge: Charge }): ReactNode {
   const isRefused = hasRefusedWrite(charge.id, useOutboxItems());
   const reviewStatus = getReviewStatus(charge);
+  const isStatusReplaced =
+    reviewStatus === "cancelled" || (isRefused && charge.status === "queued_offline");
 
   return (
     <Row canWrap>
-      {reviewStatus !== "cancelled" && <ChargeStatusBadge status={charge.status} />}
+      {!isStatusReplaced && <ChargeStatusBadge status={charge.status} />}
       {reviewStatus && (
         <Badge label={REVIEW_STATUS_LABELS[reviewStatus]} {...REVIEW_APPEARANCES[reviewStatus]} />
       )}

@@ -81,6 +81,7 @@ describe("History", () => {
     await act(() => issueTestCharge(session));
 
     expect(await screen.findByText("Couldn't sync")).toBeOnTheScreen();
+    expect(screen.queryByText("Waiting to sync")).toBeNull();
   });
 });
 
