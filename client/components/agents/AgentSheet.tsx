@@ -25,7 +25,7 @@ export function AgentSheet({ sheetRef, collapsedHeight, children }: AgentSheetPr
     if (!isFocused) return;
     const subscription = Keyboard.addListener("keyboardDidShow", () => sheetRef.current?.expand());
     return () => subscription.remove();
-  }, [isFocused]);
+  }, [isFocused, sheetRef]);
 
   return (
     <BottomSheet

@@ -19,7 +19,7 @@ const MIN_LATE_SYNC_MS = 2 * MINUTE_MS;
 
 const SIMPLE_EVENT_CONTENT = {
   shift_start: { icon: "play", tone: "success", title: "Shift started" },
-  shift_end: { icon: "square", tone: "foregroundMuted", title: "Shift ended" },
+  shift_end: { icon: "stop-circle", tone: "foregroundMuted", title: "Shift ended" },
   pin: { icon: "map-pin", tone: "primary", title: "Sweep pin" },
 } as const;
 
