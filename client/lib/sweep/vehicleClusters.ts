@@ -1,21 +1,21 @@
-import { clamp, partition } from "es-toolkit";
-import type { Point } from "geojson";
-import Supercluster from "supercluster";
+import { partition } from "es-toolkit";
+import type Supercluster from "supercluster";
 
+import {
+  buildClusterIndex,
+  expandCluster,
+  toClusterZoom,
+  toCoordinates,
+} from "@/lib/map/clusterIndex";
 import type { MapViewport } from "@/services/map";
-import { type Bounds, getBounds } from "@shared/rules/geometry";
+import type { Bounds } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
 import type { Zone } from "@shared/schemas/zones";
 
 import type { SweepVehicle } from "./sweepVehicles";
 import { buildVehiclePoints, type ClusterTotals, type VehiclePoint } from "./vehiclePoints";
 
-const TILE_SIZE_POINTS = 256;
 const CLUSTER_RADIUS_POINTS = 52;
-/** Vehicles that are still together at this zoom level stay one cluster at any higher one. */
-const MAX_CLUSTER_ZOOM = 20;
-/** The highest whole zoom level that `MapHandle.fitBounds` reaches on every phone. */
-const MAX_FITTED_ZOOM = 17;
 
 type VehicleIndex = Supercluster<VehiclePoint, ClusterTotals>;
 
@@ -40,16 +40,14 @@ export interface ClusterContents {
 }
 
 function buildIndex(vehicles: SweepVehicle[], zones: Zone[]): VehicleIndex {
-  return new Supercluster<VehiclePoint, ClusterTotals>({
-    extent: TILE_SIZE_POINTS,
+  return buildClusterIndex<VehiclePoint, ClusterTotals>(buildVehiclePoints(vehicles, zones), {
     radius: CLUSTER_RADIUS_POINTS,
-    maxZoom: MAX_CLUSTER_ZOOM,
     map: ({ vehicleCount, flagCount }) => ({ vehicleCount, flagCount }),
     reduce: (totals, { vehicleCount, flagCount }) => {
       totals.vehicleCount += vehicleCount;
       totals.flagCount += flagCount;
     },
-  }).load(buildVehiclePoints(vehicles, zones));
+  });
 }
 
 /** Flags with a position have their own layer, so that a cluster of permits never absorbs one. */
@@ -64,15 +62,11 @@ export function buildVehicleLayers(vehicles: SweepVehicle[], zones: Zone[]): Veh
   ];
 }
 
-function toCoordinates({ coordinates: [lng = 0, lat = 0] }: Point): Coordinates {
-  return { lat, lng };
-}
-
 function listLayerClusters(
   { name, index, maxClusterCount }: VehicleLayer,
   { bounds, zoom }: MapViewport,
 ): VehicleCluster[] {
-  let clusterZoom = clamp(Math.round(zoom), 0, MAX_CLUSTER_ZOOM);
+  let clusterZoom = toClusterZoom(zoom);
   let features = index.getClusters(bounds, clusterZoom);
   while (features.length > maxClusterCount && clusterZoom > 0) {
     clusterZoom--;
@@ -95,12 +89,6 @@ export function listClusters(layers: VehicleLayer[], viewport: MapViewport): Veh
 export function getClusterContents(cluster: VehicleCluster): ClusterContents {
   if ("vehicles" in cluster) return { vehicles: cluster.vehicles, splitBounds: null };
 
-  const { index, clusterId } = cluster;
-  const leaves = index.getLeaves(clusterId, Infinity);
-  const positions = leaves.map(({ geometry }) => toCoordinates(geometry));
-  const canSplit = index.getClusterExpansionZoom(clusterId) <= MAX_FITTED_ZOOM;
-  return {
-    vehicles: leaves.flatMap(({ properties }) => properties.vehicles),
-    splitBounds: canSplit ? getBounds([], positions) : null,
-  };
+  const { leaves, splitBounds } = expandCluster(cluster.index, cluster.clusterId);
+  return { vehicles: leaves.flatMap((point) => point.vehicles), splitBounds };
 }
