@@ -1,0 +1,78 @@
+import { cp, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import { sql } from "drizzle-orm";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+
+import { dropDatabase, ensureDatabase } from "@dev/databaseServer";
+
+import { connectDatabase, type Database } from "./database";
+import { applyMigrations } from "./migrate";
+import { createLogger } from "../logger";
+import { MIGRATIONS_DIRECTORY } from "../paths";
+
+const DATABASE_NAME = `kerbline_test_migrate_${process.pid}`;
+const VERSION_1_MIGRATION_COUNT = 2;
+const SAMPLE_PATH = path.join(__dirname, "migrateSample.v1.sql");
+const SAMPLE_TABLE_NAMES = [
+  "operators",
+  "users",
+  "violation_codes",
+  "zones",
+  "permits",
+  "charges",
+  "charge_photos",
+  "disputes",
+  "dispute_statements",
+];
+
+let database: Database;
+const rowsBeforeUpgrade: Record<string, object[]> = {};
+
+async function applyFirstMigrations(migrationCount: number): Promise<void> {
+  const directory = await mkdtemp(path.join(tmpdir(), "kerbline-migrations-"));
+  await cp(MIGRATIONS_DIRECTORY, directory, { recursive: true });
+  const journalPath = path.join(directory, "meta/_journal.json");
+  const { entries } = JSON.parse(await readFile(journalPath, "utf8")) as { entries: object[] };
+  await writeFile(journalPath, JSON.stringify({ entries: entries.slice(0, migrationCount) }));
+  await migrate(database, { migrationsFolder: directory });
+  await rm(directory, { recursive: true });
+}
+
+async function listRows(tableName: string) {
+  const { rows } = await database.execute(
+    sql`select * from ${sql.identifier(tableName)} order by id`,
+  );
+  return rows;
+}
+
+beforeAll(async () => {
+  database = connectDatabase(await ensureDatabase(DATABASE_NAME), createLogger("error"));
+  await applyFirstMigrations(VERSION_1_MIGRATION_COUNT);
+  await database.execute(sql.raw(await readFile(SAMPLE_PATH, "utf8")));
+  for (const tableName of SAMPLE_TABLE_NAMES) {
+    rowsBeforeUpgrade[tableName] = await listRows(tableName);
+  }
+  await applyMigrations(database);
+});
+
+afterAll(async () => {
+  await database.$client.end();
+  await dropDatabase(DATABASE_NAME);
+});
+
+describe("an upgrade from version 1.0", () => {
+  it.each(SAMPLE_TABLE_NAMES)("keeps every stored value of %s", async (tableName) => {
+    const rows = await listRows(tableName);
+
+    expect(rows).not.toHaveLength(0);
+    expect(rows).toMatchObject(rowsBeforeUpgrade[tableName]);
+  });
+
+  it("gives each existing operator its own slug", async () => {
+    const rows = await listRows("operators");
+
+    expect(rows.map(({ slug }) => slug).sort()).toEqual(["old-quay", "old-quay-2"]);
+  });
+});
