@@ -1,6 +1,5 @@
 import { omit } from "es-toolkit";
 
-import { requireRow } from "@server/db/requireRow";
 import {
   apiKeys,
   charges,
@@ -64,6 +63,8 @@ export async function createTestOperator(
   overrides: Partial<Operator> = {},
 ): Promise<TestOperator> {
   const operator = buildOperator(overrides);
+  // Test operators share one name, and the database would number their slugs in quadratic time.
+  const slug = `operator-${operator.id}`;
   const db = scopeToOperator(database, operator.id);
   const violationCode = buildViolationCode({ currency: operator.currency });
   const zoneFields = { operatorId: operator.id, violationCodeIds: [violationCode.id] };
@@ -72,9 +73,8 @@ export async function createTestOperator(
 
   await database
     .insert(operators)
-    .values({ ...omit(operator, ["portalUrl"]), ...overrides })
-    .onConflictDoNothing();
-  const { slug } = await requireRow(db, operators, operator.id);
+    .values({ ...omit(operator, ["portalUrl"]), ...overrides, slug })
+    .onConflictDoUpdate({ target: operators.id, set: { slug } });
   await db.insert(violationCodes, violationCode);
   await db.insert(zones, [zone, otherZone]);
 
