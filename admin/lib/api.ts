@@ -7,7 +7,10 @@ import {
 import { type ErrorDetails, errorResponseSchema } from "@shared/schemas/errors";
 
 export class ApiError extends Error {
-  constructor(readonly details: ErrorDetails) {
+  constructor(
+    readonly details: ErrorDetails,
+    readonly retryAfterSeconds = 0,
+  ) {
     super(details.message);
   }
 }
@@ -39,7 +42,8 @@ export async function sendRequest<E extends Endpoint>(
     ...buildBody(body, file),
   });
   if (response.ok) return response;
-  throw new ApiError(errorResponseSchema.parse(await response.json()).error);
+  const { error } = errorResponseSchema.parse(await response.json());
+  throw new ApiError(error, Number(response.headers.get("Retry-After")));
 }
 
 export async function callEndpoint<E extends Endpoint>(

@@ -1,4 +1,5 @@
 import { SIGN_IN_ERROR_MESSAGES } from "@shared/format/signIn";
+import { formatCount } from "@shared/format/text";
 
 import { ApiError } from "./api";
 
@@ -9,8 +10,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   already_resolved: "This flag has already been resolved.",
   last_administrator: "This is the only administrator. Make someone else an administrator first.",
   not_found: "This record is no longer available. Someone may have archived it.",
-  rate_limited: "Too many attempts. Wait a while, then try again.",
-  unauthenticated: "Your session had ended, so nothing was saved. Sign in and try again.",
+  unauthenticated: "Your session had ended, so nothing was saved. Try again.",
 };
 
 export function isUnauthenticatedError(error: unknown): boolean {
@@ -27,6 +27,10 @@ export function getErrorMessage(error: unknown): string {
     return "We couldn't reach the server. Check your connection and try again.";
   }
   const { code, fields, message } = error.details;
+  if (code === "rate_limited") {
+    const minuteCount = Math.ceil(error.retryAfterSeconds / 60);
+    return `Too many attempts. Try again in ${formatCount(minuteCount, "minute")}.`;
+  }
   return (
     ERROR_MESSAGES[code] ?? (fields ? message : "The server had a problem. Try again shortly.")
   );

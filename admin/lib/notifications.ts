@@ -1,15 +1,18 @@
 import { notifications } from "@mantine/notifications";
 
 import { getErrorMessage } from "./errors";
+import type { Tone } from "../theme/theme";
 
-const NOTIFICATION_OPTIONS = { withBorder: true, withCloseButton: false };
+/** Replaces the visible notification, because a stack of them covers the page on a phone. */
+function showNotification(tone: Tone, message: string): void {
+  notifications.clean();
+  notifications.show({ color: tone, message, withBorder: true, withCloseButton: false });
+}
 
 export function showSuccess(message: string): void {
-  notifications.show({ ...NOTIFICATION_OPTIONS, color: "success", message });
+  showNotification("success", message);
 }
 
 export function showError(error: Error): void {
-  const message = getErrorMessage(error);
-  // The id prevents a second copy of a visible message.
-  notifications.show({ ...NOTIFICATION_OPTIONS, id: message, color: "danger", message });
+  showNotification("danger", getErrorMessage(error));
 }

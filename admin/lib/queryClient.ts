@@ -1,11 +1,10 @@
 import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
 
 import { isUnauthenticatedError } from "./errors";
-import { showError } from "./notifications";
-import { sessionQuery } from "./session";
+import { markSessionExpired } from "./session";
 
-function endExpiredSession(error: Error): void {
-  if (isUnauthenticatedError(error)) queryClient.setQueryData(sessionQuery.queryKey, null);
+function detectExpiredSession(error: Error): void {
+  if (isUnauthenticatedError(error)) markSessionExpired(queryClient);
 }
 
 export const queryClient: QueryClient = new QueryClient({
@@ -14,13 +13,9 @@ export const queryClient: QueryClient = new QueryClient({
     queries: { retry: false, networkMode: "always" },
     mutations: { networkMode: "always" },
   },
-  queryCache: new QueryCache({ onError: endExpiredSession }),
+  queryCache: new QueryCache({ onError: detectExpiredSession }),
   mutationCache: new MutationCache({
-    onError: (error) => {
-      // The sign-in page replaces the form that would have shown this error.
-      if (isUnauthenticatedError(error)) showError(error);
-      endExpiredSession(error);
-    },
+    onError: detectExpiredSession,
     // One change can affect any page, and only the visible page fetches again.
     onSuccess: () => queryClient.invalidateQueries(),
   }),

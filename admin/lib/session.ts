@@ -1,24 +1,50 @@
-import { queryOptions } from "@tanstack/react-query";
+import { type QueryClient, queryOptions } from "@tanstack/react-query";
 
 import type { Profile } from "@shared/schemas/accounts";
-import { getConsoleProfileEndpoint } from "@shared/schemas/console/auth";
+import { getConsoleProfileEndpoint, signOutOfConsoleEndpoint } from "@shared/schemas/console/auth";
 import { getReferenceDataEndpoint, type ReferenceData } from "@shared/schemas/console/overview";
 
 import { callEndpoint } from "./api";
 import { isUnauthenticatedError } from "./errors";
 
 /** What every page needs: the administrator, the operator, and the names of zones and codes. */
-export type Session = Profile & ReferenceData;
+export type Session = Profile & ReferenceData & { isExpired: boolean };
 
-/** Returns null when nobody is signed in. */
-async function fetchSession(): Promise<Session | null> {
+const SESSION_KEY = "session";
+
+/** Its data is null before the first sign-in and after a sign-out. */
+export const sessionQuery = queryOptions({
+  queryKey: [SESSION_KEY],
+  queryFn: ({ client }) => fetchSession(client),
+});
+
+export function markSessionExpired(queryClient: QueryClient): Session | null {
+  const session = queryClient.getQueryData(sessionQuery.queryKey);
+  const expiredSession = session ? { ...session, isExpired: true } : null;
+  queryClient.setQueryData(sessionQuery.queryKey, expiredSession);
+  return expiredSession;
+}
+
+async function fetchSession(queryClient: QueryClient): Promise<Session | null> {
   try {
     const profile = await callEndpoint(getConsoleProfileEndpoint, {});
-    return { ...profile, ...(await callEndpoint(getReferenceDataEndpoint, {})) };
+    const referenceData = await callEndpoint(getReferenceDataEndpoint, {});
+    // The previous administrator in this tab may belong to another operator.
+    if (profile.user.id !== queryClient.getQueryData(sessionQuery.queryKey)?.user.id) {
+      queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== SESSION_KEY });
+    }
+    return { ...profile, ...referenceData, isExpired: false };
   } catch (error) {
-    if (isUnauthenticatedError(error)) return null;
+    if (isUnauthenticatedError(error)) return markSessionExpired(queryClient);
     throw error;
   }
 }
 
-export const sessionQuery = queryOptions({ queryKey: ["session"], queryFn: fetchSession });
+export async function signOut(queryClient: QueryClient): Promise<void> {
+  try {
+    await callEndpoint(signOutOfConsoleEndpoint, {});
+  } catch (error) {
+    if (!isUnauthenticatedError(error)) throw error;
+  }
+  queryClient.setQueryData(sessionQuery.queryKey, null);
+}

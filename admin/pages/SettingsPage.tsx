@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { getOperatorEndpoint } from "@shared/schemas/console/operator";
 
@@ -9,11 +9,13 @@ import { QueryContent } from "../components/ui/QueryContent";
 import { callEndpoint } from "../lib/api";
 
 export function SettingsPage(): ReactNode {
+  // The form reads its values once, so it must not start from those of an earlier visit.
+  const [openedAtMs] = useState(Date.now);
   const query = useQuery({
-    queryKey: [getOperatorEndpoint.path],
+    queryKey: [getOperatorEndpoint.path, openedAtMs],
     queryFn: () => callEndpoint(getOperatorEndpoint, {}),
-    // The form reads its values once, so it must not start from a cached copy.
-    gcTime: 0,
+    // Behind the sign-in page the query has no observer, and its removal would unmount the form.
+    gcTime: Infinity,
   });
 
   return (

@@ -1,14 +1,17 @@
 import { Box, Center, Flex, Stack, Text } from "@mantine/core";
 import { useDocumentTitle } from "@mantine/hooks";
-import { type ReactNode, useState } from "react";
+import { notifications } from "@mantine/notifications";
+import { type ReactNode, useEffect, useState } from "react";
 
 import { CodeForm } from "../components/auth/CodeForm";
 import { EmailForm } from "../components/auth/EmailForm";
 import { Brand } from "../components/ui/Brand";
 
-export function SignInPage(): ReactNode {
+export function SignInPage({ isSessionExpired }: { isSessionExpired: boolean }): ReactNode {
   useDocumentTitle("Sign in · Kerbline");
   const [email, setEmail] = useState<string | null>(null);
+  // A notification from the previous session can name a person or a vehicle.
+  useEffect(() => notifications.clean(), []);
 
   return (
     <Flex component="main" mih="100dvh">
@@ -29,7 +32,7 @@ export function SignInPage(): ReactNode {
           {email ? (
             <CodeForm email={email} onBack={() => setEmail(null)} />
           ) : (
-            <EmailForm onCodeSent={setEmail} />
+            <EmailForm isSessionExpired={isSessionExpired} onCodeSent={setEmail} />
           )}
         </Stack>
       </Center>

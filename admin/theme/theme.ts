@@ -14,6 +14,8 @@ export type Tone = (typeof TONES)[number];
 /** The style sheets repeat this width, because a media query cannot use a variable. */
 export const PHONE_MEDIA_QUERY = "(max-width: 42em)";
 
+export const OVERLAY_CONTAINER_ID = "overlays";
+
 const LIGHT_PALETTE = {
   background: "#F0F4F8",
   sidebar: "#FFFFFF",
@@ -142,6 +144,7 @@ export const theme = createTheme({
   components: {
     Button: { defaultProps: { radius: "xl", size: "md", variant: "filled" } },
     Paper: { defaultProps: { radius: "lg", withBorder: true } },
+    Portal: { defaultProps: { target: `#${OVERLAY_CONTAINER_ID}` } },
     Select: dropdownTheme,
     MultiSelect: dropdownTheme,
     Modal: { defaultProps: { ...dialogProps, radius: "lg", centered: true } },

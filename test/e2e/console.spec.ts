@@ -106,6 +106,17 @@ test("closing a changed form asks first", async ({ page }) => {
   await expect(page.getByRole("dialog", { name: "Discard your changes?" })).toBeVisible();
 });
 
+test("going back from a changed form asks first", async ({ page }) => {
+  await page.goto("/admin/");
+  await openConsolePage(page, "Flags");
+  await pressButton(page, "Flag vehicle");
+  await page.getByRole("textbox", { name: "Plate" }).fill("CN54BCK");
+
+  await page.evaluate(() => history.back());
+
+  await expect(page.getByRole("dialog", { name: "Discard your changes?" })).toBeVisible();
+});
+
 test("an ended session returns to sign-in", async ({ page, context }) => {
   await page.goto("/admin/zones");
   await getTableRow(page, "Market Square").waitFor();
@@ -114,6 +125,21 @@ test("an ended session returns to sign-in", async ({ page, context }) => {
   await page.getByRole("link", { name: "Staff" }).click();
 
   await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
+});
+
+test("a form is hidden when the session ends, and saves after a new sign-in", async ({ page }) => {
+  await page.goto("/admin/whitelist");
+  await getTableRow(page, "District nurse").getByRole("button", { name: "Edit" }).click();
+  const reasonField = page.getByRole("textbox", { name: "Reason" });
+  await reasonField.fill("Midwife");
+  await page.context().clearCookies();
+  await pressDialogButton(page, "Save");
+  await expect(reasonField).toBeHidden();
+
+  await signInToConsole(page, TEST_LOGINS["Console administrator"]);
+  await pressDialogButton(page, "Save");
+
+  await expect(getTableRow(page, "Midwife")).toBeVisible();
 });
 
 for (const colorScheme of ["light", "dark"] as const) {

@@ -1,5 +1,5 @@
 import { Button, Group, Stack, Text, Title } from "@mantine/core";
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { SIGN_IN_CODE_LENGTH } from "@shared/schemas/auth";
@@ -16,15 +16,10 @@ import { TextField } from "../form/inputFields";
 import { ErrorAlert } from "../ui/ErrorAlert";
 
 export function CodeForm({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
-  const queryClient = useQueryClient();
   const { form, submitForm, isSaving, formError } = useServerForm({
     schema: verifyConsoleSignInEndpoint.body,
     defaultValues: { email, code: "" },
-    saveValues: (body) => {
-      // The previous administrator in this tab may belong to another operator.
-      queryClient.removeQueries({ type: "inactive" });
-      return callEndpoint(verifyConsoleSignInEndpoint, { body });
-    },
+    saveValues: (body) => callEndpoint(verifyConsoleSignInEndpoint, { body }),
   });
   const resend = useMutation({
     mutationFn: () => callEndpoint(startConsoleSignInEndpoint, { body: { email } }),

@@ -9,7 +9,12 @@ import { Form } from "../form/Form";
 import { TextField } from "../form/inputFields";
 import { ErrorAlert } from "../ui/ErrorAlert";
 
-export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactNode {
+interface EmailFormProps {
+  isSessionExpired: boolean;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailForm({ isSessionExpired, onCodeSent }: EmailFormProps): ReactNode {
   const { form, submitForm, isSaving, formError } = useServerForm({
     schema: startConsoleSignInEndpoint.body,
     defaultValues: { email: "" },
@@ -21,7 +26,11 @@ export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void 
     <Form form={form} onSubmit={submitForm}>
       <Stack gap={4}>
         <Title>Sign in</Title>
-        <Text c="dimmed">Enter your work email and we will send you a code.</Text>
+        <Text c="dimmed">
+          {isSessionExpired
+            ? "Your session has ended. Sign in again here to carry on where you left off."
+            : "Enter your work email and we will send you a code."}
+        </Text>
       </Stack>
       <TextField name="email" label="Email" type="email" autoComplete="email" autoFocus />
       <ErrorAlert error={formError} />

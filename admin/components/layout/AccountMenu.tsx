@@ -1,13 +1,11 @@
 import { Group, Menu, Text, UnstyledButton, useMantineColorScheme } from "@mantine/core";
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { Check, ChevronUp, LogOut, Monitor, Moon, Sun } from "react-feather";
 
-import { signOutOfConsoleEndpoint } from "@shared/schemas/console/auth";
-
 import { useSession } from "../../hooks/useSession";
-import { callEndpoint } from "../../lib/api";
 import { showError } from "../../lib/notifications";
+import { signOut } from "../../lib/session";
 import { InitialsAvatar } from "../ui/InitialsAvatar";
 
 const COLOUR_SCHEMES = [
@@ -19,8 +17,9 @@ const COLOUR_SCHEMES = [
 export function AccountMenu(): ReactNode {
   const { user } = useSession();
   const { colorScheme, setColorScheme } = useMantineColorScheme();
-  const signOut = useMutation({
-    mutationFn: () => callEndpoint(signOutOfConsoleEndpoint, {}),
+  const queryClient = useQueryClient();
+  const signOutMutation = useMutation({
+    mutationFn: () => signOut(queryClient),
     onError: showError,
   });
 
@@ -50,7 +49,10 @@ export function AccountMenu(): ReactNode {
           </Menu.Item>
         ))}
         <Menu.Divider />
-        <Menu.Item leftSection={<LogOut size={16} aria-hidden />} onClick={() => signOut.mutate()}>
+        <Menu.Item
+          leftSection={<LogOut size={16} aria-hidden />}
+          onClick={() => signOutMutation.mutate()}
+        >
           Sign out
         </Menu.Item>
       </Menu.Dropdown>
