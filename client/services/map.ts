@@ -6,6 +6,9 @@ import type { Bounds } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
 import type { ZoneGeometry } from "@shared/schemas/zones";
 
+/** The width of the world at zoom level 0. */
+export const TILE_SIZE_POINTS = 256;
+
 export interface MapZone {
   id: string;
   name: string;
@@ -37,7 +40,7 @@ export interface MapMarker {
 
 export interface MapViewport {
   bounds: Bounds;
-  /** The Web Mercator zoom level, for 256-point tiles. */
+  /** The Web Mercator zoom level, for tiles of `TILE_SIZE_POINTS`. */
   zoom: number;
 }
 
@@ -58,6 +61,6 @@ export interface MapViewProps {
   /** False disables panning and zooming, for a map inside a scroll view. */
   isInteractive?: boolean;
   onMarkerPress?: (markerId: string) => void;
-  /** Called once the map is ready, and after each pan or zoom. */
+  /** Called once the map is ready, and for each fit, pan or zoom. */
   onViewportChange?: (viewport: MapViewport) => void;
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Layout";
-import { Text, MAX_CELL_FONT_SCALE } from "@/components/ui/Text";
+import { MAX_CELL_FONT_SCALE, Text } from "@/components/ui/Text";
 import { type ColourName, MIN_TOUCH_SIZE, RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 

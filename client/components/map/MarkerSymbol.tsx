@@ -5,28 +5,14 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { FONT_FAMILIES, getTint, MIN_TOUCH_SIZE, RADIUS, type Tone } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
+import { getMarkerDiameter, MARKER_DIAMETERS } from "@/lib/map/markerLayout";
 import type { MapMarker } from "@/services/map";
-
-const DIAMETERS = { dot: 14, pin: 20, self: 18, badge: 32 };
-/** A larger pin would not fit in its frame. */
-const SELECTED_DIAMETERS = { ...DIAMETERS, dot: 22, badge: 40 };
-
-export const MARKER_Z_INDEXES = { halo: 0, dot: 1, pin: 1, badge: 2, selected: 3, self: 4 };
-
-export function getMarkerZIndex({ shape, isSelected }: MapMarker): number {
-  return MARKER_Z_INDEXES[isSelected ? "selected" : shape];
-}
-
-/** The square around a symbol. That of `self` is small, so that markers below it receive presses. */
-export function getMarkerFrameSize({ shape }: MapMarker): number {
-  return shape === "self" ? DIAMETERS.self : MIN_TOUCH_SIZE;
-}
 
 /** Its parent centres it on the marker's position. */
 export function MarkerSymbol({ marker }: { marker: MapMarker }): ReactNode {
-  const { tone, shape, label, icon, isSelected } = marker;
+  const { tone, shape, label, icon } = marker;
   const palette = usePalette();
-  const diameter = isSelected ? SELECTED_DIAMETERS[shape] : DIAMETERS[shape];
+  const diameter = getMarkerDiameter(marker);
   const circleStyle = {
     width: diameter,
     height: diameter,
@@ -65,9 +51,9 @@ const styles = StyleSheet.create({
   },
   // The square corner is rotated to the bottom, and moved up to the position.
   pin: {
-    borderRadius: DIAMETERS.pin / 2,
+    borderRadius: MARKER_DIAMETERS.pin / 2,
     borderBottomRightRadius: 0,
-    transform: [{ translateY: -DIAMETERS.pin / Math.SQRT2 }, { rotate: "45deg" }],
+    transform: [{ translateY: -MARKER_DIAMETERS.pin / Math.SQRT2 }, { rotate: "45deg" }],
   },
   pinCentre: { width: 6, height: 6, borderRadius: RADIUS.pill },
   label: { fontFamily: FONT_FAMILIES.bold },

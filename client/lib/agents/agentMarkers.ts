@@ -1,9 +1,9 @@
 import { sortBy } from "es-toolkit";
 
 import type { Tone } from "@/constants/theme";
-import { TILE_SIZE_POINTS } from "@/lib/map/clusterIndex";
 import { clusterMarkers, type MarkerCluster } from "@/lib/map/markerClusters";
-import type { MapMarker } from "@/services/map";
+import { MARKER_DIAMETERS } from "@/lib/map/markerLayout";
+import { type MapMarker, TILE_SIZE_POINTS } from "@/services/map";
 import { getInitials } from "@shared/format/text";
 import { formatAge } from "@shared/format/time";
 import { type Bounds, getCoordinates } from "@shared/rules/geometry";
@@ -11,7 +11,6 @@ import type { LiveAgent } from "@shared/schemas/agents";
 
 import { countStaleAgents, formatDutyCounts, getAgentTone } from "./agentStatus";
 
-const BADGE_DIAMETER_POINTS = 32;
 /** In a longer row a marker would no longer touch its agent's position. */
 const MAX_ADJACENT_MARKER_COUNT = 2;
 
@@ -64,7 +63,7 @@ function separateMarkers(
   { leaves, centre }: MarkerCluster<AgentMarker>,
   zoom: number,
 ): AgentMarker[] {
-  const spacingDegrees = (360 * BADGE_DIAMETER_POINTS) / (TILE_SIZE_POINTS * 2 ** zoom);
+  const spacingDegrees = (360 * MARKER_DIAMETERS.badge) / (TILE_SIZE_POINTS * 2 ** zoom);
   const westLng = centre.lng - (spacingDegrees * (leaves.length - 1)) / 2;
   return sortBy(leaves, [({ position }) => position.lng]).map((marker, index) => ({
     ...marker,
@@ -75,7 +74,7 @@ function separateMarkers(
 /** Two agents who overlap at `zoom` are drawn side by side, and more share one marker. */
 export function buildAgentMarkers(agents: LiveAgent[], zoom: number, nowMs: number): AgentMarker[] {
   const markers = agents.flatMap((agent) => buildSingleMarker(agent, nowMs) ?? []);
-  return clusterMarkers(markers, zoom, BADGE_DIAMETER_POINTS).flatMap((cluster) =>
+  return clusterMarkers(markers, zoom, MARKER_DIAMETERS.badge).flatMap((cluster) =>
     cluster.leaves.length > MAX_ADJACENT_MARKER_COUNT
       ? buildGroupMarker(cluster, nowMs)
       : separateMarkers(cluster, zoom),

@@ -2,10 +2,9 @@ import { clamp } from "es-toolkit";
 import type { Point } from "geojson";
 import Supercluster, { type AnyProps, type Options, type PointFeature } from "supercluster";
 
+import { TILE_SIZE_POINTS } from "@/services/map";
 import { type Bounds, getBounds } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
-
-export const TILE_SIZE_POINTS = 256;
 
 /** Points that are still together at this zoom level stay one cluster at any higher one. */
 const MAX_CLUSTER_ZOOM = 20;

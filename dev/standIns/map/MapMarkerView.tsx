@@ -1,13 +1,8 @@
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import {
-  getMarkerFrameSize,
-  getMarkerZIndex,
-  MARKER_Z_INDEXES,
-  MarkerHalo,
-  MarkerSymbol,
-} from "@/components/map/MarkerSymbol";
+import { MarkerHalo, MarkerSymbol } from "@/components/map/MarkerSymbol";
+import { getMarkerFrameSize, getMarkerZIndex, HALO_Z_INDEX } from "@/lib/map/markerLayout";
 import type { MapMarker } from "@/services/map";
 
 import type { ScreenPoint } from "./projection";
@@ -25,7 +20,7 @@ export function MapMarkerView({ marker, point, onPress }: MapMarkerViewProps): R
   return (
     <>
       {marker.shape === "self" && (
-        <View style={[anchorStyle, { zIndex: MARKER_Z_INDEXES.halo }]}>
+        <View style={[anchorStyle, { zIndex: HALO_Z_INDEX }]}>
           <MarkerHalo tone={marker.tone} />
         </View>
       )}

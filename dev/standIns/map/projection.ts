@@ -1,9 +1,9 @@
 import { clamp } from "es-toolkit";
 
+import { TILE_SIZE_POINTS } from "@/services/map";
 import type { Bounds } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
 
-const TILE_SIZE = 256;
 const MIN_ZOOM = 2;
 const MAX_ZOOM = 20;
 const MAX_FITTED_ZOOM = 17.5;
@@ -26,7 +26,7 @@ export interface ScreenPoint {
 
 /** Points per degree. Over a town, Web Mercator is close enough to linear. */
 function getScale({ centre, zoom }: Camera): ScreenPoint {
-  const x = (TILE_SIZE * 2 ** zoom) / 360;
+  const x = (TILE_SIZE_POINTS * 2 ** zoom) / 360;
   return { x, y: x / Math.cos((centre.lat * Math.PI) / 180) };
 }
 

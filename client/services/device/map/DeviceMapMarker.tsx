@@ -2,13 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Marker } from "react-native-maps";
 
-import {
-  getMarkerFrameSize,
-  getMarkerZIndex,
-  MARKER_Z_INDEXES,
-  MarkerHalo,
-  MarkerSymbol,
-} from "@/components/map/MarkerSymbol";
+import { MarkerHalo, MarkerSymbol } from "@/components/map/MarkerSymbol";
+import { getMarkerFrameSize, getMarkerZIndex, HALO_Z_INDEX } from "@/lib/map/markerLayout";
 import type { MapMarker } from "@/services/map";
 
 import { toLatLng } from "./mapGeometry";
@@ -34,7 +29,7 @@ export function DeviceMapMarker({ marker, onPress }: DeviceMapMarkerProps): Reac
   return (
     <>
       {shape === "self" && (
-        <Marker coordinate={coordinate} anchor={CENTRE_ANCHOR} zIndex={MARKER_Z_INDEXES.halo}>
+        <Marker coordinate={coordinate} anchor={CENTRE_ANCHOR} zIndex={HALO_Z_INDEX}>
           <MarkerHalo tone={tone} />
         </Marker>
       )}
@@ -59,7 +54,7 @@ export function DeviceMapMarker({ marker, onPress }: DeviceMapMarkerProps): Reac
   );
 }
 
-/** Android does not redraw the bitmap for a change of colour, so a new look needs a new marker. */
+/** Android applies no change of colour or `zIndex` to a marker, so either needs a new one. */
 export function getMarkerKey({
   id,
   tone,

@@ -5,6 +5,7 @@ import { MarkerSymbol } from "@/components/map/MarkerSymbol";
 import { PALETTES } from "@/constants/theme";
 import { ColourSchemeContext } from "@/context/ColourSchemeContext";
 import type { MapHandle, MapMarker, MapViewProps } from "@/services/map";
+import type { Bounds } from "@shared/rules/geometry";
 import type { ZoneGeometry } from "@shared/schemas/zones";
 
 import { DeviceMapView } from "./DeviceMapView";
@@ -151,4 +152,39 @@ it("reports the bounds and zoom level after a pan", () => {
   });
 
   expect(onViewportChange).toHaveBeenCalledWith({ bounds: [-45, 40, 45, 60], zoom: 3 });
+});
+
+describe("without a region event from the platform", () => {
+  /** With the fit's margin this is 1/4096 of the world high, which is 256 points at zoom 12. */
+  const NORTHWARD_ROUTE_BOUNDS: Bounds = [0, 0, 0, 360 / 4096 / 1.25];
+
+  function renderReadyMap(mapProps: Partial<MapViewProps>) {
+    const onViewportChange = jest.fn();
+    const ref = renderMap({ onViewportChange, ...mapProps });
+    emitMapEvent("layout", { nativeEvent: { layout: { width: 390, height: 256 } } });
+    emitMapEvent("mapReady");
+    return { ref, getZoom: (): number => onViewportChange.mock.lastCall[0].zoom };
+  }
+
+  it("reports the zoom level at which the initial bounds fit the map's height", () => {
+    const { getZoom } = renderReadyMap({ initialBounds: NORTHWARD_ROUTE_BOUNDS });
+
+    expect(getZoom()).toBeCloseTo(12);
+  });
+
+  it("excludes the insets from that height", () => {
+    const insets = { top: 28, bottom: 100 };
+
+    const { getZoom } = renderReadyMap({ initialBounds: NORTHWARD_ROUTE_BOUNDS, insets });
+
+    expect(getZoom()).toBeCloseTo(11);
+  });
+
+  it("reports the zoom level of a later fit", () => {
+    const { ref, getZoom } = renderReadyMap({ isInteractive: false });
+
+    ref.current?.fitBounds(NORTHWARD_ROUTE_BOUNDS);
+
+    expect(getZoom()).toBeCloseTo(12);
+  });
 });

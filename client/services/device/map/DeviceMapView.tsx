@@ -5,9 +5,16 @@ import MapView, { Polygon, Polyline, type Region } from "react-native-maps";
 import { getTint } from "@/constants/theme";
 import { useColourScheme, usePalette } from "@/context/ColourSchemeContext";
 import type { MapViewProps } from "@/services/map";
+import type { Bounds } from "@shared/rules/geometry";
 
 import { DeviceMapMarker, getMarkerKey } from "./DeviceMapMarker";
-import { toFittedRegion, toLatLng, toViewport, toZonePolygons } from "./mapGeometry";
+import {
+  toFittedRegion,
+  toLatLng,
+  toViewport,
+  toVisibleRegion,
+  toZonePolygons,
+} from "./mapGeometry";
 
 const FIT_DURATION_MS = 350;
 const NO_INSETS = { top: 0, bottom: 0 };
@@ -26,35 +33,42 @@ function PlatformMap({
   const palette = usePalette();
   const colourScheme = useColourScheme();
   const mapRef = useRef<MapView>(null);
-  const [mapWidth, setMapWidth] = useState(useWindowDimensions().width);
+  const { width, height } = useWindowDimensions();
+  const [mapSize, setMapSize] = useState({ width, height });
   const [isReady, setIsReady] = useState(false);
   const [startBounds, setStartBounds] = useState(initialBounds);
 
+  function reportRegion(region: Region): void {
+    onViewportChange?.(toViewport(region, mapSize.width));
+  }
+
+  function moveCamera(bounds: Bounds, durationMs: number): void {
+    const region = toFittedRegion(bounds);
+    mapRef.current?.animateToRegion(region, durationMs);
+    // iOS emits no event for its initial region, or for an animation that it skips.
+    const aspectRatio = mapSize.width / (mapSize.height - insets.top - insets.bottom);
+    reportRegion(toVisibleRegion(region, aspectRatio));
+  }
+
   useImperativeHandle(ref, () => ({
     fitBounds: (bounds) => {
-      if (isReady) mapRef.current?.animateToRegion(toFittedRegion(bounds), FIT_DURATION_MS);
+      if (isReady) moveCamera(bounds, FIT_DURATION_MS);
       else setStartBounds(bounds);
     },
   }));
-
-  function reportRegion(region: Region): void {
-    onViewportChange?.(toViewport(region, mapWidth));
-  }
 
   function handleMapReady(): void {
     // Android repeats the event whenever the screen is shown again.
     if (isReady) return;
     setIsReady(true);
     // Android applies `initialRegion` before `mapPadding`, so the region is fitted once more.
-    const region = toFittedRegion(startBounds);
-    mapRef.current?.animateToRegion(region, 0);
-    reportRegion(region);
+    moveCamera(startBounds, 0);
   }
 
   return (
     <View
       style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent }) => setMapWidth(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => setMapSize(nativeEvent.layout)}
     >
       <MapView
         ref={mapRef}

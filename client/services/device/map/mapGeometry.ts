@@ -1,11 +1,9 @@
 import type { LatLng, Region } from "react-native-maps";
 
-import type { MapViewport, MapZone } from "@/services/map";
+import { type MapViewport, type MapZone, TILE_SIZE_POINTS } from "@/services/map";
 import { getPolygonParts } from "@shared/rules/geoJson";
 import type { Bounds } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
-
-const TILE_SIZE_POINTS = 256;
 
 /** A fitted region is this much larger than its bounds, so that markers at the edge are whole. */
 const FIT_MARGIN_FACTOR = 1.25;
@@ -40,6 +38,17 @@ export function toFittedRegion([west, south, east, north]: Bounds): Region {
     longitude: (west + east) / 2,
     latitudeDelta: Math.max((north - south) * FIT_MARGIN_FACTOR, MIN_LATITUDE_DELTA),
     longitudeDelta: Math.max((east - west) * FIT_MARGIN_FACTOR, MIN_LONGITUDE_DELTA),
+  };
+}
+
+/** Returns what a map of `aspectRatio`, its width divided by its height, shows to fit `region`. */
+export function toVisibleRegion(region: Region, aspectRatio: number): Region {
+  const { latitude, latitudeDelta, longitudeDelta } = region;
+  const deltaRatio = aspectRatio / Math.cos((latitude * Math.PI) / 180);
+  return {
+    ...region,
+    latitudeDelta: Math.max(latitudeDelta, longitudeDelta / deltaRatio),
+    longitudeDelta: Math.max(longitudeDelta, latitudeDelta * deltaRatio),
   };
 }
 
