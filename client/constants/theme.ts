@@ -27,6 +27,7 @@ const LIGHT_PALETTE = {
   surfaceRaised: "#E2EAF2",
   outline: "#CDD5E0",
   outlineStrong: "#A9B4C4",
+  skeleton: "#CDD5E0",
   foreground: "#0D0D0D",
   foregroundMuted: "#4A4A4A",
   foregroundDisabled: "#5F6773",
@@ -51,6 +52,7 @@ export const PALETTES: Record<ColourScheme, Palette> = {
     surfaceRaised: "#1F1F1F",
     outline: "rgba(255, 255, 255, 0.09)",
     outlineStrong: "#5C5C5C",
+    skeleton: "#383838",
     foreground: "#F0F0F0",
     foregroundMuted: "#A0A0A0",
     foregroundDisabled: "#8A8A8A",
@@ -99,6 +101,8 @@ export type SpaceName = keyof typeof SPACE;
 export const RADIUS = { badge: 6, tile: 12, field: 14, card: 16, hero: 20, sheet: 24, pill: 999 };
 
 export const MIN_TOUCH_SIZE = 48;
+/** For one of many targets in a row, such as a bar of a chart. */
+export const MIN_DENSE_TOUCH_WIDTH = 44;
 export const TAB_BAR_HEIGHT = 56;
 export const MAX_CONTENT_WIDTH = 680;
 

@@ -13,15 +13,13 @@ import { getTotalGapMs } from "@/lib/timeline/locationGaps";
 import { selectWorkedHours } from "@/lib/timeline/workedHours";
 import { formatMoney } from "@shared/format/money";
 import { formatCount, joinDetails } from "@shared/format/text";
-import { formatDuration, formatInstant, formatTime } from "@shared/format/time";
+import { formatDuration, formatTime } from "@shared/format/time";
 import type { TimeRange } from "@shared/rules/time";
 import type { Timeline } from "@shared/schemas/timeline";
 
 import { DaySummarySheet } from "./DaySummarySheet";
 
 const CHART_HEIGHT = 32;
-/** With more bars than this, a label has room for "09" but not for "09:00". */
-const MAX_FULLY_LABELLED_BAR_COUNT = 6;
 
 /** `2 GPS gaps · 42 min` */
 function formatGapTotals({ gaps }: Timeline): string {
@@ -44,13 +42,11 @@ export function ActivityCard({
   const [isSummaryOpen, setIsSummaryOpen] = useState(false);
   const { chargeAmountMinor, pinCount } = timeline.summary;
 
-  const hours = selectWorkedHours(timeline);
-  const labelPattern = hours.length > MAX_FULLY_LABELLED_BAR_COUNT ? "HH" : "HH:mm";
-  const bars = hours.map(({ actionCount, ...hour }) => ({
+  const bars = selectWorkedHours(timeline).map(({ actionCount, ...hour }) => ({
     hour,
     key: hour.start,
     value: actionCount,
-    label: formatInstant(hour.start, timeZone, labelPattern),
+    label: formatTime(hour.start, timeZone),
     accessibilityLabel: `Hour from ${formatTime(hour.start, timeZone)}, ${formatCount(actionCount, "action")}`,
   }));
   const totals = joinDetails(

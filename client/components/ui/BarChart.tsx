@@ -1,12 +1,12 @@
 import { type ReactNode, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { RADIUS, SPACE } from "@/constants/theme";
+import { MIN_DENSE_TOUCH_WIDTH, RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 
 import { Column } from "./Layout";
 import { SpringPressable } from "./SpringPressable";
-import { Text } from "./Text";
+import { MAX_CELL_FONT_SCALE, Text } from "./Text";
 
 const MIN_BAR_HEIGHT = 3;
 
@@ -70,6 +70,7 @@ export function BarChart<Bar extends ChartBar>({
           variant="caption"
           colour={isSelected ? "primary" : "foregroundMuted"}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
         >
           {label}
         </Text>
@@ -94,7 +95,7 @@ export function BarChart<Bar extends ChartBar>({
               aria-label={bar.accessibilityLabel}
               aria-selected={bar.key === selectedKey}
               onPress={() => onBarPress(bar)}
-              style={styles.column}
+              style={[styles.column, styles.pressableColumn]}
             >
               {renderBar(bar)}
             </SpringPressable>
@@ -131,6 +132,7 @@ const styles = StyleSheet.create({
     gap: SPACE.xxs,
     paddingHorizontal: SPACE.xxs,
   },
+  pressableColumn: { minWidth: MIN_DENSE_TOUCH_WIDTH },
   bar: { width: 22, borderRadius: RADIUS.badge },
   dimmed: { opacity: 0.3 },
 });

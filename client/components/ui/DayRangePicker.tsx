@@ -2,8 +2,10 @@ import { endOfDay } from "date-fns/endOfDay";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import DateTimePicker, { type DateType } from "react-native-ui-datepicker";
 
+import { SPACE } from "@/constants/theme";
 import type { DayRange } from "@shared/format/dayRange";
 
 import { useCalendarAppearance } from "./useCalendarAppearance";
@@ -45,6 +47,10 @@ export function DayRangePicker({ range, maxDay, onChange }: DayRangePickerProps)
       onChange={({ startDate, endDate }) =>
         onChange({ from: toDay(startDate), to: toDay(endDate) })
       }
+      style={styles.picker}
     />
   );
 }
+
+// Extends into the gutter, so that a day is 44 points wide on a 320-point screen.
+const styles = StyleSheet.create({ picker: { marginHorizontal: -SPACE.md } });

@@ -13,7 +13,7 @@ interface SkeletonProps {
 }
 
 export function Skeleton({ height, count = 1 }: SkeletonProps): ReactNode {
-  const backgroundColor = usePalette().outline;
+  const backgroundColor = usePalette().skeleton;
   const opacity = useSharedValue(1);
 
   useEffect(() => {

@@ -29,7 +29,7 @@ const SHIFT_NOTES = {
     icon: "moon",
     tone: "success",
     title: "Shift continues",
-    subtitle: "See the next day for the rest",
+    subtitle: "See the next day",
   },
   abandoned: {
     icon: "alert-triangle",
