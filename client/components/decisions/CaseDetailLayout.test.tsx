@@ -144,7 +144,7 @@ describe("a dispute", () => {
     expect(await screen.findByText("Decision saved")).toBeOnTheScreen();
   });
 
-  it("names the supervisor who decided it first", async () => {
+  it("explains that another supervisor decided it first", async () => {
     const { dispute } = await showDispute();
     await enterText("Decision note", NOTE);
     Object.assign(dispute, { status: "cancelled", decidedByName: "Ana Silva" });
@@ -152,6 +152,7 @@ describe("a dispute", () => {
     await pressControl("Uphold charge");
 
     expect(await screen.findByText("Already cancelled by Ana Silva")).toBeOnTheScreen();
+    expect(screen.getByText("Your decision wasn't saved")).toBeOnTheScreen();
   });
 
   it("keeps a typed note when the supervisor declines to discard it", async () => {

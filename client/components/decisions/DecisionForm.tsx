@@ -52,7 +52,8 @@ export function DecisionForm({ kind, detail }: { kind: CaseKind; detail: CaseDet
       playSuccessHaptic();
       toasts.showToast({ tone: "success", message: "Decision saved" });
     } else {
-      toasts.showToast({ tone: "warning", message: formatConflict(result.detail) });
+      const message = formatConflict(result.detail);
+      toasts.showToast({ tone: "warning", message, detail: "Your decision wasn't saved" });
     }
   });
 
@@ -94,6 +95,8 @@ export function DecisionForm({ kind, detail }: { kind: CaseKind; detail: CaseDet
 const styles = StyleSheet.create({
   // Without a rule across the screen, the note looks like the last card of the evidence.
   form: {
+    // In a wrapping row, Yoga positions only a stretched child by its top margin.
+    alignSelf: "stretch",
     marginHorizontal: -SPACE.lg,
     marginTop: -SPACE.sm,
     paddingHorizontal: SPACE.lg,
