@@ -1,9 +1,10 @@
 import { useWindowDimensions } from "react-native";
 
+import { useFontScale } from "./useFontScale";
+
 const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 /** Whether a small screen or a large text size leaves little height for content. */
 export function useIsShortWindow(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < MIN_REGULAR_WINDOW_HEIGHT;
+  return useWindowDimensions().height / useFontScale() < MIN_REGULAR_WINDOW_HEIGHT;
 }

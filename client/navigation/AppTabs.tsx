@@ -7,10 +7,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { playSelectionHaptic } from "@/components/ui/haptics";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { FONT_FAMILIES, TAB_BAR_HEIGHT, SPACE } from "@/constants/theme";
+import { FONT_FAMILIES, SPACE, TAB_BAR_HEIGHT } from "@/constants/theme";
 import { useColourScheme, usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
 import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
+import { formatBadgeCount } from "@/lib/formatBadgeCount";
 import HistoryScreen from "@/screens/officer/HistoryScreen";
 import HomeScreen from "@/screens/officer/HomeScreen";
 import QueueScreen from "@/screens/officer/QueueScreen";
@@ -28,12 +29,6 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   History: "clock",
   Supervisor: "users",
 };
-
-const MAX_BADGE_COUNT = 99;
-
-function formatBadgeCount(count: number): string {
-  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
-}
 
 function BlurredBackground(): ReactNode {
   return <BlurView tint={useColourScheme()} intensity={100} style={StyleSheet.absoluteFill} />;

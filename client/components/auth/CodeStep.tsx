@@ -9,7 +9,7 @@ import { FONT_FAMILIES, SPACE } from "@/constants/theme";
 import { useRuntime } from "@/context/RuntimeContext";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useNow } from "@/hooks/useNow";
-import { getErrorMessage, ApiError } from "@/lib/api/errors";
+import { ApiError, getErrorMessage } from "@/lib/api/errors";
 import { SIGN_IN_ERROR_MESSAGES } from "@shared/format/signIn";
 import { SECOND_MS } from "@shared/rules/time";
 import { SIGN_IN_CODE_LENGTH } from "@shared/schemas/auth";

@@ -1,20 +1,18 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { HeroCard } from "@/components/ui/HeroCard";
 import { Column, Row } from "@/components/ui/Layout";
 import { PlateBadge } from "@/components/ui/PlateBadge";
 import { Text } from "@/components/ui/Text";
 import { useProfile } from "@/context/SessionContext";
-import { useFontScale } from "@/hooks/useFontScale";
+import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 import { formatMoney } from "@shared/format/money";
 import { formatCount } from "@shared/format/text";
 import { getDiscount } from "@shared/rules/discount";
 import type { Charge } from "@shared/schemas/charges";
 
-/** Beyond these limits, a large plate leaves no room for the amounts beside it. */
-const LARGE_PLATE_MIN_SCREEN_WIDTH = 360;
+/** A longer plate in the large size leaves no room for the amounts beside it. */
 const LARGE_PLATE_MAX_LENGTH = 8;
 
 type HeroCharge = Pick<
@@ -34,9 +32,7 @@ function formatPaymentTerms(charge: HeroCharge, timeZone: string): string | null
 export function ChargeHero({ charge }: { charge: HeroCharge }): ReactNode {
   const { plate, status, amountMinor, currency } = charge;
   const terms = formatPaymentTerms(charge, useProfile().operator.timeZone);
-  const scaledWidth = useSafeAreaFrame().width / useFontScale();
-  const hasLargePlate =
-    scaledWidth >= LARGE_PLATE_MIN_SCREEN_WIDTH && plate.length <= LARGE_PLATE_MAX_LENGTH;
+  const hasLargePlate = !useIsNarrowWindow() && plate.length <= LARGE_PLATE_MAX_LENGTH;
   const termsText = terms !== null && (
     <Text variant="detail" colour="onHeroMuted" align="right">
       {terms}

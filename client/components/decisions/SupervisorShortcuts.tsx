@@ -9,10 +9,9 @@ import { Row } from "@/components/ui/Layout";
 import { MAX_CELL_FONT_SCALE, Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
 import { useOpenCaseCounts } from "@/hooks/supervisor/useCases";
+import { formatBadgeCount } from "@/lib/formatBadgeCount";
 
 import { CASE_ICONS } from "./caseAppearances";
-
-const MAX_SHOWN_COUNT = 99;
 
 interface ShortcutProps {
   route: "Disputes" | "Reviews" | "Reports";
@@ -33,7 +32,7 @@ function Shortcut({ route, icon, openCount = 0 }: ShortcutProps): ReactNode {
         <IconTile icon={icon} tone={hasOpenCases ? "warning" : "primary"} size={30} />
         {hasOpenCases && (
           <Text variant="title" colour="warning" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
-            {openCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : openCount}
+            {formatBadgeCount(openCount)}
           </Text>
         )}
       </Row>

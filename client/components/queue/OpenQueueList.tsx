@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { unionBy, intersection } from "es-toolkit";
+import { intersection, unionBy } from "es-toolkit";
 import { type ReactNode, useRef } from "react";
 import { LayoutAnimation, StyleSheet } from "react-native";
 

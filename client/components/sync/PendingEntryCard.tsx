@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useStore } from "zustand";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -10,7 +9,6 @@ import { PlateBadge } from "@/components/ui/PlateBadge";
 import { useSession } from "@/context/SessionContext";
 import { useAction } from "@/hooks/useAction";
 import { useNow } from "@/hooks/useNow";
-import { MISSING_PHOTO_CODE } from "@/lib/outbox/outboxSenders";
 import type { PendingEntry } from "@/lib/outbox/pendingEntries";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatAge } from "@shared/format/time";
@@ -37,10 +35,9 @@ export function PendingEntryCard({ entry }: { entry: PendingEntry }): ReactNode 
   const { outbox, services } = useSession();
   const age = formatAge(entry.createdAt, useNow());
   const isRefused = entry.refusalReason !== undefined;
-  const isPhotoMissing = useStore(outbox, ({ items }) =>
-    items.some(({ id, refusalCode }) => id === entry.id && refusalCode === MISSING_PHOTO_CODE),
-  );
-  const { advice, discardLabel, question } = isPhotoMissing ? MISSING_PHOTO_WORDING : ITEM_WORDING;
+  const { advice, discardLabel, question } = entry.isPhotoMissing
+    ? MISSING_PHOTO_WORDING
+    : ITEM_WORDING;
 
   const [retryRefusedItems, isRetrying] = useAction(outbox.retryRefusedItems);
   const [discardEntry] = useAction(async () => {

@@ -8,6 +8,7 @@ import { FilterChips } from "@/components/ui/FilterChips";
 import { IconButton } from "@/components/ui/IconButton";
 import { useProfile } from "@/context/SessionContext";
 import type { AgentDay } from "@/hooks/supervisor/useAgentDay";
+import { useRoutePanelHeight } from "@/hooks/supervisor/useRoutePanelHeight";
 import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { buildEntryMarkers } from "@/lib/timeline/entryMarkers";
 import { buildRouteLines, getRoutePaths } from "@/lib/timeline/routeLayers";
@@ -19,7 +20,7 @@ import { formatDay } from "@shared/format/time";
 import type { Bounds } from "@shared/rules/geometry";
 import { type TimeRange, toTimestamp } from "@shared/rules/time";
 
-import { RouteTimePanel, useRoutePanelHeight } from "./RouteTimePanel";
+import { RouteTimePanel } from "./RouteTimePanel";
 
 function clampTime(at: string, { start, end }: TimeRange): string {
   return toTimestamp(clamp(Date.parse(at), Date.parse(start), Date.parse(end)));

@@ -8,7 +8,6 @@ import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
 import { useBottomInset } from "@/hooks/useBottomInset";
-import { useFontScale } from "@/hooks/useFontScale";
 import type { RouteMoment } from "@/lib/timeline/routeMoment";
 import {
   FILTER_NOUNS,
@@ -20,15 +19,6 @@ import type { TimeRange } from "@shared/rules/time";
 
 import { RouteEntry } from "./RouteEntry";
 import { TimeSlider } from "./TimeSlider";
-
-/** The parts of the panel's height that do and do not grow with the text size. */
-const TEXT_HEIGHT = 120;
-const FIXED_HEIGHT = 76;
-
-/** An estimate, because the map fits the route before the panel has been measured. */
-export function useRoutePanelHeight(): number {
-  return useBottomInset() + FIXED_HEIGHT + TEXT_HEIGHT * useFontScale();
-}
 
 interface RouteTimePanelProps {
   range: TimeRange;

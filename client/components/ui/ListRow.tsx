@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { MIN_TOUCH_SIZE, type Tone, SPACE } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, SPACE, type Tone } from "@/constants/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { IconTile } from "./IconTile";

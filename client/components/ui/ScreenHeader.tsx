@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
 
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
-import { Text, MAX_CELL_FONT_SCALE } from "./Text";
+import { MAX_CELL_FONT_SCALE, Text } from "./Text";
 
 interface StackHeaderProps {
   title: string;

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import type { Tone } from "@/constants/theme";
-import { SPACE } from "@/constants/theme";
+import { SPACE, type Tone } from "@/constants/theme";
 import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
 
 import { Card } from "./Card";

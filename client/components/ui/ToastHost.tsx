@@ -4,7 +4,7 @@ import Animated, { FadeInDown, FadeInUp, FadeOut } from "react-native-reanimated
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
-import { RADIUS, SPACE, TAB_BAR_HEIGHT, TOAST_SHADOW, MAX_CONTENT_WIDTH } from "@/constants/theme";
+import { MAX_CONTENT_WIDTH, RADIUS, SPACE, TAB_BAR_HEIGHT, TOAST_SHADOW } from "@/constants/theme";
 import { ColourSchemeContext, usePalette } from "@/context/ColourSchemeContext";
 import { useRuntime } from "@/context/RuntimeContext";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
@@ -14,7 +14,7 @@ import { joinDetails } from "@shared/format/text";
 import { Button } from "./Button";
 import type { IconName } from "./Icon";
 import { IconTile } from "./IconTile";
-import { Row, Column } from "./Layout";
+import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 
 /** The second tap of a double tap must not press an action that has appeared under it. */
@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     boxShadow: TOAST_SHADOW,
   },
-  message: { flexGrow: 1, fontSize: 15 },
+  message: { fontSize: 15 },
 });

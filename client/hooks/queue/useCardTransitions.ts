@@ -3,9 +3,9 @@ import {
   type RefObject,
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useRef,
   useState,
-  useLayoutEffect,
 } from "react";
 
 import { useServices } from "@/context/RuntimeContext";

@@ -26,6 +26,8 @@ export interface PendingEntry {
   /** Set when the entry is no longer retried automatically. */
   refusalReason: string | undefined;
   isDiscardable: boolean;
+  /** The charge has synced, and the file of its next photo no longer exists. */
+  isPhotoMissing: boolean;
 }
 
 function getTitle({ entity, payload }: OutboxItem): string {
@@ -73,6 +75,7 @@ function buildEntry(firstItem: OutboxItem, items: OutboxItem[]): PendingEntry {
       ? (REFUSAL_REASONS[refusalCode] ?? "The server couldn't accept its details.")
       : undefined,
     isDiscardable: isDiscardable(firstItem),
+    isPhotoMissing: firstItem.refusalCode === MISSING_PHOTO_CODE,
   };
 }
 

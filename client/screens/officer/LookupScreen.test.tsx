@@ -131,7 +131,7 @@ describe("Lookup", () => {
 
     await pressControl("Issue charge");
 
-    expect(await screen.findByRole("button", { name: "Continue" })).toBeOnTheScreen();
+    expect(await screen.findByRole("heading", { name: "Issue charge" })).toBeOnTheScreen();
     expect(screen.getByLabelText("Plate")).toHaveDisplayValue(TEST_PLATE);
   });
 });

@@ -13,11 +13,16 @@ import { SPACE } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
 import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { useAction } from "@/hooks/useAction";
-import type { OutboxItem } from "@/lib/outbox/outboxItem";
 import { listPendingEntries } from "@/lib/outbox/pendingEntries";
+import type { Session } from "@/lib/session/session";
 
-function isAwaitingRetry({ lastError, refusalCode }: OutboxItem): boolean {
-  return lastError !== null && refusalCode === null;
+/** Explains why a sync that has just ended was incomplete, or returns null if it was not. */
+function getSyncWarning({ connectivity, outbox }: Session): string | null {
+  if (!connectivity.getState().isOnline) return "No signal. Syncing resumes by itself.";
+  const isAwaitingRetry = outbox
+    .getState()
+    .items.some(({ lastError, refusalCode }) => lastError !== null && refusalCode === null);
+  return isAwaitingRetry ? "Not synced yet. Kerbline keeps trying." : null;
 }
 
 export default function SyncStatusScreen(): ReactNode {
@@ -28,17 +33,8 @@ export default function SyncStatusScreen(): ReactNode {
   );
   const [syncNow, isSyncing] = useAction(async () => {
     await session.syncNow();
-    if (!session.connectivity.getState().isOnline) {
-      session.toasts.showToast({
-        tone: "warning",
-        message: "No signal. Syncing resumes by itself.",
-      });
-    } else if (session.outbox.getState().items.some(isAwaitingRetry)) {
-      session.toasts.showToast({
-        tone: "warning",
-        message: "Not synced yet. Kerbline keeps trying.",
-      });
-    }
+    const message = getSyncWarning(session);
+    if (message !== null) session.toasts.showToast({ tone: "warning", message });
   });
 
   return (
