@@ -24,10 +24,11 @@ async function issueAndPrintWithPrinterOff() {
   return { officer: operator.officer, printer: services.printer };
 }
 
+/** Also waits for the photo, so that the server does not stop during its upload. */
 function waitForServerCharge(officer: TestUser, expectedFields: Partial<Charge>): Promise<void> {
   return waitFor(async () => {
     const { body } = await officer.callEndpoint(listChargesEndpoint);
-    expect(body.items).toMatchObject([expectedFields]);
+    expect(body.items).toMatchObject([{ ...expectedFields, photos: [expect.anything()] }]);
   });
 }
 
