@@ -2,14 +2,9 @@ import axios from "axios";
 import { type ReactNode, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
-import {
-  type Controls,
-  controlsStore,
-  outputsStore,
-  POSITIONS,
-  PRINTER_CONDITIONS,
-} from "../standIns/controls";
+import { type Controls, controlsStore, outputsStore, POSITIONS } from "../standIns/controls";
 import { API_URL } from "../standIns/network";
+import { PRINTER_CONDITIONS } from "../standIns/printer/conditions";
 
 const PERMISSION_STATUSES = ["granted", "undetermined", "denied"];
 

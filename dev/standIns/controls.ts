@@ -7,8 +7,6 @@ import type { ConfirmationRequest } from "@/services/system";
 import type { GridPoint } from "../town";
 import type { PrinterCondition } from "./printer/conditions";
 
-export { PRINTER_CONDITIONS } from "./printer/conditions";
-
 export const POSITIONS = {
   "Market Square": [-1, -0.4],
   "Station Road": [1, 4.3],
