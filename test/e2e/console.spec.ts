@@ -106,6 +106,16 @@ test("closing a changed form asks first", async ({ page }) => {
   await expect(page.getByRole("dialog", { name: "Discard your changes?" })).toBeVisible();
 });
 
+test("closing an import with a chosen file asks first", async ({ page }) => {
+  await page.goto("/admin/whitelist");
+  await chooseImportFile(page, "whitelist.csv", "Plate,Zone,Reason\nCN55ASK,Harbour View,Doctor");
+  await page.getByText("whitelist.csv").waitFor();
+
+  await pressDialogButton(page, "Close");
+
+  await expect(page.getByRole("dialog", { name: "Discard your changes?" })).toBeVisible();
+});
+
 test("going back from a changed form asks first", async ({ page }) => {
   await page.goto("/admin/");
   await openConsolePage(page, "Flags");

@@ -1,13 +1,13 @@
 import { Button, Drawer } from "@mantine/core";
-import { useDisclosure, useMounted } from "@mantine/hooks";
+import { useMounted } from "@mantine/hooks";
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 
 import { DiscardModal } from "./DiscardModal";
 import { Form } from "./Form";
+import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { useFocusRestoration } from "../../hooks/useFocusRestoration";
 import { type ServerFormOptions, useServerForm } from "../../hooks/useServerForm";
-import { useUnsavedChangesBlocker } from "../../hooks/useUnsavedChangesBlocker";
 import { ButtonRow } from "../ui/ButtonRow";
 import { DialogFooter } from "../ui/DialogFooter";
 import { ErrorAlert } from "../ui/ErrorAlert";
@@ -29,26 +29,15 @@ export function FormDrawer<Values extends FieldValues, Result>({
 }: FormDrawerProps<Values, Result>): ReactNode {
   useFocusRestoration();
   const { form, submitForm, isSaving, formError } = useServerForm(formOptions);
-  const { isDirty } = form.formState;
-  const blocker = useUnsavedChangesBlocker(isDirty);
-  const [isCloseRequested, closeRequest] = useDisclosure();
-  const isConfirmingDiscard = isCloseRequested || blocker.state === "blocked";
-  const requestClose = isDirty ? closeRequest.open : onClose;
+  const { isConfirming, requestClose, confirmDiscard, cancelDiscard } = useDiscardConfirmation(
+    form.formState.isDirty,
+    onClose,
+  );
   // The drawer slides in only if its first render is closed.
   const isOpen = useMounted();
 
-  function keepEditing(): void {
-    blocker.reset?.();
-    closeRequest.close();
-  }
-
   return (
-    <Drawer
-      opened={isOpen}
-      title={title}
-      onClose={requestClose}
-      closeOnEscape={!isConfirmingDiscard}
-    >
+    <Drawer opened={isOpen} title={title} onClose={requestClose} closeOnEscape={!isConfirming}>
       <Form form={form} onSubmit={submitForm}>
         {children}
         <DialogFooter>
@@ -63,9 +52,7 @@ export function FormDrawer<Values extends FieldValues, Result>({
           </ButtonRow>
         </DialogFooter>
       </Form>
-      {isConfirmingDiscard && (
-        <DiscardModal onDiscard={blocker.proceed ?? onClose} onCancel={keepEditing} />
-      )}
+      {isConfirming && <DiscardModal onDiscard={confirmDiscard} onCancel={cancelDiscard} />}
     </Drawer>
   );
 }

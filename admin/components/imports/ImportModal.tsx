@@ -10,8 +10,10 @@ import type { ImportResult } from "@shared/schemas/console/imports";
 import { FileStep } from "./FileStep";
 import { MappingStep } from "./MappingStep";
 import { PreviewStep } from "./PreviewStep";
+import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { type ImportDraft, inheritMapping } from "../../lib/imports";
 import { CLOSE_BUTTON_PROPS, PHONE_MEDIA_QUERY } from "../../theme/theme";
+import { DiscardModal } from "../form/DiscardModal";
 import { Dialog } from "../ui/Dialog";
 
 interface ImportModalProps {
@@ -27,6 +29,11 @@ export function ImportModal({ entity, onClose }: ImportModalProps): ReactNode {
   const isBusy = useIsMutating() > 0;
   const isPhone = useMediaQuery(PHONE_MEDIA_QUERY, false, { getInitialValueInEffect: false });
   const [, pluralNoun] = IMPORT_NOUNS[entity];
+  const hasUnsavedRows = draft !== null && preview?.importedCount !== 0;
+  const { isConfirming, requestClose, confirmDiscard, cancelDiscard } = useDiscardConfirmation(
+    hasUnsavedRows,
+    onClose,
+  );
 
   // A step must not inherit the scroll position of the last one, which would hide its warnings.
   const stepperRef = useRef<HTMLDivElement>(null);
@@ -46,9 +53,9 @@ export function ImportModal({ entity, onClose }: ImportModalProps): ReactNode {
       centered={false}
       {...(isPhone && { fullScreen: true, radius: 0 })}
       closeOnClickOutside={false}
-      closeOnEscape={!isBusy}
+      closeOnEscape={!isBusy && !isConfirming}
       closeButtonProps={{ ...CLOSE_BUTTON_PROPS, disabled: isBusy }}
-      onClose={onClose}
+      onClose={requestClose}
     >
       <Stepper
         ref={stepperRef}
@@ -86,6 +93,7 @@ export function ImportModal({ entity, onClose }: ImportModalProps): ReactNode {
           )}
         </Stepper.Step>
       </Stepper>
+      {isConfirming && <DiscardModal onDiscard={confirmDiscard} onCancel={cancelDiscard} />}
     </Dialog>
   );
 }
