@@ -11,6 +11,7 @@ import { SelectField, SwitchField, TextField } from "../components/form/inputFie
 import { ZonesField } from "../components/form/zoneFields";
 import { MutedText, ZonesCell } from "../components/table/cells";
 import type { Column } from "../components/table/ItemTable";
+import { BreakableText } from "../components/ui/BreakableText";
 import { DetailText } from "../components/ui/DetailText";
 import { InitialsAvatar } from "../components/ui/InitialsAvatar";
 import { StatusBadge } from "../components/ui/StatusBadge";
@@ -21,7 +22,7 @@ function renderName({ name, email }: User): ReactNode {
   return (
     <Group gap="sm" wrap="nowrap">
       <InitialsAvatar name={name} />
-      <DetailText title={name} detail={email} />
+      <DetailText title={name} detail={<BreakableText text={email} />} />
     </Group>
   );
 }

@@ -8,6 +8,7 @@
 body {
   background: var(--background);
   overflow-wrap: break-word;
+  text-wrap-style: pretty;
 }
 
 .mantine-Paper-root,
@@ -58,6 +59,12 @@ body {
   border-color: var(--field-outline);
 }
 
+/* An unfocused search input would otherwise wrap to an empty line below the chosen values. */
+.mantine-Pill-root + .mantine-MultiSelect-inputField:not(:focus) {
+  min-width: 0;
+  margin-left: calc(-1 * var(--pg-gap));
+}
+
 .mantine-Switch-input:not(:checked) + .mantine-Switch-track {
   background: var(--field-outline);
 }
@@ -98,6 +105,7 @@ html,
   .mantine-Button-root,
   .mantine-Menu-item,
   .mantine-NavLink-root,
+  .mantine-Notification-root,
   .mantine-Pagination-control,
   [data-combobox-option] {
     min-width: var(--touch-target);
@@ -110,6 +118,7 @@ html,
   .mantine-Notifications-root {
     left: var(--mantine-spacing-sm);
     width: calc(100% - 5rem);
+    margin-top: -8px;
     transform: none;
   }
 }

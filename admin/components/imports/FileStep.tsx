@@ -1,6 +1,6 @@
 import { Box, Stack, Text } from "@mantine/core";
 import { useMutation } from "@tanstack/react-query";
-import { type DragEvent, type ReactNode } from "react";
+import { type DragEvent, type ReactNode, useState } from "react";
 import { UploadCloud } from "react-feather";
 
 import { formatCount } from "@shared/format/text";
@@ -20,13 +20,20 @@ interface FileStepProps {
 
 export function FileStep({ entity, onRead }: FileStepProps): ReactNode {
   const format = FILE_FORMATS[entity];
+  const [isDraggedOver, setIsDraggedOver] = useState(false);
   const { mutate, isPending, error } = useMutation({
     mutationFn: (file: File) => createImportDraft(entity, file),
     onSuccess: (draft) => onRead(draft),
   });
 
+  function allowDrop(event: DragEvent): void {
+    event.preventDefault();
+    setIsDraggedOver(true);
+  }
+
   function readDroppedFile(event: DragEvent): void {
     event.preventDefault();
+    setIsDraggedOver(false);
     const file = event.dataTransfer.files.item(0);
     if (file) mutate(file);
   }
@@ -37,7 +44,9 @@ export function FileStep({ entity, onRead }: FileStepProps): ReactNode {
       <Box
         bd="1px dashed var(--field-outline)"
         bdrs="lg"
-        onDragOver={(event) => event.preventDefault()}
+        bg={isDraggedOver ? "var(--mantine-color-primary-light)" : undefined}
+        onDragOver={allowDrop}
+        onDragLeave={() => setIsDraggedOver(false)}
         onDrop={readDroppedFile}
       >
         <EmptyState

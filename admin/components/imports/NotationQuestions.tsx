@@ -48,7 +48,7 @@ export function NotationQuestions({ error, choices, onChange }: NotationQuestion
       >
         <SimpleGrid mt="sm" cols={{ base: 1, sm: 2 }}>
           {Object.entries(answers).map(([value, text]) => (
-            <Radio key={value} value={value} label={text} />
+            <Radio key={value} size="md" value={value} label={text} />
           ))}
         </SimpleGrid>
       </Radio.Group>

@@ -11,6 +11,7 @@ import {
   TextAreaField,
   TextField,
 } from "../form/inputFields";
+import { BreakableText } from "../ui/BreakableText";
 import { SectionCard } from "../ui/SectionCard";
 
 const CURRENCIES = Intl.supportedValuesOf("currency");
@@ -72,7 +73,7 @@ export function SettingsFields({ operator }: { operator: OperatorDetails }): Rea
         <Text size="sm" c="dimmed" style={{ overflowWrap: "anywhere" }}>
           Without one, tickets use your Kerbline portal:{" "}
           <Anchor href={defaultPortalUrl} target="_blank" underline="always" inherit>
-            {defaultPortalUrl}
+            <BreakableText text={defaultPortalUrl} />
           </Anchor>
         </Text>
       </SectionCard>

@@ -4,6 +4,8 @@ import type { ReactNode } from "react";
 import { drawQrCode } from "@shared/rules/qrCode";
 import type { TicketBlock, TicketTextStyle } from "@shared/rules/ticket";
 
+import { BreakableText } from "../ui/BreakableText";
+
 const QR_MODULE_SIZE = 2;
 
 const TEXT_PROPS: Record<TicketTextStyle, TextProps> = {
@@ -35,7 +37,7 @@ export function TicketBlockView({ block }: { block: TicketBlock }): ReactNode {
     case "text":
       return (
         <Text ta="center" lh={1.35} {...TEXT_PROPS[block.style]}>
-          {block.text}
+          <BreakableText text={block.text} />
         </Text>
       );
     case "field":

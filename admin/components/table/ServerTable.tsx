@@ -33,6 +33,7 @@ export function ServerTable<Item extends { id: string }>({
   const { pageQuery, searchText, changeSearchText, pageNumber, pageCount, setPageNumber } =
     useTablePage(endpoint);
   const isCollectionEmpty = pageQuery.data?.search === "" && pageQuery.data.totalCount === 0;
+  const hasFirstLoadFailed = pageQuery.isLoadingError && searchText === "";
 
   function openPage(nextPageNumber: number): void {
     setPageNumber(nextPageNumber);
@@ -41,7 +42,7 @@ export function ServerTable<Item extends { id: string }>({
 
   return (
     <Paper>
-      {!isCollectionEmpty && (
+      {!isCollectionEmpty && !hasFirstLoadFailed && (
         <Group p="md" pb={4} gap="xs" justify="space-between">
           <TextInput
             type="search"
