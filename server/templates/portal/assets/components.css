@@ -66,6 +66,11 @@
   letter-spacing: 1px;
 }
 
+/* The motorist copies it to the payment page, so 0 must differ from O. */
+.reference {
+  font-family: var(--font-plate);
+}
+
 .amount {
   font-size: 2.25rem;
   font-weight: 700;
@@ -107,9 +112,24 @@
 }
 
 .photos img {
+  position: relative;
   aspect-ratio: auto 3 / 4;
   border: 1px solid var(--outline);
   background: var(--surface-raised);
+  color: var(--foreground-muted);
+  font-size: 0.875rem;
+}
+
+/* A browser generates this box only for an image that failed to load. */
+.photos img::after {
+  content: "This photo didn’t load. Select it to try again.";
+  position: absolute;
+  inset: 0;
+  display: grid;
+  place-content: center;
+  padding: 12px;
+  background: inherit;
+  text-align: center;
 }
 
 .message {
