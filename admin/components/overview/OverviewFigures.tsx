@@ -8,7 +8,7 @@ const FIGURES: { countName: keyof Overview; label: string; path: string }[] = [
   { countName: "openFlagCount", label: "Open flags", path: "/flags" },
   { countName: "agentCount", label: "Patrol staff", path: "/staff" },
   { countName: "zoneCount", label: "Zones", path: "/zones" },
-  { countName: "permitCount", label: "Current permits", path: "/permits" },
+  { countName: "permitCount", label: "Unexpired permits", path: "/permits" },
 ];
 
 export function OverviewFigures({ overview }: { overview: Overview }): ReactNode {
