@@ -43,7 +43,7 @@ it.each([
 it.each([
   ["2027-01-07", "Today, 7 January"],
   ["2027-01-06", "Yesterday, 6 January"],
-  ["2027-01-05", "Tuesday, 5 January"],
+  ["2027-01-05", "Tue, 5 January"],
   ["2026-12-19", "19 December 2026"],
 ])("formatRelativeDay formats %s as %s", (day, expected) => {
   expect(formatRelativeDay(day, "2027-01-07")).toBe(expected);

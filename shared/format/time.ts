@@ -43,12 +43,12 @@ export function formatDay(day: string, pattern = "d MMMM"): string {
   return formatInstant(day, "UTC", pattern);
 }
 
-/** `Today, 7 January`, `Yesterday, 6 January`, `Tuesday, 5 January` or `19 December 2026` */
+/** `Today, 7 January`, `Yesterday, 6 January`, `Tue, 5 January` or `19 December 2026` */
 export function formatRelativeDay(day: string, today: string): string {
   if (day === today) return `Today, ${formatDay(day)}`;
   if (day === addCalendarDays(today, -1)) return `Yesterday, ${formatDay(day)}`;
   const isCurrentYear = day.slice(0, 4) === today.slice(0, 4);
-  return formatDay(day, isCurrentYear ? "EEEE, d MMMM" : "d MMMM yyyy");
+  return formatDay(day, isCurrentYear ? "EEE, d MMMM" : "d MMMM yyyy");
 }
 
 /** `22 min` or `3h 44m` */
