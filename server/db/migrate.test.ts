@@ -13,8 +13,8 @@ import { createLogger } from "../logger";
 import { MIGRATIONS_DIRECTORY } from "../paths";
 
 const DATABASE_NAME = `kerbline_test_migrate_${process.pid}`;
-const VERSION_1_MIGRATION_COUNT = 2;
-const SAMPLE_PATH = path.join(__dirname, "migrateSample.v1.sql");
+const SAMPLE_MIGRATION_COUNT = 2;
+const SAMPLE_PATH = path.join(__dirname, "migrateSample.0001.sql");
 const SAMPLE_TABLE_NAMES = [
   "operators",
   "users",
@@ -49,7 +49,7 @@ async function listRows(tableName: string) {
 
 beforeAll(async () => {
   database = connectDatabase(await ensureDatabase(DATABASE_NAME), createLogger("error"));
-  await applyFirstMigrations(VERSION_1_MIGRATION_COUNT);
+  await applyFirstMigrations(SAMPLE_MIGRATION_COUNT);
   await database.execute(sql.raw(await readFile(SAMPLE_PATH, "utf8")));
   for (const tableName of SAMPLE_TABLE_NAMES) {
     rowsBeforeUpgrade[tableName] = await listRows(tableName);
@@ -62,7 +62,7 @@ afterAll(async () => {
   await dropDatabase(DATABASE_NAME);
 });
 
-describe("an upgrade from version 1.0", () => {
+describe("an upgrade from migration 0001", () => {
   it.each(SAMPLE_TABLE_NAMES)("keeps every stored value of %s", async (tableName) => {
     const rows = await listRows(tableName);
 

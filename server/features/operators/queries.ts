@@ -34,7 +34,7 @@ export async function getOperator(db: ScopedDatabase, publicUrl: string): Promis
   return omit(await getOperatorDetails(db, publicUrl), ["defaultPortalUrl"]);
 }
 
-/** Finds an operator by its slug in any case, or by its id, which tickets of version 1.0 carry. */
+/** Finds an operator by its slug in any case, or by its id. */
 export async function findOperatorKeys(
   database: Database,
   slugOrId: string,

@@ -1,4 +1,4 @@
--- Rows as version 1.0 stored them, in the schema of migration 0001.
+-- Rows in the schema of migration 0001.
 insert into operators (name, portal_url, time_zone, currency, default_region, notice_wording)
 values ('Old Quay', null, 'Europe/London', 'GBP', 'GB', 'Pay this charge.'),
        ('OLD QUAY', 'https://quay.example', 'Europe/Dublin', 'EUR', 'IE', 'Pay now.');
