@@ -39,11 +39,14 @@ const commonOptions = {
 };
 
 function createNativeProject(platform) {
+  // The preset's Babel caller, with the React Compiler that the phone builds use.
+  const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
   return {
     ...commonOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver",
+    transform: { "\\.[jt]sx?$": ["babel-jest", { caller }] },
     setupFilesAfterEnv: ["<rootDir>/test/setup/nativeMocks.ts"],
     testMatch: [
       "<rootDir>/{client,test}/**/*.test.tsx",

@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { intersection, noop, range } from "es-toolkit";
 
-import * as plateBadgeModule from "@/components/ui/PlateBadge";
 import { TOAST_ACTION_DELAY_MS } from "@/components/ui/ToastHost";
 import { PRESS_LOCK_MS } from "@/hooks/queue/useCardTransitions";
 import { VERDICT_POLL_INTERVAL_MS } from "@/hooks/queue/useQueueRefresh";
+import * as resolveItemModule from "@/hooks/queue/useResolveItem";
 import { getNotificationId } from "@/lib/push/flagNotifications";
 import { getQueueItemEndpoint, listQueueItemsEndpoint } from "@shared/schemas/queue";
 import {
@@ -216,17 +216,18 @@ describe("one-tap resolution", () => {
 
   it("renders no other card again when one of 500 items is resolved", async () => {
     const { services } = createDevice(range(500).map((index) => ({ plate: `AB${index}` })));
-    const renderPlate = jest.spyOn(plateBadgeModule, "PlateBadge");
+    // A card calls this hook once in each render.
+    const hookSpy = jest.spyOn(resolveItemModule, "useResolveItem");
     const { queue } = await openQueue(services);
     await act(queue.refreshItems);
     await screen.findAllByText(/In this zone/);
     const [firstPlate, ...otherPlates] = getListedPlates();
-    renderPlate.mockClear();
+    hookSpy.mockClear();
 
     await pressControl(`Mark ${firstPlate} as gone`);
     await waitFor(() => expect(getListedPlates()).not.toContain(firstPlate));
 
-    const renderedPlates = renderPlate.mock.calls.map(([{ plate }]) => plate);
+    const renderedPlates = hookSpy.mock.calls.map(([{ plate }]) => plate);
     expect(otherPlates).not.toEqual([]);
     expect(intersection([firstPlate, ...otherPlates], renderedPlates)).toEqual([firstPlate]);
   });
