@@ -20,10 +20,11 @@ export default defineConfig({
   testMatch: "*.spec.ts",
   tsconfig: "./tsconfig.json",
   workers: 2,
-  // Each project has one database, so its files run one at a time.
+  // The phone app's files share a test login, so they run one at a time.
   projects: [
-    { name: "seeded", testIgnore: "goLive.spec.ts", workers: 1 },
-    { name: "empty", testMatch: "goLive.spec.ts" },
+    { name: "console", testMatch: "console.spec.ts" },
+    { name: "deployment", testMatch: "goLive.spec.ts" },
+    { name: "phone", testIgnore: ["console.spec.ts", "goLive.spec.ts"], workers: 1 },
   ],
   retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
