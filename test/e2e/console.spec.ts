@@ -152,6 +152,18 @@ test("a form is hidden when the session ends, and saves after a new sign-in", as
   await expect(getTableRow(page, "Midwife")).toBeVisible();
 });
 
+test("another administrator does not get the form of an ended session", async ({ page }) => {
+  await page.goto("/admin/whitelist");
+  await getTableRow(page, "Lifeboat crew").getByRole("button", { name: "Edit" }).click();
+  await page.context().clearCookies();
+  await pressDialogButton(page, "Save");
+
+  await signInToConsole(page, TEST_LOGINS["Another operator"]);
+
+  await expect(page.getByRole("dialog", { includeHidden: true })).toHaveCount(0);
+  await expect(page.getByText("Lifeboat crew")).toHaveCount(0);
+});
+
 for (const colorScheme of ["light", "dark"] as const) {
   test(`axe finds no WCAG violation on any page in the ${colorScheme} theme`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
