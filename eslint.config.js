@@ -23,7 +23,7 @@ const DEVICE_MODULES = [
 ].map((name) => ({ name, message: "Only client/services/device/ imports device modules." }));
 const REACT_MODULES = ["react", "react-native"].map((name) => ({
   name,
-  message: "client/lib/ and client/stores/ are plain TypeScript that also runs in Node.",
+  message: "client/lib/ is plain TypeScript that also runs in Node.",
 }));
 
 function restrictClientImports(paths) {
@@ -97,7 +97,7 @@ module.exports = defineConfig([
   { files: ["client/**"], rules: restrictClientImports(DEVICE_MODULES) },
   { files: ["client/services/device/**"], rules: restrictClientImports([]) },
   {
-    files: ["client/{lib,stores}/**"],
+    files: ["client/lib/**"],
     rules: restrictClientImports([...DEVICE_MODULES, ...REACT_MODULES]),
   },
   {

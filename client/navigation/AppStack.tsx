@@ -4,18 +4,18 @@ import {
 } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
-import IssueChargeScreen from "@/screens/issue/IssueChargeScreen";
-import PrintTicketScreen from "@/screens/issue/PrintTicketScreen";
 import ChargeDetailScreen from "@/screens/officer/ChargeDetailScreen";
+import DataCollectionScreen from "@/screens/officer/DataCollectionScreen";
+import IssueChargeScreen from "@/screens/officer/IssueChargeScreen";
 import LookupScreen from "@/screens/officer/LookupScreen";
 import PhotoViewerScreen from "@/screens/officer/PhotoViewerScreen";
+import PrinterScreen from "@/screens/officer/PrinterScreen";
+import PrintTicketScreen from "@/screens/officer/PrintTicketScreen";
 import QueueItemScreen from "@/screens/officer/QueueItemScreen";
+import SettingsScreen from "@/screens/officer/SettingsScreen";
 import ShiftSummaryScreen from "@/screens/officer/ShiftSummaryScreen";
+import SyncStatusScreen from "@/screens/officer/SyncStatusScreen";
 import VoidRequestScreen from "@/screens/officer/VoidRequestScreen";
-import DataCollectionScreen from "@/screens/settings/DataCollectionScreen";
-import PrinterScreen from "@/screens/settings/PrinterScreen";
-import SettingsScreen from "@/screens/settings/SettingsScreen";
-import SyncStatusScreen from "@/screens/settings/SyncStatusScreen";
 import AgentRouteScreen from "@/screens/supervisor/AgentRouteScreen";
 import AgentTimelineScreen from "@/screens/supervisor/AgentTimelineScreen";
 import DisputeDetailScreen from "@/screens/supervisor/DisputeDetailScreen";

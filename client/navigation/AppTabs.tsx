@@ -4,7 +4,6 @@ import type { ReactNode } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { playSelectionHaptic } from "@/components/ui/haptics";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { FONT_FAMILIES, SPACE, TAB_BAR_HEIGHT } from "@/constants/theme";
@@ -17,6 +16,7 @@ import HomeScreen from "@/screens/officer/HomeScreen";
 import QueueScreen from "@/screens/officer/QueueScreen";
 import SweepScreen from "@/screens/officer/SweepScreen";
 import LiveMapScreen from "@/screens/supervisor/LiveMapScreen";
+import { playSelectionHaptic } from "@/services/haptics";
 
 import type { TabRoutes } from "./routes";
 

@@ -4,7 +4,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { FlagNotificationRouter } from "@/components/queue/FlagNotificationRouter";
-import { IdleShiftGuard } from "@/components/shift/IdleShiftGuard";
+import { IdleShiftGuard } from "@/components/shifts/IdleShiftGuard";
 import { useColourScheme, usePalette } from "@/context/ColourSchemeContext";
 import { SessionContext } from "@/context/SessionContext";
 import type { Session } from "@/lib/session/session";

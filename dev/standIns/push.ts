@@ -1,5 +1,5 @@
 import { NetworkError } from "@/lib/api/errors";
-import { createSocketPushChannel } from "@/lib/push/socketPushChannel";
+import { createSocketPushChannel } from "@/lib/sync/socketPushChannel";
 import type { CreatePushChannel } from "@/services/push";
 import type { Unsubscribe } from "@/services/system";
 

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { WebSocket } from "ws";
 
-import { createSocketPushChannel } from "@/lib/push/socketPushChannel";
-import { UNDO_INTERVAL_MS } from "@/stores/queueStore";
+import { UNDO_INTERVAL_MS } from "@/lib/queue/queueStore";
+import { createSocketPushChannel } from "@/lib/sync/socketPushChannel";
 import { getQueueItem } from "@server/features/queue/queries";
 import { flagEndpoints } from "@shared/schemas/console/flags";
 

@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import { range } from "es-toolkit";
 
+import { getPhotoPath } from "@/lib/photos/photoPaths";
 import type { Session } from "@/lib/session/session";
-import { getPhotoPath } from "@/lib/storage/photoPaths";
 import type { ChargeNotice } from "@shared/schemas/charges";
 
 import { buildChargeNotice } from "./entities";

@@ -1,5 +1,5 @@
+import { PRINTER_SETTINGS_KEY, type PrinterSettings } from "@/lib/printer/printerStore";
 import { serializeValue } from "@/lib/storage/storedValue";
-import { PRINTER_SETTINGS_KEY, type PrinterSettings } from "@/stores/printerStore";
 
 import type { FakeServices } from "../fakes/fakeServices";
 import { FAKE_PRINTER } from "../fakes/FakeTicketPrinter";

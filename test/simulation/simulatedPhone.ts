@@ -1,11 +1,11 @@
 import { eq } from "drizzle-orm";
 
 import { createApiClient, UPLOAD_TIMEOUT_MS } from "@/lib/api/apiClient";
+import { createServerClock } from "@/lib/api/serverClock";
 import { createOutbox, type Outbox } from "@/lib/outbox/outbox";
 import type { OutboxWrite } from "@/lib/outbox/outboxItem";
 import { createOutboxSenders } from "@/lib/outbox/outboxSenders";
-import { createServerClock } from "@/lib/serverClock";
-import { getPhotoPath } from "@/lib/storage/photoPaths";
+import { getPhotoPath } from "@/lib/photos/photoPaths";
 import { sessions } from "@server/db/schema";
 import { createSession } from "@server/features/auth/service";
 import { DAY_MS } from "@shared/rules/time";

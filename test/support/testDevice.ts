@@ -1,7 +1,7 @@
 import axios from "axios";
 
+import { PROFILE_STORAGE_KEY } from "@/lib/session/authStore";
 import { serializeValue } from "@/lib/storage/storedValue";
-import { PROFILE_STORAGE_KEY } from "@/stores/authStore";
 import { type Operator, type Profile, profileSchema, type User } from "@shared/schemas/accounts";
 
 import { FakeApi } from "../fakes/api/FakeApi";

@@ -2,7 +2,7 @@ import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
-import { SupervisorShortcuts } from "@/components/decisions/SupervisorShortcuts";
+import { SupervisorShortcuts } from "@/components/cases/SupervisorShortcuts";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Column } from "@/components/ui/Layout";
@@ -11,8 +11,8 @@ import { SearchField } from "@/components/ui/SearchField";
 import { SectionTitle } from "@/components/ui/Section";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { SPACE } from "@/constants/theme";
-import type { AgentRoster } from "@/hooks/supervisor/useAgents";
-import { useBottomInset } from "@/hooks/useBottomInset";
+import type { AgentRoster } from "@/hooks/agents/useAgents";
+import { useBottomInset } from "@/hooks/ui/useBottomInset";
 import { matchesSearch } from "@/lib/matchesSearch";
 import type { Agent, LiveAgent } from "@shared/schemas/agents";
 

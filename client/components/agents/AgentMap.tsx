@@ -5,7 +5,7 @@ import { useWindowDimensions } from "react-native";
 
 import { MapLayout } from "@/components/map/MapLayout";
 import { IconButton } from "@/components/ui/IconButton";
-import type { AgentRoster } from "@/hooks/supervisor/useAgents";
+import type { AgentRoster } from "@/hooks/agents/useAgents";
 import { type AgentMarker, buildAgentMarkers } from "@/lib/agents/agentMarkers";
 import type { MapHandle, MapZone } from "@/services/map";
 import type { Bounds } from "@shared/rules/geometry";

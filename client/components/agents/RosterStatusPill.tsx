@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { MapStatusPill } from "@/components/map/MapStatusPill";
-import type { AgentRoster } from "@/hooks/supervisor/useAgents";
+import type { AgentRoster } from "@/hooks/agents/useAgents";
 import { useLastSyncText } from "@/hooks/sync/useLastSyncText";
 import { formatDutyCounts } from "@/lib/agents/agentStatus";
 

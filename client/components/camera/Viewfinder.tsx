@@ -9,8 +9,8 @@ import { Column, Row } from "@/components/ui/Layout";
 import { FieldError } from "@/components/ui/Section";
 import { SPACE } from "@/constants/theme";
 import { useServices } from "@/context/RuntimeContext";
-import { useCamera } from "@/hooks/issue/useCamera";
-import { usePermissionStatus } from "@/hooks/usePermissionStatus";
+import { useCamera } from "@/hooks/camera/useCamera";
+import { usePermissionStatus } from "@/hooks/permissions/usePermissionStatus";
 
 import { CameraDeniedState } from "./CameraDeniedState";
 import { FullScreenLayout } from "./FullScreenModal";

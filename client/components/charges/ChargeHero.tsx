@@ -6,7 +6,7 @@ import { Column, Row } from "@/components/ui/Layout";
 import { PlateBadge } from "@/components/ui/PlateBadge";
 import { Text } from "@/components/ui/Text";
 import { useProfile } from "@/context/SessionContext";
-import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
+import { useIsNarrowWindow } from "@/hooks/ui/useIsNarrowWindow";
 import { formatMoney } from "@shared/format/money";
 import { formatCount } from "@shared/format/text";
 import { getDiscount } from "@shared/rules/discount";

@@ -5,10 +5,10 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { OpenSettingsButton } from "@/components/ui/OpenSettingsButton";
 import { NO_ZONES_TITLE } from "@/components/zones/NoZonesState";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
+import { usePermissionStatus } from "@/hooks/permissions/usePermissionStatus";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
-import { usePermissionStatus } from "@/hooks/usePermissionStatus";
 
 /** The conditions that change what an officer can do. */
 export function HomeNotices(): ReactNode {

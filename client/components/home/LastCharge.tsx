@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { ChargeCard } from "@/components/history/ChargeCard";
+import { ChargeCard } from "@/components/charges/ChargeCard";
 import { Section } from "@/components/ui/Section";
 import { useTodayCharges } from "@/hooks/charges/useTodayCharges";
 

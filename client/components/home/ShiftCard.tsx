@@ -7,13 +7,13 @@ import { Text } from "@/components/ui/Text";
 import { Toggle } from "@/components/ui/Toggle";
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useTodayCharges } from "@/hooks/charges/useTodayCharges";
-import { useDuty } from "@/hooks/shift/useDuty";
-import { useShiftTotals } from "@/hooks/shift/useShiftTotals";
+import { useDuty } from "@/hooks/shifts/useDuty";
+import { useShiftTotals } from "@/hooks/shifts/useShiftTotals";
 import { useTodayPins } from "@/hooks/sweep/useTodayPins";
-import { useAction } from "@/hooks/useAction";
-import { useNow } from "@/hooks/useNow";
+import { useAction } from "@/hooks/ui/useAction";
+import { useNow } from "@/hooks/ui/useNow";
+import type { Shift } from "@/lib/shifts/shiftStore";
 import type { ConfirmationRequest } from "@/services/system";
-import type { Shift } from "@/stores/shiftStore";
 import { joinDetails } from "@shared/format/text";
 import { formatDuration, formatTime } from "@shared/format/time";
 

@@ -10,7 +10,7 @@ import { SpringPressable } from "@/components/ui/SpringPressable";
 import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
 import { useProfile } from "@/context/SessionContext";
 import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
-import { useNow } from "@/hooks/useNow";
+import { useNow } from "@/hooks/ui/useNow";
 import { formatVehicleWithBodyType, formatViolationCode } from "@/lib/charges/chargeText";
 import type { IssueStep } from "@/lib/issue/chargeDraft";
 import { getObservedFrom } from "@/lib/issue/chargeNotice";

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
+import { AdvisoryList } from "@/components/checks/AdvisoryList";
+import { AuthorisationRows } from "@/components/checks/AuthorisationRows";
+import { VerdictBanner } from "@/components/checks/VerdictBanner";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Layout";
 import { TextField } from "@/components/ui/TextField";
-import { AdvisoryList } from "@/components/vehicle/AdvisoryList";
-import { AuthorisationRows } from "@/components/vehicle/AuthorisationRows";
-import { VerdictBanner } from "@/components/vehicle/VerdictBanner";
 import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
 import { listPendingAdvisories } from "@/lib/issue/issueRequirements";
 import { MIN_OVERRIDE_REASON_LENGTH, overrideReasonSchema } from "@shared/schemas/charges";

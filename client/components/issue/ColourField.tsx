@@ -2,7 +2,6 @@ import { capitalize } from "es-toolkit";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { playSelectionHaptic } from "@/components/ui/haptics";
 import { Icon } from "@/components/ui/Icon";
 import { Column } from "@/components/ui/Layout";
 import { Section } from "@/components/ui/Section";
@@ -10,6 +9,7 @@ import { SpringPressable } from "@/components/ui/SpringPressable";
 import { MAX_CELL_FONT_SCALE, Text } from "@/components/ui/Text";
 import { MIN_TOUCH_SIZE, RADIUS, SPACE, VEHICLE_SWATCHES } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
+import { playSelectionHaptic } from "@/services/haptics";
 import { VEHICLE_COLOURS, type VehicleColour } from "@shared/schemas/charges";
 
 interface ColourFieldProps {

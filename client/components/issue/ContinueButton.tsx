@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Button, type ButtonProps } from "@/components/ui/Button";
-import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
+import { useIsNarrowWindow } from "@/hooks/ui/useIsNarrowWindow";
 
 export function ContinueButton(
   buttonProps: Pick<ButtonProps, "onPress" | "isDisabled">,

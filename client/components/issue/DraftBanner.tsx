@@ -6,9 +6,9 @@ import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Layout";
 import { useSession } from "@/context/SessionContext";
 import { useStartCharge } from "@/hooks/issue/useStartCharge";
-import { useAction } from "@/hooks/useAction";
+import { useAction } from "@/hooks/ui/useAction";
+import { selectUnfinishedDraft } from "@/lib/issue/draftStore";
 import { DISCARD_CONFIRMATION, formatDraftSummary } from "@/lib/issue/draftText";
-import { selectUnfinishedDraft } from "@/stores/draftStore";
 
 /** Offers the unfinished charge on Home. Absent when there is none. */
 export function DraftBanner(): ReactNode {

@@ -2,7 +2,7 @@ import { Image, type ImageProps } from "expo-image";
 import type { ReactNode } from "react";
 
 import { useSession } from "@/context/SessionContext";
-import { getPhotoPath } from "@/lib/storage/photoPaths";
+import { getPhotoPath } from "@/lib/photos/photoPaths";
 
 interface DraftPhotoProps extends Pick<ImageProps, "style" | "contentFit"> {
   photoId: string;

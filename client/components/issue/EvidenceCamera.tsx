@@ -3,13 +3,13 @@ import { StyleSheet } from "react-native";
 
 import { CameraHint } from "@/components/camera/CameraHint";
 import { Viewfinder } from "@/components/camera/Viewfinder";
-import { playSelectionHaptic } from "@/components/ui/haptics";
 import { Text } from "@/components/ui/Text";
 import { RADIUS } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
+import type { CapturedPhoto } from "@/lib/charges/chargeStore";
 import { getEvidenceShot } from "@/lib/issue/evidenceShots";
-import { getPhotoPath } from "@/lib/storage/photoPaths";
-import type { CapturedPhoto } from "@/stores/chargeStore";
+import { getPhotoPath } from "@/lib/photos/photoPaths";
+import { playSelectionHaptic } from "@/services/haptics";
 import { MAX_PHOTO_COUNT } from "@shared/schemas/charges";
 
 import { DraftPhoto } from "./DraftPhoto";

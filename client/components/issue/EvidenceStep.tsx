@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
 import { CameraDeniedState } from "@/components/camera/CameraDeniedState";
+import { VerdictCard } from "@/components/checks/VerdictCard";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { VerdictCard } from "@/components/vehicle/VerdictCard";
 import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
 import { useIssueSubmission } from "@/hooks/issue/useIssueSubmission";
-import { useLatch } from "@/hooks/useLatch";
-import { usePermissionStatus } from "@/hooks/usePermissionStatus";
+import { usePermissionStatus } from "@/hooks/permissions/usePermissionStatus";
+import { useLatch } from "@/hooks/ui/useLatch";
 
 import { ChargeSummary } from "./ChargeSummary";
 import { CheckDecisions } from "./CheckDecisions";

@@ -5,7 +5,7 @@ import { Column } from "@/components/ui/Layout";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useSession } from "@/context/SessionContext";
-import { useAction } from "@/hooks/useAction";
+import { useAction } from "@/hooks/ui/useAction";
 
 interface LeaveSheetProps {
   onLeave: () => void;

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { OpenSettingsButton } from "@/components/ui/OpenSettingsButton";
-import { usePermissionStatus } from "@/hooks/usePermissionStatus";
+import { usePermissionStatus } from "@/hooks/permissions/usePermissionStatus";
 
 /** Absent while precise location is allowed. */
 export function LocationBanner(): ReactNode {

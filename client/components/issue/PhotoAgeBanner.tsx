@@ -2,8 +2,8 @@ import { maxBy } from "es-toolkit";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
-import { useNow } from "@/hooks/useNow";
-import type { CapturedPhoto } from "@/stores/chargeStore";
+import { useNow } from "@/hooks/ui/useNow";
+import type { CapturedPhoto } from "@/lib/charges/chargeStore";
 import { formatAge } from "@shared/format/time";
 import { MINUTE_MS } from "@shared/rules/time";
 

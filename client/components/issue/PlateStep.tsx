@@ -1,16 +1,16 @@
 import { type ReactNode, useRef } from "react";
 import type { TextInput } from "react-native";
 
+import { PlateField } from "@/components/checks/PlateField";
 import { ObservationRow } from "@/components/observations/ObservationRow";
 import { ObserveButton } from "@/components/observations/ObserveButton";
-import { PlateField } from "@/components/plate/PlateField";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useServices } from "@/context/RuntimeContext";
 import { useProfile } from "@/context/SessionContext";
 import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
-import { useAction } from "@/hooks/useAction";
+import { useAction } from "@/hooks/ui/useAction";
 import {
   createEmptyDraft,
   getPlateChanges,

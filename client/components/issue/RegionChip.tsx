@@ -5,7 +5,7 @@ import { PickerChip } from "@/components/ui/PickerChip";
 import type { PickerOption } from "@/components/ui/PickerSheet";
 import { REGION_NAMES } from "@/constants/plateRegions";
 import { useProfile } from "@/context/SessionContext";
-import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
+import { useIsNarrowWindow } from "@/hooks/ui/useIsNarrowWindow";
 import { joinDetails } from "@shared/format/text";
 import { regionSchema } from "@shared/schemas/common";
 

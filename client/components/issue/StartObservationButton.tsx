@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
 import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
-import { useStartObservation } from "@/hooks/issue/useStartObservation";
+import { useStartObservation } from "@/hooks/observations/useStartObservation";
 
 /** A step's main action while the chosen code needs an observation that has not started. */
 export function StartObservationButton({ flow }: { flow: IssueFlow }): ReactNode {

@@ -5,7 +5,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Column, Row } from "@/components/ui/Layout";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
-import { useIsShortWindow } from "@/hooks/useIsShortWindow";
+import { useIsShortWindow } from "@/hooks/ui/useIsShortWindow";
 import { ISSUE_STEPS, type IssueStep } from "@/lib/issue/chargeDraft";
 
 import { StepIndicator } from "./StepIndicator";

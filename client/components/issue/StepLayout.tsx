@@ -9,8 +9,8 @@ import { Screen } from "@/components/ui/Screen";
 import { MAX_CELL_FONT_SCALE, Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
 import type { ChargeForm } from "@/hooks/issue/useChargeForm";
-import { useHardwareBack } from "@/hooks/useHardwareBack";
-import { useScrollReset } from "@/hooks/useScrollReset";
+import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
+import { useScrollReset } from "@/hooks/ui/useScrollReset";
 import { hasContent, ISSUE_STEPS } from "@/lib/issue/chargeDraft";
 import { STEP_TITLES } from "@/lib/issue/draftText";
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { playSelectionHaptic } from "@/components/ui/haptics";
 import { Icon } from "@/components/ui/Icon";
 import { Column, Row } from "@/components/ui/Layout";
 import { SpringPressable } from "@/components/ui/SpringPressable";
@@ -9,6 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { getTint, RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { formatRequiredObservation } from "@/lib/observations/observationText";
+import { playSelectionHaptic } from "@/services/haptics";
 import { formatMoney } from "@shared/format/money";
 import { joinDetails } from "@shared/format/text";
 import type { ViolationCode } from "@shared/schemas/violationCodes";

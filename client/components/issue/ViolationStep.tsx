@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/ui/Banner";
 import { TextField } from "@/components/ui/TextField";
 import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
-import { useLatch } from "@/hooks/useLatch";
+import { useLatch } from "@/hooks/ui/useLatch";
 import { chargeFormSchema } from "@/lib/issue/chargeForm";
 
 import { CheckDecisions } from "./CheckDecisions";

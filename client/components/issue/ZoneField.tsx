@@ -6,8 +6,8 @@ import { Column, Row } from "@/components/ui/Layout";
 import { PickerChip } from "@/components/ui/PickerChip";
 import { FieldError } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import { getPickedZoneChanges, type ZoneDetection } from "@/lib/issue/zoneSelection";
 import type { Zone } from "@shared/schemas/zones";
 

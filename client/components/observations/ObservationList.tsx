@@ -8,8 +8,8 @@ import { PlateBadge } from "@/components/ui/PlateBadge";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useSession } from "@/context/SessionContext";
-import { useActiveObservations } from "@/hooks/issue/useObservations";
 import { useStartCharge } from "@/hooks/issue/useStartCharge";
+import { useActiveObservations } from "@/hooks/observations/useObservations";
 import { type ActiveObservation, getRemainingMs } from "@/lib/observations/activeObservations";
 
 import { CountdownBadge } from "./CountdownBadge";

@@ -5,8 +5,8 @@ import { Column, Row } from "@/components/ui/Layout";
 import { ListRow } from "@/components/ui/ListRow";
 import { useSession } from "@/context/SessionContext";
 import { usePrinterState } from "@/hooks/printer/usePrinter";
-import { useAction } from "@/hooks/useAction";
-import type { PairedPrinter } from "@/stores/printerStore";
+import { useAction } from "@/hooks/ui/useAction";
+import type { PairedPrinter } from "@/lib/printer/printerStore";
 
 export function PairedPrinterRow({ pairedPrinter }: { pairedPrinter: PairedPrinter }): ReactNode {
   const { id, name } = pairedPrinter;

@@ -3,9 +3,9 @@ import { type ReactNode, useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { useSession } from "@/context/SessionContext";
 import { usePrintCharge, usePrinterState } from "@/hooks/printer/usePrinter";
-import { useAction } from "@/hooks/useAction";
+import { useAction } from "@/hooks/ui/useAction";
 import { canPrintCharge } from "@/lib/charges/chargeRules";
-import type { PairedPrinter } from "@/stores/printerStore";
+import type { PairedPrinter } from "@/lib/printer/printerStore";
 import type { Charge } from "@shared/schemas/charges";
 
 import { PrinterSearchSheet } from "./PrinterSearchSheet";

@@ -11,7 +11,7 @@ import { Text } from "@/components/ui/Text";
 import { MIN_TOUCH_SIZE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { usePrinterScan } from "@/hooks/printer/usePrinterScan";
-import type { PairedPrinter } from "@/stores/printerStore";
+import type { PairedPrinter } from "@/lib/printer/printerStore";
 
 import { FaultBanner } from "./PrinterBanners";
 

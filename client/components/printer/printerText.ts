@@ -1,6 +1,6 @@
 import type { BadgeProps } from "@/components/ui/Badge";
+import type { PrinterState } from "@/lib/printer/printerStore";
 import type { PrinterFault } from "@/services/printer";
-import type { PrinterState } from "@/stores/printerStore";
 
 interface FaultText {
   /** For a badge. */

@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 
+import { VehicleDetails } from "@/components/checks/VehicleDetails";
 import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Layout";
 import { ListRow } from "@/components/ui/ListRow";
 import { PlateBadge } from "@/components/ui/PlateBadge";
-import { VehicleDetails } from "@/components/vehicle/VehicleDetails";
 import { useProfile } from "@/context/SessionContext";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
+import { useVehicleCheck } from "@/hooks/checks/useVehicleCheck";
 import { useFreshPosition } from "@/hooks/queue/useQueueDistances";
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
-import { useNow } from "@/hooks/useNow";
-import { useVehicleCheck } from "@/hooks/vehicle/useVehicleCheck";
+import { useNow } from "@/hooks/ui/useNow";
 import { createDistanceMeasure, formatItemDistance } from "@/lib/queue/queueOrder";
 import { joinDetails } from "@shared/format/text";
 import { formatAge, formatDateTime } from "@shared/format/time";

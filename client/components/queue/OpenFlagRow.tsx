@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { ListRow } from "@/components/ui/ListRow";
-import { useNow } from "@/hooks/useNow";
+import { useNow } from "@/hooks/ui/useNow";
 import { formatAge } from "@shared/format/time";
 import type { QueueItem } from "@shared/schemas/queue";
 

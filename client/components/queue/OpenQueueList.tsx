@@ -12,7 +12,7 @@ import {
 } from "@/hooks/queue/useCardTransitions";
 import { useQueueDistances } from "@/hooks/queue/useQueueDistances";
 import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
-import { useNow } from "@/hooks/useNow";
+import { useNow } from "@/hooks/ui/useNow";
 import { formatItemDistance, type QueueOrder, sortQueueItems } from "@/lib/queue/queueOrder";
 import { formatAge } from "@shared/format/time";
 import type { QueueItem } from "@shared/schemas/queue";

@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactNode, type RefObject } from "react";
 import { StyleSheet } from "react-native";
 
+import { VerdictBadge } from "@/components/checks/VerdictBadge";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Layout";
 import { PlateBadge } from "@/components/ui/PlateBadge";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Text } from "@/components/ui/Text";
-import { VerdictBadge } from "@/components/vehicle/VerdictBadge";
 import { SPACE } from "@/constants/theme";
 import { useResolveItem } from "@/hooks/queue/useResolveItem";
 import { joinDetails } from "@shared/format/text";

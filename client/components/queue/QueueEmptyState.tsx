@@ -6,7 +6,7 @@ import { ErrorState } from "@/components/ui/ErrorState";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { NoZonesState } from "@/components/zones/NoZonesState";
 import { useSession } from "@/context/SessionContext";
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 
 const CARD_HEIGHT = 176;
 

@@ -6,8 +6,8 @@ import { Chip, ChipScroller } from "@/components/ui/Chip";
 import { PickerChip } from "@/components/ui/PickerChip";
 import type { PickerOption } from "@/components/ui/PickerSheet";
 import { SPACE } from "@/constants/theme";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
 import type { QueueOrder } from "@/lib/queue/queueOrder";
 
 export type QueueView = QueueOrder | "resolved";

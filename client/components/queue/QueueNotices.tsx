@@ -8,10 +8,10 @@ import { Column } from "@/components/ui/Layout";
 import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
 import { SPACE } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
+import { usePermissionPrompt } from "@/hooks/permissions/usePermissionPrompt";
+import { usePermissionStatus } from "@/hooks/permissions/usePermissionStatus";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
 import { useLastSyncText } from "@/hooks/sync/useLastSyncText";
-import { usePermissionPrompt } from "@/hooks/usePermissionPrompt";
-import { usePermissionStatus } from "@/hooks/usePermissionStatus";
 import type { PermissionName } from "@/services/permissions";
 
 /** Shown while the queue may be out of date. */

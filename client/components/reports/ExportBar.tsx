@@ -6,7 +6,7 @@ import { Column, Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useSession } from "@/context/SessionContext";
-import { useReportExport } from "@/hooks/supervisor/useReport";
+import { useReportExport } from "@/hooks/reports/useReport";
 import { getReportRangeError } from "@shared/rules/reportRange";
 import type { ReportFilter } from "@shared/schemas/reports";
 

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { CalendarRangeSheet } from "@/components/ui/CalendarSheet";
 import { Chip, ChipScroller } from "@/components/ui/Chip";
-import { useToday } from "@/hooks/useToday";
+import { useToday } from "@/hooks/ui/useToday";
 import { DEFAULT_RANGE_PRESET, RANGE_PRESETS, type RangePreset } from "@/lib/reports/rangePresets";
 import { type DayRange, formatDayRange } from "@shared/format/dayRange";
 

@@ -4,8 +4,8 @@ import { ChipGroup } from "@/components/ui/Chip";
 import { Column } from "@/components/ui/Layout";
 import { PickerChip } from "@/components/ui/PickerChip";
 import type { PickerOption } from "@/components/ui/PickerSheet";
-import { useAgents } from "@/hooks/supervisor/useAgents";
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
+import { useAgents } from "@/hooks/agents/useAgents";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import type { ReportFilter } from "@shared/schemas/reports";
 
 import { RangeChips } from "./RangeChips";

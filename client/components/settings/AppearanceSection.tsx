@@ -5,8 +5,8 @@ import { Chip, ChipGroup } from "@/components/ui/Chip";
 import type { IconName } from "@/components/ui/Icon";
 import { Section } from "@/components/ui/Section";
 import { useSession } from "@/context/SessionContext";
-import { useAction } from "@/hooks/useAction";
-import type { Preferences } from "@/stores/preferencesStore";
+import { useAction } from "@/hooks/ui/useAction";
+import type { Preferences } from "@/lib/settings/preferencesStore";
 
 const APPEARANCE_OPTIONS: {
   appearance: Preferences["appearance"];

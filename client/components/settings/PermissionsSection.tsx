@@ -4,8 +4,8 @@ import { Card } from "@/components/ui/Card";
 import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import type { Tone } from "@/constants/theme";
-import { usePermissionPrompt } from "@/hooks/usePermissionPrompt";
-import { usePermissionStatus } from "@/hooks/usePermissionStatus";
+import { usePermissionPrompt } from "@/hooks/permissions/usePermissionPrompt";
+import { usePermissionStatus } from "@/hooks/permissions/usePermissionStatus";
 import {
   PERMISSION_NAMES,
   type PermissionName,

@@ -7,7 +7,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { Toggle } from "@/components/ui/Toggle";
 import { useSession } from "@/context/SessionContext";
-import { useAction } from "@/hooks/useAction";
+import { useAction } from "@/hooks/ui/useAction";
 
 export function PrivacySection(): ReactNode {
   const navigation = useNavigation();

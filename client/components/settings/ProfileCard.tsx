@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
 import { useProfile } from "@/context/SessionContext";
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 
 function ZoneBadges(): ReactNode {
   const { user } = useProfile();

@@ -4,12 +4,12 @@ import { useStore } from "zustand";
 import { Button } from "@/components/ui/Button";
 import { useRuntime } from "@/context/RuntimeContext";
 import { useSession } from "@/context/SessionContext";
-import { useDuty } from "@/hooks/shift/useDuty";
+import { useDuty } from "@/hooks/shifts/useDuty";
 import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
-import { useAction } from "@/hooks/useAction";
+import { useAction } from "@/hooks/ui/useAction";
+import { selectUnfinishedDraft } from "@/lib/issue/draftStore";
 import { endShiftAndSignOut } from "@/lib/session/signOut";
 import type { ConfirmationRequest } from "@/services/system";
-import { selectUnfinishedDraft } from "@/stores/draftStore";
 
 function buildConfirmation({
   isOnDuty,

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { useSession } from "@/context/SessionContext";
-import { useAction } from "@/hooks/useAction";
+import { useAction } from "@/hooks/ui/useAction";
 import { NO_FIX_MESSAGE, waitForFreshFix } from "@/lib/sweep/waitForFreshFix";
 import type { Coordinates } from "@shared/schemas/common";
 

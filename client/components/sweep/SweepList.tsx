@@ -12,10 +12,10 @@ import { TabHeader } from "@/components/ui/ScreenHeader";
 import { SearchField } from "@/components/ui/SearchField";
 import { SPACE } from "@/constants/theme";
 import { useProfile, useSession } from "@/context/SessionContext";
+import { usePosition } from "@/hooks/locations/usePosition";
 import { useSweepVehicles } from "@/hooks/sweep/useSweepVehicles";
 import { useTodayPins } from "@/hooks/sweep/useTodayPins";
-import { usePosition } from "@/hooks/usePosition";
-import { useToday } from "@/hooks/useToday";
+import { useToday } from "@/hooks/ui/useToday";
 import {
   searchVehicles,
   SWEEP_FILTERS,

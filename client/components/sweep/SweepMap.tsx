@@ -7,11 +7,11 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Column, Row } from "@/components/ui/Layout";
 import { SPACE } from "@/constants/theme";
 import { useProfile, useSession } from "@/context/SessionContext";
+import { usePosition } from "@/hooks/locations/usePosition";
 import { useSweepMarkers } from "@/hooks/sweep/useSweepMarkers";
 import { useSweepVehicles } from "@/hooks/sweep/useSweepVehicles";
 import { useTodayPins } from "@/hooks/sweep/useTodayPins";
-import { useBottomInset } from "@/hooks/useBottomInset";
-import { usePosition } from "@/hooks/usePosition";
+import { useBottomInset } from "@/hooks/ui/useBottomInset";
 import {
   isKindShown,
   SWEEP_FILTERS,

@@ -2,9 +2,9 @@ import type { QueryStatus } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { MapStatusPill } from "@/components/map/MapStatusPill";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
 import { useLastSyncText } from "@/hooks/sync/useLastSyncText";
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
 
 /** `cacheStatus` is the state of reading the cached permits and payments. */
 export function SyncStatusPill({ cacheStatus }: { cacheStatus: QueryStatus }): ReactNode {

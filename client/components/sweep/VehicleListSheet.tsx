@@ -8,7 +8,7 @@ import { SearchField } from "@/components/ui/SearchField";
 import { SheetFrame } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
-import { useToday } from "@/hooks/useToday";
+import { useToday } from "@/hooks/ui/useToday";
 import { searchVehicles, type SweepVehicle } from "@/lib/sweep/sweepVehicles";
 import { formatCount, joinDetails } from "@shared/format/text";
 

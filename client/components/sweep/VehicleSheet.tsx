@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { VehicleDetails } from "@/components/checks/VehicleDetails";
 import { ObserveButton } from "@/components/observations/ObserveButton";
 import { OpenFlagRow } from "@/components/queue/OpenFlagRow";
 import { Badge } from "@/components/ui/Badge";
@@ -7,9 +8,8 @@ import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Layout";
 import { PlateBadge } from "@/components/ui/PlateBadge";
 import { Sheet } from "@/components/ui/Sheet";
-import { VehicleDetails } from "@/components/vehicle/VehicleDetails";
+import { useVehicleCheck } from "@/hooks/checks/useVehicleCheck";
 import { useStartCharge } from "@/hooks/issue/useStartCharge";
-import { useVehicleCheck } from "@/hooks/vehicle/useVehicleCheck";
 import type { SweepVehicle } from "@/lib/sweep/sweepVehicles";
 
 interface VehicleSheetProps {

@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
-import { useNow } from "@/hooks/useNow";
+import { useNow } from "@/hooks/ui/useNow";
 import { formatAge } from "@shared/format/time";
 
 export function ConnectionSection(): ReactNode {

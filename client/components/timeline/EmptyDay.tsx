@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useProfile } from "@/context/SessionContext";
-import { useAgents } from "@/hooks/supervisor/useAgents";
+import { useAgents } from "@/hooks/agents/useAgents";
 import { getLocalDay } from "@shared/rules/time";
 
 interface EmptyDayProps {

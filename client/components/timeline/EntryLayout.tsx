@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { FONT_FAMILIES, RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
-import { useFontScale } from "@/hooks/useFontScale";
+import { useFontScale } from "@/hooks/ui/useFontScale";
 import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
 import { formatTime } from "@shared/format/time";
 

@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
-import { useBottomInset } from "@/hooks/useBottomInset";
+import { useBottomInset } from "@/hooks/ui/useBottomInset";
 import type { RouteMoment } from "@/lib/timeline/routeMoment";
 import {
   FILTER_NOUNS,

@@ -3,14 +3,14 @@ import { type ReactNode, useRef } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { FilterChips } from "@/components/ui/FilterChips";
-import { playSelectionHaptic } from "@/components/ui/haptics";
 import { Column } from "@/components/ui/Layout";
 import { List } from "@/components/ui/List";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
-import type { AgentDay } from "@/hooks/supervisor/useAgentDay";
-import { useTimelineSelection } from "@/hooks/supervisor/useTimelineSelection";
+import type { AgentDay } from "@/hooks/timeline/useAgentDay";
+import { useTimelineSelection } from "@/hooks/timeline/useTimelineSelection";
 import { FILTER_NOUNS, TIMELINE_FILTERS, type TimelineEntry } from "@/lib/timeline/timelineEntry";
+import { playSelectionHaptic } from "@/services/haptics";
 import type { TimeRange } from "@shared/rules/time";
 
 import { ActivityCard } from "./ActivityCard";

@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
-import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
+import { useIsNarrowWindow } from "@/hooks/ui/useIsNarrowWindow";
+import { playSelectionHaptic } from "@/services/haptics";
 
-import { playSelectionHaptic } from "./haptics";
 import { Icon, type IconName } from "./Icon";
 import { Row } from "./Layout";
 import { SpringPressable } from "./SpringPressable";

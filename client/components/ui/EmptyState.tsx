@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { SPACE, type Tone } from "@/constants/theme";
-import { useIsShortWindow } from "@/hooks/useIsShortWindow";
+import { useIsShortWindow } from "@/hooks/ui/useIsShortWindow";
 
 import type { IconName } from "./Icon";
 import { IconTile } from "./IconTile";

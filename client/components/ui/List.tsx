@@ -3,7 +3,7 @@ import type { ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/constants/theme";
-import { useBottomInset } from "@/hooks/useBottomInset";
+import { useBottomInset } from "@/hooks/ui/useBottomInset";
 
 import { PullToRefresh } from "./PullToRefresh";
 

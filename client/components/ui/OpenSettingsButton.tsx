@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useServices } from "@/context/RuntimeContext";
-import { useAction } from "@/hooks/useAction";
+import { useAction } from "@/hooks/ui/useAction";
 
 import { Button, type ButtonProps } from "./Button";
 

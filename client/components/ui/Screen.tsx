@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
-import { useBottomInset } from "@/hooks/useBottomInset";
+import { useBottomInset } from "@/hooks/ui/useBottomInset";
 
 import { Row } from "./Layout";
 import { PullToRefresh } from "./PullToRefresh";

@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
-import { useHardwareBack } from "@/hooks/useHardwareBack";
+import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
 
 import { Row } from "./Layout";
 

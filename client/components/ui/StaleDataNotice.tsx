@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { getTint, MIN_TOUCH_SIZE, RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useLastSyncText } from "@/hooks/sync/useLastSyncText";
-import { useAction } from "@/hooks/useAction";
+import { useAction } from "@/hooks/ui/useAction";
 
 import { Icon } from "./Icon";
 import { Row } from "./Layout";

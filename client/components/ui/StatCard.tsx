@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { SPACE, type Tone } from "@/constants/theme";
-import { useIsNarrowWindow } from "@/hooks/useIsNarrowWindow";
+import { useIsNarrowWindow } from "@/hooks/ui/useIsNarrowWindow";
 
 import { Card } from "./Card";
 import type { IconName } from "./Icon";

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
 import { RuntimeContext } from "@/context/RuntimeContext";
-import { createToastStore } from "@/stores/toastStore";
+import { createToastStore } from "@/lib/toasts/toastStore";
 import { HOUR_MS } from "@shared/rules/time";
 import { FakeClock } from "@test/fakes/FakeClock";
 

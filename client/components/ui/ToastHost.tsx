@@ -7,8 +7,8 @@ import { useStore } from "zustand";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE, TAB_BAR_HEIGHT, TOAST_SHADOW } from "@/constants/theme";
 import { ColourSchemeContext, usePalette } from "@/context/ColourSchemeContext";
 import { useRuntime } from "@/context/RuntimeContext";
-import { useDebouncedValue } from "@/hooks/useDebouncedValue";
-import type { Toast } from "@/stores/toastStore";
+import { useDebouncedValue } from "@/hooks/ui/useDebouncedValue";
+import type { Toast } from "@/lib/toasts/toastStore";
 import { joinDetails } from "@shared/format/text";
 
 import { Button } from "./Button";

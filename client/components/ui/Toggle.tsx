@@ -4,8 +4,8 @@ import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 
 import { MIN_TOUCH_SIZE, RADIUS } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
+import { playSelectionHaptic } from "@/services/haptics";
 
-import { playSelectionHaptic } from "./haptics";
 import { SpringPressable } from "./SpringPressable";
 
 const THUMB_SIZE = 28;

@@ -4,7 +4,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useSession } from "@/context/SessionContext";
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 
 export const NO_ZONES_TITLE = "No zones assigned – contact your administrator";
 

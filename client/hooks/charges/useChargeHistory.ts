@@ -5,10 +5,10 @@ import { useStore } from "zustand";
 
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
-import { useDebouncedValue } from "@/hooks/useDebouncedValue";
+import { useDebouncedValue } from "@/hooks/ui/useDebouncedValue";
 import { type ChargeFilter, filterCharges } from "@/lib/charges/chargeHistory";
+import { CHARGES_QUERY_KEY } from "@/lib/charges/chargeStore";
 import { mergePendingCharges } from "@/lib/charges/localCharges";
-import { CHARGES_QUERY_KEY } from "@/stores/chargeStore";
 import { type Charge, listChargesEndpoint } from "@shared/schemas/charges";
 
 const SEARCH_DEBOUNCE_MS = 300;

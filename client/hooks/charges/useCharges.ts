@@ -3,8 +3,8 @@ import { useStore } from "zustand";
 
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
+import { CHARGES_QUERY_KEY } from "@/lib/charges/chargeStore";
 import { mergePendingCharges } from "@/lib/charges/localCharges";
-import { CHARGES_QUERY_KEY } from "@/stores/chargeStore";
 import { type Charge, getChargeEndpoint } from "@shared/schemas/charges";
 
 /** Returns the user's unsynced and recent charges, newest first. It works offline. */

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 
 import { useSession } from "@/context/SessionContext";
 import type { EvidencePhoto } from "@/lib/charges/chargeSync";
-import { getPhotoPath } from "@/lib/storage/photoPaths";
+import { getPhotoPath } from "@/lib/photos/photoPaths";
 import { getPhotoEndpoint, type PhotoVariant } from "@shared/schemas/chargePhotos";
 
 import { useRecentCharges } from "./useCharges";

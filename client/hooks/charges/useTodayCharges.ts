@@ -1,5 +1,5 @@
 import { useProfile } from "@/context/SessionContext";
-import { useToday } from "@/hooks/useToday";
+import { useToday } from "@/hooks/ui/useToday";
 import { getDayRange } from "@shared/rules/time";
 import type { Charge } from "@shared/schemas/charges";
 

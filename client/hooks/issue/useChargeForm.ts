@@ -2,7 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useState } from "react";
 import { type FieldErrors, useForm, useFormState, useWatch } from "react-hook-form";
 
-import { playWarningHaptic } from "@/components/ui/haptics";
 import { useSession } from "@/context/SessionContext";
 import { type ChargeDraft, type DraftChanges, ISSUE_STEPS } from "@/lib/issue/chargeDraft";
 import {
@@ -11,6 +10,7 @@ import {
   findStepOfFields,
   STEP_FIELDS,
 } from "@/lib/issue/chargeForm";
+import { playWarningHaptic } from "@/services/haptics";
 
 export interface ChargeForm {
   draft: ChargeDraft;

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
-import { useNow } from "@/hooks/useNow";
-import { usePosition } from "@/hooks/usePosition";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
+import { usePosition } from "@/hooks/locations/usePosition";
+import { useNow } from "@/hooks/ui/useNow";
 import { EMPTY_ZONE } from "@/lib/issue/chargeDraft";
 import { listZoneCodes } from "@/lib/issue/choiceRanking";
 import {

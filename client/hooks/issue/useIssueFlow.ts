@@ -1,7 +1,9 @@
 import { useEffect } from "react";
 
 import { useSession } from "@/context/SessionContext";
-import { useVehicleCheck } from "@/hooks/vehicle/useVehicleCheck";
+import { useVehicleCheck } from "@/hooks/checks/useVehicleCheck";
+import { useVehicleObservations } from "@/hooks/observations/useObservations";
+import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
 import type { ChargeDraft } from "@/lib/issue/chargeDraft";
 import {
   getObservationRequirement,
@@ -9,11 +11,9 @@ import {
   type ObservationRequirement,
 } from "@/lib/issue/issueRequirements";
 import type { ActiveObservation } from "@/lib/observations/activeObservations";
-import type { VehicleCheck } from "@/lib/vehicle/vehicleCheck";
 
 import { type ChargeForm, useChargeForm } from "./useChargeForm";
 import { type DraftZone, useDraftZone } from "./useDraftZone";
-import { useVehicleObservations } from "./useObservations";
 
 /** What the four steps share: the form, and everything that follows from its values. */
 export interface IssueFlow extends ChargeForm, DraftZone {

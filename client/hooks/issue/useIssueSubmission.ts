@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { playSuccessHaptic, playWarningHaptic } from "@/components/ui/haptics";
 import { useProfile, useSession } from "@/context/SessionContext";
-import { useDuty } from "@/hooks/shift/useDuty";
-import { useAction } from "@/hooks/useAction";
-import { usePermissionStatus } from "@/hooks/usePermissionStatus";
+import { usePermissionStatus } from "@/hooks/permissions/usePermissionStatus";
+import { useDuty } from "@/hooks/shifts/useDuty";
+import { useAction } from "@/hooks/ui/useAction";
 import type { CompleteDraft } from "@/lib/issue/chargeForm";
 import { toChargeNotice } from "@/lib/issue/chargeNotice";
 import { isBlockedByCheck } from "@/lib/issue/issueRequirements";
 import type { ScreenProps } from "@/navigation/routes";
+import { playSuccessHaptic, playWarningHaptic } from "@/services/haptics";
 
 import type { IssueFlow } from "./useIssueFlow";
 

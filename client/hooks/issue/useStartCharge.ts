@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useProfile, useSession } from "@/context/SessionContext";
-import { useDuty } from "@/hooks/shift/useDuty";
-import { useAction } from "@/hooks/useAction";
+import { useDuty } from "@/hooks/shifts/useDuty";
+import { useAction } from "@/hooks/ui/useAction";
 import { type ChargeDraft, isDraftOfVehicle } from "@/lib/issue/chargeDraft";
+import { selectUnfinishedDraft } from "@/lib/issue/draftStore";
 import type { ChargePrefill } from "@/navigation/routes";
-import { selectUnfinishedDraft } from "@/stores/draftStore";
 
 /** Returns the function that opens the issue flow. A draft of the same vehicle is resumed. */
 export function useStartCharge(): (prefill?: ChargePrefill) => void {

@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 
-import { playSuccessHaptic, playWarningHaptic } from "@/components/ui/haptics";
 import { useSession } from "@/context/SessionContext";
-import { useAction } from "@/hooks/useAction";
+import { useAction } from "@/hooks/ui/useAction";
+import type { PrinterState } from "@/lib/printer/printerStore";
 import { printCharge } from "@/lib/printer/printJobs";
-import type { PrinterState } from "@/stores/printerStore";
+import { playSuccessHaptic, playWarningHaptic } from "@/services/haptics";
 import type { Charge } from "@shared/schemas/charges";
 
 export function usePrinterState(): PrinterState {

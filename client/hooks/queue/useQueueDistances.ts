@@ -1,10 +1,10 @@
 import { useState } from "react";
 
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
-import { useNow } from "@/hooks/useNow";
-import { usePosition } from "@/hooks/usePosition";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
+import { usePosition } from "@/hooks/locations/usePosition";
+import { useNow } from "@/hooks/ui/useNow";
+import { isFreshFix } from "@/lib/locations/positionStore";
 import { createDistanceMeasure, type MeasureDistance } from "@/lib/queue/queueOrder";
-import { isFreshFix } from "@/stores/positionStore";
 import { getDistanceMetres } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
 

@@ -3,7 +3,7 @@ import { orderBy } from "es-toolkit";
 import { useStore } from "zustand";
 
 import { useProfile, useSession } from "@/context/SessionContext";
-import { useToday } from "@/hooks/useToday";
+import { useToday } from "@/hooks/ui/useToday";
 import { getDayRange } from "@shared/rules/time";
 import { getQueueItemEndpoint, type QueueItem } from "@shared/schemas/queue";
 

@@ -2,8 +2,8 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 
 import { useSession } from "@/context/SessionContext";
-import { usePolling } from "@/hooks/usePolling";
-import { getLiveQueryKey } from "@/lib/vehicle/vehicleSources";
+import { usePolling } from "@/hooks/ui/usePolling";
+import { getLiveQueryKey } from "@/lib/checks/vehicleSources";
 import { MINUTE_MS } from "@shared/rules/time";
 
 export const VERDICT_POLL_INTERVAL_MS = MINUTE_MS;

@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
 
 import { useProfile, useSession } from "@/context/SessionContext";
-import { useToday } from "@/hooks/useToday";
+import { useToday } from "@/hooks/ui/useToday";
 import { joinDetails } from "@shared/format/text";
 import { formatTimeWithDay } from "@shared/format/time";
 import type { QueueItem } from "@shared/schemas/queue";

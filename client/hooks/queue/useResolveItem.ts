@@ -1,8 +1,8 @@
-import { playSuccessHaptic } from "@/components/ui/haptics";
 import { useSession } from "@/context/SessionContext";
 import { useStartCharge } from "@/hooks/issue/useStartCharge";
-import { useAction } from "@/hooks/useAction";
-import type { OneTapOutcome } from "@/stores/queueStore";
+import { useAction } from "@/hooks/ui/useAction";
+import type { OneTapOutcome } from "@/lib/queue/queueStore";
+import { playSuccessHaptic } from "@/services/haptics";
 import type { QueueItem, QueueOutcome } from "@shared/schemas/queue";
 
 /** Returns the handler of an outcome. "charged" only opens the issue flow, which resolves `item`. */

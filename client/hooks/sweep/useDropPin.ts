@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { playSuccessHaptic, playWarningHaptic } from "@/components/ui/haptics";
 import { useSession } from "@/context/SessionContext";
-import { useDuty } from "@/hooks/shift/useDuty";
-import { useAction } from "@/hooks/useAction";
+import { useDuty } from "@/hooks/shifts/useDuty";
+import { useAction } from "@/hooks/ui/useAction";
 import { NO_FIX_MESSAGE, waitForFreshFix } from "@/lib/sweep/waitForFreshFix";
+import { playSuccessHaptic, playWarningHaptic } from "@/services/haptics";
 import { findZonesContainingPoint } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
 import type { Zone } from "@shared/schemas/zones";

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 
 import { useSession } from "@/context/SessionContext";
-import { useNow } from "@/hooks/useNow";
+import { useNow } from "@/hooks/ui/useNow";
 import { buildSweepMarkers, expandBounds } from "@/lib/sweep/sweepMarkers";
 import type { SweepVehicle } from "@/lib/sweep/sweepVehicles";
 import {

@@ -3,11 +3,11 @@ import { type QueryStatus, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { useSession } from "@/context/SessionContext";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
-import { useFocusedValue } from "@/hooks/useFocusedValue";
-import { useNow } from "@/hooks/useNow";
-import { CACHED_RECORDS_QUERY_KEY } from "@/lib/cache/referenceCache";
+import { useFocusedValue } from "@/hooks/ui/useFocusedValue";
+import { useNow } from "@/hooks/ui/useNow";
+import { CACHED_RECORDS_QUERY_KEY } from "@/lib/authorisations/referenceCache";
 import {
   isKindShown,
   listSweepVehicles,

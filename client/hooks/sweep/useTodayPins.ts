@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
-import { useToday } from "@/hooks/useToday";
+import { useToday } from "@/hooks/ui/useToday";
 import { selectPayloads } from "@/lib/outbox/outboxItem";
 import { getDayRange } from "@shared/rules/time";
 import type { SweepPin } from "@shared/schemas/pins";

@@ -1,5 +1,5 @@
 import { useProfile } from "@/context/SessionContext";
-import { useToday } from "@/hooks/useToday";
+import { useToday } from "@/hooks/ui/useToday";
 import { NetworkError } from "@/lib/api/errors";
 import { joinDetails } from "@shared/format/text";
 import { formatTimeWithDay } from "@shared/format/time";

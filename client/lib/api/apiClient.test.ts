@@ -1,6 +1,5 @@
 import axios from "axios";
 
-import { createServerClock } from "@/lib/serverClock";
 import { HOUR_MS, MINUTE_MS } from "@shared/rules/time";
 import { signOutEndpoint } from "@shared/schemas/auth";
 import { uploadPhotoEndpoint } from "@shared/schemas/chargePhotos";
@@ -9,6 +8,7 @@ import { createFakeApiDevice } from "@test/support/testDevice";
 import { waitUntil } from "@test/support/waitUntil";
 
 import { createApiClient, REQUEST_TIMEOUT_MS, UPLOAD_TIMEOUT_MS } from "./apiClient";
+import { createServerClock } from "./serverClock";
 
 describe("an upload whose bytes are all in the socket's buffer", () => {
   async function startBufferedUpload() {

@@ -1,6 +1,5 @@
 import type { AxiosRequestConfig, AxiosResponse } from "axios";
 
-import type { ServerClock } from "@/lib/serverClock";
 import type { Services } from "@/services";
 import type { DownloadSource } from "@/services/files";
 import type { DeviceClock } from "@/services/system";
@@ -15,6 +14,7 @@ import { errorResponseSchema } from "@shared/schemas/errors";
 import { SERVER_TIME_HEADER } from "@shared/schemas/health";
 
 import { ApiError, NetworkError } from "./errors";
+import type { ServerClock } from "./serverClock";
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 

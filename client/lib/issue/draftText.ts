@@ -1,6 +1,6 @@
 import { formatGpsAccuracy } from "@/lib/charges/chargeText";
+import { isFreshFix } from "@/lib/locations/positionStore";
 import type { ConfirmationRequest } from "@/services/system";
-import { isFreshFix } from "@/stores/positionStore";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatAge } from "@shared/format/time";
 import type { AgentLocation } from "@shared/schemas/locations";

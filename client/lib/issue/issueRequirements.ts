@@ -1,11 +1,11 @@
 import { difference, uniq } from "es-toolkit";
 
+import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
 import {
   type ActiveObservation,
   findObservationForCode,
   getRemainingMs,
 } from "@/lib/observations/activeObservations";
-import type { VehicleCheck } from "@/lib/vehicle/vehicleCheck";
 import { type AdvisoryType, overrideReasonSchema } from "@shared/schemas/charges";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
 

@@ -1,4 +1,4 @@
-import { isFreshFix } from "@/stores/positionStore";
+import { isFreshFix } from "@/lib/locations/positionStore";
 import { findZonesContainingPoint } from "@shared/rules/geometry";
 import type { AgentLocation } from "@shared/schemas/locations";
 import type { Zone } from "@shared/schemas/zones";

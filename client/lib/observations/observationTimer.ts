@@ -1,7 +1,7 @@
 import { mapValues } from "es-toolkit";
 import { z } from "zod";
 
-import type { ServerTimeSample } from "@/lib/serverClock";
+import type { ServerTimeSample } from "@/lib/api/serverClock";
 import type { SessionCore } from "@/lib/session/sessionCore";
 import { createStoredValue } from "@/lib/storage/storedValue";
 import { toTimestamp } from "@shared/rules/time";

@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 
 import { REQUEST_TIMEOUT_MS } from "@/lib/api/apiClient";
-import { UNDO_INTERVAL_MS } from "@/stores/queueStore";
+import { UNDO_INTERVAL_MS } from "@/lib/queue/queueStore";
 import { MINUTE_MS, SECOND_MS } from "@shared/rules/time";
 import { uploadPhotoEndpoint } from "@shared/schemas/chargePhotos";
 import { createPrintEndpoint } from "@shared/schemas/chargePrints";

@@ -2,9 +2,9 @@ import pLimit from "p-limit";
 import type { StoreApi } from "zustand/vanilla";
 
 import { isRefusal } from "@/lib/api/errors";
+import type { ServerClock } from "@/lib/api/serverClock";
 import { coalesceRuns } from "@/lib/coalesceRuns";
 import { createEmitter } from "@/lib/emitter";
-import type { ServerClock } from "@/lib/serverClock";
 import type { KeyValueStorage, StorageEntry } from "@/services/storage";
 import type { DeviceClock, Unsubscribe } from "@/services/system";
 

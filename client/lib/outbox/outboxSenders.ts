@@ -1,6 +1,6 @@
 import type { ApiClient } from "@/lib/api/apiClient";
 import { isRefusal, NetworkError } from "@/lib/api/errors";
-import { getPhotoPath } from "@/lib/storage/photoPaths";
+import { getPhotoPath } from "@/lib/photos/photoPaths";
 import type { PhotoFiles } from "@/services/files";
 import { type ChargePhoto, uploadPhotoEndpoint } from "@shared/schemas/chargePhotos";
 import { type ChargePrint, createPrintEndpoint } from "@shared/schemas/chargePrints";

@@ -3,8 +3,8 @@ import { differenceBy } from "es-toolkit";
 import { type OutboxPayloads, selectPayloads } from "@/lib/outbox/outboxItem";
 import type { OutboxState } from "@/lib/outbox/outboxStore";
 import type { SessionCore } from "@/lib/session/sessionCore";
-import type { SyncedList } from "@/stores/syncedList";
-import type { Toast } from "@/stores/toastStore";
+import type { SyncedList } from "@/lib/sync/syncedList";
+import type { Toast } from "@/lib/toasts/toastStore";
 import type { QueueItem } from "@shared/schemas/queue";
 
 export function buildConflictToast(plate: string, resolvedByName: string | null): Toast {

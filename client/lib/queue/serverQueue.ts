@@ -2,7 +2,7 @@ import { differenceBy, isEqual } from "es-toolkit";
 
 import { fetchAllPages } from "@/lib/api/fetchAllPages";
 import type { SessionCore } from "@/lib/session/sessionCore";
-import { createSyncedList, type SyncedList } from "@/stores/syncedList";
+import { createSyncedList, type SyncedList } from "@/lib/sync/syncedList";
 import { listQueueItemsEndpoint, type QueueItem, queueItemSchema } from "@shared/schemas/queue";
 
 /** The open items and those resolved today, as the server last reported them. */

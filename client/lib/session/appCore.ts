@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { createServerClock, type ServerClock } from "@/lib/api/serverClock";
 import { createEmitter } from "@/lib/emitter";
-import { createServerClock, type ServerClock } from "@/lib/serverClock";
+import { createPermissionsStore, type PermissionsStore } from "@/lib/permissions/permissionsStore";
+import { createPreferencesStore, type PreferencesStore } from "@/lib/settings/preferencesStore";
+import { createToastStore, type ToastStore } from "@/lib/toasts/toastStore";
 import type { Services } from "@/services";
 import type { Unsubscribe } from "@/services/system";
-import { createPermissionsStore, type PermissionsStore } from "@/stores/permissionsStore";
-import { createPreferencesStore, type PreferencesStore } from "@/stores/preferencesStore";
-import { createToastStore, type ToastStore } from "@/stores/toastStore";
 
 /** The state that exists whether or not a user is signed in. */
 export interface AppCore {

@@ -1,7 +1,7 @@
 import type { Services } from "@/services";
-import { type AuthStore, createAuthStore } from "@/stores/authStore";
 
 import { type AppCore, createAppCore } from "./appCore";
+import { type AuthStore, createAuthStore } from "./authStore";
 
 export interface Runtime extends AppCore {
   auth: AuthStore;

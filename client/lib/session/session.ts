@@ -1,18 +1,18 @@
-import { createReferenceCache, type ReferenceCache } from "@/lib/cache/referenceCache";
-import { type IdleShiftMonitor, startIdleShiftMonitor } from "@/lib/location/idleShiftMonitor";
-import { type LocationSharing, startLocationSharing } from "@/lib/location/locationSharing";
-import { type FlagAlerts, startFlagAlerts } from "@/lib/push/flagAlerts";
-import { deleteOrphanedPhotos } from "@/lib/storage/orphanedPhotos";
-import { type ChargeStore, createChargeStore } from "@/stores/chargeStore";
-import { createDiagnosticsStore, type DiagnosticsStore } from "@/stores/diagnosticsStore";
-import { createDraftStore, type DraftStore } from "@/stores/draftStore";
-import { createObservationStore, type ObservationStore } from "@/stores/observationStore";
-import { createPinStore, type PinStore } from "@/stores/pinStore";
-import { createPositionStore, type PositionStore } from "@/stores/positionStore";
-import { createPrinterStore, type PrinterStore } from "@/stores/printerStore";
-import { createQueueStore, type QueueStore } from "@/stores/queueStore";
-import { createShiftActionStore, type ShiftActionStore } from "@/stores/shiftActionStore";
-import { createShiftStore, type ShiftStore } from "@/stores/shiftStore";
+import { createReferenceCache, type ReferenceCache } from "@/lib/authorisations/referenceCache";
+import { type ChargeStore, createChargeStore } from "@/lib/charges/chargeStore";
+import { createDiagnosticsStore, type DiagnosticsStore } from "@/lib/diagnostics/diagnosticsStore";
+import { createDraftStore, type DraftStore } from "@/lib/issue/draftStore";
+import { type LocationSharing, startLocationSharing } from "@/lib/locations/locationSharing";
+import { createPositionStore, type PositionStore } from "@/lib/locations/positionStore";
+import { createObservationStore, type ObservationStore } from "@/lib/observations/observationStore";
+import { deleteOrphanedPhotos } from "@/lib/photos/orphanedPhotos";
+import { createPrinterStore, type PrinterStore } from "@/lib/printer/printerStore";
+import { type FlagAlerts, startFlagAlerts } from "@/lib/queue/flagAlerts";
+import { createQueueStore, type QueueStore } from "@/lib/queue/queueStore";
+import { type IdleShiftMonitor, startIdleShiftMonitor } from "@/lib/shifts/idleShiftMonitor";
+import { createShiftActionStore, type ShiftActionStore } from "@/lib/shifts/shiftActionStore";
+import { createShiftStore, type ShiftStore } from "@/lib/shifts/shiftStore";
+import { createPinStore, type PinStore } from "@/lib/sweep/pinStore";
 
 import type { SessionCore } from "./sessionCore";
 

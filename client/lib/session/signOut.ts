@@ -1,8 +1,8 @@
 import { selectPendingItemCount } from "@/lib/outbox/outboxStore";
-import type { AuthStore } from "@/stores/authStore";
 import { formatCount } from "@shared/format/text";
 import { SECOND_MS } from "@shared/rules/time";
 
+import type { AuthStore } from "./authStore";
 import { flushWithTimeout } from "./flushWithTimeout";
 import type { Session } from "./session";
 

@@ -1,4 +1,4 @@
-import { createFixBuffer } from "@/lib/location/fixBuffer";
+import { createFixBuffer } from "@/lib/locations/fixBuffer";
 import { permitSchema } from "@shared/schemas/authorisations";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { startTestSession } from "@test/support/testRuntime";

@@ -1,7 +1,7 @@
 import { orderBy } from "es-toolkit";
 
+import { isFreshFix } from "@/lib/locations/positionStore";
 import type { MapMarker } from "@/services/map";
-import { isFreshFix } from "@/stores/positionStore";
 import { formatCount } from "@shared/format/text";
 import type { Bounds } from "@shared/rules/geometry";
 import { SECOND_MS } from "@shared/rules/time";

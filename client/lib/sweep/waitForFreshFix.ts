@@ -1,5 +1,5 @@
+import { isFreshFix } from "@/lib/locations/positionStore";
 import type { Session } from "@/lib/session/session";
-import { isFreshFix } from "@/stores/positionStore";
 import { SECOND_MS } from "@shared/rules/time";
 import type { AgentLocation } from "@shared/schemas/locations";
 

@@ -1,8 +1,8 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 
-import { CodeStep } from "@/components/auth/CodeStep";
-import { EmailStep } from "@/components/auth/EmailStep";
+import { CodeStep } from "@/components/accounts/CodeStep";
+import { EmailStep } from "@/components/accounts/EmailStep";
 import { Banner } from "@/components/ui/Banner";
 import { createQueryClient } from "@/lib/api/queryClient";
 

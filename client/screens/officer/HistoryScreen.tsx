@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 
-import { ChargeCard } from "@/components/history/ChargeCard";
-import { HistoryFilters } from "@/components/history/HistoryFilters";
-import { EmptyHistory, HistoryFooter } from "@/components/history/HistoryStates";
+import { ChargeCard } from "@/components/charges/ChargeCard";
+import { HistoryFilters } from "@/components/charges/HistoryFilters";
+import { EmptyHistory, HistoryFooter } from "@/components/charges/HistoryStates";
 import { Badge } from "@/components/ui/Badge";
 import { List } from "@/components/ui/List";
 import { ScreenFrame } from "@/components/ui/Screen";
@@ -11,7 +11,7 @@ import { SectionTitle } from "@/components/ui/Section";
 import { useProfile } from "@/context/SessionContext";
 import { useChargeHistory } from "@/hooks/charges/useChargeHistory";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
-import { useToday } from "@/hooks/useToday";
+import { useToday } from "@/hooks/ui/useToday";
 import {
   buildHistoryEntries,
   EMPTY_CHARGE_FILTER,

@@ -15,8 +15,8 @@ import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useStartCharge } from "@/hooks/issue/useStartCharge";
-import { useIsShortWindow } from "@/hooks/useIsShortWindow";
-import { useNow } from "@/hooks/useNow";
+import { useIsShortWindow } from "@/hooks/ui/useIsShortWindow";
+import { useNow } from "@/hooks/ui/useNow";
 import { formatInstant } from "@shared/format/time";
 import { MINUTE_MS } from "@shared/rules/time";
 

@@ -1,18 +1,18 @@
 import { type ReactNode, useRef, useState } from "react";
 import { Keyboard, type TextInput } from "react-native";
 
-import { LookupResult } from "@/components/lookup/LookupResult";
-import { RecentLookupList } from "@/components/lookup/RecentLookupList";
+import { LookupResult } from "@/components/checks/LookupResult";
+import { PlateField } from "@/components/checks/PlateField";
+import { RecentLookupList } from "@/components/checks/RecentLookupList";
 import { ObserveButton } from "@/components/observations/ObserveButton";
-import { PlateField } from "@/components/plate/PlateField";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
+import { useRecentLookups } from "@/hooks/checks/useRecentLookups";
 import { useStartCharge } from "@/hooks/issue/useStartCharge";
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
-import { useDefaultZoneId } from "@/hooks/vehicle/useDefaultZoneId";
-import { useRecentLookups } from "@/hooks/vehicle/useRecentLookups";
+import { useDefaultZoneId } from "@/hooks/zones/useDefaultZoneId";
 import type { ScreenProps } from "@/navigation/routes";
 import { isValidPlate } from "@shared/rules/plate";
 

@@ -5,7 +5,7 @@ import { TOAST_ACTION_DELAY_MS } from "@/components/ui/ToastHost";
 import { PRESS_LOCK_MS } from "@/hooks/queue/useCardTransitions";
 import { VERDICT_POLL_INTERVAL_MS } from "@/hooks/queue/useQueueRefresh";
 import * as resolveItemModule from "@/hooks/queue/useResolveItem";
-import { getNotificationId } from "@/lib/push/flagNotifications";
+import { getNotificationId } from "@/lib/queue/flagNotifications";
 import { getQueueItemEndpoint, listQueueItemsEndpoint } from "@shared/schemas/queue";
 import {
   buildPaymentSession,

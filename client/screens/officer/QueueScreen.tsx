@@ -6,9 +6,9 @@ import { ResolvedQueueList } from "@/components/queue/ResolvedQueueList";
 import { Badge } from "@/components/ui/Badge";
 import { ScreenFrame } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
 import { useQueueRefresh } from "@/hooks/queue/useQueueRefresh";
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
 
 export default function QueueScreen(): ReactNode {
   const openCount = useOpenQueueItems().length;

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { IDLE_TIMEOUT_MS } from "@/lib/location/idleShiftMonitor";
+import { IDLE_TIMEOUT_MS } from "@/lib/shifts/idleShiftMonitor";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@shared/rules/time";
 import {
   buildCharge,

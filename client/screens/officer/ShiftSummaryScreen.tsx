@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { ChargesByZone } from "@/components/shift/ChargesByZone";
-import { ShiftSyncCard } from "@/components/shift/ShiftSyncCard";
+import { ChargesByZone } from "@/components/shifts/ChargesByZone";
+import { ShiftSyncCard } from "@/components/shifts/ShiftSyncCard";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { HeroCard, HeroFigure } from "@/components/ui/HeroCard";
@@ -11,7 +11,7 @@ import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
 import { useProfile } from "@/context/SessionContext";
-import { useShiftTotals } from "@/hooks/shift/useShiftTotals";
+import { useShiftTotals } from "@/hooks/shifts/useShiftTotals";
 import type { ScreenProps } from "@/navigation/routes";
 import { formatMoney } from "@shared/format/money";
 import { formatCount, joinDetails } from "@shared/format/text";

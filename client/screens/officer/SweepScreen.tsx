@@ -7,7 +7,7 @@ import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
 import { NoZonesState } from "@/components/zones/NoZonesState";
 import { useSession } from "@/context/SessionContext";
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import type { SweepVehicle } from "@/lib/sweep/sweepVehicles";
 import { getBounds } from "@shared/rules/geometry";
 

@@ -7,8 +7,8 @@ import { StackHeader } from "@/components/ui/ScreenHeader";
 import { TextField } from "@/components/ui/TextField";
 import { useSession } from "@/context/SessionContext";
 import { useCharge } from "@/hooks/charges/useCharges";
-import { useAction } from "@/hooks/useAction";
-import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
+import { useAction } from "@/hooks/ui/useAction";
+import { useDiscardConfirmation } from "@/hooks/ui/useDiscardConfirmation";
 import type { ScreenProps } from "@/navigation/routes";
 import { voidRequestSchema } from "@shared/schemas/chargeReviews";
 

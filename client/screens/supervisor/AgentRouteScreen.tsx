@@ -6,7 +6,7 @@ import { ErrorState } from "@/components/ui/ErrorState";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton } from "@/components/ui/Skeleton";
-import { useAgentDay } from "@/hooks/supervisor/useAgentDay";
+import { useAgentDay } from "@/hooks/timeline/useAgentDay";
 import { getEntryRange } from "@/lib/timeline/timelineEntry";
 import type { ScreenProps } from "@/navigation/routes";
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
-import { TIMELINE_POLL_INTERVAL_MS } from "@/hooks/supervisor/useAgentDay";
+import { TIMELINE_POLL_INTERVAL_MS } from "@/hooks/timeline/useAgentDay";
 import { getTimelineEndpoint } from "@shared/schemas/timeline";
 import {
   buildAgent,

@@ -11,8 +11,8 @@ import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { StaleDataNotice } from "@/components/ui/StaleDataNotice";
 import { SPACE } from "@/constants/theme";
-import { useAgentDay } from "@/hooks/supervisor/useAgentDay";
-import { useToday } from "@/hooks/useToday";
+import { useAgentDay } from "@/hooks/timeline/useAgentDay";
+import { useToday } from "@/hooks/ui/useToday";
 import type { ScreenProps } from "@/navigation/routes";
 
 export default function AgentTimelineScreen({

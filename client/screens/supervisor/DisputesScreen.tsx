@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { CaseListLayout } from "@/components/decisions/CaseListLayout";
+import { CaseListLayout } from "@/components/cases/CaseListLayout";
 import type { ScreenProps } from "@/navigation/routes";
 
 export default function DisputesScreen({ navigation }: ScreenProps<"Disputes">): ReactNode {

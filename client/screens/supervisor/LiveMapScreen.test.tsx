@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 
-import { LIVE_POLL_INTERVAL_MS } from "@/hooks/supervisor/useAgents";
+import { LIVE_POLL_INTERVAL_MS } from "@/hooks/agents/useAgents";
 import { MINUTE_MS } from "@shared/rules/time";
 import { listLiveAgentsEndpoint, type LiveAgent } from "@shared/schemas/agents";
 import { buildAgent, buildLiveAgent, getPositionNorth } from "@test/factories/activity";

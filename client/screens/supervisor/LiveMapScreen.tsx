@@ -9,9 +9,9 @@ import { ScreenFrame } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
 import { SPACE } from "@/constants/theme";
 import { useServices } from "@/context/RuntimeContext";
-import { useAgentRoster } from "@/hooks/supervisor/useAgents";
-import { useReferenceData } from "@/hooks/sync/useReferenceData";
-import { useNow } from "@/hooks/useNow";
+import { useAgentRoster } from "@/hooks/agents/useAgents";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
+import { useNow } from "@/hooks/ui/useNow";
 import { getBounds, getCoordinates } from "@shared/rules/geometry";
 
 export default function LiveMapScreen(): ReactNode {

@@ -5,8 +5,8 @@ import { ReportContent } from "@/components/reports/ReportContent";
 import { ReportFilters } from "@/components/reports/ReportFilters";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
-import { useReportSummary } from "@/hooks/supervisor/useReport";
-import { useToday } from "@/hooks/useToday";
+import { useReportSummary } from "@/hooks/reports/useReport";
+import { useToday } from "@/hooks/ui/useToday";
 import { DEFAULT_RANGE_PRESET } from "@/lib/reports/rangePresets";
 import type { ReportFilter } from "@shared/schemas/reports";
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { CaseDetailLayout } from "@/components/decisions/CaseDetailLayout";
+import { CaseDetailLayout } from "@/components/cases/CaseDetailLayout";
 import type { ScreenProps } from "@/navigation/routes";
 
 export default function ReviewDetailScreen({

@@ -3,7 +3,7 @@ import { defineTask, type TaskManagerError } from "expo-task-manager";
 import { AppState } from "react-native";
 import { createStore } from "zustand/vanilla";
 
-import type { AuthState } from "@/stores/authStore";
+import type { AuthState } from "@/lib/session/authStore";
 
 import { defineLocationTask, deviceLocation } from "./location";
 

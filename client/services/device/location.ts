@@ -5,8 +5,8 @@ import type { StoreApi } from "zustand/vanilla";
 
 import { PALETTES } from "@/constants/theme";
 import { createEmitter } from "@/lib/emitter";
+import type { AuthState } from "@/lib/session/authStore";
 import type { DeviceFix, LocationService } from "@/services/location";
-import type { AuthState } from "@/stores/authStore";
 import { SECOND_MS } from "@shared/rules/time";
 
 /** The system stores this name with the running task, so an app update must not change it. */

@@ -1,4 +1,4 @@
-import { createSocketPushChannel } from "@/lib/push/socketPushChannel";
+import { createSocketPushChannel } from "@/lib/sync/socketPushChannel";
 import type { CreatePushChannel } from "@/services/push";
 
 export const createDevicePushChannel: CreatePushChannel = (options) =>

@@ -2,8 +2,8 @@ import { reloadAppAsync } from "expo";
 import Constants from "expo-constants";
 import { Alert, Appearance, AppState, Platform } from "react-native";
 
+import type { Preferences } from "@/lib/settings/preferencesStore";
 import type { AppLifecycle, Dialogs } from "@/services/system";
-import type { Preferences } from "@/stores/preferencesStore";
 
 export const deviceAppLifecycle: AppLifecycle = {
   appVersion: Constants.expoConfig?.version ?? "unknown",

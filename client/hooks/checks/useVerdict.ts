@@ -1,0 +1,21 @@
+import { useStore } from "zustand";
+
+import { useProfile, useSession } from "@/context/SessionContext";
+import { useNow } from "@/hooks/ui/useNow";
+import { buildVehicleCheck, type VehicleCheck } from "@/lib/checks/vehicleCheck";
+import { MINUTE_MS } from "@shared/rules/time";
+
+import { useVehicleSources } from "./useVehicleSources";
+
+/**
+ * The check for a row of a long list. It reuses a live result for a minute, and omits the user's own
+ * charges so that a change of the outbox renders nothing.
+ */
+export function useVerdict(plate: string, zoneId: string): VehicleCheck | null {
+  const query = { plate, zoneId };
+  const { sources } = useVehicleSources(query, MINUTE_MS);
+  const zones = useStore(useSession().referenceCache, (state) => state.zones);
+  const { timeZone } = useProfile().operator;
+  const nowMs = useNow();
+  return sources && buildVehicleCheck(query, sources, { zones, ownCharges: [], timeZone, nowMs });
+}

@@ -1,0 +1,98 @@
+import { differenceBy } from "es-toolkit";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { CapturedPhoto } from "@/lib/charges/chargeStore";
+import { getPhotoPath } from "@/lib/photos/photoPaths";
+import type { SessionCore } from "@/lib/session/sessionCore";
+import { createStoredValue } from "@/lib/storage/storedValue";
+
+import {
+  type ChargeDraft,
+  chargeDraftSchema,
+  createEmptyDraft,
+  type DraftChanges,
+  hasContent,
+} from "./chargeDraft";
+
+interface DraftState {
+  draft: ChargeDraft | null;
+  /** The draft was issued or discarded. It stays in memory during its screen's exit transition. */
+  isClosed: boolean;
+}
+
+/** The one charge in progress. It is stored on every change, so that it survives a restart. */
+export interface DraftStore extends StoreApi<DraftState> {
+  /** Discards the current draft and opens a new one. */
+  startDraft: (initialValues?: DraftChanges) => Promise<void>;
+  /** Also deletes the files of removed photos. Does nothing unless `draft` is the open draft. */
+  saveDraft: (draft: ChargeDraft) => Promise<void>;
+  /** Removes the draft and deletes its photos. */
+  discardDraft: () => Promise<void>;
+  /** Removes the draft if its charge is in the outbox, which then owns its photos. */
+  closeIssuedDraft: () => Promise<void>;
+}
+
+function selectOpenDraft({ draft, isClosed }: DraftState): ChargeDraft | null {
+  return isClosed ? null : draft;
+}
+
+export function selectUnfinishedDraft(state: DraftState): ChargeDraft | null {
+  const draft = selectOpenDraft(state);
+  return draft && hasContent(draft) ? draft : null;
+}
+
+export async function createDraftStore(core: SessionCore): Promise<DraftStore> {
+  const { outbox, services } = core;
+  const storedDraft = createStoredValue(core.storage, "chargeDraft", chargeDraftSchema);
+  const initialDraft = await storedDraft.readValue();
+  const store = createStore<DraftState>(() => ({ draft: initialDraft, isClosed: false }));
+  const getOpenDraft = (): ChargeDraft | null => selectOpenDraft(store.getState());
+
+  async function deletePhotos(photos: CapturedPhoto[]): Promise<void> {
+    for (const { id } of photos) {
+      await services.photoFiles.deletePhoto(getPhotoPath(core.userId, id)).catch(core.reportError);
+    }
+  }
+
+  async function closeIssuedDraft(): Promise<void> {
+    const draftId = getOpenDraft()?.id;
+    if (!outbox.getState().items.some((item) => item.id === draftId)) return;
+    store.setState({ isClosed: true });
+    await storedDraft.removeValue().catch(core.reportError);
+  }
+
+  async function discardDraft(): Promise<void> {
+    await closeIssuedDraft();
+    const draft = getOpenDraft();
+    if (!draft) return;
+    store.setState({ isClosed: true });
+    await storedDraft.removeValue();
+    await deletePhotos(draft.photos);
+  }
+
+  // The app can be killed between Issue and the draft's removal. Checking at start, and before a
+  // charge leaves the outbox, means that an issued draft is never offered again.
+  await closeIssuedDraft();
+  outbox.onConfirmed("charge", closeIssuedDraft);
+
+  return {
+    ...store,
+    discardDraft,
+    closeIssuedDraft,
+
+    startDraft: async (initialValues) => {
+      await discardDraft();
+      const { defaultRegion } = core.profile.getState().operator;
+      const emptyDraft = createEmptyDraft(services.generateUuid(), defaultRegion);
+      store.setState({ draft: { ...emptyDraft, ...initialValues }, isClosed: false });
+    },
+
+    saveDraft: async (draft) => {
+      const previousDraft = getOpenDraft();
+      if (previousDraft?.id !== draft.id) return;
+      store.setState({ draft });
+      await storedDraft.writeValue(draft);
+      await deletePhotos(differenceBy(previousDraft.photos, draft.photos, (photo) => photo.id));
+    },
+  };
+}

@@ -1,0 +1,145 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { createApiClient } from "@/lib/api/apiClient";
+import { hasStoredOutboxItems } from "@/lib/outbox/outboxStore";
+import { getPhotoDirectory } from "@/lib/photos/photoPaths";
+import { createStoredValue } from "@/lib/storage/storedValue";
+import { SECOND_MS } from "@shared/rules/time";
+import { type Profile, profileSchema } from "@shared/schemas/accounts";
+import {
+  getProfileEndpoint,
+  type SignInCredentials,
+  signOutEndpoint,
+  startSignInEndpoint,
+  verifySignInEndpoint,
+} from "@shared/schemas/auth";
+
+import type { AppCore } from "./appCore";
+import { createSession, type Session } from "./session";
+import { createSessionCore } from "./sessionCore";
+import { startSyncTriggers } from "./syncTriggers";
+
+export const PROFILE_STORAGE_KEY = "profile";
+const SIGN_OUT_TIMEOUT_MS = 3 * SECOND_MS;
+
+export type AuthState =
+  | { status: "starting" }
+  /** Storage or the keychain could not be read. The stored session is left as it is. */
+  | { status: "startFailed" }
+  | { status: "signedOut"; hasSessionExpired: boolean; hasUnsyncedItems: boolean }
+  | { status: "signedIn"; session: Session };
+
+export interface AuthStore extends StoreApi<AuthState> {
+  /** Loads the stored settings and session. It needs no network, and never rejects. */
+  startApp: () => Promise<void>;
+  requestSignInCode: (email: string) => Promise<void>;
+  signIn: (credentials: SignInCredentials) => Promise<void>;
+  /** Erases the user's data from the phone, including unsynced items. */
+  signOut: () => Promise<void>;
+  /** Stops the session's requests and timers, and leaves its stored data. */
+  closeSession: () => void;
+}
+
+export function createAuthStore(app: AppCore): AuthStore {
+  const { tokenStorage, storage, photoFiles } = app.services;
+  const store = createStore<AuthState>(() => ({ status: "starting" }));
+  const storedProfile = createStoredValue(storage, PROFILE_STORAGE_KEY, profileSchema);
+  const publicApi = createApiClient(app.services, app.clock);
+  let sessionController = new AbortController();
+
+  function closeSession(): void {
+    sessionController.abort();
+    app.toasts.hideToasts();
+  }
+
+  async function showSignIn({ hasSessionExpired }: { hasSessionExpired: boolean }): Promise<void> {
+    const hasUnsyncedItems = await hasStoredOutboxItems(storage);
+    store.setState({ status: "signedOut", hasSessionExpired, hasUnsyncedItems }, true);
+  }
+
+  async function removeCredentials(): Promise<void> {
+    closeSession();
+    await storedProfile.removeValue();
+    await tokenStorage.removeToken();
+  }
+
+  async function expireSession(): Promise<void> {
+    await removeCredentials().catch(app.reportError);
+    await showSignIn({ hasSessionExpired: true });
+  }
+
+  async function openSession(token: string, profile: Profile): Promise<void> {
+    closeSession();
+    sessionController = new AbortController();
+    const core = await createSessionCore(app, profile, {
+      token,
+      signal: sessionController.signal,
+      onUnauthenticated: () => void expireSession().catch(app.reportError),
+    });
+    core.onSync(async () => {
+      const currentProfile = await core.api.callEndpoint(getProfileEndpoint, {});
+      core.profile.setState(currentProfile);
+      await storedProfile.writeValue(currentProfile);
+    });
+
+    const session = await createSession(core);
+    // Ending a forgotten shift sends a request, so a 401 can arrive before the session has opened.
+    if (core.signal.aborted) return;
+    store.setState({ status: "signedIn", session }, true);
+    startSyncTriggers(core);
+  }
+
+  async function eraseUserData(session: Session): Promise<void> {
+    await removeCredentials();
+    await session.storage.eraseStorage();
+    await photoFiles.deleteDirectory(getPhotoDirectory(session.userId));
+  }
+
+  return {
+    ...store,
+    closeSession,
+
+    startApp: async () => {
+      store.setState({ status: "starting" }, true);
+      try {
+        const [token, profile] = await Promise.all([
+          tokenStorage.readToken(),
+          storedProfile.readValue(),
+          app.clock.restoreOffset(),
+          app.preferences.restorePreferences(),
+          app.permissions.refreshPermissions(),
+        ]);
+        if (token && profile) await openSession(token, profile);
+        else await showSignIn({ hasSessionExpired: false });
+      } catch (error) {
+        closeSession();
+        app.reportError(error);
+        store.setState({ status: "startFailed" }, true);
+      }
+    },
+
+    requestSignInCode: (email) => publicApi.callEndpoint(startSignInEndpoint, { body: { email } }),
+
+    signIn: async (body) => {
+      const { token, ...profile } = await publicApi.callEndpoint(verifySignInEndpoint, { body });
+      // In this order, an interruption never pairs one user's token with another's profile.
+      await storedProfile.removeValue();
+      await tokenStorage.writeToken(token);
+      await storedProfile.writeValue(profile);
+      await openSession(token, profile);
+    },
+
+    signOut: async () => {
+      const state = store.getState();
+      if (state.status !== "signedIn") return;
+      const { session } = state;
+
+      // Offline, the token is only removed from the phone, and later expires on the server.
+      await session.api
+        .callEndpoint(signOutEndpoint, {}, { timeoutMs: SIGN_OUT_TIMEOUT_MS })
+        .catch(session.reportError);
+      await eraseUserData(session).catch(app.reportError);
+      await showSignIn({ hasSessionExpired: false });
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import { type ReactNode, useRef, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { ChargeLoader } from "@/components/charges/ChargeLoader";
+import { IssuedHeading } from "@/components/printer/IssuedHeading";
+import { PrintButton } from "@/components/printer/PrintButton";
+import { PrinterProblemBanner } from "@/components/printer/PrinterBanners";
+import { PrinterCard } from "@/components/printer/PrinterCard";
+import { TicketPreview } from "@/components/printer/TicketPreview";
+import { Button } from "@/components/ui/Button";
+import { ScreenFrame } from "@/components/ui/Screen";
+import { StackHeader } from "@/components/ui/ScreenHeader";
+import { SPACE } from "@/constants/theme";
+import { useProfile } from "@/context/SessionContext";
+import { usePrinterState, useRefreshPrinterOnMount } from "@/hooks/printer/usePrinter";
+import { useScrollReset } from "@/hooks/ui/useScrollReset";
+import type { ScreenProps } from "@/navigation/routes";
+import { buildTicket } from "@shared/rules/ticket";
+import type { Charge } from "@shared/schemas/charges";
+
+const TITLE = "Ticket";
+
+function ChargeTicket({ charge }: { charge: Charge }): ReactNode {
+  const { operator } = useProfile();
+  // Otherwise the recorded print would add COPY to the preview while the screen closes.
+  const [initialCharge] = useState(charge);
+  return <TicketPreview ticket={buildTicket(initialCharge, operator)} />;
+}
+
+export default function PrintTicketScreen({
+  navigation,
+  route,
+}: ScreenProps<"PrintTicket">): ReactNode {
+  const { chargeId, isJustIssued } = route.params;
+  const { fault, isPrinting } = usePrinterState();
+  const scrollViewRef = useRef<ScrollView>(null);
+  // The advice about a fault is above the ticket.
+  useScrollReset(scrollViewRef, fault !== null && !isPrinting);
+  useRefreshPrinterOnMount();
+
+  function closeScreen(): void {
+    // A print can finish after the officer has moved to another screen, which must stay open.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <ChargeLoader chargeId={chargeId} title={TITLE}>
+      {(charge) => (
+        <ScreenFrame
+          header={!isJustIssued && <StackHeader title={TITLE} />}
+          footer={
+            <>
+              {isJustIssued && (
+                <Button label="Skip" variant="secondary" flexGrow={1} onPress={closeScreen} />
+              )}
+              <PrintButton charge={charge} onPrinted={closeScreen} />
+            </>
+          }
+        >
+          <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+            {isJustIssued && <IssuedHeading charge={charge} />}
+            <PrinterProblemBanner />
+            <ChargeTicket charge={charge} />
+          </ScrollView>
+          <View style={styles.printer}>
+            <PrinterCard />
+          </View>
+        </ScreenFrame>
+      )}
+    </ChargeLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  printer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+});
