@@ -3,13 +3,13 @@ import { once } from "es-toolkit";
 import express, { type Express } from "express";
 import helmet from "helmet";
 
+import { createConsoleFileRouter } from "./console/staticFiles";
 import type { Dependencies } from "./dependencies";
-import { createConsoleFileRouter } from "./features/console/staticFiles";
-import { createPortalRouter } from "./features/portal/router";
+import { createErrorHandler, rejectUnknownRoute } from "./http/errorResponses";
 import { buildOpenApiDocument } from "./http/openApi";
-import { createErrorHandler, rejectUnknownRoute } from "./middleware/errorResponses";
-import { createRequestLogger } from "./middleware/requestLogging";
-import { setDefaultHeaders } from "./middleware/responseHeaders";
+import { createRequestLogger } from "./http/requestLogging";
+import { setDefaultHeaders } from "./http/responseHeaders";
+import { createPortalRouter } from "./portal/router";
 import { routes } from "./routes";
 
 /** Smaller responses fit in a few packets, and compressing them costs more than it saves. */

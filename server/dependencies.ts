@@ -3,9 +3,9 @@ import type { Logger } from "pino";
 import type { Config } from "./config";
 import { connectDatabase, type Database } from "./db/database";
 import { createFilePhotoStorage, type PhotoStorage } from "./features/photos/photoStorage";
+import { createRateLimiter, type RateLimiter } from "./http/rateLimiter";
 import { createLogger } from "./logger";
 import { createSmtpMailer, type Mailer } from "./mail/mailer";
-import { createRateLimiter, type RateLimiter } from "./middleware/rateLimiter";
 
 export interface Dependencies {
   config: Config;

@@ -3,7 +3,7 @@ import { createServer, type RequestListener } from "node:http";
 import type { AddressInfo } from "node:net";
 
 import { closeDependencies, type Dependencies } from "./dependencies";
-import { startEventServer } from "./features/events/eventServer";
+import { startEventServer } from "./features/sync/events/eventServer";
 import { createGracefulClose } from "./http/gracefulClose";
 
 export interface RunningServer {

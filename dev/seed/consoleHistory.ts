@@ -1,6 +1,6 @@
 import { apiKeys, auditEntries } from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
-import { generateToken, hashSecret } from "@server/features/auth/secrets";
+import { generateToken, hashSecret } from "@server/features/accounts/secrets";
 import { DAY_MS, HOUR_MS, toTimestamp } from "@shared/rules/time";
 import type { AuditEntry } from "@shared/schemas/console/auditEntries";
 

@@ -7,7 +7,7 @@ import { dropDatabase, ensureDatabase, getDatabaseUrl } from "@dev/databaseServe
 import { createTestOperator } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
-import { findAccount } from "../features/auth/queries";
+import { findAccount } from "../features/accounts/credentials";
 
 const server = setUpTestServer();
 

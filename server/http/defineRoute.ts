@@ -5,12 +5,12 @@ import { json, type Request, type RequestHandler, type Response } from "express"
 
 import type { Access, Endpoint, EndpointRequest, EndpointResponse } from "@shared/schemas/endpoint";
 
+import { authenticateRequest } from "./authentication";
 import { parseInput } from "./parseInput";
 import type { Database } from "../db/database";
 import { ScopedDatabase } from "../db/ScopedDatabase";
 import type { Dependencies } from "../dependencies";
-import type { ApiKeyPrincipal, UserPrincipal } from "../features/auth/principals";
-import { authenticateRequest } from "../middleware/authentication";
+import type { ApiKeyPrincipal, UserPrincipal } from "../features/accounts/principals";
 
 /** Only a public route receives the unscoped database. */
 type AccessContext<A extends Access> = A extends "public"

@@ -4,8 +4,8 @@ import { z } from "zod";
 import type { Access, Endpoint } from "@shared/schemas/endpoint";
 import { errorResponseSchema } from "@shared/schemas/errors";
 
+import { CONSOLE_COOKIE_NAME } from "./authentication";
 import { version } from "../../package.json";
-import { CONSOLE_COOKIE_NAME } from "../middleware/authentication";
 
 const SECURITY_SCHEMES: Record<Exclude<Access, "public">, object> = {
   agent: { type: "http", scheme: "bearer", description: "An officer's or a supervisor's token" },

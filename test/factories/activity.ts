@@ -4,7 +4,7 @@ import { range } from "es-toolkit";
 
 import { activityEvents } from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
-import { buildTimeline } from "@server/features/agents/buildTimeline";
+import { buildTimeline } from "@server/features/timeline/buildTimeline";
 import { getDayRange, MINUTE_MS, toTimestamp } from "@shared/rules/time";
 import type { Agent, AgentActivity, LiveAgent } from "@shared/schemas/agents";
 import type { Coordinates } from "@shared/schemas/common";

@@ -4,7 +4,7 @@ import { eq } from "drizzle-orm";
 
 import { disputes, reviews } from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
-import { submitDispute } from "@server/features/disputes/submitDispute";
+import { submitDispute } from "@server/features/cases/disputes/submitDispute";
 import type { Decision, DecisionRequest, EvidenceRecord } from "@shared/schemas/decisions";
 import type { DisputeDetail } from "@shared/schemas/disputes";
 

@@ -10,9 +10,9 @@ import {
   zones,
 } from "@server/db/schema";
 import { type NewRow, type ScopedDatabase, scopeToOperator } from "@server/db/ScopedDatabase";
-import { generateToken, hashSecret } from "@server/features/auth/secrets";
-import { createSession } from "@server/features/auth/service";
-import { CONSOLE_COOKIE_NAME } from "@server/middleware/authentication";
+import { generateToken, hashSecret } from "@server/features/accounts/secrets";
+import { createSession } from "@server/features/accounts/signIn";
+import { CONSOLE_COOKIE_NAME } from "@server/http/authentication";
 import { getChargeReference } from "@shared/rules/chargeReference";
 import { DAY_MS } from "@shared/rules/time";
 import type { Operator, User } from "@shared/schemas/accounts";

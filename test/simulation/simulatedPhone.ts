@@ -7,7 +7,7 @@ import type { OutboxWrite } from "@/lib/outbox/outboxItem";
 import { createOutboxSenders } from "@/lib/outbox/outboxSenders";
 import { getPhotoPath } from "@/lib/photos/photoPaths";
 import { sessions } from "@server/db/schema";
-import { createSession } from "@server/features/auth/service";
+import { createSession } from "@server/features/accounts/signIn";
 import { DAY_MS } from "@shared/rules/time";
 
 import { createFaultyHttpClient, type FaultEffects } from "./faultyNetwork";

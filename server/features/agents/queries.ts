@@ -3,11 +3,11 @@ import { gt, isNull, or, sql } from "drizzle-orm";
 import type { TimeRange } from "@shared/rules/time";
 import type { Agent, LiveAgent } from "@shared/schemas/agents";
 
-import type { ZoneArea } from "./zoneLocator";
 import { activityEvents, agentLocations, users, zones } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement, scopeTable } from "../../db/statements";
-import { LATEST_VALID_TIME, selectLastShiftEvent } from "../locations/shiftState";
+import { LATEST_VALID_TIME, selectLastShiftEvent } from "../shifts/shiftState";
+import type { ZoneArea } from "../timeline/zoneLocator";
 
 type OnDutyAgent = Omit<LiveAgent, "zoneName">;
 

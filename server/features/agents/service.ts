@@ -3,14 +3,14 @@ import { type TimeRange, toTimestamp } from "@shared/rules/time";
 import type { LiveAgent } from "@shared/schemas/agents";
 import type { Timeline } from "@shared/schemas/timeline";
 
-import { buildTimeline } from "./buildTimeline";
-import { OPEN_SHIFT_TIMEOUT_MS } from "./dutyPeriods";
 import { listOnDutyAgents, listZoneAreas } from "./queries";
-import { listAdjacentRecords, listEvents, listFixes } from "./timelineQueries";
-import { createZoneLocator } from "./zoneLocator";
 import { requireRow } from "../../db/requireRow";
 import { users } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { buildTimeline } from "../timeline/buildTimeline";
+import { OPEN_SHIFT_TIMEOUT_MS } from "../timeline/dutyPeriods";
+import { listAdjacentRecords, listEvents, listFixes } from "../timeline/timelineQueries";
+import { createZoneLocator } from "../timeline/zoneLocator";
 
 export async function listLiveAgents(db: ScopedDatabase, today: TimeRange): Promise<LiveAgent[]> {
   const nowMs = Date.now();

@@ -4,8 +4,8 @@ import { omit, pick } from "es-toolkit";
 
 import { aggregateJson } from "../../db/json";
 import { chargePhotos, chargePrints, charges, reviews } from "../../db/schema";
-import { reviewFields } from "../reviews/fields";
-import { selectUserName } from "../users/fields";
+import { selectUserName } from "../accounts/userFields";
+import { reviewFields } from "../cases/reviews/fields";
 
 const photoFields = pick(chargePhotos, ["id", "chargeId", "takenAt", "remoteKey", "sha256"]);
 const printFields = pick(chargePrints, ["id", "chargeId", "printedAt"]);

@@ -14,7 +14,7 @@ import { charges } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineSelect } from "../../db/statements";
 import { HttpError } from "../../http/HttpError";
-import type { UserPrincipal } from "../auth/principals";
+import type { UserPrincipal } from "../accounts/principals";
 
 type ChargeRow = typeof charges.$inferSelect;
 type ChargeQuery = EndpointRequest<typeof listChargesEndpoint>["query"];

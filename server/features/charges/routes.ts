@@ -8,7 +8,7 @@ import {
 import { getCharge, listOwnCharges, requireOwnCharge } from "./queries";
 import { createCharge } from "./service";
 import { defineRoute, getWriteStatus } from "../../http/defineRoute";
-import { getReview, insertVoidRequest } from "../reviews/queries";
+import { getReview, insertVoidRequest } from "../cases/reviews/queries";
 
 export const chargeRoutes = [
   defineRoute(createChargeEndpoint, async ({ db, principal, body, response }) => {

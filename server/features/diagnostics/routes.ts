@@ -3,7 +3,7 @@ import { createDiagnosticReportEndpoint } from "@shared/schemas/diagnostics";
 
 import { storeDiagnosticReport } from "./queries";
 import { defineRoute, getWriteStatus } from "../../http/defineRoute";
-import type { RateLimit } from "../../middleware/rateLimiter";
+import type { RateLimit } from "../../http/rateLimiter";
 
 const REPORT_LIMIT: RateLimit = { name: "diagnostics", maxRequestCount: 60, windowMs: HOUR_MS };
 

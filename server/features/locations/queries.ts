@@ -3,11 +3,11 @@ import { sql } from "drizzle-orm";
 import type { AgentLocation } from "@shared/schemas/locations";
 import type { QueueItem } from "@shared/schemas/queue";
 
-import { LATEST_VALID_TIME, selectLastShiftEvent } from "./shiftState";
 import { agentLocations } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement } from "../../db/statements";
 import { openQueueItemsJson } from "../queue/queries";
+import { LATEST_VALID_TIME, selectLastShiftEvent } from "../shifts/shiftState";
 
 const agentIdParameter = sql`${sql.placeholder("agentId")}::uuid`;
 

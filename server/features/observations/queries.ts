@@ -8,7 +8,7 @@ import { createKeyset } from "../../db/pagination";
 import { getMissingRowError } from "../../db/requireRow";
 import { charges, observations, violationCodes } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { selectUserName } from "../users/fields";
+import { selectUserName } from "../accounts/userFields";
 
 const PAGE_SIZE = 500;
 

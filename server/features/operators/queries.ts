@@ -5,11 +5,11 @@ import type { Operator } from "@shared/schemas/accounts";
 import { idSchema } from "@shared/schemas/common";
 import type { OperatorDetails } from "@shared/schemas/console/operator";
 
+import { getPortalPath } from "./portalPaths";
 import type { Database } from "../../db/database";
 import { requireRow } from "../../db/requireRow";
 import { operators } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { getPortalPath } from "../portal/paths";
 
 const SLUG_PATTERN = /^[a-z0-9-]+$/i;
 

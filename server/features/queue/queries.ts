@@ -10,7 +10,7 @@ import { getMissingRowError } from "../../db/requireRow";
 import { queueItems, zones } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { scopeTable } from "../../db/statements";
-import { selectUserName } from "../users/fields";
+import { selectUserName } from "../accounts/userFields";
 
 const PAGE_SIZE = 500;
 

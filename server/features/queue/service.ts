@@ -6,7 +6,7 @@ import { requireRow } from "../../db/requireRow";
 import { activityEvents, charges, queueItems } from "../../db/schema";
 import type { NewRow, ScopedDatabase } from "../../db/ScopedDatabase";
 import { HttpError } from "../../http/HttpError";
-import { publishQueueItems } from "../events/publish";
+import { publishQueueItems } from "../sync/events/publish";
 import { requireZoneAccessAt } from "../zones/assignments";
 
 export type NewFlag = Pick<

@@ -7,7 +7,7 @@ import { sendCsv } from "./sendCsv";
 import { getReportSummary } from "./summary";
 import { disputes, reviews } from "../../db/schema";
 import { defineRoute } from "../../http/defineRoute";
-import { countOpenCases } from "../decisions/queries";
+import { countOpenCases } from "../cases/queries";
 
 export const reportRoutes = [
   defineRoute(countOpenCasesEndpoint, async ({ db }) => ({

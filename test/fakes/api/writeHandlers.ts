@@ -1,5 +1,5 @@
 import { toQueuedCharge } from "@/lib/charges/localCharges";
-import { generateSignInCode, generateToken } from "@server/features/auth/secrets";
+import { generateSignInCode, generateToken } from "@server/features/accounts/secrets";
 import { HttpError } from "@server/http/HttpError";
 import { toTimestamp } from "@shared/rules/time";
 import { signOutEndpoint, startSignInEndpoint, verifySignInEndpoint } from "@shared/schemas/auth";

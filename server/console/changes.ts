@@ -1,0 +1,44 @@
+import pLimit from "p-limit";
+import { DatabaseError } from "pg";
+
+import type { ScopedDatabase } from "../db/ScopedDatabase";
+import type { Dependencies } from "../dependencies";
+import type { UserPrincipal } from "../features/accounts/principals";
+import { HttpError } from "../http/HttpError";
+
+export interface ConsoleContext extends Pick<Dependencies, "config" | "logger" | "mailer"> {
+  db: ScopedDatabase;
+  principal: UserPrincipal;
+}
+
+/** A change keeps its database connection while it waits for a lock or for the mail server. */
+const MAX_CONCURRENT_CHANGE_COUNT = 3;
+const limitConcurrency = pLimit(MAX_CONCURRENT_CHANGE_COUNT);
+
+const UNIQUE_CONSTRAINT_FIELDS: Record<string, Record<string, string>> = {
+  users_email_unique: { email: "An account with this email already exists" },
+  zones_name_key: { name: "Another zone has this name" },
+  violation_codes_code_key: { code: "This code already exists" },
+};
+
+function toDuplicateError(error: unknown): HttpError | undefined {
+  if (!(error instanceof Error && error.cause instanceof DatabaseError)) return undefined;
+  const fields = UNIQUE_CONSTRAINT_FIELDS[error.cause.constraint ?? ""];
+  if (!fields) return undefined;
+  const message = `${Object.keys(fields).join()} is already in use`;
+  return new HttpError(409, "duplicate_value", message, { fields });
+}
+
+/** Runs `applyChange` in a transaction, and reports a duplicate email, name or code as 409. */
+export async function runChange<Result>(
+  context: ConsoleContext,
+  applyChange: (context: ConsoleContext) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await limitConcurrency(() =>
+      context.db.runTransaction((db) => applyChange({ ...context, db })),
+    );
+  } catch (error) {
+    throw toDuplicateError(error) ?? error;
+  }
+}

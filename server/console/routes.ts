@@ -1,0 +1,28 @@
+import { apiKeyRoutes } from "./routes/apiKeys";
+import { auditEntryRoutes } from "./routes/auditEntries";
+import { consoleAuthRoutes } from "./routes/auth";
+import { flagRoutes } from "./routes/flags";
+import { operatorRoutes } from "./routes/operator";
+import { overviewRoutes } from "./routes/overview";
+import { paymentSessionRoutes } from "./routes/paymentSessions";
+import { permitRoutes } from "./routes/permits";
+import { userRoutes } from "./routes/users";
+import { violationCodeRoutes } from "./routes/violationCodes";
+import { whitelistRoutes } from "./routes/whitelist";
+import { zoneRoutes } from "./routes/zones";
+import type { Route } from "../http/defineRoute";
+
+export const consoleRoutes: Route[] = [
+  ...consoleAuthRoutes,
+  ...overviewRoutes,
+  ...userRoutes,
+  ...zoneRoutes,
+  ...violationCodeRoutes,
+  ...permitRoutes,
+  ...whitelistRoutes,
+  ...paymentSessionRoutes,
+  ...flagRoutes,
+  ...operatorRoutes,
+  ...apiKeyRoutes,
+  ...auditEntryRoutes,
+];

@@ -1,0 +1,42 @@
+import { eq, isNull } from "drizzle-orm";
+
+import { zoneEndpoints } from "@shared/schemas/console/zones";
+
+import { archiveRow, insertRow, requireCurrentRows } from "../../db/rows";
+import { violationCodes, zones } from "../../db/schema";
+import { unassignZone } from "../../features/accounts/zoneAssignments";
+import { zoneFields } from "../../features/sync/cachedLists/fields";
+import { listViolationCodeIds } from "../../features/zones/zoneCodes";
+import { defineCollectionRoutes } from "../collection";
+import { createTableReader, matchText } from "../tables";
+
+export const zoneRoutes = defineCollectionRoutes({
+  entity: "zone",
+  endpoints: zoneEndpoints,
+  reader: createTableReader({
+    table: zones,
+    fields: zoneFields,
+    isListed: isNull(zones.archivedAt),
+    matchSearch: (search) => [matchText(zones.name, search)],
+    order: [zones.name],
+  }),
+  describeItem: (zone) => zone.name,
+
+  insertItem: async ({ db }, values) => {
+    const violationCodeIds = values.violationCodeIds ?? (await listViolationCodeIds(db));
+    await requireCurrentRows(db, violationCodes, { violationCodeIds });
+    return insertRow(db, zones, { ...values, violationCodeIds });
+  },
+
+  updateItem: async ({ db }, zone, values) => {
+    await requireCurrentRows(db, violationCodes, {
+      violationCodeIds: values.violationCodeIds ?? [],
+    });
+    await db.update(zones, values, eq(zones.id, zone.id));
+  },
+
+  archiveItem: async ({ db }, zone) => {
+    await archiveRow(db, zones, zone.id);
+    await unassignZone(db, zone.id);
+  },
+});

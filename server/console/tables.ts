@@ -1,0 +1,109 @@
+import { and, count, eq, like, or, type SQL, sql } from "drizzle-orm";
+import type { PgColumn, SelectedFieldsFlat } from "drizzle-orm/pg-core";
+import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
+
+import { normalisePlate } from "@shared/rules/plate";
+import {
+  TABLE_PAGE_SIZE,
+  type TablePage,
+  type TableQuery,
+} from "@shared/schemas/console/collection";
+
+import type { OperatorTable } from "../db/accessScope";
+import type { ScopedDatabase } from "../db/ScopedDatabase";
+import { HttpError } from "../http/HttpError";
+
+interface TableDefinition<Fields> {
+  table: OperatorTable & { id: PgColumn };
+  fields: Fields;
+  /** Selects the rows that the console shows. By default, all. */
+  isListed?: SQL;
+  matchSearch: (search: string, db: ScopedDatabase) => SQL[] | Promise<SQL[]>;
+  order: (SQL | PgColumn)[];
+}
+
+export interface TableReader<Item> {
+  listItems: (db: ScopedDatabase, query: TableQuery) => Promise<TablePage<Item>>;
+  /** Throws 404 unless the item is listed. */
+  getItem: (db: ScopedDatabase, id: string) => Promise<Item>;
+}
+
+function toSubstringPattern(text: string): string {
+  return `%${text.replace(/[\\%_]/g, "\\$&")}%`;
+}
+
+/** ILIKE has the same result, but converts the pattern to lower case again for every row. */
+export function matchText(column: PgColumn, search: string): SQL {
+  return sql`lower(${column}) like lower(${toSubstringPattern(search)})`;
+}
+
+export function matchPlate(column: PgColumn, search: string): SQL {
+  const plate = normalisePlate(search);
+  return plate === "" ? sql`false` : like(column, toSubstringPattern(plate));
+}
+
+/**
+ * Matches by the name of the `table` row that `column` refers to, with one id or an array of them.
+ * The ids are read first, because a subquery hides from the planner that there are usually none.
+ */
+export async function matchReferencedName(
+  db: ScopedDatabase,
+  column: PgColumn,
+  table: OperatorTable & { id: PgColumn; name: PgColumn },
+  search: string,
+): Promise<SQL> {
+  const rows = await db.select({ id: table.id }, table, matchText(table.name, search));
+  const ids = rows.map(({ id }) => id);
+  return ids.length === 0 ? sql`false` : sql`array[${column}] && ${sql.param(ids)}`;
+}
+
+export function createTableReader<Fields extends SelectedFieldsFlat>({
+  table,
+  fields,
+  isListed,
+  matchSearch,
+  order,
+}: TableDefinition<Fields>): TableReader<SelectResultFields<Fields>> {
+  async function selectPage(
+    db: ScopedDatabase,
+    condition: SQL | undefined,
+    offset: number,
+  ): Promise<SelectResultFields<Fields>[]> {
+    const rows = await db
+      .select<SelectedFieldsFlat, typeof table>(fields, table, condition)
+      .orderBy(...order, table.id)
+      .limit(TABLE_PAGE_SIZE)
+      .offset(offset);
+    // Drizzle's conditional types do not resolve for generic fields.
+    return rows as SelectResultFields<Fields>[];
+  }
+
+  return {
+    listItems: async (db, { search, cursor }) => {
+      const searchConditions = search ? await matchSearch(search, db) : [];
+      const condition = and(isListed, or(...searchConditions));
+      const offset = Number(cursor ?? 0);
+      const items = await selectPage(db, condition, offset);
+      const isOnlyPage = offset === 0 && items.length < TABLE_PAGE_SIZE;
+      const totalCount = isOnlyPage ? items.length : await countRows(db, table, condition);
+      const nextOffset = offset + items.length;
+      const hasMore = nextOffset < totalCount;
+      return { items, totalCount, hasMore, cursor: hasMore ? String(nextOffset) : null };
+    },
+
+    getItem: async (db, id) => {
+      const [item] = await selectPage(db, and(isListed, eq(table.id, id)), 0);
+      if (!item) throw new HttpError(404, "not_found", `No current record has id ${id}`);
+      return item;
+    },
+  };
+}
+
+export async function countRows(
+  db: ScopedDatabase,
+  table: OperatorTable,
+  condition: SQL | undefined,
+): Promise<number> {
+  const [row] = await db.select({ rowCount: count() }, table, condition);
+  return row?.rowCount ?? 0;
+}

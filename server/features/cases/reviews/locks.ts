@@ -1,0 +1,21 @@
+import { acquireExclusiveLock, acquireSharedLock } from "../../../db/advisoryLocks";
+import type { ScopedDatabase } from "../../../db/ScopedDatabase";
+
+// Two concurrent transactions cannot see each other's rows, so neither would open the review that
+// the pair needs. These locks last until commit, which makes the second one see the first.
+//
+// Take the lock before inserting a review. An insert waits for an uncommitted review of the same
+// charge and reason, so inserting first can deadlock with the lock's holder.
+
+const ALL_PLATES_LOCK_NAME = "reviews";
+
+/** For a new charge: excludes other charges of `plate`, and holders of `lockAllPlates`. */
+export async function lockPlate(transaction: ScopedDatabase, plate: string): Promise<void> {
+  await acquireSharedLock(transaction, ALL_PLATES_LOCK_NAME);
+  await acquireExclusiveLock(transaction, `reviews:${plate}`);
+}
+
+/** For new authorisations. It is one lock, because an import has more plates than lock slots. */
+export function lockAllPlates(transaction: ScopedDatabase): Promise<void> {
+  return acquireExclusiveLock(transaction, ALL_PLATES_LOCK_NAME);
+}

@@ -1,0 +1,176 @@
+import { range } from "es-toolkit";
+
+import { HOUR_MS, MINUTE_MS } from "@shared/rules/time";
+import { type ChargeNotice, createChargeEndpoint } from "@shared/schemas/charges";
+import {
+  buildPaymentSession,
+  buildPermit,
+  buildWhitelistEntry,
+  getTimestampFromNow,
+} from "@test/factories/entities";
+import { createTestOperator, type TestOperator } from "@test/factories/testOperator";
+import { setUpTestServer } from "@test/support/setUpTestServer";
+
+import { paymentSessions, permits, whitelistEntries, zoneAssignments } from "../../../db/schema";
+
+const server = setUpTestServer();
+
+const BEFORE_ISSUE = getTimestampFromNow(-2 * HOUR_MS);
+const ISSUED_AT = getTimestampFromNow(-30 * MINUTE_MS);
+const AFTER_ISSUE = getTimestampFromNow(-MINUTE_MS);
+
+let operator: TestOperator;
+beforeEach(async () => {
+  operator = await createTestOperator(server, { timeZone: "Europe/Berlin" });
+});
+
+/** Sends a charge as the officer, and returns the reviews that it opened. */
+async function submitCharge(overrides: Partial<ChargeNotice> = {}) {
+  const body = operator.buildNotice({ issuedAt: ISSUED_AT, ...overrides });
+  return (await operator.officer.callEndpoint(createChargeEndpoint, { body })).body.reviews;
+}
+
+async function insertPermit(overrides = {}): Promise<void> {
+  await operator.db.insert(permits, buildPermit({ zoneIds: [operator.zone.id], ...overrides }));
+}
+
+async function insertPayment(overrides = {}): Promise<void> {
+  const payment = buildPaymentSession({ zoneId: operator.zone.id, ...overrides });
+  await operator.db.insert(paymentSessions, payment);
+}
+
+describe("late_authorisation", () => {
+  const EXPECTED_REVIEWS = [{ reason: "late_authorisation", status: "open" }];
+
+  it.each([
+    ["covered the time of issue and has since expired", { validTo: AFTER_ISSUE }],
+    ["covered the time of issue and has since been archived", { archivedAt: AFTER_ISSUE }],
+    ["started between issue and receipt", { validFrom: AFTER_ISSUE }],
+    ["has another region", { region: "UK" }],
+  ])("opens for a permit that %s", async (_description, overrides) => {
+    await insertPermit(overrides);
+
+    expect(await submitCharge()).toMatchObject(EXPECTED_REVIEWS);
+  });
+
+  it.each([
+    ["expired before the time of issue", { validTo: BEFORE_ISSUE }],
+    ["was archived before the time of issue", { archivedAt: BEFORE_ISSUE }],
+    ["has a confusable plate", { plate: "KL6BXRT" }],
+  ])("does not open for a permit that %s", async (_description, overrides) => {
+    await insertPermit(overrides);
+
+    expect(await submitCharge()).toEqual([]);
+  });
+
+  it("does not open for a permit in another zone", async () => {
+    await insertPermit({ zoneIds: [operator.otherZone.id] });
+
+    expect(await submitCharge()).toEqual([]);
+  });
+
+  it("opens for a plate that was typed with a combining diaeresis", async () => {
+    await insertPermit({ plate: "GÖAB12" });
+
+    expect(await submitCharge({ plate: "go\u0308-ab 12" })).toMatchObject(EXPECTED_REVIEWS);
+  });
+
+  it("opens for a whitelist entry", async () => {
+    const entry = buildWhitelistEntry({ zoneIds: [operator.zone.id] });
+    await operator.db.insert(whitelistEntries, entry);
+
+    expect(await submitCharge()).toMatchObject(EXPECTED_REVIEWS);
+  });
+
+  it("opens for a payment that covered the time of issue", async () => {
+    await insertPayment({ startedAt: BEFORE_ISSUE, paidUntil: AFTER_ISSUE });
+
+    expect(await submitCharge()).toMatchObject(EXPECTED_REVIEWS);
+  });
+
+  it("does not open for a payment that started after the time of issue", async () => {
+    await insertPayment({ startedAt: AFTER_ISSUE });
+
+    expect(await submitCharge()).toEqual([]);
+  });
+
+  it("opens for a payment that covers the receipt of a charge dated in the future", async () => {
+    await insertPayment({ paidUntil: getTimestampFromNow(HOUR_MS) });
+
+    const reviews = await submitCharge({ issuedAt: getTimestampFromNow(2 * HOUR_MS) });
+
+    expect(reviews).toMatchObject(EXPECTED_REVIEWS);
+  });
+
+  it("opens although the officer can no longer read the zone's permits", async () => {
+    await insertPermit();
+    await operator.db.update(zoneAssignments, { unassignedAt: AFTER_ISSUE }, undefined);
+
+    expect(await submitCharge()).toMatchObject(EXPECTED_REVIEWS);
+  });
+});
+
+describe("override", () => {
+  it("opens with the officer's reason, in place of late_authorisation", async () => {
+    await insertPermit();
+    const overrideReason = "Parked across two bays";
+
+    expect(await submitCharge({ overrideReason })).toMatchObject([
+      { reason: "override", detail: overrideReason },
+    ]);
+  });
+});
+
+describe("duplicate_charge", () => {
+  it("opens when a colleague charged the same plate, zone and code that day", async () => {
+    await operator.insertCharge({ agentId: operator.supervisor.id, issuedAt: ISSUED_AT });
+
+    expect(await submitCharge()).toMatchObject([{ reason: "duplicate_charge" }]);
+  });
+
+  it("does not open for different local days within one UTC day", async () => {
+    await operator.insertCharge({ issuedAt: "2026-02-15T01:43:00+01:00" });
+
+    expect(await submitCharge({ issuedAt: "2026-02-16T00:32:00+01:00" })).toEqual([]);
+  });
+
+  it("does not open for a charge in another zone", async () => {
+    await operator.insertCharge({ zoneId: operator.otherZone.id, issuedAt: ISSUED_AT });
+
+    expect(await submitCharge()).toEqual([]);
+  });
+
+  it("does not open when the earlier charge is cancelled", async () => {
+    await operator.insertCharge({ status: "cancelled", issuedAt: ISSUED_AT });
+
+    expect(await submitCharge()).toEqual([]);
+  });
+
+  it("opens for all but one of concurrent duplicates", async () => {
+    const reviewLists = await Promise.all(range(5).map(() => submitCharge()));
+
+    expect(reviewLists.flat()).toHaveLength(4);
+  });
+});
+
+describe("amount_mismatch", () => {
+  it("opens when the amount differs from the code's current amount", async () => {
+    expect(await submitCharge({ amountMinor: 6000 })).toMatchObject([
+      { reason: "amount_mismatch" },
+    ]);
+  });
+});
+
+describe("zone_unassigned", () => {
+  it("opens when the zone was taken away before the time of issue", async () => {
+    await operator.db.update(zoneAssignments, { unassignedAt: BEFORE_ISSUE }, undefined);
+
+    expect(await submitCharge()).toMatchObject([{ reason: "zone_unassigned" }]);
+  });
+
+  it("does not open when the zone was taken away afterwards", async () => {
+    await operator.db.update(zoneAssignments, { unassignedAt: AFTER_ISSUE }, undefined);
+
+    expect(await submitCharge()).toEqual([]);
+  });
+});
