@@ -1,10 +1,10 @@
 import { Group, Stack, Text } from "@mantine/core";
 import type { ReactNode } from "react";
-import { Flag, XCircle } from "react-feather";
+import { Flag as FlagIcon, XCircle } from "react-feather";
 
 import { QUEUE_OUTCOME_LABELS } from "@shared/format/queue";
 import { flagEndpoints } from "@shared/schemas/console/flags";
-import type { QueueItem, QueueOutcome } from "@shared/schemas/queue";
+import type { Flag, QueueOutcome } from "@shared/schemas/queue";
 
 import { CollectionPage } from "../components/collection/CollectionPage";
 import { NumberField, TextField } from "../components/form/inputFields";
@@ -23,16 +23,11 @@ const OUTCOME_TONES: Record<QueueOutcome, Tone> = {
   authorised: "success",
 };
 
-function isOpenFlag(flag: QueueItem): boolean {
+function isOpenFlag(flag: Flag): boolean {
   return flag.status === "open";
 }
 
-function renderOutcome({
-  outcome,
-  resolutionId,
-  resolvedByName,
-  resolvedAt,
-}: QueueItem): ReactNode {
+function renderOutcome({ outcome, resolutionId, resolvedByName, resolvedAt }: Flag): ReactNode {
   if (outcome === null || resolvedAt === null) return <StatusBadge tone="warning" label="Open" />;
   return (
     <Stack gap={2}>
@@ -48,7 +43,7 @@ function renderOutcome({
   );
 }
 
-const COLUMNS: Column<QueueItem>[] = [
+const COLUMNS: Column<Flag>[] = [
   { header: "Plate", renderCell: (flag) => <PlateBadge plate={flag.plate} /> },
   {
     header: "Reason",
@@ -59,7 +54,7 @@ const COLUMNS: Column<QueueItem>[] = [
   { header: "Outcome", renderCell: renderOutcome },
 ];
 
-function renderFields(flag: QueueItem | undefined): ReactNode {
+function renderFields(flag: Flag | undefined): ReactNode {
   return (
     <>
       <PlateField disabled={flag !== undefined} />
@@ -92,7 +87,7 @@ export function FlagsPage(): ReactNode {
       columns={COLUMNS}
       searchLabel="Search by plate, reason or zone"
       emptyState={{
-        icon: Flag,
+        icon: FlagIcon,
         title: "No flags yet",
         message: "Flag a vehicle and the officers in its zone are alerted at once.",
       }}

@@ -6,12 +6,12 @@ import type { ReactNode } from "react";
 
 import ChargeDetailScreen from "@/screens/officer/ChargeDetailScreen";
 import DataCollectionScreen from "@/screens/officer/DataCollectionScreen";
+import FlagScreen from "@/screens/officer/FlagScreen";
 import IssueChargeScreen from "@/screens/officer/IssueChargeScreen";
 import LookupScreen from "@/screens/officer/LookupScreen";
 import PhotoViewerScreen from "@/screens/officer/PhotoViewerScreen";
 import PrinterScreen from "@/screens/officer/PrinterScreen";
 import PrintTicketScreen from "@/screens/officer/PrintTicketScreen";
-import QueueItemScreen from "@/screens/officer/QueueItemScreen";
 import SettingsScreen from "@/screens/officer/SettingsScreen";
 import ShiftSummaryScreen from "@/screens/officer/ShiftSummaryScreen";
 import SyncStatusScreen from "@/screens/officer/SyncStatusScreen";
@@ -59,7 +59,7 @@ export function AppStack(): ReactNode {
         options={{ animation: "fade" }}
       />
       <Stack.Screen name="Lookup" component={LookupScreen} />
-      <Stack.Screen name="QueueItem" component={QueueItemScreen} />
+      <Stack.Screen name="Flag" component={FlagScreen} />
       <Stack.Screen name="ShiftSummary" component={ShiftSummaryScreen} />
       <Stack.Screen name="Printer" component={PrinterScreen} />
       <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />

@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/Text";
 import { FONT_FAMILIES, SPACE, TAB_BAR_HEIGHT } from "@/constants/theme";
 import { useColourScheme, usePalette } from "@/context/ColourSchemeContext";
 import { useProfile } from "@/context/SessionContext";
-import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
+import { useOpenFlags } from "@/hooks/queue/useFlags";
 import { formatBadgeCount } from "@/lib/formatBadgeCount";
 import HistoryScreen from "@/screens/officer/HistoryScreen";
 import HomeScreen from "@/screens/officer/HomeScreen";
@@ -37,7 +37,7 @@ function BlurredBackground(): ReactNode {
 export function AppTabs(): ReactNode {
   const palette = usePalette();
   const { user } = useProfile();
-  const openItemCount = useOpenQueueItems().length;
+  const openItemCount = useOpenFlags().length;
   const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
 
   return (

@@ -25,7 +25,7 @@ export type RootRoutes = {
   VoidRequest: { chargeId: string };
   PhotoViewer: { chargeId: string; photoId: string };
   Lookup: { plate?: string; opensScanner?: boolean } | undefined;
-  QueueItem: { queueItemId: string };
+  Flag: { queueItemId: string };
   ShiftSummary: { startedAt: string; endedAt: string };
   Printer: undefined;
   SyncStatus: undefined;

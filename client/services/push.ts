@@ -1,6 +1,6 @@
 import type { ApiClient } from "@/lib/api/apiClient";
 import type { DeviceRegistration } from "@shared/schemas/devices";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 import type { TokenStorage } from "./storage";
 import type { DeviceClock, Unsubscribe } from "./system";
@@ -12,7 +12,7 @@ export interface PushChannel {
    */
   registerDevice: () => Promise<void>;
   /** Reports the items that were flagged, edited or resolved in the user's zones. */
-  onFlag: (handler: (items: QueueItem[]) => Promise<void>) => Unsubscribe;
+  onFlag: (handler: (items: Flag[]) => Promise<void>) => Unsubscribe;
   /** Reports each connection. The channel does not repeat the events from before it. */
   onConnect: (handler: () => Promise<void>) => Unsubscribe;
   /** Reports that the user's session, role or zones may have changed. */

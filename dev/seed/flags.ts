@@ -1,7 +1,7 @@
 import { and, eq, like } from "drizzle-orm";
 import { sample } from "es-toolkit";
 
-import { queueItems } from "@server/db/schema";
+import { flags } from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
 import { MINUTE_MS, toTimestamp } from "@shared/rules/time";
 import type { Coordinates } from "@shared/schemas/common";
@@ -18,13 +18,13 @@ const FLAG_REASONS = [
   "No badge in a disabled bay",
 ];
 
-interface Flag extends Coordinates {
+interface SeedFlag extends Coordinates {
   plate: string;
   zoneId: string;
   reason: string;
 }
 
-export function buildRandomFlag(zoneName: ZoneName): Flag {
+export function buildRandomFlag(zoneName: ZoneName): SeedFlag {
   return {
     plate: generatePlate(),
     zoneId: getZoneId(zoneName),
@@ -47,12 +47,9 @@ const OPEN_FLAGS: { plate: string; zoneName: ZoneName; reason: string; ageMinute
 
 /** Replaces the seeded flags that are still open with ones that were raised minutes ago. */
 export async function seedOpenFlags(db: ScopedDatabase): Promise<void> {
-  await db.delete(
-    queueItems,
-    and(eq(queueItems.status, "open"), like(queueItems.externalId, "seed %")),
-  );
+  await db.delete(flags, and(eq(flags.status, "open"), like(flags.externalId, "seed %")));
   await db.insert(
-    queueItems,
+    flags,
     OPEN_FLAGS.map(({ zoneName, ageMinutes, ...flag }) => ({
       ...buildRandomFlag(zoneName),
       ...flag,

@@ -31,7 +31,7 @@ export interface ShiftRecords {
   pins: NewRow<typeof schema.sweepPins>[];
   charges: SeedCharge[];
   prints: NewRow<typeof schema.chargePrints>[];
-  queueItems: NewRow<typeof schema.queueItems>[];
+  flags: NewRow<typeof schema.flags>[];
 }
 
 interface ActionContext {
@@ -98,7 +98,7 @@ function addResolution(
   { zoneName, position, ...event }: ActionContext,
 ): void {
   const id = randomUUID();
-  records.queueItems.push({
+  records.flags.push({
     ...buildRandomFlag(zoneName),
     ...position,
     id,
@@ -126,7 +126,7 @@ export function simulateShift(
     pins: [],
     charges: [],
     prints: [],
-    queueItems: [],
+    flags: [],
   };
   records.events.push({
     agentId,

@@ -50,7 +50,7 @@ async function insertShift(
     await transaction.insert(schema.sweepPins, records.pins);
     await transaction.insert(schema.charges, records.charges);
     await transaction.insert(schema.chargePrints, records.prints);
-    await transaction.insert(schema.queueItems, records.queueItems);
+    await transaction.insert(schema.flags, records.flags);
   });
   await limitPhotoWork.map(records.charges, (charge) =>
     storeChargePhotos(db, photoStorage, charge),

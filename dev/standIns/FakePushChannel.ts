@@ -1,11 +1,11 @@
 import { createEmitter } from "@/lib/emitter";
 import type { PushChannel } from "@/services/push";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 /** A channel without a server. Each `emit` method resolves when the app has handled the event. */
 export class FakePushChannel implements PushChannel {
   registrationCount = 0;
-  private readonly flagEmitter = createEmitter<QueueItem[]>();
+  private readonly flagEmitter = createEmitter<Flag[]>();
   private readonly connectEmitter = createEmitter();
   private readonly accessChangeEmitter = createEmitter();
 

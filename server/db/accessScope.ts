@@ -48,8 +48,8 @@ function getOfficerCondition(table: ScopedTable, parameters: ScopeParameters): S
       return isAssigned(schema.zones.id);
     case schema.paymentSessions:
       return isAssigned(schema.paymentSessions.zoneId);
-    case schema.queueItems:
-      return isAssigned(schema.queueItems.zoneId);
+    case schema.flags:
+      return isAssigned(schema.flags.zoneId);
     case schema.permits:
       return hasAssigned(schema.permits.zoneIds);
     case schema.whitelistEntries:

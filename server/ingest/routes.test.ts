@@ -13,7 +13,7 @@ import {
   listIngestZonesEndpoint,
   MAX_BATCH_SIZE,
 } from "@shared/schemas/ingest";
-import { listQueueItemsEndpoint } from "@shared/schemas/queue";
+import { listFlagsEndpoint } from "@shared/schemas/queue";
 import {
   buildPaymentSession,
   buildPermit,
@@ -208,7 +208,7 @@ describe("POST /ingest/flags", () => {
     await sendBatch(ingestFlagsEndpoint, [buildItem()]);
     await sendBatch(ingestFlagsEndpoint, [buildItem()]);
 
-    const response = await operator.officer.callEndpoint(listQueueItemsEndpoint);
+    const response = await operator.officer.callEndpoint(listFlagsEndpoint);
 
     expect(response.body.items).toMatchObject([{ plate: TEST_PLATE, reason: "Overstay" }]);
   });

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { queueItemSchema } from "./queue";
+import { flagSchema } from "./queue";
 import { SECOND_MS } from "../rules/time";
 
 /** The WebSocket that carries flags and resolutions. docs/alerts.md describes its protocol. */
@@ -22,7 +22,7 @@ export type ClientMessage = z.infer<typeof clientMessageSchema>;
 export const serverMessageSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("ready") }),
   z.object({ type: z.literal("heartbeat") }),
-  z.object({ type: z.literal("queueItems"), items: z.array(queueItemSchema) }),
+  z.object({ type: z.literal("queueItems"), items: z.array(flagSchema) }),
 ]);
 export type ServerMessage = z.infer<typeof serverMessageSchema>;
 

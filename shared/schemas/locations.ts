@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { accuracySchema, coordinatesSchema, timestampSchema } from "./common";
 import { defineEndpoint } from "./endpoint";
-import { queueItemSchema } from "./queue";
+import { flagSchema } from "./queue";
 
 export const MAX_LOCATION_BATCH_SIZE = 500;
 
@@ -18,5 +18,5 @@ export const createLocationsEndpoint = defineEndpoint({
   summary: "Store location fixes, and get the open flags in the user's zones",
   access: "agent",
   body: z.object({ locations: z.array(agentLocationSchema).max(MAX_LOCATION_BATCH_SIZE) }),
-  response: z.object({ queueItems: z.array(queueItemSchema) }),
+  response: z.object({ queueItems: z.array(flagSchema) }),
 });

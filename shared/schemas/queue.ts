@@ -19,7 +19,7 @@ export type QueueOutcome = (typeof QUEUE_OUTCOMES)[number];
 /** `POST /locations` returns at most this many open items, newest first. */
 export const MAX_POLLED_ITEM_COUNT = 20;
 
-export const queueItemSchema = z.object({
+export const flagSchema = z.object({
   id: idSchema,
   operatorId: idSchema,
   plate: plateSchema,
@@ -36,7 +36,7 @@ export const queueItemSchema = z.object({
   outcome: z.enum(QUEUE_OUTCOMES).nullable(),
   chargeId: idSchema.nullable(),
 });
-export type QueueItem = z.infer<typeof queueItemSchema>;
+export type Flag = z.infer<typeof flagSchema>;
 
 export const resolutionSchema = z
   .object({
@@ -51,30 +51,30 @@ export const resolutionSchema = z
   });
 export type Resolution = z.infer<typeof resolutionSchema>;
 
-export const listQueueItemsEndpoint = defineEndpoint({
+export const listFlagsEndpoint = defineEndpoint({
   method: "get",
   path: "/queue",
   summary: "List the open items in the user's zones, or those resolved today",
   access: "agent",
   query: pageQuerySchema.extend({ status: z.enum(QUEUE_STATUSES).default("open") }),
-  response: createPageSchema(queueItemSchema),
+  response: createPageSchema(flagSchema),
 });
 
-export const getQueueItemEndpoint = defineEndpoint({
+export const getFlagEndpoint = defineEndpoint({
   method: "get",
   path: "/queue/:id",
   summary: "Get an item, open or resolved",
   access: "agent",
   params: idParamsSchema,
-  response: queueItemSchema,
+  response: flagSchema,
 });
 
-export const resolveQueueItemEndpoint = defineEndpoint({
+export const resolveFlagEndpoint = defineEndpoint({
   method: "post",
   path: "/queue/:id/resolve",
   summary: "Resolve an item; the first resolution wins",
   access: "agent",
   params: idParamsSchema,
   body: resolutionSchema,
-  response: queueItemSchema,
+  response: flagSchema,
 });

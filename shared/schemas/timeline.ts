@@ -11,7 +11,7 @@ import {
 } from "./common";
 import { defineEndpoint } from "./endpoint";
 import { agentLocationSchema } from "./locations";
-import { QUEUE_OUTCOMES, queueItemSchema } from "./queue";
+import { QUEUE_OUTCOMES, flagSchema } from "./queue";
 import { SHIFT_EVENT_TYPES } from "./shifts";
 
 export const ACTIVITY_TYPES = [...SHIFT_EVENT_TYPES, "pin", "charge", "print", "resolve"] as const;
@@ -20,7 +20,7 @@ export type ActivityType = (typeof ACTIVITY_TYPES)[number];
 const eventFields = {
   id: idSchema,
   agentId: idSchema,
-  /** The id of the pin, the charge, the print or the queue item. Null for a shift event. */
+  /** The id of the pin, the charge, the print or the flag. Null for a shift event. */
   refId: idSchema.nullable(),
   at: timestampSchema,
   receivedAt: timestampSchema,
@@ -55,7 +55,7 @@ const timelineEventSchema = z.discriminatedUnion("type", [
     /** 1 for the first print of the charge. */
     printNumber: z.int(),
   }),
-  queueItemSchema
+  flagSchema
     .pick({ plate: true, reason: true, flaggedAt: true, chargeId: true })
     .extend({ ...eventFields, type: z.literal("resolve"), outcome: z.enum(QUEUE_OUTCOMES) }),
 ]);

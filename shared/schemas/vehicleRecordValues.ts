@@ -2,7 +2,7 @@ import { uniq } from "es-toolkit";
 import { z } from "zod";
 
 import { paymentSessionSchema, permitSchema, whitelistEntrySchema } from "./authorisations";
-import { queueItemSchema } from "./queue";
+import { flagSchema } from "./queue";
 
 // The values from which the console, imports and the ingest API create a vehicle's records.
 
@@ -42,7 +42,7 @@ export const paymentSessionValuesSchema = paymentSessionSchema
   });
 export type PaymentSessionValues = z.infer<typeof paymentSessionValuesSchema>;
 
-export const flagValuesSchema = queueItemSchema
+export const flagValuesSchema = flagSchema
   .pick({ plate: true, zoneId: true, reason: true, lat: true, lng: true })
   .partial({ lat: true, lng: true })
   .check(coordinatePairCheck);

@@ -1,4 +1,4 @@
-import { queueItems } from "@server/db/schema";
+import { flags } from "@server/db/schema";
 import { HOUR_MS, MINUTE_MS } from "@shared/rules/time";
 import { getTimelineEndpoint, type Timeline } from "@shared/schemas/timeline";
 
@@ -53,7 +53,7 @@ async function playShift(operator: TestOperator): Promise<void> {
 
 beforeAll(async () => {
   const operator = await createTestOperator(server);
-  await operator.db.insert(queueItems, {
+  await operator.db.insert(flags, {
     plate: "SN65TUV",
     zoneId: operator.zone.id,
     reason: "Overstay",

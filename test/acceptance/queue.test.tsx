@@ -3,7 +3,7 @@ import { WebSocket } from "ws";
 
 import { UNDO_INTERVAL_MS } from "@/lib/queue/queueStore";
 import { createSocketPushChannel } from "@/lib/sync/socketPushChannel";
-import { getQueueItem } from "@server/features/queue/queries";
+import { getFlag } from "@server/features/queue/queries";
 import { flagEndpoints } from "@shared/schemas/console/flags";
 
 import { createTestOperator } from "../factories/testOperator";
@@ -55,7 +55,7 @@ it('acceptance check 8: resolving the flag as "gone" sets its status to resolved
   await act(async () => deviceClock.advanceTime(UNDO_INTERVAL_MS));
 
   await waitFor(async () =>
-    expect(await getQueueItem(operator.db, id)).toMatchObject({
+    expect(await getFlag(operator.db, id)).toMatchObject({
       status: "resolved",
       outcome: "gone",
     }),

@@ -38,13 +38,13 @@ export async function insertRecords(
   const permit = entities.buildPermit({ zoneIds: [zone.id] });
   const whitelistEntry = entities.buildWhitelistEntry({ zoneIds: [zone.id] });
   const payment = entities.buildPaymentSession({ zoneId: zone.id });
-  const flag = entities.buildQueueItem({ zoneId: zone.id });
+  const flag = entities.buildFlag({ zoneId: zone.id });
   const observation = { ...charge, id: randomUUID(), agentId: officer.id, plate: "OB53RVD" };
 
   await db.insert(schema.permits, permit);
   await db.insert(schema.whitelistEntries, whitelistEntry);
   await db.insert(schema.paymentSessions, payment);
-  await db.insert(schema.queueItems, flag);
+  await db.insert(schema.flags, flag);
   await db.insert(schema.observations, { ...observation, startedAt: charge.issuedAt });
   await db.insert(schema.sweepPins, {
     ...observation,

@@ -1,12 +1,12 @@
 import { expect, type Page, test } from "@playwright/test";
 
 import { TEST_LOGINS } from "@dev/seed/staff";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 import { pressButton, signIn } from "./support/phone";
 
 async function flagRandomPlate(page: Page): Promise<string> {
-  const [item]: [QueueItem] = await (await page.request.post("/dev/flags")).json();
+  const [item]: [Flag] = await (await page.request.post("/dev/flags")).json();
   return item.plate;
 }
 

@@ -7,7 +7,7 @@ import type { PaymentSession, Permit, WhitelistEntry } from "@shared/schemas/aut
 import type { ChargeReview } from "@shared/schemas/chargeReviews";
 import type { Charge, ChargeNotice } from "@shared/schemas/charges";
 import type { Coordinates } from "@shared/schemas/common";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
 import type { Zone } from "@shared/schemas/zones";
 
@@ -172,7 +172,7 @@ export function buildCharge(overrides: Partial<Charge> = {}): Charge {
   return { ...queuedCharge, status: "issued", receivedAt: queuedCharge.issuedAt, ...overrides };
 }
 
-export function buildQueueItem(overrides: Partial<QueueItem> = {}): QueueItem {
+export function buildFlag(overrides: Partial<Flag> = {}): Flag {
   return {
     id: randomUUID(),
     operatorId: randomUUID(),

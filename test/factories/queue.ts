@@ -3,9 +3,9 @@ import { randomUUID } from "node:crypto";
 import { FakePushChannel } from "@dev/standIns/FakePushChannel";
 import { createFlags, type NewFlag } from "@server/features/queue/service";
 import { HOUR_MS } from "@shared/rules/time";
-import type { QueueItem, Resolution } from "@shared/schemas/queue";
+import type { Flag, Resolution } from "@shared/schemas/queue";
 
-import { buildQueueItem, getTimestampFromNow, TEST_PLATE } from "./entities";
+import { buildFlag, getTimestampFromNow, TEST_PLATE } from "./entities";
 import type { TestOperator } from "./testOperator";
 import type { FakeApi } from "../fakes/api/FakeApi";
 import type { FakeServices } from "../fakes/fakeServices";
@@ -18,7 +18,7 @@ export function buildResolution(overrides: Partial<Resolution> = {}): Resolution
 export async function createFlag(
   { db, zone }: TestOperator,
   overrides: Partial<NewFlag> = {},
-): Promise<QueueItem> {
+): Promise<Flag> {
   const flag = { plate: TEST_PLATE, zoneId: zone.id, reason: "Possible overstay", ...overrides };
   const [item] = await createFlags(db, [flag]);
   if (!item) throw new Error(`externalId ${flag.externalId} is already stored`);
@@ -26,19 +26,19 @@ export async function createFlag(
 }
 
 /** Adds an open item to the fake API. By default, it is older than any sign-in of the test. */
-export function addQueueItem({ data }: FakeApi, overrides: Partial<QueueItem> = {}): QueueItem {
-  const item = buildQueueItem({
+export function addFlag({ data }: FakeApi, overrides: Partial<Flag> = {}): Flag {
+  const item = buildFlag({
     zoneId: data.zone.id,
     flaggedAt: getTimestampFromNow(-HOUR_MS),
     ...overrides,
   });
-  data.queueItems.push(item);
+  data.flags.push(item);
   return { ...item };
 }
 
 /** Resolves `item` in the fake API as Sam Okafor, and returns the resolved item. */
-export function resolveAsOtherUser({ data }: FakeApi, item: QueueItem): QueueItem {
-  const resolvedItem: QueueItem = {
+export function resolveAsOtherUser({ data }: FakeApi, item: Flag): Flag {
+  const resolvedItem: Flag = {
     ...item,
     status: "resolved",
     resolutionId: randomUUID(),
@@ -47,7 +47,7 @@ export function resolveAsOtherUser({ data }: FakeApi, item: QueueItem): QueueIte
     resolvedAt: getTimestampFromNow(0),
     outcome: "gone",
   };
-  data.queueItems = data.queueItems.map((storedItem) =>
+  data.flags = data.flags.map((storedItem) =>
     storedItem.id === item.id ? resolvedItem : storedItem,
   );
   return { ...resolvedItem };

@@ -8,7 +8,7 @@ import {
   chargePhotos,
   chargePrints,
   charges,
-  queueItems,
+  flags,
   sweepPins,
 } from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
@@ -26,7 +26,7 @@ export const NO_DISCREPANCIES = {
   wrongPrintCounts: 0,
 };
 
-/** Lists the ids of the charges, prints, pins and resolved queue items that `jobs` recorded. */
+/** Lists the ids of the charges, prints, pins and resolved flags that `jobs` recorded. */
 function listExpectedIds(jobs: Job[]): string[] {
   const recordIds = jobs
     .flatMap((job) => job.writes)
@@ -40,7 +40,7 @@ async function listStoredIds(db: ScopedDatabase): Promise<string[]> {
     db.select({ id: charges.id }, charges),
     db.select({ id: chargePrints.id }, chargePrints),
     db.select({ id: sweepPins.id }, sweepPins),
-    db.select({ id: queueItems.id }, queueItems, eq(queueItems.status, "resolved")),
+    db.select({ id: flags.id }, flags, eq(flags.status, "resolved")),
   ]);
   return rowLists.flat().map(({ id }) => id);
 }

@@ -1,12 +1,12 @@
 import fc from "fast-check";
 
-import { queueItems } from "@server/db/schema";
+import { flags } from "@server/db/schema";
 
 import { countDiscrepancies, NO_DISCREPANCIES } from "./countDiscrepancies";
 import { FAULTS } from "./faultyNetwork";
 import { createSimulatedPhone } from "./simulatedPhone";
 import { buildJob, runJobs } from "./workload";
-import { buildQueueItem } from "../factories/entities";
+import { buildFlag } from "../factories/entities";
 import { createTestOperator } from "../factories/testOperator";
 import { setUpTestServer } from "../support/setUpTestServer";
 
@@ -27,8 +27,8 @@ const phoneArbitrary = fc.record({
 it("stores every record exactly once under any sequence of faults", async () => {
   const property = fc.asyncProperty(fc.tuple(phoneArbitrary, phoneArbitrary), async (phones) => {
     const operator = await createTestOperator(server);
-    const flag = buildQueueItem({ zoneId: operator.zone.id });
-    await operator.db.insert(queueItems, flag);
+    const flag = buildFlag({ zoneId: operator.zone.id });
+    await operator.db.insert(flags, flag);
 
     const jobLists = await Promise.all(
       phones.map(async ({ plans, faults }) => {

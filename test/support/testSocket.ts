@@ -3,13 +3,13 @@ import { once } from "node:events";
 import { WebSocket } from "ws";
 
 import { EVENTS_PATH, type ServerMessage, serverMessageSchema } from "@shared/schemas/events";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 interface TestSocket {
   socket: WebSocket;
   messages: ServerMessage[];
   /** The items of every message so far, in order. */
-  items: QueueItem[];
+  items: Flag[];
   closeCode: Promise<number>;
 }
 
@@ -17,7 +17,7 @@ interface TestSocket {
 export async function openTestSocket({ url }: { url: string }): Promise<TestSocket> {
   const socket = new WebSocket(url + EVENTS_PATH);
   const messages: ServerMessage[] = [];
-  const items: QueueItem[] = [];
+  const items: Flag[] = [];
   socket.on("message", (data) => {
     const message = serverMessageSchema.parse(JSON.parse(String(data)));
     messages.push(message);

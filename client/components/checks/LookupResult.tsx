@@ -8,7 +8,7 @@ import { PickerChip } from "@/components/ui/PickerChip";
 import { NoZonesState } from "@/components/zones/NoZonesState";
 import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import { useVehicleCheck } from "@/hooks/checks/useVehicleCheck";
-import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
+import { useOpenFlags } from "@/hooks/queue/useFlags";
 
 import { VehicleDetails } from "./VehicleDetails";
 import { ZoneVerdictList } from "./ZoneVerdictList";
@@ -23,7 +23,7 @@ interface LookupResultProps {
 export function LookupResult({ plate, zoneId, onSelectZone }: LookupResultProps): ReactNode {
   const { zones, hasZoneList } = useReferenceData();
   const { check, isCheckingLive, getZoneCheck } = useVehicleCheck({ plate, zoneId: null });
-  const flags = useOpenQueueItems().filter(
+  const flags = useOpenFlags().filter(
     (item) => item.plate === plate && (zoneId === null || item.zoneId === zoneId),
   );
 

@@ -5,12 +5,12 @@ import { useStore } from "zustand";
 import { Row } from "@/components/ui/Layout";
 import { StatCard } from "@/components/ui/StatCard";
 import { useSession } from "@/context/SessionContext";
-import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
+import { useOpenFlags } from "@/hooks/queue/useFlags";
 import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
 
 export function HomeCounts(): ReactNode {
   const navigation = useNavigation();
-  const openItemCount = useOpenQueueItems().length;
+  const openItemCount = useOpenFlags().length;
   const isQueueLoaded = useStore(useSession().queue, (state) => state.refreshedAt !== null);
   const sync = useSyncSummary();
 

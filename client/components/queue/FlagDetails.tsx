@@ -15,12 +15,12 @@ import { createDistanceMeasure, formatItemDistance } from "@/lib/queue/queueOrde
 import { joinDetails } from "@shared/format/text";
 import { formatAge, formatDateTime } from "@shared/format/time";
 import { getCoordinates } from "@shared/rules/geometry";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 import { FlagMap } from "./FlagMap";
 
 /** The flag, the vehicle's permits, payments and charges, and the flag's map. */
-export function FlagDetails({ item }: { item: QueueItem }): ReactNode {
+export function FlagDetails({ item }: { item: Flag }): ReactNode {
   const { plate, zoneId, zoneName, reason, flaggedAt } = item;
   const { timeZone } = useProfile().operator;
   const { zones } = useReferenceData();

@@ -6,14 +6,14 @@ import { useServices } from "@/context/RuntimeContext";
 import type { MapMarker } from "@/services/map";
 import { type Bounds, getBounds, getCoordinates, getDistanceMetres } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 import type { Zone } from "@shared/schemas/zones";
 
 /** A map that also included a more distant user would not show the flag's street. */
 const MAX_USER_DISTANCE_METRES = 500;
 
 interface FlagMapProps {
-  item: QueueItem;
+  item: Flag;
   zone: Zone | undefined;
   userPosition: Coordinates | null;
 }

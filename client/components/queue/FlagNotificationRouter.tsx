@@ -15,7 +15,7 @@ export function FlagNotificationRouter(): ReactNode {
     flagAlerts.clearPressedTarget();
     const { queueItemId } = pressedTarget;
     if (queueItemId === null) navigation.navigate("Tabs", { screen: "Queue" }, { pop: true });
-    else navigation.navigate("QueueItem", { queueItemId });
+    else navigation.navigate("Flag", { queueItemId });
   }, [pressedTarget, flagAlerts, navigation]);
 
   return null;

@@ -4,10 +4,10 @@ import type { ReactNode } from "react";
 import { ListRow } from "@/components/ui/ListRow";
 import { useNow } from "@/hooks/ui/useNow";
 import { formatAge } from "@shared/format/time";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 /** A vehicle's open flag outside the queue. It opens the flag, where the user can resolve it. */
-export function OpenFlagRow({ item }: { item: QueueItem }): ReactNode {
+export function OpenFlagRow({ item }: { item: Flag }): ReactNode {
   const navigation = useNavigation();
   const nowMs = useNow();
   return (
@@ -17,7 +17,7 @@ export function OpenFlagRow({ item }: { item: QueueItem }): ReactNode {
       title={`Flagged ${formatAge(item.flaggedAt, nowMs)}`}
       subtitle={item.reason}
       maxSubtitleLineCount={2}
-      onPress={() => navigation.navigate("QueueItem", { queueItemId: item.id })}
+      onPress={() => navigation.navigate("Flag", { queueItemId: item.id })}
     />
   );
 }

@@ -10,12 +10,12 @@ import {
   useExitingItems,
   usePressLockRef,
 } from "@/hooks/queue/useCardTransitions";
+import { useOpenFlags } from "@/hooks/queue/useFlags";
 import { useQueueDistances } from "@/hooks/queue/useQueueDistances";
-import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
 import { useNow } from "@/hooks/ui/useNow";
-import { formatItemDistance, type QueueOrder, sortQueueItems } from "@/lib/queue/queueOrder";
+import { formatItemDistance, type QueueOrder, sortFlags } from "@/lib/queue/queueOrder";
 import { formatAge } from "@shared/format/time";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 import type { Zone } from "@shared/schemas/zones";
 
 import { CardTransition } from "./CardTransition";
@@ -31,10 +31,10 @@ interface OpenQueueListProps {
 
 export function OpenQueueList({ order, zone }: OpenQueueListProps): ReactNode {
   const { syncNow } = useSession();
-  const listRef = useRef<FlashListRef<QueueItem>>(null);
+  const listRef = useRef<FlashListRef<Flag>>(null);
   const nowMs = useNow();
   const measureDistance = useQueueDistances();
-  const openItems = useOpenQueueItems();
+  const openItems = useOpenFlags();
   const exitingItems = useExitingItems(() => {
     listRef.current?.prepareForLayoutAnimationRender();
     LayoutAnimation.configureNext({ duration: CARD_TRANSITION_MS, update: { type: "easeOut" } });
@@ -43,7 +43,7 @@ export function OpenQueueList({ order, zone }: OpenQueueListProps): ReactNode {
   const zoneItems = unionBy(openItems, exitingItems, ({ id }) => id).filter(
     ({ zoneId }) => !zone || zoneId === zone.id,
   );
-  const items = sortQueueItems(zoneItems, order, measureDistance);
+  const items = sortFlags(zoneItems, order, measureDistance);
   const pressLockRef = usePressLockRef(intersection(items, openItems).map(({ id }) => id));
 
   return (

@@ -12,10 +12,10 @@ import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
 import { useResolveItem } from "@/hooks/queue/useResolveItem";
 import { joinDetails } from "@shared/format/text";
-import type { QueueItem, QueueOutcome } from "@shared/schemas/queue";
+import type { Flag, QueueOutcome } from "@shared/schemas/queue";
 
 interface QueueCardProps {
-  item: QueueItem;
+  item: Flag;
   distanceText: string | null;
   ageText: string;
   /** The card ignores presses while this is true. */
@@ -34,7 +34,7 @@ export const QueueCard = memo(function QueueCard({
   const { id, plate, zoneId, zoneName, reason } = item;
 
   function openItem(): void {
-    if (!pressLockRef.current) navigation.navigate("QueueItem", { queueItemId: id });
+    if (!pressLockRef.current) navigation.navigate("Flag", { queueItemId: id });
   }
 
   function selectOutcome(outcome: QueueOutcome): void {

@@ -7,7 +7,7 @@ import { PickerChip } from "@/components/ui/PickerChip";
 import type { PickerOption } from "@/components/ui/PickerSheet";
 import { SPACE } from "@/constants/theme";
 import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
-import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
+import { useOpenFlags } from "@/hooks/queue/useFlags";
 import type { QueueOrder } from "@/lib/queue/queueOrder";
 
 export type QueueView = QueueOrder | "resolved";
@@ -27,7 +27,7 @@ export function QueueFilters({
   onZoneChange,
 }: QueueFiltersProps): ReactNode {
   const { zones } = useReferenceData();
-  const openItems = useOpenQueueItems();
+  const openItems = useOpenFlags();
   const countsByZoneId = countBy(openItems, (item) => item.zoneId);
   const zoneOptions: PickerOption<string | null>[] = [
     { value: null, label: "All zones", detail: `${openItems.length} open` },

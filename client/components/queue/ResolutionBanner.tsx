@@ -4,11 +4,11 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { useResolutionSummary } from "@/hooks/queue/useResolutionSummary";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 import { getResolutionAppearance } from "./outcomeAppearance";
 
-export function ResolutionBanner({ item }: { item: QueueItem }): ReactNode {
+export function ResolutionBanner({ item }: { item: Flag }): ReactNode {
   const navigation = useNavigation();
   const summary = useResolutionSummary(item);
   const { outcome, chargeId } = item;

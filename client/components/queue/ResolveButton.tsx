@@ -7,7 +7,7 @@ import { PlateBadge } from "@/components/ui/PlateBadge";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useResolveItem } from "@/hooks/queue/useResolveItem";
-import { QUEUE_OUTCOMES, type QueueItem, type QueueOutcome } from "@shared/schemas/queue";
+import { QUEUE_OUTCOMES, type Flag, type QueueOutcome } from "@shared/schemas/queue";
 
 import { OUTCOME_APPEARANCES } from "./outcomeAppearance";
 
@@ -18,7 +18,7 @@ const OUTCOME_DESCRIPTIONS: Record<QueueOutcome, string> = {
 };
 
 interface ResolveButtonProps {
-  item: QueueItem;
+  item: Flag;
   onResolved: () => void;
 }
 

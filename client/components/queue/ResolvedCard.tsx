@@ -8,16 +8,16 @@ import { PlateBadge } from "@/components/ui/PlateBadge";
 import { Text } from "@/components/ui/Text";
 import { useResolutionSummary } from "@/hooks/queue/useResolutionSummary";
 import { joinDetails } from "@shared/format/text";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 import { getResolutionAppearance } from "./outcomeAppearance";
 
-export function ResolvedCard({ item }: { item: QueueItem }): ReactNode {
+export function ResolvedCard({ item }: { item: Flag }): ReactNode {
   const navigation = useNavigation();
   const resolutionSummary = useResolutionSummary(item);
 
   return (
-    <Card onPress={() => navigation.navigate("QueueItem", { queueItemId: item.id })}>
+    <Card onPress={() => navigation.navigate("Flag", { queueItemId: item.id })}>
       <Row canWrap justify="space-between">
         <PlateBadge plate={item.plate} />
         <Badge {...getResolutionAppearance(item)} />

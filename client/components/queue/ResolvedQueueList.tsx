@@ -5,7 +5,7 @@ import { List } from "@/components/ui/List";
 import { SectionTitle } from "@/components/ui/Section";
 import { SPACE } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
-import { useResolvedQueueItems } from "@/hooks/queue/useQueueItems";
+import { useResolvedFlags } from "@/hooks/queue/useFlags";
 import type { Zone } from "@shared/schemas/zones";
 
 import { QueueEmptyState } from "./QueueEmptyState";
@@ -14,7 +14,7 @@ import { ResolvedCard } from "./ResolvedCard";
 /** Lists today's resolutions in `zone`, or in every zone when it is undefined. */
 export function ResolvedQueueList({ zone }: { zone: Zone | undefined }): ReactNode {
   const { syncNow } = useSession();
-  const items = useResolvedQueueItems().filter(({ zoneId }) => !zone || zoneId === zone.id);
+  const items = useResolvedFlags().filter(({ zoneId }) => !zone || zoneId === zone.id);
 
   return (
     <List

@@ -1,6 +1,6 @@
 import type { BadgeProps } from "@/components/ui/Badge";
 import { QUEUE_OUTCOME_LABELS } from "@shared/format/queue";
-import type { QueueItem, QueueOutcome } from "@shared/schemas/queue";
+import type { Flag, QueueOutcome } from "@shared/schemas/queue";
 
 type OutcomeAppearance = Required<BadgeProps>;
 
@@ -10,7 +10,7 @@ export const OUTCOME_APPEARANCES: Record<QueueOutcome, OutcomeAppearance> = {
   authorised: { label: QUEUE_OUTCOME_LABELS.authorised, icon: "check-circle", tone: "success" },
 };
 
-export function getResolutionAppearance({ outcome, resolutionId }: QueueItem): OutcomeAppearance {
+export function getResolutionAppearance({ outcome, resolutionId }: Flag): OutcomeAppearance {
   // After a conflict, the outcome is unknown until a refresh fetches the winning resolution.
   if (outcome === null) return { label: "Resolved", icon: "check", tone: "foregroundMuted" };
   // An administrator withdraws a flag in the console, without a resolution from a phone.

@@ -10,16 +10,16 @@ import {
 
 import { useServices } from "@/context/RuntimeContext";
 import { useSession } from "@/context/SessionContext";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 export const CARD_TRANSITION_MS = 220;
 /** Covers one card's exit and the next card's move into its position. */
 export const PRESS_LOCK_MS = 3 * CARD_TRANSITION_MS;
 
 /** Returns the items that have just left the queue, for as long as their cards animate out. */
-export function useExitingItems(onBeforeRemoval: () => void): QueueItem[] {
+export function useExitingItems(onBeforeRemoval: () => void): Flag[] {
   const { queue, services } = useSession();
-  const [exitingItems, setExitingItems] = useState<QueueItem[]>([]);
+  const [exitingItems, setExitingItems] = useState<Flag[]>([]);
 
   const removeExitingItems = useEffectEvent(() => {
     onBeforeRemoval();

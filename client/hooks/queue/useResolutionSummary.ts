@@ -4,7 +4,7 @@ import { useProfile, useSession } from "@/context/SessionContext";
 import { useToday } from "@/hooks/ui/useToday";
 import { joinDetails } from "@shared/format/text";
 import { formatTimeWithDay } from "@shared/format/time";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 /** `By Sam Okafor · 11:42`, or `By you · 11:42 · Waiting to sync` */
 export function useResolutionSummary({
@@ -12,7 +12,7 @@ export function useResolutionSummary({
   resolvedBy,
   resolvedByName,
   resolvedAt,
-}: QueueItem): string {
+}: Flag): string {
   const { user, operator } = useProfile();
   const today = useToday();
   const isUnsynced = useStore(useSession().outbox, ({ items }) =>

@@ -3,11 +3,11 @@ import { useStartCharge } from "@/hooks/issue/useStartCharge";
 import { useAction } from "@/hooks/ui/useAction";
 import type { OneTapOutcome } from "@/lib/queue/queueStore";
 import { playSuccessHaptic } from "@/services/haptics";
-import type { QueueItem, QueueOutcome } from "@shared/schemas/queue";
+import type { Flag, QueueOutcome } from "@shared/schemas/queue";
 
 /** Returns the handler of an outcome. "charged" only opens the issue flow, which resolves `item`. */
 export function useResolveItem(
-  item: QueueItem,
+  item: Flag,
   onResolved?: () => void,
 ): (outcome: QueueOutcome) => void {
   const { queue } = useSession();

@@ -4,7 +4,7 @@ import { useMemo } from "react";
 
 import { useSession } from "@/context/SessionContext";
 import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
-import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
+import { useOpenFlags } from "@/hooks/queue/useFlags";
 import { useFocusedValue } from "@/hooks/ui/useFocusedValue";
 import { useNow } from "@/hooks/ui/useNow";
 import { CACHED_RECORDS_QUERY_KEY } from "@/lib/authorisations/referenceCache";
@@ -26,7 +26,7 @@ interface SweepVehicles {
 export function useSweepVehicles(filter: SweepFilter): SweepVehicles {
   const { referenceCache, clock } = useSession();
   const { zones } = useReferenceData();
-  const flags = useFocusedValue(useOpenQueueItems());
+  const flags = useFocusedValue(useOpenFlags());
   const nowMs = useFocusedValue(useNow(MINUTE_MS));
   const { data: records, status: cacheStatus } = useQuery({
     queryKey: [CACHED_RECORDS_QUERY_KEY, "all"],

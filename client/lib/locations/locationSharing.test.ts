@@ -3,7 +3,7 @@ import { createLocationsEndpoint, MAX_LOCATION_BATCH_SIZE } from "@shared/schema
 import { createPinEndpoint } from "@shared/schemas/pins";
 import { createShiftEventEndpoint } from "@shared/schemas/shifts";
 import { getPositionNorth } from "@test/factories/activity";
-import { buildQueueItem, ZONE_CENTRE } from "@test/factories/entities";
+import { buildFlag, ZONE_CENTRE } from "@test/factories/entities";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { getSession, startTestRuntime, startTestSession } from "@test/support/testRuntime";
 import { waitUntil } from "@test/support/waitUntil";
@@ -108,7 +108,7 @@ describe("a fix", () => {
 
   it("raises an alert for a new flag in the response", async () => {
     const { api, services } = await startSharing();
-    api.data.queueItems.push(buildQueueItem({ zoneId: api.data.zone.id }));
+    api.data.flags.push(buildFlag({ zoneId: api.data.zone.id }));
 
     await services.location.emitFix();
 

@@ -9,7 +9,7 @@ import { createChargeEndpoint } from "@shared/schemas/charges";
 import { createPinEndpoint } from "@shared/schemas/pins";
 import { buildCharge, ZONE_CENTRE } from "@test/factories/entities";
 import { issueTestCharge } from "@test/factories/issuedCharge";
-import { addQueueItem, resolveAsOtherUser } from "@test/factories/queue";
+import { addFlag, resolveAsOtherUser } from "@test/factories/queue";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { startTestSession } from "@test/support/testRuntime";
 import { waitUntil } from "@test/support/waitUntil";
@@ -203,9 +203,9 @@ describe("40 charges on a connection that never responds", () => {
 
 it("removes a resolution that the server answers with already_resolved", async () => {
   const { api, services, session, outbox, listItems } = await startPhone();
-  const queueItem = addQueueItem(api);
-  await session.queue.resolveItem(queueItem, "gone");
-  resolveAsOtherUser(api, queueItem);
+  const flag = addFlag(api);
+  await session.queue.resolveItem(flag, "gone");
+  resolveAsOtherUser(api, flag);
 
   services.deviceClock.advanceTime(UNDO_INTERVAL_MS);
   await outbox.sendDueItems();

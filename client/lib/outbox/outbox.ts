@@ -52,7 +52,7 @@ export interface Outbox extends StoreApi<OutboxState> {
     entity: Entity,
     listener: (record: OutboxConfirmations[Entity]) => void | Promise<void>,
   ) => Unsubscribe;
-  /** Another user resolved the queue item first. The resolution then leaves the outbox. */
+  /** Another user resolved the flag first. The resolution then leaves the outbox. */
   onResolutionConflict: (
     listener: (conflict: ResolutionConflict) => void | Promise<void>,
   ) => Unsubscribe;

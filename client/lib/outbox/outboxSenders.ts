@@ -12,7 +12,7 @@ import {
   type Observation,
 } from "@shared/schemas/observations";
 import { createPinEndpoint, type SweepPin } from "@shared/schemas/pins";
-import { type QueueItem, resolveQueueItemEndpoint } from "@shared/schemas/queue";
+import { type Flag, resolveFlagEndpoint } from "@shared/schemas/queue";
 import { createShiftEventEndpoint, type ShiftEvent } from "@shared/schemas/shifts";
 
 import type { OutboxEntity, OutboxPayloads } from "./outboxItem";
@@ -27,7 +27,7 @@ export interface OutboxConfirmations {
   pin: SweepPin;
   observation: Observation;
   observationEnd: Observation;
-  resolution: QueueItem;
+  resolution: Flag;
 }
 
 export type OutboxSenders = {
@@ -99,7 +99,7 @@ export function createOutboxSenders(
 
     resolution: ({ queueItemId, id, outcome, chargeId, resolvedAt }) => {
       const input = { params: { id: queueItemId }, body: { id, outcome, chargeId, resolvedAt } };
-      return requireRecordId(queueItemId, callEndpoint(resolveQueueItemEndpoint, input));
+      return requireRecordId(queueItemId, callEndpoint(resolveFlagEndpoint, input));
     },
   };
 }

@@ -1,9 +1,9 @@
 import { range } from "es-toolkit";
 
 import { SECOND_MS } from "@shared/rules/time";
-import { listQueueItemsEndpoint } from "@shared/schemas/queue";
+import { listFlagsEndpoint } from "@shared/schemas/queue";
 import { getTimestampFromNow } from "@test/factories/entities";
-import { addQueueItem, attachFakePushChannel, resolveAsOtherUser } from "@test/factories/queue";
+import { addFlag, attachFakePushChannel, resolveAsOtherUser } from "@test/factories/queue";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { startTestSession } from "@test/support/testRuntime";
 
@@ -11,7 +11,7 @@ async function startAlertSession() {
   const { api, services } = createFakeApiDevice();
   const channel = attachFakePushChannel(services);
   const session = await startTestSession(services);
-  const addNewFlag = () => addQueueItem(api, { flaggedAt: getTimestampFromNow(SECOND_MS) });
+  const addNewFlag = () => addFlag(api, { flaggedAt: getTimestampFromNow(SECOND_MS) });
   return { ...session, ...services.notifications, api, services, channel, addNewFlag };
 }
 
@@ -61,7 +61,7 @@ describe("notifications", () => {
 
   it("does not alert for a flag that was open at sign-in", async () => {
     const { api, services } = createFakeApiDevice();
-    const item = addQueueItem(api);
+    const item = addFlag(api);
     const { flagAlerts } = await startTestSession(services);
 
     await flagAlerts.receiveOpenItems([item]);
@@ -132,10 +132,10 @@ describe("recovery of missed events", () => {
     const { api, channel, flagAlerts, addNewFlag } = await startAlertSession();
     const item = addNewFlag();
     await channel.emitFlags([item]);
-    const requestCount = api.countRequests(listQueueItemsEndpoint);
+    const requestCount = api.countRequests(listFlagsEndpoint);
 
     await flagAlerts.receiveOpenItems([item]);
 
-    expect(api.countRequests(listQueueItemsEndpoint)).toBe(requestCount);
+    expect(api.countRequests(listFlagsEndpoint)).toBe(requestCount);
   });
 });

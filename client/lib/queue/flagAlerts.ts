@@ -7,7 +7,7 @@ import { createStoredValue } from "@/lib/storage/storedValue";
 import type { PushChannel } from "@/services/push";
 import { idSchema, timestampSchema } from "@shared/schemas/common";
 import { EVENTS_PATH } from "@shared/schemas/events";
-import { MAX_POLLED_ITEM_COUNT, type QueueItem } from "@shared/schemas/queue";
+import { MAX_POLLED_ITEM_COUNT, type Flag } from "@shared/schemas/queue";
 
 import { type AlertTarget, getAlertTarget, updateNotifications } from "./flagNotifications";
 import type { QueueState, QueueStore } from "./queueStore";
@@ -19,7 +19,7 @@ type Registration = z.infer<typeof registrationSchema>;
 export interface FlagAlerts extends StoreApi<{ pressedTarget: AlertTarget | null }> {
   clearPressedTarget: () => void;
   /** Adds the open flags of a `POST /locations` response to the queue, and alerts for new ones. */
-  receiveOpenItems: (items: QueueItem[]) => Promise<void>;
+  receiveOpenItems: (items: Flag[]) => Promise<void>;
 }
 
 /** The registration is created at sign-in, and erased with the user's storage at sign-out. */
@@ -50,10 +50,7 @@ function createChannel(core: SessionCore, deviceId: string): PushChannel | undef
 }
 
 /** Whether the newest open items, `polledItems`, imply changes that only a refresh can fetch. */
-function isRefreshNeeded(
-  { openItems, resolvedItems }: QueueState,
-  polledItems: QueueItem[],
-): boolean {
+function isRefreshNeeded({ openItems, resolvedItems }: QueueState, polledItems: Flag[]): boolean {
   if (polledItems.length < MAX_POLLED_ITEM_COUNT) {
     return differenceBy(openItems, polledItems, ({ id }) => id).length > 0;
   }
@@ -76,7 +73,7 @@ export async function startFlagAlerts(core: SessionCore, queue: QueueStore): Pro
       .catch(core.reportError);
   }
 
-  async function receiveItems(items: QueueItem[]): Promise<void> {
+  async function receiveItems(items: Flag[]): Promise<void> {
     await queue.upsertItems(items);
     await lastUpdate;
   }

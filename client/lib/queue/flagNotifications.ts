@@ -2,7 +2,7 @@ import { differenceBy } from "es-toolkit";
 
 import type { LocalNotification, Notifications } from "@/services/notifications";
 import { formatCount, joinDetails } from "@shared/format/text";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 import type { QueueState } from "./queueStore";
 
@@ -24,11 +24,11 @@ export function getAlertTarget(notificationId: string): AlertTarget | null {
   return { queueItemId: notificationId.slice(ITEM_ID_PREFIX.length) };
 }
 
-export function getNotificationId(item: QueueItem): string {
+export function getNotificationId(item: Flag): string {
   return ITEM_ID_PREFIX + item.id;
 }
 
-function buildNotifications(items: QueueItem[]): LocalNotification[] {
+function buildNotifications(items: Flag[]): LocalNotification[] {
   if (items.length > MAX_SEPARATE_ALERT_COUNT) {
     const title = `${formatCount(items.length, "vehicle")} flagged`;
     return [{ id: SUMMARY_ID, channel: "flags", title, body: "Open the queue to review them." }];

@@ -2,17 +2,17 @@ import { keyBy } from "es-toolkit";
 
 import { type OutboxItem, selectPayloads } from "@/lib/outbox/outboxItem";
 import type { User } from "@shared/schemas/accounts";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 /**
  * Returns `items` as they will be once the outbox is sent. A resolution that the server refused, or
  * whose charge it refused, leaves its item open. Unchanged items keep their identity.
  */
 export function applyPendingResolutions(
-  items: QueueItem[],
+  items: Flag[],
   outboxItems: OutboxItem[],
   user: User,
-): QueueItem[] {
+): Flag[] {
   const isRefused = (id: string | undefined): boolean =>
     outboxItems.some((outboxItem) => outboxItem.id === id && outboxItem.refusalCode !== null);
   const resolutions = selectPayloads(outboxItems, "resolution").filter(

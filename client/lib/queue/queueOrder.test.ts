@@ -1,12 +1,7 @@
 import { MINUTE_MS } from "@shared/rules/time";
-import {
-  buildQueueItem,
-  buildZone,
-  getTimestampFromNow,
-  ZONE_CENTRE,
-} from "@test/factories/entities";
+import { buildFlag, buildZone, getTimestampFromNow, ZONE_CENTRE } from "@test/factories/entities";
 
-import { createDistanceMeasure, formatItemDistance, sortQueueItems } from "./queueOrder";
+import { createDistanceMeasure, formatItemDistance, sortFlags } from "./queueOrder";
 
 const zone = buildZone();
 
@@ -17,7 +12,7 @@ function getPointNorth(degrees) {
 
 function buildItem(ageMinutes, overrides = {}) {
   const flaggedAt = getTimestampFromNow(-ageMinutes * MINUTE_MS);
-  return buildQueueItem({ zoneId: zone.id, flaggedAt, ...overrides });
+  return buildFlag({ zoneId: zone.id, flaggedAt, ...overrides });
 }
 
 describe("the distance of an item", () => {
@@ -40,7 +35,7 @@ describe("the distance of an item", () => {
   });
 });
 
-describe("sortQueueItems", () => {
+describe("sortFlags", () => {
   const nearItem = buildItem(1, getPointNorth(0.001));
   const farItem = buildItem(2, getPointNorth(0.002));
   const unmeasuredItem = buildItem(3, { zoneId: buildZone().id });
@@ -48,7 +43,7 @@ describe("sortQueueItems", () => {
   const measureDistance = createDistanceMeasure(ZONE_CENTRE, [zone]);
 
   it("orders by distance, with unknown distances last", () => {
-    expect(sortQueueItems(items, "nearest", measureDistance)).toEqual([
+    expect(sortFlags(items, "nearest", measureDistance)).toEqual([
       nearItem,
       farItem,
       unmeasuredItem,
@@ -56,7 +51,7 @@ describe("sortQueueItems", () => {
   });
 
   it("orders by age", () => {
-    expect(sortQueueItems(items, "oldest", measureDistance)).toEqual([
+    expect(sortFlags(items, "oldest", measureDistance)).toEqual([
       unmeasuredItem,
       farItem,
       nearItem,
@@ -64,10 +59,6 @@ describe("sortQueueItems", () => {
   });
 
   it("orders by age when no distance is known", () => {
-    expect(sortQueueItems(items, "nearest", () => null)).toEqual([
-      unmeasuredItem,
-      farItem,
-      nearItem,
-    ]);
+    expect(sortFlags(items, "nearest", () => null)).toEqual([unmeasuredItem, farItem, nearItem]);
   });
 });

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
 import { createChargeEndpoint } from "@shared/schemas/charges";
-import { listQueueItemsEndpoint, resolveQueueItemEndpoint } from "@shared/schemas/queue";
+import { listFlagsEndpoint, resolveFlagEndpoint } from "@shared/schemas/queue";
 import { buildChargeNotice } from "@test/factories/entities";
-import { addQueueItem, resolveAsOtherUser } from "@test/factories/queue";
+import { addFlag, resolveAsOtherUser } from "@test/factories/queue";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { startTestSession } from "@test/support/testRuntime";
 
@@ -13,7 +13,7 @@ const REFUSAL = { type: "errorResponse", status: 403, code: "forbidden" };
 
 async function startSessionWithItem() {
   const { api, services } = createFakeApiDevice();
-  const item = addQueueItem(api);
+  const item = addFlag(api);
   const session = await startTestSession(services);
 
   async function endUndoInterval() {
@@ -38,7 +38,7 @@ describe("resolveItem", () => {
 
     await outbox.flushOutbox();
 
-    expect(api.countRequests(resolveQueueItemEndpoint)).toBe(0);
+    expect(api.countRequests(resolveFlagEndpoint)).toBe(0);
   });
 
   it("sends the resolution after the undo interval", async () => {
@@ -47,7 +47,7 @@ describe("resolveItem", () => {
 
     await endUndoInterval();
 
-    expect(api.data.queueItems).toMatchObject([{ outcome: "authorised" }]);
+    expect(api.data.flags).toMatchObject([{ outcome: "authorised" }]);
   });
 
   it("sends the resolution after a restart during the undo interval", async () => {
@@ -56,12 +56,12 @@ describe("resolveItem", () => {
 
     await startTestSession(services);
 
-    expect(api.data.queueItems).toMatchObject([{ outcome: "gone" }]);
+    expect(api.data.flags).toMatchObject([{ outcome: "gone" }]);
   });
 
   it("keeps an unsent resolution's item out of a refreshed queue", async () => {
     const { api, queue, item, endUndoInterval } = await startSessionWithItem();
-    api.setFault(resolveQueueItemEndpoint, { type: "unreachable" });
+    api.setFault(resolveFlagEndpoint, { type: "unreachable" });
     await queue.resolveItem(item, "gone");
     await endUndoInterval();
 
@@ -72,7 +72,7 @@ describe("resolveItem", () => {
 
   it("reopens the item when the server refuses the resolution", async () => {
     const { api, queue, item, endUndoInterval } = await startSessionWithItem();
-    api.setFault(resolveQueueItemEndpoint, REFUSAL);
+    api.setFault(resolveFlagEndpoint, REFUSAL);
     await queue.resolveItem(item, "gone");
 
     await endUndoInterval();
@@ -82,7 +82,7 @@ describe("resolveItem", () => {
 
   it("tells the user when the server refuses the resolution", async () => {
     const { api, queue, toasts, item, endUndoInterval } = await startSessionWithItem();
-    api.setFault(resolveQueueItemEndpoint, REFUSAL);
+    api.setFault(resolveFlagEndpoint, REFUSAL);
     await queue.resolveItem(item, "gone");
 
     await endUndoInterval();
@@ -92,7 +92,7 @@ describe("resolveItem", () => {
 
   it("replaces a refused resolution of the item", async () => {
     const { api, queue, outbox, item, endUndoInterval } = await startSessionWithItem();
-    api.setFault(resolveQueueItemEndpoint, REFUSAL);
+    api.setFault(resolveFlagEndpoint, REFUSAL);
     await queue.resolveItem(item, "gone");
     await endUndoInterval();
 
@@ -127,7 +127,7 @@ describe("when another user resolves first", () => {
     const { api, queue, item, endUndoInterval } = await startSessionWithItem();
     await queue.resolveItem(item, "gone");
     resolveAsOtherUser(api, item);
-    api.setFault(listQueueItemsEndpoint, { type: "unreachable" });
+    api.setFault(listFlagsEndpoint, { type: "unreachable" });
 
     await endUndoInterval();
 
@@ -155,7 +155,7 @@ describe("upsertItems", () => {
 
   it("applies a resolution that arrives in one message with its flag", async () => {
     const { api, queue, item } = await startSessionWithItem();
-    const newItem = addQueueItem(api);
+    const newItem = addFlag(api);
 
     await queue.upsertItems([newItem, resolveAsOtherUser(api, newItem)]);
 

@@ -8,7 +8,7 @@ import type { SyncedList, SyncedListState } from "@/lib/sync/syncedList";
 import { foldPlate } from "@shared/rules/plate";
 import { SECOND_MS } from "@shared/rules/time";
 import type { ChargeNotice } from "@shared/schemas/charges";
-import type { QueueItem, QueueOutcome, Resolution } from "@shared/schemas/queue";
+import type { Flag, QueueOutcome, Resolution } from "@shared/schemas/queue";
 
 import { applyPendingResolutions } from "./pendingResolutions";
 import {
@@ -23,16 +23,16 @@ export const UNDO_INTERVAL_MS = 5 * SECOND_MS;
 /** The outcomes that need no charge. */
 export type OneTapOutcome = Exclude<QueueOutcome, "charged">;
 
-export interface QueueState extends Omit<SyncedListState<QueueItem>, "items"> {
-  openItems: QueueItem[];
-  resolvedItems: QueueItem[];
+export interface QueueState extends Omit<SyncedListState<Flag>, "items"> {
+  openItems: Flag[];
+  resolvedItems: Flag[];
 }
 
 /** The queue as the user sees it: the server's items, with the user's unsent resolutions applied. */
 export interface QueueStore
-  extends StoreApi<QueueState>, Pick<SyncedList<QueueItem>, "refreshItems" | "upsertItems"> {
+  extends StoreApi<QueueState>, Pick<SyncedList<Flag>, "refreshItems" | "upsertItems"> {
   /** Stores the resolution now, offers Undo in a toast, and sends it when that offer ends. */
-  resolveItem: (item: QueueItem, outcome: OneTapOutcome) => Promise<void>;
+  resolveItem: (item: Flag, outcome: OneTapOutcome) => Promise<void>;
   /**
    * Returns the writes that resolve the open flags of the notice's plate and zone. The item that
    * started the charge, `queueItemId`, is included unless the officer entered another vehicle.
@@ -60,7 +60,7 @@ export async function createQueueStore(core: SessionCore): Promise<QueueStore> {
     };
   }
 
-  function buildWrite(item: QueueItem, resolution: Omit<Resolution, "id">): OutboxWrite {
+  function buildWrite(item: Flag, resolution: Omit<Resolution, "id">): OutboxWrite {
     const id = services.generateUuid();
     return {
       entity: "resolution",
@@ -76,13 +76,13 @@ export async function createQueueStore(core: SessionCore): Promise<QueueStore> {
   }
 
   /** A new resolution replaces any of the same item that the server refused. */
-  async function withdrawRefusedResolutions(item: QueueItem): Promise<void> {
+  async function withdrawRefusedResolutions(item: Flag): Promise<void> {
     for (const { id, queueItemId } of selectRefusedResolutions(outbox.getState())) {
       if (queueItemId === item.id) await outbox.withdrawItem(id);
     }
   }
 
-  async function resolveItem(item: QueueItem, outcome: OneTapOutcome): Promise<void> {
+  async function resolveItem(item: Flag, outcome: OneTapOutcome): Promise<void> {
     const resolvedItem = store.getState().resolvedItems.find(({ id }) => id === item.id);
     if (resolvedItem?.resolvedBy === core.userId) return;
     if (resolvedItem) {
@@ -101,7 +101,7 @@ export async function createQueueStore(core: SessionCore): Promise<QueueStore> {
   }
 
   function buildChargeResolutions(notice: ChargeNotice, queueItemId?: string): OutboxWrite[] {
-    const isCharged = ({ id, plate, zoneId }: QueueItem): boolean =>
+    const isCharged = ({ id, plate, zoneId }: Flag): boolean =>
       id === queueItemId
         ? foldPlate(plate) === foldPlate(notice.plate)
         : plate === notice.plate && zoneId === notice.zoneId;

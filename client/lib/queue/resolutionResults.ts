@@ -5,7 +5,7 @@ import type { OutboxState } from "@/lib/outbox/outboxStore";
 import type { SessionCore } from "@/lib/session/sessionCore";
 import type { SyncedList } from "@/lib/sync/syncedList";
 import type { Toast } from "@/lib/toasts/toastStore";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 export function buildConflictToast(plate: string, resolvedByName: string | null): Toast {
   return {
@@ -23,7 +23,7 @@ export function selectRefusedResolutions({ items }: OutboxState): OutboxPayloads
 /** Applies the server's answers to the user's resolutions, and shows those that failed. */
 export function handleResolutionResults(
   { outbox, toasts }: SessionCore,
-  serverQueue: SyncedList<QueueItem>,
+  serverQueue: SyncedList<Flag>,
 ): void {
   outbox.onConfirmed("resolution", (item) => serverQueue.upsertItems([item]));
 

@@ -3,19 +3,19 @@ import { differenceBy, isEqual } from "es-toolkit";
 import { fetchAllPages } from "@/lib/api/fetchAllPages";
 import type { SessionCore } from "@/lib/session/sessionCore";
 import { createSyncedList, type SyncedList } from "@/lib/sync/syncedList";
-import { listQueueItemsEndpoint, type QueueItem, queueItemSchema } from "@shared/schemas/queue";
+import { listFlagsEndpoint, type Flag, flagSchema } from "@shared/schemas/queue";
 
 /** The open items and those resolved today, as the server last reported them. */
-export async function createServerQueue(core: SessionCore): Promise<SyncedList<QueueItem>> {
-  function fetchItems(status: QueueItem["status"]): Promise<QueueItem[]> {
+export async function createServerQueue(core: SessionCore): Promise<SyncedList<Flag>> {
+  function fetchItems(status: Flag["status"]): Promise<Flag[]> {
     return fetchAllPages((cursor) =>
-      core.api.callEndpoint(listQueueItemsEndpoint, { query: { status, cursor } }),
+      core.api.callEndpoint(listFlagsEndpoint, { query: { status, cursor } }),
     );
   }
 
   const list = await createSyncedList(core, {
     storageKey: "queue",
-    itemSchema: queueItemSchema,
+    itemSchema: flagSchema,
     maxStoredItemCount: 1000,
     fetchItems: async () => {
       // In this order, an item that is resolved between the requests is in both responses.
@@ -30,7 +30,7 @@ export async function createServerQueue(core: SessionCore): Promise<SyncedList<Q
   list.subscribe(({ items }) => items.forEach(({ id }) => knownIds.add(id)));
 
   /** An open copy counts only if its item is unknown, or is still open and the operator edited it. */
-  function isChange(item: QueueItem): boolean {
+  function isChange(item: Flag): boolean {
     if (item.status === "resolved" || !knownIds.has(item.id)) return true;
     const storedItem = list.getState().items.find(({ id }) => id === item.id);
     return storedItem?.status === "open" && !isEqual(storedItem, item);

@@ -2,7 +2,7 @@ import { HOUR_MS } from "@shared/rules/time";
 import {
   buildPaymentSession,
   buildPermit,
-  buildQueueItem,
+  buildFlag,
   buildZone,
   getTimestampFromNow,
 } from "@test/factories/entities";
@@ -32,7 +32,7 @@ describe("listSweepVehicles", () => {
 
   it("lists a flagged vehicle with a permit once, as flagged", () => {
     const records = {
-      flags: [buildQueueItem({ plate: "AB12CDE", zoneId: zone.id })],
+      flags: [buildFlag({ plate: "AB12CDE", zoneId: zone.id })],
       permits: [buildPermit({ plate: "AB12CDE", zoneIds })],
     };
 
@@ -66,7 +66,7 @@ describe("listSweepVehicles", () => {
 
 describe("searchVehicles", () => {
   const permits = ["KL68XRT", "AB12CDE"].map((plate) => buildPermit({ plate, zoneIds }));
-  const flags = [buildQueueItem({ plate: "YE19KPD", zoneId: zone.id })];
+  const flags = [buildFlag({ plate: "YE19KPD", zoneId: zone.id })];
   const vehicles = buildSweepVehicles({ permits, flags }, [zone]);
 
   it("finds a part of a plate however it is typed", () => {

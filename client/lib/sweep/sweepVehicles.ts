@@ -5,11 +5,11 @@ import { findZonesContainingPoint, getCoordinates } from "@shared/rules/geometry
 import { normalisePlate } from "@shared/rules/plate";
 import type { PaymentSession, Permit } from "@shared/schemas/authorisations";
 import type { Coordinates } from "@shared/schemas/common";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 import type { Zone } from "@shared/schemas/zones";
 
 type VehicleSource =
-  | { kind: "flag"; record: QueueItem }
+  | { kind: "flag"; record: Flag }
   | { kind: "payment"; record: PaymentSession }
   | { kind: "permit"; record: Permit };
 
@@ -33,7 +33,7 @@ export const SWEEP_FILTERS = [
 export type SweepFilter = (typeof SWEEP_FILTERS)[number]["value"];
 
 export interface SweepRecords {
-  flags: QueueItem[];
+  flags: Flag[];
   paymentSessions: PaymentSession[];
   permits: Permit[];
 }

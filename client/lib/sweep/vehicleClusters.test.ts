@@ -2,7 +2,7 @@ import { type Bounds, findZonesContainingPoint } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
 import {
   buildPermit,
-  buildQueueItem,
+  buildFlag,
   buildSquareRing,
   buildZone,
   ZONE_CENTRE,
@@ -65,7 +65,7 @@ it("includes vehicles without a position in the count of a larger cluster", () =
 
 it("keeps a flag out of a cluster of permits", () => {
   const zone = buildZone();
-  const flags = [buildQueueItem({ plate: "YE19KPD", zoneId: zone.id, ...NEARBY_POSITION })];
+  const flags = [buildFlag({ plate: "YE19KPD", zoneId: zone.id, ...NEARBY_POSITION })];
   const permits = [buildPermit({ zoneIds: [zone.id], ...ZONE_CENTRE })];
   const layers = buildVehicleLayers(buildSweepVehicles({ flags, permits }, [zone]), [zone]);
 

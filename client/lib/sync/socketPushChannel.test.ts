@@ -2,7 +2,7 @@ import { EventEmitter } from "node:events";
 
 import { systemClock } from "@/services/systemClock";
 import { CLOSE_CODES, HEARTBEAT_INTERVAL_MS } from "@shared/schemas/events";
-import { buildQueueItem } from "@test/factories/entities";
+import { buildFlag } from "@test/factories/entities";
 
 import { HEARTBEAT_TIMEOUT_MS } from "./eventConnection";
 import {
@@ -56,7 +56,7 @@ it("reports flags that follow a message of an unknown type", async () => {
   const { channel, socket } = await startChannel();
   const handleFlags = jest.fn();
   channel.onFlag(handleFlags);
-  const items = [buildQueueItem()];
+  const items = [buildFlag()];
 
   socket.receiveMessage({ type: "announcement" });
   socket.receiveMessage({ type: "queueItems", items });

@@ -4,7 +4,7 @@ import type { PushChannel, PushChannelOptions } from "@/services/push";
 import { SECOND_MS } from "@shared/rules/time";
 import { registerDeviceEndpoint } from "@shared/schemas/devices";
 import { CLOSE_CODES, type ServerMessage } from "@shared/schemas/events";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 import { type EventConnection, type EventSocket, startEventConnection } from "./eventConnection";
 
@@ -22,7 +22,7 @@ export function createSocketPushChannel(
   { api, eventsUrl, device, readToken, deviceClock, signal, reportError }: PushChannelOptions,
   openSocket: (url: string) => EventSocket,
 ): PushChannel {
-  const flagEmitter = createEmitter<QueueItem[]>();
+  const flagEmitter = createEmitter<Flag[]>();
   const connectEmitter = createEmitter();
   const accessChangeEmitter = createEmitter();
   const registerDevice = coalesceRuns(ensureConnection);

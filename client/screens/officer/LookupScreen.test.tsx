@@ -10,7 +10,7 @@ import {
   buildZone,
   TEST_PLATE,
 } from "@test/factories/entities";
-import { addQueueItem } from "@test/factories/queue";
+import { addFlag } from "@test/factories/queue";
 import { enterText, pressControl, renderApp } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
 
@@ -33,7 +33,7 @@ describe("Lookup", () => {
 
   it("opens the flag of a flagged plate", async () => {
     const { api, services } = createFakeApiDevice();
-    addQueueItem(api, { plate: TEST_PLATE });
+    addFlag(api, { plate: TEST_PLATE });
     await renderApp(services);
     await lookUpPlate();
 

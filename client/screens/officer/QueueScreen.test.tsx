@@ -6,14 +6,14 @@ import { PRESS_LOCK_MS } from "@/hooks/queue/useCardTransitions";
 import { VERDICT_POLL_INTERVAL_MS } from "@/hooks/queue/useQueueRefresh";
 import * as resolveItemModule from "@/hooks/queue/useResolveItem";
 import { getNotificationId } from "@/lib/queue/flagNotifications";
-import { getQueueItemEndpoint, listQueueItemsEndpoint } from "@shared/schemas/queue";
+import { getFlagEndpoint, listFlagsEndpoint } from "@shared/schemas/queue";
 import {
   buildPaymentSession,
   buildZone,
   getNoonTimeZone,
   ZONE_CENTRE,
 } from "@test/factories/entities";
-import { addQueueItem, attachFakePushChannel, resolveAsOtherUser } from "@test/factories/queue";
+import { addFlag, attachFakePushChannel, resolveAsOtherUser } from "@test/factories/queue";
 import { pressControl, pressTab, renderApp } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { getSession } from "@test/support/testRuntime";
@@ -38,7 +38,7 @@ function getPointNorth(degrees) {
 function createDevice(flags = [NEAR_FLAG, FAR_FLAG]) {
   const { api, services } = createFakeApiDevice();
   api.data.operator.timeZone = getNoonTimeZone();
-  return { api, services, items: flags.map((flag) => addQueueItem(api, flag)) };
+  return { api, services, items: flags.map((flag) => addFlag(api, flag)) };
 }
 
 function addPayment(api, { plate, zoneId }) {
@@ -94,7 +94,7 @@ describe("the list", () => {
   it("refreshes on open when there is no push channel", async () => {
     const { api, services } = createDevice([]);
     await renderApp(services);
-    addQueueItem(api, NEAR_FLAG);
+    addFlag(api, NEAR_FLAG);
 
     await pressTab("Queue");
 
@@ -103,7 +103,7 @@ describe("the list", () => {
 
   it("shows an error when the first request fails", async () => {
     const { api, services } = createDevice();
-    api.setFault(listQueueItemsEndpoint, { type: "unreachable" });
+    api.setFault(listFlagsEndpoint, { type: "unreachable" });
 
     await openQueue(services);
 
@@ -114,7 +114,7 @@ describe("the list", () => {
     const { api, services } = createDevice([NEAR_FLAG]);
     const otherZone = buildZone({ name: "Station Road" });
     api.data.zones.push(otherZone);
-    addQueueItem(api, { ...FAR_FLAG, zoneId: otherZone.id });
+    addFlag(api, { ...FAR_FLAG, zoneId: otherZone.id });
     await openQueue(services);
     await pressControl("Zone: All zones");
 
@@ -180,7 +180,7 @@ describe("one-tap resolution", () => {
 
   it.each([
     ["another user's resolution", (api, item) => resolveAsOtherUser(api, item)],
-    ["a new flag", (api) => addQueueItem(api)],
+    ["a new flag", (api) => addFlag(api)],
   ])("ignores a tap while %s moves the cards", async (_cause, buildChangedItem) => {
     const { api, services, items } = createDevice();
     const { outbox, queue } = await openQueue(services);
@@ -269,8 +269,8 @@ describe("the detail", () => {
   it("opens from the notification of an item that has left the queue", async () => {
     const { api, services, items } = createDevice();
     const resolvedItem = resolveAsOtherUser(api, items[0]);
-    api.data.queueItems = [];
-    api.setHandler(getQueueItemEndpoint, () => resolvedItem);
+    api.data.flags = [];
+    api.setHandler(getFlagEndpoint, () => resolvedItem);
     await renderApp(services);
 
     await act(() => services.notifications.pressNotification(getNotificationId(resolvedItem)));

@@ -7,11 +7,11 @@ import { Badge } from "@/components/ui/Badge";
 import { ScreenFrame } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
 import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
-import { useOpenQueueItems } from "@/hooks/queue/useQueueItems";
+import { useOpenFlags } from "@/hooks/queue/useFlags";
 import { useQueueRefresh } from "@/hooks/queue/useQueueRefresh";
 
 export default function QueueScreen(): ReactNode {
-  const openCount = useOpenQueueItems().length;
+  const openCount = useOpenFlags().length;
   const [view, setView] = useState<QueueView>("nearest");
   const [zoneId, setZoneId] = useState<string | null>(null);
   const zone = useReferenceData().zones.find(({ id }) => id === zoneId);

@@ -2,12 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { IDLE_TIMEOUT_MS } from "@/lib/shifts/idleShiftMonitor";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@shared/rules/time";
-import {
-  buildCharge,
-  buildQueueItem,
-  getTimestampFromNow,
-  ZONE_CENTRE,
-} from "@test/factories/entities";
+import { buildCharge, buildFlag, getTimestampFromNow, ZONE_CENTRE } from "@test/factories/entities";
 import { issueTestCharge } from "@test/factories/issuedCharge";
 import { pressControl, renderApp } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
@@ -29,7 +24,7 @@ describe("the shift summary", () => {
       services.connectivity.setOnline(false);
       await issueTestCharge(session);
       await session.pins.dropPin(api.data.zone.id, ZONE_CENTRE);
-      await session.queue.resolveItem(buildQueueItem(), "gone");
+      await session.queue.resolveItem(buildFlag(), "gone");
     });
 
     await pressControl("On duty", "switch");

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 
 import { FIX_TIMEOUT_MS, NO_FIX_MESSAGE } from "@/lib/sweep/waitForFreshFix";
-import { buildPermit, buildQueueItem, ZONE_CENTRE } from "@test/factories/entities";
+import { buildPermit, buildFlag, ZONE_CENTRE } from "@test/factories/entities";
 import { fakeMap } from "@test/fakes/FakeViews";
 import { enterText, pressControl, pressTab, renderApp } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
@@ -15,7 +15,7 @@ async function openSweep(...renderArguments: Parameters<typeof renderApp>): Prom
 function createDeviceWithVehicles() {
   const { api, services } = createFakeApiDevice();
   const zoneId = api.data.zone.id;
-  api.data.queueItems.push(buildQueueItem({ plate: "YE19KPD", zoneId, ...ZONE_CENTRE }));
+  api.data.flags.push(buildFlag({ plate: "YE19KPD", zoneId, ...ZONE_CENTRE }));
   api.data.permits.push(
     buildPermit({
       plate: "KL68XRT",

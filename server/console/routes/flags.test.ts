@@ -1,5 +1,5 @@
 import { flagEndpoints } from "@shared/schemas/console/flags";
-import { listQueueItemsEndpoint } from "@shared/schemas/queue";
+import { listFlagsEndpoint } from "@shared/schemas/queue";
 import { createTestOperator } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
@@ -16,7 +16,7 @@ describe("flags", () => {
   it("appear in the queue of the zone's officer", async () => {
     const { officer, flag } = await createOperatorWithFlag();
 
-    expect((await officer.callEndpoint(listQueueItemsEndpoint)).body.items).toEqual([flag]);
+    expect((await officer.callEndpoint(listFlagsEndpoint)).body.items).toEqual([flag]);
   });
 
   it("leave the queue when they are withdrawn", async () => {
@@ -24,7 +24,7 @@ describe("flags", () => {
 
     await administrator.callEndpoint(flagEndpoints.archive, { params });
 
-    expect((await officer.callEndpoint(listQueueItemsEndpoint)).body.items).toEqual([]);
+    expect((await officer.callEndpoint(listFlagsEndpoint)).body.items).toEqual([]);
   });
 
   it("cannot be changed once resolved", async () => {

@@ -6,12 +6,12 @@ import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
 import { flagEndpoints } from "@shared/schemas/console/flags";
 
 import { requireCurrentRows } from "../../db/rows";
-import { queueItems, zones } from "../../db/schema";
+import { flags, zones } from "../../db/schema";
 import { CURRENT_TIME } from "../../db/schema/columns";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { queueItemFields } from "../../features/queue/queries";
+import { flagFields } from "../../features/queue/queries";
 import { createFlags } from "../../features/queue/service";
-import { publishQueueItems } from "../../features/sync/events/publish";
+import { publishFlags } from "../../features/sync/events/publish";
 import { createFieldError, HttpError } from "../../http/HttpError";
 import { defineCollectionRoutes } from "../collection";
 import { createTableReader, matchPlate, matchReferencedName, matchText } from "../tables";
@@ -22,28 +22,28 @@ const IMMUTABLE_FIELDS = ["plate", "zoneId"] as const;
 async function updateOpenFlag(
   db: ScopedDatabase,
   id: string,
-  values: PgUpdateSetSource<typeof queueItems>,
+  values: PgUpdateSetSource<typeof flags>,
 ): Promise<void> {
-  const isOpenFlag = and(eq(queueItems.id, id), eq(queueItems.status, "open"));
-  const items = await db.update(queueItems, values, isOpenFlag).returning(queueItemFields);
+  const isOpenFlag = and(eq(flags.id, id), eq(flags.status, "open"));
+  const items = await db.update(flags, values, isOpenFlag).returning(flagFields);
   if (items.length === 0) {
     throw new HttpError(409, "already_resolved", `Flag ${id} is already resolved`);
   }
-  await publishQueueItems(db, items);
+  await publishFlags(db, items);
 }
 
 export const flagRoutes = defineCollectionRoutes({
   entity: "flag",
   endpoints: flagEndpoints,
   reader: createTableReader({
-    table: queueItems,
-    fields: queueItemFields,
+    table: flags,
+    fields: flagFields,
     matchSearch: async (search, db) => [
-      matchPlate(queueItems.plate, search),
-      matchText(queueItems.reason, search),
-      await matchReferencedName(db, queueItems.zoneId, zones, search),
+      matchPlate(flags.plate, search),
+      matchText(flags.reason, search),
+      await matchReferencedName(db, flags.zoneId, zones, search),
     ],
-    order: [queueItems.status, desc(queueItems.flaggedAt)],
+    order: [flags.status, desc(flags.flaggedAt)],
   }),
   describeItem: (flag) => flag.plate,
 

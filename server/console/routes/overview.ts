@@ -3,7 +3,7 @@ import { pick } from "es-toolkit";
 
 import { getOverviewEndpoint, getReferenceDataEndpoint } from "@shared/schemas/console/overview";
 
-import { apiKeys, permits, queueItems, users, violationCodes, zones } from "../../db/schema";
+import { apiKeys, permits, flags, users, violationCodes, zones } from "../../db/schema";
 import { canUseClient } from "../../features/accounts/principals";
 import { assignedZoneIds } from "../../features/accounts/userFields";
 import { defineRoute } from "../../http/defineRoute";
@@ -31,7 +31,7 @@ export const overviewRoutes = [
       permits,
       and(isNull(permits.archivedAt), gte(permits.validTo, sql`now()`)),
     ),
-    openFlagCount: await countRows(db, queueItems, eq(queueItems.status, "open")),
+    openFlagCount: await countRows(db, flags, eq(flags.status, "open")),
     apiKeyCount: await countRows(db, apiKeys, isNull(apiKeys.revokedAt)),
   })),
 

@@ -24,7 +24,7 @@ export const activityEvents = pgTable(
     payloadHash: text(),
     agentId: uuid().notNull(),
     type: activityTypeEnum().notNull(),
-    /** The id of the pin, the charge, the print or the queue item, according to `type`. */
+    /** The id of the pin, the charge, the print or the flag, according to `type`. */
     refId: uuid(),
     at: isoTimestamp().notNull(),
     receivedAt: isoTimestamp().notNull().default(CURRENT_TIME),

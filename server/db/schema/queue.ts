@@ -18,7 +18,7 @@ import { operatorRowColumns } from "./operators";
 export const queueStatusEnum = pgEnum("queue_status", QUEUE_STATUSES);
 export const queueOutcomeEnum = pgEnum("queue_outcome", QUEUE_OUTCOMES);
 
-export const queueItems = pgTable(
+export const flags = pgTable(
   "queue_items",
   {
     ...operatorRowColumns,

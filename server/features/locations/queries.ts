@@ -1,18 +1,18 @@
 import { sql } from "drizzle-orm";
 
 import type { AgentLocation } from "@shared/schemas/locations";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 import { agentLocations } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement } from "../../db/statements";
-import { openQueueItemsJson } from "../queue/queries";
+import { openFlagsJson } from "../queue/queries";
 import { LATEST_VALID_TIME, selectLastShiftEvent } from "../shifts/shiftState";
 
 const agentIdParameter = sql`${sql.placeholder("agentId")}::uuid`;
 
 /** One statement, because every agent on duty calls it at least twice a minute. */
-const insertFixesAndSelectOpenItems = defineStatement<{ queueItems: QueueItem[] }>(
+const insertFixesAndSelectOpenItems = defineStatement<{ queueItems: Flag[] }>(
   "insert_fixes_and_select_open_items",
   sql`with inserted_fixes as (
       insert into ${agentLocations} (operator_id, agent_id, at, lat, lng, accuracy_m)
@@ -25,18 +25,18 @@ const insertFixesAndSelectOpenItems = defineStatement<{ queueItems: QueueItem[] 
       where fix.at <= ${LATEST_VALID_TIME} and (fix.lat, fix.lng) <> (0, 0)
       on conflict do nothing
     )
-    select ${openQueueItemsJson} as "queueItems"`,
+    select ${openFlagsJson} as "queueItems"`,
 );
 
 /**
- * Stores `fixes`, and returns the open queue items in scope. A fix that is already stored, in the
+ * Stores `fixes`, and returns the open flags in scope. A fix that is already stored, in the
  * future, at (0, 0) or outside a shift is discarded.
  */
 export async function storeFixes(
   db: ScopedDatabase,
   agentId: string,
   fixes: AgentLocation[],
-): Promise<QueueItem[]> {
+): Promise<Flag[]> {
   const fixesJson = JSON.stringify(fixes);
   const [row] = await db.execute(insertFixesAndSelectOpenItems, { agentId, fixesJson });
   return row?.queueItems ?? [];

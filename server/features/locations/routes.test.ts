@@ -6,7 +6,7 @@ import { createOperatorOnDuty, postFixes } from "@test/factories/locations";
 import { createTestOperator } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
-import { agentLocations, queueItems } from "../../db/schema";
+import { agentLocations, flags } from "../../db/schema";
 
 const server = setUpTestServer();
 
@@ -68,7 +68,7 @@ describe("POST /locations", () => {
 
   it("returns the open flags in the officer's zones", async () => {
     const { officer, zone, otherZone, db } = await createTestOperator(server);
-    await db.insert(queueItems, [
+    await db.insert(flags, [
       { plate: "YE19KPD", zoneId: zone.id, reason: "Overstay" },
       { plate: "RV22OLM", zoneId: otherZone.id, reason: "Overstay" },
     ]);

@@ -2,12 +2,12 @@ import { and, desc, eq, gte, lt, type SQL, sql } from "drizzle-orm";
 
 import type { TimeRange } from "@shared/rules/time";
 import type { Page } from "@shared/schemas/common";
-import { MAX_POLLED_ITEM_COUNT, type QueueItem, type Resolution } from "@shared/schemas/queue";
+import { MAX_POLLED_ITEM_COUNT, type Flag, type Resolution } from "@shared/schemas/queue";
 
 import { aggregateJson } from "../../db/json";
 import { createKeyset } from "../../db/pagination";
 import { getMissingRowError } from "../../db/requireRow";
-import { queueItems, zones } from "../../db/schema";
+import { flags, zones } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { scopeTable } from "../../db/statements";
 import { selectUserName } from "../accounts/userFields";
@@ -15,41 +15,41 @@ import { selectUserName } from "../accounts/userFields";
 const PAGE_SIZE = 500;
 
 /** With the status as a parameter, PostgreSQL would plan a prepared statement again on every call. */
-const isOpen = sql`${queueItems.status} = 'open'`;
-const isItemZone = eq(zones.id, queueItems.zoneId);
+const isOpen = sql`${flags.status} = 'open'`;
+const isItemZone = eq(zones.id, flags.zoneId);
 
-/** Selects a `QueueItem` from `queueItems`, without a join. */
-export const queueItemFields = {
-  id: queueItems.id,
-  operatorId: queueItems.operatorId,
-  plate: queueItems.plate,
-  zoneId: queueItems.zoneId,
+/** Selects a `Flag` from `flags`, without a join. */
+export const flagFields = {
+  id: flags.id,
+  operatorId: flags.operatorId,
+  plate: flags.plate,
+  zoneId: flags.zoneId,
   zoneName: sql<string>`(select ${zones.name} from ${zones} where ${isItemZone})`,
-  reason: queueItems.reason,
-  lat: queueItems.lat,
-  lng: queueItems.lng,
-  flaggedAt: queueItems.flaggedAt,
-  status: queueItems.status,
-  resolutionId: queueItems.resolutionId,
-  resolvedBy: queueItems.resolvedBy,
-  resolvedByName: selectUserName(queueItems.resolvedBy),
-  resolvedAt: queueItems.resolvedAt,
-  outcome: queueItems.outcome,
-  chargeId: queueItems.chargeId,
+  reason: flags.reason,
+  lat: flags.lat,
+  lng: flags.lng,
+  flaggedAt: flags.flaggedAt,
+  status: flags.status,
+  resolutionId: flags.resolutionId,
+  resolvedBy: flags.resolvedBy,
+  resolvedByName: selectUserName(flags.resolvedBy),
+  resolvedAt: flags.resolvedAt,
+  outcome: flags.outcome,
+  chargeId: flags.chargeId,
 };
 
 /** A value for a `defineStatement` query: the newest open items in scope, as a JSON array. */
-export const openQueueItemsJson = sql<QueueItem[]>`(
-  select ${aggregateJson(queueItemFields, desc(queueItems.flaggedAt))}
+export const openFlagsJson = sql<Flag[]>`(
+  select ${aggregateJson(flagFields, desc(flags.flaggedAt))}
   from (
-    select * from ${scopeTable(queueItems)} where ${isOpen}
-    order by ${desc(queueItems.flaggedAt)} limit ${sql.raw(String(MAX_POLLED_ITEM_COUNT))}
-  ) ${queueItems})`;
+    select * from ${scopeTable(flags)} where ${isOpen}
+    order by ${desc(flags.flaggedAt)} limit ${sql.raw(String(MAX_POLLED_ITEM_COUNT))}
+  ) ${flags})`;
 
 /** Returns the item `id`, or throws 403 or 404. */
-export async function getQueueItem(db: ScopedDatabase, id: string): Promise<QueueItem> {
-  const [item] = await db.select(queueItemFields, queueItems, eq(queueItems.id, id));
-  if (!item) throw await getMissingRowError(db, queueItems, id);
+export async function getFlag(db: ScopedDatabase, id: string): Promise<Flag> {
+  const [item] = await db.select(flagFields, flags, eq(flags.id, id));
+  if (!item) throw await getMissingRowError(db, flags, id);
   return item;
 }
 
@@ -57,24 +57,21 @@ async function listItems(
   db: ScopedDatabase,
   condition: SQL | undefined,
   cursor: string | undefined,
-): Promise<Page<QueueItem>> {
+): Promise<Page<Flag>> {
   const keyset = createKeyset({
-    columns: [queueItems.flaggedAt, queueItems.id],
+    columns: [flags.flaggedAt, flags.id],
     direction: "asc",
     pageSize: PAGE_SIZE,
     cursor,
   });
   const rows = await db
-    .select(queueItemFields, queueItems, and(condition, keyset.condition))
+    .select(flagFields, flags, and(condition, keyset.condition))
     .orderBy(...keyset.order)
     .limit(keyset.limit);
   return keyset.toPage(rows, (item) => [item.flaggedAt, item.id]);
 }
 
-export function listOpenItems(
-  db: ScopedDatabase,
-  cursor: string | undefined,
-): Promise<Page<QueueItem>> {
+export function listOpenItems(db: ScopedDatabase, cursor: string | undefined): Promise<Page<Flag>> {
   return listItems(db, isOpen, cursor);
 }
 
@@ -82,8 +79,8 @@ export function listResolvedItems(
   db: ScopedDatabase,
   { start, end }: TimeRange,
   cursor: string | undefined,
-): Promise<Page<QueueItem>> {
-  const isInRange = and(gte(queueItems.resolvedAt, start), lt(queueItems.resolvedAt, end));
+): Promise<Page<Flag>> {
+  const isInRange = and(gte(flags.resolvedAt, start), lt(flags.resolvedAt, end));
   return listItems(db, isInRange, cursor);
 }
 
@@ -92,13 +89,13 @@ export async function saveResolution(
   db: ScopedDatabase,
   queueItemId: string,
   { id, ...resolution }: Resolution & { resolvedBy: string },
-): Promise<QueueItem | undefined> {
+): Promise<Flag | undefined> {
   const [item] = await db
     .update(
-      queueItems,
+      flags,
       { ...resolution, status: "resolved", resolutionId: id },
-      and(eq(queueItems.id, queueItemId), isOpen),
+      and(eq(flags.id, queueItemId), isOpen),
     )
-    .returning(queueItemFields);
+    .returning(flagFields);
   return item;
 }

@@ -2,11 +2,7 @@ import { eq } from "drizzle-orm";
 import { range } from "es-toolkit";
 
 import { DAY_MS, HOUR_MS } from "@shared/rules/time";
-import {
-  getQueueItemEndpoint,
-  listQueueItemsEndpoint,
-  resolveQueueItemEndpoint,
-} from "@shared/schemas/queue";
+import { getFlagEndpoint, listFlagsEndpoint, resolveFlagEndpoint } from "@shared/schemas/queue";
 import { getNoonTimeZone, getTimestampFromNow } from "@test/factories/entities";
 import { buildResolution, createFlag } from "@test/factories/queue";
 import { createTestOperator } from "@test/factories/testOperator";
@@ -23,7 +19,7 @@ async function createOperatorWithFlag() {
 }
 
 function resolveItem(user, { id }, body = buildResolution()) {
-  return user.callEndpoint(resolveQueueItemEndpoint, { params: { id }, body });
+  return user.callEndpoint(resolveFlagEndpoint, { params: { id }, body });
 }
 
 function unassignZones({ db, officer }, unassignedAt) {
@@ -36,7 +32,7 @@ describe("GET /queue", () => {
     await createFlag(operator, { zoneId: operator.otherZone.id });
     await resolveItem(operator.officer, await createFlag(operator));
 
-    const { body } = await operator.officer.callEndpoint(listQueueItemsEndpoint);
+    const { body } = await operator.officer.callEndpoint(listFlagsEndpoint);
 
     expect(body.items).toEqual([{ ...operator.item, zoneName: "Market Square" }]);
   });
@@ -48,7 +44,7 @@ describe("GET /queue", () => {
     await resolveItem(supervisor, await createFlag(operator), yesterday);
     await resolveItem(supervisor, item);
 
-    const { body } = await officer.callEndpoint(listQueueItemsEndpoint, {
+    const { body } = await officer.callEndpoint(listFlagsEndpoint, {
       query: { status: "resolved" },
     });
 
@@ -62,8 +58,8 @@ describe("GET /queue", () => {
       range(501).map((index) => ({ plate: `AB${index}`, zoneId: zone.id, reason: "Overstay" })),
     );
 
-    const { body: firstPage } = await officer.callEndpoint(listQueueItemsEndpoint);
-    const { body: lastPage } = await officer.callEndpoint(listQueueItemsEndpoint, {
+    const { body: firstPage } = await officer.callEndpoint(listFlagsEndpoint);
+    const { body: lastPage } = await officer.callEndpoint(listFlagsEndpoint, {
       query: { cursor: firstPage.cursor },
     });
 
@@ -76,7 +72,7 @@ describe("GET /queue/:id", () => {
     const { officer, supervisor, item } = await createOperatorWithFlag();
     const { body: resolvedItem } = await resolveItem(supervisor, item);
 
-    const response = await officer.callEndpoint(getQueueItemEndpoint, { params: item });
+    const response = await officer.callEndpoint(getFlagEndpoint, { params: item });
 
     expect(response.body).toEqual(resolvedItem);
   });
@@ -85,7 +81,7 @@ describe("GET /queue/:id", () => {
     const operator = await createTestOperator(server);
     const item = await createFlag(operator, { zoneId: operator.otherZone.id });
 
-    const response = await operator.officer.callEndpoint(getQueueItemEndpoint, { params: item });
+    const response = await operator.officer.callEndpoint(getFlagEndpoint, { params: item });
 
     expect(response.status).toBe(403);
   });

@@ -1,23 +1,19 @@
 import { getLocalDayRange } from "@shared/rules/time";
-import {
-  getQueueItemEndpoint,
-  listQueueItemsEndpoint,
-  resolveQueueItemEndpoint,
-} from "@shared/schemas/queue";
+import { getFlagEndpoint, listFlagsEndpoint, resolveFlagEndpoint } from "@shared/schemas/queue";
 
-import { getQueueItem, listOpenItems, listResolvedItems } from "./queries";
-import { resolveQueueItem } from "./service";
+import { getFlag, listOpenItems, listResolvedItems } from "./queries";
+import { resolveFlag } from "./service";
 import { defineRoute } from "../../http/defineRoute";
 
 export const queueRoutes = [
-  defineRoute(listQueueItemsEndpoint, ({ db, principal: { timeZone }, query }) => {
+  defineRoute(listFlagsEndpoint, ({ db, principal: { timeZone }, query }) => {
     if (query.status === "open") return listOpenItems(db, query.cursor);
     return listResolvedItems(db, getLocalDayRange(Date.now(), timeZone), query.cursor);
   }),
 
-  defineRoute(getQueueItemEndpoint, ({ db, params }) => getQueueItem(db, params.id)),
+  defineRoute(getFlagEndpoint, ({ db, params }) => getFlag(db, params.id)),
 
-  defineRoute(resolveQueueItemEndpoint, ({ db, principal, params, body }) =>
-    resolveQueueItem(db, { queueItemId: params.id, agentId: principal.userId }, body),
+  defineRoute(resolveFlagEndpoint, ({ db, principal, params, body }) =>
+    resolveFlag(db, { queueItemId: params.id, agentId: principal.userId }, body),
   ),
 ];

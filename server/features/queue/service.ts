@@ -1,32 +1,32 @@
-import type { QueueItem, Resolution } from "@shared/schemas/queue";
+import type { Flag, Resolution } from "@shared/schemas/queue";
 
-import { getQueueItem, queueItemFields, saveResolution } from "./queries";
+import { getFlag, flagFields, saveResolution } from "./queries";
 import { insertOnce } from "../../db/insertOnce";
 import { requireRow } from "../../db/requireRow";
-import { activityEvents, charges, queueItems } from "../../db/schema";
+import { activityEvents, charges, flags } from "../../db/schema";
 import type { NewRow, ScopedDatabase } from "../../db/ScopedDatabase";
 import { HttpError } from "../../http/HttpError";
-import { publishQueueItems } from "../sync/events/publish";
+import { publishFlags } from "../sync/events/publish";
 import { requireZoneAccessAt } from "../zones/assignments";
 
 export type NewFlag = Pick<
-  NewRow<typeof queueItems>,
+  NewRow<typeof flags>,
   "plate" | "zoneId" | "reason" | "lat" | "lng" | "externalId"
 >;
 
 /**
- * Opens a queue item for each flag and alerts the users of its zone. Returns the new items; a flag
+ * Stores `newFlags` and alerts the users of their zones. Returns the stored flags; one
  * whose `externalId` is already stored is skipped. The caller validates each `zoneId`.
  */
-export async function createFlags(db: ScopedDatabase, flags: NewFlag[]): Promise<QueueItem[]> {
-  if (flags.length === 0) return [];
+export async function createFlags(db: ScopedDatabase, newFlags: NewFlag[]): Promise<Flag[]> {
+  if (newFlags.length === 0) return [];
 
   return db.runTransaction(async (transaction) => {
     const items = await transaction
-      .insert(queueItems, flags)
-      .onConflictDoNothing({ target: [queueItems.operatorId, queueItems.externalId] })
-      .returning(queueItemFields);
-    await publishQueueItems(transaction, items);
+      .insert(flags, newFlags)
+      .onConflictDoNothing({ target: [flags.operatorId, flags.externalId] })
+      .returning(flagFields);
+    await publishFlags(transaction, items);
     return items;
   });
 }
@@ -36,17 +36,17 @@ async function requireResolutionAccess(
   queueItemId: string,
   { resolvedAt, chargeId }: Resolution,
 ): Promise<void> {
-  const { zoneId, flaggedAt } = await requireRow(db.widenToOperator(), queueItems, queueItemId);
+  const { zoneId, flaggedAt } = await requireRow(db.widenToOperator(), flags, queueItemId);
   await requireZoneAccessAt(db, { zoneId, createdAt: flaggedAt }, resolvedAt);
   if (chargeId !== undefined) await requireRow(db, charges, chargeId);
 }
 
 /** Resolves the item for `agentId`, or throws 409 if another resolution came first. */
-export async function resolveQueueItem(
+export async function resolveFlag(
   db: ScopedDatabase,
   { queueItemId, agentId }: { queueItemId: string; agentId: string },
   resolution: Resolution,
-): Promise<QueueItem> {
+): Promise<Flag> {
   await requireResolutionAccess(db, queueItemId, resolution);
 
   return db.widenToOperator().runTransaction(async (transaction) => {
@@ -63,20 +63,20 @@ export async function resolveQueueItem(
       },
       { ...resolution, queueItemId, agentId },
     );
-    if (!isFirstWrite) return getQueueItem(transaction, queueItemId);
+    if (!isFirstWrite) return getFlag(transaction, queueItemId);
 
     const item = await saveResolution(transaction, queueItemId, {
       ...resolution,
       resolvedBy: agentId,
     });
-    if (!item) throw createAlreadyResolvedError(await getQueueItem(transaction, queueItemId));
-    await publishQueueItems(transaction, [item]);
+    if (!item) throw createAlreadyResolvedError(await getFlag(transaction, queueItemId));
+    await publishFlags(transaction, [item]);
     return item;
   });
 }
 
-function createAlreadyResolvedError({ id, resolvedByName }: QueueItem): HttpError {
-  return new HttpError(409, "already_resolved", `Queue item ${id} is already resolved`, {
+function createAlreadyResolvedError({ id, resolvedByName }: Flag): HttpError {
+  return new HttpError(409, "already_resolved", `Flag ${id} is already resolved`, {
     resolvedByName: resolvedByName ?? undefined,
   });
 }

@@ -6,7 +6,7 @@ import {
   activityEvents,
   chargePrints,
   charges,
-  queueItems,
+  flags,
   reviews,
   sweepPins,
   zones,
@@ -42,12 +42,12 @@ const printJson = buildJsonObject({
 });
 
 const resolutionJson = buildJsonObject({
-  chargeId: queueItems.chargeId,
+  chargeId: flags.chargeId,
   zoneName: zones.name,
-  plate: queueItems.plate,
-  reason: queueItems.reason,
-  flaggedAt: queueItems.flaggedAt,
-  outcome: queueItems.outcome,
+  plate: flags.plate,
+  reason: flags.reason,
+  flaggedAt: flags.flaggedAt,
+  outcome: flags.outcome,
 });
 
 /** The fields that a `TimelineEvent` has for its type, from one primary key lookup of `refId`. */
@@ -61,6 +61,6 @@ export const eventDetails = sql`case ${activityEvents.type}
     select ${printJson} from ${chargePrints} join ${charges} on ${charges.id} = ${chargePrints.chargeId}
     where ${chargePrints.id} = ${activityEvents.refId})
   when 'resolve' then (
-    select ${resolutionJson} from ${queueItems} join ${zones} on ${zones.id} = ${queueItems.zoneId}
-    where ${queueItems.id} = ${activityEvents.refId})
+    select ${resolutionJson} from ${flags} join ${zones} on ${zones.id} = ${flags.zoneId}
+    where ${flags.id} = ${activityEvents.refId})
   end`;

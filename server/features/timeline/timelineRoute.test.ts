@@ -5,7 +5,7 @@ import { createPrintEndpoint } from "@shared/schemas/chargePrints";
 import { createChargeEndpoint } from "@shared/schemas/charges";
 import { createLocationsEndpoint } from "@shared/schemas/locations";
 import { createPinEndpoint } from "@shared/schemas/pins";
-import { resolveQueueItemEndpoint } from "@shared/schemas/queue";
+import { resolveFlagEndpoint } from "@shared/schemas/queue";
 import { createShiftEventEndpoint } from "@shared/schemas/shifts";
 import { getTimelineEndpoint } from "@shared/schemas/timeline";
 import { buildFixes, getTimestampAt, insertShift, TEST_DAY } from "@test/factories/activity";
@@ -13,7 +13,7 @@ import { TEST_PLATE, ZONE_CENTRE } from "@test/factories/entities";
 import { createTestOperator } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
-import { queueItems } from "../../db/schema";
+import { flags } from "../../db/schema";
 
 const NEXT_DAY = "2026-01-16";
 const server = setUpTestServer();
@@ -87,10 +87,10 @@ describe("GET /agents/:id/timeline", () => {
     const { officer, supervisor, zone, db } = await createTestOperator(server);
     const flag = { plate: "SN65TUV", reason: "Overstay", flaggedAt: getTimestampAt("09:00") };
     const id = randomUUID();
-    await db.insert(queueItems, { ...flag, id, zoneId: zone.id });
+    await db.insert(flags, { ...flag, id, zoneId: zone.id });
     await postRecord(
       officer,
-      resolveQueueItemEndpoint,
+      resolveFlagEndpoint,
       { outcome: "gone", resolvedAt: getTimestampAt("09:12") },
       id,
     );

@@ -1,11 +1,11 @@
 import { defineCollectionEndpoints } from "./collection";
-import { queueItemSchema } from "../queue";
+import { flagSchema } from "../queue";
 import { flagValuesSchema } from "../vehicleRecordValues";
 
 export const flagEndpoints = defineCollectionEndpoints({
   name: "flags",
   itemName: "flag",
-  itemSchema: queueItemSchema,
+  itemSchema: flagSchema,
   valuesSchema: flagValuesSchema,
   archiveSummary: "Withdraw an open flag",
 });

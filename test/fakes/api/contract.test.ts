@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { permits, queueItems } from "@server/db/schema";
+import { permits, flags } from "@server/db/schema";
 import { getProfileEndpoint, startSignInEndpoint } from "@shared/schemas/auth";
 import { listPermitsEndpoint, listZonesEndpoint } from "@shared/schemas/cachedLists";
 import { createPrintEndpoint } from "@shared/schemas/chargePrints";
@@ -10,12 +10,12 @@ import {
   getChargeEndpoint,
   listChargesEndpoint,
 } from "@shared/schemas/charges";
-import { listQueueItemsEndpoint, resolveQueueItemEndpoint } from "@shared/schemas/queue";
+import { listFlagsEndpoint, resolveFlagEndpoint } from "@shared/schemas/queue";
 import { getVehicleEndpoint } from "@shared/schemas/vehicles";
 import {
   buildChargeNotice,
   buildPermit,
-  buildQueueItem,
+  buildFlag,
   getTimestampFromNow,
 } from "@test/factories/entities";
 import { createTestOperator } from "@test/factories/testOperator";
@@ -33,7 +33,7 @@ async function setUpRealApi() {
     zone,
     violationCode,
     addPermit: (permit) => db.insert(permits, permit),
-    addQueueItem: (item) => db.insert(queueItems, item),
+    addFlag: (item) => db.insert(flags, item),
   };
 }
 
@@ -44,7 +44,7 @@ function setUpFakeApi() {
     zone: data.zone,
     violationCode: data.violationCode,
     addPermit: (permit) => data.permits.push(permit),
-    addQueueItem: (item) => data.queueItems.push(item),
+    addFlag: (item) => data.flags.push(item),
   };
 }
 
@@ -68,7 +68,7 @@ describe.each([
 
   function resolveItem({ id }) {
     const body = { id: randomUUID(), outcome: "gone", resolvedAt: getTimestampFromNow(0) };
-    return api.callEndpoint(resolveQueueItemEndpoint, { params: { id }, body });
+    return api.callEndpoint(resolveFlagEndpoint, { params: { id }, body });
   }
 
   it("refuses sign-in for an unknown email", async () => {
@@ -154,17 +154,17 @@ describe.each([
   });
 
   it("omits a resolved item from the queue", async () => {
-    const item = buildQueueItem({ zoneId: api.zone.id });
-    await api.addQueueItem(item);
+    const item = buildFlag({ zoneId: api.zone.id });
+    await api.addFlag(item);
 
     await resolveItem(item);
 
-    expect((await api.callEndpoint(listQueueItemsEndpoint)).body.items).toEqual([]);
+    expect((await api.callEndpoint(listFlagsEndpoint)).body.items).toEqual([]);
   });
 
   it("answers a second resolution with the first resolver's name", async () => {
-    const item = buildQueueItem({ zoneId: api.zone.id });
-    await api.addQueueItem(item);
+    const item = buildFlag({ zoneId: api.zone.id });
+    await api.addFlag(item);
     await resolveItem(item);
 
     expect((await resolveItem(item)).error).toMatchObject({

@@ -4,7 +4,7 @@ import type { Charge } from "@shared/schemas/charges";
 import type { AgentLocation } from "@shared/schemas/locations";
 import type { Observation } from "@shared/schemas/observations";
 import type { SweepPin } from "@shared/schemas/pins";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 import type { ShiftEvent } from "@shared/schemas/shifts";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
 import type { Zone } from "@shared/schemas/zones";
@@ -26,7 +26,7 @@ export interface FakeData extends AuthorisationRecords {
   shiftEvents: ShiftEvent[];
   pins: SweepPin[];
   observations: Observation[];
-  queueItems: QueueItem[];
+  flags: Flag[];
   locations: AgentLocation[];
 }
 
@@ -49,7 +49,7 @@ export function createFakeData(): FakeData {
     shiftEvents: [],
     pins: [],
     observations: [],
-    queueItems: [],
+    flags: [],
     locations: [],
   };
 }

@@ -10,7 +10,7 @@ import { getChargeEndpoint, listChargesEndpoint } from "@shared/schemas/charges"
 import type { Page } from "@shared/schemas/common";
 import { listObservationsEndpoint } from "@shared/schemas/observations";
 import { listPinsEndpoint } from "@shared/schemas/pins";
-import { listQueueItemsEndpoint } from "@shared/schemas/queue";
+import { listFlagsEndpoint } from "@shared/schemas/queue";
 import { getVehicleEndpoint } from "@shared/schemas/vehicles";
 
 import type { FakeApi } from "./FakeApi";
@@ -59,8 +59,8 @@ export function addReadHandlers(api: FakeApi): void {
   api.setHandler(listObservationsEndpoint, () => buildPage(listObservations()));
   api.setHandler(getChargeEndpoint, ({ params }) => requireRecord(data.charges, params.id));
 
-  api.setHandler(listQueueItemsEndpoint, ({ query }) =>
-    buildPage(data.queueItems.filter(({ status }) => status === query.status)),
+  api.setHandler(listFlagsEndpoint, ({ query }) =>
+    buildPage(data.flags.filter(({ status }) => status === query.status)),
   );
 
   api.setHandler(listChargesEndpoint, ({ query }) => {

@@ -10,7 +10,7 @@ import { createChargeEndpoint } from "@shared/schemas/charges";
 import { createLocationsEndpoint } from "@shared/schemas/locations";
 import { createObservationEndpoint, endObservationEndpoint } from "@shared/schemas/observations";
 import { createPinEndpoint } from "@shared/schemas/pins";
-import { resolveQueueItemEndpoint } from "@shared/schemas/queue";
+import { resolveFlagEndpoint } from "@shared/schemas/queue";
 import { createShiftEventEndpoint } from "@shared/schemas/shifts";
 import { buildChargeNotice, buildChargeReview } from "@test/factories/entities";
 
@@ -101,8 +101,8 @@ export function addWriteHandlers(api: FakeApi): void {
     return observation;
   });
 
-  api.setHandler(resolveQueueItemEndpoint, ({ params, body }) => {
-    const item = requireRecord(data.queueItems, params.id);
+  api.setHandler(resolveFlagEndpoint, ({ params, body }) => {
+    const item = requireRecord(data.flags, params.id);
     if (item.status === "resolved" && item.resolutionId !== body.id) {
       const resolvedByName = item.resolvedByName ?? undefined;
       throw new HttpError(409, "already_resolved", item.id, { resolvedByName });
@@ -120,6 +120,6 @@ export function addWriteHandlers(api: FakeApi): void {
 
   api.setHandler(createLocationsEndpoint, ({ body }) => {
     data.locations.push(...body.locations);
-    return { queueItems: data.queueItems.filter(({ status }) => status === "open") };
+    return { queueItems: data.flags.filter(({ status }) => status === "open") };
   });
 }

@@ -7,7 +7,7 @@ import { WebSocket } from "ws";
 
 import { signOutEndpoint } from "@shared/schemas/auth";
 import { CLOSE_CODES } from "@shared/schemas/events";
-import { resolveQueueItemEndpoint } from "@shared/schemas/queue";
+import { resolveFlagEndpoint } from "@shared/schemas/queue";
 import { buildResolution, createFlag } from "@test/factories/queue";
 import { createTestOperator } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
@@ -60,10 +60,10 @@ describe("delivery", () => {
     const { items } = await connectTestSocket(server, operator.officer);
     const item = await createFlag(operator);
 
-    const { body: resolvedItem } = await operator.supervisor.callEndpoint(
-      resolveQueueItemEndpoint,
-      { params: item, body: buildResolution() },
-    );
+    const { body: resolvedItem } = await operator.supervisor.callEndpoint(resolveFlagEndpoint, {
+      params: item,
+      body: buildResolution(),
+    });
 
     await waitUntil(() => expect(items).toEqual([item, resolvedItem]));
   });

@@ -63,7 +63,7 @@ export async function startEventServer(
   }
 
   function handleEvent(event: DatabaseEvent): void {
-    if (event.type === "queueItem") return subscriptions.sendQueueItem(event.item);
+    if (event.type === "flag") return subscriptions.sendFlag(event.item);
     accessChangeCount++;
     subscriptions.closeUserSockets(event.userId);
   }

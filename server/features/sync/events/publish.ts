@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 import { type DatabaseEvent, EVENT_CHANNEL } from "./databaseEvents";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
@@ -18,10 +18,10 @@ async function publishEvents(db: ScopedDatabase, events: DatabaseEvent[]): Promi
 }
 
 /** Sends one notification per item: the largest item is under half of NOTIFY's 8,000 bytes. */
-export function publishQueueItems(db: ScopedDatabase, items: QueueItem[]): Promise<void> {
+export function publishFlags(db: ScopedDatabase, items: Flag[]): Promise<void> {
   return publishEvents(
     db,
-    items.map((item) => ({ type: "queueItem", item })),
+    items.map((item) => ({ type: "flag", item })),
   );
 }
 

@@ -1,7 +1,7 @@
 import type { WebSocket } from "ws";
 
 import { CLOSE_CODES, type ServerMessage } from "@shared/schemas/events";
-import type { QueueItem } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 import type { UserPrincipal } from "../../accounts/principals";
 
@@ -19,7 +19,7 @@ export function sendMessage(socket: WebSocket, message: ServerMessage): void {
 /** This process's authenticated sockets, indexed so that an event visits only its recipients. */
 export class Subscriptions {
   private readonly socketsByTopic = new Map<Topic, Set<WebSocket>>();
-  private readonly unsentItemsBySocket = new Map<WebSocket, QueueItem[]>();
+  private readonly unsentItemsBySocket = new Map<WebSocket, Flag[]>();
 
   /** Subscribes `socket`, until it closes, to the items that `principal` can read. */
   addSocket(socket: WebSocket, principal: UserPrincipal): void {
@@ -36,7 +36,7 @@ export class Subscriptions {
   }
 
   /** Items that arrive in one turn of the event loop share a message, as a batch of flags does. */
-  sendQueueItem(item: QueueItem): void {
+  sendFlag(item: Flag): void {
     const recipients = [
       ...this.getSockets(`zone:${item.zoneId}`),
       ...this.getSockets(`operator:${item.operatorId}`),

@@ -8,15 +8,12 @@ import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useSession } from "@/context/SessionContext";
-import { useQueueItem } from "@/hooks/queue/useQueueItems";
+import { useFlag } from "@/hooks/queue/useFlags";
 import type { ScreenProps } from "@/navigation/routes";
 
-export default function QueueItemScreen({
-  route,
-  navigation,
-}: ScreenProps<"QueueItem">): ReactNode {
+export default function FlagScreen({ route, navigation }: ScreenProps<"Flag">): ReactNode {
   const { syncNow } = useSession();
-  const { item, error, refetchItem } = useQueueItem(route.params.queueItemId);
+  const { item, error, refetchItem } = useFlag(route.params.queueItemId);
   const header = <StackHeader title="Flagged vehicle" />;
 
   if (!item) {
