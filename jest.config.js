@@ -38,7 +38,12 @@ const commonOptions = {
   ],
 };
 
-function createNativeProject(platform) {
+const BOTH_PLATFORMS_TESTS = [
+  "<rootDir>/test/acceptance/**/*.test.tsx",
+  "<rootDir>/client/services/device/**/*.test.{ts,tsx}",
+];
+
+function createNativeProject(platform, testMatch) {
   // The preset's Babel caller, with the React Compiler that the phone builds use.
   const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
   return {
@@ -48,10 +53,7 @@ function createNativeProject(platform) {
     resolver: "react-native-worklets/jest/resolver",
     transform: { "\\.[jt]sx?$": ["babel-jest", { caller }] },
     setupFilesAfterEnv: ["<rootDir>/test/setup/nativeMocks.ts"],
-    testMatch: [
-      "<rootDir>/{client,test}/**/*.test.tsx",
-      "<rootDir>/client/services/device/**/*.test.ts",
-    ],
+    testMatch,
   };
 }
 
@@ -71,7 +73,8 @@ module.exports = {
       testMatch: ["<rootDir>/**/*.test.ts"],
       testPathIgnorePatterns: ["/node_modules/", "<rootDir>/client/services/device/"],
     },
-    createNativeProject("ios"),
-    createNativeProject("android"),
+    createNativeProject("ios", BOTH_PLATFORMS_TESTS),
+    // Screen tests run under the preset that also has a hardware back button.
+    createNativeProject("android", [...BOTH_PLATFORMS_TESTS, "<rootDir>/client/**/*.test.tsx"]),
   ],
 };

@@ -10,7 +10,9 @@ import { dropDatabase, ensureDatabase } from "@dev/databaseServer";
 import { startInbox } from "@dev/server/inbox";
 import { startApiProcess } from "@test/support/apiProcess";
 
-const DATABASE_NAME = "kerbline_test_deployment";
+import { PREVIEW_PORT } from "./addresses";
+
+const DATABASE_NAME = `kerbline_test_deployment_${PREVIEW_PORT}`;
 
 /** Runs the production build on an empty, migrated database, with a local SMTP inbox. */
 export async function startDeployment() {

@@ -7,9 +7,9 @@ import { dropDatabase } from "@dev/databaseServer";
 import { startDevServer } from "@dev/server";
 import { runCommand } from "@server/cli/runCommand";
 
-import { PREVIEW_URL } from "./addresses";
+import { PREVIEW_PORT, PREVIEW_URL } from "./addresses";
 
-const DATABASE_NAME = "kerbline_test_e2e";
+const DATABASE_NAME = `kerbline_test_e2e_${PREVIEW_PORT}`;
 const MEDIA_DIRECTORY = ".data/e2e-media";
 
 async function deleteData(): Promise<void> {
