@@ -65,14 +65,6 @@ module.exports = {
   testTimeout: 120_000,
   workerIdleMemoryLimit: "1.5GB",
   projects: [
-    {
-      ...commonOptions,
-      displayName: "node",
-      testEnvironment: "node",
-      transform: { "\\.[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },
-      testMatch: ["<rootDir>/**/*.test.ts"],
-      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/client/services/device/"],
-    },
     createNativeProject("ios", BOTH_PLATFORMS_TESTS),
     // Screen tests run under the preset that also has a hardware back button.
     createNativeProject("android", [...BOTH_PLATFORMS_TESTS, "<rootDir>/client/**/*.test.tsx"]),

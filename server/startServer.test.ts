@@ -11,7 +11,7 @@ describe("stopServer", () => {
     const server = await startTestServer();
     const { officer } = await createTestOperator(server);
     let pendingStop;
-    jest.spyOn(server.mailer, "sendEmail").mockImplementation(async () => {
+    vi.spyOn(server.mailer, "sendEmail").mockImplementation(async () => {
       pendingStop = server.stopServer();
     });
     const response = await officer.callEndpoint(startSignInEndpoint, {

@@ -7,7 +7,7 @@ import { coalesceRuns } from "./coalesceRuns";
 describe("coalesceRuns", () => {
   it("answers every call during a run with one later run", async () => {
     let finishFirstRun;
-    const task = jest
+    const task = vi
       .fn()
       .mockReturnValueOnce(new Promise((resolve) => (finishFirstRun = resolve)))
       .mockResolvedValueOnce("second");
@@ -23,7 +23,7 @@ describe("coalesceRuns", () => {
 
   it("runs again after a rejection", async () => {
     const runTask = coalesceRuns(
-      jest.fn().mockRejectedValueOnce(new Error("Failed")).mockResolvedValueOnce("second"),
+      vi.fn().mockRejectedValueOnce(new Error("Failed")).mockResolvedValueOnce("second"),
     );
     await Promise.allSettled([runTask()]);
 

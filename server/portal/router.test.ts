@@ -246,7 +246,7 @@ describe("error pages", () => {
   });
 
   it("offers to load the page again when the page limit refuses it", async () => {
-    jest.spyOn(server.rateLimiter, "countRequest").mockRejectedValueOnce(new RateLimitError(60));
+    vi.spyOn(server.rateLimiter, "countRequest").mockRejectedValueOnce(new RateLimitError(60));
 
     expect(await http.get(chargePath)).toMatchObject(
       matchPage(429, `href="${chargePath}">Try again`),

@@ -15,7 +15,7 @@ let timeline: Timeline;
 
 /** Sets the clocks of the phone and the API, which share this process. */
 function setTime(at: string): void {
-  jest.spyOn(Date, "now").mockReturnValue(Date.parse(at));
+  vi.spyOn(Date, "now").mockReturnValue(Date.parse(at));
 }
 
 /** An hour's walk with one fix a minute, offline from 08:15 to 08:45. */
@@ -60,7 +60,7 @@ beforeAll(async () => {
     flaggedAt: getTimestampAt("07:50"),
   });
   await playShift(operator);
-  jest.restoreAllMocks();
+  vi.restoreAllMocks();
 
   const request = { params: { id: operator.officer.id }, query: { day: TEST_DAY } };
   timeline = (await operator.supervisor.callEndpoint(getTimelineEndpoint, request)).body;

@@ -3,6 +3,10 @@ import "react-native-gesture-handler/jestSetup";
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 
+import { stopTestRuntimes } from "../support/testRuntime";
+
+afterEach(stopTestRuntimes);
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // React captures a stack trace for every element, which is slow at Jest's depth of 100 frames.

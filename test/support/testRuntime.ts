@@ -7,10 +7,10 @@ import type { FakeStorage } from "../fakes/FakeStorage";
 
 const stopFunctionsByStorage = new Map<FakeStorage, () => void>();
 
-afterEach(() => {
+export function stopTestRuntimes(): void {
   for (const stopRuntime of stopFunctionsByStorage.values()) stopRuntime();
   stopFunctionsByStorage.clear();
-});
+}
 
 /** Starts the app without screens. A second call with the same `services` is a restart. */
 export async function startTestRuntime(services: FakeServices): Promise<Runtime> {

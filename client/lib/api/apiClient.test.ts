@@ -13,10 +13,10 @@ import { createServerClock } from "./serverClock";
 describe("an upload whose bytes are all in the socket's buffer", () => {
   async function startBufferedUpload() {
     const deviceClock = new FakeClock();
-    const adapter = jest.fn(() => new Promise(() => {}));
+    const adapter = vi.fn(() => new Promise(() => {}));
     const client = createApiClient({ httpClient: axios.create({ adapter }), deviceClock });
     const input = { params: { id: "charge" } };
-    void client.callEndpoint(uploadPhotoEndpoint, input, { appendFile: jest.fn() });
+    void client.callEndpoint(uploadPhotoEndpoint, input, { appendFile: vi.fn() });
     await waitUntil(() => expect(adapter).toHaveBeenCalled());
 
     const [{ onUploadProgress, signal }] = adapter.mock.lastCall;
@@ -44,7 +44,7 @@ describe("an upload whose bytes are all in the socket's buffer", () => {
 it("does not set the clock from a response that waited while the phone slept", async () => {
   const { api, services } = createFakeApiDevice();
   const { deviceClock } = services;
-  const clock = createServerClock(services, jest.fn());
+  const clock = createServerClock(services, vi.fn());
   // During sleep the wall clock runs, and the monotonic clock does not.
   api.setHandler(signOutEndpoint, () => deviceClock.moveWallClock(HOUR_MS));
 

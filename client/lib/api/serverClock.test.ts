@@ -11,7 +11,7 @@ function createClock(storage = new FakeStorage()) {
     getEpochMs: () => device.epochMs,
     getMonotonicMs: () => device.monotonicMs,
   };
-  return { ...createServerClock({ deviceClock, storage }, jest.fn()), device };
+  return { ...createServerClock({ deviceClock, storage }, vi.fn()), device };
 }
 
 describe("ServerClock", () => {

@@ -14,17 +14,13 @@ const NETWORK_ERROR = new NetworkError("The request failed");
 /** A second call with the same `deviceStorage` is a restart. */
 async function openList(deviceStorage = new FakeStorage()) {
   const storage = createUserStorage(deviceStorage, "user");
-  const fetchPage = jest.fn();
-  const list = await createCachedList(
-    { storage, reportError: jest.fn() },
-    await storage.listKeys(),
-    {
-      name: "items",
-      fetchPage,
-      getShardKey: (item) => item.shardKey,
-      isExpired: (item) => item.isExpired,
-    },
-  );
+  const fetchPage = vi.fn();
+  const list = await createCachedList({ storage, reportError: vi.fn() }, await storage.listKeys(), {
+    name: "items",
+    fetchPage,
+    getShardKey: (item) => item.shardKey,
+    isExpired: (item) => item.isExpired,
+  });
 
   /** Each of `responses` is an error, the fields of a page, or a function that returns them. */
   async function refreshWith(...responses): Promise<void> {
@@ -88,7 +84,7 @@ describe("a first download", () => {
 
   it("writes a shard once for many pages", async () => {
     const { deviceStorage, refreshWith } = await openList();
-    const writeEntries = jest.spyOn(deviceStorage, "writeEntries");
+    const writeEntries = vi.spyOn(deviceStorage, "writeEntries");
     const pages = range(20).map((index) => ({
       items: [{ id: String(index), shardKey: "a" }],
       hasMore: true,
@@ -234,7 +230,7 @@ describe("damaged storage", () => {
 it("removes a list's state and shards in one storage operation", async () => {
   const list = await openDownloadedList();
   const storedKeys = await list.deviceStorage.listKeys();
-  const removalSpy = jest.spyOn(list.deviceStorage, "removeKeys");
+  const removalSpy = vi.spyOn(list.deviceStorage, "removeKeys");
 
   await list.clearList();
 

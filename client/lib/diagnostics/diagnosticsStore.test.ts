@@ -11,7 +11,7 @@ import { waitUntil } from "@test/support/waitUntil";
 const server = setUpTestServer();
 
 async function startPhone() {
-  jest.spyOn(console, "warn").mockReturnValue();
+  vi.spyOn(console, "warn").mockReturnValue();
   const operator = await createTestOperator(server);
   const session = await startTestSession(createRealApiDevice(server, operator, operator.officer));
   const listReports = () =>
@@ -22,7 +22,7 @@ async function startPhone() {
 describe("diagnostics", () => {
   it("sends nothing by default", async () => {
     const { session } = await startPhone();
-    const requestSpy = jest.spyOn(session.api, "callEndpoint");
+    const requestSpy = vi.spyOn(session.api, "callEndpoint");
 
     session.reportError(new TypeError("Failed"));
 

@@ -7,7 +7,7 @@ import { createFixBuffer, MAX_BUFFERED_FIX_COUNT } from "./fixBuffer";
 const fixes = buildFixes(getTimestampAt("08:00"), getTimestampAt("09:00"));
 
 function openBuffer(storage: FakeStorage) {
-  return createFixBuffer({ storage: createUserStorage(storage, "user"), reportError: jest.fn() });
+  return createFixBuffer({ storage: createUserStorage(storage, "user"), reportError: vi.fn() });
 }
 
 describe("createFixBuffer", () => {

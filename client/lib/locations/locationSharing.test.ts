@@ -54,8 +54,8 @@ describe("background updates", () => {
   it("start in the foreground after the system refused them", async () => {
     const { services } = createFakeApiDevice();
     const session = await startTestSession(services);
-    const warningSpy = jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
-    jest.spyOn(services.location, "startBackgroundUpdates").mockRejectedValueOnce(new Error());
+    const warningSpy = vi.spyOn(console, "warn").mockImplementationOnce(() => undefined);
+    vi.spyOn(services.location, "startBackgroundUpdates").mockRejectedValueOnce(new Error());
     await session.shift.startShift();
     await waitUntil(() => expect(warningSpy).toHaveBeenCalled());
 

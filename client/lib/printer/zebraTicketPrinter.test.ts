@@ -11,10 +11,10 @@ import { createZebraTicketPrinter } from "./zebraTicketPrinter";
 
 const ticket = buildTicket(buildCharge(), buildOperator());
 
-jest.useFakeTimers();
+vi.useFakeTimers();
 
 async function runWithTimers<Result>(operation: Promise<Result>): Promise<Result> {
-  const [result] = await Promise.all([operation, jest.runAllTimersAsync()]);
+  const [result] = await Promise.all([operation, vi.runAllTimersAsync()]);
   return result;
 }
 

@@ -17,7 +17,7 @@ function rejectOnAbort({ signal }: DownloadOptions): Promise<string> {
 /** Starts a download that ends only when it is aborted. */
 async function startStalledDownload() {
   const { services } = createFakeApiDevice();
-  const downloadFile = jest
+  const downloadFile = vi
     .spyOn(services.fileSharing, "downloadFile")
     .mockImplementation((_source, options) => rejectOnAbort(options));
   const session = await startTestSession(services);

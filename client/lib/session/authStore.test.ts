@@ -54,8 +54,8 @@ describe("start-up", () => {
 describe("a keychain that cannot be read at start-up", () => {
   async function startOnLockedPhone() {
     const { services } = createFakeApiDevice();
-    jest.spyOn(services.tokenStorage, "readToken").mockRejectedValueOnce(new Error("Locked"));
-    jest.spyOn(console, "warn").mockReturnValueOnce();
+    vi.spyOn(services.tokenStorage, "readToken").mockRejectedValueOnce(new Error("Locked"));
+    vi.spyOn(console, "warn").mockReturnValueOnce();
     return { services, runtime: await startTestRuntime(services) };
   }
 
@@ -187,8 +187,8 @@ describe("signOut", () => {
   it("returns to sign-in although the photos cannot be deleted", async () => {
     const { services } = createFakeApiDevice();
     const runtime = await startTestRuntime(services);
-    jest.spyOn(services.photoFiles, "deleteDirectory").mockRejectedValueOnce(new Error("EIO"));
-    jest.spyOn(console, "warn").mockReturnValueOnce();
+    vi.spyOn(services.photoFiles, "deleteDirectory").mockRejectedValueOnce(new Error("EIO"));
+    vi.spyOn(console, "warn").mockReturnValueOnce();
 
     await runtime.auth.signOut();
 

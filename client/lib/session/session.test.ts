@@ -41,7 +41,7 @@ async function createTrackedCore() {
   const app = createAppCore(services);
   const subscriptions = trackSubscriptions(app);
   const controller = new AbortController();
-  const credentials = { token: "token", signal: controller.signal, onUnauthenticated: jest.fn() };
+  const credentials = { token: "token", signal: controller.signal, onUnauthenticated: vi.fn() };
   return { core: await createSessionCore(app, api.data, credentials), controller, subscriptions };
 }
 

@@ -11,7 +11,7 @@ async function startOfflinePhone() {
 async function restartAfterFirstWrite(services, changeShift) {
   const { writeEntries } = services.storage;
   await new Promise((resolve) => {
-    jest.spyOn(services.storage, "writeEntries").mockImplementationOnce((entries) => {
+    vi.spyOn(services.storage, "writeEntries").mockImplementationOnce((entries) => {
       resolve(writeEntries(entries));
       return new Promise(() => {});
     });

@@ -12,12 +12,12 @@ import {
   MAX_RECONNECT_DELAY_MS,
 } from "./socketPushChannel";
 
-jest.useFakeTimers();
-afterEach(() => jest.clearAllTimers());
+vi.useFakeTimers();
+afterEach(() => vi.clearAllTimers());
 
 class FakeSocket extends EventEmitter {
-  send = jest.fn();
-  close = jest.fn();
+  send = vi.fn();
+  close = vi.fn();
   addEventListener = this.addListener;
 
   receiveMessage(message) {
@@ -25,7 +25,7 @@ class FakeSocket extends EventEmitter {
   }
 }
 
-async function startChannel(callEndpoint = jest.fn()) {
+async function startChannel(callEndpoint = vi.fn()) {
   const sockets = [];
   const controller = new AbortController();
   const options = {
@@ -34,7 +34,7 @@ async function startChannel(callEndpoint = jest.fn()) {
     readToken: async () => "token",
     deviceClock: systemClock,
     signal: controller.signal,
-    reportError: jest.fn(),
+    reportError: vi.fn(),
   };
   const channel = createSocketPushChannel(options, () => {
     sockets.push(new FakeSocket());
@@ -54,7 +54,7 @@ it("sends the token as the first message", async () => {
 
 it("reports flags that follow a message of an unknown type", async () => {
   const { channel, socket } = await startChannel();
-  const handleFlags = jest.fn();
+  const handleFlags = vi.fn();
   channel.onFlag(handleFlags);
   const items = [buildFlag()];
 
@@ -68,7 +68,7 @@ it.each([CLOSE_CODES.accessChanged, CLOSE_CODES.unauthenticated])(
   "reports an access change for close code %i",
   async (code) => {
     const { channel, socket } = await startChannel();
-    const handleAccessChange = jest.fn();
+    const handleAccessChange = vi.fn();
     channel.onAccessChange(handleAccessChange);
 
     socket.emit("close", { code });
@@ -81,7 +81,7 @@ it("keeps a connection that receives heartbeats", async () => {
   const { channel, socket, sockets } = await startChannel();
   socket.receiveMessage({ type: "ready" });
   setInterval(() => socket.receiveMessage({ type: "heartbeat" }), HEARTBEAT_INTERVAL_MS);
-  await jest.advanceTimersByTimeAsync(3 * HEARTBEAT_TIMEOUT_MS);
+  await vi.advanceTimersByTimeAsync(3 * HEARTBEAT_TIMEOUT_MS);
 
   await channel.registerDevice();
 
@@ -93,7 +93,7 @@ it("reconnects once after an error and its close event", async () => {
   socket.emit("error");
   socket.emit("close", { code: 1006 });
 
-  await jest.advanceTimersByTimeAsync(INITIAL_RECONNECT_DELAY_MS);
+  await vi.advanceTimersByTimeAsync(INITIAL_RECONNECT_DELAY_MS);
 
   expect(sockets).toHaveLength(2);
 });
@@ -102,7 +102,7 @@ it("reconnects when heartbeats stop", async () => {
   const { socket, sockets } = await startChannel();
   socket.receiveMessage({ type: "ready" });
 
-  await jest.advanceTimersByTimeAsync(HEARTBEAT_TIMEOUT_MS + INITIAL_RECONNECT_DELAY_MS);
+  await vi.advanceTimersByTimeAsync(HEARTBEAT_TIMEOUT_MS + INITIAL_RECONNECT_DELAY_MS);
 
   expect(sockets).toHaveLength(2);
 });
@@ -110,7 +110,7 @@ it("reconnects when heartbeats stop", async () => {
 it("replaces a connection that timed out while timers were paused", async () => {
   const { channel, socket, sockets } = await startChannel();
   socket.receiveMessage({ type: "ready" });
-  jest.setSystemTime(Date.now() + HEARTBEAT_TIMEOUT_MS);
+  vi.setSystemTime(Date.now() + HEARTBEAT_TIMEOUT_MS);
 
   await channel.registerDevice();
 
@@ -118,9 +118,9 @@ it("replaces a connection that timed out while timers were paused", async () => 
 });
 
 it("retries a failed registration", async () => {
-  const { sockets } = await startChannel(jest.fn().mockRejectedValueOnce(new Error("Offline")));
+  const { sockets } = await startChannel(vi.fn().mockRejectedValueOnce(new Error("Offline")));
 
-  await jest.advanceTimersByTimeAsync(INITIAL_RECONNECT_DELAY_MS);
+  await vi.advanceTimersByTimeAsync(INITIAL_RECONNECT_DELAY_MS);
 
   expect(sockets).toHaveLength(1);
 });
@@ -129,7 +129,7 @@ it("closes permanently when the session closes", async () => {
   const { socket, sockets, controller } = await startChannel();
 
   controller.abort();
-  await jest.advanceTimersByTimeAsync(MAX_RECONNECT_DELAY_MS);
+  await vi.advanceTimersByTimeAsync(MAX_RECONNECT_DELAY_MS);
 
   expect(socket.close).toHaveBeenCalled();
   expect(sockets).toHaveLength(1);

@@ -6,7 +6,7 @@ const MESSAGE_TOAST: Toast = { tone: "warning", message: "Already resolved", dur
 const UNDO_TOAST: Toast = {
   tone: "success",
   message: "Resolved",
-  action: { label: "Undo", onPress: jest.fn() },
+  action: { label: "Undo", onPress: vi.fn() },
   durationMs: 5000,
 };
 

@@ -42,8 +42,8 @@ describe("inviting a user", () => {
   it("can be repeated after the email fails", async () => {
     const { administrator } = await createTestOperator(server);
     const body = buildUserValues();
-    jest.spyOn(server.logger, "error").mockImplementationOnce(jest.fn());
-    jest.spyOn(server.mailer, "sendEmail").mockRejectedValueOnce(new Error("Connection refused"));
+    vi.spyOn(server.logger, "error").mockImplementationOnce(vi.fn());
+    vi.spyOn(server.mailer, "sendEmail").mockRejectedValueOnce(new Error("Connection refused"));
     await administrator.callEndpoint(userEndpoints.create, { body });
 
     const response = await administrator.callEndpoint(userEndpoints.create, { body });

@@ -70,8 +70,8 @@ describe("POST /auth/start", () => {
 
   it("returns 503 when the email cannot be sent", async () => {
     const { officer } = await createTestOperator(server);
-    jest.spyOn(server.mailer, "sendEmail").mockRejectedValueOnce(new Error("ECONNREFUSED"));
-    jest.spyOn(server.logger, "error").mockReturnValueOnce();
+    vi.spyOn(server.mailer, "sendEmail").mockRejectedValueOnce(new Error("ECONNREFUSED"));
+    vi.spyOn(server.logger, "error").mockReturnValueOnce();
 
     expect(await startSignIn(officer.email)).toMatchObject({
       status: 503,

@@ -47,7 +47,7 @@ describe("sendDecisionEmail", () => {
 
   it("resolves when the SMTP server fails", async () => {
     const { chargeId, context } = await createDispute(["driver@motorist.test"]);
-    jest.spyOn(context.mailer, "sendEmail").mockRejectedValue(new Error("ECONNREFUSED"));
+    vi.spyOn(context.mailer, "sendEmail").mockRejectedValue(new Error("ECONNREFUSED"));
 
     await expect(sendDecisionEmail(context, chargeId, "upheld")).resolves.toBeUndefined();
   });

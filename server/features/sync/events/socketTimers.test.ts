@@ -4,11 +4,11 @@ import { CLOSE_CODES, HEARTBEAT_INTERVAL_MS } from "@shared/schemas/events";
 
 import { AUTHENTICATION_TIMEOUT_MS, MAX_SOCKET_AGE_MS, startSocketTimers } from "./socketTimers";
 
-jest.useFakeTimers();
-afterEach(() => jest.clearAllTimers());
+vi.useFakeTimers();
+afterEach(() => vi.clearAllTimers());
 
 function startSocket() {
-  const methods = { send: jest.fn(), ping: jest.fn(), close: jest.fn(), terminate: jest.fn() };
+  const methods = { send: vi.fn(), ping: vi.fn(), close: vi.fn(), terminate: vi.fn() };
   const socket = Object.assign(new EventEmitter(), methods);
   startSocketTimers(socket);
   return socket;
@@ -17,7 +17,7 @@ function startSocket() {
 it("closes a socket that does not authenticate in time", () => {
   const socket = startSocket();
 
-  jest.advanceTimersByTime(AUTHENTICATION_TIMEOUT_MS);
+  vi.advanceTimersByTime(AUTHENTICATION_TIMEOUT_MS);
 
   expect(socket.close).toHaveBeenCalledWith(CLOSE_CODES.authenticationTimeout);
 });
@@ -26,7 +26,7 @@ it("sends a heartbeat message at each interval to a socket that answers pings", 
   const socket = startSocket();
   socket.ping.mockImplementation(() => socket.emit("pong"));
 
-  jest.advanceTimersByTime(2 * HEARTBEAT_INTERVAL_MS);
+  vi.advanceTimersByTime(2 * HEARTBEAT_INTERVAL_MS);
 
   expect(socket.send.mock.calls).toEqual([['{"type":"heartbeat"}'], ['{"type":"heartbeat"}']]);
 });
@@ -34,7 +34,7 @@ it("sends a heartbeat message at each interval to a socket that answers pings", 
 it("terminates a socket that does not answer a ping", () => {
   const socket = startSocket();
 
-  jest.advanceTimersByTime(2 * HEARTBEAT_INTERVAL_MS);
+  vi.advanceTimersByTime(2 * HEARTBEAT_INTERVAL_MS);
 
   expect(socket.terminate).toHaveBeenCalled();
 });
@@ -43,7 +43,7 @@ it("closes an authenticated socket only at its maximum age", () => {
   const socket = startSocket();
   socket.emit("message");
 
-  jest.advanceTimersByTime(MAX_SOCKET_AGE_MS);
+  vi.advanceTimersByTime(MAX_SOCKET_AGE_MS);
 
   expect(socket.close.mock.calls).toEqual([[CLOSE_CODES.reconnectRequired]]);
 });
@@ -51,5 +51,5 @@ it("closes an authenticated socket only at its maximum age", () => {
 it("clears its timers when the socket closes", () => {
   startSocket().emit("close");
 
-  expect(jest.getTimerCount()).toBe(0);
+  expect(vi.getTimerCount()).toBe(0);
 });

@@ -1,0 +1,2 @@
+export { default as setup } from "./createTestDatabase";
+export { default as teardown } from "./dropTestDatabase";
