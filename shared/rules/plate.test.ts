@@ -4,6 +4,7 @@ describe("normalisePlate", () => {
   it.each([
     ["lower case and spaces", " kl68 xrt ", "KL68XRT"],
     ["hyphens and dots", "AB-12.CD", "AB12CD"],
+    ["an ampersand", "Al & Sue", "ALSUE"],
     ["a combining diaeresis", "go\u0308-ab 12", "GÖAB12"],
     ["full-width characters", "ＡＢ１２", "AB12"],
   ])("normalises %s", (_description, typedPlate, expectedPlate) => {

@@ -7,7 +7,7 @@ export function normalisePlate(plate: string): string {
   return plate
     .normalize("NFKC")
     .toUpperCase()
-    .replace(/[\s.·\p{Dash_Punctuation}]/gu, "")
+    .replace(/[\s.·&\p{Dash_Punctuation}]/gu, "")
     .normalize("NFC"); // Removing a separator can join two characters that compose into one.
 }
 
