@@ -3,8 +3,8 @@ import { json } from "express";
 import type { AuditEntity } from "@shared/schemas/console/auditEntries";
 import type { CollectionEndpoints } from "@shared/schemas/console/collection";
 
-import { getChangedFields, recordChange } from "./auditLog";
-import { type ConsoleContext, runChange } from "./changes";
+import { getChangedFields, recordChange } from "../features/changeLog/auditLog";
+import { type ConsoleContext, runChange } from "../features/changeLog/changes";
 import { lockCollection } from "./locks";
 import type { TableReader } from "./tables";
 import { defineRoute, type Route } from "../http/defineRoute";

@@ -20,7 +20,7 @@ import { violationCodeImporter } from "./importers/violationCodes";
 import { whitelistImporter } from "./importers/whitelist";
 import { zoneImporter } from "./importers/zones";
 import { runImport } from "./runImport";
-import type { ConsoleContext } from "../console/changes";
+import type { ConsoleContext } from "../features/changeLog/changes";
 import { getOperator } from "../features/operators/queries";
 import { listCurrentZoneNames } from "../features/zones/zoneNames";
 

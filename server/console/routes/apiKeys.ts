@@ -12,8 +12,8 @@ import { CURRENT_TIME } from "../../db/schema/columns";
 import { generateToken, hashSecret } from "../../features/accounts/secrets";
 import { selectUserName } from "../../features/accounts/userFields";
 import { defineRoute } from "../../http/defineRoute";
-import { recordChange } from "../auditLog";
-import { type ConsoleContext, runChange } from "../changes";
+import { recordChange } from "../../features/changeLog/auditLog";
+import { type ConsoleContext, runChange } from "../../features/changeLog/changes";
 import { createTableReader, matchText } from "../tables";
 
 const KEY_PREFIX_LENGTH = 8;

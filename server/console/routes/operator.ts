@@ -15,8 +15,8 @@ import { knownCurrencySchema, timeZoneSchema } from "../../features/operators/va
 import { defineRoute } from "../../http/defineRoute";
 import { createFieldError } from "../../http/HttpError";
 import { parseInput } from "../../http/parseInput";
-import { getChangedFields, recordChange } from "../auditLog";
-import { type ConsoleContext, runChange } from "../changes";
+import { getChangedFields, recordChange } from "../../features/changeLog/auditLog";
+import { type ConsoleContext, runChange } from "../../features/changeLog/changes";
 import { lockCollection } from "../locks";
 import { countRows } from "../tables";
 

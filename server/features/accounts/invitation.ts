@@ -2,7 +2,7 @@ import type { Role } from "@shared/schemas/accounts";
 import { CONSOLE_PATH } from "@shared/schemas/console/collection";
 import type { UserValues } from "@shared/schemas/console/users";
 
-import type { ConsoleContext } from "../../console/changes";
+import type { ConsoleContext } from "../changeLog/changes";
 import { sendRequiredEmail } from "../../mail/sendRequiredEmail";
 import { getOperator } from "../operators/queries";
 

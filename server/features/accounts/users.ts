@@ -6,7 +6,7 @@ import type { UserValues } from "@shared/schemas/console/users";
 import { sendInvitation } from "./invitation";
 import { canUseClient } from "./principals";
 import { assignZones, endSupervisorAccess } from "./zoneAssignments";
-import type { ConsoleContext } from "../../console/changes";
+import type { ConsoleContext } from "../changeLog/changes";
 import { countRows } from "../../console/tables";
 import { insertRow } from "../../db/rows";
 import { sessions, users } from "../../db/schema";

@@ -1,8 +1,8 @@
 import { isEqual } from "es-toolkit";
 
 import type { ConsoleContext } from "./changes";
-import { auditEntries } from "../db/schema";
-import type { NewRow } from "../db/ScopedDatabase";
+import { auditEntries } from "../../db/schema";
+import type { NewRow } from "../../db/ScopedDatabase";
 
 export function getChangedFields<Item extends object>(before: Item, after: Item): string[] {
   const fields = Object.keys(after) as (keyof Item & string)[];

@@ -1,10 +1,10 @@
 import pLimit from "p-limit";
 import { DatabaseError } from "pg";
 
-import type { ScopedDatabase } from "../db/ScopedDatabase";
-import type { Dependencies } from "../dependencies";
-import type { UserPrincipal } from "../features/accounts/principals";
-import { HttpError } from "../http/HttpError";
+import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import type { Dependencies } from "../../dependencies";
+import type { UserPrincipal } from "../accounts/principals";
+import { HttpError } from "../../http/HttpError";
 
 export interface ConsoleContext extends Pick<Dependencies, "config" | "logger" | "mailer"> {
   db: ScopedDatabase;
