@@ -31,6 +31,14 @@ function restrictClientImports(paths) {
   return { "no-restricted-imports": ["error", { paths, patterns }] };
 }
 
+const SERVER_ENTRY_POINTS = ["console", "imports", "ingest", "portal"];
+
+/** An entry point calls features. Only itself and the files directly in server/ import it. */
+const SERVER_ZONES = SERVER_ENTRY_POINTS.map((name) => ({
+  target: `./server/!(${name})/**`,
+  from: `./server/${name}`,
+}));
+
 /** Node and Chromium have these, so no test would notice that the phone's runtime does not. */
 const MISSING_FROM_HERMES = [
   { property: "toSorted" },
@@ -72,6 +80,8 @@ module.exports = defineConfig([
             { target: "./shared", from: ["./client", "./server", "./admin"] },
             { target: "./client", from: ["./server", "./admin"] },
             { target: "./server", from: ["./client", "./admin"] },
+            { target: "./server/db", from: "./server/features" },
+            ...SERVER_ZONES,
             { target: "./admin", from: ["./client", "./server"] },
             {
               target: ["./shared", "./client", "./server", "./admin"],
@@ -117,6 +127,11 @@ module.exports = defineConfig([
     files: ["client/**", "shared/**"],
     ignores: TEST_FILES,
     rules: { "no-restricted-properties": ["error", ...MISSING_FROM_HERMES] },
+  },
+  {
+    files: ["server/**", "shared/**"],
+    ignores: TEST_FILES,
+    rules: { "import/no-cycle": ["error", { ignoreExternal: true }] },
   },
   { files: TEST_FILES, rules: { "import/no-restricted-paths": "off" } },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },

@@ -31,7 +31,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(compression({ threshold: COMPRESSION_THRESHOLD }));
 
   for (const { endpoint, createHandler } of routes) {
-    app[endpoint.method](endpoint.path, createHandler(dependencies));
+    app[endpoint.method](endpoint.path, createHandler(dependencies, endpoint.access));
   }
   app.get("/openapi.json", (_request, response) => response.json(getOpenApiDocument()));
   app.use("/admin", createConsoleFileRouter());

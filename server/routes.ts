@@ -8,18 +8,18 @@ import { chargeRoutes } from "./features/charges/routes";
 import { vehicleRoutes } from "./features/checks/routes";
 import { diagnosticRoutes } from "./features/diagnostics/routes";
 import { healthRoutes } from "./features/health/routes";
-import type { Route } from "./http/defineRoute";
-import { importRoutes } from "./imports/routes";
-import { ingestRoutes } from "./ingest/routes";
 import { locationRoutes } from "./features/locations/routes";
 import { observationRoutes } from "./features/observations/routes";
 import { photoRoutes } from "./features/photos/routes";
-import { pinRoutes } from "./features/sweep/routes";
 import { queueRoutes } from "./features/queue/routes";
 import { reportRoutes } from "./features/reports/routes";
 import { shiftRoutes } from "./features/shifts/routes";
+import { pinRoutes } from "./features/sweep/routes";
 import { cachedListRoutes } from "./features/sync/cachedLists/routes";
 import { deviceRoutes } from "./features/sync/devices/routes";
+import { listCallerRoutes, type Route } from "./http/defineRoute";
+import { importRoutes } from "./imports/routes";
+import { ingestRoutes } from "./ingest/routes";
 
 /** Every API route, in matching order. */
 export const routes: Route[] = [
@@ -44,4 +44,4 @@ export const routes: Route[] = [
   ...consoleRoutes,
   ...importRoutes,
   ...ingestRoutes,
-];
+].flatMap(listCallerRoutes);

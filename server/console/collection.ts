@@ -3,10 +3,9 @@ import { json } from "express";
 import type { AuditEntity } from "@shared/schemas/console/auditEntries";
 import type { CollectionEndpoints } from "@shared/schemas/console/collection";
 
-import { getChangedFields, recordChange } from "../features/changeLog/auditLog";
-import { type ConsoleContext, runChange } from "../features/changeLog/changes";
-import { lockCollection } from "./locks";
 import type { TableReader } from "./tables";
+import { getChangedFields, recordChange } from "../features/changeLog/auditLog";
+import { type ConsoleContext, lockCollection, runChange } from "../features/changeLog/changes";
 import { defineRoute, type Route } from "../http/defineRoute";
 import { parseInput } from "../http/parseInput";
 

@@ -1,4 +1,4 @@
-import { and, count, eq, like, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, like, or, type SQL, sql } from "drizzle-orm";
 import type { PgColumn, SelectedFieldsFlat } from "drizzle-orm/pg-core";
 import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 
@@ -10,6 +10,7 @@ import {
 } from "@shared/schemas/console/collection";
 
 import type { OperatorTable } from "../db/accessScope";
+import { countRows } from "../db/rows";
 import type { ScopedDatabase } from "../db/ScopedDatabase";
 import { HttpError } from "../http/HttpError";
 
@@ -97,13 +98,4 @@ export function createTableReader<Fields extends SelectedFieldsFlat>({
       return item;
     },
   };
-}
-
-export async function countRows(
-  db: ScopedDatabase,
-  table: OperatorTable,
-  condition: SQL | undefined,
-): Promise<number> {
-  const [row] = await db.select({ rowCount: count() }, table, condition);
-  return row?.rowCount ?? 0;
 }

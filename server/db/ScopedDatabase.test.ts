@@ -7,7 +7,7 @@ import { setUpTestServer } from "@test/support/setUpTestServer";
 import { requireRow } from "./requireRow";
 import { apiKeys, permits, zones } from "./schema";
 import { ScopedDatabase } from "./ScopedDatabase";
-import { defineSelect, defineStatement, scopeTable } from "./statements";
+import { defineStatement, scopeTable, selectScoped } from "./statements";
 
 const server = setUpTestServer();
 
@@ -27,17 +27,27 @@ describe("ScopedDatabase", () => {
 
   it("scopes the tables of a prepared statement", async () => {
     const { officer, zone } = await createTestOperator(server);
-    const statement = defineStatement("select_zone_ids", sql`select id from ${scopeTable(zones)}`);
+    const statement = defineStatement(
+      "select_zone_ids",
+      () => sql`select id from ${scopeTable(zones)}`,
+    );
 
-    expect(await scopeToOfficer(officer).execute(statement)).toEqual([{ id: zone.id }]);
+    expect(await scopeToOfficer(officer).execute(statement, {})).toEqual([{ id: zone.id }]);
+  });
+
+  it("refuses to prepare a statement that reads a table without the scope", () => {
+    expect(() => defineStatement("select_all_zones", () => sql`select id from ${zones}`)).toThrow(
+      "must use scopeTable",
+    );
   });
 
   it("returns the same rows from a prepared select as from the query builder", async () => {
     const { officer } = await createTestOperator(server);
     const db = scopeToOfficer(officer);
     const fields = getTableColumns(zones);
+    const statement = defineStatement("select_zones", () => selectScoped(fields, zones, sql`true`));
 
-    const rows = await db.execute(defineSelect("select_zones", fields, zones, sql`true`));
+    const rows = await db.execute(statement, {});
 
     expect(rows).toEqual(await db.select(fields, zones));
   });

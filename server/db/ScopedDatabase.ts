@@ -83,15 +83,8 @@ export class ScopedDatabase {
     return query.where(this.addScope(table, condition)) as unknown as ScopedDelete<Table>;
   }
 
-  /** Runs a statement that reads its tables through `scopeTable`. */
-  execute<Row>(statement: Statement<Row>, values: Record<string, unknown> = {}): Promise<Row[]> {
-    const { operatorId, officer } = this.scope;
-    return statement(this.database.$client, {
-      ...values,
-      scopeOperatorId: operatorId,
-      scopeUserId: officer?.userId ?? null,
-      scopeZoneIds: officer?.zoneIds ?? null,
-    });
+  execute<Row, Values>(statement: Statement<Row, Values>, values: NoInfer<Values>): Promise<Row[]> {
+    return statement(this.database.$client, this.scope, values);
   }
 
   /** Streams a query from `select` as CSV, on a connection that is held until `readCsv` settles. */

@@ -1,21 +1,24 @@
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 
 import type { ScopedDatabase } from "./ScopedDatabase";
-import { defineStatement } from "./statements";
+import { defineStatement, type Placeholders, scopeOperatorId } from "./statements";
 
 // A lock is identified by the operator and a name, and is held until the transaction ends.
 
-const lockId = sql`hashtextextended(
-  ${sql.placeholder("scopeOperatorId")}::text || ':' || ${sql.placeholder("name")}, 0)`;
+type LockName = Placeholders<{ name: string }>;
+
+function getLockId({ name }: LockName): SQL {
+  return sql`hashtextextended(${scopeOperatorId}::text || ':' || ${name}, 0)`;
+}
 
 const sharedLockStatement = defineStatement(
   "acquire_shared_lock",
-  sql`select pg_advisory_xact_lock_shared(${lockId})`,
+  (lockName: LockName) => sql`select pg_advisory_xact_lock_shared(${getLockId(lockName)})`,
 );
 
 const exclusiveLockStatement = defineStatement(
   "acquire_exclusive_lock",
-  sql`select pg_advisory_xact_lock(${lockId})`,
+  (lockName: LockName) => sql`select pg_advisory_xact_lock(${getLockId(lockName)})`,
 );
 
 export async function acquireSharedLock(transaction: ScopedDatabase, name: string): Promise<void> {

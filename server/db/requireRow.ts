@@ -1,10 +1,10 @@
-import { eq, getTableColumns, getTableName, type InferSelectModel, sql } from "drizzle-orm";
+import { eq, getTableColumns, getTableName, type InferSelectModel } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { memoize } from "es-toolkit";
 
 import type { ScopedTable } from "./accessScope";
 import type { ScopedDatabase } from "./ScopedDatabase";
-import { defineSelect } from "./statements";
+import { defineStatement, type Placeholders, selectScoped } from "./statements";
 import { HttpError } from "../http/HttpError";
 
 type TableWithId = ScopedTable & { id: PgColumn };
@@ -31,11 +31,8 @@ export async function getMissingRowError(
 }
 
 const getRowStatement = memoize((table: TableWithId) =>
-  defineSelect(
-    `select_${getTableName(table)}_row`,
-    getTableColumns(table),
-    table,
-    eq(table.id, sql.placeholder("id")),
+  defineStatement(`select_${getTableName(table)}_row`, ({ id }: Placeholders<{ id: string }>) =>
+    selectScoped(getTableColumns(table), table, eq(table.id, id)),
   ),
 );
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { and, eq, isNull, type SQL, sql } from "drizzle-orm";
+import { and, count, eq, isNull, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { uniq } from "es-toolkit";
 
@@ -54,4 +54,13 @@ export function requireCurrentRows(
   idsByField: Record<string, string[]>,
 ): Promise<void> {
   return requireReferencedRows(db, table, idsByField, isNull(table.archivedAt));
+}
+
+export async function countRows(
+  db: ScopedDatabase,
+  table: OperatorTable,
+  condition: SQL | undefined,
+): Promise<number> {
+  const [row] = await db.select({ rowCount: count() }, table, condition);
+  return row?.rowCount ?? 0;
 }

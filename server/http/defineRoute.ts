@@ -3,7 +3,14 @@ import { promisify } from "node:util";
 import { omit } from "es-toolkit";
 import { json, type Request, type RequestHandler, type Response } from "express";
 
-import type { Access, Endpoint, EndpointRequest, EndpointResponse } from "@shared/schemas/endpoint";
+import {
+  type Access,
+  type AdditionalAccess,
+  type Endpoint,
+  type EndpointRequest,
+  type EndpointResponse,
+  getCallerEndpoint,
+} from "@shared/schemas/endpoint";
 
 import { authenticateRequest } from "./authentication";
 import { parseInput } from "./parseInput";
@@ -13,17 +20,17 @@ import type { Dependencies } from "../dependencies";
 import type { ApiKeyPrincipal, UserPrincipal } from "../features/accounts/principals";
 
 /** Only a public route receives the unscoped database. */
-type AccessContext<A extends Access> = A extends "public"
+type AccessContext<A extends Access> = [A] extends ["public"]
   ? { unscopedDatabase: Database }
   : { db: ScopedDatabase; principal: A extends "apiKey" ? ApiKeyPrincipal : UserPrincipal };
 
 export type RouteContext<E extends Endpoint> = EndpointRequest<E> &
-  AccessContext<E["access"]> &
+  AccessContext<E["access"] | AdditionalAccess<E>> &
   Omit<Dependencies, "database"> & { request: Request; response: Response };
 
 export interface Route {
   endpoint: Endpoint;
-  createHandler: (dependencies: Dependencies) => RequestHandler;
+  createHandler: (dependencies: Dependencies, access: Access) => RequestHandler;
 }
 
 interface RouteOptions {
@@ -55,11 +62,11 @@ export function defineRoute<E extends Endpoint>(
 ): Route {
   const parseBody = promisify(bodyParser);
 
-  function createHandler(dependencies: Dependencies): RequestHandler {
+  function createHandler(dependencies: Dependencies, access: Access): RequestHandler {
     const otherDependencies = omit(dependencies, ["database"]);
 
     return async (request, response) => {
-      const accessContext = await getAccessContext(request, endpoint.access, dependencies);
+      const accessContext = await getAccessContext(request, access, dependencies);
       const params = endpoint.params && parseInput(endpoint.params, request.params, "path");
       const query = endpoint.query && parseInput(endpoint.query, request.query, "query");
       if (endpoint.body) await parseBody(request, response);
@@ -82,6 +89,16 @@ export function defineRoute<E extends Endpoint>(
   }
 
   return { endpoint, createHandler };
+}
+
+/** Returns `route`, and a copy of it for each caller in its endpoint's `additionalAccess`. */
+export function listCallerRoutes(route: Route): Route[] {
+  const { endpoint } = route;
+  const additionalRoutes = (endpoint.additionalAccess ?? []).map((access) => ({
+    ...route,
+    endpoint: getCallerEndpoint(endpoint, access),
+  }));
+  return [route, ...additionalRoutes];
 }
 
 /** 201 for the first write of a client id, and 200 for its replay. */

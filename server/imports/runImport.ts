@@ -7,10 +7,9 @@ import type { ImportResult } from "@shared/schemas/console/imports";
 import { listColumnWarnings } from "./columnWarnings";
 import { forEachYielding } from "./forEachYielding";
 import { BATCH_SIZE, type Importer, type ImportSource } from "./importers/importer";
-import { recordChange } from "../features/changeLog/auditLog";
-import { type ConsoleContext, runChange } from "../features/changeLog/changes";
-import { lockCollection } from "../console/locks";
 import type { ScopedDatabase } from "../db/ScopedDatabase";
+import { recordChange } from "../features/changeLog/auditLog";
+import { type ConsoleContext, lockCollection, runChange } from "../features/changeLog/changes";
 
 const PREVIEW_ROW_COUNT = 8;
 

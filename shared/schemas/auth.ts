@@ -40,6 +40,7 @@ export const getProfileEndpoint = defineEndpoint({
   path: "/me",
   summary: "Get the signed-in user and their operator",
   access: "agent",
+  additionalAccess: ["administrator"],
   response: profileSchema,
 });
 

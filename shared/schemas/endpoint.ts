@@ -6,6 +6,10 @@ import type { z } from "zod";
  */
 export type Access = "public" | "agent" | "supervisor" | "administrator" | "apiKey";
 
+/** The console's cookie is sent only under its own path, and feeds have theirs. */
+export const PATH_PREFIXES = { administrator: "/admin/api", apiKey: "/ingest" } as const;
+type PrefixedAccess = keyof typeof PATH_PREFIXES;
+
 /** One HTTP operation. The server's routes, the API clients and the OpenAPI document read it. */
 export interface Endpoint {
   method: "get" | "post" | "patch" | "delete";
@@ -13,6 +17,8 @@ export interface Endpoint {
   path: string;
   summary: string;
   access: Access;
+  /** Further kinds of caller that the same handler serves, each through `getCallerEndpoint`. */
+  additionalAccess?: readonly PrefixedAccess[];
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
@@ -43,6 +49,20 @@ export type EndpointResponse<E extends Endpoint> = E extends { response: infer S
 /** Checks an endpoint definition and preserves its exact type. */
 export function defineEndpoint<const E extends Endpoint>(endpoint: E): E {
   return endpoint;
+}
+
+export type AdditionalAccess<E extends Endpoint> = E extends {
+  additionalAccess: readonly (infer A extends PrefixedAccess)[];
+}
+  ? A
+  : never;
+
+/** Returns `endpoint` as a caller in its `additionalAccess` reaches it. */
+export function getCallerEndpoint<E extends Endpoint, A extends PrefixedAccess>(
+  endpoint: E,
+  access: A,
+): Omit<E, "path" | "access"> & { path: string; access: A } {
+  return { ...endpoint, path: PATH_PREFIXES[access] + endpoint.path, access };
 }
 
 /** Replaces each `:name` in the endpoint's path with the URL-encoded value of `params[name]`. */

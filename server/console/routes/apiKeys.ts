@@ -11,9 +11,9 @@ import { apiKeys } from "../../db/schema";
 import { CURRENT_TIME } from "../../db/schema/columns";
 import { generateToken, hashSecret } from "../../features/accounts/secrets";
 import { selectUserName } from "../../features/accounts/userFields";
-import { defineRoute } from "../../http/defineRoute";
 import { recordChange } from "../../features/changeLog/auditLog";
 import { type ConsoleContext, runChange } from "../../features/changeLog/changes";
+import { defineRoute } from "../../http/defineRoute";
 import { createTableReader, matchText } from "../tables";
 
 const KEY_PREFIX_LENGTH = 8;

@@ -1,7 +1,6 @@
 import type { CookieOptions } from "express";
 
 import {
-  getConsoleProfileEndpoint,
   signOutOfConsoleEndpoint,
   startConsoleSignInEndpoint,
   verifyConsoleSignInEndpoint,
@@ -9,7 +8,7 @@ import {
 import { CONSOLE_PATH } from "@shared/schemas/console/collection";
 
 import type { Config } from "../../config";
-import { deleteSession, getProfile } from "../../features/accounts/credentials";
+import { deleteSession } from "../../features/accounts/credentials";
 import { sendSignInCode, SESSION_TTL_MS, verifySignInCode } from "../../features/accounts/signIn";
 import { CONSOLE_COOKIE_NAME } from "../../http/authentication";
 import { defineRoute } from "../../http/defineRoute";
@@ -34,10 +33,6 @@ export const consoleAuthRoutes = [
     context.response.cookie(CONSOLE_COOKIE_NAME, token, getCookieOptions(context.config));
     return profile;
   }),
-
-  defineRoute(getConsoleProfileEndpoint, ({ db, principal, config }) =>
-    getProfile(db, principal.userId, config.PUBLIC_URL),
-  ),
 
   defineRoute(signOutOfConsoleEndpoint, async ({ db, principal, config, response }) => {
     await deleteSession(db, principal.sessionId);

@@ -8,17 +8,16 @@ import {
   updateOperatorEndpoint,
 } from "@shared/schemas/console/operator";
 
+import { countRows } from "../../db/rows";
 import { operators, violationCodes } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { getChangedFields, recordChange } from "../../features/changeLog/auditLog";
+import { type ConsoleContext, lockCollection, runChange } from "../../features/changeLog/changes";
 import { getOperatorDetails } from "../../features/operators/queries";
 import { knownCurrencySchema, timeZoneSchema } from "../../features/operators/validation";
 import { defineRoute } from "../../http/defineRoute";
 import { createFieldError } from "../../http/HttpError";
 import { parseInput } from "../../http/parseInput";
-import { getChangedFields, recordChange } from "../../features/changeLog/auditLog";
-import { type ConsoleContext, runChange } from "../../features/changeLog/changes";
-import { lockCollection } from "../locks";
-import { countRows } from "../tables";
 
 const supportedSettingsSchema = operatorSettingsSchema.safeExtend({
   timeZone: timeZoneSchema,

@@ -3,11 +3,11 @@ import { pick } from "es-toolkit";
 
 import { getOverviewEndpoint, getReferenceDataEndpoint } from "@shared/schemas/console/overview";
 
+import { countRows } from "../../db/rows";
 import { apiKeys, permits, flags, users, violationCodes, zones } from "../../db/schema";
 import { canUseClient } from "../../features/accounts/principals";
 import { assignedZoneIds } from "../../features/accounts/userFields";
 import { defineRoute } from "../../http/defineRoute";
-import { countRows } from "../tables";
 
 const canPatrol = and(
   canUseClient("phone"),

@@ -2,8 +2,8 @@ import type { Role } from "@shared/schemas/accounts";
 import { CONSOLE_PATH } from "@shared/schemas/console/collection";
 import type { UserValues } from "@shared/schemas/console/users";
 
-import type { ConsoleContext } from "../changeLog/changes";
 import { sendRequiredEmail } from "../../mail/sendRequiredEmail";
+import type { ConsoleContext } from "../changeLog/changes";
 import { getOperator } from "../operators/queries";
 
 const ROLE_PHRASES: Record<Role, string> = { officer: "an officer", supervisor: "a supervisor" };

@@ -1,4 +1,5 @@
 import { and, eq, isNull, type SQL, sql } from "drizzle-orm";
+import { memoize } from "es-toolkit";
 
 import type { Role } from "@shared/schemas/accounts";
 
@@ -7,7 +8,7 @@ import { assignedZoneIds } from "./userFields";
 import type { AccessScope } from "../../db/accessScope";
 import type { Database } from "../../db/database";
 import { apiKeys, type Audience, operators, sessions, users } from "../../db/schema";
-import { defineStatement, type Statement } from "../../db/statements";
+import { defineStatement } from "../../db/statements";
 
 export interface UserPrincipal {
   sessionId: string;
@@ -31,26 +32,29 @@ export function canUseClient(audience: Audience): SQL {
   return sql`${users.active} and ${hasAccess}`;
 }
 
-function definePrincipalStatement(audience: Audience): Statement<UserPrincipal> {
-  return defineStatement(
-    `select_${audience}_principal`,
-    sql`select ${sessions.id} as "sessionId", ${users.id} as "userId", ${users.name} as "userName",
-        ${users.role}, ${assignedZoneIds} as "zoneIds",
-        ${operators.id} as "operatorId", ${operators.timeZone} as "timeZone"
-      from ${sessions}
-      join ${users} on ${users.id} = ${sessions.userId}
-      join ${operators} on ${operators.id} = ${users.operatorId}
-      where ${sessions.tokenHash} = ${sql.placeholder("tokenHash")}
-        and ${sessions.audience} = ${audience}
-        and ${sessions.expiresAt} > now()
-        and ${canUseClient(audience)}`,
-  );
-}
-
-const principalStatements = {
-  phone: definePrincipalStatement("phone"),
-  console: definePrincipalStatement("console"),
-};
+/** Not a `defineStatement`, because its result is what determines the scope. */
+const preparePrincipalQuery = memoize((database: Database) =>
+  database
+    .select({
+      sessionId: sessions.id,
+      userId: users.id,
+      userName: users.name,
+      role: users.role,
+      zoneIds: assignedZoneIds,
+      operatorId: operators.id,
+      timeZone: operators.timeZone,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .innerJoin(operators, eq(operators.id, users.operatorId))
+    .where(
+      sql`${sessions.tokenHash} = ${sql.placeholder("tokenHash")}
+        and ${sessions.audience} = ${sql.placeholder("audience")} and ${sessions.expiresAt} > now()
+        and case ${sessions.audience}
+          when 'phone' then ${canUseClient("phone")} else ${canUseClient("console")} end`,
+    )
+    .prepare("select_principal"),
+);
 
 /** Runs on every request, so that deactivation and zone changes apply to the next one. */
 export async function findUserPrincipal(
@@ -58,8 +62,8 @@ export async function findUserPrincipal(
   token: string,
   audience: Audience,
 ): Promise<UserPrincipal | undefined> {
-  const selectPrincipal = principalStatements[audience];
-  const [principal] = await selectPrincipal(database.$client, { tokenHash: hashSecret(token) });
+  const tokenHash = hashSecret(token);
+  const [principal] = await preparePrincipalQuery(database).execute({ tokenHash, audience });
   return principal;
 }
 

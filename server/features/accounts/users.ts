@@ -6,11 +6,10 @@ import type { UserValues } from "@shared/schemas/console/users";
 import { sendInvitation } from "./invitation";
 import { canUseClient } from "./principals";
 import { assignZones, endSupervisorAccess } from "./zoneAssignments";
-import type { ConsoleContext } from "../changeLog/changes";
-import { countRows } from "../../console/tables";
-import { insertRow } from "../../db/rows";
+import { countRows, insertRow } from "../../db/rows";
 import { sessions, users } from "../../db/schema";
 import { HttpError } from "../../http/HttpError";
+import type { ConsoleContext } from "../changeLog/changes";
 import { publishAccessChange } from "../sync/events/publish";
 
 function canSignIn({ active = true, role, isAdministrator = false }: UserValues): boolean {

@@ -1,11 +1,11 @@
-import { gt, isNull, or, sql } from "drizzle-orm";
+import { gt, isNull, or, type SQL, sql } from "drizzle-orm";
 
 import type { TimeRange } from "@shared/rules/time";
 import type { Agent, LiveAgent } from "@shared/schemas/agents";
 
 import { activityEvents, agentLocations, users, zones } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { defineStatement, scopeTable } from "../../db/statements";
+import { defineStatement, type Placeholders, scopeTable } from "../../db/statements";
 import { LATEST_VALID_TIME, selectLastShiftEvent } from "../shifts/shiftState";
 import type { ZoneArea } from "../timeline/zoneLocator";
 
@@ -15,33 +15,39 @@ const activityColumns = sql`${users.name}, to_json(today) as today,
   last_activity.type as "lastActivityType", last_activity.at as "lastActivityAt"`;
 
 /** Each join is one index lookup per agent, so its cost does not grow with the stored history. */
-const activityJoins = sql`
-  left join lateral (
-    select ${activityEvents.type}, ${activityEvents.at} from ${scopeTable(activityEvents)}
-    where ${activityEvents.agentId} = ${users.id} and ${activityEvents.at} <= ${LATEST_VALID_TIME}
-    order by ${activityEvents.at} desc limit 1
-  ) last_activity on true
-  cross join lateral (
-    select count(*) filter (where ${activityEvents.type} = 'charge') as "chargeCount",
-      count(*) filter (where ${activityEvents.type} = 'resolve') as "resolutionCount",
-      count(*) filter (where ${activityEvents.type} = 'pin') as "pinCount"
-    from ${scopeTable(activityEvents)}
-    where ${activityEvents.agentId} = ${users.id}
-      and ${activityEvents.at} >= ${sql.placeholder("start")}
-      and ${activityEvents.at} < ${sql.placeholder("end")}
-  ) today`;
+function joinActivity({ start, end }: Placeholders<TimeRange>): SQL {
+  return sql`
+    left join lateral (
+      select ${activityEvents.type}, ${activityEvents.at} from ${scopeTable(activityEvents)}
+      where ${activityEvents.agentId} = ${users.id} and ${activityEvents.at} <= ${LATEST_VALID_TIME}
+      order by ${activityEvents.at} desc limit 1
+    ) last_activity on true
+    cross join lateral (
+      select count(*) filter (where ${activityEvents.type} = 'charge') as "chargeCount",
+        count(*) filter (where ${activityEvents.type} = 'resolve') as "resolutionCount",
+        count(*) filter (where ${activityEvents.type} = 'pin') as "pinCount"
+      from ${scopeTable(activityEvents)}
+      where ${activityEvents.agentId} = ${users.id}
+        and ${activityEvents.at} >= ${start}
+        and ${activityEvents.at} < ${end}
+    ) today`;
+}
 
-const selectAgents = defineStatement<Agent>(
+const selectAgents = defineStatement(
   "select_agents",
-  sql`select ${users.id}, ${users.role}, ${users.active}, ${activityColumns}
-    from ${scopeTable(users)} ${activityJoins}
+  (
+    values: Placeholders<TimeRange>,
+  ) => sql<Agent>`select ${users.id}, ${users.role}, ${users.active}, ${activityColumns}
+    from ${scopeTable(users)} ${joinActivity(values)}
     where ${users.role} is not null or last_activity.at is not null
     order by ${users.name}, ${users.id}`,
 );
 
-const selectOnDutyAgents = defineStatement<OnDutyAgent>(
+const selectOnDutyAgents = defineStatement(
   "select_on_duty_agents",
-  sql`select ${users.id} as "agentId", true as "onDuty", shift_event.at as "shiftStartedAt",
+  (
+    values: Placeholders<TimeRange & { activeSince: string }>,
+  ) => sql<OnDutyAgent>`select ${users.id} as "agentId", true as "onDuty", shift_event.at as "shiftStartedAt",
       fix.lat, fix.lng, fix.accuracy_m as "accuracyM", fix.at, ${activityColumns}
     from ${scopeTable(users)}
     join lateral ${selectLastShiftEvent(users.id, LATEST_VALID_TIME)} shift_event
@@ -51,14 +57,14 @@ const selectOnDutyAgents = defineStatement<OnDutyAgent>(
       where ${agentLocations.agentId} = ${users.id} and ${agentLocations.at} >= shift_event.at
       order by ${agentLocations.at} desc limit 1
     ) fix on true
-    ${activityJoins}
+    ${joinActivity(values)}
     where ${users.active} and ${users.role} is not null
-      and greatest(fix.at, last_activity.at) > ${sql.placeholder("activeSince")}
+      and greatest(fix.at, last_activity.at) > ${values.activeSince}
     order by ${users.name}, ${users.id}`,
 );
 
 export function listAgents(db: ScopedDatabase, today: TimeRange): Promise<Agent[]> {
-  return db.execute(selectAgents, { ...today });
+  return db.execute(selectAgents, today);
 }
 
 /** Lists the agents who have an open shift with a fix or an event after `activeSince`. */

@@ -1,10 +1,13 @@
 import pLimit from "p-limit";
 import { DatabaseError } from "pg";
 
+import type { AuditEntity } from "@shared/schemas/console/auditEntries";
+
+import { acquireExclusiveLock } from "../../db/advisoryLocks";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import type { Dependencies } from "../../dependencies";
-import type { UserPrincipal } from "../accounts/principals";
 import { HttpError } from "../../http/HttpError";
+import type { UserPrincipal } from "../accounts/principals";
 
 export interface ConsoleContext extends Pick<Dependencies, "config" | "logger" | "mailer"> {
   db: ScopedDatabase;
@@ -41,4 +44,9 @@ export async function runChange<Result>(
   } catch (error) {
     throw toDuplicateError(error) ?? error;
   }
+}
+
+/** Makes other transactions that lock the operator's `entity` records wait until this one ends. */
+export function lockCollection(db: ScopedDatabase, entity: AuditEntity): Promise<void> {
+  return acquireExclusiveLock(db, `console:${entity}`);
 }

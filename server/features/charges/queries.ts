@@ -12,7 +12,7 @@ import { createKeyset } from "../../db/pagination";
 import { getMissingRowError, requireRow } from "../../db/requireRow";
 import { charges } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { defineSelect } from "../../db/statements";
+import { defineStatement, type Placeholders, selectScoped } from "../../db/statements";
 import { HttpError } from "../../http/HttpError";
 import type { UserPrincipal } from "../accounts/principals";
 
@@ -21,11 +21,8 @@ type ChargeQuery = EndpointRequest<typeof listChargesEndpoint>["query"];
 
 const PAGE_SIZE = 50;
 
-const selectCharge = defineSelect(
-  "select_charge",
-  chargeFields,
-  charges,
-  eq(charges.id, sql.placeholder("id")),
+const selectCharge = defineStatement("select_charge", ({ id }: Placeholders<{ id: string }>) =>
+  selectScoped(chargeFields, charges, eq(charges.id, id)),
 );
 
 export async function findCharge(db: ScopedDatabase, id: string): Promise<Charge | undefined> {

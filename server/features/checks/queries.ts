@@ -1,5 +1,4 @@
-import { desc, type SQL, sql } from "drizzle-orm";
-import type { PgColumn } from "drizzle-orm/pg-core";
+import { desc, eq, type SQL, sql } from "drizzle-orm";
 import { pick } from "es-toolkit";
 
 import { getPlateAffixes, matchPlateRecords } from "@shared/rules/nearMatch";
@@ -17,7 +16,7 @@ import {
   zones,
 } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { defineStatement, scopeTable } from "../../db/statements";
+import { defineStatement, type Placeholders, scopeTable } from "../../db/statements";
 import { isActiveObservation, observationFields } from "../observations/queries";
 import {
   isListedPayment,
@@ -32,63 +31,58 @@ import {
 
 export const MAX_LISTED_CHARGE_COUNT = 10;
 
-const plateParameter = sql.placeholder("plate");
-/** The subquery hides the value from the planner, which would otherwise plan every call again. */
-const zoneIdParameter = sql`(select ${sql.placeholder("zoneId")}::uuid)`;
+type VehicleQuery = Placeholders<{
+  plate: string;
+  foldedPlate: string;
+  prefixPattern: string;
+  suffixPattern: string;
+  zoneId: string | null;
+}>;
 
-function hasFoldedPlate(table: { foldedPlate: PgColumn }): SQL {
-  return sql`${table.foldedPlate} = ${sql.placeholder("foldedPlate")}`;
-}
-
-const selectZoneIds = sql`select ${zones.id} from ${scopeTable(zones)}`;
-const searchedZoneIds = sql`case when ${zoneIdParameter} is null
-  then array(${selectZoneIds}) else array[${zoneIdParameter}] end`;
-
-const selectPermits = sql`select ${aggregateJson(permitFields)} from ${scopeTable(permits)}
-  where ${hasFoldedPlate(permits)} and ${isListedPermit}`;
-
-const selectWhitelistEntries = sql`select ${aggregateJson(whitelistEntryFields)}
-  from ${scopeTable(whitelistEntries)}
-  where ${hasFoldedPlate(whitelistEntries)} and ${isListedWhitelistEntry}`;
-
-/** The second branch finds candidates for a mistyped plate, and `matchPlateRecords` decides. */
-const selectPayments = sql`select ${aggregateJson(paymentSessionFields)} from (
-    select * from ${scopeTable(paymentSessions)}
-    where ${hasFoldedPlate(paymentSessions)} and ${isListedPayment}
-    union all
-    select * from ${scopeTable(paymentSessions)}
-    where ${paymentSessions.zoneId} = any(${searchedZoneIds})
-      and ${paymentSessions.paidUntil} > now() and ${paymentSessions.archivedAt} is null
-      and (${paymentSessions.plate} like ${sql.placeholder("prefixPattern")}
-        or ${paymentSessions.plate} like ${sql.placeholder("suffixPattern")})
-      and not ${hasFoldedPlate(paymentSessions)}
-  ) ${paymentSessions}`;
-
-const fromPlateCharges = sql`from ${scopeTable(charges)} where ${charges.plate} = ${plateParameter}`;
 const chargeFields = pick(charges, vehicleChargeSchema.keyof().options);
 const newestFirst = desc(charges.issuedAt);
+const selectZoneIds = sql`select ${zones.id} from ${scopeTable(zones)}`;
 
-const selectCharges = sql`select ${aggregateJson(chargeFields, newestFirst)} from (
-    select * ${fromPlateCharges}
-    order by ${newestFirst} limit ${sql.raw(String(MAX_LISTED_CHARGE_COUNT))}
-  ) ${charges}`;
-
-const selectObservations = sql`select ${aggregateJson(observationFields)}
-  from ${scopeTable(observations)}
-  where ${observations.plate} = ${plateParameter} and ${isActiveObservation}`;
+/** The second branch finds candidates for a mistyped plate, and `matchPlateRecords` decides. */
+function selectPayments(query: VehicleQuery, searchedZoneIds: SQL): SQL {
+  const hasPlate = eq(paymentSessions.foldedPlate, query.foldedPlate);
+  return sql`select ${aggregateJson(paymentSessionFields)} from (
+      select * from ${scopeTable(paymentSessions)} where ${hasPlate} and ${isListedPayment}
+      union all
+      select * from ${scopeTable(paymentSessions)}
+      where ${paymentSessions.zoneId} = any(${searchedZoneIds})
+        and ${paymentSessions.paidUntil} > now() and ${paymentSessions.archivedAt} is null
+        and (${paymentSessions.plate} like ${query.prefixPattern}
+          or ${paymentSessions.plate} like ${query.suffixPattern})
+        and not ${hasPlate}
+    ) ${paymentSessions}`;
+}
 
 /** Returns no row when `zoneId` is outside the scope. */
-const selectVehicle = defineStatement<Omit<VehicleRecords, "nearMatches">>(
-  "select_vehicle",
-  sql`select (${selectPermits}) as "permits",
-      (${selectWhitelistEntries}) as "whitelistEntries",
-      (${selectPayments}) as "paymentSessions",
-      (${selectCharges}) as "charges",
+const selectVehicle = defineStatement("select_vehicle", (query: VehicleQuery) => {
+  const { plate, foldedPlate } = query;
+  // The subquery hides the value from the planner, which would otherwise plan every call again.
+  const zoneId = sql`(select ${query.zoneId}::uuid)`;
+  const searchedZoneIds = sql`case when ${zoneId} is null
+    then array(${selectZoneIds}) else array[${zoneId}] end`;
+  const fromPlateCharges = sql`from ${scopeTable(charges)} where ${charges.plate} = ${plate}`;
+
+  return sql<Omit<VehicleRecords, "nearMatches">>`select
+      (select ${aggregateJson(permitFields)} from ${scopeTable(permits)}
+        where ${permits.foldedPlate} = ${foldedPlate} and ${isListedPermit}) as "permits",
+      (select ${aggregateJson(whitelistEntryFields)} from ${scopeTable(whitelistEntries)}
+        where ${whitelistEntries.foldedPlate} = ${foldedPlate}
+          and ${isListedWhitelistEntry}) as "whitelistEntries",
+      (${selectPayments(query, searchedZoneIds)}) as "paymentSessions",
+      (select ${aggregateJson(chargeFields, newestFirst)} from (
+        select * ${fromPlateCharges}
+        order by ${newestFirst} limit ${sql.raw(String(MAX_LISTED_CHARGE_COUNT))}
+      ) ${charges}) as "charges",
       (select count(*)::int ${fromPlateCharges}) as "chargeCount",
-      (${selectObservations}) as "observations"
-    where ${zoneIdParameter} is null
-      or exists (${selectZoneIds} where ${zones.id} = ${zoneIdParameter})`,
-);
+      (select ${aggregateJson(observationFields)} from ${scopeTable(observations)}
+        where ${observations.plate} = ${plate} and ${isActiveObservation}) as "observations"
+    where ${zoneId} is null or exists (${selectZoneIds} where ${zones.id} = ${zoneId})`;
+});
 
 /**
  * Returns the records of the normalised `plate`. A `zoneId` that is not the user's is an error,

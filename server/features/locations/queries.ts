@@ -5,22 +5,22 @@ import type { Flag } from "@shared/schemas/queue";
 
 import { agentLocations } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { defineStatement } from "../../db/statements";
+import { defineStatement, type Placeholders, scopeOperatorId } from "../../db/statements";
 import { openFlagsJson } from "../queue/queries";
 import { LATEST_VALID_TIME, selectLastShiftEvent } from "../shifts/shiftState";
 
-const agentIdParameter = sql`${sql.placeholder("agentId")}::uuid`;
-
 /** One statement, because every agent on duty calls it at least twice a minute. */
-const insertFixesAndSelectOpenItems = defineStatement<{ queueItems: Flag[] }>(
+const insertFixesAndSelectOpenItems = defineStatement(
   "insert_fixes_and_select_open_items",
-  sql`with inserted_fixes as (
+  ({ agentId, fixesJson }: Placeholders<{ agentId: string; fixesJson: string }>) => sql<{
+    queueItems: Flag[];
+  }>`with inserted_fixes as (
       insert into ${agentLocations} (operator_id, agent_id, at, lat, lng, accuracy_m)
-      select ${sql.placeholder("scopeOperatorId")}::uuid, ${agentIdParameter},
+      select ${scopeOperatorId}::uuid, ${agentId}::uuid,
         fix.at, fix.lat, fix.lng, fix."accuracyM"
-      from json_to_recordset(${sql.placeholder("fixesJson")})
+      from json_to_recordset(${fixesJson})
         as fix(at timestamptz, lat double precision, lng double precision, "accuracyM" numeric(8, 1))
-      join lateral ${selectLastShiftEvent(agentIdParameter, sql`fix.at`)} shift_event
+      join lateral ${selectLastShiftEvent(agentId, sql`fix.at`)} shift_event
         on shift_event.type = 'shift_start'
       where fix.at <= ${LATEST_VALID_TIME} and (fix.lat, fix.lng) <> (0, 0)
       on conflict do nothing

@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
 
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, eq, getTableColumns } from "drizzle-orm";
 
 import { joinDetails } from "@shared/format/text";
 import { formatInstant } from "@shared/format/time";
@@ -14,7 +14,7 @@ import { validateImage } from "./validation";
 import { insertOnce } from "../../db/insertOnce";
 import { chargePhotos } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { defineSelect } from "../../db/statements";
+import { defineStatement, type Placeholders, selectScoped } from "../../db/statements";
 import { createFieldError, HttpError } from "../../http/HttpError";
 
 type PhotoUpload = Pick<ChargePhoto, "id" | "takenAt"> & { content: Buffer };
@@ -32,14 +32,14 @@ export interface PhotoFile {
   content: Buffer;
 }
 
-const selectPhoto = defineSelect(
+const selectPhoto = defineStatement(
   "select_photo",
-  getTableColumns(chargePhotos),
-  chargePhotos,
-  and(
-    eq(chargePhotos.id, sql.placeholder("photoId")),
-    eq(chargePhotos.chargeId, sql.placeholder("chargeId")),
-  ),
+  ({ photoId, chargeId }: Placeholders<{ photoId: string; chargeId: string }>) =>
+    selectScoped(
+      getTableColumns(chargePhotos),
+      chargePhotos,
+      and(eq(chargePhotos.id, photoId), eq(chargePhotos.chargeId, chargeId)),
+    ),
 );
 
 async function findPhoto(

@@ -1,9 +1,9 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 
 import { requireRow } from "../../db/requireRow";
 import { zoneAssignments, zones } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { defineSelect } from "../../db/statements";
+import { defineStatement, type Placeholders, selectScoped } from "../../db/statements";
 import { HttpError } from "../../http/HttpError";
 
 interface WritableZone {
@@ -12,14 +12,14 @@ interface WritableZone {
   wasUnassigned: boolean;
 }
 
-const selectAssignments = defineSelect(
+const selectAssignments = defineStatement(
   "select_zone_assignments",
-  { assignedAt: zoneAssignments.assignedAt, unassignedAt: zoneAssignments.unassignedAt },
-  zoneAssignments,
-  and(
-    eq(zoneAssignments.userId, sql.placeholder("userId")),
-    eq(zoneAssignments.zoneId, sql.placeholder("zoneId")),
-  ),
+  ({ userId, zoneId }: Placeholders<{ userId: string; zoneId: string }>) =>
+    selectScoped(
+      { assignedAt: zoneAssignments.assignedAt, unassignedAt: zoneAssignments.unassignedAt },
+      zoneAssignments,
+      and(eq(zoneAssignments.userId, userId), eq(zoneAssignments.zoneId, zoneId)),
+    ),
 );
 
 /**

@@ -15,16 +15,20 @@ import {
 } from "./vehicleRecords";
 import { listVehicleWarnings } from "./vehicleWarnings";
 import { permits } from "../../db/schema";
-import { defineStatement } from "../../db/statements";
+import { defineStatement, type Placeholders, scopeOperatorId } from "../../db/statements";
 import { permitFields } from "../../features/sync/cachedLists/fields";
 import { parseRows } from "../parseRows";
 import { createCellSchema } from "../values/cellSchema";
 
 const insertPermits = defineStatement(
   "import_permits",
-  sql`insert into ${permits} (operator_id, plate, region, zone_ids, type, valid_from, valid_to)
-    select ${sql.placeholder("scopeOperatorId")}, records.*
-    from json_to_recordset(${sql.placeholder("records")}) as records (plate text, region text,
+  ({
+    records,
+  }: Placeholders<{
+    records: string;
+  }>) => sql`insert into ${permits} (operator_id, plate, region, zone_ids, type, valid_from, valid_to)
+    select ${scopeOperatorId}, records.*
+    from json_to_recordset(${records}) as records (plate text, region text,
       "zoneIds" uuid[], type text, "validFrom" timestamptz, "validTo" timestamptz)`,
 );
 

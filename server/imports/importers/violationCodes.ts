@@ -9,7 +9,7 @@ import { type ViolationCode, violationCodeSchema } from "@shared/schemas/violati
 import type { Importer, ImportSource } from "./importer";
 import { violationCodes } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { defineStatement } from "../../db/statements";
+import { defineStatement, type Placeholders, scopeOperatorId } from "../../db/statements";
 import { violationCodeFields } from "../../features/sync/cachedLists/fields";
 import { addCodesToUnrestrictedZones, listViolationCodeIds } from "../../features/zones/zoneCodes";
 import { createFieldError } from "../../http/HttpError";
@@ -27,12 +27,14 @@ const MAX_CODE_COUNT = 2000;
 /** Such a column would otherwise be read as amounts a hundred times too large. */
 const MINOR_UNIT_COLUMN_NAME = /pence|cents|minor/i;
 
-const upsertCodes = defineStatement<{ id: string }>(
+const upsertCodes = defineStatement(
   "import_violation_codes",
-  sql`insert into ${violationCodes}
+  ({ records }: Placeholders<{ records: string }>) => sql<{
+    id: string;
+  }>`insert into ${violationCodes}
       (operator_id, code, description, amount_minor, currency, observation_minutes)
-    select ${sql.placeholder("scopeOperatorId")}, records.*
-    from json_to_recordset(${sql.placeholder("records")}) as records
+    select ${scopeOperatorId}, records.*
+    from json_to_recordset(${records}) as records
       (code text, description text, "amountMinor" int, currency text, "observationMinutes" int)
     on conflict (operator_id, code) where archived_at is null
     do update set description = excluded.description, amount_minor = excluded.amount_minor,

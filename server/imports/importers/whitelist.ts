@@ -18,7 +18,7 @@ import {
 } from "./vehicleRecords";
 import { listVehicleWarnings } from "./vehicleWarnings";
 import { whitelistEntries } from "../../db/schema";
-import { defineStatement } from "../../db/statements";
+import { defineStatement, type Placeholders, scopeOperatorId } from "../../db/statements";
 import { whitelistEntryFields } from "../../features/sync/cachedLists/fields";
 import { createFieldError } from "../../http/HttpError";
 import { parseRows } from "../parseRows";
@@ -29,9 +29,13 @@ const DATE_SAMPLE_ROW_COUNT = 100;
 
 const insertEntries = defineStatement(
   "import_whitelist_entries",
-  sql`insert into ${whitelistEntries} (operator_id, plate, region, zone_ids, reason, valid_to)
-    select ${sql.placeholder("scopeOperatorId")}, records.*
-    from json_to_recordset(${sql.placeholder("records")}) as records
+  ({
+    records,
+  }: Placeholders<{
+    records: string;
+  }>) => sql`insert into ${whitelistEntries} (operator_id, plate, region, zone_ids, reason, valid_to)
+    select ${scopeOperatorId}, records.*
+    from json_to_recordset(${records}) as records
       (plate text, region text, "zoneIds" uuid[], reason text, "validTo" timestamptz)`,
 );
 

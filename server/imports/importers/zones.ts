@@ -11,7 +11,7 @@ import { type Zone, type ZoneGeometry, zoneSchema } from "@shared/schemas/zones"
 
 import type { Importer, ImportSource } from "./importer";
 import { zones } from "../../db/schema";
-import { defineStatement } from "../../db/statements";
+import { defineStatement, type Placeholders, scopeOperatorId } from "../../db/statements";
 import { listViolationCodeIds } from "../../features/zones/zoneCodes";
 import { createFieldError } from "../../http/HttpError";
 import { forEachYielding } from "../forEachYielding";
@@ -27,9 +27,15 @@ const featureSchema = z.object({
 
 const upsertZones = defineStatement(
   "import_zones",
-  sql`insert into ${zones} (operator_id, name, polygon, violation_code_ids)
-    select ${sql.placeholder("scopeOperatorId")}, name, polygon, ${sql.placeholder("codeIds")}
-    from json_to_recordset(${sql.placeholder("records")}) as records (name text, polygon jsonb)
+  ({
+    codeIds,
+    records,
+  }: Placeholders<{
+    records: string;
+    codeIds: string[];
+  }>) => sql`insert into ${zones} (operator_id, name, polygon, violation_code_ids)
+    select ${scopeOperatorId}, name, polygon, ${codeIds}
+    from json_to_recordset(${records}) as records (name text, polygon jsonb)
     on conflict (operator_id, lower(name)) where archived_at is null
     do update set polygon = excluded.polygon`,
 );

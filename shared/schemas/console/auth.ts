@@ -1,7 +1,7 @@
 import { CONSOLE_API_PATH } from "./collection";
 import { profileSchema } from "../accounts";
-import { startSignInSchema, verifySignInSchema } from "../auth";
-import { defineEndpoint } from "../endpoint";
+import { getProfileEndpoint, startSignInSchema, verifySignInSchema } from "../auth";
+import { defineEndpoint, getCallerEndpoint } from "../endpoint";
 
 export const startConsoleSignInEndpoint = defineEndpoint({
   method: "post",
@@ -20,13 +20,7 @@ export const verifyConsoleSignInEndpoint = defineEndpoint({
   response: profileSchema,
 });
 
-export const getConsoleProfileEndpoint = defineEndpoint({
-  method: "get",
-  path: `${CONSOLE_API_PATH}/me`,
-  summary: "Get the signed-in administrator and their operator",
-  access: "administrator",
-  response: profileSchema,
-});
+export const getConsoleProfileEndpoint = getCallerEndpoint(getProfileEndpoint, "administrator");
 
 export const signOutOfConsoleEndpoint = defineEndpoint({
   method: "post",

@@ -1,10 +1,10 @@
 import { z } from "zod";
 
 import { createPageSchema, createTextSchema, idParamsSchema, type Page } from "../common";
-import type { Endpoint } from "../endpoint";
+import { type Endpoint, PATH_PREFIXES } from "../endpoint";
 
 export const CONSOLE_PATH = "/admin";
-export const CONSOLE_API_PATH = `${CONSOLE_PATH}/api`;
+export const CONSOLE_API_PATH = PATH_PREFIXES.administrator;
 export const TABLE_PAGE_SIZE = 50;
 export const MAX_SEARCH_LENGTH = 100;
 

@@ -34,12 +34,13 @@ const YESTERDAY = getTimestampFromNow(-DAY_MS);
 
 const blockedSessionsStatement = defineStatement(
   "select_blocked_sessions",
-  sql`select pid from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`,
+  () =>
+    sql`select pid from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`,
 );
 
 function waitUntilBlocking(transaction: ScopedDatabase, sessionCount = 1): Promise<void> {
   return waitUntil(async () =>
-    expect(await transaction.execute(blockedSessionsStatement)).toHaveLength(sessionCount),
+    expect(await transaction.execute(blockedSessionsStatement, {})).toHaveLength(sessionCount),
   );
 }
 

@@ -6,7 +6,7 @@ import { MINUTE_MS } from "@shared/rules/time";
 import { lockAllPlates } from "./locks";
 import { charges, reviews } from "../../../db/schema";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
-import { defineStatement } from "../../../db/statements";
+import { defineStatement, type Placeholders, scopeOperatorId } from "../../../db/statements";
 import {
   loadAuthorisationHistory,
   type ReceivedCharge,
@@ -26,9 +26,13 @@ const candidateFields = pick(charges, ["id", "plate", "zoneId", "issuedAt", "rec
 
 const insertReviews = defineStatement(
   "insert_late_authorisation_reviews",
-  sql`insert into ${reviews} (operator_id, charge_id, reason)
-    select ${sql.placeholder("scopeOperatorId")}, charge_id, 'late_authorisation'
-    from unnest(${sql.placeholder("chargeIds")}::uuid[]) charge_id
+  ({
+    chargeIds,
+  }: Placeholders<{
+    chargeIds: string[];
+  }>) => sql`insert into ${reviews} (operator_id, charge_id, reason)
+    select ${scopeOperatorId}, charge_id, 'late_authorisation'
+    from unnest(${chargeIds}::uuid[]) charge_id
     on conflict do nothing`,
 );
 

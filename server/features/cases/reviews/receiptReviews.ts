@@ -1,13 +1,13 @@
-import { and, eq, gte, lt, ne, sql } from "drizzle-orm";
+import { and, eq, gte, lt, ne } from "drizzle-orm";
 
 import { isAuthorised } from "@shared/rules/authorisation";
-import { getLocalDayRange, toTimestamp } from "@shared/rules/time";
+import { getLocalDayRange, type TimeRange, toTimestamp } from "@shared/rules/time";
 import type { CreateCharge } from "@shared/schemas/charges";
 
 import { lockPlate } from "./locks";
 import { charges, reviews } from "../../../db/schema";
 import type { NewRow, ScopedDatabase } from "../../../db/ScopedDatabase";
-import { defineSelect } from "../../../db/statements";
+import { defineStatement, type Placeholders, selectScoped } from "../../../db/statements";
 import {
   loadAuthorisationHistory,
   wasAuthorisedAtIssue,
@@ -33,19 +33,22 @@ async function hasAuthorisation(db: ScopedDatabase, charge: CreateCharge): Promi
   );
 }
 
-const selectDuplicates = defineSelect(
+const selectDuplicates = defineStatement(
   "select_duplicate_charges",
-  { id: charges.id },
-  charges,
-  and(
-    ne(charges.id, sql.placeholder("id")),
-    ne(charges.status, "cancelled"),
-    eq(charges.plate, sql.placeholder("plate")),
-    eq(charges.zoneId, sql.placeholder("zoneId")),
-    eq(charges.violationCodeId, sql.placeholder("violationCodeId")),
-    gte(charges.issuedAt, sql.placeholder("start")),
-    lt(charges.issuedAt, sql.placeholder("end")),
-  ),
+  (values: Placeholders<CreateCharge & TimeRange>) =>
+    selectScoped(
+      { id: charges.id },
+      charges,
+      and(
+        ne(charges.id, values.id),
+        ne(charges.status, "cancelled"),
+        eq(charges.plate, values.plate),
+        eq(charges.zoneId, values.zoneId),
+        eq(charges.violationCodeId, values.violationCodeId),
+        gte(charges.issuedAt, values.start),
+        lt(charges.issuedAt, values.end),
+      ),
+    ),
 );
 
 async function hasDuplicate(

@@ -40,9 +40,9 @@ export interface PassPosition extends Omit<ChangeCursor, "pass"> {
  * Transaction ids compare only within one history of one database. Another cluster has another
  * system identifier, a point-in-time recovery starts a timeline, and a restored dump has new OIDs.
  */
-const selectDatabaseState = defineStatement<{ databaseId: string; snapshot: Snapshot }>(
+const selectDatabaseState = defineStatement(
   "select_database_state",
-  sql`select
+  () => sql<{ databaseId: string; snapshot: Snapshot }>`select
       concat_ws(':', system_identifier, timeline_id, 'permits'::regclass::oid) as "databaseId",
       json_build_object(
         'nextXid', pg_snapshot_xmax(snapshot)::text::bigint,
@@ -57,7 +57,7 @@ export async function resolveCursor(
 ): Promise<PassPosition> {
   const cursor =
     encodedCursor === undefined ? null : decodeCursor(encodedCursor, changeCursorSchema);
-  const [state] = await db.execute(selectDatabaseState);
+  const [state] = await db.execute(selectDatabaseState, {});
   if (!state) throw new Error("select_database_state returned no row");
 
   const { databaseId, snapshot } = state;

@@ -4,12 +4,14 @@ import type { Flag } from "@shared/schemas/queue";
 
 import { type DatabaseEvent, EVENT_CHANNEL } from "./databaseEvents";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
-import { defineStatement } from "../../../db/statements";
+import { defineStatement, type Placeholders } from "../../../db/statements";
 
 const notifyStatement = defineStatement(
   "notify_events",
-  sql`select count(pg_notify(${EVENT_CHANNEL}, payload))
-    from unnest(${sql.placeholder("payloads")}::text[]) payload`,
+  ({
+    payloads,
+  }: Placeholders<{ payloads: string[] }>) => sql`select count(pg_notify(${EVENT_CHANNEL}, payload))
+    from unnest(${payloads}::text[]) payload`,
 );
 
 /** PostgreSQL delivers `events` to every API process when the transaction commits. */
