@@ -16,6 +16,7 @@ import { reportRoutes } from "./features/reports/routes";
 import { shiftRoutes } from "./features/shifts/routes";
 import { pinRoutes } from "./features/sweep/routes";
 import { cachedListRoutes } from "./features/sync/cachedLists/routes";
+import { changeRoutes } from "./features/sync/changes/routes";
 import { deviceRoutes } from "./features/sync/devices/routes";
 import { listCallerRoutes, type Route } from "./http/defineRoute";
 import { importRoutes } from "./imports/routes";
@@ -25,6 +26,7 @@ import { ingestRoutes } from "./ingest/routes";
 export const routes: Route[] = [
   ...healthRoutes,
   ...authRoutes,
+  ...changeRoutes,
   ...cachedListRoutes,
   ...vehicleRoutes,
   ...shiftRoutes,

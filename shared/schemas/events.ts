@@ -1,9 +1,11 @@
 import { z } from "zod";
 
+import { idSchema } from "./common";
 import { flagSchema } from "./queue";
+import { listNameSchema, recordListNameSchema } from "./sync";
 import { SECOND_MS } from "../rules/time";
 
-/** The WebSocket that carries flags and resolutions. docs/alerts.md describes its protocol. */
+/** The WebSocket that carries changes to phones. docs/alerts.md describes its protocol. */
 export const EVENTS_PATH = "/events";
 export const HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;
 
@@ -19,10 +21,23 @@ export const CLOSE_CODES = {
 export const clientMessageSchema = z.object({ type: z.literal("authenticate"), token: z.string() });
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
 
+/** A record of any list. `RECORD_SCHEMAS` has the whole schema of each. */
+export const pushedRecordSchema = z.looseObject({ id: idSchema });
+export type PushedRecord = z.infer<typeof pushedRecordSchema>;
+
 export const serverMessageSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("ready") }),
   z.object({ type: z.literal("heartbeat") }),
   z.object({ type: z.literal("queueItems"), items: z.array(flagSchema) }),
+  z.object({
+    type: z.literal("records"),
+    list: recordListNameSchema,
+    items: z.array(pushedRecordSchema),
+    /** Records that were archived, or that left the user's scope. */
+    deletedIds: z.array(idSchema),
+  }),
+  /** The phone pulls `list` after a random delay of at most `maxDelayMs`. */
+  z.object({ type: z.literal("listChange"), list: listNameSchema, maxDelayMs: z.number() }),
 ]);
 export type ServerMessage = z.infer<typeof serverMessageSchema>;
 

@@ -37,6 +37,7 @@ export const PHONE_ROUTES: AccessTable = {
   "POST /auth/verify": UNKNOWN_ACCOUNT_ROW,
   "POST /auth/sign-out": { expected: ANY_AGENT },
   "GET /me": { expected: ANY_AGENT },
+  "GET /changes": { expected: ANY_AGENT },
   "GET /zones": { expected: ANY_AGENT },
   "GET /violation-codes": { expected: ANY_AGENT },
   "GET /permits": { expected: ANY_AGENT },

@@ -11,7 +11,7 @@ import { CURRENT_TIME } from "../../db/schema/columns";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { flagFields } from "../../features/queue/queries";
 import { createFlags } from "../../features/queue/service";
-import { publishFlags } from "../../features/sync/events/publish";
+import { publishRecords } from "../../features/sync/events/publish";
 import { createFieldError, HttpError } from "../../http/HttpError";
 import { defineCollectionRoutes } from "../collection";
 import { createTableReader, matchPlate, matchReferencedName, matchText } from "../tables";
@@ -29,7 +29,7 @@ async function updateOpenFlag(
   if (items.length === 0) {
     throw new HttpError(409, "already_resolved", `Flag ${id} is already resolved`);
   }
-  await publishFlags(db, items);
+  await publishRecords(db, "flags", items);
 }
 
 export const flagRoutes = defineCollectionRoutes({

@@ -11,3 +11,4 @@ export * from "./ingest";
 export * from "./observations";
 export * from "./operators";
 export * from "./queue";
+export * from "./sync";

@@ -6,7 +6,7 @@ import { requireRow } from "../../db/requireRow";
 import { activityEvents, charges, flags } from "../../db/schema";
 import type { NewRow, ScopedDatabase } from "../../db/ScopedDatabase";
 import { HttpError } from "../../http/HttpError";
-import { publishFlags } from "../sync/events/publish";
+import { publishRecords } from "../sync/events/publish";
 import { requireZoneAccessAt } from "../zones/assignments";
 
 export type NewFlag = Pick<
@@ -26,7 +26,7 @@ export async function createFlags(db: ScopedDatabase, newFlags: NewFlag[]): Prom
       .insert(flags, newFlags)
       .onConflictDoNothing({ target: [flags.operatorId, flags.externalId] })
       .returning(flagFields);
-    await publishFlags(transaction, items);
+    await publishRecords(transaction, "flags", items);
     return items;
   });
 }
@@ -70,7 +70,7 @@ export async function resolveFlag(
       resolvedBy: agentId,
     });
     if (!item) throw createAlreadyResolvedError(await getFlag(transaction, queueItemId));
-    await publishFlags(transaction, [item]);
+    await publishRecords(transaction, "flags", [item]);
     return item;
   });
 }

@@ -1,19 +1,16 @@
-import { createHash } from "node:crypto";
-
-import { sql } from "drizzle-orm";
 import { z } from "zod";
 
 import { idSchema } from "@shared/schemas/common";
 
 import { decodeCursor } from "../../../db/pagination";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
-import { defineStatement } from "../../../db/statements";
-
-const xidSchema = z.int().min(0);
-
-/** A PostgreSQL snapshot: it sees the transactions below `nextXid`, except `runningXids`. */
-const snapshotSchema = z.object({ nextXid: xidSchema, runningXids: z.array(xidSchema) });
-export type Snapshot = z.infer<typeof snapshotSchema>;
+import {
+  isLaterSnapshot,
+  readDatabaseState,
+  type Snapshot,
+  snapshotSchema,
+  xidSchema,
+} from "../snapshots";
 
 /**
  * A refresh is one pass over the rows that the previous pass's snapshot could not see. Unlike a
@@ -36,20 +33,6 @@ export interface PassPosition extends Omit<ChangeCursor, "pass"> {
   lastKey: [number, string] | null;
 }
 
-/**
- * Transaction ids compare only within one history of one database. Another cluster has another
- * system identifier, a point-in-time recovery starts a timeline, and a restored dump has new OIDs.
- */
-const selectDatabaseState = defineStatement(
-  "select_database_state",
-  () => sql<{ databaseId: string; snapshot: Snapshot }>`select
-      concat_ws(':', system_identifier, timeline_id, 'permits'::regclass::oid) as "databaseId",
-      json_build_object(
-        'nextXid', pg_snapshot_xmax(snapshot)::text::bigint,
-        'runningXids', array(select pg_snapshot_xip(snapshot)::text::bigint)) as snapshot
-    from pg_control_system(), pg_control_checkpoint(), pg_current_snapshot() as snapshot`,
-);
-
 /** Returns where the next page starts. A cursor that no longer applies starts a complete download. */
 export async function resolveCursor(
   db: ScopedDatabase,
@@ -57,18 +40,9 @@ export async function resolveCursor(
 ): Promise<PassPosition> {
   const cursor =
     encodedCursor === undefined ? null : decodeCursor(encodedCursor, changeCursorSchema);
-  const [state] = await db.execute(selectDatabaseState, {});
-  if (!state) throw new Error("select_database_state returned no row");
-
-  const { databaseId, snapshot } = state;
-  const { operatorId, officer } = db.scope;
-  const scopeDigest = createHash("sha256")
-    .update(JSON.stringify([databaseId, operatorId, officer?.zoneIds.toSorted()]))
-    .digest("base64url");
-
-  // A database that was rolled back from a disk image keeps its identity, and reuses its ids.
+  const { scopeDigest, snapshot } = await readDatabaseState(db);
   const cursorSnapshot = cursor?.pass?.snapshot ?? cursor?.previousSnapshot;
-  const isFromFuture = (cursorSnapshot?.nextXid ?? 0) > snapshot.nextXid;
+  const isFromFuture = cursorSnapshot && isLaterSnapshot(cursorSnapshot, snapshot);
 
   const firstPage = { scopeDigest, snapshot, lastKey: null };
   if (cursor?.scopeDigest !== scopeDigest || isFromFuture) {

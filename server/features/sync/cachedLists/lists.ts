@@ -1,6 +1,7 @@
 import { isNull, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 
 import type { PaymentSession, Permit, WhitelistEntry } from "@shared/schemas/authorisations";
+import type { ListName } from "@shared/schemas/sync";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
 import type { Zone } from "@shared/schemas/zones";
 
@@ -26,7 +27,7 @@ export const PAGE_SIZE = 1000;
 /** One polygon can have thousands of positions. */
 const ZONE_PAGE_SIZE = 50;
 
-export type CachedTable =
+type CachedTable =
   | typeof zones
   | typeof violationCodes
   | typeof permits
@@ -82,4 +83,12 @@ export const paymentSessionList: CachedList<PaymentSession> = {
   wasInZones: (zoneIds) =>
     sql`(${paymentSessions.formerZoneIds} || ${paymentSessions.zoneId}) && ${zoneIds}`,
   selectItems: (db, condition) => db.select(paymentSessionFields, paymentSessions, condition),
+};
+
+export const CACHED_LISTS: Partial<Record<ListName, CachedList<unknown>>> = {
+  zones: zoneList,
+  violationCodes: violationCodeList,
+  permits: permitList,
+  whitelistEntries: whitelistEntryList,
+  paymentSessions: paymentSessionList,
 };

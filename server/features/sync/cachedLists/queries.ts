@@ -1,22 +1,13 @@
-import { and, or, type SQL, sql } from "drizzle-orm";
+import { and, or, sql } from "drizzle-orm";
 import { difference } from "es-toolkit";
 
 import type { ChangePage } from "@shared/schemas/cachedLists";
 
-import { type ChangeCursor, type PassPosition, resolveCursor, type Snapshot } from "./changeCursor";
-import type { CachedList, CachedTable } from "./lists";
+import { type ChangeCursor, type PassPosition, resolveCursor } from "./changeCursor";
+import type { CachedList } from "./lists";
 import { encodeCursor } from "../../../db/pagination";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
-
-/**
- * Selects the rows that were written by a transaction that `snapshot` could not see. A row from a
- * restored dump can have an id that this cluster has not reached, and it is not a change.
- */
-function isChangedSince({ changeXid }: CachedTable, { nextXid, runningXids }: Snapshot): SQL {
-  return sql`(${changeXid} >= ${Math.min(nextXid, ...runningXids)}
-    and (${changeXid} >= ${nextXid} or ${changeXid} = any(${sql.param(runningXids)}))
-    and ${changeXid} < (select pg_snapshot_xmax(pg_current_snapshot())::text::bigint))`;
-}
+import { isChangedSince } from "../snapshots";
 
 /** Lists the rows to send or to remove. A row that left the officer's zones is outside their scope. */
 function listChangedKeys(

@@ -15,6 +15,7 @@ import { startSocketTimers } from "./socketTimers";
 import { sendMessage, Subscriptions } from "./subscriptions";
 import type { Dependencies } from "../../../dependencies";
 import { findUserPrincipal, type UserPrincipal } from "../../accounts/principals";
+import { startChangeLogPruning } from "../changes/changeLog";
 
 export const MAX_CLIENT_MESSAGE_BYTES = 1024;
 
@@ -63,7 +64,8 @@ export async function startEventServer(
   }
 
   function handleEvent(event: DatabaseEvent): void {
-    if (event.type === "flag") return subscriptions.sendFlag(event.item);
+    if (event.type === "record") return subscriptions.sendRecord(event);
+    if (event.type === "listChange") return subscriptions.sendListChange(event);
     accessChangeCount++;
     subscriptions.closeUserSockets(event.userId);
   }
@@ -72,7 +74,7 @@ export async function startEventServer(
     databaseUrl: config.DATABASE_URL,
     logger,
     onEvent: handleEvent,
-    // A phone that reconnects authenticates and refreshes its queue, which covers lost events.
+    // A phone that reconnects authenticates and syncs, which covers lost events.
     onListening: () => {
       for (const socket of socketServer.clients) socket.close(CLOSE_CODES.reconnectRequired);
     },
@@ -81,9 +83,11 @@ export async function startEventServer(
     socketServer.handleUpgrade(request, connection, head, acceptSocket),
   );
   await listener.startListening();
+  const stopPruning = startChangeLogPruning(database, logger);
 
   return {
     stopEventServer: () => {
+      stopPruning();
       socketServer.close();
       // A closing handshake with a phone that has lost its signal would delay the shutdown.
       for (const socket of socketServer.clients) socket.terminate();
