@@ -29,8 +29,8 @@ export async function createPageContext(
   request: Request,
   response: Response,
 ): Promise<PageContext> {
-  const keys = await findOperatorKeys(database, String(request.params.slugOrId));
-  if (!keys) throw new HttpError(404, "not_found", "Path parameter slugOrId names no operator");
+  const keys = await findOperatorKeys(database, String(request.params.slug));
+  if (!keys) throw new HttpError(404, "not_found", "Path parameter slug names no operator");
 
   const db = scopeToOperator(database, keys.id);
   const operator = await getOperator(db, config.PUBLIC_URL);

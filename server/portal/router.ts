@@ -10,7 +10,7 @@ import { PAGE_LIMIT } from "./rateLimits";
 import type { Dependencies } from "../dependencies";
 import { rejectUnknownRoute } from "../http/errorResponses";
 
-const CHARGE_ROUTE = "/:slugOrId/charges/:chargeId";
+const CHARGE_ROUTE = "/:slug/charges/:chargeId";
 
 /** A header, because photos cannot have a meta tag. */
 const forbidIndexing: RequestHandler = (_request, response, next) => {
@@ -36,8 +36,8 @@ export function createPortalRouter(dependencies: Dependencies): Router {
   router.use("/assets", createAssetRouter());
   router.use(urlencoded());
 
-  router.get("/:slugOrId", createHandler(showLookupForm));
-  router.post("/:slugOrId", createHandler(submitLookupForm));
+  router.get("/:slug", createHandler(showLookupForm));
+  router.post("/:slug", createHandler(submitLookupForm));
   router.get(CHARGE_ROUTE, createHandler(withCharge(showCharge)));
   router.get(`${CHARGE_ROUTE}/photos/:photoId`, createHandler(showStampedPhoto));
   router.get(`${CHARGE_ROUTE}/dispute`, createHandler(withCharge(showDisputeForm)));

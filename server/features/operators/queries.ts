@@ -2,7 +2,6 @@ import { eq } from "drizzle-orm";
 import { omit } from "es-toolkit";
 
 import type { Operator } from "@shared/schemas/accounts";
-import { idSchema } from "@shared/schemas/common";
 import type { OperatorDetails } from "@shared/schemas/console/operator";
 
 import { getPortalPath } from "./portalPaths";
@@ -34,17 +33,16 @@ export async function getOperator(db: ScopedDatabase, publicUrl: string): Promis
   return omit(await getOperatorDetails(db, publicUrl), ["defaultPortalUrl"]);
 }
 
-/** Finds an operator by its slug in any case, or by its id. */
+/** Finds an operator by its slug in any case. */
 export async function findOperatorKeys(
   database: Database,
-  slugOrId: string,
+  slug: string,
 ): Promise<{ id: string; slug: string } | undefined> {
-  if (!SLUG_PATTERN.test(slugOrId)) return undefined;
+  if (!SLUG_PATTERN.test(slug)) return undefined;
 
-  const column = idSchema.safeParse(slugOrId).success ? operators.id : operators.slug;
   const [keys] = await database
     .select({ id: operators.id, slug: operators.slug })
     .from(operators)
-    .where(eq(column, slugOrId.toLowerCase()));
+    .where(eq(operators.slug, slug.toLowerCase()));
   return keys;
 }
