@@ -2,6 +2,7 @@ import { hash } from "node:crypto";
 
 import { and, eq } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
+import { isPlainObject, pick } from "es-toolkit";
 
 import type { OperatorTable } from "./accessScope";
 import type { NewRow, ScopedDatabase } from "./ScopedDatabase";
@@ -9,17 +10,21 @@ import { createIdConflictError } from "../http/HttpError";
 
 type ClientWrittenTable = OperatorTable & { id: PgColumn; payloadHash: PgColumn };
 
-/** `payload` is a flat object. The order of its keys does not affect the digest. */
+function sortObjectKeys(_key: string, value: unknown): unknown {
+  return isPlainObject(value) ? pick(value, Object.keys(value).sort()) : value;
+}
+
+/** Ignores the order of keys, at any depth. Digests are stored, so the encoding must never change. */
 export function hashPayload(payload: object): string {
-  return hash("sha256", JSON.stringify(payload, Object.keys(payload).sort()), "base64url");
+  return hash("sha256", JSON.stringify(payload, sortObjectKeys), "base64url");
 }
 
 /**
  * Inserts a row whose id the client generated. Returns true for the first write and false for an
  * identical replay, and throws 409 when the id exists with another payload.
  *
- * `payload` is a flat object of what the client sent. Pass it when `row` also holds values that the
- * server looked up, since those can change between the first write and its replay.
+ * `payload` is what the client sent. Pass it when `row` also holds values that the server looked up,
+ * since those can change between the first write and its replay.
  */
 export async function insertOnce<Table extends ClientWrittenTable>(
   db: ScopedDatabase,

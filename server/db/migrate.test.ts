@@ -1,16 +1,14 @@
-import { cp, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { readFile } from "node:fs/promises";
 import path from "node:path";
 
 import { sql } from "drizzle-orm";
-import { migrate } from "drizzle-orm/node-postgres/migrator";
 
 import { dropDatabase, ensureDatabase } from "@dev/databaseServer";
 
 import { connectDatabase, type Database } from "./database";
 import { applyMigrations } from "./migrate";
 import { createLogger } from "../logger";
-import { MIGRATIONS_DIRECTORY } from "../paths";
+import { applyFirstMigrations } from "@test/support/migrations";
 
 const DATABASE_NAME = `kerbline_test_migrate_${process.pid}`;
 const SAMPLE_MIGRATION_COUNT = 2;
@@ -30,16 +28,6 @@ const SAMPLE_TABLE_NAMES = [
 let database: Database;
 const rowsBeforeUpgrade: Record<string, object[]> = {};
 
-async function applyFirstMigrations(migrationCount: number): Promise<void> {
-  const directory = await mkdtemp(path.join(tmpdir(), "kerbline-migrations-"));
-  await cp(MIGRATIONS_DIRECTORY, directory, { recursive: true });
-  const journalPath = path.join(directory, "meta/_journal.json");
-  const { entries } = JSON.parse(await readFile(journalPath, "utf8")) as { entries: object[] };
-  await writeFile(journalPath, JSON.stringify({ entries: entries.slice(0, migrationCount) }));
-  await migrate(database, { migrationsFolder: directory });
-  await rm(directory, { recursive: true });
-}
-
 async function listRows(tableName: string) {
   const { rows } = await database.execute(
     sql`select * from ${sql.identifier(tableName)} order by id`,
@@ -49,7 +37,7 @@ async function listRows(tableName: string) {
 
 beforeAll(async () => {
   database = connectDatabase(await ensureDatabase(DATABASE_NAME), createLogger("error"));
-  await applyFirstMigrations(SAMPLE_MIGRATION_COUNT);
+  await applyFirstMigrations(database, SAMPLE_MIGRATION_COUNT);
   await database.execute(sql.raw(await readFile(SAMPLE_PATH, "utf8")));
   for (const tableName of SAMPLE_TABLE_NAMES) {
     rowsBeforeUpgrade[tableName] = await listRows(tableName);
