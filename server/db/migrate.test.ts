@@ -4,11 +4,11 @@ import path from "node:path";
 import { sql } from "drizzle-orm";
 
 import { dropDatabase, ensureDatabase } from "@dev/databaseServer";
+import { applyFirstMigrations } from "@test/support/migrations";
 
 import { connectDatabase, type Database } from "./database";
 import { applyMigrations } from "./migrate";
 import { createLogger } from "../logger";
-import { applyFirstMigrations } from "@test/support/migrations";
 
 const DATABASE_NAME = `kerbline_test_migrate_${process.pid}`;
 const SAMPLE_MIGRATION_COUNT = 2;

@@ -10,7 +10,10 @@ import { MIGRATIONS_DIRECTORY } from "@server/paths";
 export const V1_MIGRATION_COUNT = 3;
 
 /** Gives an empty `database` the schema of an earlier release. */
-export async function applyFirstMigrations(database: Database, migrationCount: number): Promise<void> {
+export async function applyFirstMigrations(
+  database: Database,
+  migrationCount: number,
+): Promise<void> {
   const directory = await mkdtemp(path.join(tmpdir(), "kerbline-migrations-"));
   await cp(MIGRATIONS_DIRECTORY, directory, { recursive: true });
   const journalPath = path.join(directory, "meta/_journal.json");

@@ -5,7 +5,7 @@ import { insertOnce } from "../../db/insertOnce";
 import { requireRow } from "../../db/requireRow";
 import { activityEvents, charges, operators, violationCodes } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { openReceiptReviews } from "../cases/reviews/receiptReviews";
+import { openReceiptReviews } from "../cases/reviews/newChargeReviews";
 import { requireWritableZone } from "../zones/assignments";
 
 /**
