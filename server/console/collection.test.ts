@@ -79,14 +79,19 @@ describe("POST", () => {
 });
 
 describe("GET", () => {
-  it.each(["ab12 c", "resid", "market"])("finds a permit by the search %j", async (search) => {
-    const { administrator, otherZone, db, permit } = await createOperatorWithPermit();
-    await db.insert(permits, buildPermitValues(otherZone, { plate: "XY99ZZZ", type: "Visitor" }));
+  it.each(["ab12 c", "А8l2", "resid", "market"])(
+    "finds a permit by the search %j",
+    async (search) => {
+      const { administrator, otherZone, db, permit } = await createOperatorWithPermit();
+      await db.insert(permits, buildPermitValues(otherZone, { plate: "XY99ZZZ", type: "Visitor" }));
 
-    const response = await administrator.callEndpoint(permitEndpoints.list, { query: { search } });
+      const response = await administrator.callEndpoint(permitEndpoints.list, {
+        query: { search },
+      });
 
-    expect(response.body.items).toEqual([permit]);
-  });
+      expect(response.body.items).toEqual([permit]);
+    },
+  );
 
   it.each([
     ["marsh", 1],

@@ -1,8 +1,8 @@
-import { and, eq, like, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, or, type SQL, sql } from "drizzle-orm";
 import type { PgColumn, SelectedFieldsFlat } from "drizzle-orm/pg-core";
 import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 
-import { normalisePlate } from "@shared/rules/plate";
+import { buildPlatePattern } from "@shared/rules/plate";
 import {
   TABLE_PAGE_SIZE,
   type TablePage,
@@ -39,8 +39,8 @@ export function matchText(column: PgColumn, search: string): SQL {
 }
 
 export function matchPlate(column: PgColumn, search: string): SQL {
-  const plate = normalisePlate(search);
-  return plate === "" ? sql`false` : like(column, toSubstringPattern(plate));
+  const pattern = buildPlatePattern(search);
+  return pattern === "" ? sql`false` : sql`${column} ~ ${pattern}`;
 }
 
 /**

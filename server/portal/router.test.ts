@@ -70,6 +70,16 @@ describe("lookup form", () => {
     expect(response).toMatchObject(matchPage(200, "Blue Volkswagen Golf"));
   });
 
+  it("accepts a plate with confusable characters", async () => {
+    const response = await postLookupForm({ plate: "КI6B XRT" });
+
+    expect(response).toMatchObject(matchPage(200, "Blue Volkswagen Golf"));
+  });
+
+  it("finds nothing for the right reference with part of the plate", async () => {
+    expect(await postLookupForm({ plate: "KL68" })).toMatchObject({ status: 404 });
+  });
+
   it("finds nothing for the right reference with another plate", async () => {
     const response = await postLookupForm({ plate: "AB12CDE" });
 

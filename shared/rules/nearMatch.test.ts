@@ -61,6 +61,17 @@ describe("matchPlateRecords", () => {
     expect(findNearMatches("KL68XRT", { paymentSessions: [payment] }).paymentSessions).toEqual([]);
   });
 
+  it.each([
+    ["Greek letters", "YZN3071", "ΥΖΝ3071"],
+    ["Cyrillic letters", "AX3071CT", "АХ3071СТ"],
+    ["an accent", "FUAB12", "FÜAB12"],
+    ["a zero for a Q", "K3Q71", "K3071"],
+  ])("matches a permit stored with %s", (_description, plate, storedPlate) => {
+    const permits = [buildPermit({ plate: storedPlate })];
+
+    expect(findNearMatches(plate, { permits }).permits).toEqual(permits);
+  });
+
   it("matches a permit only by confusable characters", () => {
     const permits = [buildPermit({ plate: "K168XRT" }), buildPermit({ plate: "KL68XRA" })];
 

@@ -1,4 +1,4 @@
-import { foldPlate, isValidPlate, normalisePlate } from "./plate";
+import { buildPlatePattern, foldPlate, isValidPlate, normalisePlate } from "./plate";
 
 describe("normalisePlate", () => {
   it.each([
@@ -30,6 +30,30 @@ describe("isValidPlate", () => {
 
 describe("foldPlate", () => {
   it("replaces each confusable letter with its digit", () => {
-    expect(foldPlate("OILBSZX9")).toBe("011852X9");
+    expect(foldPlate("OQILBSZX9")).toBe("0011852X9");
+  });
+
+  it.each([
+    ["Greek letters", "αβεζηικμνορτυχ", "ABEZHIKMNOPTYX"],
+    ["Cyrillic letters", "авекмнорстухі", "ABEKMHOPCTYXI"],
+    ["accented letters", "äöüåøčšžđñ", "AOUAOCSZDN"],
+  ])("gives %s the key of their Latin look-alikes", (_description, letters, latinLetters) => {
+    expect(foldPlate(normalisePlate(letters))).toBe(foldPlate(latinLetters));
+  });
+
+  it("keeps a letter that resembles no Latin one", () => {
+    expect(foldPlate("ΔЖ苏")).toBe("ΔЖ苏");
+  });
+});
+
+describe("buildPlatePattern", () => {
+  it.each([
+    ["ö-ab", true],
+    ["g0a8", true],
+    ["gab", false],
+    ["g*", false],
+    ["[", false],
+  ])("matches GÖAB12 against %s: %s", (searchText, expected) => {
+    expect(new RegExp(buildPlatePattern(searchText)).test("GÖAB12")).toBe(expected);
   });
 });

@@ -1,6 +1,41 @@
-/** Each character of `CONFUSABLE_LETTERS` is often mistaken for the digit at the same index. */
-export const CONFUSABLE_LETTERS = "OILBSZ";
-export const CONFUSABLE_DIGITS = "011852";
+import { escapeRegExp } from "es-toolkit";
+
+/**
+ * The characters that a reader, a typist or the recogniser takes for each key. In order, they are
+ * Latin letters, accented letters, and Greek and Cyrillic look-alikes.
+ */
+const CONFUSIONS: Record<string, string> = {
+  0: "OQÒÓÔÕÖØŐ\u039F\u041E",
+  1: "ILÌÍÎÏĪİŁ\u0399\u0406",
+  2: "ZŹŻŽ\u0396",
+  3: "\u0417",
+  5: "SŚŞŠȘ\u0405",
+  8: "B\u0392\u0412",
+  A: "ÀÁÂÃÄÅĀĂĄ\u0391\u0410",
+  C: "ÇĆČ\u0421",
+  D: "ÐĎĐ",
+  E: "ÈÉÊËĒĖĘĚ\u0395\u0415",
+  G: "Ğ",
+  H: "\u0397\u041D",
+  J: "\u0408",
+  K: "\u039A\u041A",
+  M: "\u039C\u041C",
+  N: "ÑŃŇ\u039D",
+  P: "\u03A1\u0420",
+  R: "Ř",
+  T: "ŤȚ\u03A4\u0422",
+  U: "ÙÚÛÜŪŮŰ",
+  X: "\u03A7\u0425",
+  Y: "Ý\u03A5\u0423",
+};
+
+/** The database stores folded plates and phones shard by them, so a change needs both migrations. */
+export const PLATE_FOLDS = new Map(
+  Object.entries(CONFUSIONS).flatMap(([foldedCharacter, characters]) =>
+    Array.from(characters, (character) => [character, foldedCharacter] as const),
+  ),
+);
+const FOLDABLE_CHARACTER = new RegExp(`[${Object.values(CONFUSIONS).join("")}]`, "g");
 
 /** Converts a typed plate to its stored form: `gö-ab 12` becomes `GÖAB12`. */
 export function normalisePlate(plate: string): string {
@@ -16,10 +51,21 @@ export function isValidPlate(normalisedPlate: string): boolean {
   return /^[\p{Letter}\p{Number}]{2,10}$/u.test(normalisedPlate);
 }
 
-/** Replaces confusable letters with digits, so that `AO12XYZ` and `A012XYZ` give one key. */
+/** Gives confusable plates one key: `AO12XYZ` and `A012XYZ`, or `GÖAB12` and `GOAB12`. */
 export function foldPlate(normalisedPlate: string): string {
-  return Array.from(
-    normalisedPlate,
-    (character) => CONFUSABLE_DIGITS[CONFUSABLE_LETTERS.indexOf(character)] ?? character,
-  ).join("");
+  return normalisedPlate.replace(
+    FOLDABLE_CHARACTER,
+    (character) => PLATE_FOLDS.get(character) ?? character,
+  );
+}
+
+/**
+ * Returns a regular expression, for JavaScript and PostgreSQL, that finds `searchText` or text that
+ * is confusable with it in a normalised plate.
+ */
+export function buildPlatePattern(searchText: string): string {
+  return Array.from(foldPlate(normalisePlate(searchText)), (character) => {
+    const confusions = CONFUSIONS[character];
+    return confusions ? `[${character}${confusions}]` : escapeRegExp(character);
+  }).join("");
 }

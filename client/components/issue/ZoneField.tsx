@@ -8,7 +8,11 @@ import { FieldError } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
-import { getPickedZoneChanges, type ZoneDetection } from "@/lib/issue/zoneSelection";
+import {
+  describeProximity,
+  getPickedZoneChanges,
+  type ZoneDetection,
+} from "@/lib/issue/zoneSelection";
 import type { Zone } from "@shared/schemas/zones";
 
 interface ZoneFieldProps {
@@ -20,13 +24,14 @@ interface ZoneFieldProps {
 /** Returns null when GPS shows `zone` and no other. Any other detected zones follow the hint. */
 function getHint(
   zone: Zone | undefined,
-  { freshFix, detectedZones }: ZoneDetection,
+  { freshFix, currentZone, detectedZones }: ZoneDetection,
 ): string | null {
   const instruction = zone ? "Check the zone." : "Choose where the vehicle is.";
-  if (!freshFix) return `No recent GPS position. ${instruction}`;
+  if (!freshFix) return `No accurate GPS position. ${instruction}`;
   if (detectedZones.length === 0) return `You are outside your zones. ${instruction}`;
-  if (zone && !detectedZones.includes(zone)) return "You are now in";
-  return detectedZones.length > 1 ? "You are also in" : null;
+  if (detectedZones.every((detectedZone) => detectedZone === zone)) return null;
+  if (zone && detectedZones.includes(zone)) return "Also here";
+  return currentZone ? "You are now in" : "You are next to";
 }
 
 export function ZoneField({ flow, leading }: ZoneFieldProps): ReactNode {
@@ -49,7 +54,7 @@ export function ZoneField({ flow, leading }: ZoneFieldProps): ReactNode {
             options={union(detectedZones, sortBy(zones, ["name"])).map((option) => ({
               value: option.id,
               label: option.name,
-              detail: detectedZones.includes(option) ? "You are here" : undefined,
+              detail: describeProximity(option, zoneDetection),
             }))}
             selectedValue={zone?.id}
             onSelect={pickZone}

@@ -24,6 +24,7 @@ const laterCharge = buildCharge({
 describe("filterCharges", () => {
   it.each<[string, Partial<ChargeFilter>]>([
     ["part of a plate as typed", { searchText: "ö-ab 1" }],
+    ["part of a plate with confusable characters", { searchText: "0a8" }],
     ["part of a reference with confusable letters", { searchText: "k4o-lx" }],
     ["status", { status: "disputed" }],
     ["day in the operator's time zone", { dayRange: { from: "2027-02-16", to: "2027-02-16" } }],

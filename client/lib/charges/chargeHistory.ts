@@ -2,7 +2,7 @@ import { groupBy } from "es-toolkit";
 
 import type { DayRange } from "@shared/format/dayRange";
 import { normaliseReference } from "@shared/rules/chargeReference";
-import { normalisePlate } from "@shared/rules/plate";
+import { buildPlatePattern } from "@shared/rules/plate";
 import { getLocalDay } from "@shared/rules/time";
 import { type Charge, STORED_CHARGE_STATUSES } from "@shared/schemas/charges";
 
@@ -27,7 +27,7 @@ export function filterCharges(
   { searchText, status, dayRange }: ChargeFilter,
   timeZone: string,
 ): Charge[] {
-  const platePart = normalisePlate(searchText);
+  const platePattern = new RegExp(buildPlatePattern(searchText));
   const referencePart = normaliseReference(searchText);
 
   function isInDayRange({ issuedAt }: Charge): boolean {
@@ -38,9 +38,7 @@ export function filterCharges(
 
   return charges
     .filter((charge) => status === null || charge.status === status)
-    .filter(
-      ({ plate, reference }) => plate.includes(platePart) || reference.includes(referencePart),
-    )
+    .filter(({ plate, reference }) => platePattern.test(plate) || reference.includes(referencePart))
     .filter(isInDayRange);
 }
 

@@ -1,128 +1,140 @@
-import { orderBy, uniq } from "es-toolkit";
+import { intersection, orderBy, uniq } from "es-toolkit";
 
 import type { RecognisedLine } from "@/services/camera";
+import { isValidPlate, normalisePlate } from "@shared/rules/plate";
+
+import { type LineGroup, listLineGroups } from "./lineGroups";
 import {
-  CONFUSABLE_DIGITS,
-  CONFUSABLE_LETTERS,
-  foldPlate,
-  isValidPlate,
-  normalisePlate,
-} from "@shared/rules/plate";
+  hasDistinctiveFormat,
+  hasKnownFormats,
+  hasRegionalFormat,
+  listCorrections,
+  removeCountryBand,
+} from "./plateFormats";
 
 const MAX_CANDIDATE_COUNT = 3;
+/** Bounds the combinations of lines in a picture of a tariff board. */
+const MAX_LINE_COUNT = 10;
 
 const WEB_ADDRESS = /www|https?:|@|\.(com|net|org|co\.[a-z]{2})\b|[a-z0-9]{4}\.[a-z]{2}$/i;
 const PHONE_NUMBER = /(\d[\s().-]*){9}|\b(tel|phone|call)\b/i;
-const COUNTRY_BAND = /^(GB|UK|ENG|SCO|CYM|IRL|EU|NL|PL|CZ|DK|RO|LT|[ABDEFIPS])\s+/i;
-const SYMBOLS = /[^\p{Letter}\p{Number}]/gu;
-
-const BRITISH_REGIONS = ["GB", "UK"];
-const BRITISH_FORMAT = /^[A-Z]{2}\d{2}[A-Z]{3}$/;
+/** A word in lower case, a time, a price or an engine size. */
+const PROSE = /[a-z]{2}|\d[:,]\d|\b\d\.\d/;
+const WORD = /[\p{Letter}\p{Mark}\p{Number}]+/gu;
 const TYPICAL_LENGTH = /^.{5,8}$/u;
-
-/** Two parts of one plate have similar heights, and a gap of less than one character's height. */
-const MIN_PART_HEIGHT_RATIO = 0.7;
+const ANY_PLATE = /^(?=.*\d.*\d).{5,}$/u;
+const FOREIGN_PLATE = /^(?=.*\d.*\d)(?=.*\D).{6,}$/u;
 
 const SCORES = {
   lettersAndDigits: 4,
   digitsOnly: 2,
   tallestText: 3,
-  regionalFormat: 2,
+  distinctiveFormat: 2,
   typicalLength: 1.5,
-  countryBandRemoved: 0.5,
+  joinedLine: 0.5,
+  countryBand: 0.5,
+  correction: -0.25,
 };
 
 /** A candidate this far below the best one is other text on the vehicle, and is not offered. */
 const MAX_SCORE_DIFFERENCE = 3;
+/** A plate with smaller characters than this, relative to the tallest, is in the background. */
+const MIN_NEAREST_HEIGHT_RATIO = 0.75;
 
-interface Candidate {
+interface Reading {
   plate: string;
-  height: number;
-  hadCountryBand: boolean;
+  score: number;
 }
 
-/** Whether `second` is the lower or the right-hand part of a plate that starts with `first`. */
-function isContinuation(
-  { boundingBox: first }: RecognisedLine,
-  { boundingBox: second }: RecognisedLine,
-): boolean {
-  const height = Math.max(first.height, second.height);
-  if (Math.min(first.height, second.height) < height * MIN_PART_HEIGHT_RATIO) return false;
-
-  const isSameRow = Math.abs(second.y - first.y) < height / 2;
-  if (isSameRow) return second.x > first.x && second.x - (first.x + first.width) < height;
-
-  const isSameColumn = second.x < first.x + first.width && first.x < second.x + second.width;
-  return isSameColumn && second.y > first.y && second.y - (first.y + first.height) < height;
+interface Candidate extends Reading {
+  group: LineGroup;
+  characterHeight: number;
 }
 
-function joinAdjacentLines(lines: RecognisedLine[]): RecognisedLine[] {
-  return lines.flatMap((first) =>
-    lines
-      .filter((second) => isContinuation(first, second))
-      .map((second) => ({ ...first, text: `${first.text} ${second.text}` })),
-  );
-}
-
-function replaceDigitsWithLetters(text: string): string {
-  return text.replace(
-    /\d/g,
-    (digit) => CONFUSABLE_LETTERS[CONFUSABLE_DIGITS.indexOf(digit)] ?? digit,
-  );
-}
-
-function hasRegionalFormat(plate: string, region: string): boolean {
-  return BRITISH_REGIONS.includes(region) && BRITISH_FORMAT.test(plate);
-}
-
-/** Returns `text` as a plate, and its correction if the region's format shows a misread character. */
-function listReadings(text: string, region: string): string[] {
-  const plate = normalisePlate(text).replace(SYMBOLS, "");
-  const correctedPlate =
-    replaceDigitsWithLetters(plate.slice(0, 2)) +
-    foldPlate(plate.slice(2, 4)) +
-    replaceDigitsWithLetters(plate.slice(4));
-  const isCorrectable = /\d/.test(plate) && hasRegionalFormat(correctedPlate, region);
-  return (isCorrectable ? [correctedPlate, plate] : [plate]).filter(isValidPlate);
-}
-
-function listCandidates({ text, boundingBox }: RecognisedLine, region: string): Candidate[] {
-  return uniq([text, text.replace(COUNTRY_BAND, "")]).flatMap((variant) =>
-    listReadings(variant, region).map((plate) => ({
-      plate,
-      height: boundingBox.height,
-      hadCountryBand: variant !== text,
-    })),
-  );
-}
-
-function scoreCandidate(candidate: Candidate, maxHeight: number, region: string): number {
-  const { plate, height, hadCountryBand } = candidate;
-  let score = SCORES.tallestText * (height / maxHeight);
+function scorePlate(plate: string, region: string): number {
+  let score = 0;
   if (/\d/.test(plate)) score += /\D/.test(plate) ? SCORES.lettersAndDigits : SCORES.digitsOnly;
   if (TYPICAL_LENGTH.test(plate)) score += SCORES.typicalLength;
-  if (hasRegionalFormat(plate, region)) score += SCORES.regionalFormat;
-  if (hadCountryBand) score += SCORES.countryBandRemoved;
+  if (hasDistinctiveFormat(plate, region)) score += SCORES.distinctiveFormat;
   return score;
+}
+
+/** Returns `words` as a plate, with its corrections. None outranks a plate of a regional format. */
+function readWords(words: string[], region: string, baseScore: number): Reading[] {
+  const plate = normalisePlate(words.join(""));
+  if (!isValidPlate(plate)) return [];
+
+  const score = baseScore + scorePlate(plate, region);
+  const formatGain = hasRegionalFormat(plate, region) ? 0 : SCORES.distinctiveFormat;
+  const corrections = listCorrections(plate, region).map((correction) => ({
+    plate: correction,
+    score: score + formatGain + SCORES.correction,
+  }));
+  return [{ plate, score }, ...corrections];
+}
+
+function listReadings(text: string, region: string): Reading[] {
+  const words = text.toUpperCase().match(WORD) ?? [];
+  const readings = readWords(words, region, 0);
+  const remainder = removeCountryBand(words);
+  if (!remainder) return readings;
+  const bandScore = remainder.isCertain ? SCORES.countryBand : -SCORES.countryBand;
+  return [...readings, ...readWords(remainder.words, region, bandScore)];
+}
+
+/** Returns every reading of `lines`, best first. */
+function listCandidates(lines: RecognisedLine[], region: string): Candidate[] {
+  const getHeight = ({ boundingBox }: RecognisedLine): number => boundingBox.height;
+  const plateLines = orderBy(lines, [getHeight], ["desc"])
+    .filter(({ text }) => !WEB_ADDRESS.test(text) && !PHONE_NUMBER.test(text))
+    .slice(0, MAX_LINE_COUNT);
+  const candidates = listLineGroups(plateLines).flatMap((group) => {
+    const characterHeight = Math.max(...group.lines.map(getHeight));
+    return listReadings(group.text, region).map((reading) => ({
+      ...reading,
+      group,
+      characterHeight,
+    }));
+  });
+
+  const maxHeight = Math.max(1, ...candidates.map(({ characterHeight }) => characterHeight));
+  const scoredCandidates = candidates.map((candidate) => {
+    const heightScore = SCORES.tallestText * (candidate.characterHeight / maxHeight);
+    const joinScore = SCORES.joinedLine * (candidate.group.lines.length - 1);
+    return { ...candidate, score: candidate.score + heightScore + joinScore };
+  });
+  return orderBy(scoredCandidates, ["score"], ["desc"]);
 }
 
 /** Returns the normalised plates that the `lines` of one picture may show, most likely first. */
 export function rankPlateCandidates(lines: RecognisedLine[], region: string): string[] {
-  const plateLines = lines.filter(
-    ({ text }) => !WEB_ADDRESS.test(text) && !PHONE_NUMBER.test(text),
-  );
-  const candidates = [...plateLines, ...joinAdjacentLines(plateLines)].flatMap((line) =>
-    listCandidates(line, region),
-  );
-  const maxHeight = Math.max(1, ...candidates.map(({ height }) => height));
-  const scoredPlates = candidates.map((candidate) => ({
-    plate: candidate.plate,
-    score: scoreCandidate(candidate, maxHeight, region),
-  }));
-  const minScore = Math.max(...scoredPlates.map(({ score }) => score)) - MAX_SCORE_DIFFERENCE;
+  const candidates = listCandidates(lines, region);
+  const minScore = (candidates[0]?.score ?? 0) - MAX_SCORE_DIFFERENCE;
+  const plates = candidates.filter(({ score }) => score >= minScore).map(({ plate }) => plate);
+  return uniq(plates).slice(0, MAX_CANDIDATE_COUNT);
+}
 
-  const rankedPlates = orderBy(scoredPlates, ["score"], ["desc"])
-    .filter(({ score }) => score >= minScore)
+function isUnmistakablePlate({ plate, group }: Candidate, region: string): boolean {
+  if (PROSE.test(group.text)) return false;
+  if (!hasKnownFormats(region)) return ANY_PLATE.test(plate);
+  return hasDistinctiveFormat(plate, region) || FOREIGN_PLATE.test(plate);
+}
+
+/**
+ * Returns the best reading of each plate in the foreground of a picture. It omits text that could
+ * be a badge or a sign, and so also some personalised plates.
+ */
+export function findNearestPlates(lines: RecognisedLine[], region: string): string[] {
+  const bestReadings: Candidate[] = [];
+  for (const candidate of listCandidates(lines, region)) {
+    const sharesLine = ({ group }: Candidate): boolean =>
+      intersection(group.lines, candidate.group.lines).length > 0;
+    if (!bestReadings.some(sharesLine)) bestReadings.push(candidate);
+  }
+
+  const plates = bestReadings.filter((candidate) => isUnmistakablePlate(candidate, region));
+  const maxHeight = Math.max(...plates.map(({ characterHeight }) => characterHeight));
+  return plates
+    .filter(({ characterHeight }) => characterHeight >= maxHeight * MIN_NEAREST_HEIGHT_RATIO)
     .map(({ plate }) => plate);
-  return uniq(rankedPlates).slice(0, MAX_CANDIDATE_COUNT);
 }

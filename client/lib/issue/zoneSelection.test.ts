@@ -13,8 +13,8 @@ import {
 const stationFix = buildFix({ lat: 50.73, lng: -1.97 });
 const market = buildZone();
 const station = buildZone({}, stationFix);
-const stationDetection = { freshFix: stationFix, detectedZones: [station] };
-const emptyDetection = { freshFix: null, detectedZones: [] };
+const stationDetection = { freshFix: stationFix, currentZone: station, detectedZones: [station] };
+const emptyDetection = { freshFix: null, currentZone: null, detectedZones: [] };
 
 describe("detectZones", () => {
   it("lists the smallest of overlapping zones first", () => {
@@ -24,6 +24,34 @@ describe("detectZones", () => {
     const { detectedZones } = detectZones([market, station, loadingBay], buildFix(), Date.now());
 
     expect(detectedZones).toEqual([loadingBay, market]);
+  });
+
+  describe("outside a bay", () => {
+    const coordinates = [buildSquareRing(ZONE_CENTRE, 0.00001)];
+    const bay = buildZone({ polygon: { type: "Polygon", coordinates } });
+
+    function detectFrom(metresNorth: number, accuracyM: number) {
+      const fix = buildFix({ lat: ZONE_CENTRE.lat + metresNorth / 111_000, accuracyM });
+      return detectZones([station, bay], fix, Date.now());
+    }
+
+    it("offers it from a few metres away, without selecting it", () => {
+      expect(detectFrom(4, 3)).toMatchObject({ currentZone: null, detectedZones: [bay] });
+    });
+
+    it("offers it from as far away as the fix can be wrong", () => {
+      expect(detectFrom(30, 40).detectedZones).toEqual([bay]);
+    });
+
+    it("does not offer it from further away", () => {
+      expect(detectFrom(30, 5).detectedZones).toEqual([]);
+    });
+  });
+
+  it("ignores a fix from a cell tower", () => {
+    expect(detectZones([market], buildFix({ accuracyM: 1500 }), Date.now())).toEqual(
+      emptyDetection,
+    );
   });
 
   it("ignores a fix older than 2 minutes", () => {

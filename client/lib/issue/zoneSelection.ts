@@ -1,5 +1,8 @@
+import { union } from "es-toolkit";
+
 import { isFreshFix } from "@/lib/locations/positionStore";
 import { findZonesContainingPoint } from "@shared/rules/geometry";
+import { findZonesNearPoint } from "@shared/rules/zoneDistance";
 import type { AgentLocation } from "@shared/schemas/locations";
 import type { Zone } from "@shared/schemas/zones";
 
@@ -11,10 +14,18 @@ import {
   hasContent,
 } from "./chargeDraft";
 
+/** A less accurate fix, such as one from a cell tower, detects no zone. */
+const MAX_ACCURACY_METRES = 100;
+/** An officer stands on the footway, beside the bay. */
+const MIN_SEARCH_RADIUS_METRES = 10;
+const MAX_NEAR_ZONE_COUNT = 4;
+
 export interface ZoneDetection {
-  /** Null when the last known fix is too old to select a zone. */
+  /** Null when the last known fix is too old or too inaccurate to select a zone. */
   freshFix: AgentLocation | null;
-  /** The zones that contain `freshFix`, smallest first. */
+  /** The smallest zone that contains `freshFix`. GPS selects no other. */
+  currentZone: Zone | null;
+  /** The zones to offer: those that contain `freshFix`, smallest first, and then those near it. */
   detectedZones: Zone[];
 }
 
@@ -23,8 +34,22 @@ export function detectZones(
   fix: AgentLocation | null,
   nowMs: number,
 ): ZoneDetection {
-  if (!isFreshFix(fix, nowMs)) return { freshFix: null, detectedZones: [] };
-  return { freshFix: fix, detectedZones: findZonesContainingPoint(zones, fix) };
+  if (!isFreshFix(fix, nowMs) || fix.accuracyM > MAX_ACCURACY_METRES) {
+    return { freshFix: null, currentZone: null, detectedZones: [] };
+  }
+  const radiusMetres = Math.max(fix.accuracyM, MIN_SEARCH_RADIUS_METRES);
+  const nearZones = findZonesNearPoint(zones, fix, radiusMetres);
+  const containingZones = findZonesContainingPoint(nearZones, fix);
+  return {
+    freshFix: fix,
+    currentZone: containingZones[0] ?? null,
+    detectedZones: union(containingZones, nearZones.slice(0, MAX_NEAR_ZONE_COUNT)),
+  };
+}
+
+export function describeProximity(zone: Zone, detection: ZoneDetection): string | undefined {
+  if (zone === detection.currentZone) return "You are here";
+  return detection.detectedZones.includes(zone) ? "Nearby" : undefined;
 }
 
 /**
@@ -33,7 +58,7 @@ export function detectZones(
  */
 export function getDetectedZoneChanges(
   draft: ChargeDraft,
-  { freshFix, detectedZones }: ZoneDetection,
+  { freshFix, currentZone, detectedZones }: ZoneDetection,
 ): DraftChanges | null {
   const gpsSource = { zoneSource: "gps", zoneFix: freshFix } as const;
   const isFollowingGps =
@@ -43,7 +68,7 @@ export function getDetectedZoneChanges(
     const isInZone = detectedZones.some(({ id }) => id === draft.zoneId);
     return draft.zoneSource === null && isInZone ? gpsSource : null;
   }
-  const zoneId = detectedZones[0]?.id ?? null;
+  const zoneId = currentZone?.id ?? null;
   if (zoneId === draft.zoneId) return null;
   return zoneId === null ? EMPTY_ZONE : { zoneId, ...gpsSource, ...EMPTY_DECISIONS };
 }

@@ -73,6 +73,10 @@ describe("searchVehicles", () => {
     expect(searchVehicles(vehicles, "68 x")).toMatchObject([{ plate: "KL68XRT" }]);
   });
 
+  it("ignores confusable characters", () => {
+    expect(searchVehicles(vehicles, "k16b")).toMatchObject([{ plate: "KL68XRT" }]);
+  });
+
   it("orders flagged vehicles first, and then by plate", () => {
     expect(searchVehicles(vehicles, "").map(({ plate }) => plate)).toEqual([
       "YE19KPD",

@@ -2,7 +2,7 @@ import { orderBy, sortBy, uniqBy } from "es-toolkit";
 
 import { isPaymentValid, isPermitValid } from "@shared/rules/authorisation";
 import { findZonesContainingPoint, getCoordinates } from "@shared/rules/geometry";
-import { normalisePlate } from "@shared/rules/plate";
+import { buildPlatePattern } from "@shared/rules/plate";
 import type { PaymentSession, Permit } from "@shared/schemas/authorisations";
 import type { Coordinates } from "@shared/schemas/common";
 import type { Flag } from "@shared/schemas/queue";
@@ -84,7 +84,7 @@ export function isKindShown(kind: Exclude<SweepFilter, "all">, filter: SweepFilt
 
 /** Returns the vehicles whose plate contains `searchText`: flagged ones first, then by plate. */
 export function searchVehicles(vehicles: SweepVehicle[], searchText: string): SweepVehicle[] {
-  const plateFragment = normalisePlate(searchText);
-  const matches = vehicles.filter(({ plate }) => plate.includes(plateFragment));
+  const platePattern = new RegExp(buildPlatePattern(searchText));
+  const matches = vehicles.filter(({ plate }) => platePattern.test(plate));
   return sortBy(matches, [({ kind }) => kind !== "flag", "plate"]);
 }

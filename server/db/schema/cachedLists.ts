@@ -12,7 +12,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
-import { CONFUSABLE_DIGITS, CONFUSABLE_LETTERS } from "@shared/rules/plate";
+import { PLATE_FOLDS } from "@shared/rules/plate";
 import { DEFAULT_GRACE_PERIOD_MINUTES, type ZoneGeometry } from "@shared/schemas/zones";
 
 import {
@@ -35,13 +35,16 @@ const cachedRowColumns = {
     .default(sql`pg_current_xact_id()::text::bigint`),
 };
 
+const FOLDABLE_CHARACTERS = [...PLATE_FOLDS.keys()].join("");
+const FOLDED_CHARACTERS = [...PLATE_FOLDS.values()].join("");
+
 const authorisationColumns = {
   plate: text().notNull(),
   /** The result of `foldPlate`, so that one index finds a plate and its near matches. */
   foldedPlate: text()
     .notNull()
     .generatedAlwaysAs(
-      sql.raw(`translate(plate, '${CONFUSABLE_LETTERS}', '${CONFUSABLE_DIGITS}')`),
+      sql.raw(`translate(plate, '${FOLDABLE_CHARACTERS}', '${FOLDED_CHARACTERS}')`),
     ),
   /** The zones that the row has left, whose phones must remove it. A trigger maintains it. */
   formerZoneIds: uuid().array().notNull().default([]),

@@ -1,7 +1,7 @@
 import { and, eq, gte, lt, type SQL, sql } from "drizzle-orm";
 
 import { normaliseReference } from "@shared/rules/chargeReference";
-import { normalisePlate } from "@shared/rules/plate";
+import { buildPlatePattern } from "@shared/rules/plate";
 import { getDayRange } from "@shared/rules/time";
 import type { Charge, listChargesEndpoint } from "@shared/schemas/charges";
 import type { Page } from "@shared/schemas/common";
@@ -53,14 +53,18 @@ export async function findChargeId(
   db: ScopedDatabase,
   { reference, plate }: Pick<Charge, "reference" | "plate">,
 ): Promise<string | undefined> {
-  const matchesTicket = and(eq(charges.reference, reference), eq(charges.plate, plate));
+  const platePattern = `^${buildPlatePattern(plate)}$`;
+  const matchesTicket = and(
+    eq(charges.reference, reference),
+    sql`${charges.plate} ~ ${platePattern}`,
+  );
   const [charge] = await db.select({ id: charges.id }, charges, matchesTicket);
   return charge?.id;
 }
 
 /** Unlike LIKE, `strpos` gives `%` and `_` no special meaning. */
 function matchesSearch(search: string): SQL {
-  return sql`(strpos(${charges.plate}, ${normalisePlate(search)}) > 0
+  return sql`(${charges.plate} ~ ${buildPlatePattern(search)}
     or strpos(${charges.reference}, ${normaliseReference(search)}) > 0)`;
 }
 
