@@ -13,8 +13,9 @@ import { operators, violationCodes } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { getChangedFields, recordChange } from "../../features/changeLog/auditLog";
 import { type ConsoleContext, lockCollection, runChange } from "../../features/changeLog/changes";
-import { getOperatorDetails } from "../../features/operators/queries";
+import { getOperator, getOperatorDetails } from "../../features/operators/queries";
 import { knownCurrencySchema, timeZoneSchema } from "../../features/operators/validation";
+import { publishRecords } from "../../features/sync/events/publish";
 import { defineRoute } from "../../http/defineRoute";
 import { createFieldError } from "../../http/HttpError";
 import { parseInput } from "../../http/parseInput";
@@ -45,6 +46,7 @@ async function updateOperator(
 
   const portalUrl = settings.portalUrl === stored.defaultPortalUrl ? null : settings.portalUrl;
   await db.update(operators, { ...settings, portalUrl }, undefined);
+  await publishRecords(db, "operator", [await getOperator(db, config.PUBLIC_URL)]);
 
   const operator = await getOperatorDetails(db, config.PUBLIC_URL);
   await recordChange(context, {

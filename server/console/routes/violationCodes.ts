@@ -6,6 +6,7 @@ import { requireRow } from "../../db/requireRow";
 import { archiveRow, insertRow } from "../../db/rows";
 import { operators, violationCodes } from "../../db/schema";
 import { violationCodeFields } from "../../features/sync/cachedLists/fields";
+import { publishViolationCode } from "../../features/zones/publishZones";
 import { addCodesToUnrestrictedZones, removeCodeFromZones } from "../../features/zones/zoneCodes";
 import { defineCollectionRoutes } from "../collection";
 import { createTableReader, matchText } from "../tables";
@@ -28,16 +29,19 @@ export const violationCodeRoutes = defineCollectionRoutes({
   insertItem: async ({ db }, values) => {
     const { currency } = await requireRow(db, operators, db.scope.operatorId);
     const id = await insertRow(db, violationCodes, { ...values, currency });
+    await publishViolationCode(db, id);
     await addCodesToUnrestrictedZones(db, [id]);
     return id;
   },
 
   updateItem: async ({ db }, { id }, values) => {
     await db.update(violationCodes, values, eq(violationCodes.id, id));
+    await publishViolationCode(db, id);
   },
 
   archiveItem: async ({ db }, { id }) => {
     await archiveRow(db, violationCodes, id);
+    await publishViolationCode(db, id);
     await removeCodeFromZones(db, id);
   },
 });

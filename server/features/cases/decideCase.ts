@@ -11,6 +11,7 @@ import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { createIdConflictError, HttpError } from "../../http/HttpError";
 import type { UserPrincipal } from "../accounts/principals";
 import { type DecisionEmailContext, sendDecisionEmail } from "./disputes/decisionEmail";
+import { publishCases } from "../charges/publishCharges";
 
 interface CaseDecision extends DecisionRequest {
   table: CaseTable;
@@ -95,6 +96,7 @@ async function applyDecision(
   }
 
   await closeCases(transaction, caseDecision);
+  await publishCases(transaction, [chargeId]);
   if (decision === "confirmed" || decision === chargeStatus) return null;
   await transaction.update(charges, { status: decision }, eq(charges.id, chargeId));
   return decision;

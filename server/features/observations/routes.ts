@@ -9,6 +9,7 @@ import { insertOnce } from "../../db/insertOnce";
 import { requireRow } from "../../db/requireRow";
 import { observations, violationCodes } from "../../db/schema";
 import { defineRoute, getWriteStatus } from "../../http/defineRoute";
+import { publishRecords } from "../sync/events/publish";
 import { requireWritableZone, requireZoneAccessAt } from "../zones/assignments";
 
 export const observationRoutes = [
@@ -20,10 +21,15 @@ export const observationRoutes = [
     await requireWritableZone(db, body.zoneId, body.startedAt);
     await requireRow(db, violationCodes, body.violationCodeId);
     const observation = { ...body, agentId: principal.userId };
-    response.status(getWriteStatus(await insertOnce(db, observations, observation)));
-    // Another officer can end the observation between its first write and a replay.
-    const { endedAt } = await requireRow(db, observations, body.id);
-    return { ...observation, agentName: principal.userName, endedAt };
+    return db.runTransaction(async (transaction) => {
+      const isFirstWrite = await insertOnce(transaction, observations, observation);
+      // Another officer can end the observation between its first write and a replay.
+      const { endedAt } = await requireRow(transaction, observations, body.id);
+      const item = { ...observation, agentName: principal.userName, endedAt };
+      if (isFirstWrite) await publishRecords(transaction, "observations", [item]);
+      response.status(getWriteStatus(isFirstWrite));
+      return item;
+    });
   }),
 
   defineRoute(endObservationEndpoint, async ({ db, principal, params, body }) => {
@@ -32,6 +38,10 @@ export const observationRoutes = [
     if (agentId !== principal.userId) {
       await requireZoneAccessAt(db, { zoneId, createdAt: startedAt }, body.endedAt);
     }
-    return endObservation(operatorDb, params.id, body.endedAt);
+    return operatorDb.runTransaction(async (transaction) => {
+      const item = await endObservation(transaction, params.id, body.endedAt);
+      await publishRecords(transaction, "observations", [item]);
+      return item;
+    });
   }),
 ];

@@ -16,6 +16,7 @@ import { chargePhotos } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement, type Placeholders, selectScoped } from "../../db/statements";
 import { createFieldError, HttpError } from "../../http/HttpError";
+import { publishCharges } from "../charges/publishCharges";
 
 type PhotoUpload = Pick<ChargePhoto, "id" | "takenAt"> & { content: Buffer };
 type PhotoRow = typeof chargePhotos.$inferSelect;
@@ -70,8 +71,11 @@ export async function storePhoto(
 
   // The file is written first, so that a row always has its file.
   if (!(await findPhoto(db, charge.id, id))) await photoStorage.writePhoto(remoteKey, content);
-  const isFirstWrite = await insertOnce(db, chargePhotos, { ...photo, mediaType });
-  return { photo, isFirstWrite };
+  return db.runTransaction(async (transaction) => {
+    const isFirstWrite = await insertOnce(transaction, chargePhotos, { ...photo, mediaType });
+    if (isFirstWrite) await publishCharges(transaction, [charge.id]);
+    return { photo, isFirstWrite };
+  });
 }
 
 /** `7 Jan 2027, 11:42:07 · 7QK4M-2XD9B` */

@@ -1,4 +1,5 @@
 import { and, eq, gte, lt } from "drizzle-orm";
+import { omit } from "es-toolkit";
 
 import type { TimeRange } from "@shared/rules/time";
 import type { Page } from "@shared/schemas/common";
@@ -8,6 +9,7 @@ import { insertOnce } from "../../db/insertOnce";
 import { createKeyset } from "../../db/pagination";
 import { activityEvents, sweepPins, users } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { publishRecords } from "../sync/events/publish";
 
 const PAGE_SIZE = 500;
 
@@ -42,9 +44,9 @@ export async function listPins(
 }
 
 /** Stores the pin with its activity event, and returns whether this was its first write. */
-export function insertPin(db: ScopedDatabase, pin: Omit<SweepPin, "agentName">): Promise<boolean> {
+export function insertPin(db: ScopedDatabase, pin: SweepPin): Promise<boolean> {
   return db.runTransaction(async (transaction) => {
-    const isFirstWrite = await insertOnce(transaction, sweepPins, pin);
+    const isFirstWrite = await insertOnce(transaction, sweepPins, omit(pin, ["agentName"]));
     if (isFirstWrite) {
       await transaction.insert(activityEvents, {
         agentId: pin.agentId,
@@ -52,6 +54,7 @@ export function insertPin(db: ScopedDatabase, pin: Omit<SweepPin, "agentName">):
         refId: pin.id,
         at: pin.createdAt,
       });
+      await publishRecords(transaction, "pins", [pin]);
     }
     return isFirstWrite;
   });

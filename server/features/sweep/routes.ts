@@ -12,8 +12,8 @@ export const pinRoutes = [
 
   defineRoute(createPinEndpoint, async ({ db, principal, body, response }) => {
     await requireWritableZone(db, body.zoneId, body.createdAt);
-    const pin = { ...body, agentId: principal.userId };
+    const pin = { ...body, agentId: principal.userId, agentName: principal.userName };
     response.status(getWriteStatus(await insertPin(db, pin)));
-    return { ...pin, agentName: principal.userName };
+    return pin;
   }),
 ];

@@ -3,6 +3,7 @@ import { difference } from "es-toolkit";
 
 import { violationCodes, zones } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { publishListChange } from "../sync/events/publish";
 
 /** A new zone has these codes unless the administrator chooses fewer. */
 export async function listViolationCodeIds(db: ScopedDatabase): Promise<string[]> {
@@ -28,6 +29,7 @@ export async function addCodesToUnrestrictedZones(
     { violationCodeIds: codeIds },
     and(isNull(zones.archivedAt), hasOtherCodes),
   );
+  await publishListChange(db, "zones", "everyone");
 }
 
 export async function removeCodeFromZones(db: ScopedDatabase, codeId: string): Promise<void> {
@@ -36,4 +38,5 @@ export async function removeCodeFromZones(db: ScopedDatabase, codeId: string): P
     { violationCodeIds: sql`array_remove(${zones.violationCodeIds}, ${codeId})` },
     and(isNull(zones.archivedAt), sql`${codeId} = any(${zones.violationCodeIds})`),
   );
+  await publishListChange(db, "zones", "everyone");
 }

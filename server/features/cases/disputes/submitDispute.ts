@@ -6,6 +6,7 @@ import type { ChargeStatus } from "@shared/schemas/charges";
 
 import { charges, disputes, disputeStatements } from "../../../db/schema";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
+import { publishCases } from "../../charges/publishCharges";
 import { lockCharge } from "../lockCharge";
 
 interface DisputeSubmission {
@@ -70,6 +71,7 @@ export function submitDispute(db: ScopedDatabase, submission: DisputeSubmission)
 
     const disputeId = await ensureDispute(transaction, submission);
     await insertStatementOnce(transaction, disputeId, submission);
+    await publishCases(transaction, [chargeId]);
     return true;
   });
 }

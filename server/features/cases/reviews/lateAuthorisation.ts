@@ -12,6 +12,7 @@ import {
   type ReceivedCharge,
   wasAuthorisedAtIssue,
 } from "../../authorisations/authorisationHistory";
+import { publishCases } from "../../charges/publishCharges";
 
 type CandidateCharge = ReceivedCharge & { id: string };
 
@@ -92,6 +93,8 @@ export async function openLateAuthorisationReviews(
     const recentCandidates = recentCharges.filter(({ plate }) => plateSet.has(plate));
     chargeIdBatches.push(await selectAuthorisedChargeIds(transaction, recentCandidates));
 
-    await transaction.execute(insertReviews, { chargeIds: chargeIdBatches.flat() });
+    const chargeIds = chargeIdBatches.flat();
+    await transaction.execute(insertReviews, { chargeIds });
+    await publishCases(transaction, chargeIds);
   });
 }

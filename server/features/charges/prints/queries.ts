@@ -3,6 +3,7 @@ import type { ChargePrint } from "@shared/schemas/chargePrints";
 import { insertOnce } from "../../../db/insertOnce";
 import { activityEvents, chargePrints } from "../../../db/schema";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
+import { publishCharges } from "../publishCharges";
 
 /** Stores the print with its activity event, and returns whether this was its first write. */
 export function insertPrint(
@@ -20,6 +21,7 @@ export function insertPrint(
         refId: print.id,
         at: print.printedAt,
       });
+      await publishCharges(transaction, [print.chargeId]);
     }
     return isFirstWrite;
   });
