@@ -58,6 +58,15 @@ describe("the server", () => {
   });
 });
 
+it.each([
+  ["operator:create", "server/cli/createOperator.ts"],
+  ["db:migrate", "server/cli/migrate.ts"],
+])("%s --help prints the usage without a database", async (name, script) => {
+  const { stdout } = await runScript(script, ["--help"], { DATABASE_URL: "" });
+
+  expect(stdout).toContain(`Usage: npm run ${name}`);
+});
+
 describe("operator:create", () => {
   function createOperator(overrides: Record<string, string>) {
     const options = {
@@ -79,6 +88,12 @@ describe("operator:create", () => {
     await createOperator({ "admin-email": email });
 
     expect(await findAccount(server.database, email, "console")).toBeDefined();
+  });
+
+  it("names the missing options", async () => {
+    const result = runScript("server/cli/createOperator.ts", []);
+
+    await expect(result).rejects.toMatchObject(buildFailure("--admin-email is required"));
   });
 
   it("names an invalid option", async () => {

@@ -1,40 +1,38 @@
-import { parseArgs } from "node:util";
-
-import { mapValues } from "es-toolkit";
 import { z } from "zod";
 
 import { nameSchema, operatorSchema } from "@shared/schemas/accounts";
 import { emailSchema } from "@shared/schemas/common";
 
-import { runDatabaseCommand } from "./runCommand";
+import { parseOptions } from "./parseOptions";
+import { runCommand, withDatabase } from "./runCommand";
 import { createOperator } from "../features/operators/service";
 import { knownCurrencySchema, timeZoneSchema } from "../features/operators/validation";
-import { parseInput } from "../http/parseInput";
 
 const optionsSchema = z.object({
-  name: nameSchema,
-  "admin-email": emailSchema,
-  "admin-name": nameSchema,
-  "time-zone": timeZoneSchema,
-  currency: knownCurrencySchema,
-  region: operatorSchema.shape.defaultRegion,
+  name: nameSchema.describe('The name on tickets, such as "Harbour Parking"'),
+  "admin-email": emailSchema.describe("The email address with which the administrator signs in"),
+  "admin-name": nameSchema.describe("The administrator's name"),
+  "time-zone": timeZoneSchema.describe("An IANA time zone, such as Europe/London"),
+  currency: knownCurrencySchema.describe("An ISO 4217 currency code, such as GBP"),
+  region: operatorSchema.shape.defaultRegion.describe("The region of most plates, such as GB"),
 });
 
-runDatabaseCommand(async (database) => {
-  const { values } = parseArgs({
-    options: mapValues(optionsSchema.shape, () => ({ type: "string" as const })),
+runCommand(async () => {
+  const options = parseOptions({
+    name: "operator:create",
+    summary: "Creates an operator and its first administrator. All six options are required.",
+    optionsSchema,
   });
-  const options = parseInput(optionsSchema, values, "options");
+  const operator = {
+    name: options.name,
+    timeZone: options["time-zone"],
+    currency: options.currency,
+    defaultRegion: options.region,
+  };
+  const administrator = { name: options["admin-name"], email: options["admin-email"] };
 
-  const operatorId = await createOperator(
-    database,
-    {
-      name: options.name,
-      timeZone: options["time-zone"],
-      currency: options.currency,
-      defaultRegion: options.region,
-    },
-    { name: options["admin-name"], email: options["admin-email"] },
+  const operatorId = await withDatabase((database) =>
+    createOperator(database, operator, administrator),
   );
   console.log(`Created operator ${operatorId}. ${options["admin-email"]} can sign in at /admin.`);
 });

@@ -1,7 +1,15 @@
-import { runDatabaseCommand } from "./runCommand";
+import { z } from "zod";
+
+import { parseOptions } from "./parseOptions";
+import { runCommand, withDatabase } from "./runCommand";
 import { applyMigrations } from "../db/migrate";
 
-runDatabaseCommand(async (database) => {
-  await applyMigrations(database);
+runCommand(async () => {
+  parseOptions({
+    name: "db:migrate",
+    summary: "Applies the pending migrations to the database at DATABASE_URL.",
+    optionsSchema: z.object({}),
+  });
+  await withDatabase(applyMigrations);
   console.log("The database is up to date.");
 });

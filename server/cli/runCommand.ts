@@ -22,15 +22,15 @@ export function runCommand(main: () => Promise<void>): void {
   });
 }
 
-/** Runs a command that needs `DATABASE_URL` and no other setting. */
-export function runDatabaseCommand(main: (database: Database) => Promise<void>): void {
-  runCommand(async () => {
-    const { DATABASE_URL } = parseEnvironment(
-      configSchema.pick({ DATABASE_URL: true }),
-      process.env,
-    );
-    const database = connectDatabase(DATABASE_URL, createLogger("warn"));
-    await main(database);
+/** Runs `callback` with a connection to `DATABASE_URL`, and needs no other setting. */
+export async function withDatabase<Result>(
+  callback: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const { DATABASE_URL } = parseEnvironment(configSchema.pick({ DATABASE_URL: true }), process.env);
+  const database = connectDatabase(DATABASE_URL, createLogger("warn"));
+  try {
+    return await callback(database);
+  } finally {
     await database.$client.end();
-  });
+  }
 }
