@@ -28,3 +28,21 @@ describe("parseEnvironment", () => {
     );
   });
 });
+
+describe("TRUSTED_PROXIES", () => {
+  function parseTrustedProxies(text: string) {
+    return parseEnvironment(configSchema, { ...environment, TRUSTED_PROXIES: text }).TRUSTED_PROXIES;
+  }
+
+  it("converts digits to the number that Express reads as a count of proxies", () => {
+    expect(parseTrustedProxies("1")).toBe(1);
+  });
+
+  it.each(["10.0.0.7", "loopback, 10.0.0.0/8", "fd00::/8"])("accepts %s", (text) => {
+    expect(parseTrustedProxies(text)).toBe(text);
+  });
+
+  it.each(["true", "1,2", "10.1", "proxy.internal"])("refuses %s", (text) => {
+    expect(() => parseTrustedProxies(text)).toThrow("TRUSTED_PROXIES must be a number of proxies");
+  });
+});
