@@ -10,6 +10,7 @@ import { buildOpenApiDocument } from "./http/openApi";
 import { createRequestLogger } from "./http/requestLogging";
 import { setDefaultHeaders } from "./http/responseHeaders";
 import { createPortalRouter } from "./portal/router";
+import { createSitePageRouter } from "./portal/sitePages";
 import { routes } from "./routes";
 
 /** Smaller responses fit in a few packets, and compressing them costs more than it saves. */
@@ -36,6 +37,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.get("/openapi.json", (_request, response) => response.json(getOpenApiDocument()));
   app.use("/admin", createConsoleFileRouter());
   app.use("/portal", createPortalRouter(dependencies));
+  app.use(createSitePageRouter());
 
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));

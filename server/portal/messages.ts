@@ -41,6 +41,12 @@ export const MESSAGES = {
     heading: "This charge has been decided",
     text: "It can no longer be disputed, so your statement wasn’t sent. The charge shows the decision.",
   },
+  home: {
+    tone: "primary",
+    icon: "search",
+    heading: "Looking for a parking charge?",
+    text: "Scan the code on your notice, or enter the whole address printed on it.",
+  },
   pageNotFound: {
     tone: "primary",
     icon: "search",
