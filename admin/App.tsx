@@ -45,7 +45,7 @@ export function App(): ReactNode {
       <QueryClientProvider client={queryClient}>
         <RouterProvider router={router} />
       </QueryClientProvider>
-      <Notifications position="top-center" withinPortal={false} />
+      <Notifications position="bottom-center" withinPortal={false} />
     </MantineProvider>
   );
 }

@@ -31,7 +31,8 @@ describe("parseEnvironment", () => {
 
 describe("TRUSTED_PROXIES", () => {
   function parseTrustedProxies(text: string) {
-    return parseEnvironment(configSchema, { ...environment, TRUSTED_PROXIES: text }).TRUSTED_PROXIES;
+    return parseEnvironment(configSchema, { ...environment, TRUSTED_PROXIES: text })
+      .TRUSTED_PROXIES;
   }
 
   it("converts digits to the number that Express reads as a count of proxies", () => {

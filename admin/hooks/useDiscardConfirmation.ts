@@ -1,6 +1,6 @@
 import { useDisclosure } from "@mantine/hooks";
 
-import { useUnsavedChangesBlocker } from "./useUnsavedChangesBlocker";
+import { useUnsavedChanges } from "./useUnsavedChanges";
 
 interface DiscardConfirmation {
   isConfirming: boolean;
@@ -11,15 +11,12 @@ interface DiscardConfirmation {
 
 /** While `isDirty`, closing a dialog or navigating away from it needs a confirmation. */
 export function useDiscardConfirmation(isDirty: boolean, onClose: () => void): DiscardConfirmation {
-  const blocker = useUnsavedChangesBlocker(isDirty);
-  const [isCloseRequested, closeRequest] = useDisclosure();
+  useUnsavedChanges(isDirty);
+  const [isConfirming, confirmation] = useDisclosure();
   return {
-    isConfirming: isCloseRequested || blocker.state === "blocked",
-    requestClose: isDirty ? closeRequest.open : onClose,
-    confirmDiscard: blocker.proceed ?? onClose,
-    cancelDiscard: () => {
-      blocker.reset?.();
-      closeRequest.close();
-    },
+    isConfirming,
+    requestClose: isDirty ? confirmation.open : onClose,
+    confirmDiscard: onClose,
+    cancelDiscard: confirmation.close,
   };
 }

@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useMutation } from "@tanstack/react-query";
-import type { SubmitEventHandler } from "react";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { isEqual, pickBy } from "es-toolkit";
+import { type SubmitEventHandler, useId } from "react";
 import {
   type DefaultValues,
   type FieldValues,
@@ -15,7 +16,8 @@ import { getFieldErrors } from "../lib/errors";
 export interface ServerFormOptions<Values, Result> {
   schema: z.ZodType<Values, Values>;
   defaultValues: NoInfer<Partial<Values>>;
-  saveValues: (values: Values) => Promise<Result>;
+  /** An edit sends only `changedValues`, so that it keeps another administrator's other changes. */
+  saveValues: (values: Values, changedValues: Partial<Values>) => Promise<Result>;
   onSaved?: (result: Result, values: Values) => void;
 }
 
@@ -43,8 +45,16 @@ export function useServerForm<Values extends FieldValues, Result>({
     return Object.entries(getFieldErrors(error)).filter(([name]) => name in form.getValues());
   }
 
+  function getChangedValues(values: Values): Partial<Values> {
+    const initialValues: FieldValues = form.formState.defaultValues ?? {};
+    return pickBy(values, (value, name) => !isEqual(value, initialValues[String(name)]));
+  }
+
+  const queryClient = useQueryClient();
+  const mutationKey = [useId()];
   const { mutate, isPending, error } = useMutation({
-    mutationFn: saveValues,
+    mutationKey,
+    mutationFn: (values: Values) => saveValues(values, getChangedValues(values)),
     onSuccess: onSaved,
     onError: (saveError) => {
       for (const [name, message] of listOwnFieldErrors(saveError)) {
@@ -53,9 +63,14 @@ export function useServerForm<Values extends FieldValues, Result>({
     },
   });
 
+  function submitValues(values: Values): void {
+    // The second click of a double click can precede the render that disables the button.
+    if (queryClient.isMutating({ mutationKey }) === 0) mutate(values);
+  }
+
   return {
     form,
-    submitForm: (event) => void form.handleSubmit((values) => mutate(values))(event),
+    submitForm: (event) => void form.handleSubmit(submitValues)(event),
     isSaving: isPending,
     formError: listOwnFieldErrors(error).length === 0 ? error : null,
   };

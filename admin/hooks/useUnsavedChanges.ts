@@ -1,10 +1,18 @@
-import { useWindowEvent } from "@mantine/hooks";
-import { type Blocker, useBlocker } from "react-router";
+import { useEffect } from "react";
 
-/** While `isDirty`, blocks navigation, and makes the browser ask before it closes or reloads the tab. */
-export function useUnsavedChangesBlocker(isDirty: boolean): Blocker {
-  useWindowEvent("beforeunload", (event) => {
-    if (isDirty) event.preventDefault();
-  });
-  return useBlocker(isDirty);
+let dirtyFormCount = 0;
+
+export function hasUnsavedChanges(): boolean {
+  return dirtyFormCount > 0;
+}
+
+/** While `isDirty` and the component is visible, `NavigationGuard` asks before the page is left. */
+export function useUnsavedChanges(isDirty: boolean): void {
+  useEffect(() => {
+    if (!isDirty) return;
+    dirtyFormCount += 1;
+    return () => {
+      dirtyFormCount -= 1;
+    };
+  }, [isDirty]);
 }

@@ -1,14 +1,35 @@
 import { area } from "@turf/area";
 import { bbox } from "@turf/bbox";
+import { circle } from "@turf/circle";
+import { round } from "es-toolkit";
 
 import { formatCount, joinDetails } from "@shared/format/text";
 import { getPolygonParts } from "@shared/rules/geoJson";
+import { toGeoJsonPosition } from "@shared/rules/geometry";
+import type { Coordinates } from "@shared/schemas/common";
 import type { ZoneGeometry } from "@shared/schemas/zones";
 
 const SQUARE_METRES_PER_SQUARE_KILOMETRE = 1_000_000;
 
 /** The length of the longer side of a projected shape, in SVG units. */
 const PROJECTED_SIZE = 1000;
+
+/** Six decimal places of a degree are about 10 cm. */
+const COORDINATE_PRECISION = 6;
+
+export function buildCircle(centre: Coordinates, radiusMetres: number): ZoneGeometry {
+  const { geometry } = circle(toGeoJsonPosition(centre), radiusMetres, { units: "metres" });
+  const rings = geometry.coordinates as [lng: number, lat: number][][];
+  return {
+    type: "Polygon",
+    coordinates: rings.map((ring) =>
+      ring.map(([lng, lat]) => [
+        round(lng, COORDINATE_PRECISION),
+        round(lat, COORDINATE_PRECISION),
+      ]),
+    ),
+  };
+}
 
 /** An equirectangular projection with north up, which is accurate at the size of a town. */
 export function projectShape(polygon: ZoneGeometry): { path: string; viewBox: string } {

@@ -65,8 +65,8 @@ function renderFields(flag: Flag | undefined): ReactNode {
         description="Officers see this in their alert and their queue."
       />
       <Group grow align="flex-start" gap="sm">
-        <NumberField name="lat" label="Latitude (optional)" allowDecimal allowNegative />
-        <NumberField name="lng" label="Longitude (optional)" allowDecimal allowNegative />
+        <NumberField name="lat" label="Latitude (optional)" inputMode="text" />
+        <NumberField name="lng" label="Longitude (optional)" inputMode="text" />
       </Group>
       <Text size="sm" c="dimmed">
         {flag

@@ -43,9 +43,22 @@ body {
 }
 
 .mantine-Pagination-control[data-active],
+.mantine-SegmentedControl-label[data-active],
 .mantine-Stepper-stepCompletedIcon,
+.mantine-Checkbox-icon,
 .mantine-Radio-icon {
   color: var(--on-primary);
+}
+
+.mantine-SegmentedControl-root {
+  background: var(--surface-raised);
+}
+
+.mantine-SegmentedControl-label {
+  align-content: center;
+  min-height: 34px;
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 600;
 }
 
 .mantine-Input-input {
@@ -55,6 +68,7 @@ body {
 }
 
 .mantine-Input-input:not(:focus-within, [data-error], [data-disabled]),
+.mantine-Checkbox-input:not(:checked, [data-indeterminate], :disabled),
 .mantine-Radio-radio:not(:checked) {
   border-color: var(--field-outline);
 }
@@ -107,18 +121,15 @@ html,
   .mantine-NavLink-root,
   .mantine-Notification-root,
   .mantine-Pagination-control,
+  .mantine-SegmentedControl-label,
   [data-combobox-option] {
     min-width: var(--touch-target);
     min-height: var(--touch-target);
   }
 }
 
-/* On a phone, notifications leave the menu button and a dialog's close button uncovered. */
-@media (max-width: 42em) {
-  .mantine-Notifications-root {
-    left: var(--mantine-spacing-sm);
-    width: calc(100% - 5rem);
-    margin-top: -8px;
-    transform: none;
-  }
+/* A toast has no controls, so a click reaches whatever is under it. */
+.mantine-Notifications-root,
+.mantine-Notification-root {
+  pointer-events: none;
 }

@@ -145,7 +145,12 @@ export const theme = createTheme({
     Button: { defaultProps: { radius: "xl", size: "md", variant: "filled" } },
     Paper: { defaultProps: { radius: "lg", withBorder: true } },
     Portal: { defaultProps: { target: `#${OVERLAY_CONTAINER_ID}` } },
-    Select: dropdownTheme,
+    SegmentedControl: { defaultProps: { radius: "xl", size: "md", color: "primary" } },
+    Select: {
+      ...dropdownTheme,
+      // By default, choosing the selected option again clears the field.
+      defaultProps: { ...dropdownTheme.defaultProps, allowDeselect: false },
+    },
     MultiSelect: dropdownTheme,
     Modal: { defaultProps: { ...dialogProps, radius: "lg", centered: true } },
     Drawer: { defaultProps: { ...dialogProps, position: "right", size: 480 } },

@@ -17,7 +17,10 @@ describe("an unknown path", () => {
   it("returns a page to a browser", async () => {
     const response = await requestPath("/pay", "text/html,*/*;q=0.8");
 
-    expect(response).toMatchObject({ status: 404, data: expect.stringContaining("Page not found") });
+    expect(response).toMatchObject({
+      status: 404,
+      data: expect.stringContaining("Page not found"),
+    });
   });
 
   it("returns JSON to a program", async () => {

@@ -7,6 +7,7 @@ import { sessionQuery } from "../../lib/session";
 import { SignInPage } from "../../pages/SignInPage";
 import { OVERLAY_CONTAINER_ID } from "../../theme/theme";
 import { ConsoleLayout } from "../layout/ConsoleLayout";
+import { NavigationGuard } from "../layout/NavigationGuard";
 import { StandaloneLayout } from "../layout/StandaloneLayout";
 import { LoadError } from "../ui/LoadError";
 
@@ -40,6 +41,7 @@ export function SessionGate(): ReactNode {
         {/* Dialogs and dropdowns render here. Under document.body they would stay visible. */}
         <div id={OVERLAY_CONTAINER_ID} />
       </Activity>
+      {!session.isExpired && <NavigationGuard />}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { isEqual, pickBy } from "es-toolkit";
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 
@@ -35,11 +34,9 @@ export function ItemDrawer<Item extends Values & { id: string }, Values extends 
   item,
   onClose,
 }: ItemDrawerProps<Item, Values>): ReactNode {
-  function saveValues(values: Values): Promise<Item> {
+  function saveValues(values: Values, changedValues: Partial<Values>): Promise<Item> {
     if (!item) return callEndpoint(endpoints.create, { body: values });
-    // Sending only the changes keeps another administrator's edit of a different field.
-    const body = pickBy(values, (value, name) => !isEqual(value, item[name]));
-    return callEndpoint(endpoints.update, { params: { id: item.id }, body });
+    return callEndpoint(endpoints.update, { params: { id: item.id }, body: changedValues });
   }
 
   return (

@@ -1,5 +1,5 @@
 import { Button, type ComboboxItem, Group, MultiSelect } from "@mantine/core";
-import type { ReactNode } from "react";
+import type { KeyboardEvent, ReactNode } from "react";
 
 import { NoOptions } from "./NoOptions";
 import { type FieldProps, useField } from "./useField";
@@ -10,6 +10,11 @@ interface MultiSelectFieldProps extends FieldProps {
   emptyDescription: string;
 }
 
+/** Holding Backspace to erase the search text would go on to remove the chosen values. */
+function stopRepeatedBackspace(event: KeyboardEvent): void {
+  if (event.key === "Backspace" && event.repeat) event.stopPropagation();
+}
+
 export function MultiSelectField({
   options,
   emptyDescription,
@@ -17,7 +22,6 @@ export function MultiSelectField({
 }: MultiSelectFieldProps): ReactNode {
   const { value = [], onChange, ...field } = useField<string[]>(props.name);
   const allValues = options.map((option) => option.value);
-  const hasAll = value.length === allValues.length;
 
   return (
     <div>
@@ -31,15 +35,17 @@ export function MultiSelectField({
         data={options}
         value={value}
         onChange={onChange}
+        onKeyDownCapture={stopRepeatedBackspace}
       />
       {options.length > 1 && (
-        <Group justify="flex-end" mt={4} mb={-12}>
-          <Button
-            variant="subtle"
-            size="compact-sm"
-            onClick={() => onChange(hasAll ? [] : allValues)}
-          >
-            {hasAll ? "Clear all" : "Select all"}
+        <Group justify="flex-end" gap={4} mt={4} mb={-12}>
+          {value.length > 0 && (
+            <Button variant="subtle" size="compact-sm" onClick={() => onChange([])}>
+              Clear all
+            </Button>
+          )}
+          <Button variant="subtle" size="compact-sm" onClick={() => onChange(allValues)}>
+            Select all
           </Button>
         </Group>
       )}

@@ -1,6 +1,4 @@
 import {
-  NumberInput,
-  type NumberInputProps,
   Select,
   type SelectProps,
   Switch,
@@ -8,10 +6,11 @@ import {
   TextInput,
   type TextInputProps,
 } from "@mantine/core";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { NoOptions } from "./NoOptions";
 import { type FieldProps, useField } from "./useField";
+import { parseNumberInput } from "../../lib/numberInput";
 
 export function TextField(props: FieldProps & TextInputProps): ReactNode {
   const { value, onChange, ...field } = useField<string>(props.name);
@@ -54,18 +53,28 @@ export function TextAreaField(props: FieldProps): ReactNode {
   );
 }
 
-/** Its value is null while it is empty. By default it takes whole numbers from zero. */
-export function NumberField(props: FieldProps & NumberInputProps): ReactNode {
-  const { value, onChange, ...field } = useField<number | null>(props.name);
+/**
+ * Its value is null while it is empty. It accepts every key and leaves refusal to the schema,
+ * because an input that ignores a key turns `7.5` into 75.
+ */
+export function NumberField(props: FieldProps & TextInputProps): ReactNode {
+  const { value = null, onChange, ...field } = useField<number | null>(props.name);
+  const [typedText, setTypedText] = useState("");
+  const isTypedValue = Object.is(parseNumberInput(typedText), value);
+
+  function changeText(text: string): void {
+    setTypedText(text);
+    onChange(parseNumberInput(text));
+  }
+
   return (
-    <NumberInput
-      hideControls
-      allowDecimal={false}
-      allowNegative={false}
+    <TextInput
+      inputMode="numeric"
+      autoComplete="off"
       {...field}
       {...props}
-      defaultValue={value ?? ""}
-      onValueChange={({ floatValue }) => onChange(floatValue ?? null)}
+      value={isTypedValue ? typedText : String(value ?? "")}
+      onChange={(event) => changeText(event.target.value)}
     />
   );
 }
@@ -75,7 +84,6 @@ export function SelectField(props: FieldProps & SelectProps): ReactNode {
   return (
     <Select
       searchable
-      allowDeselect={false}
       nothingFoundMessage={<NoOptions />}
       {...field}
       {...props}

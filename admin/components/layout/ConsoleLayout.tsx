@@ -6,6 +6,9 @@ import { Outlet, ScrollRestoration } from "react-router";
 import { Sidebar } from "./Sidebar";
 import { Brand } from "../ui/Brand";
 
+/** The space below a page, so that its last controls can scroll clear of a toast. */
+const TOAST_AREA_HEIGHT = 88;
+
 export function ConsoleLayout(): ReactNode {
   const [isMenuOpen, menu] = useDisclosure();
   return (
@@ -38,7 +41,7 @@ export function ConsoleLayout(): ReactNode {
       >
         <Sidebar onNavigate={menu.close} />
       </AppShell.Navbar>
-      <AppShell.Main>
+      <AppShell.Main pb={TOAST_AREA_HEIGHT}>
         <Outlet />
         <ScrollRestoration />
       </AppShell.Main>

@@ -44,7 +44,7 @@ export function SettingsFields({ operator }: { operator: OperatorDetails }): Rea
           <NumberField
             name="discountPercent"
             label="Discount (optional)"
-            suffix="%"
+            rightSection="%"
             description="The percentage off for paying early."
           />
           <NumberField

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import {
   type OperatorDetails,
+  type OperatorSettings,
   operatorSettingsSchema,
   updateOperatorEndpoint,
 } from "@shared/schemas/console/operator";
@@ -10,26 +11,30 @@ import {
 import { SettingsFields } from "./SettingsFields";
 import { TicketPreview } from "./TicketPreview";
 import { useServerForm } from "../../hooks/useServerForm";
-import { useUnsavedChangesBlocker } from "../../hooks/useUnsavedChangesBlocker";
+import { useUnsavedChanges } from "../../hooks/useUnsavedChanges";
 import { callEndpoint } from "../../lib/api";
 import { showSuccess } from "../../lib/notifications";
-import { DiscardModal } from "../form/DiscardModal";
 import { Form } from "../form/Form";
 import { ErrorAlert } from "../ui/ErrorAlert";
 
+function toSettings(operator: OperatorDetails): OperatorSettings {
+  const hasOwnPortal = operator.portalUrl !== operator.defaultPortalUrl;
+  return { ...operator, portalUrl: hasOwnPortal ? operator.portalUrl : null };
+}
+
 export function SettingsForm({ operator }: { operator: OperatorDetails }): ReactNode {
-  const portalUrl = operator.portalUrl === operator.defaultPortalUrl ? null : operator.portalUrl;
   const { form, submitForm, isSaving, formError } = useServerForm({
     schema: operatorSettingsSchema,
-    defaultValues: { ...operator, portalUrl },
-    saveValues: (body) => callEndpoint(updateOperatorEndpoint, { body }),
-    onSaved: (_operator, values) => {
-      form.reset(values);
+    defaultValues: toSettings(operator),
+    saveValues: (_values, body) => callEndpoint(updateOperatorEndpoint, { body }),
+    onSaved: (savedOperator) => {
+      // The response includes what other administrators have changed since the form opened.
+      form.reset(toSettings(savedOperator));
       showSuccess("Saved your settings");
     },
   });
   const { isDirty } = form.formState;
-  const blocker = useUnsavedChangesBlocker(isDirty);
+  useUnsavedChanges(isDirty);
 
   return (
     <Form form={form} onSubmit={submitForm}>
@@ -59,9 +64,6 @@ export function SettingsForm({ operator }: { operator: OperatorDetails }): React
         </Stack>
         <TicketPreview operator={operator} />
       </Flex>
-      {blocker.state === "blocked" && (
-        <DiscardModal onDiscard={() => blocker.proceed()} onCancel={() => blocker.reset()} />
-      )}
     </Form>
   );
 }

@@ -1,3 +1,15 @@
+/* Unlike break-word, this also lets a column be narrower than its longest word. */
+.cell > div {
+  min-width: 6rem;
+  overflow-wrap: anywhere;
+}
+
+.actions {
+  position: sticky;
+  right: 0;
+  background: var(--surface);
+}
+
 .cell[data-align="right"] {
   text-align: right;
 }
@@ -34,6 +46,8 @@
   }
 
   .actions {
+    position: static;
+    background: none;
     grid-area: 1 / 2;
     margin-left: calc(-1 * var(--mantine-spacing-lg));
   }

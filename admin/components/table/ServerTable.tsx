@@ -41,7 +41,7 @@ export function ServerTable<Item extends { id: string }>({
   }
 
   return (
-    <Paper>
+    <Paper style={{ overflow: "clip" }}>
       {!isCollectionEmpty && !hasFirstLoadFailed && (
         <Group p="md" pb={4} gap="xs" justify="space-between">
           <TextInput

@@ -24,7 +24,7 @@ export function MutedText({ children }: { children: ReactNode }): ReactNode {
 
 export function PlateCell({ plate, region }: { plate: string; region: string }): ReactNode {
   return (
-    <Group gap={8} wrap="nowrap">
+    <Group gap={8} wrap="nowrap" style={{ whiteSpace: "nowrap" }}>
       <PlateBadge plate={plate} />
       <MutedText>{region}</MutedText>
     </Group>

@@ -15,6 +15,7 @@ export function PlateBadge({ plate }: { plate: string }): ReactNode {
       fw={700}
       fz={15}
       lts={1}
+      miw="max-content"
     >
       {plate}
     </Text>

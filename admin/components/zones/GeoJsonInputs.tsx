@@ -1,8 +1,7 @@
-import { Stack, Text, Textarea } from "@mantine/core";
+import { Textarea } from "@mantine/core";
 import { type ReactNode, useState } from "react";
 import { Upload } from "react-feather";
 
-import { joinDetails } from "@shared/format/text";
 import {
   combineGeometries,
   GeoJsonError,
@@ -11,8 +10,6 @@ import {
 } from "@shared/rules/geoJson";
 import type { ZoneGeometry } from "@shared/schemas/zones";
 
-import { ZoneShape } from "./ZoneShape";
-import { describeShapeCentre, describeShapeSize } from "../../lib/zoneShape";
 import { useField } from "../form/useField";
 import { GEOJSON_EXTENSIONS } from "../imports/fileFormats";
 import { ChooseFileButton } from "../ui/ChooseFileButton";
@@ -21,10 +18,13 @@ function parseShape(text: string): ZoneGeometry {
   return combineGeometries(parseFeatures(text).map(({ geometry }) => parseZoneGeometry(geometry)));
 }
 
-/** Takes a zone's shape from a GeoJSON file or pasted text. All its features become one shape. */
-export function ShapeField(): ReactNode {
-  const { value: polygon, onChange, error, ...field } = useField<ZoneGeometry | null>("polygon");
-  const [storedPolygon] = useState(polygon ?? null);
+/** Sets the form's shape to all features of a file or pasted text, or else to `storedPolygon`. */
+export function GeoJsonInputs({
+  storedPolygon,
+}: {
+  storedPolygon: ZoneGeometry | null;
+}): ReactNode {
+  const { ref, onChange, error } = useField<ZoneGeometry | null>("polygon");
   const [text, setText] = useState("");
   const [parseError, setParseError] = useState<string>();
 
@@ -41,17 +41,10 @@ export function ShapeField(): ReactNode {
   }
 
   return (
-    <Stack gap="xs">
-      {polygon && (
-        <div>
-          <ZoneShape polygon={polygon} width="100%" height={180} />
-          <Text size="sm" c="dimmed" mt={6}>
-            {joinDetails(describeShapeSize(polygon), describeShapeCentre(polygon))}
-          </Text>
-        </div>
-      )}
+    <>
       <Textarea
-        {...field}
+        ref={ref}
+        size="md"
         label={storedPolygon ? "New shape (optional)" : "Shape"}
         description="Paste GeoJSON in longitude and latitude, or choose a file."
         rows={2}
@@ -70,6 +63,6 @@ export function ShapeField(): ReactNode {
       >
         Choose a GeoJSON file
       </ChooseFileButton>
-    </Stack>
+    </>
   );
 }
