@@ -86,7 +86,8 @@ const config: ExpoConfig = {
     ],
     ["expo-notifications", { icon: NOTIFICATION_ICON, color: "#0055B3" }],
     ["expo-secure-store", { faceIDPermission: false }],
-    ["expo-mlkit-ocr", { iosEngine: "vision" }],
+    // The Vision engine corrects text towards dictionary words, which a plate is not.
+    ["expo-mlkit-ocr", { iosEngine: "mlkit" }],
     ["react-native-maps", { androidGoogleMapsApiKey: googleMapsApiKey }],
   ],
 };

@@ -12,6 +12,7 @@ const DEVICE_MODULES = [
   "expo-crypto",
   "expo-file-system",
   "expo-image-manipulator",
+  "expo-keep-awake",
   "expo-location",
   "expo-mlkit-ocr",
   "expo-notifications",

@@ -9,8 +9,11 @@ export interface CameraHandle {
 export interface CameraViewProps {
   ref: Ref<CameraHandle>;
   isTorchOn: boolean;
+  /** For repeated capture: the shutter makes no sound or flash, and the pictures are smaller. */
+  isScanning: boolean;
   /** `takePicture` works only after this call. */
   onReady: () => void;
+  /** The camera did not start, for example because another app is using it. */
   onError: (error: Error) => void;
 }
 

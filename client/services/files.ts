@@ -5,6 +5,10 @@
 export interface PhotoFiles {
   /** Moves a picture out of the cache directory, which the system can purge. */
   savePhoto: (temporaryUri: string, path: string) => Promise<void>;
+  /** Deletes a picture that was taken and not saved. Does nothing if it is absent. */
+  deleteTemporaryPicture: (temporaryUri: string) => Promise<void>;
+  /** Deletes every such picture, including those that a crash left. */
+  clearTemporaryPictures: () => Promise<void>;
   /** Returns a URI that an image view can display. */
   getPhotoUri: (path: string) => string;
   /** Adds the photo to `form` as its JPEG part named `file`. Rejects if the file is absent. */

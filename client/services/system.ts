@@ -18,6 +18,9 @@ export interface AppLifecycle {
   appVersion: string;
   platform: "ios" | "android";
   onForeground: (listener: () => void) => Unsubscribe;
+  onBackground: (listener: () => void) => Unsubscribe;
+  /** While `isAwake`, the screen does not lock by itself. */
+  setScreenAwake: (isAwake: boolean) => Promise<void>;
   restartApp: () => Promise<void>;
 }
 

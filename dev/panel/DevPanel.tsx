@@ -2,7 +2,14 @@ import axios from "axios";
 import { type ReactNode, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
-import { type Controls, controlsStore, outputsStore, POSITIONS } from "../standIns/controls";
+import { restartRow } from "../standIns/camera";
+import {
+  type Controls,
+  controlsStore,
+  outputsStore,
+  POSITIONS,
+  SCENES,
+} from "../standIns/controls";
 import { API_URL } from "../standIns/network";
 import { PRINTER_CONDITIONS } from "../standIns/printer/conditions";
 
@@ -12,6 +19,7 @@ const CONTROL_FIELDS: { name: keyof Controls; label: string; options: readonly s
   { name: "network", label: "Network", options: ["online", "offline"] },
   { name: "position", label: "Position", options: Object.keys(POSITIONS) },
   { name: "printer", label: "Printer", options: PRINTER_CONDITIONS },
+  { name: "scene", label: "Camera", options: SCENES },
   { name: "location", label: "Location access", options: [...PERMISSION_STATUSES, "approximate"] },
   { name: "camera", label: "Camera access", options: PERMISSION_STATUSES },
   { name: "notifications", label: "Notifications", options: PERMISSION_STATUSES },
@@ -53,6 +61,7 @@ export function DevPanel(): ReactNode {
           </select>
         </label>
       ))}
+      <button onClick={restartRow}>Return to the start of the row</button>
       <button onClick={() => void devApi.post("/flags")}>Flag a plate in Market Square</button>
       <iframe title="Test logins and inbox" src={`${API_URL}/dev/inbox`} loading="lazy" />
       <h2>Last printed ticket</h2>

@@ -1,53 +1,87 @@
+import { delay } from "es-toolkit";
 import { Image } from "expo-image";
-import { type ReactNode, useImperativeHandle, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useState } from "react";
 import { StyleSheet } from "react-native";
 import { createStore, useStore } from "zustand";
 
 import type { ChargeDraft } from "@/lib/issue/chargeDraft";
-import type { CameraViewProps, TextRecogniser } from "@/services/camera";
+import type { CameraViewProps, RecognisedLine, TextRecogniser } from "@/services/camera";
 
-import { drawVehiclePicture, type PicturedVehicle } from "../vehiclePicture";
+import { type Controls, controlsStore } from "./controls";
+import { buildVehicleFrame, EMPTY_FRAME, ROW_FRAMES, type ScanFrame } from "./scanFrames";
+import { drawScanPicture, drawVehiclePicture, type PicturedVehicle } from "../vehiclePicture";
 
 const DEFAULT_VEHICLE: PicturedVehicle = { plate: "KL68XRT", colour: "blue" };
-const vehicleStore = createStore(() => DEFAULT_VEHICLE);
+const FRAME_DURATION_MS = 500;
+const FAST_FRAME_DURATION_MS = 10;
+
+const cameraStore = createStore(() => ({ vehicle: DEFAULT_VEHICLE, rowFrameIndex: 0 }));
+let lastPictureLines: RecognisedLine[] = [];
 
 /** Puts the vehicle that `draft` describes in front of the camera, so that its photos match. */
 export function aimCamera(draft: ChargeDraft | null): void {
-  vehicleStore.setState(
-    draft?.colour ? { plate: draft.plate, colour: draft.colour } : DEFAULT_VEHICLE,
-  );
+  const vehicle = draft?.colour ? { plate: draft.plate, colour: draft.colour } : DEFAULT_VEHICLE;
+  cameraStore.setState({ vehicle });
 }
 
-export function CameraView({ ref, isTorchOn, onReady }: CameraViewProps): ReactNode {
+export function restartRow(): void {
+  cameraStore.setState({ rowFrameIndex: 0 });
+}
+
+function getScanFrame(scene: Controls["scene"], rowFrameIndex: number): ScanFrame {
+  if (scene === "One vehicle" || scene === "Darkness") return buildVehicleFrame(DEFAULT_VEHICLE);
+  return (scene !== "No plate" && ROW_FRAMES[rowFrameIndex]) || EMPTY_FRAME;
+}
+
+function toDataUri(svg: string): string {
+  return `data:image/svg+xml,${encodeURIComponent(svg)}`;
+}
+
+async function takeScanPicture(scene: Controls["scene"], isDark: boolean): Promise<string> {
+  await delay(scene === "Row, without pauses" ? FAST_FRAME_DURATION_MS : FRAME_DURATION_MS);
+  const { rowFrameIndex } = cameraStore.getState();
+  const { vehicles, lines } = getScanFrame(scene, rowFrameIndex);
+  if (scene.startsWith("Row")) cameraStore.setState({ rowFrameIndex: rowFrameIndex + 1 });
+  lastPictureLines = isDark ? [] : lines;
+  return toDataUri(drawScanPicture(vehicles));
+}
+
+export function CameraView({
+  ref,
+  isTorchOn,
+  isScanning,
+  onReady,
+  onError,
+}: CameraViewProps): ReactNode {
   const [shotIndex, setShotIndex] = useState(0);
-  const picture = drawVehiclePicture(useStore(vehicleStore), shotIndex);
-  const uri = `data:image/svg+xml,${encodeURIComponent(picture)}`;
+  const { vehicle, rowFrameIndex } = useStore(cameraStore);
+  const scene = useStore(controlsStore, (controls) => controls.scene);
+  const isBusy = scene === "In use by another app";
+  const isDark = scene === "Darkness" && !isTorchOn;
+  const uri = toDataUri(
+    isScanning
+      ? drawScanPicture(getScanFrame(scene, rowFrameIndex).vehicles)
+      : drawVehiclePicture(vehicle, shotIndex),
+  );
 
   useImperativeHandle(ref, () => ({
     takePicture: () => {
+      if (isScanning) return takeScanPicture(scene, isDark);
       setShotIndex(shotIndex + 1);
       return Promise.resolve(uri);
     },
   }));
 
+  const reportStatus = useEffectEvent(() =>
+    isBusy ? onError(new Error("The simulated camera is in use")) : onReady(),
+  );
+  useEffect(() => reportStatus(), [isBusy]);
+
   return (
-    <Image
-      source={uri}
-      alt=""
-      onLoad={onReady}
-      style={[StyleSheet.absoluteFill, { opacity: isTorchOn ? 1 : 0.85 }]}
-    />
+    <Image source={uri} alt="" style={[StyleSheet.absoluteFill, { opacity: isDark ? 0.08 : 1 }]} />
   );
 }
 
 export const textRecogniser: TextRecogniser = {
-  recogniseLines: () =>
-    Promise.resolve([
-      { text: "Golf TDI", boundingBox: { x: 60, y: 280, width: 110, height: 22 } },
-      {
-        text: vehicleStore.getState().plate,
-        boundingBox: { x: 150, y: 375, width: 300, height: 62 },
-      },
-      { text: "Westhaven Motors", boundingBox: { x: 220, y: 442, width: 160, height: 10 } },
-    ]),
+  recogniseLines: () => Promise.resolve(lastPictureLines),
 };

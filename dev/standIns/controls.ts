@@ -16,10 +16,21 @@ export const POSITIONS = {
   "No GPS signal": null,
 } satisfies Record<string, GridPoint | null>;
 
+/** What the scanner sees. */
+export const SCENES = [
+  "Row of 60 vehicles",
+  "Row, without pauses",
+  "One vehicle",
+  "No plate",
+  "Darkness",
+  "In use by another app",
+] as const;
+
 export interface Controls extends Record<PermissionName, PermissionStatus> {
   network: "online" | "offline";
   position: keyof typeof POSITIONS;
   printer: PrinterCondition;
+  scene: (typeof SCENES)[number];
 }
 
 /** The state of the simulated phone, which the dev panel changes and the stand-ins read. */
@@ -27,6 +38,7 @@ export const controlsStore = createStore<Controls>(() => ({
   network: "online",
   position: "Market Square",
   printer: "ready",
+  scene: "Row of 60 vehicles",
   location: "granted",
   camera: "granted",
   notifications: "granted",

@@ -31,6 +31,8 @@ export const photoFiles: PhotoFiles = {
   getPhotoUri,
   listPhotos,
   savePhoto: (temporaryUri, path) => storage.writeEntries([[FILE_KEY_PREFIX + path, temporaryUri]]),
+  deleteTemporaryPicture: () => Promise.resolve(),
+  clearTemporaryPictures: () => Promise.resolve(),
   appendPhoto: async (form, path) => form.append("file", await convertToJpeg(getPhotoUri(path))),
   deletePhoto: (path) => storage.removeKeys([FILE_KEY_PREFIX + path]),
   deleteDirectory: async (directory) => {

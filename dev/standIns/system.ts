@@ -1,6 +1,5 @@
-import { AppState } from "react-native";
-
 import { createEmitter } from "@/lib/emitter";
+import { appStateEvents } from "@/services/appStateEvents";
 import type { Notifications } from "@/services/notifications";
 import type { Permissions } from "@/services/permissions";
 import type { AppLifecycle, Dialogs } from "@/services/system";
@@ -14,12 +13,8 @@ const NOTIFICATION_DISPLAY_MS = 8 * SECOND_MS;
 export const appLifecycle: AppLifecycle = {
   appVersion: version,
   platform: "android",
-  onForeground: (listener) => {
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") listener();
-    });
-    return () => subscription.remove();
-  },
+  ...appStateEvents,
+  setScreenAwake: () => Promise.resolve(),
   restartApp: () => Promise.resolve(window.location.reload()),
 };
 

@@ -18,6 +18,12 @@ export class FakePhotoFiles implements PhotoFiles {
     this.temporaryFiles.delete(temporaryUri);
   };
 
+  deleteTemporaryPicture = async (temporaryUri: string): Promise<void> => {
+    this.temporaryFiles.delete(temporaryUri);
+  };
+
+  clearTemporaryPictures = async (): Promise<void> => this.temporaryFiles.clear();
+
   getPhotoUri = (path: string): string => `file:///documents/${path}`;
 
   appendPhoto = async (form: FormData, path: string): Promise<void> => {

@@ -40,10 +40,18 @@ export class FakeAppLifecycle implements AppLifecycle {
   readonly appVersion = "1.0.0";
   readonly platform = "android";
   restartCount = 0;
-  private readonly emitter = createEmitter();
+  isScreenAwake = false;
+  private readonly foregroundEmitter = createEmitter();
+  private readonly backgroundEmitter = createEmitter();
 
-  onForeground = this.emitter.addListener;
-  enterForeground = this.emitter.emitEvent;
+  onForeground = this.foregroundEmitter.addListener;
+  enterForeground = this.foregroundEmitter.emitEvent;
+  onBackground = this.backgroundEmitter.addListener;
+  enterBackground = this.backgroundEmitter.emitEvent;
+
+  setScreenAwake = async (isAwake: boolean): Promise<void> => {
+    this.isScreenAwake = isAwake;
+  };
 
   restartApp = async (): Promise<void> => {
     this.restartCount++;

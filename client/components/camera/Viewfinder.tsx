@@ -89,6 +89,7 @@ export function Viewfinder({
           <CameraView
             ref={cameraRef}
             isTorchOn={isTorchOn}
+            isScanning={false}
             onReady={camera.handleReady}
             onError={camera.handleError}
           />

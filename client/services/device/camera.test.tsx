@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { CameraView } from "expo-camera";
 import { recognizeText } from "expo-mlkit-ocr";
 import { createRef } from "react";
@@ -9,6 +9,7 @@ import { DeviceCameraView } from "./DeviceCameraView";
 import { deviceTextRecogniser } from "./textRecogniser";
 
 const mockDeleteFile = jest.fn();
+const mockTakePicture = jest.fn(async () => ({ uri: "file:///cache/original.jpg" }));
 const mockImage = {
   width: 4000,
   height: 3000,
@@ -34,22 +35,31 @@ jest.mock("expo-camera", () => {
   const { View } = jest.requireActual("react-native");
   return {
     CameraView: ({ ref }: { ref: unknown }) => {
-      useImperativeHandle(ref, () => ({
-        takePictureAsync: async () => ({ uri: "file:///cache/original.jpg" }),
-      }));
+      useImperativeHandle(ref, () => ({ takePictureAsync: mockTakePicture }));
       return <View aria-label="Camera preview" />;
     },
   };
 });
 
-function renderCamera() {
+function renderCamera({ isScanning = false } = {}) {
   const ref = createRef<CameraHandle>();
   const onError = jest.fn();
-  render(<DeviceCameraView ref={ref} isTorchOn={false} onReady={jest.fn()} onError={onError} />);
+  render(
+    <DeviceCameraView
+      ref={ref}
+      isTorchOn={false}
+      isScanning={isScanning}
+      onReady={jest.fn()}
+      onError={onError}
+    />,
+  );
   return { camera: ref.current, onError };
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.useFakeTimers();
+});
 
 describe("DeviceCameraView", () => {
   it.each([
@@ -80,6 +90,30 @@ describe("DeviceCameraView", () => {
     expect(screen.UNSAFE_getByType(CameraView).props).toMatchObject({
       responsiveOrientationWhenOrientationLocked: true,
     });
+  });
+
+  it("scans without a shutter sound or animation", async () => {
+    await renderCamera({ isScanning: true }).camera?.takePicture();
+
+    expect(mockTakePicture).toHaveBeenCalledWith({ shutterSound: false });
+    expect(screen.UNSAFE_getByType(CameraView).props.animateShutter).toBe(false);
+  });
+
+  it("reports a camera that does not become ready", () => {
+    const { onError } = renderCamera();
+
+    act(() => jest.advanceTimersByTime(6000));
+
+    expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  it("reports no timeout for a camera that became ready", () => {
+    const { onError } = renderCamera();
+
+    fireEvent(screen.getByLabelText("Camera preview"), "cameraReady");
+    act(() => jest.advanceTimersByTime(6000));
+
+    expect(onError).not.toHaveBeenCalled();
   });
 
   it("reports a camera that cannot start", () => {

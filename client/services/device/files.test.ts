@@ -64,6 +64,15 @@ describe("devicePhotoFiles", () => {
     );
   });
 
+  it.each(["Camera", "ImageManipulator"])("clears a picture left in %s", async (directoryName) => {
+    const picture = new File(Paths.cache, directoryName, "picture.jpg");
+    picture.create({ intermediates: true });
+
+    await devicePhotoFiles.clearTemporaryPictures();
+
+    expect(picture.exists).toBe(false);
+  });
+
   it("lists the paths of a directory's photos", async () => {
     await saveCameraPicture();
 

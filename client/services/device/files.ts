@@ -4,6 +4,8 @@ import { shareAsync } from "expo-sharing";
 import type { FileSharing, PhotoFiles } from "@/services/files";
 
 const DOWNLOAD_DIRECTORY_NAME = "downloads";
+/** Where expo-camera and expo-image-manipulator write, in the cache directory. */
+const PICTURE_DIRECTORY_NAMES = ["Camera", "ImageManipulator"];
 
 /** Most calls of the library are synchronous. An exception of `operation` becomes a rejection. */
 function runAsPromise<Result>(operation: () => Result): Promise<Result> {
@@ -34,6 +36,12 @@ export const devicePhotoFiles: PhotoFiles = {
     const destination = new File(Paths.document, path);
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
     await new File(temporaryUri).move(destination);
+  },
+  deleteTemporaryPicture: (temporaryUri) => deleteIfPresent(new File(temporaryUri)),
+  clearTemporaryPictures: async () => {
+    for (const name of PICTURE_DIRECTORY_NAMES) {
+      await deleteIfPresent(new Directory(Paths.cache, name));
+    }
   },
   getPhotoUri: (path) => new File(Paths.document, path).uri,
   appendPhoto: (form, path) => runAsPromise(() => appendPhoto(form, path)),

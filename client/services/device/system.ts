@@ -1,19 +1,17 @@
 import { reloadAppAsync } from "expo";
 import Constants from "expo-constants";
-import { Alert, Appearance, AppState, Platform } from "react-native";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { Alert, Appearance, Platform } from "react-native";
 
 import type { Preferences } from "@/lib/settings/preferencesStore";
+import { appStateEvents } from "@/services/appStateEvents";
 import type { AppLifecycle, Dialogs } from "@/services/system";
 
 export const deviceAppLifecycle: AppLifecycle = {
   appVersion: Constants.expoConfig?.version ?? "unknown",
   platform: Platform.OS === "ios" ? "ios" : "android",
-  onForeground: (listener) => {
-    const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "active") listener();
-    });
-    return () => subscription.remove();
-  },
+  ...appStateEvents,
+  setScreenAwake: (isAwake) => (isAwake ? activateKeepAwakeAsync() : deactivateKeepAwake()),
   restartApp: () => reloadAppAsync(),
 };
 
