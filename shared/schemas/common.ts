@@ -75,6 +75,17 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .refine((text) => !UNSTORABLE_CHARACTER.test(text), "Remove the unsupported character");
 }
 
+/**
+ * An enumeration in a response. A newer server can send a value that this version lacks, and it is
+ * read as `unknown`, so that the rest of the response stays usable.
+ */
+export function createOpenEnum<const Value extends string>(
+  values: readonly Value[],
+): z.ZodType<Value | "unknown", Value | "unknown"> {
+  const schema: z.ZodType<Value | "unknown", Value | "unknown"> = z.enum(values);
+  return schema.catch("unknown");
+}
+
 export const cursorSchema = z.string().max(8000);
 export const pageQuerySchema = z.object({ cursor: cursorSchema.optional() });
 
