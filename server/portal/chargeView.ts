@@ -6,6 +6,7 @@ import { formatObservationPeriod } from "@shared/format/observationPeriod";
 import { formatCount } from "@shared/format/text";
 import { formatDateTime, formatDay } from "@shared/format/time";
 import { formatReference } from "@shared/rules/chargeReference";
+import { isDisputable, isPayable } from "@shared/rules/chargeState";
 import { getDiscount } from "@shared/rules/discount";
 import { getLocalDay } from "@shared/rules/time";
 import type { Charge, ChargeStatus } from "@shared/schemas/charges";
@@ -13,7 +14,6 @@ import type { Charge, ChargeStatus } from "@shared/schemas/charges";
 import type { Message } from "./messages";
 import type { PageContext } from "./pageContext";
 import { DECISION_MESSAGES } from "../features/cases/disputes/decisionEmail";
-import { isDisputable } from "../features/cases/disputes/submitDispute";
 import { getChargePath } from "../features/operators/portalPaths";
 
 interface AmountView {
@@ -71,7 +71,7 @@ const STATUS_BANNERS: Partial<Record<ChargeStatus, Message>> = {
 /** Describes what the motorist owes at the time `nowMs`. */
 export function buildAmountView(charge: Charge, timeZone: string, nowMs: number): AmountView {
   const fullAmount = formatMoney(charge.amountMinor, charge.currency);
-  if (charge.status === "cancelled") {
+  if (!isPayable(charge)) {
     return {
       amountDue: formatMoney(0, charge.currency),
       amountExplanation: `The charge of ${fullAmount} no longer applies.`,
@@ -121,8 +121,8 @@ export function buildChargeView({ operator, slug }: PageContext, charge: Charge)
     facts: listFacts(charge, timeZone),
     photoPaths: charge.photos.map(({ id }) => `${path}/photos/${id}`),
     pendingPhotosLabel: pendingPhotoCount > 0 ? formatCount(pendingPhotoCount, "photo") : null,
-    isPayable: charge.status !== "cancelled",
-    isDisputable: isDisputable(charge.status),
+    isPayable: isPayable(charge),
+    isDisputable: isDisputable(charge),
     hasOpenDispute: charge.status === "disputed",
   };
 }

@@ -7,6 +7,10 @@ export const REVIEW_REASON_LABELS: Record<ReviewReason, string> = {
   amount_mismatch: "Amount differs from the current one",
   zone_unassigned: "Zone was no longer assigned",
   void_request: "Void requested",
+  flag_resolved: "Flag was already resolved",
+  observation_ended: "Observation had ended",
+  code_archived: "Violation was no longer in use",
+  clock_changed: "Phone's clock was changed",
 };
 
 export const REVIEW_STATUS_LABELS: Record<ChargeReview["status"], string> = {

@@ -1,6 +1,7 @@
 import { maxBy } from "es-toolkit";
 
 import { findAuthorisingRecords, hasRecords } from "./authorisation";
+import { isCounted } from "./chargeState";
 import { getLocalDay, MINUTE_MS } from "./time";
 import type { AuthorisationRecords, PaymentSession } from "../schemas/authorisations";
 import type { VehicleCharge, VehicleRecords } from "../schemas/vehicles";
@@ -68,7 +69,7 @@ function findDuplicateCharge(input: AdvisoryInput): Advisory | null {
     ({ zoneId, violationCodeId, status, issuedAt }) =>
       zoneId === zone?.id &&
       violationCodeId === input.violationCodeId &&
-      status !== "cancelled" &&
+      isCounted({ status }) &&
       getLocalDay(issuedAt, timeZone) === getLocalDay(nowMs, timeZone),
   );
   return charge ? { type: "duplicate_charge", charge } : null;

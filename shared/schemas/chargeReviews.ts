@@ -10,6 +10,10 @@ export const REVIEW_REASONS = [
   "amount_mismatch",
   "zone_unassigned",
   "void_request",
+  "flag_resolved",
+  "observation_ended",
+  "code_archived",
+  "clock_changed",
 ] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];
 
@@ -40,7 +44,7 @@ export type VoidRequest = z.infer<typeof voidRequestSchema>;
 export const createVoidRequestEndpoint = defineEndpoint({
   method: "post",
   path: "/charges/:id/void-requests",
-  summary: "Open a review that asks a supervisor to void a charge",
+  summary: "Ask a supervisor to void a charge; the review of a cancelled charge is closed at once",
   access: "agent",
   params: idParamsSchema,
   body: voidRequestSchema,

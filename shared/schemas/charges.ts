@@ -95,6 +95,9 @@ const optionalFieldsSchema = z.object({
   positionAt: timestampSchema.nullable(),
   /** The start of the observation that preceded the charge. */
   observedFrom: timestampSchema.nullable(),
+  /** The flag and the observation from which the charge was started. Version 1.0 sent neither. */
+  queueItemId: idSchema.nullish(),
+  observationId: idSchema.nullish(),
   // What the ticket says. For a field that is omitted, the server copies its current value.
   violationCode: violationCodeSchema.shape.code,
   violationDescription: violationCodeSchema.shape.description,
@@ -155,6 +158,15 @@ export const getChargeEndpoint = defineEndpoint({
   method: "get",
   path: "/charges/:id",
   summary: "Get a charge",
+  access: "agent",
+  params: idParamsSchema,
+  response: chargeSchema,
+});
+
+export const reportClockChangeEndpoint = defineEndpoint({
+  method: "post",
+  path: "/charges/:id/clock-change",
+  summary: "Report that the phone's clock was changed around a charge, which opens one review",
   access: "agent",
   params: idParamsSchema,
   response: chargeSchema,

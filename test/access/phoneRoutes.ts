@@ -92,6 +92,10 @@ export const PHONE_ROUTES: AccessTable = {
       body: { id: randomUUID(), reason: "Wrong plate" },
     }),
   },
+  "POST /charges/:id/clock-change": {
+    expected: ISSUER,
+    buildInput: (ids) => ({ params: { id: ids.chargeId } }),
+  },
   "POST /charges/:id/photos": {
     expected: ISSUER,
     buildInput: (ids) => ({

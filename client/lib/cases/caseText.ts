@@ -18,6 +18,11 @@ export const REVIEW_EXPLANATIONS: Record<ReviewReason, string> = {
   amount_mismatch: "The amount for this violation changed before the charge synced.",
   zone_unassigned: "The zone had been taken from the officer before the time of issue.",
   void_request: "The officer asks you to cancel this charge.",
+  flag_resolved:
+    "The charge came from a flag that a colleague had resolved or the office had withdrawn.",
+  observation_ended: "The vehicle was marked as gone during the observation on the ticket.",
+  code_archived: "The office had archived this violation before the time of issue.",
+  clock_changed: "The time of issue, or the observed period, may be wrong.",
 };
 
 /** A review can open after its charge was cancelled. It then only needs to be closed. */

@@ -54,7 +54,7 @@ export type OutboxItem = z.infer<typeof outboxItemSchema>;
 
 /** Returns the id of the record that the server must have before it can accept `item`. */
 export function getDependencyId({ payload }: OutboxItem): string | undefined {
-  if ("observationId" in payload) return payload.observationId;
+  if ("endedAt" in payload) return payload.observationId;
   return "chargeId" in payload ? payload.chargeId : undefined;
 }
 

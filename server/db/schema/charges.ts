@@ -61,6 +61,9 @@ export const charges = pgTable(
     accuracyM: doublePrecision(),
     positionAt: isoTimestamp(),
     observedFrom: isoTimestamp(),
+    // No foreign keys: a source that the server lacks must not refuse a charge.
+    queueItemId: uuid(),
+    observationId: uuid(),
     issuedAt: isoTimestamp().notNull(),
     receivedAt: isoTimestamp().notNull().default(CURRENT_TIME),
     notes: text(),

@@ -47,6 +47,9 @@ export const flags = pgTable(
       table.flaggedAt,
       table.id,
     ),
+    index("queue_items_open_plate_index")
+      .on(table.zoneId, table.plate)
+      .where(sql`${table.status} = 'open'`),
     index("queue_items_resolved_index").on(table.operatorId, table.resolvedAt),
     check(
       "queue_items_resolution_check",

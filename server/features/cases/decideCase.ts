@@ -1,5 +1,6 @@
 import { and, eq, sql } from "drizzle-orm";
 
+import { isReviewable } from "@shared/rules/chargeState";
 import { toTimestamp } from "@shared/rules/time";
 import type { DecisionRequest } from "@shared/schemas/decisions";
 
@@ -82,12 +83,12 @@ async function applyDecision(
   caseDecision: CaseDecision,
 ): Promise<"upheld" | "cancelled" | null> {
   const { chargeId, decision } = caseDecision;
-  const chargeStatus = await lockCharge(transaction, chargeId);
+  const charge = await lockCharge(transaction, chargeId);
   if (await isReplay(transaction, caseDecision)) return null;
   await requireOpenCase(transaction, caseDecision);
 
-  // A void request that was made offline can open a review after the cancellation.
-  if (chargeStatus === "cancelled" && decision !== "cancelled") {
+  // A late authorisation that is saved during the cancellation can still open a review.
+  if (!isReviewable(charge) && decision !== "cancelled") {
     throw new HttpError(
       409,
       "charge_cancelled",
@@ -97,7 +98,7 @@ async function applyDecision(
 
   await closeCases(transaction, caseDecision);
   await publishCases(transaction, [chargeId]);
-  if (decision === "confirmed" || decision === chargeStatus) return null;
+  if (decision === "confirmed" || decision === charge.status) return null;
   await transaction.update(charges, { status: decision }, eq(charges.id, chargeId));
   return decision;
 }

@@ -1,19 +1,19 @@
 import { eq } from "drizzle-orm";
 
-import type { ChargeStatus } from "@shared/schemas/charges";
+import type { ChargeState } from "@shared/rules/chargeState";
 
 import { getMissingRowError } from "../../db/requireRow";
 import { charges } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 
-/** Serialises the dispute submissions and decisions of a charge until commit. Returns its status. */
+/** Serialises the opening and deciding of a charge's cases until commit. Returns its state. */
 export async function lockCharge(
   transaction: ScopedDatabase,
   chargeId: string,
-): Promise<ChargeStatus> {
+): Promise<ChargeState> {
   const [charge] = await transaction
     .select({ status: charges.status }, charges, eq(charges.id, chargeId))
     .for("no key update");
   if (!charge) throw await getMissingRowError(transaction, charges, chargeId);
-  return charge.status;
+  return charge;
 }

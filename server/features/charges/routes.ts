@@ -3,12 +3,14 @@ import {
   createChargeEndpoint,
   getChargeEndpoint,
   listChargesEndpoint,
+  reportClockChangeEndpoint,
 } from "@shared/schemas/charges";
 
 import { getCharge, listOwnCharges, requireOwnCharge } from "./queries";
 import { createCharge } from "./service";
 import { defineRoute, getWriteStatus } from "../../http/defineRoute";
-import { getReview, insertVoidRequest } from "../cases/reviews/queries";
+import { insertVoidRequest, openReview } from "../cases/reviews/openReview";
+import { getReview } from "../cases/reviews/queries";
 
 export const chargeRoutes = [
   defineRoute(createChargeEndpoint, async ({ db, principal, body, response }) => {
@@ -26,5 +28,11 @@ export const chargeRoutes = [
     await requireOwnCharge(db, params.id, principal.userId);
     response.status(getWriteStatus(await insertVoidRequest(db, params.id, body)));
     return getReview(db, body.id);
+  }),
+
+  defineRoute(reportClockChangeEndpoint, async ({ db, principal, params }) => {
+    await requireOwnCharge(db, params.id, principal.userId);
+    await openReview(db, params.id, "clock_changed");
+    return getCharge(db, params.id);
   }),
 ];

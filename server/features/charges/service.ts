@@ -1,15 +1,20 @@
 import { getChargeReference } from "@shared/rules/chargeReference";
 import type { CreateCharge } from "@shared/schemas/charges";
+import { RECORD_SCHEMAS } from "@shared/schemas/sync";
 
 import { insertOnce } from "../../db/insertOnce";
 import { requireRow } from "../../db/requireRow";
 import { activityEvents, charges, operators, violationCodes } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { openReceiptReviews } from "../cases/reviews/newChargeReviews";
+import { lockPlate } from "../cases/reviews/locks";
+import { openNewChargeReviews } from "../cases/reviews/newChargeReviews";
+import { lockFlagsOfCharge, resolveFlagsByCharge } from "../queue/chargedFlags";
+import { publishListChange, publishRecords } from "../sync/events/publish";
 import { requireWritableZone } from "../zones/assignments";
 
 /**
- * Stores `charge` with its activity event and reviews, and returns whether this was its first write.
+ * Stores `charge` with its activity event and reviews, and resolves its vehicle's flags. Returns
+ * whether this was its first write.
  *
  * The ticket may already be on a windscreen. Anything that changed while the phone was offline
  * therefore opens a review at most, and never refuses the charge.
@@ -35,7 +40,8 @@ export async function createCharge(
   const payload = { ...charge, agentId };
   const row = { ...defaults, ...payload, reference: getChargeReference(charge.id) };
 
-  return db.runTransaction(async (transaction) => {
+  // The officer may have lost access to the zone's records since issuing the charge.
+  return db.widenToOperator().runTransaction(async (transaction) => {
     const isFirstWrite = await insertOnce(transaction, charges, row, payload);
     if (!isFirstWrite) return false;
 
@@ -45,11 +51,18 @@ export async function createCharge(
       refId: charge.id,
       at: charge.issuedAt,
     });
-    await openReceiptReviews(transaction, charge, {
+    await lockPlate(transaction, charge.plate);
+    const flags = await lockFlagsOfCharge(transaction, charge);
+    await resolveFlagsByCharge(transaction, flags, row);
+    const reviewCount = await openNewChargeReviews(transaction, charge, {
       timeZone: operator.timeZone,
-      currentAmountMinor: violationCode.amountMinor,
+      violationCode,
       wasZoneUnassigned: wasUnassigned,
+      flags,
     });
+
+    await publishRecords(transaction, "charges", [RECORD_SCHEMAS.charges.parse(row)]);
+    if (reviewCount > 0) await publishListChange(transaction, "cases", "supervisors");
     return true;
   });
 }

@@ -5,7 +5,6 @@ import type { Page } from "@shared/schemas/common";
 import type { Observation } from "@shared/schemas/observations";
 
 import { createKeyset } from "../../db/pagination";
-import { getMissingRowError } from "../../db/requireRow";
 import { charges, observations, violationCodes } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { selectUserName } from "../accounts/userFields";
@@ -64,18 +63,4 @@ export async function listActiveObservations(
     .orderBy(...keyset.order)
     .limit(keyset.limit);
   return keyset.toPage(rows, (observation) => [observation.startedAt, observation.id]);
-}
-
-/** The first `endedAt` is kept, so a replay or a second officer's request changes nothing. */
-export async function endObservation(
-  db: ScopedDatabase,
-  id: string,
-  endedAt: string,
-): Promise<Observation> {
-  const firstEndedAt = sql`coalesce(${observations.endedAt}, ${endedAt})`;
-  const [observation] = await db
-    .update(observations, { endedAt: firstEndedAt }, eq(observations.id, id))
-    .returning(observationFields);
-  if (!observation) throw await getMissingRowError(db, observations, id);
-  return observation;
 }

@@ -4,7 +4,8 @@ import {
   listObservationsEndpoint,
 } from "@shared/schemas/observations";
 
-import { endObservation, listActiveObservations } from "./queries";
+import { endObservation } from "./endObservation";
+import { listActiveObservations } from "./queries";
 import { insertOnce } from "../../db/insertOnce";
 import { requireRow } from "../../db/requireRow";
 import { observations, violationCodes } from "../../db/schema";
@@ -34,14 +35,11 @@ export const observationRoutes = [
 
   defineRoute(endObservationEndpoint, async ({ db, principal, params, body }) => {
     const operatorDb = db.widenToOperator();
-    const { agentId, zoneId, startedAt } = await requireRow(operatorDb, observations, params.id);
+    const observation = await requireRow(operatorDb, observations, params.id);
+    const { agentId, zoneId, startedAt } = observation;
     if (agentId !== principal.userId) {
       await requireZoneAccessAt(db, { zoneId, createdAt: startedAt }, body.endedAt);
     }
-    return operatorDb.runTransaction(async (transaction) => {
-      const item = await endObservation(transaction, params.id, body.endedAt);
-      await publishRecords(transaction, "observations", [item]);
-      return item;
-    });
+    return endObservation(operatorDb, observation, body.endedAt);
   }),
 ];

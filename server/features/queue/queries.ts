@@ -11,12 +11,13 @@ import { flags, zones } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { scopeTable } from "../../db/statements";
 import { selectUserName } from "../accounts/userFields";
+import { publishRecords } from "../sync/events/publish";
 
 const PAGE_SIZE = 500;
 
 /** With the status as a parameter, PostgreSQL would plan a prepared statement again on every call. */
-const isOpen = sql`${flags.status} = 'open'`;
-const isItemZone = eq(zones.id, flags.zoneId);
+export const isOpenFlag = sql`${flags.status} = 'open'`;
+const isFlagZone = eq(zones.id, flags.zoneId);
 
 /** Selects a `Flag` from `flags`, without a join. */
 export const flagFields = {
@@ -24,7 +25,7 @@ export const flagFields = {
   operatorId: flags.operatorId,
   plate: flags.plate,
   zoneId: flags.zoneId,
-  zoneName: sql<string>`(select ${zones.name} from ${zones} where ${isItemZone})`,
+  zoneName: sql<string>`(select ${zones.name} from ${zones} where ${isFlagZone})`,
   reason: flags.reason,
   lat: flags.lat,
   lng: flags.lng,
@@ -38,22 +39,22 @@ export const flagFields = {
   chargeId: flags.chargeId,
 };
 
-/** A value for a `defineStatement` query: the newest open items in scope, as a JSON array. */
+/** A value for a `defineStatement` query: the newest open flags in scope, as a JSON array. */
 export const openFlagsJson = sql<Flag[]>`(
   select ${aggregateJson(flagFields, desc(flags.flaggedAt))}
   from (
-    select * from ${scopeTable(flags)} where ${isOpen}
+    select * from ${scopeTable(flags)} where ${isOpenFlag}
     order by ${desc(flags.flaggedAt)} limit ${sql.raw(String(MAX_POLLED_ITEM_COUNT))}
   ) ${flags})`;
 
-/** Returns the item `id`, or throws 403 or 404. */
+/** Returns the flag `id`, or throws 403 or 404. */
 export async function getFlag(db: ScopedDatabase, id: string): Promise<Flag> {
-  const [item] = await db.select(flagFields, flags, eq(flags.id, id));
-  if (!item) throw await getMissingRowError(db, flags, id);
-  return item;
+  const [flag] = await db.select(flagFields, flags, eq(flags.id, id));
+  if (!flag) throw await getMissingRowError(db, flags, id);
+  return flag;
 }
 
-async function listItems(
+async function listFlags(
   db: ScopedDatabase,
   condition: SQL | undefined,
   cursor: string | undefined,
@@ -68,34 +69,35 @@ async function listItems(
     .select(flagFields, flags, and(condition, keyset.condition))
     .orderBy(...keyset.order)
     .limit(keyset.limit);
-  return keyset.toPage(rows, (item) => [item.flaggedAt, item.id]);
+  return keyset.toPage(rows, (flag) => [flag.flaggedAt, flag.id]);
 }
 
-export function listOpenItems(db: ScopedDatabase, cursor: string | undefined): Promise<Page<Flag>> {
-  return listItems(db, isOpen, cursor);
+export function listOpenFlags(db: ScopedDatabase, cursor: string | undefined): Promise<Page<Flag>> {
+  return listFlags(db, isOpenFlag, cursor);
 }
 
-export function listResolvedItems(
+export function listResolvedFlags(
   db: ScopedDatabase,
   { start, end }: TimeRange,
   cursor: string | undefined,
 ): Promise<Page<Flag>> {
   const isInRange = and(gte(flags.resolvedAt, start), lt(flags.resolvedAt, end));
-  return listItems(db, isInRange, cursor);
+  return listFlags(db, isInRange, cursor);
 }
 
-/** Returns undefined if the item is not open. The row lock serialises concurrent calls. */
+/** Resolves and publishes the flag, or returns undefined if it is not open. */
 export async function saveResolution(
   db: ScopedDatabase,
-  queueItemId: string,
+  flagId: string,
   { id, ...resolution }: Resolution & { resolvedBy: string },
 ): Promise<Flag | undefined> {
-  const [item] = await db
+  const [flag] = await db
     .update(
       flags,
       { ...resolution, status: "resolved", resolutionId: id },
-      and(eq(flags.id, queueItemId), isOpen),
+      and(eq(flags.id, flagId), isOpenFlag),
     )
     .returning(flagFields);
-  return item;
+  if (flag) await publishRecords(db, "flags", [flag]);
+  return flag;
 }

@@ -22,32 +22,41 @@ export async function createFlags(db: ScopedDatabase, newFlags: NewFlag[]): Prom
   if (newFlags.length === 0) return [];
 
   return db.runTransaction(async (transaction) => {
-    const items = await transaction
+    const storedFlags = await transaction
       .insert(flags, newFlags)
       .onConflictDoNothing({ target: [flags.operatorId, flags.externalId] })
       .returning(flagFields);
-    await publishRecords(transaction, "flags", items);
-    return items;
+    await publishRecords(transaction, "flags", storedFlags);
+    return storedFlags;
   });
 }
 
-async function requireResolutionAccess(
+async function requireChargeInZone(
   db: ScopedDatabase,
-  queueItemId: string,
-  { resolvedAt, chargeId }: Resolution,
+  chargeId: string,
+  flag: Flag,
 ): Promise<void> {
-  const { zoneId, flaggedAt } = await requireRow(db.widenToOperator(), flags, queueItemId);
-  await requireZoneAccessAt(db, { zoneId, createdAt: flaggedAt }, resolvedAt);
-  if (chargeId !== undefined) await requireRow(db, charges, chargeId);
+  const { zoneId } = await requireRow(db, charges, chargeId);
+  if (zoneId === flag.zoneId) return;
+  throw new HttpError(
+    409,
+    "zone_mismatch",
+    `Charge ${chargeId} is not in the zone of flag ${flag.id}`,
+  );
 }
 
-/** Resolves the item for `agentId`, or throws 409 if another resolution came first. */
+/** Resolves the flag for `agentId`, or throws 409 if another resolution came first. */
 export async function resolveFlag(
   db: ScopedDatabase,
-  { queueItemId, agentId }: { queueItemId: string; agentId: string },
+  { flagId, agentId }: { flagId: string; agentId: string },
   resolution: Resolution,
 ): Promise<Flag> {
-  await requireResolutionAccess(db, queueItemId, resolution);
+  const { chargeId, resolvedAt } = resolution;
+  const flag = await getFlag(db.widenToOperator(), flagId);
+  await requireZoneAccessAt(db, { zoneId: flag.zoneId, createdAt: flag.flaggedAt }, resolvedAt);
+  // The transaction that stored the charge has usually resolved the flag.
+  if (chargeId === flag.chargeId) return flag;
+  if (chargeId !== undefined) await requireChargeInZone(db, chargeId, flag);
 
   return db.widenToOperator().runTransaction(async (transaction) => {
     // The activity event takes the resolution's id, and so detects a replay or a reused id.
@@ -58,20 +67,19 @@ export async function resolveFlag(
         id: resolution.id,
         agentId,
         type: "resolve",
-        refId: queueItemId,
-        at: resolution.resolvedAt,
+        refId: flagId,
+        at: resolvedAt,
       },
-      { ...resolution, queueItemId, agentId },
+      { ...resolution, queueItemId: flagId, agentId },
     );
-    if (!isFirstWrite) return getFlag(transaction, queueItemId);
+    if (!isFirstWrite) return getFlag(transaction, flagId);
 
-    const item = await saveResolution(transaction, queueItemId, {
+    const resolvedFlag = await saveResolution(transaction, flagId, {
       ...resolution,
       resolvedBy: agentId,
     });
-    if (!item) throw createAlreadyResolvedError(await getFlag(transaction, queueItemId));
-    await publishRecords(transaction, "flags", [item]);
-    return item;
+    if (!resolvedFlag) throw createAlreadyResolvedError(await getFlag(transaction, flagId));
+    return resolvedFlag;
   });
 }
 

@@ -1,6 +1,7 @@
 import { count, sql, sum } from "drizzle-orm";
 import { groupBy, mapValues, orderBy, pick, range, sumBy, uniqBy } from "es-toolkit";
 
+import { isCounted } from "@shared/rules/chargeState";
 import { addCalendarDays, countCalendarDays } from "@shared/rules/time";
 import type { ReportFilter, ReportSummary } from "@shared/schemas/reports";
 
@@ -37,8 +38,7 @@ function countCharges(groups: ChargeGroup[] = []): number {
 }
 
 function sumAmounts(groups: ChargeGroup[]): ReportSummary["amounts"] {
-  const payableGroups = groups.filter(({ status }) => status !== "cancelled");
-  const groupsByCurrency = groupBy(payableGroups, (group) => group.currency);
+  const groupsByCurrency = groupBy(groups.filter(isCounted), (group) => group.currency);
   return Object.entries(groupsByCurrency).map(([currency, currencyGroups]) => ({
     currency,
     amountMinor: sumBy(currencyGroups, (group) => group.amountMinor),

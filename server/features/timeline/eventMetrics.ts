@@ -1,6 +1,7 @@
 import { median, range, sumBy } from "es-toolkit";
 
 import { getElapsedMs } from "@shared/rules/agentRoute";
+import { isCounted } from "@shared/rules/chargeState";
 import { HOUR_MS, type TimeRange, toTimestamp } from "@shared/rules/time";
 import type { ActivityType, DaySummary, TimelineEvent } from "@shared/schemas/timeline";
 
@@ -10,15 +11,14 @@ const ACTION_TYPES: ActivityType[] = ["charge", "resolve", "pin"];
 type EventTotals = Omit<DaySummary, "onDutyMs" | "distanceM" | "zoneTimes" | "hours">;
 
 export function getEventTotals(events: TimelineEvent[]): EventTotals {
-  const charges = events.filter((event) => event.type === "charge");
-  const payableCharges = charges.filter((charge) => charge.status !== "cancelled");
+  const charges = events.filter((event) => event.type === "charge").filter(isCounted);
   const responseTimesMs = events
     .filter((event) => event.type === "resolve")
     .map(({ flaggedAt, at }) => Math.max(0, getElapsedMs(flaggedAt, at)));
 
   return {
     chargeCount: charges.length,
-    chargeAmountMinor: sumBy(payableCharges, (charge) => charge.amountMinor),
+    chargeAmountMinor: sumBy(charges, (charge) => charge.amountMinor),
     resolutionCount: responseTimesMs.length,
     medianResponseMs: responseTimesMs.length > 0 ? Math.round(median(responseTimesMs)) : null,
     pinCount: events.filter((event) => event.type === "pin").length,

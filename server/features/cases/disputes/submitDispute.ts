@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { and, eq } from "drizzle-orm";
 
-import type { ChargeStatus } from "@shared/schemas/charges";
+import { isDisputable } from "@shared/rules/chargeState";
 
 import { charges, disputes, disputeStatements } from "../../../db/schema";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
@@ -16,11 +16,6 @@ interface DisputeSubmission {
   email: string | null;
   /** By default, now. */
   submittedAt?: string;
-}
-
-/** A cancelled charge needs no dispute, and the decision to uphold one is final. */
-export function isDisputable(status: ChargeStatus): boolean {
-  return status === "issued" || status === "disputed";
 }
 
 /** Returns the id of the charge's dispute, after opening it if there is none. */
@@ -66,8 +61,7 @@ async function insertStatementOnce(
 export function submitDispute(db: ScopedDatabase, submission: DisputeSubmission): Promise<boolean> {
   const { chargeId } = submission;
   return db.runTransaction(async (transaction) => {
-    const status = await lockCharge(transaction, chargeId);
-    if (!isDisputable(status)) return false;
+    if (!isDisputable(await lockCharge(transaction, chargeId))) return false;
 
     const disputeId = await ensureDispute(transaction, submission);
     await insertStatementOnce(transaction, disputeId, submission);

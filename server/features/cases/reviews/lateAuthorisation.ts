@@ -1,6 +1,7 @@
-import { and, gte, isNull, lt, ne, type SQL, sql } from "drizzle-orm";
+import { and, gte, isNull, lt, type SQL, sql } from "drizzle-orm";
 import { chunk, pick } from "es-toolkit";
 
+import { isReviewable } from "@shared/rules/chargeState";
 import { MINUTE_MS } from "@shared/rules/time";
 
 import { lockAllPlates } from "./locks";
@@ -13,6 +14,7 @@ import {
   wasAuthorisedAtIssue,
 } from "../../authorisations/authorisationHistory";
 import { publishCases } from "../../charges/publishCharges";
+import { matchChargeState } from "../../charges/stateCondition";
 
 type CandidateCharge = ReceivedCharge & { id: string };
 
@@ -45,7 +47,7 @@ function listCandidateCharges(
   return db.select(
     candidateFields,
     charges,
-    and(condition, isNull(charges.overrideReason), ne(charges.status, "cancelled")),
+    and(condition, isNull(charges.overrideReason), matchChargeState(isReviewable)),
   );
 }
 

@@ -1,23 +1,30 @@
 import { and, eq, gte, lt, ne } from "drizzle-orm";
 
 import { isAuthorised } from "@shared/rules/authorisation";
+import { findResolvedSourceFlag, hasEndedBy } from "@shared/rules/chargeSources";
+import { isCounted } from "@shared/rules/chargeState";
+import { MAX_CLOCK_ERROR_MS } from "@shared/rules/clock";
 import { getLocalDayRange, type TimeRange, toTimestamp } from "@shared/rules/time";
+import { REVIEW_REASONS, type ReviewReason } from "@shared/schemas/chargeReviews";
 import type { CreateCharge } from "@shared/schemas/charges";
+import type { Flag } from "@shared/schemas/queue";
 
-import { lockPlate } from "./locks";
-import { charges, reviews } from "../../../db/schema";
-import type { NewRow, ScopedDatabase } from "../../../db/ScopedDatabase";
+import { charges, observations, reviews, type violationCodes } from "../../../db/schema";
+import type { ScopedDatabase } from "../../../db/ScopedDatabase";
 import { defineStatement, type Placeholders, selectScoped } from "../../../db/statements";
 import {
   loadAuthorisationHistory,
   wasAuthorisedAtIssue,
 } from "../../authorisations/authorisationHistory";
+import { matchChargeState } from "../../charges/stateCondition";
 
 /** What the server knows when it receives a charge. */
-interface ReceiptContext {
+interface ChargeContext {
   timeZone: string;
-  currentAmountMinor: number;
+  violationCode: typeof violationCodes.$inferSelect;
   wasZoneUnassigned: boolean;
+  /** The source flag and the vehicle's open flags, before the charge resolves any. */
+  flags: Flag[];
 }
 
 async function hasAuthorisation(db: ScopedDatabase, charge: CreateCharge): Promise<boolean> {
@@ -25,7 +32,7 @@ async function hasAuthorisation(db: ScopedDatabase, charge: CreateCharge): Promi
   const receivedCharge = { ...charge, receivedAt: toTimestamp(nowMs) };
   const history = await loadAuthorisationHistory(db, [receivedCharge]);
 
-  // Paying after the ticket was issued does not excuse it.
+  // A payment counts only if it covered `issuedAt`.
   const currentRecords = { ...history.getRecords(charge.plate, nowMs), paymentSessions: [] };
   return (
     wasAuthorisedAtIssue(history, receivedCharge) ||
@@ -41,7 +48,7 @@ const selectDuplicates = defineStatement(
       charges,
       and(
         ne(charges.id, values.id),
-        ne(charges.status, "cancelled"),
+        matchChargeState(isCounted),
         eq(charges.plate, values.plate),
         eq(charges.zoneId, values.zoneId),
         eq(charges.violationCodeId, values.violationCodeId),
@@ -61,32 +68,43 @@ async function hasDuplicate(
   return duplicates.length > 0;
 }
 
-/** Opens the reviews that `charge` needs, in the transaction that inserts it. */
-export async function openReceiptReviews(
+async function citesEndedObservation(
+  db: ScopedDatabase,
+  { observationId, issuedAt }: CreateCharge,
+): Promise<boolean> {
+  if (!observationId) return false;
+  const [observation] = await db.select(
+    { endedAt: observations.endedAt },
+    observations,
+    eq(observations.id, observationId),
+  );
+  return observation !== undefined && hasEndedBy(observation, issuedAt);
+}
+
+/** Opens the reviews that `charge` needs, and returns their number. The caller holds `lockPlate`. */
+export async function openNewChargeReviews(
   transaction: ScopedDatabase,
   charge: CreateCharge,
-  { timeZone, currentAmountMinor, wasZoneUnassigned }: ReceiptContext,
-): Promise<void> {
-  // The officer may have lost access to the zone's records since issuing the charge.
-  const db = transaction.widenToOperator();
-  await lockPlate(db, charge.plate);
+  { timeZone, violationCode, wasZoneUnassigned, flags }: ChargeContext,
+): Promise<number> {
+  const { overrideReason, issuedAt } = charge;
+  const isNeeded: Partial<Record<ReviewReason, boolean>> = {
+    late_authorisation: !overrideReason && (await hasAuthorisation(transaction, charge)),
+    override: Boolean(overrideReason),
+    duplicate_charge: await hasDuplicate(transaction, charge, timeZone),
+    amount_mismatch: charge.amountMinor !== violationCode.amountMinor,
+    zone_unassigned: wasZoneUnassigned,
+    flag_resolved: findResolvedSourceFlag(flags, charge) !== undefined,
+    observation_ended: await citesEndedObservation(transaction, charge),
+    code_archived: violationCode.archivedAt !== null && violationCode.archivedAt <= issuedAt,
+    clock_changed: Date.parse(issuedAt) > Date.now() + MAX_CLOCK_ERROR_MS,
+  };
 
-  const chargeId = charge.id;
-  const newReviews: NewRow<typeof reviews>[] = [];
-  if (charge.overrideReason) {
-    newReviews.push({ chargeId, reason: "override", detail: charge.overrideReason });
-  } else if (await hasAuthorisation(db, charge)) {
-    newReviews.push({ chargeId, reason: "late_authorisation" });
-  }
-  if (await hasDuplicate(db, charge, timeZone)) {
-    newReviews.push({ chargeId, reason: "duplicate_charge" });
-  }
-  if (charge.amountMinor !== currentAmountMinor) {
-    newReviews.push({ chargeId, reason: "amount_mismatch" });
-  }
-  if (wasZoneUnassigned) {
-    newReviews.push({ chargeId, reason: "zone_unassigned" });
-  }
-
-  if (newReviews.length > 0) await db.insert(reviews, newReviews);
+  const newReviews = REVIEW_REASONS.filter((reason) => isNeeded[reason]).map((reason) => ({
+    chargeId: charge.id,
+    reason,
+    detail: reason === "override" ? overrideReason : null,
+  }));
+  if (newReviews.length > 0) await transaction.insert(reviews, newReviews);
+  return newReviews.length;
 }

@@ -1,12 +1,11 @@
 import { eq } from "drizzle-orm";
 
-import type { ChargeReview, VoidRequest } from "@shared/schemas/chargeReviews";
+import type { ChargeReview } from "@shared/schemas/chargeReviews";
 import type { Page } from "@shared/schemas/common";
 import type { CaseListQuery } from "@shared/schemas/decisions";
 import type { ReviewDetail, ReviewSummary } from "@shared/schemas/reviews";
 
 import { reviewFields } from "./fields";
-import { insertOnce } from "../../../db/insertOnce";
 import { getMissingRowError } from "../../../db/requireRow";
 import { reviews } from "../../../db/schema";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
@@ -35,13 +34,4 @@ export async function getReview(db: ScopedDatabase, id: string): Promise<ChargeR
 export async function getReviewDetail(db: ScopedDatabase, id: string): Promise<ReviewDetail> {
   const review = await getReview(db, id);
   return { ...review, ...(await getCaseEvidence(db, review.chargeId)) };
-}
-
-/** Opens a review with the request's id, and returns whether this was its first write. */
-export function insertVoidRequest(
-  db: ScopedDatabase,
-  chargeId: string,
-  { id, reason }: VoidRequest,
-): Promise<boolean> {
-  return insertOnce(db, reviews, { id, chargeId, reason: "void_request", detail: reason });
 }

@@ -1,0 +1,14 @@
+import { isCounted, isDisputable, isPayable, isPrintable, isReviewable } from "./chargeState";
+import { chargeStatusSchema } from "../schemas/charges";
+
+const ACTIVE_STATUSES = ["queued_offline", "issued", "disputed", "upheld"];
+
+it.each([
+  ["counted", ACTIVE_STATUSES, isCounted],
+  ["payable", ACTIVE_STATUSES, isPayable],
+  ["printable", ACTIVE_STATUSES, isPrintable],
+  ["reviewable", ACTIVE_STATUSES, isReviewable],
+  ["disputable", ["issued", "disputed"], isDisputable],
+])("a charge is %s only with a status in %j", (_name, expectedStatuses, rule) => {
+  expect(chargeStatusSchema.options.filter((status) => rule({ status }))).toEqual(expectedStatuses);
+});
