@@ -8,7 +8,8 @@ const ERROR_MESSAGES: Record<string, string> = {
   account_not_set_up:
     "This email has no administrator account. Officers and supervisors sign in on the phone app.",
   already_resolved: "This flag has already been resolved.",
-  last_administrator: "This is the only administrator. Make someone else an administrator first.",
+  last_administrator:
+    "That would lock everyone out. Another administrator must sign in before you give up your access.",
   not_found: "This record is no longer available. Someone may have archived it.",
   unauthenticated: "Your session had ended, so nothing was saved. Try again.",
 };

@@ -1,10 +1,15 @@
 import { type QueryClient, queryOptions } from "@tanstack/react-query";
 
 import type { Profile } from "@shared/schemas/accounts";
-import { getConsoleProfileEndpoint, signOutOfConsoleEndpoint } from "@shared/schemas/console/auth";
+import { SIGN_IN_CODE_LENGTH } from "@shared/schemas/auth";
+import {
+  getConsoleProfileEndpoint,
+  signOutOfConsoleEndpoint,
+  startConsoleSignInEndpoint,
+} from "@shared/schemas/console/auth";
 import { getReferenceDataEndpoint, type ReferenceData } from "@shared/schemas/console/overview";
 
-import { callEndpoint } from "./api";
+import { ApiError, callEndpoint } from "./api";
 import { isUnauthenticatedError } from "./errors";
 
 /** What every page needs: the administrator, the operator, and the names of zones and codes. */
@@ -47,4 +52,21 @@ export async function signOut(queryClient: QueryClient): Promise<void> {
     if (!isUnauthenticatedError(error)) throw error;
   }
   queryClient.setQueryData(sessionQuery.queryKey, null);
+}
+
+export interface CodeRequest {
+  email: string;
+  codeLength: number;
+  /** Whether a limit prevented a new six-digit code, so that another emailed code applies. */
+  isLimited: boolean;
+}
+
+export async function requestSignInCode(email: string): Promise<CodeRequest> {
+  try {
+    await callEndpoint(startConsoleSignInEndpoint, { body: { email } });
+    return { email, codeLength: SIGN_IN_CODE_LENGTH, isLimited: false };
+  } catch (error) {
+    if (!(error instanceof ApiError && error.details.codeLength)) throw error;
+    return { email, codeLength: error.details.codeLength, isLimited: true };
+  }
 }

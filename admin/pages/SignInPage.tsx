@@ -6,10 +6,11 @@ import { type ReactNode, useEffect, useState } from "react";
 import { CodeForm } from "../components/auth/CodeForm";
 import { EmailForm } from "../components/auth/EmailForm";
 import { Brand } from "../components/ui/Brand";
+import type { CodeRequest } from "../lib/session";
 
 export function SignInPage({ isSessionExpired }: { isSessionExpired: boolean }): ReactNode {
   useDocumentTitle("Sign in · Kerbline");
-  const [email, setEmail] = useState<string | null>(null);
+  const [codeRequest, setCodeRequest] = useState<CodeRequest | null>(null);
   // A notification from the previous session can name a person or a vehicle.
   useEffect(() => notifications.clean(), []);
 
@@ -29,10 +30,14 @@ export function SignInPage({ isSessionExpired }: { isSessionExpired: boolean }):
       <Center flex={1} miw={0} p="lg">
         <Stack gap="xl" w="100%" maw={380}>
           <Brand />
-          {email ? (
-            <CodeForm email={email} onBack={() => setEmail(null)} />
+          {codeRequest ? (
+            <CodeForm
+              codeRequest={codeRequest}
+              onCodeSent={setCodeRequest}
+              onBack={() => setCodeRequest(null)}
+            />
           ) : (
-            <EmailForm isSessionExpired={isSessionExpired} onCodeSent={setEmail} />
+            <EmailForm isSessionExpired={isSessionExpired} onCodeSent={setCodeRequest} />
           )}
         </Stack>
       </Center>

@@ -13,8 +13,16 @@ export class HttpError extends Error {
 }
 
 export class RateLimitError extends HttpError {
-  constructor(readonly retryAfterSeconds: number) {
-    super(429, "rate_limited", `Too many requests; retry after ${retryAfterSeconds} seconds`);
+  constructor(
+    readonly retryAfterSeconds: number,
+    details?: HttpError["details"],
+  ) {
+    super(
+      429,
+      "rate_limited",
+      `Too many requests; retry after ${retryAfterSeconds} seconds`,
+      details,
+    );
   }
 }
 

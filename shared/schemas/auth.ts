@@ -5,6 +5,8 @@ import { emailSchema } from "./common";
 import { defineEndpoint } from "./endpoint";
 
 export const SIGN_IN_CODE_LENGTH = 6;
+/** The length of the codes of an account that has had too many incorrect attempts. */
+export const LONG_SIGN_IN_CODE_LENGTH = 16;
 export const SIGN_IN_CODE_TTL_MINUTES = 10;
 
 export const startSignInSchema = z.object({ email: emailSchema });
@@ -13,8 +15,8 @@ export const verifySignInSchema = z.object({
   email: emailSchema,
   code: z
     .string()
-    .trim()
-    .regex(/^\d{6}$/, "Enter the 6-digit code"),
+    .overwrite((code) => code.replace(/\s/g, ""))
+    .regex(/^(\d{6}|\d{16})$/, "Enter every digit of the code"),
 });
 export type SignInCredentials = z.infer<typeof verifySignInSchema>;
 

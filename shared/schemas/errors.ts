@@ -6,6 +6,8 @@ export const errorResponseSchema = z.object({
     message: z.string(),
     /** On 400: the path of each invalid field, with its message. */
     fields: z.record(z.string(), z.string()).optional(),
+    /** On `rate_limited` from a sign-in request: the length of an emailed code that is usable. */
+    codeLength: z.int().optional(),
     /** On `already_resolved`. */
     resolvedByName: z.string().optional(),
   }),

@@ -2,28 +2,39 @@ import { Button, Group, Stack, Text, Title } from "@mantine/core";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
-import { SIGN_IN_CODE_LENGTH } from "@shared/schemas/auth";
-import {
-  startConsoleSignInEndpoint,
-  verifyConsoleSignInEndpoint,
-} from "@shared/schemas/console/auth";
+import { USE_EMAILED_CODE_MESSAGE } from "@shared/format/signIn";
+import { verifyConsoleSignInEndpoint } from "@shared/schemas/console/auth";
 
 import { useServerForm } from "../../hooks/useServerForm";
 import { callEndpoint } from "../../lib/api";
 import { showError, showSuccess } from "../../lib/notifications";
+import { type CodeRequest, requestSignInCode } from "../../lib/session";
 import { Form } from "../form/Form";
 import { TextField } from "../form/inputFields";
 import { ErrorAlert } from "../ui/ErrorAlert";
 
-export function CodeForm({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
+interface CodeFormProps {
+  codeRequest: CodeRequest;
+  onCodeSent: (codeRequest: CodeRequest) => void;
+  onBack: () => void;
+}
+
+export function CodeForm({
+  codeRequest: { email, codeLength },
+  onCodeSent,
+  onBack,
+}: CodeFormProps): ReactNode {
   const { form, submitForm, isSaving, formError } = useServerForm({
     schema: verifyConsoleSignInEndpoint.body,
     defaultValues: { email, code: "" },
     saveValues: (body) => callEndpoint(verifyConsoleSignInEndpoint, { body }),
   });
   const resend = useMutation({
-    mutationFn: () => callEndpoint(startConsoleSignInEndpoint, { body: { email } }),
-    onSuccess: () => showSuccess("We sent you a new code"),
+    mutationFn: () => requestSignInCode(email),
+    onSuccess: (codeRequest) => {
+      onCodeSent(codeRequest);
+      showSuccess(codeRequest.isLimited ? USE_EMAILED_CODE_MESSAGE : "We sent you a new code");
+    },
     onError: showError,
   });
 
@@ -32,7 +43,7 @@ export function CodeForm({ email, onBack }: { email: string; onBack: () => void 
       <Stack gap={4}>
         <Title>Check your email</Title>
         <Text c="dimmed">
-          We sent a {SIGN_IN_CODE_LENGTH}-digit code to {email}.
+          We sent a {codeLength}-digit code to {email}.
         </Text>
       </Stack>
       <TextField

@@ -4,22 +4,22 @@ import type { ReactNode } from "react";
 import { startConsoleSignInEndpoint } from "@shared/schemas/console/auth";
 
 import { useServerForm } from "../../hooks/useServerForm";
-import { callEndpoint } from "../../lib/api";
+import { type CodeRequest, requestSignInCode } from "../../lib/session";
 import { Form } from "../form/Form";
 import { TextField } from "../form/inputFields";
 import { ErrorAlert } from "../ui/ErrorAlert";
 
 interface EmailFormProps {
   isSessionExpired: boolean;
-  onCodeSent: (email: string) => void;
+  onCodeSent: (codeRequest: CodeRequest) => void;
 }
 
 export function EmailForm({ isSessionExpired, onCodeSent }: EmailFormProps): ReactNode {
   const { form, submitForm, isSaving, formError } = useServerForm({
     schema: startConsoleSignInEndpoint.body,
     defaultValues: { email: "" },
-    saveValues: (body) => callEndpoint(startConsoleSignInEndpoint, { body }),
-    onSaved: (_result, { email }) => onCodeSent(email),
+    saveValues: ({ email }) => requestSignInCode(email),
+    onSaved: (codeRequest) => onCodeSent(codeRequest),
   });
 
   return (

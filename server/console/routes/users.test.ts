@@ -27,6 +27,17 @@ describe("inviting a user", () => {
     expect(server.mailer.findLastEmail(body.email).subject).toContain(name);
   });
 
+  it("emails the console's link to an officer who becomes an administrator", async () => {
+    const { administrator, officer } = await createTestOperator(server);
+
+    await administrator.callEndpoint(userEndpoints.update, {
+      params: { id: officer.id },
+      body: { isAdministrator: true },
+    });
+
+    expect(server.mailer.findLastEmail(officer.email).link.url).toMatch(/\/admin$/);
+  });
+
   it("returns 409 for an email that has an account", async () => {
     const { administrator, officer } = await createTestOperator(server);
     const body = buildUserValues({ email: officer.email.toUpperCase() });
@@ -116,5 +127,33 @@ describe("deactivating a user", () => {
     );
 
     expect(await db.select({ id: users.id }, users, canUseClient("console"))).toHaveLength(1);
+  });
+});
+
+describe("the only administrator who has signed in", () => {
+  it("cannot change their email", async () => {
+    const { administrator } = await createTestOperator(server);
+
+    const response = await administrator.callEndpoint(userEndpoints.update, {
+      params: { id: administrator.id },
+      body: { email: `mistyped.${administrator.email}` },
+    });
+
+    expect(response.error).toMatchObject({
+      code: "last_administrator",
+      fields: { email: expect.any(String) },
+    });
+  });
+
+  it("cannot hand over to an administrator who has only been invited", async () => {
+    const { administrator } = await createTestOperator(server);
+    const body = buildUserValues({ isAdministrator: true });
+    await administrator.callEndpoint(userEndpoints.create, { body });
+
+    const response = await administrator.callEndpoint(userEndpoints.archive, {
+      params: { id: administrator.id },
+    });
+
+    expect(response.error.code).toBe("last_administrator");
   });
 });

@@ -29,6 +29,8 @@ export const users = pgTable(
     role: roleEnum(),
     isAdministrator: boolean().notNull().default(false),
     active: boolean().notNull().default(true),
+    /** Whether a sign-in has proved that the user receives mail at the current `email`. */
+    hasSignedIn: boolean().notNull().default(false),
     createdAt: isoTimestamp().notNull().default(CURRENT_TIME),
   },
   (table) => [

@@ -1,13 +1,4 @@
-import {
-  bigint,
-  index,
-  integer,
-  pgEnum,
-  pgTable,
-  primaryKey,
-  text,
-  uuid,
-} from "drizzle-orm/pg-core";
+import { bigint, index, integer, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { users } from "./accounts";
 import { createOperatorForeignKey, CURRENT_TIME, isoTimestamp } from "./columns";
@@ -17,18 +8,24 @@ import { operatorRowColumns } from "./operators";
 export const audienceEnum = pgEnum("audience", ["phone", "console"]);
 export type Audience = (typeof audienceEnum.enumValues)[number];
 
+/** A row counts towards the sign-in limits until an hour after it expires. */
 export const signInCodes = pgTable(
   "sign_in_codes",
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    ...operatorRowColumns,
+    userId: uuid().notNull(),
     audience: audienceEnum().notNull(),
+    /** Identifies the network address that requested the code. */
+    addressHash: text().notNull(),
     codeHash: text().notNull(),
+    codeLength: integer().notNull(),
     attemptCount: integer().notNull(),
     expiresAt: isoTimestamp().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.audience] })],
+  (table) => [
+    createOperatorForeignKey(table, table.userId, users),
+    index("sign_in_codes_user_index").on(table.userId),
+  ],
 );
 
 export const sessions = pgTable(

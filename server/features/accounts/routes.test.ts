@@ -12,8 +12,7 @@ import { createTestOperator } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 import { createTestClient } from "@test/support/testClient";
 
-import { MAX_CODE_ATTEMPT_COUNT } from "./credentials";
-import { CODES_PER_ACCOUNT_LIMIT } from "./signIn";
+import { MAX_ACCOUNT_EMAIL_COUNT, MAX_CODE_ATTEMPT_COUNT } from "./signInLimits";
 import { sessions, signInCodes, users } from "../../db/schema";
 
 const server = setUpTestServer();
@@ -58,9 +57,7 @@ describe("POST /auth/start", () => {
 
   it("returns 429 with Retry-After once an account has requested too many codes", async () => {
     const { officer } = await createTestOperator(server);
-    await Promise.all(
-      range(CODES_PER_ACCOUNT_LIMIT.maxRequestCount).map(() => startSignIn(officer.email)),
-    );
+    await Promise.all(range(MAX_ACCOUNT_EMAIL_COUNT).map(() => startSignIn(officer.email)));
 
     const response = await startSignIn(officer.email);
 

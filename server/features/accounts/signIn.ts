@@ -1,24 +1,30 @@
+import { eq } from "drizzle-orm";
+import { compact } from "es-toolkit";
 import type { Request } from "express";
 
-import { DAY_MS, HOUR_MS, MINUTE_MS, toTimestamp } from "@shared/rules/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, toTimestamp } from "@shared/rules/time";
 import type { Profile } from "@shared/schemas/accounts";
-import { SIGN_IN_CODE_TTL_MINUTES, type SignInCredentials } from "@shared/schemas/auth";
-
 import {
-  type Account,
+  LONG_SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_TTL_MINUTES,
+  type SignInCredentials,
+} from "@shared/schemas/auth";
+
+import { deleteExpiredSessions, findAccount, getProfile } from "./credentials";
+import { generateToken, hashSecret } from "./secrets";
+import {
+  type CodeRequester,
   consumeSignInCode,
-  deleteExpiredSessions,
-  findAccount,
-  getProfile,
-  saveSignInCode,
-} from "./credentials";
-import { generateSignInCode, generateToken, hashSecret } from "./secrets";
+  issueSignInCode,
+  withdrawSignInCode,
+} from "./signInCodes";
 import type { Database } from "../../db/database";
-import { type Audience, sessions } from "../../db/schema";
+import { type Audience, sessions, users } from "../../db/schema";
 import { type ScopedDatabase, scopeToOperator } from "../../db/ScopedDatabase";
 import type { Dependencies } from "../../dependencies";
-import { HttpError } from "../../http/HttpError";
+import { HttpError, RateLimitError } from "../../http/HttpError";
 import type { RateLimit } from "../../http/rateLimiter";
+import type { Email } from "../../mail/mailer";
 import { sendRequiredEmail } from "../../mail/sendRequiredEmail";
 
 export const SESSION_TTL_MS: Record<Audience, number> = {
@@ -33,11 +39,7 @@ const ADDRESS_LIMIT: RateLimit = {
   windowMs: 10 * MINUTE_MS,
 };
 
-export const CODES_PER_ACCOUNT_LIMIT: RateLimit = {
-  name: "sign_in_account",
-  maxRequestCount: 10,
-  windowMs: HOUR_MS,
-};
+const CODE_TTL_SECONDS = (SIGN_IN_CODE_TTL_MINUTES * MINUTE_MS) / SECOND_MS;
 
 /** The part of a public route's context that sign-in uses. */
 type SignInContext = Omit<Dependencies, "database"> & {
@@ -49,38 +51,58 @@ async function requireAccount(
   { unscopedDatabase, rateLimiter, request }: SignInContext,
   email: string,
   audience: Audience,
-): Promise<Account> {
-  await rateLimiter.countRequest(ADDRESS_LIMIT, String(request.ip));
+): Promise<{ db: ScopedDatabase; requester: CodeRequester }> {
+  const address = String(request.ip);
+  await rateLimiter.countRequest(ADDRESS_LIMIT, address);
   const account = await findAccount(unscopedDatabase, email, audience);
-  if (account) return account;
-  throw new HttpError(403, "account_not_set_up", `email has no active ${audience} account`);
+  if (!account) {
+    throw new HttpError(403, "account_not_set_up", `email has no active ${audience} account`);
+  }
+  const { userId, operatorId } = account;
+  return {
+    db: scopeToOperator(unscopedDatabase, operatorId),
+    requester: { userId, audience, addressHash: hashSecret(userId + address) },
+  };
 }
 
+function buildCodeEmail(to: string, code: string): Email {
+  const isLongCode = code.length === LONG_SIGN_IN_CODE_LENGTH;
+  return {
+    to,
+    subject: "Your Kerbline sign-in code",
+    highlight: isLongCode ? code.replace(/\d{4}\B/g, "$& ") : code,
+    paragraphs: compact([
+      `Enter this code to sign in. It works once, within ${SIGN_IN_CODE_TTL_MINUTES} minutes.`,
+      isLongCode &&
+        "It is longer than usual because many wrong codes were entered for your account.",
+      "If you did not ask for it, you can ignore this email.",
+    ]),
+  };
+}
+
+/**
+ * Emails a new six-digit code. When a limit prevents that, it throws 429 with the `codeLength` of a
+ * usable code that has been emailed.
+ */
 export async function sendSignInCode(
   context: SignInContext,
   email: string,
   audience: Audience,
 ): Promise<void> {
-  const { userId } = await requireAccount(context, email, audience);
-  await context.rateLimiter.countRequest(CODES_PER_ACCOUNT_LIMIT, userId);
+  const { db, requester } = await requireAccount(context, email, audience);
+  const { codeLength, newCode } = await issueSignInCode(db, requester);
 
-  const code = generateSignInCode();
-  await saveSignInCode(context.unscopedDatabase, {
-    userId,
-    audience,
-    codeHash: hashSecret(userId + code),
-    expiresAt: toTimestamp(Date.now() + SIGN_IN_CODE_TTL_MINUTES * MINUTE_MS),
-  });
-
-  await sendRequiredEmail(context, {
-    to: email,
-    subject: "Your Kerbline sign-in code",
-    highlight: code,
-    paragraphs: [
-      `Enter this code to sign in. It works once, within ${SIGN_IN_CODE_TTL_MINUTES} minutes.`,
-      "If you did not ask for it, you can ignore this email.",
-    ],
-  });
+  if (newCode) {
+    try {
+      await sendRequiredEmail(context, buildCodeEmail(email, newCode.code));
+    } catch (error) {
+      await withdrawSignInCode(db, newCode.id);
+      throw error;
+    }
+  }
+  if (!newCode || codeLength === LONG_SIGN_IN_CODE_LENGTH) {
+    throw new RateLimitError(CODE_TTL_SECONDS, { codeLength });
+  }
 }
 
 /** Creates a session and returns its token, which the server cannot recover afterwards. */
@@ -92,6 +114,7 @@ export async function createSession(
   const token = generateToken();
   const expiresAt = toTimestamp(Date.now() + SESSION_TTL_MS[audience]);
   await db.insert(sessions, { userId, audience, tokenHash: hashSecret(token), expiresAt });
+  await db.update(users, { hasSignedIn: true }, eq(users.id, userId));
   return token;
 }
 
@@ -100,10 +123,10 @@ export async function verifySignInCode(
   { email, code }: SignInCredentials,
   audience: Audience,
 ): Promise<Profile & { token: string }> {
-  const { userId, operatorId } = await requireAccount(context, email, audience);
+  const { db, requester } = await requireAccount(context, email, audience);
+  const { userId } = requester;
 
-  const codeHash = hashSecret(userId + code);
-  const result = await consumeSignInCode(context.unscopedDatabase, { userId, audience, codeHash });
+  const result = await consumeSignInCode(db, requester, code);
   if (result === "incorrect") throw new HttpError(401, "code_incorrect", "code is not correct");
   if (result === "expired") {
     throw new HttpError(
@@ -113,7 +136,6 @@ export async function verifySignInCode(
     );
   }
 
-  const db = scopeToOperator(context.unscopedDatabase, operatorId);
   await deleteExpiredSessions(db, userId);
   const token = await createSession(db, userId, audience);
   return { token, ...(await getProfile(db, userId, context.config.PUBLIC_URL)) };

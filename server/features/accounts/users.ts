@@ -1,27 +1,26 @@
 import { and, eq, ne } from "drizzle-orm";
 
+import { needsInvitation } from "@shared/rules/invitation";
 import type { User } from "@shared/schemas/accounts";
 import type { UserValues } from "@shared/schemas/console/users";
 
 import { sendInvitation } from "./invitation";
 import { canUseClient } from "./principals";
+import { expireSignInCodes } from "./signInCodes";
 import { assignZones, endSupervisorAccess } from "./zoneAssignments";
 import { countRows, insertRow } from "../../db/rows";
 import { sessions, users } from "../../db/schema";
+import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { HttpError } from "../../http/HttpError";
 import type { ConsoleContext } from "../changeLog/changes";
 import { publishAccessChange } from "../sync/events/publish";
-
-function canSignIn({ active = true, role, isAdministrator = false }: UserValues): boolean {
-  return active && (role !== null || isAdministrator);
-}
 
 /** Creates the user and returns their id. If the email fails, the transaction creates nobody. */
 export async function inviteUser(context: ConsoleContext, values: UserValues): Promise<string> {
   const { zoneIds, ...account } = values;
   const id = await insertRow(context.db, users, account);
   await assignZones(context.db, { id, zoneIds: [] }, zoneIds);
-  if (canSignIn(values)) await sendInvitation(context, values);
+  if (needsInvitation(values)) await sendInvitation(context, values);
   return id;
 }
 
@@ -40,6 +39,23 @@ async function revokeSessions(
   }
 }
 
+/** An administrator counts only after a sign-in, because until then the email may be mistyped. */
+async function requireSignedInAdministrator(
+  db: ScopedDatabase,
+  isNewEmail: boolean,
+): Promise<void> {
+  if ((await countRows(db, users, and(canUseClient("console"), users.hasSignedIn))) > 0) return;
+  const email =
+    "A typing mistake here would lock everyone out. " +
+    "Invite the new address as an administrator and sign in with it, then deactivate this one.";
+  throw new HttpError(
+    409,
+    "last_administrator",
+    "The operator must keep one active administrator who has signed in with their current email",
+    isNewEmail ? { fields: { email } } : {},
+  );
+}
+
 /** The caller holds the collection's lock, so two administrators cannot remove each other. */
 export async function updateUser(
   context: ConsoleContext,
@@ -48,14 +64,14 @@ export async function updateUser(
 ): Promise<void> {
   const { db } = context;
   const { zoneIds, ...account } = values;
-  await db.update(users, account, eq(users.id, user.id));
-  if ((await countRows(db, users, canUseClient("console"))) === 0) {
-    throw new HttpError(
-      409,
-      "last_administrator",
-      "The operator must keep one active administrator",
-    );
-  }
+  const isNewEmail = account.email !== user.email;
+  await db.update(
+    users,
+    { ...account, ...(isNewEmail && { hasSignedIn: false }) },
+    eq(users.id, user.id),
+  );
+  await requireSignedInAdministrator(db, isNewEmail);
+  if (isNewEmail) await expireSignInCodes(db, user.id);
 
   await assignZones(db, user, zoneIds);
   const isDemoted = user.role === "supervisor" && account.role !== "supervisor";
@@ -63,7 +79,5 @@ export async function updateUser(
   await revokeSessions(context, user, values);
   await publishAccessChange(db, user.id);
 
-  const needsInvitation =
-    account.email !== user.email || (user.role === null && account.role !== null);
-  if (needsInvitation && canSignIn(values)) await sendInvitation(context, values);
+  if (needsInvitation(values, user)) await sendInvitation(context, values);
 }

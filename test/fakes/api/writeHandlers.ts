@@ -2,7 +2,12 @@ import { toQueuedCharge } from "@/lib/charges/localCharges";
 import { generateSignInCode, generateToken } from "@server/features/accounts/secrets";
 import { HttpError } from "@server/http/HttpError";
 import { toTimestamp } from "@shared/rules/time";
-import { signOutEndpoint, startSignInEndpoint, verifySignInEndpoint } from "@shared/schemas/auth";
+import {
+  signOutEndpoint,
+  SIGN_IN_CODE_LENGTH,
+  startSignInEndpoint,
+  verifySignInEndpoint,
+} from "@shared/schemas/auth";
 import { uploadPhotoEndpoint } from "@shared/schemas/chargePhotos";
 import { createPrintEndpoint } from "@shared/schemas/chargePrints";
 import { createVoidRequestEndpoint } from "@shared/schemas/chargeReviews";
@@ -40,7 +45,7 @@ export function addWriteHandlers(api: FakeApi): void {
 
   api.setHandler(startSignInEndpoint, ({ body }) => {
     if (body.email !== data.user.email) throw new HttpError(403, "account_not_set_up", body.email);
-    data.signInCode = generateSignInCode();
+    data.signInCode = generateSignInCode(SIGN_IN_CODE_LENGTH);
   });
 
   api.setHandler(verifySignInEndpoint, ({ body }) => {
