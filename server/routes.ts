@@ -13,6 +13,7 @@ import { observationRoutes } from "./features/observations/routes";
 import { photoRoutes } from "./features/photos/routes";
 import { queueRoutes } from "./features/queue/routes";
 import { reportRoutes } from "./features/reports/routes";
+import { timelineRoutes } from "./features/timeline/routes";
 import { shiftRoutes } from "./features/shifts/routes";
 import { pinRoutes } from "./features/sweep/routes";
 import { cachedListRoutes } from "./features/sync/cachedLists/routes";
@@ -40,6 +41,7 @@ export const routes: Route[] = [
   ...locationRoutes,
   ...diagnosticRoutes,
   ...agentRoutes,
+  ...timelineRoutes,
   ...disputeRoutes,
   ...reviewRoutes,
   ...reportRoutes,

@@ -1,13 +1,12 @@
-import { gt, isNull, or, type SQL, sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 
 import type { TimeRange } from "@shared/rules/time";
 import type { Agent, LiveAgent } from "@shared/schemas/agents";
 
-import { activityEvents, agentLocations, users, zones } from "../../db/schema";
+import { activityEvents, agentLocations, users } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement, type Placeholders, scopeTable } from "../../db/statements";
 import { LATEST_VALID_TIME, selectLastShiftEvent } from "../shifts/shiftState";
-import type { ZoneArea } from "../timeline/zoneLocator";
 
 type OnDutyAgent = Omit<LiveAgent, "zoneName">;
 
@@ -76,8 +75,3 @@ export function listOnDutyAgents(
   return db.execute(selectOnDutyAgents, { ...today, activeSince });
 }
 
-/** Lists the zones that had not been archived at the time `at`. */
-export async function listZoneAreas(db: ScopedDatabase, at: string): Promise<ZoneArea[]> {
-  const isInUse = or(isNull(zones.archivedAt), gt(zones.archivedAt, at));
-  return db.select({ name: zones.name, polygon: zones.polygon }, zones, isInUse);
-}

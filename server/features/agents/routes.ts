@@ -1,10 +1,9 @@
-import { getDayRange, getLocalDayRange } from "@shared/rules/time";
+import { getLocalDayRange } from "@shared/rules/time";
 import { listAgentsEndpoint, listLiveAgentsEndpoint } from "@shared/schemas/agents";
 import type { Page } from "@shared/schemas/common";
-import { getTimelineEndpoint } from "@shared/schemas/timeline";
 
 import { listAgents } from "./queries";
-import { getTimeline, listLiveAgents } from "./service";
+import { listLiveAgents } from "./service";
 import { defineRoute } from "../../http/defineRoute";
 
 function toSinglePage<Item>(items: Item[]): Page<Item> {
@@ -18,9 +17,5 @@ export const agentRoutes = [
 
   defineRoute(listLiveAgentsEndpoint, async ({ db, principal }) =>
     toSinglePage(await listLiveAgents(db, getLocalDayRange(Date.now(), principal.timeZone))),
-  ),
-
-  defineRoute(getTimelineEndpoint, ({ db, principal, params, query }) =>
-    getTimeline(db, params.id, getDayRange(query.day, principal.timeZone)),
   ),
 ];

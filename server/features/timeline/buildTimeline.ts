@@ -10,7 +10,7 @@ import type { Timeline, TimelineEvent } from "@shared/schemas/timeline";
 import { type AgentRecord, getDutyPeriods } from "./dutyPeriods";
 import { getEventTotals, getHourlyActivity } from "./eventMetrics";
 import { findGaps, getRouteDistanceM, getZoneTimes } from "./routeMetrics";
-import { createZoneLocator, type FindZoneName, type ZoneArea } from "./zoneLocator";
+import { createZoneLocator, type FindZoneName, type ZoneArea } from "../zones/zoneLocator";
 
 /** About 0.1 m. Further digits are noise, which does not compress. */
 const COORDINATE_DIGIT_COUNT = 6;

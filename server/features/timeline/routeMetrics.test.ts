@@ -3,7 +3,7 @@ import { buildFix, buildFixes, getPositionNorth, getTimestampAt } from "@test/fa
 import { buildSquareRing, buildZone, ZONE_CENTRE } from "@test/factories/entities";
 
 import { findGaps, getRouteDistanceM, getZoneTimes } from "./routeMetrics";
-import { createZoneLocator } from "./zoneLocator";
+import { createZoneLocator } from "../zones/zoneLocator";
 
 const findZoneName = createZoneLocator([buildZone()]);
 

@@ -12,7 +12,7 @@ import type { TimeRange } from "@shared/rules/time";
 import type { AgentLocation } from "@shared/schemas/locations";
 import type { DaySummary, LocationGap } from "@shared/schemas/timeline";
 
-import type { FindZoneName } from "./zoneLocator";
+import type { FindZoneName } from "../zones/zoneLocator";
 
 /** Includes the time before the first fix of a period, and the time after its last. */
 export function findGaps(

@@ -1,6 +1,11 @@
+import { gt, isNull, or } from "drizzle-orm";
+
 import { findZonesContainingPoint, getBounds } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
 import type { Zone } from "@shared/schemas/zones";
+
+import { zones } from "../../db/schema";
+import type { ScopedDatabase } from "../../db/ScopedDatabase";
 
 export type ZoneArea = Pick<Zone, "name" | "polygon">;
 
@@ -8,8 +13,8 @@ export type ZoneArea = Pick<Zone, "name" | "polygon">;
 export type FindZoneName = (position: Coordinates | null) => string | null;
 
 /** Compares bounding boxes first, because one request locates thousands of fixes. */
-export function createZoneLocator(zones: ZoneArea[]): FindZoneName {
-  const boundedZones = zones.flatMap(({ name, polygon }) => {
+export function createZoneLocator(areas: ZoneArea[]): FindZoneName {
+  const boundedZones = areas.flatMap(({ name, polygon }) => {
     const bounds = getBounds([polygon]);
     if (!bounds) return [];
     const [west, south, east, north] = bounds;
@@ -24,4 +29,10 @@ export function createZoneLocator(zones: ZoneArea[]): FindZoneName {
     );
     return findZonesContainingPoint(candidates, position)[0]?.name ?? null;
   };
+}
+
+/** Lists the zones that had not been archived at the time `at`. */
+export async function listZoneAreas(db: ScopedDatabase, at: string): Promise<ZoneArea[]> {
+  const isInUse = or(isNull(zones.archivedAt), gt(zones.archivedAt, at));
+  return db.select({ name: zones.name, polygon: zones.polygon }, zones, isInUse);
 }
