@@ -112,7 +112,7 @@ function addResolution(
   records.events.push({ ...event, type: "resolve", refId: id });
 }
 
-/** Simulates `durationMinutes` on patrol from `startMs`, minute by minute. The shift stays open. */
+/** Simulates `durationMinutes` on patrol from `startMs`, minute by minute. */
 export function simulateShift(
   member: StaffMember,
   startMs: number,
@@ -128,12 +128,6 @@ export function simulateShift(
     prints: [],
     flags: [],
   };
-  records.events.push({
-    agentId,
-    type: "shift_start",
-    at: getTimestamp(0),
-    receivedAt: getTimestamp(0),
-  });
 
   const patrol = createPatrol(member.zoneNames);
   let gridPoint = patrol.takeStep();

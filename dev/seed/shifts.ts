@@ -1,4 +1,6 @@
-import { and, desc, eq, inArray, max } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
+
+import { eq, max } from "drizzle-orm";
 import { randomInt, range } from "es-toolkit";
 import pLimit from "p-limit";
 import sharp from "sharp";
@@ -7,6 +9,7 @@ import * as schema from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
 import type { PhotoStorage } from "@server/features/photos/photoStorage";
 import { storePhoto } from "@server/features/photos/service";
+import { recordShiftEvent } from "@server/features/shifts/service";
 import {
   addCalendarDays,
   getDayRange,
@@ -15,7 +18,7 @@ import {
   MINUTE_MS,
   toTimestamp,
 } from "@shared/rules/time";
-import { SHIFT_EVENT_TYPES } from "@shared/schemas/shifts";
+import type { ShiftEvent } from "@shared/schemas/shifts";
 
 import { OPERATOR_SETTINGS } from "./operators";
 import { type SeedCharge, type ShiftRecords, simulateShift } from "./shiftRecords";
@@ -57,27 +60,14 @@ async function insertShift(
   );
 }
 
-/** Returns the time of the agent's last record, and whether they have an open shift. */
-async function getAgentState(
-  db: ScopedDatabase,
-  agentId: string,
-): Promise<{ lastSeenMs: number; isOnDuty: boolean }> {
-  const { activityEvents: events, agentLocations: locations } = schema;
-  const [shiftEvent] = await db
-    .select(
-      { type: events.type, at: events.at },
-      events,
-      and(eq(events.agentId, agentId), inArray(events.type, SHIFT_EVENT_TYPES)),
-    )
-    .orderBy(desc(events.at))
-    .limit(1);
-  const [lastFix] = await db.select(
-    { at: max(locations.at) },
-    locations,
-    eq(locations.agentId, agentId),
+/** Returns the time of the agent's last event or fix, or 0. */
+async function getLastRecordMs(db: ScopedDatabase, agentId: string): Promise<number> {
+  const rows = await Promise.all(
+    [schema.activityEvents, schema.agentLocations].map((table) =>
+      db.select({ at: max(table.at) }, table, eq(table.agentId, agentId)),
+    ),
   );
-  const times = [shiftEvent?.at, lastFix?.at].map((at) => (at ? Date.parse(at) : 0));
-  return { lastSeenMs: Math.max(...times), isOnDuty: shiftEvent?.type === "shift_start" };
+  return Math.max(...rows.flat().map(({ at }) => (at ? Date.parse(at) : 0)));
 }
 
 /** Lists the member's shifts of the last two weeks, oldest first. Every third day is a rest day. */
@@ -106,18 +96,20 @@ async function seedAgentShifts(
   member: StaffMember,
 ): Promise<void> {
   const agentId = getUserId(member);
-  async function endShift(endMs: number): Promise<void> {
-    const at = toTimestamp(endMs);
-    await db.insert(schema.activityEvents, { agentId, type: "shift_end", at, receivedAt: at });
+  async function addShiftEvent(type: ShiftEvent["type"], atMs: number): Promise<void> {
+    const { activityEvents } = schema;
+    const [id, at] = [randomUUID(), toTimestamp(atMs)];
+    await recordShiftEvent(db, agentId, { id, type, at });
+    await db.update(activityEvents, { receivedAt: at }, eq(activityEvents.id, id));
   }
 
-  const { lastSeenMs, isOnDuty } = await getAgentState(db, agentId);
-  const newShifts = planShifts(member).filter(({ startMs }) => startMs > lastSeenMs + MINUTE_MS);
-  if (isOnDuty && newShifts.length > 0) await endShift(lastSeenMs + MINUTE_MS);
+  const lastRecordMs = await getLastRecordMs(db, agentId);
+  const newShifts = planShifts(member).filter(({ startMs }) => startMs > lastRecordMs + MINUTE_MS);
 
   for (const { startMs, durationMinutes, isOpen } of newShifts) {
+    await addShiftEvent("shift_start", startMs);
     await insertShift(db, photoStorage, simulateShift(member, startMs, durationMinutes));
-    if (!isOpen) await endShift(startMs + durationMinutes * MINUTE_MS);
+    if (!isOpen) await addShiftEvent("shift_end", startMs + durationMinutes * MINUTE_MS);
   }
 }
 

@@ -42,6 +42,8 @@ function getOfficerCondition(table: ScopedTable, parameters: ScopeParameters): S
       return isOwn(schema.zoneAssignments.userId);
     case schema.activityEvents:
       return isOwn(schema.activityEvents.agentId);
+    case schema.shifts:
+      return isOwn(schema.shifts.agentId);
     case schema.agentLocations:
       return isOwn(schema.agentLocations.agentId);
     case schema.zones:

@@ -56,3 +56,7 @@ export function createKeyset({ columns, direction, pageSize, cursor }: KeysetOpt
     },
   };
 }
+
+export function toSinglePage<Item>(items: Item[]): Page<Item> {
+  return { items, cursor: null, hasMore: false };
+}

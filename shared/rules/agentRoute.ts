@@ -1,4 +1,4 @@
-import { windowed } from "es-toolkit";
+import { sumBy, windowed } from "es-toolkit";
 
 import { getDistanceMetres } from "./geometry";
 import { MINUTE_MS, type TimeRange } from "./time";
@@ -18,6 +18,10 @@ const MIN_OUTLIER_DISTANCE_M = 150;
 
 export function getElapsedMs(start: string, end: string): number {
   return Date.parse(end) - Date.parse(start);
+}
+
+export function getTotalMs(ranges: TimeRange[]): number {
+  return sumBy(ranges, ({ start, end }) => getElapsedMs(start, end));
 }
 
 export function getConsecutivePairs<Item>(items: Item[]): [Item, Item][] {

@@ -29,6 +29,8 @@ const liveAgentSchema = agentActivitySchema.extend({
   agentId: idSchema,
   onDuty: z.literal(true),
   shiftStartedAt: timestampSchema,
+  /** Null unless the agent is on a break. */
+  breakStartedAt: timestampSchema.nullable(),
   ...nullableCoordinateFields,
   accuracyM: accuracySchema.nullable(),
   at: timestampSchema.nullable(),

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { profileSchema } from "./accounts";
 import { emailSchema } from "./common";
 import { defineEndpoint } from "./endpoint";
+import { shiftSchema } from "./shifts";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 /** The length of the codes of an account that has had too many incorrect attempts. */
@@ -40,10 +41,10 @@ export const verifySignInEndpoint = defineEndpoint({
 export const getProfileEndpoint = defineEndpoint({
   method: "get",
   path: "/me",
-  summary: "Get the signed-in user and their operator",
+  summary: "Get the signed-in user, their operator and their open shift",
   access: "agent",
   additionalAccess: ["administrator"],
-  response: profileSchema,
+  response: profileSchema.extend({ shift: shiftSchema.nullable() }),
 });
 
 export const signOutEndpoint = defineEndpoint({

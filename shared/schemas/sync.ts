@@ -8,6 +8,7 @@ import { defineEndpoint } from "./endpoint";
 import { observationSchema } from "./observations";
 import { sweepPinSchema } from "./pins";
 import { flagSchema } from "./queue";
+import { shiftSchema } from "./shifts";
 import { violationCodeSchema } from "./violationCodes";
 import { zoneSchema } from "./zones";
 
@@ -21,6 +22,7 @@ export const RECORD_SCHEMAS = {
   paymentSessions: paymentSessionSchema,
   flags: flagSchema,
   pins: sweepPinSchema,
+  shifts: shiftSchema,
   observations: observationSchema,
   /** Concurrent transactions add a charge's photos, prints and reviews, so none has all of it. */
   charges: chargeSchema.pick({ id: true, plate: true, zoneId: true, agentId: true }),
@@ -30,7 +32,7 @@ export type ListRecord<Name extends RecordListName> = z.infer<(typeof RECORD_SCH
 export const recordListNameSchema = z.object(RECORD_SCHEMAS).keyof();
 
 /** Every kind of server data that a phone shows. `cases` is the disputes and reviews. */
-export const LIST_NAMES = [...recordListNameSchema.options, "user", "shifts", "cases"] as const;
+export const LIST_NAMES = [...recordListNameSchema.options, "user", "cases"] as const;
 export const listNameSchema = z.enum(LIST_NAMES);
 export type ListName = z.infer<typeof listNameSchema>;
 

@@ -12,15 +12,22 @@ import {
 import { defineEndpoint } from "./endpoint";
 import { agentLocationSchema } from "./locations";
 import { QUEUE_OUTCOMES, flagSchema } from "./queue";
-import { SHIFT_EVENT_TYPES } from "./shifts";
+import { SHIFT_END_REASONS } from "./shifts";
 
-export const ACTIVITY_TYPES = [...SHIFT_EVENT_TYPES, "pin", "charge", "print", "resolve"] as const;
+export const ACTIVITY_TYPES = [
+  "shift_start",
+  "shift_end",
+  "pin",
+  "charge",
+  "print",
+  "resolve",
+] as const;
 export type ActivityType = (typeof ACTIVITY_TYPES)[number];
 
 const eventFields = {
   id: idSchema,
   agentId: idSchema,
-  /** The id of the pin, the charge, the print or the flag. Null for a shift event. */
+  /** The id of the pin, charge, print, flag or shift. For a start, the shift that it continues. */
   refId: idSchema.nullable(),
   at: timestampSchema,
   receivedAt: timestampSchema,
@@ -30,7 +37,8 @@ const eventFields = {
 };
 
 const timelineEventSchema = z.discriminatedUnion("type", [
-  z.object({ ...eventFields, type: z.enum([...SHIFT_EVENT_TYPES, "pin"]) }),
+  z.object({ ...eventFields, type: z.enum(["shift_start", "pin"]) }),
+  z.object({ ...eventFields, type: z.literal("shift_end"), isAutomatic: z.boolean() }),
   chargeSchema
     .pick({
       plate: true,
@@ -70,6 +78,7 @@ const dutyPeriodSchema = timeRangeSchema.extend({
    * that is still running (`ongoing`) or was never ended (`abandoned`).
    */
   status: z.enum(["ended", "overnight", "ongoing", "abandoned"]),
+  endReason: z.enum(SHIFT_END_REASONS).nullable(),
 });
 export type DutyPeriod = z.infer<typeof dutyPeriodSchema>;
 
@@ -81,6 +90,7 @@ const locationGapSchema = timeRangeSchema.extend({
 export type LocationGap = z.infer<typeof locationGapSchema>;
 
 const daySummarySchema = z.object({
+  /** Without breaks. */
   onDutyMs: z.int(),
   chargeCount: z.int(),
   /** Cancelled charges add nothing. */
@@ -102,6 +112,8 @@ const timelineSchema = z.object({
   events: z.array(timelineEventSchema),
   route: z.array(agentLocationSchema),
   dutyPeriods: z.array(dutyPeriodSchema),
+  /** The parts of breaks that fall on the day. A running break ends at the time of the request. */
+  breaks: z.array(timeRangeSchema),
   gaps: z.array(locationGapSchema),
   summary: daySummarySchema,
 });
@@ -111,7 +123,7 @@ export const getTimelineEndpoint = defineEndpoint({
   method: "get",
   path: "/agents/:id/timeline",
   summary: "Get an agent's events, route and totals for one of the operator's days",
-  access: "supervisor",
+  access: "agent",
   params: idParamsSchema,
   query: z.object({ day: daySchema }),
   response: timelineSchema,

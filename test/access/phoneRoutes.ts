@@ -51,6 +51,7 @@ export const PHONE_ROUTES: AccessTable = {
     expected: ANY_AGENT,
     buildInput: () => ({ params: { plate: TEST_PLATE } }),
   },
+  "GET /shifts": { expected: ANY_AGENT },
   "POST /shift-events": {
     expected: ANY_AGENT,
     buildInput: () => ({ body: { id: randomUUID(), type: "shift_start", at: NOW } }),
@@ -156,7 +157,7 @@ export const PHONE_ROUTES: AccessTable = {
   "GET /reports/summary": REPORT_ROW,
   "GET /reports/charges.csv": REPORT_ROW,
   "GET /agents/:id/timeline": {
-    expected: OPERATOR_SUPERVISOR,
+    expected: ZONE_AGENT,
     buildInput: (ids) => ({ params: { id: ids.officerId }, query: { day: TODAY } }),
   },
   "GET /disputes/:id": {

@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import { range } from "es-toolkit";
+import { range, sortBy } from "es-toolkit";
 
-import { activityEvents } from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
+import { recordShiftEvent } from "@server/features/shifts/service";
 import { buildTimeline } from "@server/features/timeline/buildTimeline";
+import type { TimelineShift } from "@server/features/timeline/dutyPeriods";
+import { applyBreakEvent } from "@shared/rules/shiftBreaks";
 import { getDayRange, MINUTE_MS, toTimestamp } from "@shared/rules/time";
 import type { Agent, AgentActivity, LiveAgent } from "@shared/schemas/agents";
 import type { Coordinates } from "@shared/schemas/common";
@@ -43,6 +45,7 @@ export function buildFixes(start: string, end: string, metresPerMinute = 0): Age
 export function buildEvent(type: ActivityType, at: string, overrides: object = {}): TimelineEvent {
   const chargeFields = { chargeId: randomUUID(), plate: TEST_PLATE };
   const detailsByType: Partial<Record<ActivityType, object>> = {
+    shift_end: { isAutomatic: false },
     pin: ZONE_CENTRE,
     charge: {
       ...ZONE_CENTRE,
@@ -79,9 +82,28 @@ export function buildEvent(type: ActivityType, at: string, overrides: object = {
   } as TimelineEvent;
 }
 
+/** A shift without an end event has timed out. */
+function buildShifts(events: TimelineEvent[], fixes: AgentLocation[]): TimelineShift[] {
+  const records: { type?: string; at: string }[] = [...events, ...fixes];
+  const shifts: TimelineShift[] = [];
+  for (const { type, at } of sortBy(records, ["at"])) {
+    const end = { endedAt: at, lastRecordAt: at };
+    if (type === "shift_start")
+      shifts.push({ ...end, startedAt: at, endReason: "timeout", breaks: [] });
+    const shift = shifts.at(-1);
+    if (shift?.endReason !== "timeout") continue;
+    Object.assign(shift, end);
+    if (type === "shift_end") shift.endReason = "user";
+    if (type === "break_start" || type === "break_end") {
+      shift.breaks = applyBreakEvent(shift.breaks, { type, at });
+    }
+  }
+  return shifts;
+}
+
 /** The server's response for `events` and `fixes` on `TEST_DAY`, in the test zone. */
 export function buildTestTimeline(events: TimelineEvent[], fixes: AgentLocation[] = []): Timeline {
-  const records = { events, fixes, adjacentRecords: [], zones: [buildZone()] };
+  const records = { events, fixes, shifts: buildShifts(events, fixes), zones: [buildZone()] };
   return buildTimeline(records, TEST_DAY_RANGE, Date.now());
 }
 
@@ -105,18 +127,20 @@ export function buildLiveAgent(overrides: Partial<LiveAgent> = {}): LiveAgent {
     agentId: randomUUID(),
     onDuty: true,
     shiftStartedAt: getTimestampFromNow(0),
+    breakStartedAt: null,
     zoneName: "Market Square",
     ...overrides,
   };
 }
 
-/** Inserts the events of a shift, which is open unless `endedAt` is given. */
+/** Records a shift, which is open unless `endedAt` is given. */
 export async function insertShift(
   db: ScopedDatabase,
   agentId: string,
   startedAt: string,
   endedAt?: string,
 ): Promise<void> {
-  await db.insert(activityEvents, { agentId, type: "shift_start", at: startedAt });
-  if (endedAt) await db.insert(activityEvents, { agentId, type: "shift_end", at: endedAt });
+  await recordShiftEvent(db, agentId, { id: randomUUID(), type: "shift_start", at: startedAt });
+  if (!endedAt) return;
+  await recordShiftEvent(db, agentId, { id: randomUUID(), type: "shift_end", at: endedAt });
 }

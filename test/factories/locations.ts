@@ -1,5 +1,8 @@
+import { randomUUID } from "node:crypto";
+
 import { HOUR_MS } from "@shared/rules/time";
 import { type AgentLocation, createLocationsEndpoint } from "@shared/schemas/locations";
+import { createShiftEventEndpoint, type ShiftEvent } from "@shared/schemas/shifts";
 
 import { insertShift } from "./activity";
 import { getNoonTimeZone, getTimestampFromNow } from "./entities";
@@ -18,4 +21,14 @@ export async function createOperatorOnDuty(
 
 export function postFixes(user: TestUser, locations: AgentLocation[]) {
   return user.callEndpoint(createLocationsEndpoint, { body: { locations } });
+}
+
+export function postShiftEvent(
+  user: TestUser,
+  type: ShiftEvent["type"],
+  at: string,
+  fields: Partial<ShiftEvent> = {},
+) {
+  const body = { id: randomUUID(), type, at, ...fields };
+  return user.callEndpoint(createShiftEventEndpoint, { body });
 }

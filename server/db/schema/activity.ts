@@ -1,5 +1,14 @@
-import { sql } from "drizzle-orm";
-import { check, index, pgEnum, pgTable, primaryKey, real, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  check,
+  index,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  real,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { ACTIVITY_TYPES } from "@shared/schemas/timeline";
 
@@ -14,7 +23,11 @@ import {
 } from "./columns";
 import { operatorRowColumns } from "./operators";
 
-export const activityTypeEnum = pgEnum("activity_type", ACTIVITY_TYPES);
+export const activityTypeEnum = pgEnum("activity_type", [
+  ...ACTIVITY_TYPES,
+  "break_start",
+  "break_end",
+]);
 
 export const activityEvents = pgTable(
   "activity_events",
@@ -24,17 +37,15 @@ export const activityEvents = pgTable(
     payloadHash: text(),
     agentId: uuid().notNull(),
     type: activityTypeEnum().notNull(),
-    /** The id of the pin, the charge, the print or the flag, according to `type`. */
+    /** The id of the pin, the charge, the print, the flag or the shift, according to `type`. */
     refId: uuid(),
+    isAutomatic: boolean().notNull().default(false),
     at: isoTimestamp().notNull(),
     receivedAt: isoTimestamp().notNull().default(CURRENT_TIME),
   },
   (table) => [
     createOperatorForeignKey(table, table.agentId, users),
     index("activity_events_agent_index").on(table.agentId, table.at),
-    index("activity_events_shift_index")
-      .on(table.agentId, table.at, table.receivedAt)
-      .where(sql`${table.type} in ('shift_start', 'shift_end')`),
   ],
 );
 

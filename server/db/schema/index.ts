@@ -12,3 +12,4 @@ export * from "./observations";
 export * from "./operators";
 export * from "./queue";
 export * from "./sync";
+export * from "./shifts";

@@ -8,6 +8,7 @@ import {
 import { deleteSession, getProfile } from "./credentials";
 import { sendSignInCode, verifySignInCode } from "./signIn";
 import { defineRoute } from "../../http/defineRoute";
+import { findOpenShift } from "../shifts/service";
 import { publishAccessChange } from "../sync/events/publish";
 
 export const authRoutes = [
@@ -17,9 +18,10 @@ export const authRoutes = [
 
   defineRoute(verifySignInEndpoint, (context) => verifySignInCode(context, context.body, "phone")),
 
-  defineRoute(getProfileEndpoint, ({ db, principal, config }) =>
-    getProfile(db, principal.userId, config.PUBLIC_URL),
-  ),
+  defineRoute(getProfileEndpoint, async ({ db, principal, config }) => ({
+    ...(await getProfile(db, principal.userId, config.PUBLIC_URL)),
+    shift: await findOpenShift(db, principal.userId),
+  })),
 
   defineRoute(signOutEndpoint, ({ db, principal }) =>
     db.runTransaction(async (transaction) => {

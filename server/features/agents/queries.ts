@@ -2,23 +2,28 @@ import { type SQL, sql } from "drizzle-orm";
 
 import type { TimeRange } from "@shared/rules/time";
 import type { Agent, LiveAgent } from "@shared/schemas/agents";
+import type { Shift } from "@shared/schemas/shifts";
 
-import { activityEvents, agentLocations, users } from "../../db/schema";
+import { activityEvents, agentLocations, shifts, users } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement, type Placeholders, scopeTable } from "../../db/statements";
-import { LATEST_VALID_TIME, selectLastShiftEvent } from "../shifts/shiftState";
+import { isEffectiveEvent } from "../shifts/queries";
+import { getLatestValidTime } from "../shifts/service";
 
-type OnDutyAgent = Omit<LiveAgent, "zoneName">;
+type OnDutyAgent = Omit<LiveAgent, "zoneName" | "breakStartedAt"> & Pick<Shift, "breaks">;
+
+type ActivityTimes = TimeRange & { latestValidTime: string };
 
 const activityColumns = sql`${users.name}, to_json(today) as today,
   last_activity.type as "lastActivityType", last_activity.at as "lastActivityAt"`;
 
 /** Each join is one index lookup per agent, so its cost does not grow with the stored history. */
-function joinActivity({ start, end }: Placeholders<TimeRange>): SQL {
+function joinActivity({ start, end, latestValidTime }: Placeholders<ActivityTimes>): SQL {
   return sql`
     left join lateral (
       select ${activityEvents.type}, ${activityEvents.at} from ${scopeTable(activityEvents)}
-      where ${activityEvents.agentId} = ${users.id} and ${activityEvents.at} <= ${LATEST_VALID_TIME}
+      where ${activityEvents.agentId} = ${users.id}
+        and ${activityEvents.at} <= ${latestValidTime} and ${isEffectiveEvent}
       order by ${activityEvents.at} desc limit 1
     ) last_activity on true
     cross join lateral (
@@ -35,7 +40,7 @@ function joinActivity({ start, end }: Placeholders<TimeRange>): SQL {
 const selectAgents = defineStatement(
   "select_agents",
   (
-    values: Placeholders<TimeRange>,
+    values: Placeholders<ActivityTimes>,
   ) => sql<Agent>`select ${users.id}, ${users.role}, ${users.active}, ${activityColumns}
     from ${scopeTable(users)} ${joinActivity(values)}
     where ${users.role} is not null or last_activity.at is not null
@@ -45,33 +50,25 @@ const selectAgents = defineStatement(
 const selectOnDutyAgents = defineStatement(
   "select_on_duty_agents",
   (
-    values: Placeholders<TimeRange & { activeSince: string }>,
-  ) => sql<OnDutyAgent>`select ${users.id} as "agentId", true as "onDuty", shift_event.at as "shiftStartedAt",
-      fix.lat, fix.lng, fix.accuracy_m as "accuracyM", fix.at, ${activityColumns}
+    values: Placeholders<ActivityTimes>,
+  ) => sql<OnDutyAgent>`select ${users.id} as "agentId", true as "onDuty", ${shifts.onDutySince} as "shiftStartedAt",
+      ${shifts.breaks}, fix.lat, fix.lng, fix.accuracy_m as "accuracyM", fix.at, ${activityColumns}
     from ${scopeTable(users)}
-    join lateral ${selectLastShiftEvent(users.id, LATEST_VALID_TIME)} shift_event
-      on shift_event.type = 'shift_start'
+    join ${scopeTable(shifts)} on ${shifts.agentId} = ${users.id} and ${shifts.endedAt} is null
     left join lateral (
       select * from ${scopeTable(agentLocations)}
-      where ${agentLocations.agentId} = ${users.id} and ${agentLocations.at} >= shift_event.at
+      where ${agentLocations.agentId} = ${users.id} and ${agentLocations.at} >= ${shifts.onDutySince}
       order by ${agentLocations.at} desc limit 1
     ) fix on true
     ${joinActivity(values)}
     where ${users.active} and ${users.role} is not null
-      and greatest(fix.at, last_activity.at) > ${values.activeSince}
     order by ${users.name}, ${users.id}`,
 );
 
 export function listAgents(db: ScopedDatabase, today: TimeRange): Promise<Agent[]> {
-  return db.execute(selectAgents, today);
+  return db.execute(selectAgents, { ...today, latestValidTime: getLatestValidTime() });
 }
 
-/** Lists the agents who have an open shift with a fix or an event after `activeSince`. */
-export function listOnDutyAgents(
-  db: ScopedDatabase,
-  today: TimeRange,
-  activeSince: string,
-): Promise<OnDutyAgent[]> {
-  return db.execute(selectOnDutyAgents, { ...today, activeSince });
+export function listOnDutyAgents(db: ScopedDatabase, today: TimeRange): Promise<OnDutyAgent[]> {
+  return db.execute(selectOnDutyAgents, { ...today, latestValidTime: getLatestValidTime() });
 }
-

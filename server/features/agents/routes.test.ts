@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "@shared/rules/time";
 import { listAgentsEndpoint, listLiveAgentsEndpoint } from "@shared/schemas/agents";
 import { buildFix, buildFixes, insertShift } from "@test/factories/activity";
 import { getTimestampFromNow } from "@test/factories/entities";
-import { createOperatorOnDuty, postFixes } from "@test/factories/locations";
+import { createOperatorOnDuty, postFixes, postShiftEvent } from "@test/factories/locations";
 import { createTestOperator, OTHER_ZONE_CENTRE } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
@@ -122,7 +122,7 @@ describe("GET /agents/live", () => {
 
   it("keeps a shift longer than 12 hours that has a recent fix", async () => {
     const { officer, supervisor } = await createOperatorOnDuty(server, 13 * HOUR_MS);
-    await postFixes(officer, [buildFix(getTimestampFromNow(-HOUR_MS))]);
+    await postFixes(officer, [buildFix(getTimestampFromNow(-2 * HOUR_MS))]);
 
     expect(await listLiveAgents(supervisor)).toHaveLength(1);
   });

@@ -1,14 +1,10 @@
 import { getLocalDayRange } from "@shared/rules/time";
 import { listAgentsEndpoint, listLiveAgentsEndpoint } from "@shared/schemas/agents";
-import type { Page } from "@shared/schemas/common";
 
 import { listAgents } from "./queries";
 import { listLiveAgents } from "./service";
+import { toSinglePage } from "../../db/pagination";
 import { defineRoute } from "../../http/defineRoute";
-
-function toSinglePage<Item>(items: Item[]): Page<Item> {
-  return { items, cursor: null, hasMore: false };
-}
 
 export const agentRoutes = [
   defineRoute(listAgentsEndpoint, async ({ db, principal }) =>

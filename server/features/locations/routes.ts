@@ -1,6 +1,6 @@
 import { createLocationsEndpoint } from "@shared/schemas/locations";
 
-import { storeFixes } from "./queries";
+import { storeFixes } from "./service";
 import { defineRoute } from "../../http/defineRoute";
 
 export const locationRoutes = [

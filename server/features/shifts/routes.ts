@@ -1,16 +1,16 @@
-import { createShiftEventEndpoint } from "@shared/schemas/shifts";
+import { createShiftEventEndpoint, listShiftsEndpoint } from "@shared/schemas/shifts";
 
-import { insertOnce } from "../../db/insertOnce";
-import { activityEvents } from "../../db/schema";
+import { listRecentShifts, recordShiftEvent } from "./service";
+import { toSinglePage } from "../../db/pagination";
 import { defineRoute, getWriteStatus } from "../../http/defineRoute";
 
 export const shiftRoutes = [
   defineRoute(createShiftEventEndpoint, async ({ db, principal, body, response }) => {
-    const isFirstWrite = await insertOnce(db, activityEvents, {
-      ...body,
-      agentId: principal.userId,
-    });
-    response.status(getWriteStatus(isFirstWrite));
+    response.status(getWriteStatus(await recordShiftEvent(db, principal.userId, body)));
     return body;
   }),
+
+  defineRoute(listShiftsEndpoint, async ({ db, principal }) =>
+    toSinglePage(await listRecentShifts(db, principal.userId)),
+  ),
 ];

@@ -1,13 +1,14 @@
-import { round, sumBy } from "es-toolkit";
+import { round } from "es-toolkit";
 
-import { findPositionAt, getElapsedMs, splitRoute } from "@shared/rules/agentRoute";
+import { findPositionAt, getTotalMs, splitRoute } from "@shared/rules/agentRoute";
 import { getCoordinates } from "@shared/rules/geometry";
-import type { TimeRange } from "@shared/rules/time";
+import { subtractBreaks } from "@shared/rules/shiftBreaks";
+import { type TimeRange, toTimestamp } from "@shared/rules/time";
 import type { Coordinates } from "@shared/schemas/common";
 import type { AgentLocation } from "@shared/schemas/locations";
 import type { Timeline, TimelineEvent } from "@shared/schemas/timeline";
 
-import { type AgentRecord, getDutyPeriods } from "./dutyPeriods";
+import { getDutyPeriods, type TimelineShift } from "./dutyPeriods";
 import { getEventTotals, getHourlyActivity } from "./eventMetrics";
 import { findGaps, getRouteDistanceM, getZoneTimes } from "./routeMetrics";
 import { createZoneLocator, type FindZoneName, type ZoneArea } from "../zones/zoneLocator";
@@ -20,8 +21,8 @@ interface DayRecords {
   events: TimelineEvent[];
   /** In time order. */
   fixes: AgentLocation[];
-  /** The records before and after the day that `getDutyPeriods` requires. */
-  adjacentRecords: AgentRecord[];
+  /** In time order. */
+  shifts: TimelineShift[];
   zones: ZoneArea[];
 }
 
@@ -45,23 +46,25 @@ function locateEvent(
 }
 
 export function buildTimeline(records: DayRecords, day: TimeRange, nowMs: number): Timeline {
-  const { events, fixes, adjacentRecords, zones } = records;
+  const { events, fixes, shifts, zones } = records;
   const findZoneName = createZoneLocator(zones);
-  const dutyPeriods = getDutyPeriods([...adjacentRecords, ...events, ...fixes], day, nowMs);
-  const segments = splitRoute(fixes.map(roundFix), dutyPeriods);
+  const { dutyPeriods, breaks } = getDutyPeriods(shifts, day, toTimestamp(nowMs));
+  const workPeriods = subtractBreaks(dutyPeriods, breaks);
+  const segments = splitRoute(fixes.map(roundFix), workPeriods);
   const route = segments.flat();
 
   return {
     events: events.map((event) => locateEvent(event, segments, findZoneName)),
     route,
     dutyPeriods,
-    gaps: findGaps(route, dutyPeriods, findZoneName),
+    breaks,
+    gaps: findGaps(route, workPeriods, findZoneName),
     summary: {
       ...getEventTotals(events),
-      onDutyMs: sumBy(dutyPeriods, ({ start, end }) => getElapsedMs(start, end)),
+      onDutyMs: getTotalMs(workPeriods),
       distanceM: getRouteDistanceM(segments),
       zoneTimes: getZoneTimes(segments, findZoneName),
-      hours: getHourlyActivity(events, dutyPeriods, day),
+      hours: getHourlyActivity(events, workPeriods, day),
     },
   };
 }

@@ -1,56 +1,55 @@
-import { sortBy } from "es-toolkit";
+import { endRunningBreak, getBreakStart } from "@shared/rules/shiftBreaks";
+import type { TimeRange } from "@shared/rules/time";
+import type { Shift, ShiftEndReason } from "@shared/schemas/shifts";
+import type { DutyPeriod, Timeline } from "@shared/schemas/timeline";
 
-import { HOUR_MS, type TimeRange } from "@shared/rules/time";
-import type { ActivityType, DutyPeriod } from "@shared/schemas/timeline";
+export type TimelineShift = Pick<Shift, "startedAt" | "endedAt" | "endReason" | "breaks"> & {
+  lastRecordAt: string;
+};
 
-/** A shift without an end event counts as abandoned this long after its last record. */
-export const OPEN_SHIFT_TIMEOUT_MS = 12 * HOUR_MS;
+const STATUSES_BY_END_REASON: Record<ShiftEndReason, DutyPeriod["status"]> = {
+  user: "ended",
+  idle: "ended",
+  continued: "ended",
+  replaced: "abandoned",
+  timeout: "abandoned",
+};
 
-/** An activity event, or a location fix, which has no `type`. */
-export interface AgentRecord {
-  type?: ActivityType | null;
-  at: string;
+/** An open shift lasts until its last record or, during a break, until `now`. */
+function toDutyPeriod(shift: TimelineShift, now: string): DutyPeriod {
+  const { startedAt, endedAt, endReason, breaks, lastRecordAt } = shift;
+  return {
+    start: startedAt,
+    end: endedAt ?? (getBreakStart(breaks) && now > lastRecordAt ? now : lastRecordAt),
+    status: endReason ? STATUSES_BY_END_REASON[endReason] : "ongoing",
+    endReason,
+  };
 }
 
-function getShifts(records: AgentRecord[], nowMs: number): DutyPeriod[] {
-  const shifts: DutyPeriod[] = [];
-  for (const { type, at } of sortBy(records, ["at"])) {
-    const shift = shifts.at(-1);
-    if (type === "shift_start") {
-      if (shift?.status === "ongoing") shift.status = "abandoned";
-      shifts.push({ start: at, end: at, status: "ongoing" });
-    } else if (shift?.status === "ongoing") {
-      shift.end = at;
-      if (type === "shift_end") shift.status = "ended";
-    }
-  }
-
-  const lastShift = shifts.at(-1);
-  if (
-    lastShift?.status === "ongoing" &&
-    nowMs - Date.parse(lastShift.end) >= OPEN_SHIFT_TIMEOUT_MS
-  ) {
-    lastShift.status = "abandoned";
-  }
-  return shifts;
+function clipToDay<Range extends TimeRange>(ranges: Range[], day: TimeRange): Range[] {
+  return ranges
+    .filter(({ start, end }) => start < day.end && end >= day.start)
+    .map((range) => ({
+      ...range,
+      start: range.start < day.start ? day.start : range.start,
+      end: range.end < day.end ? range.end : day.end,
+    }));
 }
 
-function clipToDay(shift: DutyPeriod, day: TimeRange): DutyPeriod {
-  const start = shift.start < day.start ? day.start : shift.start;
-  return shift.end < day.end ? { ...shift, start } : { start, end: day.end, status: "overnight" };
-}
-
-/**
- * Returns the parts of shifts that fall on `day`. A shift without an end event lasts until its last
- * record. To find shifts across midnight, `records` must also hold the last shift event before
- * `day` and the first record after it.
- */
+/** Returns the parts of `shifts`, and of their breaks, that fall on `day`. */
 export function getDutyPeriods(
-  records: AgentRecord[],
+  shifts: TimelineShift[],
   day: TimeRange,
-  nowMs: number,
-): DutyPeriod[] {
-  return getShifts(records, nowMs)
-    .filter((shift) => shift.start < day.end && shift.end >= day.start)
-    .map((shift) => clipToDay(shift, day));
+  now: string,
+): Pick<Timeline, "dutyPeriods" | "breaks"> {
+  const periods = shifts.map((shift) => toDutyPeriod(shift, now));
+  const breaks = shifts.flatMap((shift) =>
+    endRunningBreak(shift.breaks, toDutyPeriod(shift, now).end),
+  );
+  return {
+    dutyPeriods: clipToDay(periods, day).map((period) =>
+      period.end === day.end ? { ...period, status: "overnight", endReason: null } : period,
+    ),
+    breaks: clipToDay(breaks, day),
+  };
 }

@@ -52,6 +52,7 @@ const resolutionJson = buildJsonObject({
 
 /** The fields that a `TimelineEvent` has for its type, from one primary key lookup of `refId`. */
 export const eventDetails = sql`case ${activityEvents.type}
+  when 'shift_end' then ${buildJsonObject({ isAutomatic: activityEvents.isAutomatic })}
   when 'pin' then (
     select ${pinJson} from ${sweepPins} join ${zones} on ${zones.id} = ${sweepPins.zoneId}
     where ${sweepPins.id} = ${activityEvents.refId})

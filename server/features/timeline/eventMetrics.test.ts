@@ -59,11 +59,9 @@ it.each([
   ["2026-03-29", 23],
   ["2026-10-25", 25],
 ])("counts %s in London as %d hours", (date, hourCount) => {
-  const adjacentRecords = [
-    { type: "shift_start", at: "2026-01-01T00:00:00.000Z" },
-    { type: "shift_end", at: "2026-12-31T00:00:00.000Z" },
-  ];
-  const records = { events: [], fixes: [], zones: [], adjacentRecords };
+  const [startedAt, endedAt] = ["2026-01-01T00:00:00.000Z", "2026-12-31T00:00:00.000Z"];
+  const shifts = [{ startedAt, endedAt, endReason: "user", breaks: [] }];
+  const records = { events: [], fixes: [], zones: [], shifts };
 
   const { summary } = buildTimeline(records, getDayRange(date, "Europe/London"), Date.now());
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { HOUR_MS } from "@shared/rules/time";
+import { getLocalDay, HOUR_MS } from "@shared/rules/time";
 import { createPrintEndpoint } from "@shared/schemas/chargePrints";
 import { createChargeEndpoint } from "@shared/schemas/charges";
 import { createLocationsEndpoint } from "@shared/schemas/locations";
@@ -8,9 +8,21 @@ import { createPinEndpoint } from "@shared/schemas/pins";
 import { resolveFlagEndpoint } from "@shared/schemas/queue";
 import { createShiftEventEndpoint } from "@shared/schemas/shifts";
 import { getTimelineEndpoint } from "@shared/schemas/timeline";
-import { buildFixes, getTimestampAt, insertShift, TEST_DAY } from "@test/factories/activity";
-import { TEST_PLATE, ZONE_CENTRE } from "@test/factories/entities";
-import { createTestOperator } from "@test/factories/testOperator";
+import {
+  buildFix,
+  buildFixes,
+  getTimestampAt,
+  insertShift,
+  TEST_DAY,
+} from "@test/factories/activity";
+import {
+  getNoonTimeZone,
+  getTimestampFromNow,
+  TEST_PLATE,
+  ZONE_CENTRE,
+} from "@test/factories/entities";
+import { createOperatorOnDuty, postFixes, postShiftEvent } from "@test/factories/locations";
+import { createTestOperator, OTHER_ZONE_CENTRE } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
 import { flags } from "../../db/schema";
@@ -142,10 +154,75 @@ describe("GET /agents/:id/timeline", () => {
     });
   });
 
-  it("returns 403 to an officer, also for their own timeline", async () => {
-    const { officer } = await createTestOperator(server);
+  it("shows no time on duty between a shift without an end and an action days later", async () => {
+    const { officer, supervisor, zone, db } = await createTestOperator(server);
+    await insertShift(db, officer.id, getTimestampAt("08:00"));
+    const createdAt = getTimestampAt("09:00", "2026-01-19");
+    await postRecord(officer, createPinEndpoint, { zoneId: zone.id, ...ZONE_CENTRE, createdAt });
 
-    expect((await requestTimeline(officer, officer)).status).toBe(403);
+    const { body } = await requestTimeline(supervisor, officer, NEXT_DAY);
+
+    expect(body).toMatchObject({ dutyPeriods: [], summary: { onDutyMs: 0 } });
+  });
+
+  it("counts a shift that timed out up to its last record", async () => {
+    const { officer, supervisor, db } = await createTestOperator(server);
+    await insertShift(db, officer.id, getTimestampAt("08:00"));
+    await postFixes(officer, [buildFix(getTimestampAt("10:40"))]);
+
+    const { body } = await requestTimeline(supervisor, officer);
+
+    expect(body.dutyPeriods).toMatchObject([
+      { end: getTimestampAt("10:40"), status: "abandoned", endReason: "timeout" },
+    ]);
+  });
+
+  it("counts an open shift up to its newest fix", async () => {
+    const { officer, supervisor } = await createOperatorOnDuty(server);
+    const fix = buildFix(getTimestampFromNow(-HOUR_MS));
+    await postFixes(officer, [fix]);
+
+    const today = getLocalDay(Date.now(), getNoonTimeZone());
+    const { body } = await requestTimeline(supervisor, officer, today);
+
+    expect(body.dutyPeriods).toMatchObject([{ end: fix.at, status: "ongoing" }]);
+  });
+
+  it("marks an automatic end", async () => {
+    const { officer, supervisor } = await createTestOperator(server);
+    await postShiftEvent(officer, "shift_start", getTimestampAt("08:00"));
+    await postShiftEvent(officer, "shift_end", getTimestampAt("10:15"), { isAutomatic: true });
+
+    const { body } = await requestTimeline(supervisor, officer);
+
+    expect(body.events.at(-1)).toMatchObject({ type: "shift_end", isAutomatic: true });
+  });
+
+  it("omits the end that a phone recorded after another phone had started", async () => {
+    const { officer, supervisor } = await createTestOperator(server);
+    const start = await postShiftEvent(officer, "shift_start", getTimestampAt("08:00"));
+    await postShiftEvent(officer, "shift_start", getTimestampAt("09:00"));
+    await postShiftEvent(officer, "shift_end", getTimestampAt("10:15"), { shiftId: start.body.id });
+
+    const { body } = await requestTimeline(supervisor, officer);
+
+    expect(body.events.map(({ type }) => type)).toEqual(["shift_start", "shift_start"]);
+  });
+
+  it("gives an officer the timeline that their supervisor sees", async () => {
+    const { officer, supervisor, db } = await createTestOperator(server);
+    await insertShift(db, officer.id, getTimestampAt("08:00"), getTimestampAt("09:00"));
+    await postFixes(officer, [buildFix(getTimestampAt("08:00"), OTHER_ZONE_CENTRE)]);
+
+    const { body } = await requestTimeline(officer, officer);
+
+    expect(body).toEqual((await requestTimeline(supervisor, officer)).body);
+  });
+
+  it("returns 403 to an officer for a colleague's timeline", async () => {
+    const { officer, supervisor } = await createTestOperator(server);
+
+    expect((await requestTimeline(officer, supervisor)).status).toBe(403);
   });
 
   it("returns 404 for another operator's agent", async () => {

@@ -2,12 +2,14 @@ import type { TimeRange } from "@shared/rules/time";
 import type { Timeline } from "@shared/schemas/timeline";
 
 import { buildTimeline } from "./buildTimeline";
-import { listAdjacentRecords, listEvents, listFixes } from "./queries";
+import { listEvents, listFixes } from "./queries";
 import { requireRow } from "../../db/requireRow";
 import { users } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { listShiftsInRange } from "../shifts/service";
 import { listZoneAreas } from "../zones/zoneLocator";
 
+/** An officer can read only their own. */
 export async function getTimeline(
   db: ScopedDatabase,
   agentId: string,
@@ -15,11 +17,12 @@ export async function getTimeline(
 ): Promise<Timeline> {
   await requireRow(db, users, agentId);
   const agentDay = { agentId, ...day };
-  const [events, fixes, adjacentRecords, zones] = await Promise.all([
+  const [events, fixes, shifts, zones] = await Promise.all([
     listEvents(db, agentDay),
     listFixes(db, agentDay),
-    listAdjacentRecords(db, agentDay),
-    listZoneAreas(db, day.start),
+    listShiftsInRange(db, agentId, day),
+    // An officer sees the same zone names as their supervisor.
+    listZoneAreas(db.widenToOperator(), day.start),
   ]);
-  return buildTimeline({ events, fixes, adjacentRecords, zones }, day, Date.now());
+  return buildTimeline({ events, fixes, shifts, zones }, day, Date.now());
 }

@@ -43,7 +43,11 @@ export function addReadHandlers(api: FakeApi): void {
   const listCharges = () => orderBy(data.charges, ["issuedAt"], ["desc"]);
   const listObservations = () => data.observations.filter(({ endedAt }) => endedAt === null);
 
-  api.setHandler(getProfileEndpoint, () => ({ user: data.user, operator: data.operator }));
+  api.setHandler(getProfileEndpoint, () => ({
+    user: data.user,
+    operator: data.operator,
+    shift: null,
+  }));
   api.setHandler(cachedLists.listZonesEndpoint, () => buildChangePage(data.zones));
   api.setHandler(cachedLists.listViolationCodesEndpoint, () =>
     buildChangePage(data.violationCodes),

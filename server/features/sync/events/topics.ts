@@ -21,7 +21,7 @@ export function getRecordAudience(list: RecordListName, record: ScopedRecord): A
   if (list === "zones") return { zoneIds: [id] };
   if (zoneIds) return { zoneIds };
   if (zoneId) return { zoneIds: [zoneId], userIds: agentId ? [agentId] : [] };
-  return "everyone";
+  return agentId ? { userIds: [agentId] } : "everyone";
 }
 
 export function getUserTopic(userId: string): string {
