@@ -8,6 +8,7 @@ import {
   Home,
   type Icon,
   Key,
+  Mail,
   Map,
   Settings,
   Shield,
@@ -16,6 +17,7 @@ import {
 
 import { ApiKeysPage } from "./pages/ApiKeysPage";
 import { ChangeLogPage } from "./pages/ChangeLogPage";
+import { EmailsPage } from "./pages/EmailsPage";
 import { FlagsPage } from "./pages/FlagsPage";
 import { OverviewPage } from "./pages/OverviewPage";
 import { PaymentsPage } from "./pages/PaymentsPage";
@@ -60,6 +62,7 @@ export const NAVIGATION_SECTIONS: NavigationSection[] = [
     title: "Operator",
     pages: [
       { path: "/settings", label: "Settings", icon: Settings, Component: SettingsPage },
+      { path: "/emails", label: "Emails", icon: Mail, Component: EmailsPage },
       { path: "/api-keys", label: "API keys", icon: Key, Component: ApiKeysPage },
       { path: "/change-log", label: "Change log", icon: Clock, Component: ChangeLogPage },
     ],

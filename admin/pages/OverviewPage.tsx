@@ -7,6 +7,7 @@ import { formatInstant } from "@shared/format/time";
 import { getOverviewEndpoint } from "@shared/schemas/console/overview";
 
 import { PageLayout } from "../components/layout/PageLayout";
+import { FailedEmailAlert } from "../components/overview/FailedEmailAlert";
 import { OverviewFigures } from "../components/overview/OverviewFigures";
 import { RecentChanges } from "../components/overview/RecentChanges";
 import { SetupChecklist } from "../components/overview/SetupChecklist";
@@ -28,6 +29,7 @@ export function OverviewPage(): ReactNode {
       <QueryContent query={query}>
         {(overview) => (
           <>
+            <FailedEmailAlert emailCount={overview.failedEmailCount} />
             <OverviewFigures overview={overview} />
             <SimpleGrid cols={{ base: 1, lg: 2 }} spacing="lg">
               <SetupChecklist overview={overview} />

@@ -2,8 +2,17 @@ import { randomUUID } from "node:crypto";
 
 import { and, desc, eq, getTableColumns, inArray, lt } from "drizzle-orm";
 
-import { charges, disputes, disputeStatements, paymentSessions, reviews } from "@server/db/schema";
+import {
+  charges,
+  disputes,
+  disputeStatements,
+  emails,
+  paymentSessions,
+  reviews,
+} from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
+import { DECISION_MESSAGES } from "@server/features/cases/disputes/decisionEmail";
+import { formatReference } from "@shared/rules/chargeReference";
 import { HOUR_MS, MINUTE_MS, toTimestamp } from "@shared/rules/time";
 import type { ReviewReason } from "@shared/schemas/chargeReviews";
 
@@ -87,6 +96,19 @@ async function insertPayment(
   });
 }
 
+async function insertRefusedEmail(db: ScopedDatabase, charge: ChargeRow): Promise<void> {
+  await db.insert(emails, {
+    kind: "decision",
+    chargeId: charge.id,
+    recipient: "sam.okafor@motorist.test",
+    subject: `Parking charge ${formatReference(charge.reference)} has been cancelled`,
+    body: { paragraphs: [DECISION_MESSAGES.cancelled] },
+    status: "failed",
+    lastError: "The address was refused",
+    createdAt: getTimeAfterIssue(charge, 3 * HOUR_MS),
+  });
+}
+
 async function insertDispute(
   db: ScopedDatabase,
   charge: ChargeRow,
@@ -102,6 +124,7 @@ async function insertDispute(
   });
   await db.insert(disputeStatements, { disputeId, statement, submittedAt });
   await db.update(charges, { status: decision?.status ?? "disputed" }, eq(charges.id, charge.id));
+  if (decision?.status === "cancelled") await insertRefusedEmail(db, charge);
   if (hasMistypedPayment) await insertPayment(db, charge, `${charge.plate.slice(0, -1)}Q`);
 }
 

@@ -5,6 +5,7 @@ import { createApp } from "@server/app";
 import { configSchema, parseEnvironment } from "@server/config";
 import { applyMigrations } from "@server/db/migrate";
 import { createDependencies } from "@server/dependencies";
+import { startJobWorker } from "@server/jobs/worker";
 import { type RunningServer, startServer } from "@server/startServer";
 import { SERVER_TIME_HEADER } from "@shared/schemas/health";
 
@@ -58,12 +59,14 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
   app.use(createApp(dependencies));
 
   const server = await startServer(app, dependencies);
+  const jobWorker = await startJobWorker(dependencies);
   const stopMovingAgents = await startMovingAgents(db, dependencies.logger);
 
   return {
     port: server.port,
     stopServer: async () => {
       stopMovingAgents();
+      await jobWorker.stop();
       await server.stopServer();
       await inbox.closeInbox();
     },

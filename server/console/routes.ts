@@ -1,6 +1,7 @@
 import { apiKeyRoutes } from "./routes/apiKeys";
 import { auditEntryRoutes } from "./routes/auditEntries";
 import { consoleAuthRoutes } from "./routes/auth";
+import { emailRoutes } from "./routes/emails";
 import { flagRoutes } from "./routes/flags";
 import { operatorRoutes } from "./routes/operator";
 import { overviewRoutes } from "./routes/overview";
@@ -24,5 +25,6 @@ export const consoleRoutes: Route[] = [
   ...flagRoutes,
   ...operatorRoutes,
   ...apiKeyRoutes,
+  ...emailRoutes,
   ...auditEntryRoutes,
 ];

@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
+import { runMigrations } from "graphile-worker";
 
 import type { Database } from "./database";
 import { MIGRATIONS_DIRECTORY } from "../paths";
@@ -10,8 +11,10 @@ const MIGRATION_CONFIG = { migrationsFolder: MIGRATIONS_DIRECTORY };
 /** Drizzle's default table, which has one row for each applied migration. */
 const MIGRATIONS_TABLE = "drizzle.__drizzle_migrations";
 
+/** Updates the application's schema and that of the job queue. */
 export async function applyMigrations(database: Database): Promise<void> {
   await migrate(database, MIGRATION_CONFIG);
+  await runMigrations({ connectionString: database.$client.options.connectionString });
 }
 
 async function countAppliedMigrations(database: Database): Promise<number> {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { insertRow } from "@server/db/rows";
 import * as schema from "@server/db/schema";
 import { storePhoto } from "@server/features/photos/service";
 
@@ -77,6 +78,14 @@ export async function insertRecords(
     paymentId: payment.id,
     flagId: flag.id,
     observationId: observation.id,
+    emailId: await insertRow(db, schema.emails, {
+      kind: "invitation",
+      userId: officer.id,
+      recipient: officer.email,
+      subject: "Invitation",
+      body: { paragraphs: [] },
+      status: "failed",
+    }),
     disputeId: await openDispute(db, charge.id),
     reviewId: await openReview(db, charge.id),
   };

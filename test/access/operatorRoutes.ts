@@ -81,6 +81,15 @@ export const OPERATOR_ROUTES: AccessTable = {
   "GET /admin/api/overview": { expected: ANY_ADMINISTRATOR },
   "GET /admin/api/reference-data": { expected: ANY_ADMINISTRATOR },
   "GET /admin/api/audit-entries": { expected: ANY_ADMINISTRATOR },
+  "GET /admin/api/emails": { expected: ANY_ADMINISTRATOR },
+  "POST /admin/api/emails/:id/resend": {
+    expected: OPERATOR_ADMINISTRATOR,
+    buildInput: (ids) => ({ params: { id: ids.emailId } }),
+  },
+  "DELETE /admin/api/emails/:id": {
+    expected: OPERATOR_ADMINISTRATOR,
+    buildInput: (ids) => ({ params: { id: ids.emailId } }),
+  },
   "GET /admin/api/operator": { expected: ANY_ADMINISTRATOR },
   "PATCH /admin/api/operator": {
     expected: ANY_ADMINISTRATOR,

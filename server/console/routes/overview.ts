@@ -4,10 +4,11 @@ import { pick } from "es-toolkit";
 import { getOverviewEndpoint, getReferenceDataEndpoint } from "@shared/schemas/console/overview";
 
 import { countRows } from "../../db/rows";
-import { apiKeys, permits, flags, users, violationCodes, zones } from "../../db/schema";
+import { apiKeys, emails, permits, flags, users, violationCodes, zones } from "../../db/schema";
 import { canUseClient } from "../../features/accounts/principals";
 import { assignedZoneIds } from "../../features/accounts/userFields";
 import { defineRoute } from "../../http/defineRoute";
+import { hasFailedAttempt } from "../../mail/emailQueue";
 
 const canPatrol = and(
   canUseClient("phone"),
@@ -33,6 +34,7 @@ export const overviewRoutes = [
     ),
     openFlagCount: await countRows(db, flags, eq(flags.status, "open")),
     apiKeyCount: await countRows(db, apiKeys, isNull(apiKeys.revokedAt)),
+    failedEmailCount: await countRows(db, emails, hasFailedAttempt),
   })),
 
   defineRoute(getReferenceDataEndpoint, async ({ db }) => ({

@@ -7,6 +7,7 @@ export * from "./credentials";
 export * from "./decisions";
 export * from "./devices";
 export * from "./diagnostics";
+export * from "./emails";
 export * from "./ingest";
 export * from "./observations";
 export * from "./operators";

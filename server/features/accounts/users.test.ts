@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { getProfileEndpoint } from "@shared/schemas/auth";
 import { userEndpoints } from "@shared/schemas/console/users";
 import { createTestOperator, type TestOperator } from "@test/factories/testOperator";
+import { listQueuedEmails } from "@test/support/jobs";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
 const server = setUpTestServer();
@@ -22,7 +23,9 @@ describe("changing a user's email", () => {
   it("invites the new address", async () => {
     await updateUser(operator.officer, { email: newEmail });
 
-    expect(server.mailer.findLastEmail(newEmail).subject).toContain("invited");
+    expect(await listQueuedEmails(operator.db)).toMatchObject([
+      { kind: "invitation", recipient: newEmail },
+    ]);
   });
 
   it("signs out the owner of the old address", async () => {
@@ -44,12 +47,14 @@ describe("changing a user's role", () => {
 
     await updateUser(user, { role: "officer" });
 
-    expect(server.mailer.findLastEmail(user.email).subject).toContain("invited");
+    expect(await listQueuedEmails(operator.db)).toMatchObject([
+      { kind: "invitation", recipient: user.email },
+    ]);
   });
 
   it("sends no email to a user who had a role", async () => {
     await updateUser(operator.officer, { role: "supervisor" });
 
-    expect(server.mailer.findLastEmail(operator.officer.email)).toBeUndefined();
+    expect(await listQueuedEmails(operator.db)).toEqual([]);
   });
 });

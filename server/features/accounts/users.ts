@@ -4,7 +4,7 @@ import { needsInvitation } from "@shared/rules/invitation";
 import type { User } from "@shared/schemas/accounts";
 import type { UserValues } from "@shared/schemas/console/users";
 
-import { sendInvitation } from "./invitation";
+import { queueInvitation } from "./invitation";
 import { canUseClient } from "./principals";
 import { expireSignInCodes } from "./signInCodes";
 import { assignZones, endSupervisorAccess } from "./zoneAssignments";
@@ -15,12 +15,12 @@ import { HttpError } from "../../http/HttpError";
 import type { ConsoleContext } from "../changeLog/changes";
 import { publishAccessChange } from "../sync/events/publish";
 
-/** Creates the user and returns their id. If the email fails, the transaction creates nobody. */
+/** Creates the user and returns their id. */
 export async function inviteUser(context: ConsoleContext, values: UserValues): Promise<string> {
   const { zoneIds, ...account } = values;
   const id = await insertRow(context.db, users, account);
   await assignZones(context.db, { id, zoneIds: [] }, zoneIds);
-  if (needsInvitation(values)) await sendInvitation(context, values);
+  if (needsInvitation(values)) await queueInvitation(context, id, values);
   return id;
 }
 
@@ -79,5 +79,5 @@ export async function updateUser(
   await revokeSessions(context, user, values);
   await publishAccessChange(db, user.id);
 
-  if (needsInvitation(values, user)) await sendInvitation(context, values);
+  if (needsInvitation(values, user)) await queueInvitation(context, user.id, values);
 }

@@ -6,6 +6,7 @@ import { decideDisputeEndpoint } from "@shared/schemas/disputes";
 import { decideReviewEndpoint } from "@shared/schemas/reviews";
 import { buildDecision, openDispute, openReview } from "@test/factories/decisions";
 import { createTestOperator } from "@test/factories/testOperator";
+import { listQueuedEmails } from "@test/support/jobs";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
 import { getCharge } from "../charges/queries";
@@ -29,8 +30,7 @@ async function createCases() {
       user.callEndpoint(decideDisputeEndpoint, { params: { id: disputeId }, body }),
     decideReview: (body: DecisionRequest, id = reviewId) =>
       supervisor.callEndpoint(decideReviewEndpoint, { params: { id }, body }),
-    listEmailSubjects: () =>
-      server.mailer.emails.filter(({ to }) => to === motoristEmail).map(({ subject }) => subject),
+    listEmailSubjects: async () => (await listQueuedEmails(db)).map(({ subject }) => subject),
   };
 }
 
@@ -83,7 +83,7 @@ describe("POST /disputes/:id/decide", () => {
 
     await Promise.all([decideDispute(decision), decideDispute(decision)]);
 
-    expect(listEmailSubjects()).toEqual([expect.stringContaining("upheld")]);
+    expect(await listEmailSubjects()).toEqual([expect.stringContaining("upheld")]);
   });
 
   it("returns id_conflict when the id exists with another decision", async () => {
@@ -188,7 +188,7 @@ describe("POST /reviews/:id/decide", () => {
 
     await decideReview(buildDecision("cancelled"));
 
-    expect(listEmailSubjects().at(-1)).toContain("cancelled");
+    expect((await listEmailSubjects()).at(-1)).toContain("cancelled");
   });
 
   it("cancels a charge whose dispute is upheld simultaneously", async () => {
@@ -220,6 +220,6 @@ describe("POST /reviews/:id/decide", () => {
     const response = await decideReview(buildDecision("cancelled"), lateReviewId);
 
     expect(response.status).toBe(200);
-    expect(listEmailSubjects()).toHaveLength(1);
+    expect(await listEmailSubjects()).toHaveLength(1);
   });
 });

@@ -11,7 +11,7 @@ import { charges, disputes, reviews, users } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { createIdConflictError, HttpError } from "../../http/HttpError";
 import type { UserPrincipal } from "../accounts/principals";
-import { type DecisionEmailContext, sendDecisionEmail } from "./disputes/decisionEmail";
+import { type DecisionEmailContext, queueDecisionEmail } from "./disputes/decisionEmail";
 import { publishCases } from "../charges/publishCharges";
 
 interface CaseDecision extends DecisionRequest {
@@ -110,8 +110,9 @@ async function applyDecision(
 export async function decideCase(context: DecisionContext, table: CaseTable): Promise<void> {
   const { db, principal, params, body } = context;
   const { id: caseId, chargeId } = await requireRow(db, table, params.id);
-  const newStatus = await db.runTransaction((transaction) =>
-    applyDecision(transaction, { ...body, table, caseId, chargeId, decidedBy: principal.userId }),
-  );
-  if (newStatus) await sendDecisionEmail(context, chargeId, newStatus);
+  const caseDecision = { ...body, table, caseId, chargeId, decidedBy: principal.userId };
+  await db.runTransaction(async (transaction) => {
+    const newStatus = await applyDecision(transaction, caseDecision);
+    if (newStatus) await queueDecisionEmail({ ...context, db: transaction }, chargeId, newStatus);
+  });
 }

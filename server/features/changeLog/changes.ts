@@ -14,7 +14,7 @@ export interface ConsoleContext extends Pick<Dependencies, "config" | "logger" |
   principal: UserPrincipal;
 }
 
-/** A change keeps its database connection while it waits for a lock or for the mail server. */
+/** A change keeps its database connection while it waits for a lock. */
 const MAX_CONCURRENT_CHANGE_COUNT = 3;
 const limitConcurrency = pLimit(MAX_CONCURRENT_CHANGE_COUNT);
 

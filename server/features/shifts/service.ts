@@ -20,6 +20,7 @@ import { insertOnce } from "../../db/insertOnce";
 import { requireRow } from "../../db/requireRow";
 import { activityEvents, shifts } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import type { ScheduledJob } from "../../jobs/job";
 import { publishRecords } from "../sync/events/publish";
 
 const MAX_CLOCK_ERROR_MS = MINUTE_MS;
@@ -131,6 +132,13 @@ export async function closeTimedOutShifts(db: ScopedDatabase, agentId?: string):
     await refreshShift(db, shift.agentId, shift.id);
   }
 }
+
+/** Tells a phone that its shift has timed out, although nobody has read the shift. */
+export const closeShiftsJob: ScheduledJob = {
+  name: "close_timed_out_shifts",
+  schedule: "*/5 * * * *",
+  runJob: ({ db }) => closeTimedOutShifts(db),
+};
 
 /** Newest first. Only the first can be open. */
 export async function listRecentShifts(db: ScopedDatabase, agentId: string): Promise<Shift[]> {

@@ -14,6 +14,8 @@ const overviewSchema = z.object({
   permitCount: z.int(),
   openFlagCount: z.int(),
   apiKeyCount: z.int(),
+  /** Includes emails that are waiting for a retry. */
+  failedEmailCount: z.int(),
 });
 export type Overview = z.infer<typeof overviewSchema>;
 

@@ -1,10 +1,8 @@
-import { pino } from "pino";
-
 import { createTestOperator } from "@test/factories/testOperator";
-import { FakeMailer } from "@test/fakes/FakeMailer";
+import { listQueuedEmails } from "@test/support/jobs";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
-import { sendDecisionEmail } from "./decisionEmail";
+import { queueDecisionEmail } from "./decisionEmail";
 import { submitDispute } from "./submitDispute";
 
 const server = setUpTestServer();
@@ -18,37 +16,41 @@ async function createDispute(emails: (string | null)[]) {
   for (const [index, email] of emails.entries()) {
     await submitDispute(db, { chargeId, statement: `Statement ${index}`, email });
   }
-  const logger = pino({ level: "silent" });
-  return { chargeId, context: { db, config: server.config, logger, mailer: new FakeMailer() } };
+  return { chargeId, context: { db, config: server.config } };
 }
 
-describe("sendDecisionEmail", () => {
-  it("sends the decision with a link to the charge", async () => {
+describe("queueDecisionEmail", () => {
+  it("queues the decision with a link to the charge", async () => {
     const { chargeId, context } = await createDispute(["driver@motorist.test"]);
 
-    await sendDecisionEmail(context, chargeId, "cancelled");
+    await queueDecisionEmail(context, chargeId, "cancelled");
 
-    expect(context.mailer.emails).toMatchObject([
+    expect(await listQueuedEmails(context.db)).toMatchObject([
       {
         subject: expect.stringContaining("has been cancelled"),
-        link: { url: `https://parking.example/charges/${chargeId}` },
+        body: { link: { url: `https://parking.example/charges/${chargeId}` } },
       },
     ]);
   });
 
-  it("sends one email to each address that was left", async () => {
+  it("queues one email to each address that was left", async () => {
     const [driver, keeper] = ["driver@motorist.test", "keeper@motorist.test"];
     const { chargeId, context } = await createDispute([driver, null, keeper, driver]);
 
-    await sendDecisionEmail(context, chargeId, "upheld");
+    await queueDecisionEmail(context, chargeId, "upheld");
 
-    expect(context.mailer.emails.map(({ to }) => to).sort()).toEqual([driver, keeper]);
+    const emails = await listQueuedEmails(context.db);
+    expect(emails.map(({ recipient }) => recipient).sort()).toEqual([driver, keeper]);
   });
 
-  it("resolves when the SMTP server fails", async () => {
+  it("replaces an earlier decision that has not been sent", async () => {
     const { chargeId, context } = await createDispute(["driver@motorist.test"]);
-    vi.spyOn(context.mailer, "sendEmail").mockRejectedValue(new Error("ECONNREFUSED"));
+    await queueDecisionEmail(context, chargeId, "upheld");
 
-    await expect(sendDecisionEmail(context, chargeId, "upheld")).resolves.toBeUndefined();
+    await queueDecisionEmail(context, chargeId, "cancelled");
+
+    expect(await listQueuedEmails(context.db)).toMatchObject([
+      { subject: expect.stringContaining("cancelled") },
+    ]);
   });
 });

@@ -6,10 +6,11 @@ import { formatReference } from "@shared/rules/chargeReference";
 import { disputes, disputeStatements } from "../../../db/schema";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
 import type { Dependencies } from "../../../dependencies";
+import { discardUnsentEmails, queueEmail } from "../../../mail/emailQueue";
 import { getCharge } from "../../charges/queries";
 import { getOperator } from "../../operators/queries";
 
-export type DecisionEmailContext = Pick<Dependencies, "config" | "logger" | "mailer"> & {
+export type DecisionEmailContext = Pick<Dependencies, "config"> & {
   db: ScopedDatabase;
 };
 
@@ -30,11 +31,10 @@ async function listRecipients(db: ScopedDatabase, chargeId: string): Promise<str
  * Emails `decision` to each address that was left with the charge's dispute. Anyone who scans the
  * ticket can leave one, so the email omits the supervisor's note.
  *
- * Call it after the decision commits. An SMTP failure is only logged, because the decision stands
- * and the portal shows it.
+ * Call it in the transaction that saves the decision.
  */
-export async function sendDecisionEmail(
-  { db, config, logger, mailer }: DecisionEmailContext,
+export async function queueDecisionEmail(
+  { db, config }: DecisionEmailContext,
   chargeId: string,
   decision: keyof typeof DECISION_MESSAGES,
 ): Promise<void> {
@@ -50,10 +50,8 @@ export async function sendDecisionEmail(
     link: { label: "View the charge", url: `${operator.portalUrl}/charges/${chargeId}` },
   };
 
-  const logError = (error: unknown): void =>
-    logger.error({ err: error }, "Sending a dispute decision failed");
-
-  // Concurrently, so that the response waits for one SMTP timeout at most.
-  const recipients = await listRecipients(db, chargeId);
-  await Promise.all(recipients.map((to) => mailer.sendEmail({ ...email, to }).catch(logError)));
+  const topic = { kind: "decision", chargeId } as const;
+  await discardUnsentEmails(db, topic);
+  for (const to of await listRecipients(db, chargeId))
+    await queueEmail(db, topic, { ...email, to });
 }
