@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useSession } from "@/context/SessionContext";
 import { useDebouncedValue } from "@/hooks/ui/useDebouncedValue";
 import { CACHED_RECORDS_QUERY_KEY } from "@/lib/authorisations/referenceCache";
-import type { PlateQuery } from "@/lib/cache/cachedRecords";
+import type { PlateQuery } from "@/lib/authorisations/cachedRecords";
 import type { VehicleSources } from "@/lib/checks/vehicleCheck";
 import { fetchLiveRecords, getLiveQueryKey } from "@/lib/checks/vehicleSources";
 import { isValidPlate } from "@shared/rules/plate";

@@ -1,7 +1,7 @@
 import { eq } from "drizzle-orm";
 import { range } from "es-toolkit";
 
-import { SYNC_INTERVAL_MS } from "@/lib/session/syncTriggers";
+import { SYNC_INTERVAL_MS } from "@/lib/sync/syncTriggers";
 import { permits, zoneAssignments } from "@server/db/schema";
 import { listPermitsEndpoint } from "@shared/schemas/cachedLists";
 import {

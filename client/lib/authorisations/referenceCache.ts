@@ -9,7 +9,7 @@ import {
   getCommonCoverage,
   listCachedRecords,
   type PlateQuery,
-} from "@/lib/cache/cachedRecords";
+} from "./cachedRecords";
 import { coalesceRuns } from "@/lib/coalesceRuns";
 import type { SessionCore } from "@/lib/session/sessionCore";
 import { toTimestamp } from "@shared/rules/time";

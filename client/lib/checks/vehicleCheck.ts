@@ -1,6 +1,6 @@
 import { orderBy, unionBy } from "es-toolkit";
 
-import type { CachedRecords, PlateQuery } from "@/lib/cache/cachedRecords";
+import type { CachedRecords, PlateQuery } from "@/lib/authorisations/cachedRecords";
 import { type Advisory, findAdvisories } from "@shared/rules/advisories";
 import { isAuthorised } from "@shared/rules/authorisation";
 import type { VehicleCharge, VehicleRecords } from "@shared/schemas/vehicles";

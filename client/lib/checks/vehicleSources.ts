@@ -1,4 +1,4 @@
-import type { PlateQuery } from "@/lib/cache/cachedRecords";
+import type { PlateQuery } from "@/lib/authorisations/cachedRecords";
 import type { Session } from "@/lib/session/session";
 import { SECOND_MS, toTimestamp } from "@shared/rules/time";
 import { getVehicleEndpoint } from "@shared/schemas/vehicles";

@@ -17,7 +17,7 @@ import {
 import type { AppCore } from "./appCore";
 import { createSession, type Session } from "./session";
 import { createSessionCore } from "./sessionCore";
-import { startSyncTriggers } from "./syncTriggers";
+import { startSyncTriggers } from "@/lib/sync/syncTriggers";
 
 export const PROFILE_STORAGE_KEY = "profile";
 const SIGN_OUT_TIMEOUT_MS = 3 * SECOND_MS;

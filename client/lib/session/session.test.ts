@@ -8,7 +8,7 @@ import { waitUntil } from "@test/support/waitUntil";
 import { createAppCore } from "./appCore";
 import { createSession } from "./session";
 import { createSessionCore } from "./sessionCore";
-import { startSyncTriggers } from "./syncTriggers";
+import { startSyncTriggers } from "@/lib/sync/syncTriggers";
 
 /** Returns the subscriptions to the event sources of `app` that start from now on, until they end. */
 function trackSubscriptions(app) {

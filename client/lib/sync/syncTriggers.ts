@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@shared/rules/time";
 
-import type { SessionCore } from "./sessionCore";
+import type { SessionCore } from "@/lib/session/sessionCore";
 
 export const SYNC_INTERVAL_MS = 15 * MINUTE_MS;
 

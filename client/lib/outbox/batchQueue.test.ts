@@ -2,7 +2,7 @@ import { createUserStorage } from "@/lib/storage/userStorage";
 import { buildFixes, getTimestampAt } from "@test/factories/activity";
 import { FakeStorage } from "@test/fakes/FakeStorage";
 
-import { createFixBuffer, MAX_BUFFERED_FIX_COUNT } from "./fixBuffer";
+import { createFixBuffer, MAX_BUFFERED_FIX_COUNT } from "@/lib/locations/fixBuffer";
 
 const fixes = buildFixes(getTimestampAt("08:00"), getTimestampAt("09:00"));
 
