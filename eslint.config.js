@@ -40,6 +40,19 @@ const SERVER_ZONES = SERVER_ENTRY_POINTS.map((name) => ({
   from: `./server/${name}`,
 }));
 
+/** The directories of client/lib/ that every feature builds on. */
+const CLIENT_MECHANISMS = "api|cache|outbox|storage|sync|toasts";
+const CLIENT_ZONES = [
+  {
+    target: `./client/lib/@(${CLIENT_MECHANISMS})/**`,
+    from: [`./client/lib/!(${CLIENT_MECHANISMS})/**`, "./client/lib/dependencies.*"],
+  },
+  { target: ["./client/lib/*", "./client/lib/!(session)/**"], from: "./client/lib/session" },
+  { target: "./client/lib", from: "./client/@(components|context|hooks|navigation|screens)/**" },
+  { target: "./client/hooks", from: ["./client/components", "./client/screens"] },
+  { target: "./client/components", from: "./client/screens" },
+];
+
 /** Node and Chromium have these, so no test would notice that the phone's runtime does not. */
 const MISSING_FROM_HERMES = [
   { property: "toSorted" },
@@ -83,6 +96,7 @@ module.exports = defineConfig([
             { target: "./server", from: ["./client", "./admin"] },
             { target: "./server/db", from: "./server/features" },
             ...SERVER_ZONES,
+            ...CLIENT_ZONES,
             { target: "./admin", from: ["./client", "./server"] },
             {
               target: ["./shared", "./client", "./server", "./admin"],
@@ -130,7 +144,7 @@ module.exports = defineConfig([
     rules: { "no-restricted-properties": ["error", ...MISSING_FROM_HERMES] },
   },
   {
-    files: ["server/**", "shared/**"],
+    files: ["client/**", "server/**", "shared/**"],
     ignores: TEST_FILES,
     rules: { "import/no-cycle": ["error", { ignoreExternal: true }] },
   },

@@ -105,6 +105,7 @@ export const MIN_TOUCH_SIZE = 48;
 export const MIN_DENSE_TOUCH_WIDTH = 44;
 export const TAB_BAR_HEIGHT = 56;
 export const MAX_CONTENT_WIDTH = 680;
+export const MAX_FONT_SCALE = 1.5;
 
 /** One family per weight: iOS ignores `fontWeight` for a font that is loaded from a file. */
 export const FONT_FAMILIES = {

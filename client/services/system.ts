@@ -10,8 +10,8 @@ export interface DeviceClock {
 }
 
 export interface Connectivity {
-  /** Reports whether the API is reachable: once when that is first known, then on each change. */
-  onChange: (listener: (isOnline: boolean) => void) => Unsubscribe;
+  /** Reports that the phone's network changed. Only a response shows whether the API is reachable. */
+  onChange: (listener: () => void) => Unsubscribe;
 }
 
 export interface AppLifecycle {

@@ -17,12 +17,7 @@ export function onConnectivityChange(listener: (isOnline: boolean) => void): Uns
   });
 }
 
-export const connectivity: Connectivity = {
-  onChange: (listener) => {
-    listener(isOnline());
-    return onConnectivityChange(listener);
-  },
-};
+export const connectivity: Connectivity = { onChange: onConnectivityChange };
 
 export function createHttpClient(): AxiosInstance {
   const httpClient = axios.create({ baseURL: API_URL });

@@ -112,7 +112,10 @@ it("acceptance check 5: reconnection syncs at once during the 10-minute backoff"
       await session.outbox.sendDueItems();
     });
   }
-  expect(session.outbox.getState().items[0]).toMatchObject({ entity: "charge", attempts: 4 });
+  expect(session.outbox.getState().items[0]).toMatchObject({
+    entity: { name: "charge" },
+    attempts: 4,
+  });
 
   await act(async () => services.connectivity.setOnline(true));
 

@@ -1,6 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-import type { OutboxItem, OutboxWrite } from "@/lib/outbox/outboxItem";
+import { chargeEntity } from "@/lib/charges/chargeEntity";
+import { photoEntity } from "@/lib/charges/photoEntity";
+import { printEntity } from "@/lib/charges/printEntity";
+import { voidRequestEntity } from "@/lib/charges/voidRequestEntity";
+import type { OutboxItem, OutboxWrite } from "@/lib/outbox/outboxEntity";
 import type { ChargeNotice } from "@shared/schemas/charges";
 
 type DeliveryState = Partial<Pick<OutboxItem, "lastError" | "refusalCode">>;
@@ -22,14 +26,17 @@ export function buildChargeOutboxItems(notice: ChargeNotice, deliveryState: Deli
   }
 
   return {
-    charge: buildItem({ entity: "charge", payload: notice }),
-    photo: buildItem({ entity: "photo", payload: { id: photoId, chargeId, takenAt: issuedAt } }),
+    charge: buildItem({ entity: chargeEntity, payload: notice }),
+    photo: buildItem({
+      entity: photoEntity,
+      payload: { id: photoId, chargeId, takenAt: issuedAt },
+    }),
     print: buildItem({
-      entity: "print",
+      entity: printEntity,
       payload: { id: randomUUID(), chargeId, printedAt: issuedAt },
     }),
     voidRequest: buildItem({
-      entity: "voidRequest",
+      entity: voidRequestEntity,
       payload: { id: randomUUID(), chargeId, reason: "Wrong plate" },
     }),
   };

@@ -13,16 +13,15 @@ import type {
 
 export class FakeConnectivity implements Connectivity {
   isOnline = true;
-  private readonly emitter = createEmitter<boolean>();
+  private readonly emitter = createEmitter();
 
-  onChange = (listener: (isOnline: boolean) => void): Unsubscribe => {
-    listener(this.isOnline);
-    return this.emitter.addListener(listener);
-  };
+  onChange = this.emitter.addListener;
+  emitChange = this.emitter.emitEvent;
 
   setOnline(isOnline: boolean): void {
+    if (isOnline === this.isOnline) return;
     this.isOnline = isOnline;
-    void this.emitter.emitEvent(isOnline);
+    void this.emitChange();
   }
 
   /** Returns a copy of `httpClient` whose requests fail while the phone is offline. */

@@ -30,7 +30,7 @@ export const NO_DISCREPANCIES = {
 function listExpectedIds(jobs: Job[]): string[] {
   const recordIds = jobs
     .flatMap((job) => job.writes)
-    .filter(({ entity }) => ["charge", "print", "pin"].includes(entity))
+    .filter(({ entity }) => ["charge", "print", "pin"].includes(entity.name))
     .map(({ payload }) => payload.id);
   return [...recordIds, ...uniq(compact(jobs.map((job) => job.queueItemId)))];
 }

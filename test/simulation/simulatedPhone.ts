@@ -1,11 +1,11 @@
 import { eq } from "drizzle-orm";
 
-import { createApiClient, UPLOAD_TIMEOUT_MS } from "@/lib/api/apiClient";
-import { createServerClock } from "@/lib/api/serverClock";
-import { createOutbox, type Outbox } from "@/lib/outbox/outbox";
-import type { OutboxWrite } from "@/lib/outbox/outboxItem";
-import { createOutboxSenders } from "@/lib/outbox/outboxSenders";
+import { UPLOAD_TIMEOUT_MS } from "@/lib/api/apiClient";
+import type { Outbox } from "@/lib/outbox/outbox";
+import type { OutboxWrite } from "@/lib/outbox/outboxEntity";
 import { getPhotoPath } from "@/lib/photos/photoPaths";
+import { createAppCore } from "@/lib/session/appCore";
+import { createSession as openPhoneSession } from "@/lib/session/session";
 import { sessions } from "@server/db/schema";
 import { createSession } from "@server/features/accounts/signIn";
 import { DAY_MS } from "@shared/rules/time";
@@ -13,9 +13,7 @@ import { DAY_MS } from "@shared/rules/time";
 import { createFaultyHttpClient, type FaultEffects } from "./faultyNetwork";
 import { getTimestampFromNow } from "../factories/entities";
 import type { TestOperator } from "../factories/testOperator";
-import { FakeClock } from "../fakes/FakeClock";
-import { FakePhotoFiles } from "../fakes/FakeFiles";
-import { FakeStorage } from "../fakes/FakeStorage";
+import { createFakeServices } from "../fakes/fakeServices";
 
 export interface SimulatedPhone {
   /** Saves `photos` and puts `writes` in the outbox, as the app does before it shows success. */
@@ -28,18 +26,13 @@ function rethrowError(error: unknown): never {
   throw error;
 }
 
-/** A new officer's phone: the real outbox and API client, on storage that outlasts the app. */
+/** A new officer's phone: the app without its screens, on storage that outlasts the app. */
 export async function createSimulatedPhone(
   operator: TestOperator,
   getApiUrl: () => string,
   pickFault: FaultEffects["pickFault"],
 ): Promise<SimulatedPhone> {
   const officer = await operator.createUser();
-  const [storage, photoFiles, deviceClock] = [
-    new FakeStorage(),
-    new FakePhotoFiles(),
-    new FakeClock(),
-  ];
   let token: string | null = officer.token;
   let app: { outbox: Outbox; controller: AbortController } | null = null;
 
@@ -56,44 +49,36 @@ export async function createSimulatedPhone(
   const httpClient = createFaultyHttpClient(getApiUrl, {
     pickFault,
     killApp,
-    exceedTimeout: () => deviceClock.advanceTime(UPLOAD_TIMEOUT_MS),
+    exceedTimeout: () => services.deviceClock.advanceTime(UPLOAD_TIMEOUT_MS),
     expireToken: async () => {
       const expiresAt = getTimestampFromNow(-DAY_MS);
       await operator.db.update(sessions, { expiresAt }, eq(sessions.userId, officer.id));
     },
   });
+  const services = createFakeServices(httpClient);
+  const appCore = { ...createAppCore(services), reportError: rethrowError };
 
   /** Starts the app if it was killed, and signs in again if the token has expired. */
   async function openApp(): Promise<Outbox> {
     if (app) return app.outbox;
     token ??= await createSession(operator.db, officer.id, "phone");
     const controller = new AbortController();
-    const { signal } = controller;
-    const clock = createServerClock({ deviceClock, storage }, rethrowError);
-    const api = createApiClient({ httpClient, deviceClock }, clock, {
-      token,
-      signal,
-      onUnauthenticated: handleUnauthenticated,
-    });
-    const senders = createOutboxSenders(api, photoFiles, officer.id);
-    const outbox = await createOutbox({
-      storage,
-      senders,
-      clock,
-      deviceClock,
-      signal,
-      reportError: rethrowError,
-    });
+    const { outbox } = await openPhoneSession(
+      appCore,
+      { operator, user: officer },
+      { token, signal: controller.signal, onUnauthenticated: handleUnauthenticated },
+    );
     app = { outbox, controller };
     return outbox;
   }
 
   return {
     recordWrites: async (writes, photos) => {
+      const outbox = await openApp();
       for (const [id, content] of photos) {
-        photoFiles.files.set(getPhotoPath(officer.id, id), content);
+        services.photoFiles.files.set(getPhotoPath(officer.id, id), content);
       }
-      await (await openApp()).enqueueWrites(writes);
+      await outbox.enqueueWrites(writes);
     },
     flushOutbox: async () => {
       const outbox = await openApp();

@@ -3,7 +3,12 @@ import { setTimeout } from "node:timers/promises";
 
 import { range } from "es-toolkit";
 
-import type { OutboxWrite } from "@/lib/outbox/outboxItem";
+import { chargeEntity } from "@/lib/charges/chargeEntity";
+import { photoEntity } from "@/lib/charges/photoEntity";
+import { printEntity } from "@/lib/charges/printEntity";
+import { buildWrite, type OutboxWrite } from "@/lib/outbox/outboxEntity";
+import { resolutionEntity } from "@/lib/queue/resolutionEntity";
+import { pinEntity } from "@/lib/sweep/pinEntity";
 import type { ChargeNotice } from "@shared/schemas/charges";
 
 import type { SimulatedPhone } from "./simulatedPhone";
@@ -33,32 +38,28 @@ export function buildJob(operator: TestOperator, plan: JobPlan): Job {
   const notice = operator.buildNotice({ photoIds, plate: randomUUID().slice(0, 8).toUpperCase() });
   const { id: chargeId, issuedAt: at, plate, zoneId } = notice;
 
-  const writes: OutboxWrite[] = [{ entity: "charge", payload: notice }];
+  const writes: OutboxWrite[] = [buildWrite(chargeEntity, notice)];
   for (const id of photoIds) {
-    writes.push({ entity: "photo", payload: { id, chargeId, takenAt: at } });
+    writes.push(buildWrite(photoEntity, { id, chargeId, takenAt: at }));
   }
   for (const id of range(plan.printCount).map(() => randomUUID())) {
-    writes.push({ entity: "print", payload: { id, chargeId, printedAt: at } });
+    writes.push(buildWrite(printEntity, { id, chargeId, printedAt: at }));
   }
   if (plan.hasPin) {
-    writes.push({
-      entity: "pin",
-      payload: { id: randomUUID(), zoneId, createdAt: at, ...ZONE_CENTRE },
-    });
+    writes.push(buildWrite(pinEntity, { id: randomUUID(), zoneId, createdAt: at, ...ZONE_CENTRE }));
   }
   if (plan.queueItemId) {
     const { queueItemId } = plan;
-    writes.push({
-      entity: "resolution",
-      payload: {
+    writes.push(
+      buildWrite(resolutionEntity, {
         id: randomUUID(),
         queueItemId,
         plate,
         outcome: "charged",
         chargeId,
         resolvedAt: at,
-      },
-    });
+      }),
+    );
   }
 
   // Bytes after a JPEG's end marker are ignored by decoders, and give each photo its own digest.

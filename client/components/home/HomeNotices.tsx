@@ -8,7 +8,9 @@ import { NO_ZONES_TITLE } from "@/components/zones/NoZonesState";
 import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import { usePermissionStatus } from "@/hooks/permissions/usePermissionStatus";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
+import { useSyncNotices } from "@/hooks/sync/useSyncNotices";
 import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
+import { formatCount, joinDetails } from "@shared/format/text";
 
 /** The conditions that change what an officer can do. */
 export function HomeNotices(): ReactNode {
@@ -17,6 +19,15 @@ export function HomeNotices(): ReactNode {
   const isOnline = useIsOnline();
   const locationStatus = usePermissionStatus("location");
   const { zones, hasZoneList } = useReferenceData();
+  const [latestNotice, ...otherNotices] = useSyncNotices();
+  const syncStatusButton = (
+    <Button
+      label="Open Sync status"
+      variant="secondary"
+      size="small"
+      onPress={() => navigation.navigate("SyncStatus")}
+    />
+  );
 
   return (
     <>
@@ -32,12 +43,20 @@ export function HomeNotices(): ReactNode {
       )}
       {sync.status === "failed" && (
         <Banner tone={sync.tone} icon={sync.icon} title={sync.title} message={sync.message}>
-          <Button
-            label="Open Sync status"
-            variant="secondary"
-            size="small"
-            onPress={() => navigation.navigate("SyncStatus")}
-          />
+          {syncStatusButton}
+        </Banner>
+      )}
+      {latestNotice && (
+        <Banner
+          tone={latestNotice.tone}
+          icon="bell"
+          title={latestNotice.message}
+          message={joinDetails(
+            latestNotice.detail,
+            otherNotices.length > 0 && formatCount(otherNotices.length, "more update"),
+          )}
+        >
+          {syncStatusButton}
         </Banner>
       )}
       {hasZoneList && zones.length === 0 && (

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
 import type { IconName } from "@/components/ui/Icon";
 import { Section } from "@/components/ui/Section";
-import { useSession } from "@/context/SessionContext";
+import { useRuntime } from "@/context/RuntimeContext";
 import { useAction } from "@/hooks/ui/useAction";
 import type { Preferences } from "@/lib/settings/preferencesStore";
 
@@ -19,7 +19,7 @@ const APPEARANCE_OPTIONS: {
 ];
 
 export function AppearanceSection(): ReactNode {
-  const { preferences } = useSession();
+  const { preferences } = useRuntime();
   const selectedAppearance = useStore(preferences, (state) => state.appearance);
   const [savePreferences] = useAction(preferences.savePreferences);
 

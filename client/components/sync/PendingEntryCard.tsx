@@ -7,11 +7,13 @@ import { Row } from "@/components/ui/Layout";
 import { ListRow } from "@/components/ui/ListRow";
 import { PlateBadge } from "@/components/ui/PlateBadge";
 import { useSession } from "@/context/SessionContext";
+import { useRecentCharges } from "@/hooks/charges/useCharges";
 import { useAction } from "@/hooks/ui/useAction";
 import { useNow } from "@/hooks/ui/useNow";
 import type { PendingEntry } from "@/lib/outbox/pendingEntries";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatAge } from "@shared/format/time";
+import { formatReference, getChargeReference } from "@shared/rules/chargeReference";
 
 const ITEM_WORDING = {
   advice: "Tell your supervisor, then try again.",
@@ -34,6 +36,8 @@ const MISSING_PHOTO_WORDING = {
 export function PendingEntryCard({ entry }: { entry: PendingEntry }): ReactNode {
   const { outbox, services } = useSession();
   const age = formatAge(entry.createdAt, useNow());
+  const charge = useRecentCharges().find(({ id }) => id === entry.chargeId);
+  const plate = entry.plate ?? charge?.plate;
   const isRefused = entry.refusalReason !== undefined;
   const { advice, discardLabel, question } = entry.isPhotoMissing
     ? MISSING_PHOTO_WORDING
@@ -57,11 +61,12 @@ export function PendingEntryCard({ entry }: { entry: PendingEntry }): ReactNode 
         tone={isRefused ? "danger" : "warning"}
         title={entry.title}
         subtitle={joinDetails(
+          entry.chargeId && formatReference(getChargeReference(entry.chargeId)),
           `Saved ${age}`,
-          entry.attachments,
+          entry.contents,
           entry.attempts > 1 && formatCount(entry.attempts, "try", "tries"),
         )}
-        badge={entry.plate && <PlateBadge plate={entry.plate} size="small" />}
+        badge={plate && <PlateBadge plate={plate} size="small" />}
       />
       {isRefused && (
         <>

@@ -13,10 +13,12 @@ import { useSession } from "@/context/SessionContext";
 import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
 import { formatCount } from "@shared/format/text";
 
+import { SyncNoticeSection } from "./SyncNoticeSection";
+
 export function SyncOverview(): ReactNode {
   const { status, title, message, icon } = useSyncSummary();
   const isSynced = status === "synced";
-  const { items, unreadableItemCount } = useStore(useSession().outbox);
+  const { items, batches, unreadableItemCount } = useStore(useSession().outbox);
 
   return (
     <Column gap="md" style={styles.overview}>
@@ -41,7 +43,8 @@ export function SyncOverview(): ReactNode {
           message="Nothing has been deleted. Stay signed in and tell your administrator."
         />
       )}
-      {items.length > 0 && <SectionTitle title="On this phone" />}
+      <SyncNoticeSection />
+      {items.length + batches.length > 0 && <SectionTitle title="On this phone" />}
     </Column>
   );
 }

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
-import { type ColourName, TEXT_STYLES, type TextVariant } from "@/constants/theme";
+import { type ColourName, MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 
-export const MAX_FONT_SCALE = 1.5;
 /** For text in a fixed-size cell, or in a header that does not scroll. */
 export const MAX_CELL_FONT_SCALE = 1.2;
 

@@ -1,13 +1,13 @@
 import { type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
-import { FONT_FAMILIES, RADIUS, SPACE } from "@/constants/theme";
+import { FONT_FAMILIES, MAX_FONT_SCALE, RADIUS, SPACE } from "@/constants/theme";
 import { useColourScheme, usePalette } from "@/context/ColourSchemeContext";
 
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Layout";
 import { FieldError, SectionTitle } from "./Section";
-import { MAX_FONT_SCALE, Text } from "./Text";
+import { Text } from "./Text";
 
 interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;

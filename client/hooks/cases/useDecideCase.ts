@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useSession } from "@/context/SessionContext";
 import { ApiError } from "@/lib/api/errors";
 import { CASE_REQUESTS, type CaseDetail, type CaseKind } from "@/lib/cases/caseRequests";
-import { CHARGES_QUERY_KEY } from "@/lib/charges/chargeStore";
+import { CHARGES_QUERY_KEY } from "@/lib/charges/chargeRecords";
 
 import { CASES_QUERY_KEY, getCaseQueryKey } from "./useCases";
 
@@ -17,7 +17,7 @@ type DecideCase = (decision: { isCancellation: boolean; note: string }) => Promi
 
 /** Returns a function that sends a decision at once, without the outbox, and updates the caches. */
 export function useDecideCase(kind: CaseKind, caseId: string): DecideCase {
-  const { api, charges, queryClient, services } = useSession();
+  const { api, queryClient, services } = useSession();
   const requests = CASE_REQUESTS[kind];
   // Every attempt has this id, so that a retry after a lost response is a replay.
   const [decisionId] = useState(services.generateUuid);
@@ -35,7 +35,6 @@ export function useDecideCase(kind: CaseKind, caseId: string): DecideCase {
     queryClient.setQueryData(getCaseQueryKey(kind, caseId), result.detail);
     void queryClient.invalidateQueries({ queryKey: [CASES_QUERY_KEY] });
     void queryClient.invalidateQueries({ queryKey: [CHARGES_QUERY_KEY] });
-    void charges.refreshItems();
     return result;
   };
 }

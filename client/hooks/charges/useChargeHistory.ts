@@ -7,8 +7,8 @@ import { useProfile, useSession } from "@/context/SessionContext";
 import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { useDebouncedValue } from "@/hooks/ui/useDebouncedValue";
 import { type ChargeFilter, filterCharges } from "@/lib/charges/chargeHistory";
-import { CHARGES_QUERY_KEY } from "@/lib/charges/chargeStore";
-import { mergePendingCharges } from "@/lib/charges/localCharges";
+import { CHARGES_QUERY_KEY } from "@/lib/charges/chargeRecords";
+import { applyPendingCharges } from "@/lib/charges/localCharges";
 import { type Charge, listChargesEndpoint } from "@shared/schemas/charges";
 
 const SEARCH_DEBOUNCE_MS = 300;
@@ -55,7 +55,7 @@ export function useChargeHistory(filter: ChargeFilter): ChargeHistory {
 
   // The recent list comes first, because confirmed prints and photos update only that.
   const serverCharges = [...recentCharges, ...(data?.pages.flatMap((page) => page.items) ?? [])];
-  const allCharges = mergePendingCharges(serverCharges, outboxItems, user);
+  const allCharges = applyPendingCharges(serverCharges, outboxItems, user);
 
   return {
     charges: filterCharges(allCharges, filter, operator.timeZone),

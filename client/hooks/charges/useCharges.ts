@@ -3,14 +3,13 @@ import { useStore } from "zustand";
 
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
-import { CHARGES_QUERY_KEY } from "@/lib/charges/chargeStore";
-import { mergePendingCharges } from "@/lib/charges/localCharges";
+import { CHARGES_QUERY_KEY } from "@/lib/charges/chargeRecords";
+import { applyPendingCharges } from "@/lib/charges/localCharges";
 import { type Charge, getChargeEndpoint } from "@shared/schemas/charges";
 
 /** Returns the user's unsynced and recent charges, newest first. It works offline. */
 export function useRecentCharges(): Charge[] {
-  const serverCharges = useStore(useSession().charges, (state) => state.items);
-  return mergePendingCharges(serverCharges, useOutboxItems(), useProfile().user);
+  return useStore(useSession().charges, (state) => state.items);
 }
 
 interface ChargeResult {
@@ -37,6 +36,6 @@ export function useCharge(chargeId: string): ChargeResult {
   if (recentCharge) {
     return { charge: recentCharge, error: null, refetchCharge: charges.refreshItems };
   }
-  const charge = data && mergePendingCharges([data], outboxItems, user).find(isRequestedCharge);
+  const charge = data && applyPendingCharges([data], outboxItems, user).find(isRequestedCharge);
   return { charge, error, refetchCharge: refetch };
 }

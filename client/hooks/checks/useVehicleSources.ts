@@ -2,8 +2,8 @@ import { useQuery } from "@tanstack/react-query";
 
 import { useSession } from "@/context/SessionContext";
 import { useDebouncedValue } from "@/hooks/ui/useDebouncedValue";
-import { CACHED_RECORDS_QUERY_KEY } from "@/lib/authorisations/referenceCache";
 import type { PlateQuery } from "@/lib/authorisations/cachedRecords";
+import { CACHED_RECORDS_QUERY_KEY } from "@/lib/authorisations/referenceCache";
 import type { VehicleSources } from "@/lib/checks/vehicleCheck";
 import { fetchLiveRecords, getLiveQueryKey } from "@/lib/checks/vehicleSources";
 import { isValidPlate } from "@shared/rules/plate";

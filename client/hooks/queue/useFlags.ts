@@ -38,7 +38,7 @@ export function useFlag(id: string): FlagResult {
     staleTime: 0,
     queryFn: async () => {
       const item = await api.callEndpoint(getFlagEndpoint, { params: { id } });
-      await queue.upsertItems([item]);
+      queue.storeItems([item]);
       return item;
     },
   });

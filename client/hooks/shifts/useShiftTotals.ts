@@ -1,11 +1,8 @@
-import { sumBy, unionBy } from "es-toolkit";
+import { sumBy } from "es-toolkit";
 import { useStore } from "zustand";
 
 import { useSession } from "@/context/SessionContext";
 import { useRecentCharges } from "@/hooks/charges/useCharges";
-import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
-import { selectPayloads } from "@/lib/outbox/outboxItem";
-import type { ShiftAction } from "@/lib/shifts/shiftActionStore";
 import type { Charge } from "@shared/schemas/charges";
 
 interface ShiftTotals {
@@ -18,32 +15,19 @@ interface ShiftTotals {
 
 /** Returns what the user did in a shift, synced or not. An open shift has no `endedAt`. */
 export function useShiftTotals(startedAt: string, endedAt?: string): ShiftTotals {
-  const outboxItems = useOutboxItems();
-  const confirmedActions = useStore(useSession().shiftActions, (state) => state.actions);
-  const isInShift = (at: string): boolean => at >= startedAt && (!endedAt || at <= endedAt);
+  const session = useSession();
+  const pins = useStore(session.pins, (state) => state.items);
+  const flags = useStore(session.queue, (state) => state.resolvedItems);
+  const isInShift = (agentId: string | null, at: string | null): boolean =>
+    agentId === session.userId && at !== null && at >= startedAt && (!endedAt || at <= endedAt);
 
-  const pendingActions = [
-    ...selectPayloads(outboxItems, "pin").map(({ id, createdAt }): ShiftAction => ({
-      id,
-      entity: "pin",
-      at: createdAt,
-    })),
-    ...selectPayloads(outboxItems, "resolution").map(({ id, resolvedAt }): ShiftAction => ({
-      id,
-      entity: "resolution",
-      at: resolvedAt,
-    })),
-  ];
-  const actions = unionBy(confirmedActions, pendingActions, ({ id }) => id).filter(({ at }) =>
-    isInShift(at),
-  );
-  const charges = useRecentCharges().filter((charge) => isInShift(charge.issuedAt));
+  const charges = useRecentCharges().filter((charge) => isInShift(charge.agentId, charge.issuedAt));
   const payableCharges = charges.filter((charge) => charge.status !== "cancelled");
 
   return {
     charges,
     chargeAmountMinor: sumBy(payableCharges, (charge) => charge.amountMinor),
-    resolutionCount: actions.filter((action) => action.entity === "resolution").length,
-    pinCount: actions.filter((action) => action.entity === "pin").length,
+    resolutionCount: flags.filter((flag) => isInShift(flag.resolvedBy, flag.resolvedAt)).length,
+    pinCount: pins.filter((pin) => isInShift(pin.agentId, pin.createdAt)).length,
   };
 }

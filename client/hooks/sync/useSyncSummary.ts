@@ -1,12 +1,18 @@
+import type { FeatherIconName } from "@react-native-vector-icons/feather";
 import { useStore } from "zustand";
 
-import type { IconName } from "@/components/ui/Icon";
 import type { Tone } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
-import { type OutboxState, selectPendingItemCount } from "@/lib/outbox/outboxStore";
+import { useDebouncedValue } from "@/hooks/ui/useDebouncedValue";
+import type { OutboxState } from "@/lib/outbox/outbox";
+import { selectPendingItemCount } from "@/lib/outbox/pendingEntries";
 import { formatCount } from "@shared/format/text";
+import { SECOND_MS } from "@shared/rules/time";
 
 import { useIsOnline } from "./useIsOnline";
+
+/** On duty a batch is sent every 30 seconds, and one that is confirmed this soon is not shown. */
+const BATCH_DISPLAY_DELAY_MS = 2 * SECOND_MS;
 
 interface SyncSummary {
   pendingItemCount: number;
@@ -14,7 +20,7 @@ interface SyncSummary {
   status: "synced" | "pending" | "failed";
   title: string;
   message: string;
-  icon: IconName;
+  icon: FeatherIconName;
   tone: Tone;
 }
 
@@ -24,7 +30,12 @@ function selectHasFailedItems({ items, unreadableItemCount }: OutboxState): bool
 
 export function useSyncSummary(): SyncSummary {
   const { outbox } = useSession();
-  const pendingItemCount = useStore(outbox, selectPendingItemCount);
+  const batchCount = useStore(outbox, (state) => state.batches.length);
+  const shownBatchCount = Math.min(
+    batchCount,
+    useDebouncedValue(batchCount, BATCH_DISPLAY_DELAY_MS),
+  );
+  const pendingItemCount = useStore(outbox, selectPendingItemCount) + shownBatchCount;
   const hasFailedItems = useStore(outbox, selectHasFailedItems);
   const isOnline = useIsOnline();
 

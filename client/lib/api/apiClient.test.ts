@@ -1,20 +1,21 @@
 import axios from "axios";
 
+import { createAppCore } from "@/lib/session/appCore";
 import { HOUR_MS, MINUTE_MS } from "@shared/rules/time";
 import { signOutEndpoint } from "@shared/schemas/auth";
 import { uploadPhotoEndpoint } from "@shared/schemas/chargePhotos";
-import { FakeClock } from "@test/fakes/FakeClock";
+import { createFakeServices } from "@test/fakes/fakeServices";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { waitUntil } from "@test/support/waitUntil";
 
 import { createApiClient, REQUEST_TIMEOUT_MS, UPLOAD_TIMEOUT_MS } from "./apiClient";
-import { createServerClock } from "./serverClock";
 
 describe("an upload whose bytes are all in the socket's buffer", () => {
   async function startBufferedUpload() {
-    const deviceClock = new FakeClock();
     const adapter = vi.fn(() => new Promise(() => {}));
-    const client = createApiClient({ httpClient: axios.create({ adapter }), deviceClock });
+    const services = createFakeServices(axios.create({ adapter }));
+    const { deviceClock } = services;
+    const client = createApiClient(createAppCore(services));
     const input = { params: { id: "charge" } };
     void client.callEndpoint(uploadPhotoEndpoint, input, { appendFile: vi.fn() });
     await waitUntil(() => expect(adapter).toHaveBeenCalled());
@@ -44,11 +45,11 @@ describe("an upload whose bytes are all in the socket's buffer", () => {
 it("does not set the clock from a response that waited while the phone slept", async () => {
   const { api, services } = createFakeApiDevice();
   const { deviceClock } = services;
-  const clock = createServerClock(services, vi.fn());
+  const app = createAppCore(services);
   // During sleep the wall clock runs, and the monotonic clock does not.
   api.setHandler(signOutEndpoint, () => deviceClock.moveWallClock(HOUR_MS));
 
-  await createApiClient(services, clock).callEndpoint(signOutEndpoint, {});
+  await createApiClient(app).callEndpoint(signOutEndpoint, {});
 
-  expect(deviceClock.getEpochMs() - clock.getEpochMs()).toBeLessThan(MINUTE_MS);
+  expect(deviceClock.getEpochMs() - app.clock.getEpochMs()).toBeLessThan(MINUTE_MS);
 });

@@ -13,6 +13,7 @@ import {
 import { errorResponseSchema } from "@shared/schemas/errors";
 import { SERVER_TIME_HEADER } from "@shared/schemas/health";
 
+import type { ConnectivityStore } from "./connectivity";
 import { ApiError, NetworkError } from "./errors";
 import type { ServerClock } from "./serverClock";
 
@@ -70,9 +71,14 @@ function startElapsedTimer({ getEpochMs, getMonotonicMs }: DeviceClock): () => n
   return () => Math.max(getEpochMs() - startEpochMs, getMonotonicMs() - startMonotonicMs);
 }
 
+interface ApiClientDependencies {
+  services: Pick<Services, "httpClient" | "deviceClock">;
+  clock: ServerClock;
+  connectivity: ConnectivityStore;
+}
+
 export function createApiClient(
-  { httpClient, deviceClock }: Pick<Services, "httpClient" | "deviceClock">,
-  clock: ServerClock,
+  { services: { httpClient, deviceClock }, clock, connectivity }: ApiClientDependencies,
   credentials?: ApiCredentials,
 ): ApiClient {
   const headers: Record<string, string> = credentials
@@ -114,6 +120,7 @@ export function createApiClient(
         onUploadProgress: request.data instanceof FormData ? restartTimeout : undefined,
       });
     } catch (cause) {
+      if (!credentials?.signal.aborted) connectivity.recordFailure();
       const reason = controller.signal.aborted ? `timed out after ${timeoutMs} ms` : "failed";
       throw new NetworkError(`The request ${reason}`, { cause });
     } finally {
@@ -147,6 +154,9 @@ export function createApiClient(
     if (serverEpochMs) {
       clock.recordServerTime(serverEpochMs, getRoundTripMs());
       if (response.status === 401) credentials?.onUnauthenticated();
+      connectivity.recordResponse();
+    } else {
+      connectivity.recordFailure();
     }
     return parseResponse(endpoint, response);
   }

@@ -1,11 +1,11 @@
 import { intersection, isEqual } from "es-toolkit";
 
-import { getPlateShardKey, type ReferenceLists } from "./referenceLists";
+import type { CachedList, Coverage } from "@/lib/cache/cachedList";
 import type { DeviceClock } from "@/services/system";
 import { matchPlateRecords, type PlateRecords } from "@shared/rules/nearMatch";
 import type { AuthorisationRecords } from "@shared/schemas/authorisations";
 
-import type { CachedList, Coverage } from "@/lib/cache/cachedList";
+import { getPlateShardKey, type ReferenceLists } from "./referenceLists";
 
 export interface PlateQuery {
   /** A normalised plate. */

@@ -2,6 +2,13 @@ import { isEqual } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { CachedList, Coverage } from "@/lib/cache/cachedList";
+import { coalesceRuns } from "@/lib/coalesceRuns";
+import type { Dependencies } from "@/lib/dependencies";
+import { toTimestamp } from "@shared/rules/time";
+import type { AuthorisationRecords } from "@shared/schemas/authorisations";
+import type { ViolationCode } from "@shared/schemas/violationCodes";
+import type { Zone } from "@shared/schemas/zones";
+
 import {
   type CachedRecords,
   findCachedRecords,
@@ -10,13 +17,6 @@ import {
   listCachedRecords,
   type PlateQuery,
 } from "./cachedRecords";
-import { coalesceRuns } from "@/lib/coalesceRuns";
-import type { SessionCore } from "@/lib/session/sessionCore";
-import { toTimestamp } from "@shared/rules/time";
-import type { AuthorisationRecords } from "@shared/schemas/authorisations";
-import type { ViolationCode } from "@shared/schemas/violationCodes";
-import type { Zone } from "@shared/schemas/zones";
-
 import { openReferenceLists, SINGLE_SHARD_KEY } from "./referenceLists";
 
 /** A TanStack Query whose key starts with this is refetched whenever the cache changes. */
@@ -53,10 +53,14 @@ function sortItems<Item>(
   return isEqual(sorted, previous) ? previous : sorted;
 }
 
-export async function createReferenceCache(core: SessionCore): Promise<ReferenceCache> {
-  const { clock, queryClient, reportError } = core;
-  const { deviceClock } = core.services;
-  const lists = await openReferenceLists(core);
+export async function createReferenceCache(
+  dependencies: Dependencies<
+    "api" | "clock" | "onSync" | "queryClient" | "reportError" | "services" | "storage"
+  >,
+): Promise<ReferenceCache> {
+  const { clock, onSync, queryClient, reportError, services, storage } = dependencies;
+  const { deviceClock } = services;
+  const lists = await openReferenceLists(dependencies);
   const authorisationLists = getAuthorisationLists(lists);
   const allLists = [lists.zones, lists.violationCodes, ...authorisationLists];
   const store = createStore<ReferenceCacheState>(() => ({
@@ -107,9 +111,9 @@ export async function createReferenceCache(core: SessionCore): Promise<Reference
   }
 
   await loadState();
-  core.onSync(coalesceRuns(refreshCache));
+  onSync(coalesceRuns(refreshCache));
   // Zones and codes stay, because issuing is impossible without them.
-  core.storage.onStorageFull(async () => {
+  storage.onStorageFull(async () => {
     await Promise.all(authorisationLists.map((list) => list.clearList()));
     await publishChanges();
   });

@@ -1,5 +1,5 @@
 import { type CachedList, createCachedList } from "@/lib/cache/cachedList";
-import type { SessionCore } from "@/lib/session/sessionCore";
+import type { Dependencies } from "@/lib/dependencies";
 import { foldPlate } from "@shared/rules/plate";
 import { PAYMENT_RETENTION_MS, PERMIT_RETENTION_MS } from "@shared/rules/retention";
 import type { PaymentSession, Permit, WhitelistEntry } from "@shared/schemas/authorisations";
@@ -39,37 +39,37 @@ export function getPlateShardKey({ plate }: { plate: string }): string {
 }
 
 export async function openReferenceLists(
-  core: Pick<SessionCore, "api" | "clock" | "storage" | "reportError">,
+  dependencies: Dependencies<"api" | "clock" | "storage" | "reportError">,
 ): Promise<ReferenceLists> {
-  const { api, clock, storage } = core;
+  const { api, clock, storage } = dependencies;
   const storedKeys = await storage.listKeys();
   const isOlderThan = (timestamp: string | null, ageMs: number): boolean =>
     timestamp !== null && clock.getEpochMs() - Date.parse(timestamp) > ageMs;
 
   return {
-    zones: await createCachedList(core, storedKeys, {
+    zones: await createCachedList(dependencies, storedKeys, {
       name: "zones",
       fetchPage: (cursor) => api.callEndpoint(listZonesEndpoint, { query: { cursor } }),
       getShardKey: () => SINGLE_SHARD_KEY,
     }),
-    violationCodes: await createCachedList(core, storedKeys, {
+    violationCodes: await createCachedList(dependencies, storedKeys, {
       name: "violationCodes",
       fetchPage: (cursor) => api.callEndpoint(listViolationCodesEndpoint, { query: { cursor } }),
       getShardKey: () => SINGLE_SHARD_KEY,
     }),
-    permits: await createCachedList(core, storedKeys, {
+    permits: await createCachedList(dependencies, storedKeys, {
       name: "permits",
       fetchPage: (cursor) => api.callEndpoint(listPermitsEndpoint, { query: { cursor } }),
       getShardKey: getPlateShardKey,
       isExpired: (permit: Permit) => isOlderThan(permit.validTo, PERMIT_RETENTION_MS),
     }),
-    whitelistEntries: await createCachedList(core, storedKeys, {
+    whitelistEntries: await createCachedList(dependencies, storedKeys, {
       name: "whitelistEntries",
       fetchPage: (cursor) => api.callEndpoint(listWhitelistEntriesEndpoint, { query: { cursor } }),
       getShardKey: getPlateShardKey,
       isExpired: (entry: WhitelistEntry) => isOlderThan(entry.validTo, PERMIT_RETENTION_MS),
     }),
-    paymentSessions: await createCachedList(core, storedKeys, {
+    paymentSessions: await createCachedList(dependencies, storedKeys, {
       name: "paymentSessions",
       fetchPage: (cursor) => api.callEndpoint(listPaymentSessionsEndpoint, { query: { cursor } }),
       getShardKey: (payment) => payment.zoneId,

@@ -1,8 +1,8 @@
 import pLimit from "p-limit";
 import { z } from "zod";
 
-import type { SessionCore } from "@/lib/session/sessionCore";
 import { deserializeValue, serializeValue } from "@/lib/storage/storedValue";
+import type { UserStorage } from "@/lib/storage/userStorage";
 
 import { type ChangeBatch, fetchChangeBatch, type FetchChangePage } from "./changeBatch";
 import { createChunkedStorage } from "./chunkedStorage";
@@ -42,7 +42,7 @@ interface CachedListOptions<Item> extends ShardLayout<Item> {
 }
 
 export async function createCachedList<Item extends { id: string }>(
-  { storage, reportError }: Pick<SessionCore, "storage" | "reportError">,
+  { storage, reportError }: { storage: UserStorage; reportError: (error: unknown) => void },
   storedKeys: readonly string[],
   { name, fetchPage, ...layout }: CachedListOptions<Item>,
 ): Promise<CachedList<Item>> {

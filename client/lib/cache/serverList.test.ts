@@ -1,5 +1,7 @@
-import { listPinsEndpoint } from "@shared/schemas/pins";
+import { createPinEndpoint } from "@shared/schemas/pins";
+import { listFlagsEndpoint } from "@shared/schemas/queue";
 import { ZONE_CENTRE } from "@test/factories/entities";
+import { addFlag } from "@test/factories/queue";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { startTestSession } from "@test/support/testRuntime";
 import { waitUntil } from "@test/support/waitUntil";
@@ -9,7 +11,7 @@ async function syncNewPin(session, api) {
   await session.outbox.flushOutbox();
 }
 
-describe("a synced list", () => {
+describe("a server list", () => {
   it("has its items after a restart without a network", async () => {
     const { api, services } = createFakeApiDevice();
     await syncNewPin(await startTestSession(services), api);
@@ -20,33 +22,93 @@ describe("a synced list", () => {
     expect(pins.getState().items).toEqual(api.data.pins);
   });
 
-  it("drops an item that the server no longer lists", async () => {
+  it("has a confirmed record in storage before its outbox item is removed", async () => {
     const { api, services } = createFakeApiDevice();
     const session = await startTestSession(services);
+    let keysAtRemoval;
+    vi.spyOn(services.storage, "removeKeys").mockImplementationOnce(async () => {
+      keysAtRemoval = [...services.storage.values.keys()];
+    });
+
     await syncNewPin(session, api);
-    api.data.pins.length = 0;
 
-    await session.pins.refreshItems();
-
-    expect(session.pins.getState().items).toEqual([]);
+    expect(keysAtRemoval).toContainEqual(expect.stringContaining(":list:pins:"));
   });
 
-  it("keeps a record that was confirmed while an older response was on its way", async () => {
+  it("leaves an item in the outbox when its confirmation cannot be stored", async () => {
     const { api, services } = createFakeApiDevice();
+    api.setFault(createPinEndpoint, { type: "unreachable" });
     const session = await startTestSession(services);
-    const requestCount = api.countRequests(listPinsEndpoint);
+    await syncNewPin(session, api);
+    api.clearFaults();
+    services.storage.remainingWriteCount = 0;
+    vi.spyOn(console, "warn").mockReturnValue();
+
+    await session.outbox.flushOutbox();
+
+    expect(session.outbox.getState().items).toHaveLength(1);
+  });
+
+  it("drops an item that the server no longer lists", async () => {
+    const { api, services } = createFakeApiDevice();
+    addFlag(api);
+    const { queue } = await startTestSession(services);
+    api.data.flags = [];
+
+    await queue.refreshItems();
+
+    expect(queue.getState().openItems).toEqual([]);
+  });
+});
+
+describe("a response that was already on its way", () => {
+  async function startSlowRefresh() {
+    const { api, services } = createFakeApiDevice();
+    const flag = addFlag(api);
+    const { queue } = await startTestSession(services);
+    const requestCount = api.countRequests(listFlagsEndpoint);
     let sendResponse;
-    api.setFault(listPinsEndpoint, {
+    api.setFault(listFlagsEndpoint, {
       type: "delay",
       until: new Promise((resolve) => (sendResponse = resolve)),
     });
-    const refresh = session.pins.refreshItems();
-    await waitUntil(() => expect(api.countRequests(listPinsEndpoint)).toBe(requestCount + 1));
+    const refresh = queue.refreshItems();
+    await waitUntil(() => expect(api.countRequests(listFlagsEndpoint)).toBe(requestCount + 1));
 
-    await syncNewPin(session, api);
-    sendResponse();
-    await refresh;
+    async function finishRefresh() {
+      sendResponse();
+      await refresh;
+    }
+    return { api, flag, queue, finishRefresh };
+  }
 
-    expect(session.pins.getState().items).toHaveLength(1);
+  it("does not remove a newer record", async () => {
+    const { api, queue, finishRefresh } = await startSlowRefresh();
+    const newFlag = addFlag(api);
+    queue.storeItems([newFlag]);
+
+    await finishRefresh();
+
+    expect(queue.getState().openItems).toContainEqual(newFlag);
+  });
+
+  it("never shows the older copy of a changed record", async () => {
+    const { flag, queue, finishRefresh } = await startSlowRefresh();
+    queue.storeItems([{ ...flag, status: "resolved" }]);
+    const shownFlags = [];
+    queue.subscribe(({ openItems }) => shownFlags.push(...openItems));
+
+    await finishRefresh();
+
+    expect(shownFlags).toEqual([]);
+  });
+
+  it("does not restore a deleted record", async () => {
+    const { flag, queue, finishRefresh } = await startSlowRefresh();
+    queue.storeItems([], [flag.id]);
+
+    await finishRefresh();
+
+    expect(queue.getState().openItems).toEqual([]);
   });
 });

@@ -1,10 +1,10 @@
 import { difference } from "es-toolkit";
 
 import { fetchAllPages } from "@/lib/api/fetchAllPages";
-import { type OutboxWrite, selectPayloads } from "@/lib/outbox/outboxItem";
+import type { ServerList } from "@/lib/cache/serverList";
+import type { Dependencies } from "@/lib/dependencies";
+import { buildWrite, type OutboxWrite } from "@/lib/outbox/outboxEntity";
 import { getPhotoPath } from "@/lib/photos/photoPaths";
-import type { SessionCore } from "@/lib/session/sessionCore";
-import { createSyncedList, type SyncedList } from "@/lib/sync/syncedList";
 import { DAY_MS } from "@shared/rules/time";
 import {
   type Charge,
@@ -13,10 +13,12 @@ import {
   listChargesEndpoint,
 } from "@shared/schemas/charges";
 
-import { addChargeRecords, type ChargeRecords } from "./localCharges";
-
-/** Every TanStack Query that returns charges has a key that starts with this. */
-export const CHARGES_QUERY_KEY = "charges";
+import { chargeEntity } from "./chargeEntity";
+import { CHARGES_QUERY_KEY, mergeChargeCopies } from "./chargeRecords";
+import { applyPendingCharges } from "./localCharges";
+import { photoEntity } from "./photoEntity";
+import { printEntity } from "./printEntity";
+import { voidRequestEntity } from "./voidRequestEntity";
 
 const RECENT_PERIOD_MS = 2 * DAY_MS;
 
@@ -25,8 +27,8 @@ export interface CapturedPhoto {
   takenAt: string;
 }
 
-/** The user's recent charges: the last two days', and at least one page. */
-export interface ChargeStore extends SyncedList<Charge> {
+/** The user's unsent and recent charges, newest first: the last two days', and at least one page. */
+export interface ChargeStore extends ServerList<Charge> {
   /** Stores the charge, its photos and `relatedWrites` in the outbox, in one write. */
   issueCharge: (
     notice: ChargeNotice,
@@ -37,72 +39,60 @@ export interface ChargeStore extends SyncedList<Charge> {
   requestVoid: (chargeId: string, reason: string) => Promise<void>;
 }
 
-export async function createChargeStore(core: SessionCore): Promise<ChargeStore> {
-  const { api, outbox, clock, services } = core;
+export function listPhotoIds(charges: Charge[]): string[] {
+  return charges.flatMap((charge) => charge.photoIds);
+}
+
+export async function createChargeStore(
+  dependencies: Dependencies<
+    "api" | "clock" | "openServerList" | "outbox" | "reportError" | "services" | "userId"
+  >,
+): Promise<ChargeStore> {
+  const { api, clock, openServerList, outbox, reportError, services, userId } = dependencies;
   const isOld = (charge: Charge): boolean =>
     clock.getEpochMs() - Date.parse(charge.issuedAt) > RECENT_PERIOD_MS;
 
-  const list = await createSyncedList(core, {
-    storageKey: "recentCharges",
+  const list = await openServerList({
+    name: CHARGES_QUERY_KEY,
     itemSchema: chargeSchema,
-    maxStoredItemCount: 150,
+    // With a key for each charge, a confirmation writes only that charge.
+    getPartitionName: ({ id }) => id,
     fetchItems: () =>
       fetchAllPages(
         (cursor) => api.callEndpoint(listChargesEndpoint, { query: { cursor } }),
         (charges) => charges.some(isOld),
       ),
+    applyPendingWrites: applyPendingCharges,
+    mergeCopies: mergeChargeCopies,
   });
 
-  async function addConfirmedRecords(chargeId: string, records: ChargeRecords): Promise<void> {
-    const charge = list.getState().items.find(({ id }) => id === chargeId);
-    if (charge) await list.upsertItems([addChargeRecords(charge, records)]);
-    else await core.queryClient.invalidateQueries({ queryKey: [CHARGES_QUERY_KEY] });
-  }
-
-  /** A photo stays on the phone until it is uploaded and its charge is no longer recent. */
-  function deleteUnusedPhotos(candidateIds: string[]): void {
-    const recentPhotoIds = list.getState().items.flatMap((charge) => charge.photoIds);
-    const pendingIds = outbox.getState().items.map((item) => item.id);
-    for (const photoId of difference(candidateIds, [...recentPhotoIds, ...pendingIds])) {
-      services.photoFiles.deletePhoto(getPhotoPath(core.userId, photoId)).catch(core.reportError);
+  // A photo stays on the phone until it is uploaded and a refresh has removed its charge.
+  list.subscribe((state, previousState) => {
+    if (state.refreshedAt === previousState.refreshedAt) return;
+    const usedIds = [...listPhotoIds(state.items), ...outbox.getState().items.map(({ id }) => id)];
+    for (const photoId of difference(listPhotoIds(previousState.items), usedIds)) {
+      services.photoFiles.deletePhoto(getPhotoPath(userId, photoId)).catch(reportError);
     }
-  }
-
-  outbox.onConfirmed("charge", (charge) => list.upsertItems([charge]));
-  outbox.onConfirmed("photo", (photo) => addConfirmedRecords(photo.chargeId, { photos: [photo] }));
-  outbox.onConfirmed("print", (print) => addConfirmedRecords(print.chargeId, { prints: [print] }));
-  outbox.onConfirmed("voidRequest", (review) =>
-    addConfirmedRecords(review.chargeId, { reviews: [review] }),
-  );
-
-  list.subscribe((_state, { items }) =>
-    deleteUnusedPhotos(items.flatMap((charge) => charge.photoIds)),
-  );
-  outbox.subscribe((_state, { items }) =>
-    deleteUnusedPhotos(selectPayloads(items, "photo").map((photo) => photo.id)),
-  );
+  });
 
   return {
     ...list,
 
     issueCharge: (notice, photos, relatedWrites = []) =>
       outbox.enqueueWrites([
-        { entity: "charge", payload: notice },
-        ...photos.map(({ id, takenAt }) => ({
-          entity: "photo" as const,
-          payload: { id, takenAt, chargeId: notice.id },
-        })),
+        buildWrite(chargeEntity, notice),
+        ...photos.map((photo) => buildWrite(photoEntity, { ...photo, chargeId: notice.id })),
         ...relatedWrites,
       ]),
 
     recordPrint: (chargeId) => {
-      const payload = { id: services.generateUuid(), chargeId, printedAt: clock.getTimestamp() };
-      return outbox.enqueueWrites([{ entity: "print", payload }]);
+      const print = { id: services.generateUuid(), chargeId, printedAt: clock.getTimestamp() };
+      return outbox.enqueueWrites([buildWrite(printEntity, print)]);
     },
 
     requestVoid: (chargeId, reason) => {
-      const payload = { id: services.generateUuid(), chargeId, reason };
-      return outbox.enqueueWrites([{ entity: "voidRequest", payload }]);
+      const request = { id: services.generateUuid(), chargeId, reason };
+      return outbox.enqueueWrites([buildWrite(voidRequestEntity, request)]);
     },
   };
 }

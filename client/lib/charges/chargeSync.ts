@@ -1,6 +1,13 @@
-import { getDependencyId, type OutboxItem, selectPayloads } from "@/lib/outbox/outboxItem";
+import {
+  getDependencyId,
+  type OutboxItem,
+  selectItems,
+  selectPayloads,
+} from "@/lib/outbox/outboxEntity";
 import { formatCount } from "@shared/format/text";
 import type { Charge } from "@shared/schemas/charges";
+
+import { photoEntity } from "./photoEntity";
 
 export type UploadState = "pending" | "uploaded" | "failed";
 
@@ -14,7 +21,7 @@ export interface EvidencePhoto {
 
 /** Returns the photos of `charge` in the order of capture. */
 export function getEvidencePhotos(charge: Charge, outboxItems: OutboxItem[]): EvidencePhoto[] {
-  const uploads = outboxItems.filter((item) => item.entity === "photo");
+  const uploads = selectItems(outboxItems, photoEntity);
 
   return charge.photoIds.map((id) => {
     const chargeId = charge.id;
@@ -43,7 +50,7 @@ export function formatSyncState(
   if (hasRefusedWrite(charge.id, outboxItems)) return "Saved on this phone · couldn't sync";
   if (charge.status === "queued_offline") return "Saved on this phone · waiting to sync";
 
-  const uploads = selectPayloads(outboxItems, "photo").filter(
+  const uploads = selectPayloads(outboxItems, photoEntity).filter(
     ({ chargeId }) => chargeId === charge.id,
   );
   if (uploads.length === 0) return "Saved and synced";

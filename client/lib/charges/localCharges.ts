@@ -1,31 +1,15 @@
-import { unionBy } from "es-toolkit";
+import { groupBy, unionBy } from "es-toolkit";
 
-import { type OutboxItem, selectPayloads } from "@/lib/outbox/outboxItem";
+import { type OutboxItem, selectItems, selectPayloads } from "@/lib/outbox/outboxEntity";
 import { getChargeReference } from "@shared/rules/chargeReference";
 import type { User } from "@shared/schemas/accounts";
 import type { ChargeReview } from "@shared/schemas/chargeReviews";
 import type { Charge, ChargeNotice } from "@shared/schemas/charges";
 
-export type ChargeRecords = Partial<Pick<Charge, "photos" | "prints" | "reviews">>;
-
-function getId(record: { id: string }): string {
-  return record.id;
-}
-
-/** Adds records to `charge`. A record that the charge already has counts once. */
-export function addChargeRecords(
-  charge: Charge,
-  { photos = [], prints = [], reviews = [] }: ChargeRecords,
-): Charge {
-  const allPrints = unionBy(charge.prints, prints, getId);
-  return {
-    ...charge,
-    photos: unionBy(charge.photos, photos, getId),
-    reviews: unionBy(charge.reviews, reviews, getId),
-    prints: allPrints,
-    printCount: allPrints.length,
-  };
-}
+import { chargeEntity } from "./chargeEntity";
+import { addChargeRecords } from "./chargeRecords";
+import { printEntity } from "./printEntity";
+import { voidRequestEntity } from "./voidRequestEntity";
 
 /** The charge as the phone knows it until the server confirms it. */
 export function toQueuedCharge(
@@ -47,47 +31,53 @@ export function toQueuedCharge(
   };
 }
 
-/** The review that a void request in the outbox will open. A refused request opens none. */
-function toPendingReviews(item: OutboxItem): ChargeReview[] {
-  if (item.entity !== "voidRequest" || item.refusalCode !== null) return [];
-  return [
-    {
-      id: item.id,
-      chargeId: item.payload.chargeId,
+/** Every change of the outbox lists the queued charges again, and each is built only once. */
+const queuedChargesByNotice = new WeakMap<ChargeNotice, Charge>();
+
+function listQueuedCharges(outboxItems: OutboxItem[], user: User): Charge[] {
+  return selectPayloads(outboxItems, chargeEntity).map((notice) => {
+    const charge = queuedChargesByNotice.get(notice) ?? toQueuedCharge(notice, user);
+    queuedChargesByNotice.set(notice, charge);
+    return charge;
+  });
+}
+
+/** The reviews that the void requests in the outbox will open. A refused request opens none. */
+function listPendingReviews(outboxItems: OutboxItem[]): ChargeReview[] {
+  return selectItems(outboxItems, voidRequestEntity)
+    .filter((item) => item.refusalCode === null)
+    .map(({ id, payload, createdAt }) => ({
+      id,
+      chargeId: payload.chargeId,
       reason: "void_request",
-      detail: item.payload.reason,
+      detail: payload.reason,
       status: "open",
-      openedAt: item.createdAt,
+      openedAt: createdAt,
       decisionId: null,
       decidedBy: null,
       decidedByName: null,
       decidedAt: null,
       note: null,
-    },
-  ];
+    }));
 }
 
 /**
  * Joins the server's charges with the charges, prints and void requests in the outbox, newest
  * first. Of two `serverCharges` with one id, the first is kept.
  */
-export function mergePendingCharges(
+export function applyPendingCharges(
   serverCharges: Charge[],
   outboxItems: OutboxItem[],
   user: User,
 ): Charge[] {
-  const queuedCharges = selectPayloads(outboxItems, "charge").map((notice) =>
-    toQueuedCharge(notice, user),
-  );
-  const pendingPrints = selectPayloads(outboxItems, "print");
-  const pendingReviews = outboxItems.flatMap(toPendingReviews);
+  const getChargeId = ({ chargeId }: { chargeId: string }): string => chargeId;
+  const printsByChargeId = groupBy(selectPayloads(outboxItems, printEntity), getChargeId);
+  const reviewsByChargeId = groupBy(listPendingReviews(outboxItems), getChargeId);
 
-  return unionBy(serverCharges, queuedCharges, getId)
+  return unionBy(serverCharges, listQueuedCharges(outboxItems, user), ({ id }) => id)
     .map((charge) => {
-      const prints = pendingPrints.filter((print) => print.chargeId === charge.id);
-      const reviews = pendingReviews.filter((review) => review.chargeId === charge.id);
-      const hasPendingRecords = prints.length > 0 || reviews.length > 0;
-      return hasPendingRecords ? addChargeRecords(charge, { prints, reviews }) : charge;
+      const [prints, reviews] = [printsByChargeId[charge.id], reviewsByChargeId[charge.id]];
+      return prints || reviews ? addChargeRecords(charge, { prints, reviews }) : charge;
     })
     .sort((first, second) => Date.parse(second.issuedAt) - Date.parse(first.issuedAt));
 }

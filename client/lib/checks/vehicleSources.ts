@@ -1,5 +1,6 @@
 import type { PlateQuery } from "@/lib/authorisations/cachedRecords";
-import type { Session } from "@/lib/session/session";
+import type { ReferenceCache } from "@/lib/authorisations/referenceCache";
+import type { Dependencies } from "@/lib/dependencies";
 import { SECOND_MS, toTimestamp } from "@shared/rules/time";
 import { getVehicleEndpoint } from "@shared/schemas/vehicles";
 
@@ -12,7 +13,7 @@ export function getLiveQueryKey({ plate, zoneId }: PlateQuery): unknown[] {
 }
 
 export async function fetchLiveRecords(
-  { api, clock }: Pick<Session, "api" | "clock">,
+  { api, clock }: Dependencies<"api" | "clock">,
   { plate, zoneId }: PlateQuery,
   timeoutMs?: number,
 ): Promise<LiveRecords> {
@@ -25,16 +26,18 @@ export async function fetchLiveRecords(
 
 /** Repeats the live check with a 2-second timeout. Never rejects: a failure keeps the older data. */
 export async function refetchVehicleSources(
-  session: Session,
+  dependencies: Dependencies<"api" | "clock" | "queryClient" | "reportError"> & {
+    referenceCache: ReferenceCache;
+  },
   query: PlateQuery,
 ): Promise<VehicleSources> {
-  const { queryClient, referenceCache, reportError } = session;
+  const { queryClient, referenceCache, reportError } = dependencies;
   const queryKey = getLiveQueryKey(query);
   const handleFailure = (error: unknown): undefined => void reportError(error);
 
   const [cached, live] = await Promise.all([
     referenceCache.findPlateRecords(query).catch(handleFailure),
-    fetchLiveRecords(session, query, RECHECK_TIMEOUT_MS).catch(handleFailure),
+    fetchLiveRecords(dependencies, query, RECHECK_TIMEOUT_MS).catch(handleFailure),
   ]);
   if (live) queryClient.setQueryData(queryKey, live);
   return { cached, live: queryClient.getQueryData(queryKey), hasLiveCheckFailed: !live };

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { SessionCore } from "@/lib/session/sessionCore";
+import type { Dependencies } from "@/lib/dependencies";
 import { createStoredValue } from "@/lib/storage/storedValue";
 import {
   createDiagnosticReportEndpoint,
@@ -23,9 +23,14 @@ function listStackFrames({ stack = "" }: Error): string[] {
   ).slice(0, MAX_STACK_FRAME_COUNT);
 }
 
-export async function createDiagnosticsStore(core: SessionCore): Promise<DiagnosticsStore> {
-  const { appLifecycle, generateUuid } = core.services;
-  const storedConsent = createStoredValue(core.storage, "diagnosticsConsent", z.boolean());
+export async function createDiagnosticsStore(
+  dependencies: Dependencies<
+    "api" | "onClose" | "onError" | "reportError" | "services" | "storage"
+  >,
+): Promise<DiagnosticsStore> {
+  const { api, onClose, onError, reportError, services, storage } = dependencies;
+  const { appLifecycle, generateUuid } = services;
+  const storedConsent = createStoredValue(storage, "diagnosticsConsent", z.boolean());
   const initialConsent = await storedConsent.readValue();
   const store = createStore(() => ({ isEnabled: initialConsent ?? false }));
 
@@ -38,10 +43,10 @@ export async function createDiagnosticsStore(core: SessionCore): Promise<Diagnos
       errorName: error.name,
       stackFrames: listStackFrames(error),
     };
-    core.api.callEndpoint(createDiagnosticReportEndpoint, { body }).catch(core.reportError);
+    api.callEndpoint(createDiagnosticReportEndpoint, { body }).catch(reportError);
   }
 
-  core.onClose(core.onError(sendReport));
+  onClose(onError(sendReport));
   return {
     ...store,
     setEnabled: (isEnabled) => {

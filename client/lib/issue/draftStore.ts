@@ -1,9 +1,9 @@
 import { differenceBy } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { CapturedPhoto } from "@/lib/charges/chargeStore";
+import type { CapturedPhoto, ChargeStore } from "@/lib/charges/chargeStore";
+import type { Dependencies } from "@/lib/dependencies";
 import { getPhotoPath } from "@/lib/photos/photoPaths";
-import type { SessionCore } from "@/lib/session/sessionCore";
 import { createStoredValue } from "@/lib/storage/storedValue";
 
 import {
@@ -28,7 +28,7 @@ export interface DraftStore extends StoreApi<DraftState> {
   saveDraft: (draft: ChargeDraft) => Promise<void>;
   /** Removes the draft and deletes its photos. */
   discardDraft: () => Promise<void>;
-  /** Removes the draft if its charge is in the outbox, which then owns its photos. */
+  /** Removes the draft if its charge has been issued. The charge then owns its photos. */
   closeIssuedDraft: () => Promise<void>;
 }
 
@@ -41,24 +41,30 @@ export function selectUnfinishedDraft(state: DraftState): ChargeDraft | null {
   return draft && hasContent(draft) ? draft : null;
 }
 
-export async function createDraftStore(core: SessionCore): Promise<DraftStore> {
-  const { outbox, services } = core;
-  const storedDraft = createStoredValue(core.storage, "chargeDraft", chargeDraftSchema);
+interface DraftDependencies extends Dependencies<
+  "profile" | "reportError" | "services" | "storage" | "userId"
+> {
+  charges: ChargeStore;
+}
+
+export async function createDraftStore(dependencies: DraftDependencies): Promise<DraftStore> {
+  const { charges, profile, reportError, services, storage, userId } = dependencies;
+  const storedDraft = createStoredValue(storage, "chargeDraft", chargeDraftSchema);
   const initialDraft = await storedDraft.readValue();
   const store = createStore<DraftState>(() => ({ draft: initialDraft, isClosed: false }));
   const getOpenDraft = (): ChargeDraft | null => selectOpenDraft(store.getState());
 
   async function deletePhotos(photos: CapturedPhoto[]): Promise<void> {
     for (const { id } of photos) {
-      await services.photoFiles.deletePhoto(getPhotoPath(core.userId, id)).catch(core.reportError);
+      await services.photoFiles.deletePhoto(getPhotoPath(userId, id)).catch(reportError);
     }
   }
 
   async function closeIssuedDraft(): Promise<void> {
     const draftId = getOpenDraft()?.id;
-    if (!outbox.getState().items.some((item) => item.id === draftId)) return;
+    if (!charges.getState().items.some((charge) => charge.id === draftId)) return;
     store.setState({ isClosed: true });
-    await storedDraft.removeValue().catch(core.reportError);
+    await storedDraft.removeValue().catch(reportError);
   }
 
   async function discardDraft(): Promise<void> {
@@ -70,10 +76,8 @@ export async function createDraftStore(core: SessionCore): Promise<DraftStore> {
     await deletePhotos(draft.photos);
   }
 
-  // The app can be killed between Issue and the draft's removal. Checking at start, and before a
-  // charge leaves the outbox, means that an issued draft is never offered again.
+  // The app can be killed between Issue and the draft's removal.
   await closeIssuedDraft();
-  outbox.onConfirmed("charge", closeIssuedDraft);
 
   return {
     ...store,
@@ -82,7 +86,7 @@ export async function createDraftStore(core: SessionCore): Promise<DraftStore> {
 
     startDraft: async (initialValues) => {
       await discardDraft();
-      const { defaultRegion } = core.profile.getState().operator;
+      const { defaultRegion } = profile.getState().operator;
       const emptyDraft = createEmptyDraft(services.generateUuid(), defaultRegion);
       store.setState({ draft: { ...emptyDraft, ...initialValues }, isClosed: false });
     },

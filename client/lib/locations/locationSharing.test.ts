@@ -1,3 +1,4 @@
+import { listPendingEntries } from "@/lib/outbox/pendingEntries";
 import { MINUTE_MS, SECOND_MS } from "@shared/rules/time";
 import { createLocationsEndpoint, MAX_LOCATION_BATCH_SIZE } from "@shared/schemas/locations";
 import { createPinEndpoint } from "@shared/schemas/pins";
@@ -179,10 +180,12 @@ describe("fixes recorded offline", () => {
     return sharing;
   }
 
-  it("are not pending sync items", async () => {
+  it("are one entry of Sync status", async () => {
     const { session } = await emitFixesOffline(3);
 
-    expect(session.outbox.getState().items).toEqual([]);
+    expect(listPendingEntries(session.outbox.getState())).toMatchObject([
+      { title: "Route", contents: "3 positions" },
+    ]);
   });
 
   it("are sent after the shift has ended and the app has restarted", async () => {

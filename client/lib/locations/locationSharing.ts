@@ -1,16 +1,17 @@
-import type { FlagAlerts } from "@/lib/queue/flagAlerts";
-import type { SessionCore } from "@/lib/session/sessionCore";
+import type { Outbox } from "@/lib/outbox/outbox";
 import type { IdleShiftMonitor } from "@/lib/shifts/idleShiftMonitor";
-import type { ShiftStore } from "@/lib/shifts/shiftStore";
 import type { DeviceFix } from "@/services/location";
 import { getElapsedMs } from "@shared/rules/agentRoute";
 import { getDistanceMetres } from "@shared/rules/geometry";
 import { SECOND_MS } from "@shared/rules/time";
 import type { AgentLocation } from "@shared/schemas/locations";
 
-import { manageBackgroundUpdates, type SharingStatus } from "./backgroundUpdates";
-import { createFixBuffer } from "./fixBuffer";
-import { startFixSender } from "./fixSender";
+import {
+  type BackgroundUpdateDependencies,
+  manageBackgroundUpdates,
+  type SharingStatus,
+} from "./backgroundUpdates";
+import { fixEntity } from "./fixEntity";
 import type { PositionStore } from "./positionStore";
 
 const SHARING_INTERVAL_MS = 30 * SECOND_MS;
@@ -18,10 +19,9 @@ const SHARING_DISTANCE_M = 50;
 
 export type LocationSharing = SharingStatus;
 
-interface LocationSharingStores {
-  shift: ShiftStore;
+interface LocationSharingDependencies extends BackgroundUpdateDependencies {
+  outbox: Outbox;
   position: PositionStore;
-  flagAlerts: FlagAlerts;
   idleShiftMonitor: IdleShiftMonitor;
 }
 
@@ -35,12 +35,8 @@ function isFixDue(fix: AgentLocation, lastSharedFix: AgentLocation | null): bool
 }
 
 /** Shares the position on duty. Fixes also drive the work whose timers pause in the background. */
-export async function startLocationSharing(
-  core: SessionCore,
-  { shift, position, flagAlerts, idleShiftMonitor }: LocationSharingStores,
-): Promise<LocationSharing> {
-  const buffer = await createFixBuffer(core);
-  const sender = startFixSender(core, buffer, flagAlerts);
+export function startLocationSharing(dependencies: LocationSharingDependencies): LocationSharing {
+  const { idleShiftMonitor, onClose, outbox, position, services, shift } = dependencies;
   let lastSharedFix: AgentLocation | null = null;
 
   function takeDueFixes(fixes: AgentLocation[]): AgentLocation[] {
@@ -56,21 +52,21 @@ export async function startLocationSharing(
   async function handleFixes(deviceFixes: DeviceFix[]): Promise<void> {
     await idleShiftMonitor.checkIdleTime();
     const currentShift = shift.getState().shift;
-    // The updates are stopping, so this is the last chance to send the end event in the background.
-    if (!currentShift) return core.outbox.flushOutbox();
+    // The updates are stopping, so no later fix will send the end event in the background.
+    if (!currentShift) return outbox.flushOutbox();
 
     const fixes = deviceFixes.map(position.recordFix);
     const dueFixes = takeDueFixes(fixes.filter((fix) => fix.at >= currentShift.startedAt));
     if (dueFixes.length === 0) return;
 
-    await buffer.addFixes(dueFixes);
-    const isServerReachable = await sender.sendFixes();
-    await (isServerReachable ? core.outbox.flushOutbox() : core.outbox.sendDueItems());
+    await outbox.enqueueRecords(fixEntity, dueFixes);
+    const isServerReachable = await outbox.sendBatches();
+    await (isServerReachable ? outbox.flushOutbox() : outbox.sendDueItems());
   }
 
   shift.subscribe(() => {
     lastSharedFix = null;
   });
-  core.onClose(core.services.location.onBackgroundFixes(handleFixes));
-  return manageBackgroundUpdates(core, shift);
+  onClose(services.location.onBackgroundFixes(handleFixes));
+  return manageBackgroundUpdates(dependencies);
 }

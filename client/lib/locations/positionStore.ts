@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { SessionCore } from "@/lib/session/sessionCore";
+import type { Dependencies } from "@/lib/dependencies";
 import { createStoredValue } from "@/lib/storage/storedValue";
 import type { DeviceFix } from "@/services/location";
 import type { Unsubscribe } from "@/services/system";
@@ -23,17 +23,22 @@ export interface PositionStore extends StoreApi<{ fix: AgentLocation | null }> {
   watchPosition: () => Unsubscribe;
 }
 
-export async function createPositionStore(core: SessionCore): Promise<PositionStore> {
-  const { location } = core.services;
-  const storedFix = createStoredValue(core.storage, "lastFix", agentLocationSchema);
+export async function createPositionStore({
+  clock,
+  reportError,
+  services,
+  storage,
+}: Dependencies<"clock" | "reportError" | "services" | "storage">): Promise<PositionStore> {
+  const { location } = services;
+  const storedFix = createStoredValue(storage, "lastFix", agentLocationSchema);
   const initialFix = await storedFix.readValue();
   const store = createStore(() => ({ fix: initialFix }));
   let storedAtMs = 0;
 
   /** Android dates some fixes by satellite time, which the phone's clock offset would make wrong. */
   function correctFixTime(reportedMs: number): number {
-    const nowMs = core.clock.getEpochMs();
-    const correctedMs = core.clock.correctDeviceTime(reportedMs);
+    const nowMs = clock.getEpochMs();
+    const correctedMs = clock.correctDeviceTime(reportedMs);
     return Math.abs(nowMs - reportedMs) < Math.abs(nowMs - correctedMs) ? reportedMs : correctedMs;
   }
 
@@ -43,7 +48,7 @@ export async function createPositionStore(core: SessionCore): Promise<PositionSt
     store.setState({ fix });
     if (Math.abs(atMs - storedAtMs) >= STORAGE_INTERVAL_MS) {
       storedAtMs = atMs;
-      storedFix.writeValue(fix).catch(core.reportError);
+      storedFix.writeValue(fix).catch(reportError);
     }
     return fix;
   }
@@ -55,7 +60,7 @@ export async function createPositionStore(core: SessionCore): Promise<PositionSt
   }
 
   function watchPosition(): Unsubscribe {
-    const subscription = subscribeToFixes().catch(core.reportError);
+    const subscription = subscribeToFixes().catch(reportError);
     return () => void subscription.then((unsubscribe) => unsubscribe?.());
   }
 

@@ -1,9 +1,7 @@
-import { sortBy, unionBy } from "es-toolkit";
+import { sortBy } from "es-toolkit";
 
-import { type OutboxItem, selectPayloads } from "@/lib/outbox/outboxItem";
 import { OBSERVATION_EXPIRY_MINUTES } from "@shared/rules/observation";
 import { MINUTE_MS } from "@shared/rules/time";
-import type { User } from "@shared/schemas/accounts";
 import type { Charge } from "@shared/schemas/charges";
 import type { Observation } from "@shared/schemas/observations";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
@@ -30,24 +28,6 @@ export function getRemainingMs(
   violationCode = observation.violationCode,
 ): number {
   return Math.max(0, getRequiredMs(violationCode) - observation.elapsedMs);
-}
-
-/** Joins the server's observations with those in the outbox, and omits any that was marked gone. */
-export function mergePendingObservations(
-  serverObservations: Observation[],
-  outboxItems: OutboxItem[],
-  user: User,
-): Observation[] {
-  const pendingObservations = selectPayloads(outboxItems, "observation").map((payload) => ({
-    ...payload,
-    agentId: user.id,
-    agentName: user.name,
-    endedAt: null,
-  }));
-  const endedIds = selectPayloads(outboxItems, "observationEnd").map((end) => end.observationId);
-  return unionBy(serverObservations, pendingObservations, ({ id }) => id).filter(
-    ({ id, endedAt }) => endedAt === null && !endedIds.includes(id),
-  );
 }
 
 /** Omits the observations that have expired or that a charge has ended. The next due is first. */

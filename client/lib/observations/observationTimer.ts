@@ -2,7 +2,7 @@ import { mapValues } from "es-toolkit";
 import { z } from "zod";
 
 import type { ServerTimeSample } from "@/lib/api/serverClock";
-import type { SessionCore } from "@/lib/session/sessionCore";
+import type { Dependencies } from "@/lib/dependencies";
 import { createStoredValue } from "@/lib/storage/storedValue";
 import { toTimestamp } from "@shared/rules/time";
 import type { Observation } from "@shared/schemas/observations";
@@ -28,7 +28,7 @@ export async function createObservationTimer({
   clock,
   storage,
   services: { deviceClock },
-}: SessionCore): Promise<ObservationTimer> {
+}: Dependencies<"clock" | "services" | "storage">): Promise<ObservationTimer> {
   const progressSchema = z.record(z.string(), z.number());
   const storedProgress = createStoredValue(storage, "observationProgress", progressSchema);
   const startupSample = { epochMs: clock.getEpochMs(), monotonicMs: deviceClock.getMonotonicMs() };

@@ -1,54 +1,115 @@
-import { createUserStorage } from "@/lib/storage/userStorage";
+import { fixEntity } from "@/lib/locations/fixEntity";
+import { createLocationsEndpoint } from "@shared/schemas/locations";
 import { buildFixes, getTimestampAt } from "@test/factories/activity";
-import { FakeStorage } from "@test/fakes/FakeStorage";
+import { issueTestCharge } from "@test/factories/issuedCharge";
+import { createFakeApiDevice } from "@test/support/testDevice";
+import { startTestSession } from "@test/support/testRuntime";
+import { waitUntil } from "@test/support/waitUntil";
 
-import { createFixBuffer, MAX_BUFFERED_FIX_COUNT } from "@/lib/locations/fixBuffer";
+import { MAX_QUEUED_RECORD_COUNT } from "./batchQueue";
+import { BATCH_INTERVAL_MS } from "./outbox";
+import { getRetryDelayMs } from "./retrySchedule";
 
 const fixes = buildFixes(getTimestampAt("08:00"), getTimestampAt("09:00"));
+const fixesWithInvalidFix = fixes.toSpliced(7, 0, { ...fixes[7], lat: 91 });
 
-function openBuffer(storage: FakeStorage) {
-  return createFixBuffer({ storage: createUserStorage(storage, "user"), reportError: vi.fn() });
+async function startPhoneWithFixes(queuedFixes = fixes) {
+  const { api, services } = createFakeApiDevice();
+  const session = await startTestSession(services);
+  await session.outbox.enqueueRecords(fixEntity, queuedFixes);
+  return { api, services, session, outbox: session.outbox };
 }
 
-describe("createFixBuffer", () => {
-  it("restores only the fixes that were not removed", async () => {
-    const storage = new FakeStorage();
-    const buffer = await openBuffer(storage);
-    await buffer.addFixes(fixes);
+async function listFixesAfterOfflineRestart(services) {
+  services.connectivity.setOnline(false);
+  return (await startTestSession(services)).outbox.getState().batches[0].records;
+}
 
-    await buffer.removeFixes(fixes.slice(0, 20));
+describe("queued records", () => {
+  it("are sent when the batch interval ends", async () => {
+    const { api, services } = await startPhoneWithFixes();
 
-    expect((await openBuffer(storage)).getFixes()).toEqual(fixes.slice(20));
+    services.deviceClock.advanceTime(BATCH_INTERVAL_MS);
+
+    await waitUntil(() => expect(api.data.locations).toEqual(fixes));
   });
 
-  it("leaves no key in storage once it is empty", async () => {
-    const storage = new FakeStorage();
-    const buffer = await openBuffer(storage);
-    await buffer.addFixes(fixes);
+  it("are sent again after a failure's backoff", async () => {
+    const { api, services, outbox } = await startPhoneWithFixes();
+    api.setFault(createLocationsEndpoint, { type: "unreachable" });
+    await outbox.flushOutbox();
+    api.clearFaults();
 
-    await buffer.removeFixes(fixes);
+    services.deviceClock.advanceTime(getRetryDelayMs(1));
 
-    expect(await storage.listKeys()).toEqual([]);
+    await waitUntil(() => expect(api.data.locations).toEqual(fixes));
   });
 
-  it("drops the oldest fixes beyond its capacity", async () => {
-    const storage = new FakeStorage();
+  it("do not delay a charge while their request stalls", async () => {
+    const { api, session, outbox } = await startPhoneWithFixes();
+    api.setFault(createLocationsEndpoint, { type: "delay", until: new Promise(() => {}) });
+    void outbox.flushOutbox();
+    await waitUntil(() => expect(api.countRequests(createLocationsEndpoint)).toBe(1));
+
+    await issueTestCharge(session);
+
+    await waitUntil(() => expect(outbox.getState().items).toEqual([]));
+  });
+
+  it("leave no key in storage once they are confirmed", async () => {
+    const { session, outbox } = await startPhoneWithFixes();
+
+    await outbox.flushOutbox();
+
+    expect(await session.storage.listKeys()).not.toContainEqual(expect.stringMatching(/^fixes:/));
+  });
+
+  it("are restored after a restart, except an unreadable one", async () => {
+    const { services } = await startPhoneWithFixes(fixesWithInvalidFix);
+
+    expect(await listFixesAfterOfflineRestart(services)).toEqual(fixes);
+  });
+
+  it("lose the oldest beyond MAX_QUEUED_RECORD_COUNT", async () => {
     const weekOfFixes = buildFixes(getTimestampAt("08:00"), getTimestampAt("08:00", "2026-01-22"));
+    const { services } = await startPhoneWithFixes(weekOfFixes);
 
-    await (await openBuffer(storage)).addFixes(weekOfFixes);
+    const [oldestFix] = await listFixesAfterOfflineRestart(services);
 
-    expect((await openBuffer(storage)).getFixes()[0]).toEqual(
-      weekOfFixes.at(-MAX_BUFFERED_FIX_COUNT),
-    );
+    expect(oldestFix).toEqual(weekOfFixes.at(-MAX_QUEUED_RECORD_COUNT));
   });
 
-  it("keeps fixes in memory when storage is full", async () => {
-    const storage = new FakeStorage();
-    storage.capacityBytes = 0;
-    const buffer = await openBuffer(storage);
+  it("are sent from memory when storage is full", async () => {
+    const { api, services, outbox } = await startPhoneWithFixes([]);
+    services.storage.capacityBytes = 0;
+    vi.spyOn(console, "warn").mockReturnValue();
+    await outbox.enqueueRecords(fixEntity, fixes);
 
-    await buffer.addFixes(fixes);
+    await outbox.flushOutbox();
 
-    expect(buffer.getFixes()).toEqual(fixes);
+    expect(api.data.locations).toEqual(fixes);
+  });
+});
+
+describe("a refused batch", () => {
+  it("loses only its invalid record", async () => {
+    const { api, outbox } = await startPhoneWithFixes(fixesWithInvalidFix);
+
+    await outbox.flushOutbox();
+
+    expect(api.data.locations).toEqual(fixes);
+  });
+
+  it("is kept whole when no record caused the refusal", async () => {
+    const { api, outbox } = await startPhoneWithFixes();
+    api.setFault(createLocationsEndpoint, {
+      type: "errorResponse",
+      status: 403,
+      code: "forbidden",
+    });
+
+    await outbox.flushOutbox();
+
+    expect(outbox.getState().batches).toMatchObject([{ records: fixes }]);
   });
 });

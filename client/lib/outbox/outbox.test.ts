@@ -15,8 +15,7 @@ import { startTestSession } from "@test/support/testRuntime";
 import { waitUntil } from "@test/support/waitUntil";
 
 import { MAX_CONCURRENT_UPLOAD_COUNT } from "./outbox";
-import { selectPendingItemCount } from "./outboxStore";
-import { listPendingEntries } from "./pendingEntries";
+import { listPendingEntries, selectPendingItemCount } from "./pendingEntries";
 import { getRetryDelayMs } from "./retrySchedule";
 
 const NO_RESPONSE = { type: "delay", until: new Promise(() => {}) };
@@ -60,7 +59,7 @@ describe("storage", () => {
 
     const { outbox, storage } = await startTestSession(services);
 
-    expect(outbox.getState()).toEqual({ items: [], unreadableItemCount: 1 });
+    expect(outbox.getState()).toMatchObject({ items: [], unreadableItemCount: 1 });
     expect(await storage.listKeys()).toContain("outbox:truncated");
     expect(api.data.charges).toHaveLength(1);
   });
@@ -156,14 +155,15 @@ describe("a failed attempt", () => {
   });
 
   it.each([
-    ["reconnection", ({ services }) => services.connectivity.setOnline(true)],
+    ["a change of network", ({ services }) => services.connectivity.emitChange()],
     ["foregrounding", ({ services }) => services.appLifecycle.enterForeground()],
     ["Sync now", (session) => session.syncNow()],
   ])("is retried at once on %s, despite a 10-minute backoff", async (_description, trigger) => {
-    const { services, session, outbox, listItems } = await startPhone({ isOnline: false });
+    const { api, session, outbox, listItems } = await startPhone();
+    api.setFault(createChargeEndpoint, { type: "unreachable" });
     await issueTestCharge(session);
     while (listItems()[0].attempts < 4) await outbox.flushOutbox();
-    services.connectivity.isOnline = true;
+    api.clearFaults();
 
     await trigger(session);
 
@@ -214,14 +214,14 @@ it("removes a resolution that the server answers with already_resolved", async (
 });
 
 it("offers to discard a photo whose file is missing", async () => {
-  const { services, session, outbox, listItems } = await startPhone({ isOnline: false });
+  const { services, session, outbox } = await startPhone({ isOnline: false });
   await issueTestCharge(session);
   services.photoFiles.files.clear();
   services.connectivity.isOnline = true;
 
   await outbox.flushOutbox();
 
-  expect(listPendingEntries(listItems())).toMatchObject([
+  expect(listPendingEntries(outbox.getState())).toMatchObject([
     { refusalReason: "A photo's file is missing.", isDiscardable: true },
   ]);
 });

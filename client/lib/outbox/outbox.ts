@@ -1,29 +1,40 @@
 import pLimit from "p-limit";
-import type { StoreApi } from "zustand/vanilla";
 
 import { isRefusal } from "@/lib/api/errors";
 import type { ServerClock } from "@/lib/api/serverClock";
 import { coalesceRuns } from "@/lib/coalesceRuns";
-import { createEmitter } from "@/lib/emitter";
-import type { KeyValueStorage, StorageEntry } from "@/services/storage";
-import type { DeviceClock, Unsubscribe } from "@/services/system";
+import { createDerivedStore, type ReadonlyStore } from "@/lib/derivedStore";
+import type { UserStorage } from "@/lib/storage/userStorage";
+import type { StorageEntry } from "@/services/storage";
+import type { DeviceClock } from "@/services/system";
+import { SECOND_MS } from "@shared/rules/time";
 
 import {
+  type BatchEntity,
+  type BatchQueue,
+  type BatchRecord,
+  type BatchState,
+  createBatchQueue,
+} from "./batchQueue";
+import {
   getDependencyId,
+  MISSING_FILE_CODE,
+  MissingFileError,
   type OutboxEntity,
   type OutboxItem,
-  type OutboxPayloads,
+  type OutboxPayload,
   type OutboxWrite,
-} from "./outboxItem";
-import { getRefusalCode, type OutboxConfirmations, type OutboxSenders } from "./outboxSenders";
-import { createOutboxStore, type OutboxState } from "./outboxStore";
+} from "./outboxEntity";
+import { createOutboxStore, type OutboxItemState } from "./outboxStore";
 import { createItemDelays, getRetryDelayMs } from "./retrySchedule";
 
 export const MAX_CONCURRENT_UPLOAD_COUNT = 2;
+/** How long a batch collects records, unless something else is sent sooner. */
+export const BATCH_INTERVAL_MS = 30 * SECOND_MS;
 
-export interface ResolutionConflict {
-  resolution: OutboxPayloads["resolution"];
-  resolvedByName: string | undefined;
+export interface OutboxState extends OutboxItemState {
+  /** One for each batch entity that has unsent records. */
+  batches: BatchState[];
 }
 
 interface EnqueueOptions {
@@ -34,33 +45,42 @@ interface EnqueueOptions {
 }
 
 /** Every write goes through the outbox, online or not, and stays until the server confirms it. */
-export interface Outbox extends StoreApi<OutboxState> {
+export interface Outbox extends ReadonlyStore<OutboxState> {
   /**
    * Resolves once all of `writes` are in storage; sending continues in the background. A write whose
    * id is already queued is ignored.
    */
   enqueueWrites: (writes: OutboxWrite[], options?: EnqueueOptions) => Promise<void>;
+  /** Stores high-volume `records`, which are sent within `BATCH_INTERVAL_MS`. */
+  enqueueRecords: <QueuedRecord extends BatchRecord>(
+    entity: BatchEntity<QueuedRecord>,
+    records: NoInfer<QueuedRecord>[],
+  ) => Promise<void>;
   /** Removes an item that is held or refused. Returns false if the server may have it. */
   withdrawItem: (id: string) => Promise<boolean>;
-  /** Sends at once, whatever the backoff, and resolves when each item has had an attempt. */
+  /** Sends at once, whatever the backoff, and resolves when everything has had an attempt. */
   flushOutbox: () => Promise<void>;
-  /** Sends the items whose backoff has ended. */
+  /** Flushes, and resolves after at most `timeoutMs`. Sending continues in the background. */
+  flushWithTimeout: (timeoutMs: number) => Promise<void>;
+  /** Sends the items whose backoff has ended, and the batches. */
   sendDueItems: () => Promise<void>;
+  /** Sends only the batches, and resolves to whether the server answered one. */
+  sendBatches: () => Promise<boolean>;
   retryRefusedItems: () => Promise<void>;
-  /** The item leaves the outbox after `listener` finishes, so a screen never misses the record. */
-  onConfirmed: <Entity extends OutboxEntity>(
-    entity: Entity,
-    listener: (record: OutboxConfirmations[Entity]) => void | Promise<void>,
-  ) => Unsubscribe;
-  /** Another user resolved the flag first. The resolution then leaves the outbox. */
-  onResolutionConflict: (
-    listener: (conflict: ResolutionConflict) => void | Promise<void>,
-  ) => Unsubscribe;
+}
+
+export interface UnstartedOutbox<Dependencies> extends Outbox {
+  /** Until this is called, writes are only stored. Each entity receives `dependencies`. */
+  enableSending: (dependencies: Dependencies) => void;
+}
+
+export interface OutboxEntities<Dependencies> {
+  entities: OutboxEntity<OutboxPayload, Dependencies>[];
+  batchEntities: BatchEntity<BatchRecord, Dependencies>[];
 }
 
 interface OutboxDependencies {
-  storage: KeyValueStorage;
-  senders: OutboxSenders;
+  storage: UserStorage;
   clock: Pick<ServerClock, "getTimestamp">;
   deviceClock: DeviceClock;
   /** Stops the outbox. Its items stay in storage. */
@@ -68,59 +88,52 @@ interface OutboxDependencies {
   reportError: (error: unknown) => void;
 }
 
-export async function createOutbox(dependencies: OutboxDependencies): Promise<Outbox> {
-  const { storage, senders, clock, deviceClock, signal, reportError } = dependencies;
-  const { addItems, updateItem, removeItem, ...store } = await createOutboxStore(storage);
-  const confirmationEmitter = createEmitter<{ entity: OutboxEntity; record: unknown }>();
-  const conflictEmitter = createEmitter<ResolutionConflict>();
+/** Returns null if another attempt could succeed after `error`. */
+function getRefusalCode(error: unknown): string | null {
+  if (error instanceof MissingFileError) return MISSING_FILE_CODE;
+  return isRefusal(error) ? error.code : null;
+}
 
-  // Photos have their own queue, so that a slow upload never delays a record.
+export async function createOutbox<Dependencies extends object>(
+  { entities, batchEntities }: OutboxEntities<Dependencies>,
+  { storage, clock, deviceClock, signal, reportError }: OutboxDependencies,
+): Promise<UnstartedOutbox<Dependencies>> {
+  const store = await createOutboxStore(storage, entities);
+  const batchQueues = await Promise.all(batchEntities.map(openBatchQueue));
+  const getItems = (): OutboxItem[] => store.getState().items;
+  let dependencies: Dependencies | undefined;
+  const canSend = (): boolean => dependencies !== undefined && !signal.aborted;
+
+  // Uploads and batches have their own queues, so that neither delays a record.
   const runRecordPass = coalesceRuns(sendDueRecords);
-  const runPhotoPass = coalesceRuns(sendDuePhotos);
+  const runUploadPass = coalesceRuns(sendDueUploads);
   const operationsById = new Map<string, Promise<void>>();
-  const holds = createItemDelays(deviceClock, () => void sendDueItems());
-  const backoffs = createItemDelays(deviceClock, () => void sendDueItems());
+  const holds = createItemDelays(deviceClock, signal, () => void sendDueItems());
+  const backoffs = createItemDelays(deviceClock, signal, () => void sendDueItems());
+  const batchDelays = createItemDelays(deviceClock, signal, () => void sendBatches());
   let flushCount = 0;
 
-  signal.addEventListener("abort", () => {
-    holds.clearDelays();
-    backoffs.clearDelays();
-  });
-
-  function findItem(id: string | undefined): OutboxItem | undefined {
-    return store.getState().items.find((item) => item.id === id);
+  function openBatchQueue(entity: BatchEntity): Promise<BatchQueue> {
+    return createBatchQueue(entity, {
+      storage,
+      reportError,
+      deliverRecords: (records) => entity.deliverRecords(records, dependencies),
+      selectDueRecords: (records) =>
+        canSend() ? (entity.selectSendableRecords?.(records, getItems()) ?? records) : [],
+    });
   }
 
   function isDue(item: OutboxItem): boolean {
-    const isDelayed = holds.isDelayed(item.id) || backoffs.isDelayed(item.id);
-    return !isDelayed && item.refusalCode === null && !findItem(getDependencyId(item));
-  }
-
-  function sendPayload<Entity extends OutboxEntity>(
-    entity: Entity,
-    payload: OutboxPayloads[Entity],
-  ): Promise<unknown> {
-    return senders[entity](payload);
-  }
-
-  /** Resolves when the server has given its final answer to `item`, and otherwise rejects. */
-  async function deliverItem(item: OutboxItem): Promise<void> {
-    try {
-      const record = await sendPayload(item.entity, item.payload);
-      await confirmationEmitter.emitEvent({ entity: item.entity, record }).catch(reportError);
-    } catch (error) {
-      const isConflict = isRefusal(error) && error.code === "already_resolved";
-      if (!isConflict || item.entity !== "resolution") throw error;
-      const conflict = { resolution: item.payload, resolvedByName: error.details.resolvedByName };
-      await conflictEmitter.emitEvent(conflict).catch(reportError);
-    }
+    if (item.refusalCode !== null || store.findItem(getDependencyId(item))) return false;
+    return !holds.isDelayed(item.id) && !backoffs.isDelayed(item.id);
   }
 
   async function attemptDelivery(item: OutboxItem): Promise<void> {
     const flushCountAtStart = flushCount;
     try {
-      await deliverItem(item);
-      await removeItem(item.id);
+      await item.entity.deliverPayload(item.payload, dependencies);
+      // A closed session stores no confirmation, so the next session sends the item again.
+      if (!signal.aborted) await store.removeItem(item.id);
     } catch (error) {
       if (signal.aborted) return;
       const attempts = item.attempts + 1;
@@ -130,7 +143,7 @@ export async function createOutbox(dependencies: OutboxDependencies): Promise<Ou
         backoffs.delayItem(item.id, getRetryDelayMs(attempts));
       }
       const lastError = error instanceof Error ? error.message : String(error);
-      await updateItem({ ...item, attempts, lastError, refusalCode }).catch(reportError);
+      await store.updateItem({ ...item, attempts, lastError, refusalCode }).catch(reportError);
     }
   }
 
@@ -141,25 +154,36 @@ export async function createOutbox(dependencies: OutboxDependencies): Promise<Ou
     return trackedOperation;
   }
 
-  async function sendItemIfDue(id: string): Promise<void> {
+  async function sendItemIfDue({ id }: OutboxItem): Promise<void> {
     while (operationsById.has(id)) await Promise.allSettled([operationsById.get(id)]);
-    const item = findItem(id);
-    if (item && isDue(item) && !signal.aborted) await trackOperation(id, attemptDelivery(item));
+    const item = store.findItem(id);
+    if (item && isDue(item) && canSend()) await trackOperation(id, attemptDelivery(item));
   }
 
   async function sendDueRecords(): Promise<void> {
-    const records = store.getState().items.filter((item) => item.entity !== "photo");
-    for (const { id } of records) await sendItemIfDue(id);
+    const records = getItems().filter((item) => !item.entity.isUpload);
+    for (const record of records) await sendItemIfDue(record);
   }
 
-  async function sendDuePhotos(): Promise<void> {
-    const photos = store.getState().items.filter((item) => item.entity === "photo");
-    await pLimit(MAX_CONCURRENT_UPLOAD_COUNT).map(photos, ({ id }) => sendItemIfDue(id));
+  async function sendDueUploads(): Promise<void> {
+    const uploads = getItems().filter((item) => item.entity.isUpload && isDue(item));
+    await pLimit(MAX_CONCURRENT_UPLOAD_COUNT).map(uploads, sendItemIfDue);
+  }
+
+  async function sendBatchQueue(queue: BatchQueue): Promise<boolean> {
+    const isAnswered = await queue.sendRecords();
+    const { entity, attempts } = queue.getState();
+    if (attempts > 0) batchDelays.delayItem(entity.name, getRetryDelayMs(attempts));
+    return isAnswered;
+  }
+
+  async function sendBatches(): Promise<boolean> {
+    return (await Promise.all(batchQueues.map(sendBatchQueue))).includes(true);
   }
 
   async function sendDueItems(): Promise<void> {
     await runRecordPass();
-    await runPhotoPass();
+    await Promise.all([runUploadPass(), sendBatches()]);
   }
 
   function flushOutbox(): Promise<void> {
@@ -168,34 +192,53 @@ export async function createOutbox(dependencies: OutboxDependencies): Promise<Ou
     return sendDueItems();
   }
 
+  const state = createDerivedStore([store, ...batchQueues], (): OutboxState => ({
+    ...store.getState(),
+    batches: batchQueues
+      .map((queue) => queue.getState())
+      .filter(({ records }) => records.length > 0),
+  }));
+
   return {
-    ...store,
+    ...state,
     flushOutbox,
     sendDueItems,
-    onResolutionConflict: conflictEmitter.addListener,
+    sendBatches,
 
-    onConfirmed: (entity, listener) =>
-      confirmationEmitter.addListener((confirmation) => {
-        if (confirmation.entity !== entity) return;
-        return listener(confirmation.record as OutboxConfirmations[typeof entity]);
+    enableSending: (entityDependencies) => {
+      dependencies = entityDependencies;
+    },
+
+    flushWithTimeout: (timeoutMs) =>
+      new Promise((resolve, reject) => {
+        const cancelTimeout = deviceClock.startTimer(resolve, timeoutMs);
+        flushOutbox().finally(cancelTimeout).then(resolve, reject);
       }),
 
     enqueueWrites: async (writes, { holdMs, relatedEntries = [] } = {}) => {
       if (holdMs) for (const { payload } of writes) holds.delayItem(payload.id, holdMs);
-      await addItems(writes, clock.getTimestamp(), relatedEntries);
+      await store.addItems(writes, clock.getTimestamp(), relatedEntries);
       void sendDueItems();
     },
 
+    enqueueRecords: async (entity, records) => {
+      const queue = batchQueues.find((candidate) => candidate.getState().entity === entity);
+      if (!queue) throw new Error(`batchEntities does not include ${entity.name}`);
+      if (!batchDelays.isDelayed(entity.name))
+        batchDelays.delayItem(entity.name, BATCH_INTERVAL_MS);
+      await queue.addRecords(records);
+    },
+
     withdrawItem: async (id) => {
-      const item = findItem(id);
+      const item = store.findItem(id);
       if (!item || !(holds.isDelayed(id) || item.refusalCode !== null)) return false;
-      await trackOperation(id, removeItem(id));
+      await trackOperation(id, store.removeItem(id));
       return true;
     },
 
     retryRefusedItems: async () => {
-      const refusedItems = store.getState().items.filter((item) => item.refusalCode !== null);
-      await Promise.all(refusedItems.map((item) => updateItem({ ...item, refusalCode: null })));
+      const refusedItems = getItems().filter((item) => item.refusalCode !== null);
+      for (const item of refusedItems) await store.updateItem({ ...item, refusalCode: null });
       await flushOutbox();
     },
   };

@@ -1,13 +1,27 @@
-import { createStore, type StoreApi } from "zustand/vanilla";
+import { compact } from "es-toolkit";
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
 
-import { deserializeValue, serializeValue } from "@/lib/storage/storedValue";
+import type { ReadonlyStore } from "@/lib/derivedStore";
+import { readValuesByPrefix, serializeValue } from "@/lib/storage/storedValue";
 import type { KeyValueStorage, StorageEntry } from "@/services/storage";
 
-import { getGroupId, type OutboxItem, outboxItemSchema, type OutboxWrite } from "./outboxItem";
+import type { OutboxEntity, OutboxItem, OutboxPayload, OutboxWrite } from "./outboxEntity";
 
 const KEY_PREFIX = "outbox:";
 
-export interface OutboxState {
+const storedItemSchema = z.object({
+  entity: z.string(),
+  payload: z.custom<OutboxPayload>(),
+  id: z.string(),
+  sequence: z.int(),
+  createdAt: z.string(),
+  attempts: z.int(),
+  lastError: z.string().nullable(),
+  refusalCode: z.string().nullable(),
+});
+
+export interface OutboxItemState {
   /** Oldest first. */
   items: OutboxItem[];
   /** Stored items that could not be parsed. They stay in storage, and are reported to the user. */
@@ -15,7 +29,8 @@ export interface OutboxState {
 }
 
 /** The outbox's items: one storage key each, mirrored in memory for the screens. */
-interface OutboxStore extends StoreApi<OutboxState> {
+interface OutboxStore extends ReadonlyStore<OutboxItemState> {
+  findItem: (id: string | undefined) => OutboxItem | undefined;
   addItems: (
     writes: OutboxWrite[],
     createdAt: string,
@@ -25,76 +40,82 @@ interface OutboxStore extends StoreApi<OutboxState> {
   removeItem: (id: string) => Promise<void>;
 }
 
-export function selectPendingItemCount({ items, unreadableItemCount }: OutboxState): number {
-  return new Set(items.map(getGroupId)).size + unreadableItemCount;
-}
-
 /** Whether the phone holds outbox items of any user. */
 export async function hasStoredOutboxItems(deviceStorage: KeyValueStorage): Promise<boolean> {
   return (await deviceStorage.listKeys()).some((key) => key.includes(`:${KEY_PREFIX}`));
 }
 
 function toStorageEntry(item: OutboxItem): StorageEntry {
-  return [KEY_PREFIX + item.id, serializeValue(item)];
+  return [KEY_PREFIX + item.id, serializeValue({ ...item, entity: item.entity.name })];
 }
 
-async function readOutboxState(storage: KeyValueStorage): Promise<OutboxState> {
-  const keys = (await storage.listKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-  const items = (await storage.readValues(keys))
-    .map((text) => deserializeValue(text, outboxItemSchema))
-    .filter((item) => item !== null)
-    .sort((first, second) => first.sequence - second.sequence);
-  return { items, unreadableItemCount: keys.length - items.length };
-}
+export async function createOutboxStore(
+  storage: KeyValueStorage,
+  entities: OutboxEntity[],
+): Promise<OutboxStore> {
+  // The payload is validated and not converted, because any change would alter its replay hash.
+  const itemSchema = storedItemSchema.transform((item): OutboxItem | null => {
+    const entity = entities.find(({ name }) => name === item.entity);
+    return entity?.payloadSchema.safeParse(item.payload).success ? { ...item, entity } : null;
+  });
+  const storedItems = [...(await readValuesByPrefix(storage, KEY_PREFIX, itemSchema)).values()];
+  const initialItems = compact(storedItems).sort(
+    (first, second) => first.sequence - second.sequence,
+  );
+  const itemsById = new Map<string | undefined, OutboxItem>(
+    initialItems.map((item) => [item.id, item]),
+  );
+  const { setState, ...store } = createStore<OutboxItemState>(() => ({
+    items: initialItems,
+    unreadableItemCount: storedItems.length - initialItems.length,
+  }));
+  let lastSequence = initialItems.at(-1)?.sequence ?? 0;
 
-export async function createOutboxStore(storage: KeyValueStorage): Promise<OutboxStore> {
-  const initialState = await readOutboxState(storage);
-  const store = createStore(() => initialState);
-  let lastSequence = initialState.items.at(-1)?.sequence ?? 0;
+  const publishItems = (): void => setState({ items: [...itemsById.values()] });
+  const isNew = (item: OutboxItem): boolean => !itemsById.has(item.id);
 
-  const isNew = (item: OutboxItem): boolean =>
-    !store.getState().items.some(({ id }) => id === item.id);
-
-  async function writeNewItems(items: OutboxItem[], relatedEntries: StorageEntry[]): Promise<void> {
-    try {
-      await storage.writeEntries([...items.filter(isNew).map(toStorageEntry), ...relatedEntries]);
-    } catch (error) {
-      // iOS can store part of a failed write, which the next start would then send.
-      await storage.removeKeys(items.filter(isNew).map(({ id }) => KEY_PREFIX + id));
-      throw error;
-    }
+  /** Throws unless the item can be read back after a restart. */
+  function buildItem({ entity, payload }: OutboxWrite, createdAt: string): OutboxItem {
+    if (!entities.includes(entity)) throw new Error(`entities does not include ${entity.name}`);
+    return {
+      entity,
+      payload: entity.payloadSchema.parse(payload),
+      id: payload.id,
+      sequence: ++lastSequence,
+      createdAt,
+      attempts: 0,
+      lastError: null,
+      refusalCode: null,
+    };
   }
 
   return {
     ...store,
+    findItem: (id) => itemsById.get(id),
 
     addItems: async (writes, createdAt, relatedEntries) => {
-      // Parsing now guarantees that the item can be read back after a restart.
-      const newItems = writes.map((write) =>
-        outboxItemSchema.parse({
-          ...write,
-          id: write.payload.id,
-          sequence: ++lastSequence,
-          createdAt,
-          attempts: 0,
-          lastError: null,
-          refusalCode: null,
-        }),
-      );
-      await writeNewItems(newItems, relatedEntries);
-      store.setState(({ items }) => ({ items: [...items, ...newItems.filter(isNew)] }));
+      const items = writes.map((write) => buildItem(write, createdAt));
+      try {
+        await storage.writeEntries([...items.filter(isNew).map(toStorageEntry), ...relatedEntries]);
+      } catch (error) {
+        // iOS can store part of a failed write, which the next start would then send.
+        await storage.removeKeys(items.filter(isNew).map(({ id }) => KEY_PREFIX + id));
+        throw error;
+      }
+      for (const item of items.filter(isNew)) itemsById.set(item.id, item);
+      publishItems();
     },
 
-    updateItem: (updatedItem) => {
-      store.setState(({ items }) => ({
-        items: items.map((item) => (item.id === updatedItem.id ? updatedItem : item)),
-      }));
-      return storage.writeEntries([toStorageEntry(updatedItem)]);
+    updateItem: (item) => {
+      itemsById.set(item.id, item);
+      publishItems();
+      return storage.writeEntries([toStorageEntry(item)]);
     },
 
     removeItem: async (id) => {
       await storage.removeKeys([KEY_PREFIX + id]);
-      store.setState(({ items }) => ({ items: items.filter((item) => item.id !== id) }));
+      itemsById.delete(id);
+      publishItems();
     },
   };
 }

@@ -15,10 +15,22 @@ interface ItemDelays {
   clearDelays: () => void;
 }
 
-export function createItemDelays(deviceClock: DeviceClock, onDelayEnd: () => void): ItemDelays {
+export function createItemDelays(
+  deviceClock: DeviceClock,
+  signal: AbortSignal,
+  onDelayEnd: () => void,
+): ItemDelays {
   const delays = new Map<string, { endMs: number; cancelTimer: () => void }>();
 
+  function clearDelays(): void {
+    for (const { cancelTimer } of delays.values()) cancelTimer();
+    delays.clear();
+  }
+  signal.addEventListener("abort", clearDelays);
+
   return {
+    clearDelays,
+
     delayItem: (id, delayMs) => {
       delays.get(id)?.cancelTimer();
       const cancelTimer = deviceClock.startTimer(() => {
@@ -30,10 +42,5 @@ export function createItemDelays(deviceClock: DeviceClock, onDelayEnd: () => voi
 
     // The end time decides, because Android pauses timers in the background.
     isDelayed: (id) => deviceClock.getMonotonicMs() < (delays.get(id)?.endMs ?? 0),
-
-    clearDelays: () => {
-      for (const { cancelTimer } of delays.values()) cancelTimer();
-      delays.clear();
-    },
   };
 }

@@ -1,7 +1,10 @@
-import type { Session } from "@/lib/session/session";
+import type { ChargeStore } from "@/lib/charges/chargeStore";
+import type { Dependencies } from "@/lib/dependencies";
 import type { ConfirmationRequest } from "@/services/system";
 import { buildTestTicket, buildTicket } from "@shared/rules/ticket";
 import type { Charge } from "@shared/schemas/charges";
+
+import type { PrinterStore } from "./printerStore";
 
 function buildOutcomeQuestion(plate: string): ConfirmationRequest {
   return {
@@ -16,8 +19,14 @@ function buildOutcomeQuestion(plate: string): ConfirmationRequest {
  * Prints the ticket of `charge`, and resolves to whether the print was confirmed and recorded. It
  * depends on no screen, so a print also counts if the officer has moved on meanwhile.
  */
-export async function printCharge(session: Session, charge: Charge): Promise<boolean> {
-  const { printer, charges, profile, services } = session;
+export async function printCharge(
+  dependencies: Dependencies<"profile" | "services"> & {
+    charges: ChargeStore;
+    printer: PrinterStore;
+  },
+  charge: Charge,
+): Promise<boolean> {
+  const { printer, charges, profile, services } = dependencies;
   if (printer.getState().isPrinting) return false;
 
   const outcome = await printer.printTicket(buildTicket(charge, profile.getState().operator));
@@ -29,7 +38,12 @@ export async function printCharge(session: Session, charge: Charge): Promise<boo
   return isPrinted;
 }
 
-export async function printTestTicket({ printer, profile, clock, toasts }: Session): Promise<void> {
+export async function printTestTicket({
+  printer,
+  profile,
+  clock,
+  toasts,
+}: Dependencies<"clock" | "profile" | "toasts"> & { printer: PrinterStore }): Promise<void> {
   const ticket = buildTestTicket(profile.getState().operator, clock.getTimestamp());
   const outcome = await printer.printTicket(ticket);
   toasts.showToast(

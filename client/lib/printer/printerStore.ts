@@ -3,7 +3,7 @@ import pLimit from "p-limit";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { SessionCore } from "@/lib/session/sessionCore";
+import type { Dependencies } from "@/lib/dependencies";
 import { createStoredValue } from "@/lib/storage/storedValue";
 import {
   PAPER_WIDTHS_MM,
@@ -55,8 +55,12 @@ export interface PrinterStore extends StoreApi<PrinterState> {
   printTicket: (ticket: Ticket) => Promise<PrintOutcome | "failed">;
 }
 
-export async function createPrinterStore(core: SessionCore): Promise<PrinterStore> {
-  const { printer: device, storage, appLifecycle } = core.services;
+export async function createPrinterStore({
+  onClose,
+  reportError,
+  services,
+}: Dependencies<"onClose" | "reportError" | "services">): Promise<PrinterStore> {
+  const { printer: device, storage, appLifecycle } = services;
   const storedSettings = createStoredValue(storage, PRINTER_SETTINGS_KEY, settingsSchema);
   const settings = (await storedSettings.readValue()) ?? DEFAULT_SETTINGS;
   const store = createStore<PrinterState>(() => ({
@@ -74,7 +78,7 @@ export async function createPrinterStore(core: SessionCore): Promise<PrinterStor
 
   function toFault(error: unknown): PrinterFault {
     if (error instanceof PrinterError) return error.fault;
-    core.reportError(error);
+    reportError(error);
     return "unreachable";
   }
 
@@ -133,9 +137,9 @@ export async function createPrinterStore(core: SessionCore): Promise<PrinterStor
     }
   }
 
-  core.onClose(device.onConnectionLost(() => store.setState(DISCONNECTED_STATE)));
-  core.onClose(appLifecycle.onForeground(() => void refreshStatus()));
-  core.onClose(() => void device.disconnectPrinter());
+  onClose(device.onConnectionLost(() => store.setState(DISCONNECTED_STATE)));
+  onClose(appLifecycle.onForeground(() => void refreshStatus()));
+  onClose(() => void device.disconnectPrinter());
   void refreshStatus();
 
   return {

@@ -2,7 +2,7 @@ import { differenceBy } from "es-toolkit";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { SessionCore } from "@/lib/session/sessionCore";
+import type { Dependencies } from "@/lib/dependencies";
 import { createStoredValue } from "@/lib/storage/storedValue";
 import type { PushChannel } from "@/services/push";
 import { idSchema, timestampSchema } from "@shared/schemas/common";
@@ -22,30 +22,52 @@ export interface FlagAlerts extends StoreApi<{ pressedTarget: AlertTarget | null
   receiveOpenItems: (items: Flag[]) => Promise<void>;
 }
 
+interface FlagAlertDependencies extends Dependencies<
+  | "api"
+  | "clock"
+  | "onClose"
+  | "onSync"
+  | "reportError"
+  | "services"
+  | "signal"
+  | "storage"
+  | "syncNow"
+> {
+  queue: QueueStore;
+}
+
 /** The registration is created at sign-in, and erased with the user's storage at sign-out. */
-async function loadRegistration(core: SessionCore): Promise<Registration> {
-  const storedValue = createStoredValue(core.storage, "alertRegistration", registrationSchema);
+async function loadRegistration({
+  clock,
+  reportError,
+  services,
+  storage,
+}: FlagAlertDependencies): Promise<Registration> {
+  const storedValue = createStoredValue(storage, "alertRegistration", registrationSchema);
   const storedRegistration = await storedValue.readValue();
   if (storedRegistration) return storedRegistration;
 
   const registration = {
-    deviceId: core.services.generateUuid(),
-    signedInAt: core.clock.getTimestamp(),
+    deviceId: services.generateUuid(),
+    signedInAt: clock.getTimestamp(),
   };
-  await storedValue.writeValue(registration).catch(core.reportError);
+  await storedValue.writeValue(registration).catch(reportError);
   return registration;
 }
 
-function createChannel(core: SessionCore, deviceId: string): PushChannel | undefined {
-  const { createPushChannel, httpClient, appLifecycle, tokenStorage, deviceClock } = core.services;
+function createChannel(
+  { api, reportError, services, signal }: FlagAlertDependencies,
+  deviceId: string,
+): PushChannel | undefined {
+  const { createPushChannel, httpClient, appLifecycle, tokenStorage, deviceClock } = services;
   return createPushChannel?.({
-    api: core.api,
+    api,
     eventsUrl: httpClient.getUri({ url: EVENTS_PATH }).replace(/^http/, "ws"),
     device: { id: deviceId, platform: appLifecycle.platform, appVersion: appLifecycle.appVersion },
     readToken: tokenStorage.readToken,
     deviceClock,
-    signal: core.signal,
-    reportError: core.reportError,
+    signal,
+    reportError,
   });
 }
 
@@ -59,9 +81,10 @@ function isRefreshNeeded({ openItems, resolvedItems }: QueueState, polledItems: 
 }
 
 /** Feeds the queue from the push channel, and keeps one notification for each new open flag. */
-export async function startFlagAlerts(core: SessionCore, queue: QueueStore): Promise<FlagAlerts> {
-  const { notifications } = core.services;
-  const { deviceId, signedInAt } = await loadRegistration(core);
+export async function startFlagAlerts(dependencies: FlagAlertDependencies): Promise<FlagAlerts> {
+  const { onClose, onSync, queue, reportError, services, syncNow } = dependencies;
+  const { notifications } = services;
+  const { deviceId, signedInAt } = await loadRegistration(dependencies);
   const store = createStore<{ pressedTarget: AlertTarget | null }>(() => ({ pressedTarget: null }));
 
   // Updates run in sequence, so that a dismissal never precedes the notification that it removes.
@@ -70,27 +93,25 @@ export async function startFlagAlerts(core: SessionCore, queue: QueueStore): Pro
     if (state.openItems === previousState.openItems) return;
     lastUpdate = lastUpdate
       .then(() => updateNotifications(notifications, { state, previousState, signedInAt }))
-      .catch(core.reportError);
+      .catch(reportError);
   }
 
   async function receiveItems(items: Flag[]): Promise<void> {
-    await queue.upsertItems(items);
+    queue.storeItems(items);
     await lastUpdate;
   }
 
-  core.onClose(queue.subscribe(handleQueueChange));
-  core.onClose(
-    notifications.onPress((id) => store.setState({ pressedTarget: getAlertTarget(id) })),
-  );
+  onClose(queue.subscribe(handleQueueChange));
+  onClose(notifications.onPress((id) => store.setState({ pressedTarget: getAlertTarget(id) })));
   // The next user of the phone must not see this user's alerts.
-  core.onClose(() => handleQueueChange({ ...queue.getState(), openItems: [] }, queue.getState()));
+  onClose(() => handleQueueChange({ ...queue.getState(), openItems: [] }, queue.getState()));
 
-  const channel = createChannel(core, deviceId);
+  const channel = createChannel(dependencies, deviceId);
   if (channel) {
-    core.onClose(channel.onFlag(receiveItems));
-    core.onClose(channel.onConnect(queue.refreshItems));
-    core.onClose(channel.onAccessChange(core.syncNow));
-    core.onSync(channel.registerDevice);
+    onClose(channel.onFlag(receiveItems));
+    onClose(channel.onConnect(async () => void (await queue.refreshItems())));
+    onClose(channel.onAccessChange(syncNow));
+    onSync(channel.registerDevice);
   }
 
   return {

@@ -136,19 +136,19 @@ describe("when another user resolves first", () => {
 
   it("ignores a delayed open copy of the item", async () => {
     const { api, queue, item } = await startSessionWithItem();
-    await queue.upsertItems([resolveAsOtherUser(api, item)]);
+    queue.storeItems([resolveAsOtherUser(api, item)]);
 
-    await queue.upsertItems([item]);
+    queue.storeItems([item]);
 
     expect(queue.getState().openItems).toEqual([]);
   });
 });
 
-describe("upsertItems", () => {
+describe("storeItems", () => {
   it("applies the edited reason of an open item", async () => {
     const { queue, item } = await startSessionWithItem();
 
-    await queue.upsertItems([{ ...item, reason: "Blocking the exit" }]);
+    queue.storeItems([{ ...item, reason: "Blocking the exit" }]);
 
     expect(queue.getState().openItems).toMatchObject([{ reason: "Blocking the exit" }]);
   });
@@ -157,7 +157,7 @@ describe("upsertItems", () => {
     const { api, queue, item } = await startSessionWithItem();
     const newItem = addFlag(api);
 
-    await queue.upsertItems([newItem, resolveAsOtherUser(api, newItem)]);
+    queue.storeItems([newItem, resolveAsOtherUser(api, newItem)]);
 
     expect(queue.getState().openItems).toEqual([item]);
   });

@@ -1,36 +1,35 @@
-import { partition } from "es-toolkit";
-import { createStore, type StoreApi } from "zustand/vanilla";
-import { shallow } from "zustand/vanilla/shallow";
+import { differenceBy, partition } from "es-toolkit";
 
-import type { OutboxWrite } from "@/lib/outbox/outboxItem";
-import type { SessionCore } from "@/lib/session/sessionCore";
-import type { SyncedList, SyncedListState } from "@/lib/sync/syncedList";
+import { fetchAllPages } from "@/lib/api/fetchAllPages";
+import type { ServerList, ServerListActions, ServerListState } from "@/lib/cache/serverList";
+import type { Dependencies } from "@/lib/dependencies";
+import { createDerivedStore, type ReadonlyStore, reuseEqualArray } from "@/lib/derivedStore";
+import { buildWrite, type OutboxWrite, selectItems } from "@/lib/outbox/outboxEntity";
 import { foldPlate } from "@shared/rules/plate";
-import { SECOND_MS } from "@shared/rules/time";
+import { DAY_MS, SECOND_MS } from "@shared/rules/time";
 import type { ChargeNotice } from "@shared/schemas/charges";
-import type { Flag, QueueOutcome, Resolution } from "@shared/schemas/queue";
-
-import { applyPendingResolutions } from "./pendingResolutions";
 import {
-  buildConflictToast,
-  handleResolutionResults,
-  selectRefusedResolutions,
-} from "./resolutionResults";
-import { createServerQueue } from "./serverQueue";
+  type Flag,
+  flagSchema,
+  listFlagsEndpoint,
+  type QueueOutcome,
+  type Resolution,
+} from "@shared/schemas/queue";
+
+import { applyPendingResolutions, buildConflictToast, resolutionEntity } from "./resolutionEntity";
 
 export const UNDO_INTERVAL_MS = 5 * SECOND_MS;
 
 /** The outcomes that need no charge. */
 export type OneTapOutcome = Exclude<QueueOutcome, "charged">;
 
-export interface QueueState extends Omit<SyncedListState<Flag>, "items"> {
+export interface QueueState extends Omit<ServerListState<Flag>, "items"> {
   openItems: Flag[];
   resolvedItems: Flag[];
 }
 
 /** The queue as the user sees it: the server's items, with the user's unsent resolutions applied. */
-export interface QueueStore
-  extends StoreApi<QueueState>, Pick<SyncedList<Flag>, "refreshItems" | "upsertItems"> {
+export interface QueueStore extends ReadonlyStore<QueueState>, ServerListActions<Flag> {
   /** Stores the resolution now, offers Undo in a toast, and sends it when that offer ends. */
   resolveItem: (item: Flag, outcome: OneTapOutcome) => Promise<void>;
   /**
@@ -40,36 +39,64 @@ export interface QueueStore
   buildChargeResolutions: (notice: ChargeNotice, queueItemId?: string) => OutboxWrite[];
 }
 
-export async function createQueueStore(core: SessionCore): Promise<QueueStore> {
-  const { outbox, clock, toasts, services } = core;
-  const serverQueue = await createServerQueue(core);
-  const store = createStore(() => deriveState());
+type FlagListDependencies = Dependencies<"api" | "clock" | "openServerList" | "userId">;
 
-  function deriveState(previousState?: QueueState): QueueState {
-    const { items, ...refreshState } = serverQueue.getState();
-    const [openItems, resolvedItems] = partition(
-      applyPendingResolutions(items, outbox.getState().items, core.profile.getState().user),
-      (item) => item.status === "open",
-    );
-    // The tab bar reads `openItems`, and must not render for an unrelated change of the outbox.
-    const isUnchanged = previousState && shallow(previousState.openItems, openItems);
+/** The open flags, those resolved today, and those that the user resolved in the last 24 hours. */
+function openFlagList({
+  api,
+  clock,
+  openServerList,
+  userId,
+}: FlagListDependencies): Promise<ServerList<Flag>> {
+  const fetchFlags = (status: Flag["status"]): Promise<Flag[]> =>
+    fetchAllPages((cursor) => api.callEndpoint(listFlagsEndpoint, { query: { status, cursor } }));
+
+  return openServerList({
+    name: "flags",
+    itemSchema: flagSchema,
+    fetchItems: async () => {
+      // In this order, a flag that is resolved between the requests is in both responses.
+      const openFlags = await fetchFlags("open");
+      const resolvedFlags = await fetchFlags("resolved");
+      return [...differenceBy(openFlags, resolvedFlags, ({ id }) => id), ...resolvedFlags];
+    },
+    applyPendingWrites: applyPendingResolutions,
+    mergeCopies: (current, received) =>
+      current.status === "resolved" && received.status === "open" ? current : received,
+    // The summary of a shift that crosses midnight counts these.
+    isRetained: ({ resolvedBy, resolvedAt }) =>
+      resolvedBy === userId && clock.getEpochMs() - Date.parse(resolvedAt ?? "") < DAY_MS,
+  });
+}
+
+export async function createQueueStore(
+  dependencies: FlagListDependencies &
+    Dependencies<"outbox" | "reportError" | "services" | "toasts">,
+): Promise<QueueStore> {
+  const { clock, outbox, reportError, services, toasts, userId } = dependencies;
+  const list = await openFlagList(dependencies);
+  const store = createDerivedStore([list], (previousState?: QueueState): QueueState => {
+    const { items, ...refreshState } = list.getState();
+    const [openItems, resolvedItems] = partition(items, (item) => item.status === "open");
     return {
       ...refreshState,
       resolvedItems,
-      openItems: isUnchanged ? previousState.openItems : openItems,
+      openItems: reuseEqualArray(previousState?.openItems, openItems),
     };
-  }
+  });
 
-  function buildWrite(item: Flag, resolution: Omit<Resolution, "id">): OutboxWrite {
+  function buildResolutionWrite(item: Flag, resolution: Omit<Resolution, "id">): OutboxWrite {
     const id = services.generateUuid();
-    return {
-      entity: "resolution",
-      payload: { ...resolution, id, queueItemId: item.id, plate: item.plate },
-    };
+    return buildWrite(resolutionEntity, {
+      ...resolution,
+      id,
+      queueItemId: item.id,
+      plate: item.plate,
+    });
   }
 
   async function undoResolution(resolutionId: string, plate: string): Promise<void> {
-    const isWithdrawn = await outbox.withdrawItem(resolutionId).catch(core.reportError);
+    const isWithdrawn = await outbox.withdrawItem(resolutionId).catch(reportError);
     if (!isWithdrawn) {
       toasts.showToast({ tone: "warning", message: `Couldn't undo. ${plate} stays resolved.` });
     }
@@ -77,20 +104,23 @@ export async function createQueueStore(core: SessionCore): Promise<QueueStore> {
 
   /** A new resolution replaces any of the same item that the server refused. */
   async function withdrawRefusedResolutions(item: Flag): Promise<void> {
-    for (const { id, queueItemId } of selectRefusedResolutions(outbox.getState())) {
-      if (queueItemId === item.id) await outbox.withdrawItem(id);
+    for (const { id, payload, refusalCode } of selectItems(
+      outbox.getState().items,
+      resolutionEntity,
+    )) {
+      if (payload.queueItemId === item.id && refusalCode !== null) await outbox.withdrawItem(id);
     }
   }
 
   async function resolveItem(item: Flag, outcome: OneTapOutcome): Promise<void> {
     const resolvedItem = store.getState().resolvedItems.find(({ id }) => id === item.id);
-    if (resolvedItem?.resolvedBy === core.userId) return;
+    if (resolvedItem?.resolvedBy === userId) return;
     if (resolvedItem) {
       return toasts.showToast(buildConflictToast(item.plate, resolvedItem.resolvedByName));
     }
 
     await withdrawRefusedResolutions(item);
-    const write = buildWrite(item, { outcome, resolvedAt: clock.getTimestamp() });
+    const write = buildResolutionWrite(item, { outcome, resolvedAt: clock.getTimestamp() });
     await outbox.enqueueWrites([write], { holdMs: UNDO_INTERVAL_MS });
     toasts.showToast({
       tone: "success",
@@ -113,13 +143,8 @@ export async function createQueueStore(core: SessionCore): Promise<QueueStore> {
     return store
       .getState()
       .openItems.filter(isCharged)
-      .map((item) => buildWrite(item, resolution));
+      .map((item) => buildResolutionWrite(item, resolution));
   }
 
-  serverQueue.subscribe(() => store.setState(deriveState));
-  outbox.subscribe(() => store.setState(deriveState));
-  handleResolutionResults(core, serverQueue);
-
-  const { refreshItems, upsertItems } = serverQueue;
-  return { ...store, refreshItems, upsertItems, resolveItem, buildChargeResolutions };
+  return { ...list, ...store, resolveItem, buildChargeResolutions };
 }

@@ -1,5 +1,5 @@
 import { NetworkError } from "@/lib/api/errors";
-import type { SessionCore } from "@/lib/session/sessionCore";
+import type { Dependencies } from "@/lib/dependencies";
 import type { DownloadOptions } from "@/services/files";
 import { getReportFileName } from "@shared/rules/reportRange";
 import { SECOND_MS } from "@shared/rules/time";
@@ -13,7 +13,7 @@ export const DOWNLOAD_IDLE_TIMEOUT_MS = 45 * SECOND_MS;
  * The timeout restarts whenever data arrives, so a large file gets through on a slow link.
  */
 export async function downloadReport(
-  { api, services }: Pick<SessionCore, "api" | "services">,
+  { api, services }: Dependencies<"api" | "services">,
   filter: ReportFilter,
   { signal, onProgress }: Omit<DownloadOptions, "fileName">,
 ): Promise<string | null> {

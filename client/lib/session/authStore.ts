@@ -1,23 +1,22 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { createApiClient } from "@/lib/api/apiClient";
+import type { AppCore } from "@/lib/dependencies";
 import { hasStoredOutboxItems } from "@/lib/outbox/outboxStore";
 import { getPhotoDirectory } from "@/lib/photos/photoPaths";
+import type { PreferencesStore } from "@/lib/settings/preferencesStore";
 import { createStoredValue } from "@/lib/storage/storedValue";
+import { startSyncTriggers } from "@/lib/sync/syncTriggers";
 import { SECOND_MS } from "@shared/rules/time";
 import { type Profile, profileSchema } from "@shared/schemas/accounts";
 import {
-  getProfileEndpoint,
   type SignInCredentials,
   signOutEndpoint,
   startSignInEndpoint,
   verifySignInEndpoint,
 } from "@shared/schemas/auth";
 
-import type { AppCore } from "./appCore";
 import { createSession, type Session } from "./session";
-import { createSessionCore } from "./sessionCore";
-import { startSyncTriggers } from "@/lib/sync/syncTriggers";
 
 export const PROFILE_STORAGE_KEY = "profile";
 const SIGN_OUT_TIMEOUT_MS = 3 * SECOND_MS;
@@ -40,11 +39,11 @@ export interface AuthStore extends StoreApi<AuthState> {
   closeSession: () => void;
 }
 
-export function createAuthStore(app: AppCore): AuthStore {
+export function createAuthStore(app: AppCore, preferences: PreferencesStore): AuthStore {
   const { tokenStorage, storage, photoFiles } = app.services;
   const store = createStore<AuthState>(() => ({ status: "starting" }));
   const storedProfile = createStoredValue(storage, PROFILE_STORAGE_KEY, profileSchema);
-  const publicApi = createApiClient(app.services, app.clock);
+  const publicApi = createApiClient(app);
   let sessionController = new AbortController();
 
   function closeSession(): void {
@@ -71,22 +70,16 @@ export function createAuthStore(app: AppCore): AuthStore {
   async function openSession(token: string, profile: Profile): Promise<void> {
     closeSession();
     sessionController = new AbortController();
-    const core = await createSessionCore(app, profile, {
+    const session = await createSession(app, profile, {
       token,
       signal: sessionController.signal,
       onUnauthenticated: () => void expireSession().catch(app.reportError),
     });
-    core.onSync(async () => {
-      const currentProfile = await core.api.callEndpoint(getProfileEndpoint, {});
-      core.profile.setState(currentProfile);
-      await storedProfile.writeValue(currentProfile);
+    session.profile.subscribe((currentProfile) => {
+      storedProfile.writeValue(currentProfile).catch(session.reportError);
     });
-
-    const session = await createSession(core);
-    // Ending a forgotten shift sends a request, so a 401 can arrive before the session has opened.
-    if (core.signal.aborted) return;
     store.setState({ status: "signedIn", session }, true);
-    startSyncTriggers(core);
+    startSyncTriggers(session);
   }
 
   async function eraseUserData(session: Session): Promise<void> {
@@ -106,7 +99,7 @@ export function createAuthStore(app: AppCore): AuthStore {
           tokenStorage.readToken(),
           storedProfile.readValue(),
           app.clock.restoreOffset(),
-          app.preferences.restorePreferences(),
+          preferences.restorePreferences(),
           app.permissions.refreshPermissions(),
         ]);
         if (token && profile) await openSession(token, profile);

@@ -1,10 +1,13 @@
+import type { AppCore } from "@/lib/dependencies";
+import { createPreferencesStore, type PreferencesStore } from "@/lib/settings/preferencesStore";
 import type { Services } from "@/services";
 
-import { type AppCore, createAppCore } from "./appCore";
+import { createAppCore } from "./appCore";
 import { type AuthStore, createAuthStore } from "./authStore";
 
 export interface Runtime extends AppCore {
   auth: AuthStore;
+  preferences: PreferencesStore;
 }
 
 /**
@@ -13,11 +16,12 @@ export interface Runtime extends AppCore {
  */
 export function startRuntime(services: Services): Runtime {
   const app = createAppCore(services);
-  const auth = createAuthStore(app);
+  const preferences = createPreferencesStore(services.storage);
+  const auth = createAuthStore(app, preferences);
   void auth.startApp();
   // A launch in the background can precede the phone's first unlock, when storage is unreadable.
   services.appLifecycle.onForeground(() => {
     if (auth.getState().status === "startFailed") void auth.startApp();
   });
-  return { ...app, auth };
+  return { ...app, auth, preferences };
 }

@@ -1,4 +1,5 @@
 import { printCharge } from "@/lib/printer/printJobs";
+import { startSyncTriggers } from "@/lib/sync/syncTriggers";
 import { buildCharge } from "@test/factories/entities";
 import { pairFakePrinter } from "@test/factories/printing";
 import { createFakeApiDevice } from "@test/support/testDevice";
@@ -7,8 +8,6 @@ import { waitUntil } from "@test/support/waitUntil";
 
 import { createAppCore } from "./appCore";
 import { createSession } from "./session";
-import { createSessionCore } from "./sessionCore";
-import { startSyncTriggers } from "@/lib/sync/syncTriggers";
 
 /** Returns the subscriptions to the event sources of `app` that start from now on, until they end. */
 function trackSubscriptions(app) {
@@ -16,7 +15,7 @@ function trackSubscriptions(app) {
   const subscriptions = new Set();
   for (const [source, methodName] of [
     [app, "onError"],
-    [app.connectivity, "subscribe"],
+    [app.connectivity, "onReconnect"],
     [app.permissions, "subscribe"],
     [appLifecycle, "onForeground"],
     [location, "onBackgroundFixes"],
@@ -36,20 +35,23 @@ function trackSubscriptions(app) {
   return subscriptions;
 }
 
-async function createTrackedCore() {
+function createTrackedApp() {
   const { api, services } = createFakeApiDevice();
   const app = createAppCore(services);
   const subscriptions = trackSubscriptions(app);
   const controller = new AbortController();
   const credentials = { token: "token", signal: controller.signal, onUnauthenticated: vi.fn() };
-  return { core: await createSessionCore(app, api.data, credentials), controller, subscriptions };
+  return {
+    openSession: () => createSession(app, api.data, credentials),
+    controller,
+    subscriptions,
+  };
 }
 
 describe("a closed session", () => {
   it("leaves no listener", async () => {
-    const { core, controller, subscriptions } = await createTrackedCore();
-    await createSession(core);
-    startSyncTriggers(core);
+    const { openSession, controller, subscriptions } = createTrackedApp();
+    startSyncTriggers(await openSession());
 
     controller.abort();
 
@@ -57,10 +59,10 @@ describe("a closed session", () => {
   });
 
   it("leaves no listener when it closed before it had opened", async () => {
-    const { core, controller, subscriptions } = await createTrackedCore();
+    const { openSession, controller, subscriptions } = createTrackedApp();
     controller.abort();
 
-    await createSession(core);
+    await openSession();
 
     expect([...subscriptions]).toEqual([]);
   });

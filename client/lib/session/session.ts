@@ -1,5 +1,7 @@
+import type { ApiCredentials } from "@/lib/api/apiClient";
 import { createReferenceCache, type ReferenceCache } from "@/lib/authorisations/referenceCache";
-import { type ChargeStore, createChargeStore } from "@/lib/charges/chargeStore";
+import { type ChargeStore, createChargeStore, listPhotoIds } from "@/lib/charges/chargeStore";
+import type { AppCore, SessionCore } from "@/lib/dependencies";
 import { createDiagnosticsStore, type DiagnosticsStore } from "@/lib/diagnostics/diagnosticsStore";
 import { createDraftStore, type DraftStore } from "@/lib/issue/draftStore";
 import { type LocationSharing, startLocationSharing } from "@/lib/locations/locationSharing";
@@ -10,16 +12,17 @@ import { createPrinterStore, type PrinterStore } from "@/lib/printer/printerStor
 import { type FlagAlerts, startFlagAlerts } from "@/lib/queue/flagAlerts";
 import { createQueueStore, type QueueStore } from "@/lib/queue/queueStore";
 import { type IdleShiftMonitor, startIdleShiftMonitor } from "@/lib/shifts/idleShiftMonitor";
-import { createShiftActionStore, type ShiftActionStore } from "@/lib/shifts/shiftActionStore";
 import { createShiftStore, type ShiftStore } from "@/lib/shifts/shiftStore";
 import { createPinStore, type PinStore } from "@/lib/sweep/pinStore";
+import type { Profile } from "@shared/schemas/accounts";
 
-import type { SessionCore } from "./sessionCore";
+import { moveVersion1Lists } from "./moveVersion1Lists";
+import { OUTBOX_ENTITIES } from "./outboxEntities";
+import { createSessionCore } from "./sessionCore";
 
 /** The stores and background work of the signed-in user. Each sign-in builds a new session. */
 export interface Session extends SessionCore {
   shift: ShiftStore;
-  shiftActions: ShiftActionStore;
   position: PositionStore;
   queue: QueueStore;
   flagAlerts: FlagAlerts;
@@ -34,30 +37,36 @@ export interface Session extends SessionCore {
   locationSharing: LocationSharing;
 }
 
-export async function createSession(core: SessionCore): Promise<Session> {
+export async function createSession(
+  app: AppCore,
+  profile: Profile,
+  credentials: ApiCredentials,
+): Promise<Session> {
+  const core = await createSessionCore<Session>(app, profile, credentials, OUTBOX_ENTITIES);
+  await moveVersion1Lists(core.storage).catch(core.reportError);
+
   const stores = {
+    ...core,
     shift: await createShiftStore(core),
-    shiftActions: await createShiftActionStore(core),
     position: await createPositionStore(core),
     queue: await createQueueStore(core),
     referenceCache: await createReferenceCache(core),
     charges: await createChargeStore(core),
-    draft: await createDraftStore(core),
     observations: await createObservationStore(core),
     pins: await createPinStore(core),
     printer: await createPrinterStore(core),
     diagnostics: await createDiagnosticsStore(core),
   };
-  await deleteOrphanedPhotos(core, stores).catch(core.reportError);
+  const draft = await createDraftStore(stores);
+  const flagAlerts = await startFlagAlerts(stores);
+  const idleShiftMonitor = await startIdleShiftMonitor(stores);
+  const locationSharing = startLocationSharing({ ...stores, idleShiftMonitor });
+  const session = { ...stores, draft, flagAlerts, idleShiftMonitor, locationSharing };
 
-  // Background work can send the outbox, so it starts once every store listens for confirmations.
-  const flagAlerts = await startFlagAlerts(core, stores.queue);
-  const idleShiftMonitor = await startIdleShiftMonitor(core, stores.shift);
-  const locationSharing = await startLocationSharing(core, {
-    ...stores,
-    flagAlerts,
-    idleShiftMonitor,
-  });
-
-  return { ...core, ...stores, flagAlerts, idleShiftMonitor, locationSharing };
+  await deleteOrphanedPhotos(core, [
+    ...listPhotoIds(stores.charges.getState().items),
+    ...(draft.getState().draft?.photos ?? []).map(({ id }) => id),
+  ]).catch(core.reportError);
+  core.outbox.enableSending(session);
+  return session;
 }

@@ -1,56 +1,45 @@
-import type { QueryClient } from "@tanstack/react-query";
-import { createStore, type StoreApi } from "zustand/vanilla";
+import { QueryObserver } from "@tanstack/react-query";
 
-import {
-  type ApiClient,
-  type ApiCredentials,
-  createApiClient,
-  REQUEST_TIMEOUT_MS,
-} from "@/lib/api/apiClient";
+import { type ApiCredentials, createApiClient, REQUEST_TIMEOUT_MS } from "@/lib/api/apiClient";
 import { ApiError, NetworkError } from "@/lib/api/errors";
 import { createQueryClient } from "@/lib/api/queryClient";
+import { openServerList } from "@/lib/cache/serverList";
+import type { AppCore, Dependencies, SessionCore } from "@/lib/dependencies";
+import { createDerivedStore, type ReadonlyStore } from "@/lib/derivedStore";
 import { createEmitter } from "@/lib/emitter";
-import { createOutbox, type Outbox } from "@/lib/outbox/outbox";
-import { createOutboxSenders } from "@/lib/outbox/outboxSenders";
-import { createUserStorage, type UserStorage } from "@/lib/storage/userStorage";
-import type { Unsubscribe } from "@/services/system";
+import { createOutbox, type OutboxEntities, type UnstartedOutbox } from "@/lib/outbox/outbox";
+import { createUserStorage } from "@/lib/storage/userStorage";
+import { createSyncNotices } from "@/lib/sync/syncNotices";
 import type { Profile } from "@shared/schemas/accounts";
-
-import type { AppCore } from "./appCore";
-import { flushWithTimeout } from "./flushWithTimeout";
+import { getProfileEndpoint } from "@shared/schemas/auth";
 
 /** On a stalled connection a whole flush takes one request timeout for each item. */
 const SYNC_FLUSH_TIMEOUT_MS = 2 * REQUEST_TIMEOUT_MS;
 
-/** What every feature of a signed-in user builds on. */
-export interface SessionCore extends AppCore {
-  userId: string;
-  profile: StoreApi<Profile>;
-  api: ApiClient;
-  storage: UserStorage;
-  outbox: Outbox;
-  queryClient: QueryClient;
-  /** Aborted when the session closes, at sign-out or when the token is refused. */
-  signal: AbortSignal;
-  /** Runs `cleanUp` when the session closes, or at once if it has closed. */
-  onClose: (cleanUp: () => void) => void;
-  /** Flushes the outbox and runs every `onSync` listener. Never rejects. */
-  syncNow: () => Promise<void>;
-  /** `refreshData` runs at start, on reconnection, on foregrounding and every 15 minutes. */
-  onSync: (refreshData: () => Promise<void>) => Unsubscribe;
+function observeProfile(
+  { api, queryClient }: Dependencies<"api" | "queryClient">,
+  initialData: Profile,
+): ReadonlyStore<Profile> {
+  const observer = new QueryObserver(queryClient, {
+    queryKey: ["profile"],
+    queryFn: () => api.callEndpoint(getProfileEndpoint, {}),
+    initialData,
+    staleTime: Infinity,
+  });
+  return createDerivedStore([observer], () => observer.getCurrentResult().data ?? initialData);
 }
 
-export async function createSessionCore(
+/** Builds the mechanisms of a session. It starts no feature and sends nothing. */
+export async function createSessionCore<EntityDependencies extends object>(
   app: AppCore,
-  profile: Profile,
+  initialProfile: Profile,
   credentials: ApiCredentials,
-): Promise<SessionCore> {
-  const { services, clock } = app;
+  outboxEntities: OutboxEntities<EntityDependencies>,
+): Promise<SessionCore & { outbox: UnstartedOutbox<EntityDependencies> }> {
+  const { services, clock, toasts } = app;
+  const { deviceClock } = services;
   const { signal } = credentials;
-  const userId = profile.user.id;
-  const api = createApiClient(services, clock, credentials);
-  const storage = createUserStorage(services.storage, userId);
-  const syncEmitter = createEmitter();
+  const userId = initialProfile.user.id;
 
   /** A failed request is expected in the field, and so is any failure after the session closed. */
   function reportError(error: unknown): void {
@@ -58,40 +47,39 @@ export async function createSessionCore(
     if (!isRequestError && !signal.aborted) app.reportError(error);
   }
 
-  const outbox = await createOutbox({
+  const closeEmitter = createEmitter();
+  signal.addEventListener("abort", () => void closeEmitter.emitEvent().catch(app.reportError));
+  function onClose(cleanUp: () => void): void {
+    if (signal.aborted) cleanUp();
+    else closeEmitter.addListener(cleanUp);
+  }
+
+  const api = createApiClient(app, credentials);
+  const storage = createUserStorage(services.storage, userId);
+  const outbox = await createOutbox(outboxEntities, {
     storage,
-    senders: createOutboxSenders(api, services.photoFiles, userId),
     clock,
-    deviceClock: services.deviceClock,
+    deviceClock,
     signal,
     reportError,
   });
-
   const queryClient = createQueryClient();
-  syncEmitter.addListener(() => queryClient.invalidateQueries());
-
-  const closeEmitter = createEmitter();
-  closeEmitter.addListener(() => queryClient.clear());
-  signal.addEventListener("abort", () => void closeEmitter.emitEvent().catch(app.reportError));
+  onClose(() => queryClient.clear());
+  const profile = observeProfile({ api, queryClient }, initialProfile);
+  const syncEmitter = createEmitter();
+  const mechanisms = { ...app, api, onClose, outbox, profile, queryClient, reportError, storage };
 
   return {
-    ...app,
+    ...mechanisms,
     userId,
-    profile: createStore(() => profile),
-    api,
-    storage,
-    outbox,
-    queryClient,
     signal,
-    reportError,
-    onClose: (cleanUp) => {
-      if (signal.aborted) cleanUp();
-      else closeEmitter.addListener(cleanUp);
-    },
+    syncNotices: await createSyncNotices({ storage, clock, toasts }),
+    openServerList: (options) => openServerList(mechanisms, options),
     onSync: (refreshData) => syncEmitter.addListener(() => refreshData().catch(reportError)),
     syncNow: async () => {
       await Promise.all([
-        flushWithTimeout(outbox, services.deviceClock, SYNC_FLUSH_TIMEOUT_MS),
+        outbox.flushWithTimeout(SYNC_FLUSH_TIMEOUT_MS),
+        queryClient.invalidateQueries(),
         syncEmitter.emitEvent(),
       ]);
     },

@@ -1,17 +1,16 @@
-import { selectPendingItemCount } from "@/lib/outbox/outboxStore";
+import { selectPendingItemCount } from "@/lib/outbox/pendingEntries";
 import { formatCount } from "@shared/format/text";
 import { SECOND_MS } from "@shared/rules/time";
 
 import type { AuthStore } from "./authStore";
-import { flushWithTimeout } from "./flushWithTimeout";
 import type { Session } from "./session";
 
 const FLUSH_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** Flushes the outbox for at most `FLUSH_TIMEOUT_MS`, and returns how many items remain. */
-async function countItemsAfterFlush({ outbox, services }: Session): Promise<number> {
-  await flushWithTimeout(outbox, services.deviceClock, FLUSH_TIMEOUT_MS);
-  return selectPendingItemCount(outbox.getState());
+async function countItemsAfterFlush({ outbox }: Session): Promise<number> {
+  await outbox.flushWithTimeout(FLUSH_TIMEOUT_MS);
+  return selectPendingItemCount(outbox.getState()) + outbox.getState().batches.length;
 }
 
 /** Resolves to true if nothing is unsynced, or if the user accepts losing what is. */

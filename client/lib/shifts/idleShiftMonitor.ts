@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { SessionCore } from "@/lib/session/sessionCore";
+import type { Dependencies } from "@/lib/dependencies";
 import { createStoredValue } from "@/lib/storage/storedValue";
 import { formatTime } from "@shared/format/time";
 import { HOUR_MS, MINUTE_MS, toTimestamp } from "@shared/rules/time";
@@ -30,12 +30,14 @@ export interface IdleShiftMonitor extends StoreApi<IdleShiftState> {
 }
 
 export async function startIdleShiftMonitor(
-  core: SessionCore,
-  shift: ShiftStore,
+  dependencies: Dependencies<
+    "clock" | "onClose" | "outbox" | "profile" | "reportError" | "services" | "signal" | "storage"
+  > & { shift: ShiftStore },
 ): Promise<IdleShiftMonitor> {
-  const { clock, reportError } = core;
-  const { appLifecycle, deviceClock, notifications } = core.services;
-  const storedActionTime = createStoredValue(core.storage, "lastActionMs", z.number());
+  const { clock, onClose, outbox, profile, reportError, services, shift, signal, storage } =
+    dependencies;
+  const { appLifecycle, deviceClock, notifications } = services;
+  const storedActionTime = createStoredValue(storage, "lastActionMs", z.number());
   const store = createStore<IdleShiftState>(() => ({ deadlineMs: null }));
   let lastActionMs = (await storedActionTime.readValue()) ?? 0;
   let cancelTimer: (() => void) | undefined;
@@ -47,13 +49,13 @@ export async function startIdleShiftMonitor(
   }
 
   function formatLocalTime(epochMs: number): string {
-    return formatTime(epochMs, core.profile.getState().operator.timeZone);
+    return formatTime(epochMs, profile.getState().operator.timeZone);
   }
 
   function scheduleCheck(): void {
     cancelTimer?.();
     const dueMs = store.getState().deadlineMs ?? getPromptTimeMs();
-    if (dueMs === null || core.signal.aborted) return;
+    if (dueMs === null || signal.aborted) return;
     cancelTimer = deviceClock.startTimer(() => void checkIdleTime(), dueMs - clock.getEpochMs());
   }
 
@@ -111,11 +113,11 @@ export async function startIdleShiftMonitor(
 
   shift.subscribe(withdrawPrompt);
   // A screen reader activates controls without touch events, so a new record is an action too.
-  core.outbox.subscribe((state, previousState) => {
+  outbox.subscribe((state, previousState) => {
     if (state.items.length > previousState.items.length) recordUserAction();
   });
-  core.onClose(appLifecycle.onForeground(() => void checkIdleTime()));
-  core.onClose(() => cancelTimer?.());
+  onClose(appLifecycle.onForeground(() => void checkIdleTime()));
+  onClose(() => cancelTimer?.());
   await checkIdleTime();
 
   return { ...store, recordUserAction, checkIdleTime };

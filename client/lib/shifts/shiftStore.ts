@@ -2,12 +2,13 @@ import pLimit from "p-limit";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { SessionCore } from "@/lib/session/sessionCore";
-import { createStoredValue, serializeValue } from "@/lib/storage/storedValue";
+import type { Dependencies } from "@/lib/dependencies";
+import { buildWrite } from "@/lib/outbox/outboxEntity";
+import { createStoredValue } from "@/lib/storage/storedValue";
 import { idSchema, timestampSchema } from "@shared/schemas/common";
 import type { ShiftEvent } from "@shared/schemas/shifts";
 
-const STORAGE_KEY = "shift";
+import { shiftEventEntity } from "./shiftEventEntity";
 
 const shiftSchema = z.object({ startEventId: idSchema, startedAt: timestampSchema });
 export type Shift = z.infer<typeof shiftSchema>;
@@ -19,17 +20,22 @@ export interface ShiftStore extends StoreApi<{ shift: Shift | null }> {
   endShift: (endedAt?: string) => Promise<void>;
 }
 
-export async function createShiftStore(core: SessionCore): Promise<ShiftStore> {
-  const { clock, outbox, services } = core;
-  const initialShift = await createStoredValue(core.storage, STORAGE_KEY, shiftSchema).readValue();
+export async function createShiftStore({
+  clock,
+  outbox,
+  services,
+  storage,
+}: Dependencies<"clock" | "outbox" | "services" | "storage">): Promise<ShiftStore> {
+  const storedShift = createStoredValue(storage, "shift", shiftSchema.nullable());
+  const initialShift = await storedShift.readValue();
   const store = createStore(() => ({ shift: initialShift }));
   const limitChanges = pLimit(1);
 
   async function recordShiftEvent(type: ShiftEvent["type"], at: string): Promise<void> {
     const id = services.generateUuid();
     const shift = type === "shift_start" ? { startEventId: id, startedAt: at } : null;
-    await outbox.enqueueWrites([{ entity: "shiftEvent", payload: { id, type, at } }], {
-      relatedEntries: [[STORAGE_KEY, serializeValue(shift)]],
+    await outbox.enqueueWrites([buildWrite(shiftEventEntity, { id, type, at })], {
+      relatedEntries: [storedShift.buildEntry(shift)],
     });
     store.setState({ shift });
   }

@@ -1,4 +1,3 @@
-import { createFixBuffer } from "@/lib/locations/fixBuffer";
 import { permitSchema } from "@shared/schemas/authorisations";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { startTestSession } from "@test/support/testRuntime";
@@ -28,11 +27,11 @@ function openSample() {
 
 describe("storage in format version 1", () => {
   it("restores an outbox item of each entity, with its payload unchanged", async () => {
-    const toWrite = ({ entity, payload }) => ({ entity, payload });
-
     const { outbox } = await openSample();
 
-    expect(outbox.getState().items.map(toWrite)).toEqual(listSampleValues("outbox:").map(toWrite));
+    expect(outbox.getState().items.map(({ entity, payload }) => [entity.name, payload])).toEqual(
+      listSampleValues("outbox:").map(({ entity, payload }) => [entity, payload]),
+    );
   });
 
   it("restores the draft", async () => {
@@ -48,9 +47,9 @@ describe("storage in format version 1", () => {
   });
 
   it("restores the unsent fixes", async () => {
-    const buffer = await createFixBuffer(await openSample());
+    const { outbox } = await openSample();
 
-    expect(buffer.getFixes()).toMatchObject(listSampleValues("fixes:")[0]);
+    expect(outbox.getState().batches[0].records).toMatchObject(listSampleValues("fixes:")[0]);
   });
 
   it("finds a cached permit in its shard", async () => {

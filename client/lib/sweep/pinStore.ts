@@ -1,31 +1,45 @@
 import { fetchAllPages } from "@/lib/api/fetchAllPages";
-import type { SessionCore } from "@/lib/session/sessionCore";
-import { createSyncedList, type SyncedList } from "@/lib/sync/syncedList";
+import type { ServerList } from "@/lib/cache/serverList";
+import type { Dependencies } from "@/lib/dependencies";
+import { buildWrite } from "@/lib/outbox/outboxEntity";
+import { DAY_MS } from "@shared/rules/time";
 import type { Coordinates } from "@shared/schemas/common";
 import { listPinsEndpoint, type SweepPin, sweepPinSchema } from "@shared/schemas/pins";
 
-/** Today's sweep pins of every agent in the user's zones. */
-export interface PinStore extends SyncedList<SweepPin> {
+import { applyPendingPins, pinEntity } from "./pinEntity";
+
+/** Today's sweep pins of every agent in the user's zones, and the user's own of the last 24 hours. */
+export interface PinStore extends ServerList<SweepPin> {
   dropPin: (zoneId: string, position: Coordinates) => Promise<void>;
 }
 
-export async function createPinStore(core: SessionCore): Promise<PinStore> {
-  const { api, outbox, clock, services } = core;
-  const list = await createSyncedList(core, {
-    storageKey: "pins",
+export async function createPinStore({
+  api,
+  clock,
+  openServerList,
+  outbox,
+  services,
+  userId,
+}: Dependencies<
+  "api" | "clock" | "openServerList" | "outbox" | "services" | "userId"
+>): Promise<PinStore> {
+  const list = await openServerList({
+    name: "pins",
     itemSchema: sweepPinSchema,
-    maxStoredItemCount: 2000,
     fetchItems: () =>
       fetchAllPages((cursor) => api.callEndpoint(listPinsEndpoint, { query: { cursor } })),
+    applyPendingWrites: applyPendingPins,
+    // The summary of a shift that crosses midnight counts these.
+    isRetained: ({ agentId, createdAt }) =>
+      agentId === userId && clock.getEpochMs() - Date.parse(createdAt) < DAY_MS,
   });
-  outbox.onConfirmed("pin", (pin) => list.upsertItems([pin]));
 
   return {
     ...list,
     dropPin: (zoneId, { lat, lng }) => {
       const id = services.generateUuid();
-      const payload = { id, zoneId, lat, lng, createdAt: clock.getTimestamp() };
-      return outbox.enqueueWrites([{ entity: "pin", payload }]);
+      const pin = { id, zoneId, lat, lng, createdAt: clock.getTimestamp() };
+      return outbox.enqueueWrites([buildWrite(pinEntity, pin)]);
     },
   };
 }

@@ -1,5 +1,5 @@
-import { isFreshFix } from "@/lib/locations/positionStore";
-import type { Session } from "@/lib/session/session";
+import type { Dependencies } from "@/lib/dependencies";
+import { isFreshFix, type PositionStore } from "@/lib/locations/positionStore";
 import { SECOND_MS } from "@shared/rules/time";
 import type { AgentLocation } from "@shared/schemas/locations";
 
@@ -11,7 +11,9 @@ export function waitForFreshFix({
   position,
   clock,
   services,
-}: Pick<Session, "position" | "clock" | "services">): Promise<AgentLocation | null> {
+}: Dependencies<"clock" | "services"> & {
+  position: PositionStore;
+}): Promise<AgentLocation | null> {
   return new Promise((resolve) => {
     const cancelTimeout = services.deviceClock.startTimer(() => finishWait(null), FIX_TIMEOUT_MS);
     const unsubscribe = position.subscribe(checkFix);

@@ -1,6 +1,5 @@
 import { compact } from "es-toolkit";
 
-import type { BadgeProps } from "@/components/ui/Badge";
 import { OUTSIDE_ZONES_LABEL } from "@/lib/agents/agentStatus";
 import { CHARGE_STATUS_LABELS } from "@shared/format/charge";
 import { formatMoney } from "@shared/format/money";
@@ -12,7 +11,7 @@ import { getCoordinates } from "@shared/rules/geometry";
 import { getLocalDay, MINUTE_MS } from "@shared/rules/time";
 import type { TimelineEvent } from "@shared/schemas/timeline";
 
-import type { EntryContent } from "./timelineEntry";
+import type { EntryBadge, EntryContent } from "./timelineEntry";
 
 /** A shorter delay is an ordinary retry or an undo interval. */
 const MIN_LATE_SYNC_MS = 2 * MINUTE_MS;
@@ -33,7 +32,7 @@ function describeCharge(charge: EventOfType<"charge">): EntryContent {
     title: joinDetails("Charge", formatMoney(charge.amountMinor, charge.currency)),
     subtitle: joinDetails(charge.violationDescription, charge.zoneName),
     note: overrideReason === null ? undefined : `Override reason: ${overrideReason}`,
-    badges: compact<BadgeProps | false>([
+    badges: compact<EntryBadge | false>([
       status !== "issued" && { label: CHARGE_STATUS_LABELS[status], tone: "foregroundMuted" },
       overrideReason !== null && { label: "Override", tone: "warning" },
       charge.isUnderReview && { label: "Under review", tone: "warning" },

@@ -1,18 +1,24 @@
-import type { BadgeProps } from "@/components/ui/Badge";
-import type { IconName } from "@/components/ui/Icon";
+import type { FeatherIconName } from "@react-native-vector-icons/feather";
+
 import type { Tone } from "@/constants/theme";
 import type { TimeRange } from "@shared/rules/time";
 import type { Coordinates } from "@shared/schemas/common";
 import type { ActivityType } from "@shared/schemas/timeline";
 
+export interface EntryBadge {
+  label: string;
+  tone: Tone;
+  icon?: FeatherIconName;
+}
+
 export interface EntryContent {
-  icon: IconName;
+  icon: FeatherIconName;
   tone: Tone;
   title: string;
   subtitle: string;
   /** Shown only while the entry is selected. */
   note?: string;
-  badges?: BadgeProps[];
+  badges?: EntryBadge[];
   plate?: string;
   chargeId?: string;
 }

@@ -4,11 +4,13 @@ import type { DeviceClock } from "@/services/system";
 
 const DEFAULT_DURATION_MS = 3500;
 
+export const TOAST_TONES = ["primary", "success", "warning", "danger"] as const;
+
 export interface Toast {
   message: string;
   /** A second line, in smaller text. */
   detail?: string;
-  tone: "primary" | "success" | "warning" | "danger";
+  tone: (typeof TOAST_TONES)[number];
   action?: { label: string; onPress: () => void };
   durationMs?: number;
 }

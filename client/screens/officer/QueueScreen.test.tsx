@@ -185,7 +185,7 @@ describe("one-tap resolution", () => {
     const { api, services, items } = createDevice();
     const { outbox, queue } = await openQueue(services);
     pauseNewTimers(services);
-    await act(() => queue.upsertItems([buildChangedItem(api, items[0])]));
+    await act(async () => queue.storeItems([buildChangedItem(api, items[0])]));
 
     await pressControl("Mark RV22OLM as gone");
 

@@ -24,7 +24,9 @@ describe("the shift summary", () => {
       services.connectivity.setOnline(false);
       await issueTestCharge(session);
       await session.pins.dropPin(api.data.zone.id, ZONE_CENTRE);
-      await session.queue.resolveItem(buildFlag(), "gone");
+      const flag = buildFlag();
+      session.queue.storeItems([flag]);
+      await session.queue.resolveItem(flag, "gone");
     });
 
     await pressControl("On duty", "switch");

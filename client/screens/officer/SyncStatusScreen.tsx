@@ -1,6 +1,7 @@
 import { partition } from "es-toolkit";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
 
 import { ConnectionSection } from "@/components/sync/ConnectionSection";
 import { PendingEntryCard } from "@/components/sync/PendingEntryCard";
@@ -11,7 +12,6 @@ import { ScreenFrame } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { SPACE } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
-import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { useAction } from "@/hooks/ui/useAction";
 import { listPendingEntries } from "@/lib/outbox/pendingEntries";
 import type { Session } from "@/lib/session/session";
@@ -28,7 +28,7 @@ function getSyncWarning({ connectivity, outbox }: Session): string | null {
 export default function SyncStatusScreen(): ReactNode {
   const session = useSession();
   const [refusedEntries, waitingEntries] = partition(
-    listPendingEntries(useOutboxItems()),
+    listPendingEntries(useStore(session.outbox)),
     (entry) => entry.refusalReason !== undefined,
   );
   const [syncNow, isSyncing] = useAction(async () => {

@@ -31,7 +31,7 @@ export function createDeviceServices(): Services {
     deviceClock: systemClock,
     storage: deviceStorage,
     tokenStorage: deviceTokenStorage,
-    connectivity: createDeviceConnectivity(apiUrl),
+    connectivity: createDeviceConnectivity(),
     appLifecycle: deviceAppLifecycle,
     dialogs: deviceDialogs,
     permissions: devicePermissions,

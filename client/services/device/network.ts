@@ -2,7 +2,6 @@ import NetInfo from "@react-native-community/netinfo";
 import axios, { type AxiosInstance } from "axios";
 
 import type { Connectivity } from "@/services/system";
-import { getHealthEndpoint } from "@shared/schemas/health";
 
 /** Returns the value of EXPO_PUBLIC_API_URL without a trailing slash, or throws if it is invalid. */
 export function parseApiUrl(
@@ -26,24 +25,18 @@ export function createDeviceHttpClient(apiUrl: string): AxiosInstance {
   return axios.create({ baseURL: apiUrl, adapter: "xhr" });
 }
 
-export function createDeviceConnectivity(apiUrl: string): Connectivity {
-  NetInfo.configure({
-    // NetInfo sends HEAD and expects 204.
-    reachabilityUrl: `${apiUrl}${getHealthEndpoint.path}`,
-    // Otherwise Android's own check of the internet replaces the request to `reachabilityUrl`.
-    useNativeReachability: false,
-  });
+export function createDeviceConnectivity(): Connectivity {
+  // NetInfo's own probe goes to a Google host, and on Android its result is ignored.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
     onChange: (listener) => {
-      let wasReachable: boolean | undefined;
-      return NetInfo.addEventListener(({ isInternetReachable }) => {
-        // `isInternetReachable` has no value until the first request after a reconnection settles.
-        if (typeof isInternetReachable !== "boolean" || isInternetReachable === wasReachable) {
-          return;
-        }
-        wasReachable = isInternetReachable;
-        listener(isInternetReachable);
+      let previousNetwork: string | undefined;
+      // NetInfo also reports the initial state, and each change of signal strength.
+      return NetInfo.addEventListener(({ type, isConnected, isInternetReachable }) => {
+        const network = [type, isConnected, isInternetReachable].join();
+        if (previousNetwork !== undefined && network !== previousNetwork) listener();
+        previousNetwork = network;
       });
     },
   };

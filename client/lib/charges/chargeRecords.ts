@@ -1,0 +1,55 @@
+import { unionBy } from "es-toolkit";
+
+import type { ServerListActions } from "@/lib/cache/serverList";
+import type { Dependencies } from "@/lib/dependencies";
+import type { Charge } from "@shared/schemas/charges";
+
+/** Every TanStack Query that returns charges has a key that starts with this. */
+export const CHARGES_QUERY_KEY = "charges";
+
+/** What is added to a charge after it is issued. */
+type ChargeRecords = Partial<Pick<Charge, "photos" | "prints" | "reviews">>;
+
+/** What the outbox entities of a charge use. */
+export interface ChargeDependencies extends Dependencies<"api" | "queryClient"> {
+  charges: ServerListActions<Charge>;
+}
+
+function addRecords<Item extends { id: string }>(
+  items: Item[],
+  newItems: Item[] | undefined,
+): Item[] {
+  return newItems ? unionBy(items, newItems, ({ id }) => id) : items;
+}
+
+/** Adds records to `charge`. A record that the charge already has counts once. */
+export function addChargeRecords(charge: Charge, records: ChargeRecords): Charge {
+  const prints = addRecords(charge.prints, records.prints);
+  return {
+    ...charge,
+    photos: addRecords(charge.photos, records.photos),
+    reviews: addRecords(charge.reviews, records.reviews),
+    prints,
+    printCount: prints.length,
+  };
+}
+
+/** A charge never loses a record or a decision, and never returns to `issued`. */
+export function mergeChargeCopies(currentCharge: Charge, receivedCharge: Charge): Charge {
+  const countChanges = ({ status, reviews }: Charge): number =>
+    Number(status !== "issued") + reviews.filter((review) => review.status !== "open").length;
+  return countChanges(receivedCharge) < countChanges(currentCharge)
+    ? addChargeRecords(currentCharge, receivedCharge)
+    : addChargeRecords(receivedCharge, currentCharge);
+}
+
+/** Adds confirmed records to a recent charge. Any other charge is fetched again. */
+export async function persistChargeRecords(
+  { charges, queryClient }: ChargeDependencies,
+  chargeId: string,
+  records: ChargeRecords,
+): Promise<void> {
+  const charge = charges.findServerItem(chargeId);
+  if (charge) await charges.persistItem(addChargeRecords(charge, records));
+  else await queryClient.invalidateQueries({ queryKey: [CHARGES_QUERY_KEY] });
+}

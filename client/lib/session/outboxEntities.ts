@@ -1,0 +1,25 @@
+import { chargeEntity } from "@/lib/charges/chargeEntity";
+import { photoEntity } from "@/lib/charges/photoEntity";
+import { printEntity } from "@/lib/charges/printEntity";
+import { voidRequestEntity } from "@/lib/charges/voidRequestEntity";
+import { fixEntity } from "@/lib/locations/fixEntity";
+import { observationEndEntity, observationEntity } from "@/lib/observations/observationEntities";
+import { resolutionEntity } from "@/lib/queue/resolutionEntity";
+import { shiftEventEntity } from "@/lib/shifts/shiftEventEntity";
+import { pinEntity } from "@/lib/sweep/pinEntity";
+
+/** Every kind of write that the phone can queue. */
+export const OUTBOX_ENTITIES = {
+  entities: [
+    chargeEntity,
+    observationEndEntity,
+    observationEntity,
+    photoEntity,
+    pinEntity,
+    printEntity,
+    resolutionEntity,
+    shiftEventEntity,
+    voidRequestEntity,
+  ],
+  batchEntities: [fixEntity],
+};
