@@ -11,7 +11,7 @@ import { DateTimeField } from "../components/form/DateTimeField";
 import { PlateField } from "../components/form/plateFields";
 import { TimeZoneNote } from "../components/form/TimeZoneNote";
 import { ZoneField } from "../components/form/zoneFields";
-import { TimeCell, ValidityCell, ZonesCell } from "../components/table/cells";
+import { MutedText, TimeCell, ValidityCell, ZonesCell } from "../components/table/cells";
 import type { Column } from "../components/table/ItemTable";
 import { PlateBadge } from "../components/ui/PlateBadge";
 
@@ -21,7 +21,12 @@ const COLUMNS: Column<PaymentSession>[] = [
   { header: "Paid from", renderCell: (payment) => <TimeCell timestamp={payment.startedAt} /> },
   {
     header: "Paid until",
-    renderCell: (payment) => <TimeCell timestamp={payment.paidUntil} boundary="end" />,
+    renderCell: ({ paidUntil }) =>
+      paidUntil ? (
+        <TimeCell timestamp={paidUntil} boundary="end" />
+      ) : (
+        <MutedText>Until stopped</MutedText>
+      ),
   },
   {
     header: "Status",

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Award } from "react-feather";
 
+import { joinDetails } from "@shared/format/text";
 import { getLocalDayRange } from "@shared/rules/time";
 import type { Operator } from "@shared/schemas/accounts";
 import type { Permit } from "@shared/schemas/authorisations";
@@ -9,10 +10,10 @@ import type { PermitValues } from "@shared/schemas/vehicleRecordValues";
 
 import { CollectionPage } from "../components/collection/CollectionPage";
 import { DateTimeField } from "../components/form/DateTimeField";
-import { TextField } from "../components/form/inputFields";
+import { OptionalTextField, TextField } from "../components/form/inputFields";
 import { PlateAndRegionFields } from "../components/form/plateFields";
 import { TimeZoneNote } from "../components/form/TimeZoneNote";
-import { ZonesField } from "../components/form/zoneFields";
+import { CoveredZonesField } from "../components/form/zoneFields";
 import { PlateCell, TimeCell, ValidityCell, ZonesCell } from "../components/table/cells";
 import type { Column } from "../components/table/ItemTable";
 import { DetailText } from "../components/ui/DetailText";
@@ -26,8 +27,11 @@ const COLUMNS: Column<Permit>[] = [
   {
     header: "Permit",
     width: "26%",
-    renderCell: ({ type, zoneIds }) => (
-      <DetailText title={type} detail={<ZonesCell zoneIds={zoneIds} />} />
+    renderCell: (permit) => (
+      <DetailText
+        title={joinDetails(permit.type, permit.number)}
+        detail={<ZonesCell {...permit} />}
+      />
     ),
   },
   {
@@ -46,7 +50,16 @@ const COLUMNS: Column<Permit>[] = [
 
 function getNewPermit({ defaultRegion, timeZone }: Operator): Partial<PermitValues> {
   const validFrom = getLocalDayRange(Date.now(), timeZone).start;
-  return { plate: "", region: defaultRegion, type: "", zoneIds: [], validFrom, validTo: undefined };
+  return {
+    plate: "",
+    region: defaultRegion,
+    type: "",
+    number: null,
+    coversAllZones: false,
+    zoneIds: [],
+    validFrom,
+    validTo: undefined,
+  };
 }
 
 export function PermitsPage(): ReactNode {
@@ -59,7 +72,7 @@ export function PermitsPage(): ReactNode {
       importEntity="permits"
       isZoneRequired
       columns={COLUMNS}
-      searchLabel="Search by plate, type or zone"
+      searchLabel="Search by plate, type, number or zone"
       emptyState={{
         icon: Award,
         title: "No permits yet",
@@ -77,7 +90,8 @@ export function PermitsPage(): ReactNode {
             label="Type"
             description="For example Resident, Business or Visitor."
           />
-          <ZonesField />
+          <OptionalTextField name="number" label="Permit number (optional)" />
+          <CoveredZonesField />
           <DateTimeField name="validFrom" label="Valid from" boundary="start" />
           <DateTimeField name="validTo" label="Valid to" boundary="end" />
           <TimeZoneNote />

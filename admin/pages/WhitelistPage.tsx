@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Shield } from "react-feather";
 
+import { toTimestamp } from "@shared/rules/time";
 import type { WhitelistEntry } from "@shared/schemas/authorisations";
 import { whitelistEndpoints } from "@shared/schemas/console/authorisations";
 
@@ -9,7 +10,7 @@ import { DateTimeField } from "../components/form/DateTimeField";
 import { TextField } from "../components/form/inputFields";
 import { PlateAndRegionFields } from "../components/form/plateFields";
 import { TimeZoneNote } from "../components/form/TimeZoneNote";
-import { ZonesField } from "../components/form/zoneFields";
+import { CoveredZonesField } from "../components/form/zoneFields";
 import { MutedText, PlateCell, TimeCell, ValidityCell, ZonesCell } from "../components/table/cells";
 import type { Column } from "../components/table/ItemTable";
 import { useSession } from "../hooks/useSession";
@@ -20,7 +21,8 @@ const COLUMNS: Column<WhitelistEntry>[] = [
     renderCell: ({ plate, region }) => <PlateCell plate={plate} region={region} />,
   },
   { header: "Reason", renderCell: (entry) => entry.reason },
-  { header: "Zones", renderCell: (entry) => <ZonesCell zoneIds={entry.zoneIds} /> },
+  { header: "Zones", renderCell: (entry) => <ZonesCell {...entry} /> },
+  { header: "Valid from", renderCell: (entry) => <TimeCell timestamp={entry.validFrom} /> },
   {
     header: "Valid to",
     renderCell: ({ validTo }) =>
@@ -30,7 +32,10 @@ const COLUMNS: Column<WhitelistEntry>[] = [
         <MutedText>No end date</MutedText>
       ),
   },
-  { header: "Status", renderCell: (entry) => <ValidityCell end={entry.validTo} /> },
+  {
+    header: "Status",
+    renderCell: (entry) => <ValidityCell start={entry.validFrom} end={entry.validTo} />,
+  },
 ];
 
 export function WhitelistPage(): ReactNode {
@@ -56,7 +61,9 @@ export function WhitelistPage(): ReactNode {
         plate: "",
         region: defaultRegion,
         reason: "",
+        coversAllZones: false,
         zoneIds: [],
+        validFrom: toTimestamp(Date.now()),
         validTo: null,
       })}
       renderFields={() => (
@@ -67,7 +74,8 @@ export function WhitelistPage(): ReactNode {
             label="Reason"
             description="Officers see this when they check the plate."
           />
-          <ZonesField />
+          <CoveredZonesField />
+          <DateTimeField name="validFrom" label="Valid from" boundary="start" />
           <DateTimeField name="validTo" label="Valid to (optional)" boundary="end" />
           <TimeZoneNote />
         </>

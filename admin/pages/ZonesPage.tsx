@@ -2,28 +2,36 @@ import type { ReactNode } from "react";
 import { Map } from "react-feather";
 
 import { formatCount, joinDetails } from "@shared/format/text";
-import { zoneEndpoints } from "@shared/schemas/console/zones";
-import { DEFAULT_GRACE_PERIOD_MINUTES, type Zone } from "@shared/schemas/zones";
+import { type ConsoleZone, zoneEndpoints } from "@shared/schemas/console/zones";
+import { DEFAULT_GRACE_PERIOD_MINUTES } from "@shared/schemas/zones";
 
 import { CollectionPage } from "../components/collection/CollectionPage";
-import { NumberField, TextField } from "../components/form/inputFields";
+import { AllOrSomeField } from "../components/form/AllOrSomeField";
+import { NumberField, TagsField, TextField } from "../components/form/inputFields";
 import { MultiSelectField } from "../components/form/MultiSelectField";
+import { MutedText, ShortList } from "../components/table/cells";
 import type { Column } from "../components/table/ItemTable";
 import { StatusBadge } from "../components/ui/StatusBadge";
 import { ShapeField } from "../components/zones/ShapeField";
 import { ZoneSummary } from "../components/zones/ZoneSummary";
 import { useSession } from "../hooks/useSession";
 
-const COLUMNS: Column<Zone>[] = [
+function renderViolationCodes({ allowsAllCodes, violationCodeIds }: ConsoleZone): ReactNode {
+  if (allowsAllCodes) return "All codes";
+  if (violationCodeIds.length === 0) return <StatusBadge tone="warning" label="No codes" />;
+  return formatCount(violationCodeIds.length, "code");
+}
+
+const COLUMNS: Column<ConsoleZone>[] = [
   { header: "Zone", renderCell: (zone) => <ZoneSummary name={zone.name} polygon={zone.polygon} /> },
   {
     header: "Violation codes",
-    renderCell: ({ violationCodeIds }) =>
-      violationCodeIds.length > 0 ? (
-        formatCount(violationCodeIds.length, "code")
-      ) : (
-        <StatusBadge tone="warning" label="No codes" />
-      ),
+    renderCell: renderViolationCodes,
+  },
+  {
+    header: "Provider codes",
+    renderCell: ({ providerCodes }) =>
+      providerCodes.length > 0 ? <ShortList names={providerCodes} /> : <MutedText>None</MutedText>,
   },
   { header: "Grace period", renderCell: (zone) => `${zone.gracePeriodMinutes} min` },
 ];
@@ -42,7 +50,7 @@ export function ZonesPage(): ReactNode {
       endpoints={zoneEndpoints}
       importEntity="zones"
       columns={COLUMNS}
-      searchLabel="Search by name"
+      searchLabel="Search by name or provider code"
       emptyState={{
         icon: Map,
         title: "No zones yet",
@@ -54,19 +62,32 @@ export function ZonesPage(): ReactNode {
       getNewValues={() => ({
         name: "",
         polygon: undefined,
-        violationCodeIds: violationCodes.map(({ id }) => id),
+        allowsAllCodes: true,
+        violationCodeIds: [],
+        providerCodes: [],
         gracePeriodMinutes: DEFAULT_GRACE_PERIOD_MINUTES,
       })}
       renderFields={() => (
         <>
           <TextField name="name" label="Name" data-autofocus />
           <ShapeField />
-          <MultiSelectField
-            name="violationCodeIds"
-            label="Violation codes"
-            description="A zone that has every code also gets codes that you add later."
-            emptyDescription="You have no codes yet. This zone will get those that you add."
-            options={codeOptions}
+          <AllOrSomeField
+            name="allowsAllCodes"
+            listName="violationCodeIds"
+            label="All violation codes"
+            description="Including the codes that you add later."
+          >
+            <MultiSelectField
+              name="violationCodeIds"
+              label="Violation codes"
+              emptyDescription="You have no codes yet. Add them on the Violation codes page."
+              options={codeOptions}
+            />
+          </AllOrSomeField>
+          <TagsField
+            name="providerCodes"
+            label="Provider codes (optional)"
+            description="The location codes that your payment or permit provider uses for this zone. Press Enter after each."
           />
           <NumberField
             name="gracePeriodMinutes"

@@ -24,17 +24,16 @@ export const OPERATOR_SETTINGS = {
 };
 
 async function seedHarbourside(db: ScopedDatabase): Promise<void> {
-  const violationCodeIds = VIOLATION_CODES.map(({ id }) => id);
   const assignedAt = toTimestamp(Date.now() - 90 * DAY_MS);
 
   await db.insert(violationCodes, VIOLATION_CODES);
   await db.insert(
     zones,
-    ZONE_NAMES.map((name) => ({
+    ZONE_NAMES.map((name, index) => ({
       id: getZoneId(name),
       name,
       polygon: buildZonePolygon(ZONE_AREAS[name]),
-      violationCodeIds,
+      providerCodes: [String(4101 + index)],
     })),
   );
   await db.insert(
@@ -72,7 +71,6 @@ async function seedNorthgate(db: ScopedDatabase): Promise<void> {
   await db.insert(zones, {
     name: "Northgate Retail Park",
     polygon: buildZonePolygon({ west: 4, south: -3, east: 6, north: -1 }),
-    violationCodeIds: [codeId],
   });
   await db.insert(users, {
     name: "Nia Hughes",

@@ -140,7 +140,7 @@ describe("PATCH", () => {
       body: { type: "Business" },
     });
 
-    expect(response.body).toEqual({ ...permit, type: "Business" });
+    expect(response.body).toEqual({ ...permit, type: "Business", version: 2 });
   });
 
   it("checks a new end against the stored start", async () => {

@@ -1,6 +1,7 @@
 import { apiKeyRoutes } from "./routes/apiKeys";
 import { auditEntryRoutes } from "./routes/auditEntries";
 import { consoleAuthRoutes } from "./routes/auth";
+import { authorisationVersionRoutes } from "./routes/authorisationVersions";
 import { emailRoutes } from "./routes/emails";
 import { flagRoutes } from "./routes/flags";
 import { operatorRoutes } from "./routes/operator";
@@ -22,6 +23,7 @@ export const consoleRoutes: Route[] = [
   ...permitRoutes,
   ...whitelistRoutes,
   ...paymentSessionRoutes,
+  ...authorisationVersionRoutes,
   ...flagRoutes,
   ...operatorRoutes,
   ...apiKeyRoutes,

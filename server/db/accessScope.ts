@@ -23,7 +23,8 @@ interface ScopeParameters {
 function getOfficerCondition(table: ScopedTable, parameters: ScopeParameters): SQL {
   const isOwn = (column: PgColumn): SQL => sql`${column} = ${parameters.userId}`;
   const isAssigned = (column: PgColumn): SQL => sql`${column} = any(${parameters.zoneIds})`;
-  const hasAssigned = (column: PgColumn): SQL => sql`${column} && ${parameters.zoneIds}`;
+  const coversAssigned = (row: Record<"coversAllZones" | "zoneIds", PgColumn>): SQL =>
+    sql`${row.coversAllZones} or ${row.zoneIds} && ${parameters.zoneIds}`;
   const hasAccessibleCharge = (column: PgColumn): SQL =>
     sql`exists (select from ${schema.charges} where ${schema.charges.id} = ${column}
       and (${getOfficerCondition(schema.charges, parameters)}))`;
@@ -53,9 +54,9 @@ function getOfficerCondition(table: ScopedTable, parameters: ScopeParameters): S
     case schema.flags:
       return isAssigned(schema.flags.zoneId);
     case schema.permits:
-      return hasAssigned(schema.permits.zoneIds);
+      return coversAssigned(schema.permits);
     case schema.whitelistEntries:
-      return hasAssigned(schema.whitelistEntries.zoneIds);
+      return coversAssigned(schema.whitelistEntries);
     case schema.sweepPins:
       return sql`${isOwn(schema.sweepPins.agentId)} or ${isAssigned(schema.sweepPins.zoneId)}`;
     case schema.observations:

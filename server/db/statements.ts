@@ -43,16 +43,21 @@ export function scopeTable(table: ScopedTable): SQL {
   return sql`(select * from ${table} where ${isInScope(table)}) ${alias}`;
 }
 
+/** A select list that names each of `fields` by its key. */
+export function listFields(fields: SelectedFieldsFlat): SQL {
+  const columns = Object.entries(fields).map(
+    ([key, field]) => sql`${field} as ${sql.identifier(key)}`,
+  );
+  return sql.join(columns, sql`, `);
+}
+
 /** The query of `ScopedDatabase.select`, for a statement. */
 export function selectScoped<Fields extends SelectedFieldsFlat>(
   fields: Fields,
   table: ScopedTable,
   condition: SQL | undefined,
 ): SQL<SelectResultFields<Fields>> {
-  const columns = Object.entries(fields).map(
-    ([key, field]) => sql`${field} as ${sql.identifier(key)}`,
-  );
-  return sql`select ${sql.join(columns, sql`, `)} from ${scopeTable(table)} where ${condition}`;
+  return sql`select ${listFields(fields)} from ${scopeTable(table)} where ${condition}`;
 }
 
 function containsTable(chunk: SQLChunk): boolean {

@@ -57,11 +57,11 @@ async function saveChangedRecords<Item>(
 
   for (const [index, batch] of chunk(changedRecords, batchSize).entries()) {
     source.reportProgress({ phase: "saving", completedCount: index * batchSize, totalCount });
-    await importer.saveBatch(db, batch);
+    await importer.saveBatch?.(db, batch);
   }
   const summary = formatCount(totalCount, ...IMPORT_NOUNS[source.entity]);
   await recordChange(context, { entity, action: "imported", summary });
-  await importer.finishImport?.(db, changedRecords);
+  await importer.finishImport?.(context, changedRecords);
   return changedRecords;
 }
 

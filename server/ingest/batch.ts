@@ -1,12 +1,23 @@
-import { and, eq, inArray } from "drizzle-orm";
 import { sortBy, uniqBy } from "es-toolkit";
+import { json } from "express";
+import type { z } from "zod";
 
-import type { IngestResult } from "@shared/schemas/ingest";
+import {
+  type BatchEndpoint,
+  type IngestEntity,
+  type IngestResult,
+  unparsedBatchSchema,
+} from "@shared/schemas/ingest";
 
-import { hashPayload } from "../db/insertOnce";
-import { type IngestEntity, ingestReceipts } from "../db/schema";
+import { recordDelivery } from "./deliveries";
+import { acquireExclusiveLock } from "../db/advisoryLocks";
 import type { ScopedDatabase } from "../db/ScopedDatabase";
+import { defineRoute, type Route } from "../http/defineRoute";
 import { HttpError } from "../http/HttpError";
+
+/** Bounds the response to an item with a long invalid array. */
+const MAX_ITEM_ERROR_COUNT = 10;
+const MAX_MESSAGE_ERROR_COUNT = 50;
 
 /** An item with its index in the request, by which errors name it. */
 export interface BatchEntry<Item> {
@@ -14,83 +25,94 @@ export interface BatchEntry<Item> {
   item: Item;
 }
 
-interface Receipt {
+export interface ItemError {
+  index: number;
+  /** Empty if the error concerns the whole item. */
+  field: string;
+  message: string;
+  /** Set for a valid item that conflicts with stored data. */
+  conflictCode?: "id_conflict" | "not_disputable";
+}
+
+export interface BatchContext {
+  /** The batch's transaction. */
+  db: ScopedDatabase;
+  apiKeyId: string;
   entity: IngestEntity;
-  externalId: string;
-  payloadHash: string;
+  rejectItem: (error: ItemError) => void;
 }
 
-/** The key of an item's field in `error.fields`, in the form that schema errors have. */
-export function getFieldPath(index: number, field: string): string {
-  return `items.${index}.${field}`;
-}
+export type ChangeCounts = Omit<IngestResult, "unchangedCount">;
 
-export function createConflictError(code: string, fieldPath: string, message: string): HttpError {
-  return new HttpError(409, code, `${fieldPath}: ${message}`, { fields: { [fieldPath]: message } });
-}
-
-/** Returns the external ids that were new. */
-async function insertReceipts(db: ScopedDatabase, receipts: Receipt[]): Promise<Set<string>> {
-  // A consistent order prevents a deadlock between overlapping batches.
-  const insertedRows = await db
-    .insert(ingestReceipts, sortBy(receipts, ["externalId"]))
-    .onConflictDoNothing()
-    .returning({ externalId: ingestReceipts.externalId });
-  return new Set(insertedRows.map(({ externalId }) => externalId));
-}
-
-async function rejectChangedItems(
-  db: ScopedDatabase,
-  entity: IngestEntity,
-  receipts: Receipt[],
-): Promise<void> {
-  const externalIds = receipts.map(({ externalId }) => externalId);
-  const storedReceipts = await db.select(
-    { externalId: ingestReceipts.externalId, payloadHash: ingestReceipts.payloadHash },
-    ingestReceipts,
-    and(eq(ingestReceipts.entity, entity), inArray(ingestReceipts.externalId, externalIds)),
-  );
-  const storedHashes = new Map(storedReceipts.map((row) => [row.externalId, row.payloadHash]));
-
-  for (const [index, { externalId, payloadHash }] of receipts.entries()) {
-    if (storedHashes.get(externalId) === payloadHash) continue;
-    throw createConflictError(
-      "id_conflict",
-      getFieldPath(index, "externalId"),
-      `${externalId} exists with a different payload; send a change under a new externalId`,
-    );
-  }
-}
-
-/**
- * Passes the items whose `externalId` is new to `storeEntries`, in one transaction. An identical
- * replay is skipped. A changed item is 409: records are evidence, so they are not overwritten, and
- * ignoring an extended payment would get its vehicle charged.
- */
-export async function ingestBatch<Item extends { externalId: string }>(
-  db: ScopedDatabase,
-  entity: IngestEntity,
-  items: Item[],
-  storeEntries: (transaction: ScopedDatabase, entries: BatchEntry<Item>[]) => Promise<void>,
-): Promise<IngestResult> {
-  if (items.length === 0) return { createdCount: 0, unchangedCount: 0 };
-
-  const receipts = items.map((item) => ({
-    entity,
-    externalId: item.externalId,
-    payloadHash: hashPayload(item),
-  }));
-  const entries = uniqBy(
-    items.map((item, index) => ({ index, item })),
-    ({ item }) => item.externalId,
-  );
-
-  return db.runTransaction(async (transaction) => {
-    const newIds = await insertReceipts(transaction, receipts);
-    await rejectChangedItems(transaction, entity, receipts);
-
-    const newEntries = entries.filter(({ item }) => newIds.has(item.externalId));
-    if (newEntries.length > 0) await storeEntries(transaction, newEntries);
-    return { createdCount: newEntries.length, unchangedCount: items.length - newEntries.length };
+function parseItems<Item>(
+  items: unknown[],
+  itemSchema: z.ZodType<Item>,
+  rejectItem: BatchContext["rejectItem"],
+): BatchEntry<Item>[] {
+  return items.flatMap((item, index) => {
+    const result = itemSchema.safeParse(item);
+    if (result.success) return { index, item: result.data };
+    for (const { path, message } of result.error.issues.slice(0, MAX_ITEM_ERROR_COUNT)) {
+      rejectItem({ index, field: path.join("."), message });
+    }
+    return [];
   });
+}
+
+/** Returns the first of `errors` for each item. */
+function listRejectedItems(errors: ItemError[]): ItemError[] {
+  return uniqBy(errors, ({ index }) => index);
+}
+
+/** The status is 409 if every error is a conflict, and otherwise 400. */
+function createBatchError(errors: ItemError[], storedCount: number): HttpError {
+  const fields: Record<string, string> = {};
+  for (const { index, field, message } of sortBy(errors, ["index"])) {
+    fields[field ? `items.${index}.${field}` : `items.${index}`] ??= message;
+  }
+  const message = Object.entries(fields)
+    .slice(0, MAX_MESSAGE_ERROR_COUNT)
+    .map(([path, fieldMessage]) => `${path}: ${fieldMessage}`)
+    .join("; ");
+
+  const conflictCode = errors.every((error) => error.conflictCode) && errors[0]?.conflictCode;
+  return conflictCode
+    ? new HttpError(409, conflictCode, message, { fields, storedCount })
+    : new HttpError(400, "invalid_input", message, { fields, storedCount });
+}
+
+/** Implements a batch endpoint. It commits the valid items, and then reports the others. */
+export function defineBatchRoute<Item>(
+  endpoint: BatchEndpoint<Item>,
+  entity: IngestEntity,
+  storeEntries: (context: BatchContext, entries: BatchEntry<Item>[]) => Promise<ChangeCounts>,
+): Route {
+  const route = defineRoute(
+    { ...endpoint, body: unparsedBatchSchema },
+    async ({ db, principal: { apiKeyId }, body: { items } }) => {
+      const errors: ItemError[] = [];
+      const rejectItem = (error: ItemError): void => void errors.push(error);
+      const entries = parseItems(items, endpoint.body.shape.items.element, rejectItem);
+
+      const { createdCount, updatedCount } = await db.runTransaction(async (transaction) => {
+        // Concurrent batches would each treat an item that they share as new.
+        await acquireExclusiveLock(transaction, `ingest:${entity}`);
+        const context = { db: transaction, apiKeyId, entity, rejectItem };
+        const counts = await storeEntries(context, entries);
+        await recordDelivery(context, items, listRejectedItems(errors));
+        return counts;
+      });
+
+      const storedCount = items.length - listRejectedItems(errors).length;
+      if (errors.length > 0) throw createBatchError(errors, storedCount);
+      return {
+        createdCount,
+        updatedCount,
+        unchangedCount: storedCount - createdCount - updatedCount,
+      };
+    },
+    // Fits a full batch of long statements, or of permits for many zones.
+    { bodyParser: json({ limit: "10mb" }) },
+  );
+  return { ...route, endpoint };
 }

@@ -1,4 +1,5 @@
-import { json } from "express";
+import { isNull } from "drizzle-orm";
+import { pick } from "es-toolkit";
 
 import {
   ingestDisputesEndpoint,
@@ -8,43 +9,22 @@ import {
   listIngestZonesEndpoint,
 } from "@shared/schemas/ingest";
 
-import { ingestBatch } from "./batch";
+import { defineBatchRoute } from "./batch";
 import { storeDisputes } from "./disputes";
 import { storeFlags, storePaymentSessions, storePermits } from "./records";
-import { listCurrentZoneNames } from "../features/zones/zoneNames";
+import { zones } from "../db/schema";
 import { defineRoute } from "../http/defineRoute";
 
-/** Fits a full batch of long statements, or of permits for many zones. */
-const BATCH_OPTIONS = { bodyParser: json({ limit: "10mb" }) };
+const zoneFields = pick(zones, ["id", "name", "providerCodes"]);
 
 export const ingestRoutes = [
   defineRoute(listIngestZonesEndpoint, async ({ db }) => ({
-    items: await listCurrentZoneNames(db),
+    items: await db.select(zoneFields, zones, isNull(zones.archivedAt)).orderBy(zones.name),
     cursor: null,
     hasMore: false,
   })),
-
-  defineRoute(
-    ingestPaymentSessionsEndpoint,
-    ({ db, body }) => ingestBatch(db, "payment_session", body.items, storePaymentSessions),
-    BATCH_OPTIONS,
-  ),
-
-  defineRoute(
-    ingestPermitsEndpoint,
-    ({ db, body }) => ingestBatch(db, "permit", body.items, storePermits),
-    BATCH_OPTIONS,
-  ),
-
-  defineRoute(
-    ingestFlagsEndpoint,
-    ({ db, body }) => ingestBatch(db, "flag", body.items, storeFlags),
-    BATCH_OPTIONS,
-  ),
-
-  defineRoute(
-    ingestDisputesEndpoint,
-    ({ db, body }) => ingestBatch(db, "dispute", body.items, storeDisputes),
-    BATCH_OPTIONS,
-  ),
+  defineBatchRoute(ingestPaymentSessionsEndpoint, "payment_session", storePaymentSessions),
+  defineBatchRoute(ingestPermitsEndpoint, "permit", storePermits),
+  defineBatchRoute(ingestFlagsEndpoint, "flag", storeFlags),
+  defineBatchRoute(ingestDisputesEndpoint, "dispute", storeDisputes),
 ];

@@ -1,6 +1,6 @@
 import { maxBy } from "es-toolkit";
 
-import { findAuthorisingRecords, hasRecords } from "./authorisation";
+import { findAuthorisingRecords, getEndMs, hasRecords } from "./authorisation";
 import { isCounted } from "./chargeState";
 import { getLocalDay, MINUTE_MS } from "./time";
 import type { AuthorisationRecords, PaymentSession } from "../schemas/authorisations";
@@ -13,7 +13,7 @@ const MAX_CACHE_AGE_MS = 60 * MINUTE_MS;
 export type Advisory =
   | { type: "near_match"; records: AuthorisationRecords }
   | { type: "unverified"; checkedAt: string | null }
-  | { type: "grace_period"; payment: PaymentSession; zone: Zone }
+  | { type: "grace_period"; paidUntil: string; zone: Zone }
   | { type: "duplicate_charge"; charge: VehicleCharge };
 
 interface AdvisoryInput {
@@ -42,7 +42,7 @@ export function findLatestPayment(
     payments.filter(
       (payment) => payment.zoneId === zoneId && Date.parse(payment.startedAt) <= nowMs,
     ),
-    (payment) => Date.parse(payment.paidUntil),
+    (payment) => getEndMs(payment.paidUntil),
   );
 }
 
@@ -57,10 +57,10 @@ function findUnverified({ checkedAt, nowMs }: AdvisoryInput): Advisory | null {
 
 function findGracePeriod({ records, zone, nowMs }: AdvisoryInput): Advisory | null {
   const payment = zone && findLatestPayment(records.paymentSessions, zone.id, nowMs);
-  if (!payment) return null;
+  if (!zone || !payment?.paidUntil) return null;
   const overstayMs = nowMs - Date.parse(payment.paidUntil);
   const isInGracePeriod = overstayMs >= 0 && overstayMs <= zone.gracePeriodMinutes * MINUTE_MS;
-  return isInGracePeriod ? { type: "grace_period", payment, zone } : null;
+  return isInGracePeriod ? { type: "grace_period", paidUntil: payment.paidUntil, zone } : null;
 }
 
 function findDuplicateCharge(input: AdvisoryInput): Advisory | null {

@@ -5,16 +5,28 @@ import type {
   WhitelistEntry,
 } from "../schemas/authorisations";
 
+/** The end of a period in epoch milliseconds. A null `end` is infinitely late. */
+export function getEndMs(end: string | null): number {
+  return end === null ? Infinity : Date.parse(end);
+}
+
+export function coversZone(
+  record: Pick<Permit, "coversAllZones" | "zoneIds">,
+  zoneId: string,
+): boolean {
+  return record.coversAllZones || record.zoneIds.includes(zoneId);
+}
+
 export function isPermitValid(permit: Permit, atMs: number): boolean {
   return Date.parse(permit.validFrom) <= atMs && atMs <= Date.parse(permit.validTo);
 }
 
 export function isWhitelistEntryValid(entry: WhitelistEntry, atMs: number): boolean {
-  return entry.validTo === null || atMs < Date.parse(entry.validTo);
+  return Date.parse(entry.validFrom) <= atMs && atMs < getEndMs(entry.validTo);
 }
 
 export function isPaymentValid(payment: PaymentSession, atMs: number): boolean {
-  return Date.parse(payment.startedAt) <= atMs && atMs < Date.parse(payment.paidUntil);
+  return Date.parse(payment.startedAt) <= atMs && atMs < getEndMs(payment.paidUntil);
 }
 
 /** Returns those of `records` that cover `zoneId` at the time `atMs`. */
@@ -25,10 +37,10 @@ export function findAuthorisingRecords(
 ): AuthorisationRecords {
   return {
     permits: records.permits.filter(
-      (permit) => permit.zoneIds.includes(zoneId) && isPermitValid(permit, atMs),
+      (permit) => coversZone(permit, zoneId) && isPermitValid(permit, atMs),
     ),
     whitelistEntries: records.whitelistEntries.filter(
-      (entry) => entry.zoneIds.includes(zoneId) && isWhitelistEntryValid(entry, atMs),
+      (entry) => coversZone(entry, zoneId) && isWhitelistEntryValid(entry, atMs),
     ),
     paymentSessions: records.paymentSessions.filter(
       (payment) => payment.zoneId === zoneId && isPaymentValid(payment, atMs),

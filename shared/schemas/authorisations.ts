@@ -10,14 +10,26 @@ import {
   timestampSchema,
 } from "./common";
 
-const zoneIdsSchema = z.array(idSchema).min(1, "Choose at least one zone").max(1000);
+const recordFields = {
+  id: idSchema,
+  /** Starts at 1 and increases with each change. */
+  version: z.int().min(1),
+  plate: plateSchema,
+};
+
+const zoneListFields = {
+  /** Empty when `coversAllZones` is true. */
+  zoneIds: z.array(idSchema).max(1000),
+  /** Includes the zones that are added later. */
+  coversAllZones: z.boolean(),
+};
 
 export const permitSchema = z.object({
-  id: idSchema,
-  plate: plateSchema,
+  ...recordFields,
   region: regionSchema,
-  zoneIds: zoneIdsSchema,
+  ...zoneListFields,
   type: createTextSchema(80).min(1, "Enter a permit type"),
+  number: createTextSchema(80).min(1, "Enter a permit number, or none").nullable(),
   validFrom: timestampSchema,
   validTo: expirySchema,
   ...nullableCoordinateFields,
@@ -25,21 +37,21 @@ export const permitSchema = z.object({
 export type Permit = z.infer<typeof permitSchema>;
 
 export const whitelistEntrySchema = z.object({
-  id: idSchema,
-  plate: plateSchema,
+  ...recordFields,
   region: regionSchema,
-  zoneIds: zoneIdsSchema,
+  ...zoneListFields,
   reason: createTextSchema(200).min(1, "Enter a reason"),
+  validFrom: timestampSchema,
   validTo: expirySchema.nullable(),
 });
 export type WhitelistEntry = z.infer<typeof whitelistEntrySchema>;
 
 export const paymentSessionSchema = z.object({
-  id: idSchema,
-  plate: plateSchema,
+  ...recordFields,
   zoneId: idSchema,
   startedAt: timestampSchema,
-  paidUntil: timestampSchema,
+  /** Null for a session that runs until it is stopped. */
+  paidUntil: timestampSchema.nullable(),
   ...nullableCoordinateFields,
 });
 export type PaymentSession = z.infer<typeof paymentSessionSchema>;
@@ -51,3 +63,8 @@ export const authorisationRecordsSchema = z.object({
   paymentSessions: z.array(paymentSessionSchema),
 });
 export type AuthorisationRecords = z.infer<typeof authorisationRecordsSchema>;
+
+export const AUTHORISATION_LISTS = authorisationRecordsSchema.keyof().options;
+export type AuthorisationList = keyof AuthorisationRecords;
+export type AuthorisationRecord<List extends AuthorisationList = AuthorisationList> =
+  AuthorisationRecords[List][number];

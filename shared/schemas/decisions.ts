@@ -41,21 +41,31 @@ export const chargeSummarySchema = chargeSchema.pick({
 });
 export type ChargeSummary = z.infer<typeof chargeSummarySchema>;
 
-/** A permit, a whitelist entry or a payment, as evidence for or against a charge. */
-const evidenceRecordSchema = z.object({
-  id: idSchema,
+const evidenceVersionSchema = z.object({
   kind: z.enum(["permit", "whitelist_entry", "payment"]),
   /** It differs from the charge's plate for a near match. */
   plate: z.string(),
   /** A permit's type, or a whitelist entry's reason. Empty for a payment. */
   description: z.string(),
+  /** Empty for a record that covers all zones. */
   zoneIds: z.array(idSchema),
-  startsAt: timestampSchema.nullable(),
+  startsAt: timestampSchema,
   endsAt: expirySchema.nullable(),
-  createdAt: timestampSchema,
-  archivedAt: timestampSchema.nullable(),
   /** Whether the record covered the charge's zone at the time of issue, or else why not. */
   coverage: z.enum(["covered", "archived", "other_zone", "not_started", "expired"]),
+});
+export type EvidenceVersion = z.infer<typeof evidenceVersionSchema>;
+
+/**
+ * A permit, a whitelist entry or a payment, with the values that were recorded at the time of issue.
+ * A record that was created later has its first values.
+ */
+const evidenceRecordSchema = evidenceVersionSchema.extend({
+  id: idSchema,
+  createdAt: timestampSchema,
+  archivedAt: timestampSchema.nullable(),
+  /** The current values, if they differ. */
+  laterVersion: evidenceVersionSchema.extend({ recordedAt: timestampSchema }).nullable(),
 });
 export type EvidenceRecord = z.infer<typeof evidenceRecordSchema>;
 

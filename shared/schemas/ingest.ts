@@ -9,18 +9,21 @@ import {
   plateSchema,
   timestampSchema,
 } from "./common";
-import { defineEndpoint } from "./endpoint";
+import { defineEndpoint, type Endpoint } from "./endpoint";
 import { referenceSchema, statementSchema } from "./portal";
 import {
-  flagValuesSchema,
-  paymentSessionValuesSchema,
-  permitValuesSchema,
+  flagDetailsSchema,
+  paymentSessionDetailsSchema,
+  permitDetailsSchema,
 } from "./vehicleRecordValues";
-import { zoneSchema } from "./zones";
+import { providerCodeSchema, providerCodesSchema, zoneSchema } from "./zones";
 
 export const MAX_BATCH_SIZE = 1000;
 
-/** The sender's own id for a record. A record never changes: an extension needs a new id. */
+export const INGEST_ENTITIES = ["payment_session", "permit", "flag", "dispute"] as const;
+export type IngestEntity = (typeof INGEST_ENTITIES)[number];
+
+/** The sender's own id for a record. */
 const externalIdSchema = createTextSchema(200).min(1, "Expected a non-empty id");
 
 /** Omitted and null coordinates are one value, so that neither makes a replay a conflict. */
@@ -30,16 +33,44 @@ const vehicleItemFields = {
   lng: nullableCoordinateFields.lng.default(null),
 };
 
-const ingestPaymentSessionSchema = paymentSessionValuesSchema.safeExtend({
+const versionedItemSchema = z.object({
   ...vehicleItemFields,
-  startedAt: timestampSchema,
+  /** When the sender last changed the record. It orders messages that arrive out of order. */
+  updatedAt: timestampSchema.optional(),
+  /** True for a refunded session or a revoked permit. */
+  isCancelled: z.boolean().optional(),
 });
+export type VersionedItem = z.infer<typeof versionedItemSchema>;
+
+const oneZoneFields = { zoneId: idSchema.optional(), zoneCode: providerCodeSchema.optional() };
+const oneZoneCheck = z.refine<{ zoneId?: string; zoneCode?: string }>(
+  ({ zoneId, zoneCode }) => zoneId ?? zoneCode,
+  { path: ["zoneId"], error: "Expected zoneId or zoneCode" },
+);
+
+const ingestPaymentSessionSchema = paymentSessionDetailsSchema
+  .safeExtend({ ...versionedItemSchema.shape, ...oneZoneFields, startedAt: timestampSchema })
+  .check(oneZoneCheck);
 export type IngestPaymentSession = z.infer<typeof ingestPaymentSessionSchema>;
 
-const ingestPermitSchema = permitValuesSchema.safeExtend(vehicleItemFields);
+const ingestPermitSchema = permitDetailsSchema
+  .safeExtend({
+    ...versionedItemSchema.shape,
+    zoneCodes: z.array(providerCodeSchema).max(1000).optional(),
+  })
+  .refine(
+    ({ coversAllZones, zoneIds, zoneCodes }) =>
+      coversAllZones || zoneIds?.length || zoneCodes?.length,
+    {
+      path: ["zoneIds"],
+      error: "Expected zoneIds, zoneCodes or coversAllZones",
+    },
+  );
 export type IngestPermit = z.infer<typeof ingestPermitSchema>;
 
-const ingestFlagSchema = flagValuesSchema.safeExtend(vehicleItemFields);
+const ingestFlagSchema = flagDetailsSchema
+  .safeExtend({ ...vehicleItemFields, ...oneZoneFields })
+  .check(oneZoneCheck);
 export type IngestFlag = z.infer<typeof ingestFlagSchema>;
 
 /** One statement by a motorist. The first statement for a charge opens its dispute. */
@@ -60,59 +91,63 @@ const ingestDisputeSchema = z
   });
 export type IngestDispute = z.infer<typeof ingestDisputeSchema>;
 
-function createBatchSchema<Item extends z.ZodType>(
-  itemSchema: Item,
-): z.ZodObject<{ items: z.ZodArray<Item> }> {
-  return z.object({ items: z.array(itemSchema).max(MAX_BATCH_SIZE) });
-}
+/** The server parses each item separately, so that an invalid one does not fail the others. */
+export const unparsedBatchSchema = z.object({ items: z.array(z.unknown()).max(MAX_BATCH_SIZE) });
 
 const ingestResultSchema = z.object({
   createdCount: z.int(),
-  /** The number of items that repeat a record which was already received. */
+  /** The number of items that are a new version of a known record. */
+  updatedCount: z.int(),
+  /** The number of replayed or outdated items. */
   unchangedCount: z.int(),
 });
 export type IngestResult = z.infer<typeof ingestResultSchema>;
 
+export type BatchEndpoint<Item, Input = unknown> = Pick<Endpoint, "method" | "path" | "summary"> & {
+  access: "apiKey";
+  body: z.ZodObject<{ items: z.ZodArray<z.ZodType<Item, Input>> }>;
+  response: typeof ingestResultSchema;
+};
+
+function defineBatchEndpoint<Item, Input>(
+  path: string,
+  summary: string,
+  itemSchema: z.ZodType<Item, Input>,
+): BatchEndpoint<Item, Input> {
+  const body = z.object({ items: z.array(itemSchema).max(MAX_BATCH_SIZE) });
+  return { method: "post", path, summary, access: "apiKey", body, response: ingestResultSchema };
+}
+
 export const listIngestZonesEndpoint = defineEndpoint({
   method: "get",
   path: "/ingest/zones",
-  summary: "List the operator's zones, whose ids the other ingest routes take",
+  summary: "List the operator's zones, whose ids or provider codes the other ingest routes take",
   access: "apiKey",
-  response: createPageSchema(zoneSchema.pick({ id: true, name: true })),
+  response: createPageSchema(
+    zoneSchema.pick({ id: true, name: true }).extend({ providerCodes: providerCodesSchema }),
+  ),
 });
 
-export const ingestPaymentSessionsEndpoint = defineEndpoint({
-  method: "post",
-  path: "/ingest/payment-sessions",
-  summary: "Store a batch of payments",
-  access: "apiKey",
-  body: createBatchSchema(ingestPaymentSessionSchema),
-  response: ingestResultSchema,
-});
+export const ingestPaymentSessionsEndpoint = defineBatchEndpoint(
+  "/ingest/payment-sessions",
+  "Store a batch of new or changed parking sessions",
+  ingestPaymentSessionSchema,
+);
 
-export const ingestPermitsEndpoint = defineEndpoint({
-  method: "post",
-  path: "/ingest/permits",
-  summary: "Store a batch of permits",
-  access: "apiKey",
-  body: createBatchSchema(ingestPermitSchema),
-  response: ingestResultSchema,
-});
+export const ingestPermitsEndpoint = defineBatchEndpoint(
+  "/ingest/permits",
+  "Store a batch of new or changed permits",
+  ingestPermitSchema,
+);
 
-export const ingestFlagsEndpoint = defineEndpoint({
-  method: "post",
-  path: "/ingest/flags",
-  summary: "Add a batch of flagged vehicles to the queue",
-  access: "apiKey",
-  body: createBatchSchema(ingestFlagSchema),
-  response: ingestResultSchema,
-});
+export const ingestFlagsEndpoint = defineBatchEndpoint(
+  "/ingest/flags",
+  "Add a batch of flagged vehicles to the queue",
+  ingestFlagSchema,
+);
 
-export const ingestDisputesEndpoint = defineEndpoint({
-  method: "post",
-  path: "/ingest/disputes",
-  summary: "Store a batch of dispute statements from the operator's own portal",
-  access: "apiKey",
-  body: createBatchSchema(ingestDisputeSchema),
-  response: ingestResultSchema,
-});
+export const ingestDisputesEndpoint = defineBatchEndpoint(
+  "/ingest/disputes",
+  "Store a batch of dispute statements from the operator's own portal",
+  ingestDisputeSchema,
+);

@@ -31,7 +31,14 @@ export const zoneSchema = z.object({
   operatorId: idSchema,
   name: createTextSchema(120).min(1, "Enter a name"),
   polygon: zoneGeometrySchema,
+  /** Empty when `allowsAllCodes` is true. */
   violationCodeIds: z.array(idSchema),
+  /** Includes the codes that are added later. */
+  allowsAllCodes: z.boolean(),
   gracePeriodMinutes: z.int().min(0).max(240),
 });
 export type Zone = z.infer<typeof zoneSchema>;
+
+/** What a payment provider or a permit system calls a zone, or one location in it. */
+export const providerCodeSchema = createTextSchema(60).min(1, "Enter a code");
+export const providerCodesSchema = z.array(providerCodeSchema).max(500, "Use at most 500 codes");

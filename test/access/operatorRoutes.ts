@@ -55,6 +55,13 @@ function buildCollectionRows(
   };
 }
 
+function buildRecordRow(idName: keyof RecordIds): AccessRow {
+  return {
+    expected: OPERATOR_ADMINISTRATOR,
+    buildInput: (ids) => ({ params: { id: ids[idName] } }),
+  };
+}
+
 function buildIngestRow(buildItem: BuildBody): AccessRow {
   return {
     expected: API_KEY_WITH_OWN_IDS,
@@ -104,6 +111,7 @@ export const OPERATOR_ROUTES: AccessTable = {
     expected: OPERATOR_ADMINISTRATOR,
     buildInput: (ids) => ({ params: { id: ids.apiKeyId } }),
   },
+  "GET /admin/api/api-keys/:id/rejected-items": buildRecordRow("apiKeyId"),
   ...buildCollectionRows("users", "officerId", buildUser),
   ...buildCollectionRows("zones", "zoneId", buildZone),
   ...buildCollectionRows(
@@ -115,6 +123,9 @@ export const OPERATOR_ROUTES: AccessTable = {
   ...buildCollectionRows("permits", "permitId", buildPermit),
   ...buildCollectionRows("whitelist", "whitelistEntryId", buildWhitelistEntry),
   ...buildCollectionRows("payment-sessions", "paymentId", buildPayment),
+  "GET /admin/api/permits/:id/versions": buildRecordRow("permitId"),
+  "GET /admin/api/whitelist/:id/versions": buildRecordRow("whitelistEntryId"),
+  "GET /admin/api/payment-sessions/:id/versions": buildRecordRow("paymentId"),
   ...buildCollectionRows("flags", "flagId", buildFlag),
   "POST /admin/api/imports/:entity": IMPORT_ROW,
   "POST /admin/api/imports/:entity/columns": IMPORT_ROW,

@@ -47,6 +47,7 @@ export function buildEvidenceRecord(overrides: Partial<EvidenceRecord> = {}): Ev
     createdAt: "2026-07-01T09:00:00.000Z",
     archivedAt: null,
     coverage: "covered",
+    laterVersion: null,
     ...overrides,
   };
 }

@@ -78,6 +78,7 @@ export function buildZone(overrides: Partial<Zone> = {}, centre = ZONE_CENTRE): 
     name: "Market Square",
     polygon: { type: "Polygon", coordinates: [buildSquareRing(centre)] },
     violationCodeIds: [],
+    allowsAllCodes: false,
     gracePeriodMinutes: 10,
     ...overrides,
   };
@@ -98,10 +99,13 @@ export function buildViolationCode(overrides: Partial<ViolationCode> = {}): Viol
 export function buildPermit(overrides: Partial<Permit> = {}): Permit {
   return {
     id: randomUUID(),
+    version: 1,
     plate: TEST_PLATE,
     region: "GB",
     zoneIds: [randomUUID()],
+    coversAllZones: false,
     type: "Resident",
+    number: null,
     validFrom: getTimestampFromNow(-30 * DAY_MS),
     validTo: getTimestampFromNow(30 * DAY_MS),
     lat: null,
@@ -113,10 +117,13 @@ export function buildPermit(overrides: Partial<Permit> = {}): Permit {
 export function buildWhitelistEntry(overrides: Partial<WhitelistEntry> = {}): WhitelistEntry {
   return {
     id: randomUUID(),
+    version: 1,
     plate: TEST_PLATE,
     region: "GB",
     zoneIds: [randomUUID()],
+    coversAllZones: false,
     reason: "Maintenance contractor",
+    validFrom: "2020-01-01T00:00:00.000Z",
     validTo: null,
     ...overrides,
   };
@@ -125,6 +132,7 @@ export function buildWhitelistEntry(overrides: Partial<WhitelistEntry> = {}): Wh
 export function buildPaymentSession(overrides: Partial<PaymentSession> = {}): PaymentSession {
   return {
     id: randomUUID(),
+    version: 1,
     plate: TEST_PLATE,
     zoneId: randomUUID(),
     startedAt: getTimestampFromNow(-HOUR_MS),

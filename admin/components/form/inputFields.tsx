@@ -2,6 +2,7 @@ import {
   Select,
   type SelectProps,
   Switch,
+  TagsInput,
   Textarea,
   TextInput,
   type TextInputProps,
@@ -26,13 +27,12 @@ export function TextField(props: FieldProps & TextInputProps): ReactNode {
 }
 
 /** Its value is null while it is empty. */
-export function OptionalUrlField(props: FieldProps): ReactNode {
+export function OptionalTextField(props: FieldProps & TextInputProps): ReactNode {
   const { value, onChange, ...field } = useField<string | null>(props.name);
   return (
     <TextInput
       {...field}
       {...props}
-      type="url"
       value={value ?? ""}
       onChange={(event) => onChange(event.target.value || null)}
     />
@@ -102,4 +102,9 @@ export function SwitchField(props: FieldProps): ReactNode {
       onChange={(event) => onChange(event.target.checked)}
     />
   );
+}
+
+export function TagsField(props: FieldProps): ReactNode {
+  const { value = [], ...field } = useField<string[]>(props.name);
+  return <TagsInput {...field} {...props} value={value} />;
 }

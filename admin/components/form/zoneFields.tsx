@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
+import { AllOrSomeField } from "./AllOrSomeField";
 import { SelectField } from "./inputFields";
 import { MultiSelectField } from "./MultiSelectField";
 import type { FieldProps } from "./useField";
@@ -22,5 +23,18 @@ export function ZonesField({ description }: Pick<FieldProps, "description">): Re
       emptyDescription="You have no zones yet. Add them on the Zones page."
       options={options}
     />
+  );
+}
+
+export function CoveredZonesField(): ReactNode {
+  return (
+    <AllOrSomeField
+      name="coversAllZones"
+      listName="zoneIds"
+      label="All zones"
+      description="Including the zones that you add later."
+    >
+      <ZonesField />
+    </AllOrSomeField>
   );
 }

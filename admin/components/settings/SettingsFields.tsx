@@ -6,7 +6,7 @@ import type { OperatorDetails } from "@shared/schemas/console/operator";
 
 import {
   NumberField,
-  OptionalUrlField,
+  OptionalTextField,
   SelectField,
   TextAreaField,
   TextField,
@@ -60,12 +60,14 @@ export function SettingsFields({ operator }: { operator: OperatorDetails }): Rea
         />
       </SectionCard>
       <SectionCard title="Motorists">
-        <OptionalUrlField
+        <OptionalTextField
+          type="url"
           name="paymentUrl"
           label="Payment page (optional)"
           description="Where motorists pay a charge. Without it, the portal asks them to contact you."
         />
-        <OptionalUrlField
+        <OptionalTextField
+          type="url"
           name="portalUrl"
           label="Your own portal (optional)"
           description="Tickets then send motorists here to view or dispute a charge."

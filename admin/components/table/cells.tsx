@@ -12,7 +12,7 @@ import { toDateTimeInput } from "../../lib/dateTimeInput";
 import { PlateBadge } from "../ui/PlateBadge";
 import { StatusBadge } from "../ui/StatusBadge";
 
-const MAX_VISIBLE_ZONE_COUNT = 2;
+const MAX_VISIBLE_NAME_COUNT = 2;
 
 export function MutedText({ children }: { children: ReactNode }): ReactNode {
   return (
@@ -31,17 +31,27 @@ export function PlateCell({ plate, region }: { plate: string; region: string }):
   );
 }
 
-export function ZonesCell({ zoneIds }: { zoneIds: string[] }): ReactNode {
-  const names = useZoneOptions(zoneIds)
-    .filter(({ value }) => zoneIds.includes(value))
-    .map(({ label }) => label);
-  const hiddenCount = names.length - MAX_VISIBLE_ZONE_COUNT;
+export function ShortList({ names }: { names: string[] }): ReactNode {
+  const hiddenCount = names.length - MAX_VISIBLE_NAME_COUNT;
   return (
     <span title={names.join(", ")}>
-      {names.slice(0, MAX_VISIBLE_ZONE_COUNT).join(", ")}
+      {names.slice(0, MAX_VISIBLE_NAME_COUNT).join(", ")}
       {hiddenCount > 0 && <MutedText> +{hiddenCount}&nbsp;more</MutedText>}
     </span>
   );
+}
+
+export function ZonesCell({
+  zoneIds,
+  coversAllZones,
+}: {
+  zoneIds: string[];
+  coversAllZones?: boolean;
+}): ReactNode {
+  const names = useZoneOptions(zoneIds)
+    .filter(({ value }) => zoneIds.includes(value))
+    .map(({ label }) => label);
+  return coversAllZones ? "All zones" : <ShortList names={names} />;
 }
 
 interface TimeCellProps {

@@ -25,11 +25,11 @@ function describeAdvisory(advisory: Advisory, timeZone: string): Omit<BannerProp
           : "The vehicle may have a permit or payment that is not on this phone.",
       };
     case "grace_period": {
-      const { payment, zone } = advisory;
+      const { paidUntil, zone } = advisory;
       return {
         icon: "clock",
         title: "Within the grace period",
-        message: `Payment ended at ${formatTime(payment.paidUntil, timeZone)}. ${zone.name} allows ${zone.gracePeriodMinutes} min to leave.`,
+        message: `Payment ended at ${formatTime(paidUntil, timeZone)}. ${zone.name} allows ${zone.gracePeriodMinutes} min to leave.`,
       };
     }
     case "duplicate_charge": {

@@ -81,7 +81,8 @@ function describePayment(payment: PaymentSession, context: RowContext): RecordRo
     const title = `Paid in ${formatZoneNames([payment.zoneId], zones)}`;
     return { ...row, tone: "warning", title, subtitle: "Not valid in this zone" };
   }
-  const timeLeft = `${formatDuration(Date.parse(payment.paidUntil) - nowMs)} left`;
+  const timeLeft =
+    payment.paidUntil && `${formatDuration(Date.parse(payment.paidUntil) - nowMs)} left`;
   return { ...row, tone: "success", title: paidUntil, subtitle: joinDetails(timeLeft, zoneName) };
 }
 

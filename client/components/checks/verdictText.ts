@@ -21,6 +21,7 @@ export function formatPaidUntil(
   nowMs: number,
   timeZone: string,
 ): string {
+  if (paidUntil === null) return "Paid session running";
   return `Paid until ${formatTimeWithDay(paidUntil, getLocalDay(nowMs, timeZone), timeZone)}`;
 }
 

@@ -17,7 +17,9 @@ function describeVehicle(
     case "flag":
       return { icon: "flag", tone: "warning", title: "Flagged", subtitle: record.reason };
     case "payment": {
-      const subtitle = `Until ${formatTimeWithDay(record.paidUntil, today, timeZone)}`;
+      const subtitle = record.paidUntil
+        ? `Until ${formatTimeWithDay(record.paidUntil, today, timeZone)}`
+        : "Session running";
       return { icon: "credit-card", tone: "success", title: "Paid", subtitle };
     }
     case "permit": {

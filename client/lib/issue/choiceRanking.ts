@@ -20,7 +20,7 @@ export function listZoneCodes(
   violationCodes: ViolationCode[],
 ): ViolationCode[] {
   return violationCodes
-    .filter(({ id }) => zone?.violationCodeIds.includes(id))
+    .filter(({ id }) => zone?.allowsAllCodes || zone?.violationCodeIds.includes(id))
     .sort((first, second) => first.code.localeCompare(second.code, "en", { numeric: true }));
 }
 

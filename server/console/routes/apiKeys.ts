@@ -1,13 +1,16 @@
-import { and, desc, eq, isNull } from "drizzle-orm";
+import { and, desc, eq, isNull, sql } from "drizzle-orm";
+import { pick } from "es-toolkit";
 
 import {
   createApiKeyEndpoint,
   listApiKeysEndpoint,
+  listRejectedItemsEndpoint,
+  REJECTED_ITEM_DAY_COUNT,
   revokeApiKeyEndpoint,
 } from "@shared/schemas/console/apiKeys";
 
 import { insertRow } from "../../db/rows";
-import { apiKeys } from "../../db/schema";
+import { apiKeys, rejectedItems } from "../../db/schema";
 import { CURRENT_TIME } from "../../db/schema/columns";
 import { generateToken, hashSecret } from "../../features/accounts/secrets";
 import { selectUserName } from "../../features/accounts/userFields";
@@ -18,6 +21,17 @@ import { createTableReader, matchText } from "../tables";
 
 const KEY_PREFIX_LENGTH = 8;
 
+const rejectedItemFields = pick(rejectedItems, [
+  "id",
+  "receivedAt",
+  "entity",
+  "externalId",
+  "plate",
+  "field",
+  "message",
+]);
+const isRecentlyRejected = sql`${rejectedItems.receivedAt} > now() - make_interval(days => ${REJECTED_ITEM_DAY_COUNT})`;
+
 const reader = createTableReader({
   table: apiKeys,
   fields: {
@@ -27,6 +41,9 @@ const reader = createTableReader({
     createdByName: selectUserName(apiKeys.createdBy),
     createdAt: apiKeys.createdAt,
     revokedAt: apiKeys.revokedAt,
+    lastDelivery: apiKeys.lastDelivery,
+    rejectedItemCount: sql<number>`(select count(*)::int from ${rejectedItems}
+      where ${eq(rejectedItems.apiKeyId, apiKeys.id)} and ${isRecentlyRejected})`,
   },
   matchSearch: (search) => [matchText(apiKeys.name, search), matchText(apiKeys.keyPrefix, search)],
   order: [desc(apiKeys.revokedAt), desc(apiKeys.createdAt)],
@@ -61,6 +78,18 @@ export const apiKeyRoutes = [
     );
     response.status(201);
     return { ...(await reader.getItem(context.db, id)), key };
+  }),
+
+  defineRoute(listRejectedItemsEndpoint, async ({ db, params }) => {
+    const { id } = await reader.getItem(db, params.id);
+    const items = await db
+      .select(
+        rejectedItemFields,
+        rejectedItems,
+        and(eq(rejectedItems.apiKeyId, id), isRecentlyRejected),
+      )
+      .orderBy(desc(rejectedItems.receivedAt), rejectedItems.externalId);
+    return { items };
   }),
 
   defineRoute(revokeApiKeyEndpoint, ({ params, ...context }) =>

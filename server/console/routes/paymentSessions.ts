@@ -1,25 +1,29 @@
-import { desc, eq, isNull } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
+
+import { desc, isNull } from "drizzle-orm";
 import { difference } from "es-toolkit";
 
+import { getEndMs } from "@shared/rules/authorisation";
 import { toTimestamp } from "@shared/rules/time";
 import { paymentSessionEndpoints } from "@shared/schemas/console/authorisations";
 
-import { archiveRow, insertRow, requireCurrentRows } from "../../db/rows";
+import { requireCurrentRows } from "../../db/rows";
 import { paymentSessions, zones } from "../../db/schema";
-import { openLateAuthorisationReviews } from "../../features/cases/reviews/lateAuthorisation";
+import { saveAuthorisations } from "../../features/authorisations/save";
 import { paymentSessionFields } from "../../features/sync/cachedLists/fields";
 import { defineCollectionRoutes } from "../collection";
-import { createTableReader, matchPlate, matchReferencedName } from "../tables";
+import { createTableReader, matchPlate, matchReferencedName, matchText } from "../tables";
 
 export const paymentSessionRoutes = defineCollectionRoutes({
   entity: "payment_session",
   endpoints: paymentSessionEndpoints,
   reader: createTableReader({
     table: paymentSessions,
-    fields: paymentSessionFields,
+    fields: { ...paymentSessionFields, externalId: paymentSessions.externalId },
     isListed: isNull(paymentSessions.archivedAt),
     matchSearch: async (search, db) => [
       matchPlate(paymentSessions.plate, search),
+      matchText(paymentSessions.externalId, search),
       await matchReferencedName(db, paymentSessions.zoneId, zones, search),
     ],
     // Last written first: this table grows without limit, and only that order has an index.
@@ -27,21 +31,33 @@ export const paymentSessionRoutes = defineCollectionRoutes({
   }),
   describeItem: (payment) => payment.plate,
 
-  insertItem: async ({ db }, values) => {
+  insertItem: async ({ db, principal: { userId } }, values) => {
     await requireCurrentRows(db, zones, { zoneId: [values.zoneId] });
     // The default start is now, unless the payment has already ended.
     const startedAt =
-      values.startedAt ?? toTimestamp(Math.min(Date.now(), Date.parse(values.paidUntil)));
-    const id = await insertRow(db, paymentSessions, { ...values, startedAt });
-    await openLateAuthorisationReviews(db, [values.plate]);
+      values.startedAt ?? toTimestamp(Math.min(Date.now(), getEndMs(values.paidUntil)));
+    const id = randomUUID();
+    await saveAuthorisations(
+      db,
+      "paymentSessions",
+      { created: [{ ...values, startedAt, id }] },
+      { userId },
+    );
     return id;
   },
 
-  updateItem: async ({ db }, payment, values) => {
+  updateItem: async ({ db, principal: { userId } }, payment, values) => {
     await requireCurrentRows(db, zones, { zoneId: difference([values.zoneId], [payment.zoneId]) });
-    await db.update(paymentSessions, values, eq(paymentSessions.id, payment.id));
-    await openLateAuthorisationReviews(db, [values.plate]);
+    const updated = [{ ...values, id: payment.id }];
+    await saveAuthorisations(db, "paymentSessions", { updated }, { userId });
   },
 
-  archiveItem: ({ db }, payment) => archiveRow(db, paymentSessions, payment.id),
+  archiveItem: async ({ db, principal: { userId } }, { id }) => {
+    await saveAuthorisations(
+      db,
+      "paymentSessions",
+      { updated: [{ id, isArchived: true }] },
+      { userId },
+    );
+  },
 });

@@ -1,11 +1,13 @@
-import { desc, eq, isNull } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
+
+import { desc, isNull } from "drizzle-orm";
 import { difference } from "es-toolkit";
 
 import { permitEndpoints } from "@shared/schemas/console/authorisations";
 
-import { archiveRow, insertRow, requireCurrentRows } from "../../db/rows";
+import { requireCurrentRows } from "../../db/rows";
 import { permits, zones } from "../../db/schema";
-import { openLateAuthorisationReviews } from "../../features/cases/reviews/lateAuthorisation";
+import { saveAuthorisations } from "../../features/authorisations/save";
 import { permitFields } from "../../features/sync/cachedLists/fields";
 import { defineCollectionRoutes } from "../collection";
 import { createTableReader, matchPlate, matchReferencedName, matchText } from "../tables";
@@ -15,29 +17,35 @@ export const permitRoutes = defineCollectionRoutes({
   endpoints: permitEndpoints,
   reader: createTableReader({
     table: permits,
-    fields: permitFields,
+    fields: { ...permitFields, externalId: permits.externalId },
     isListed: isNull(permits.archivedAt),
     matchSearch: async (search, db) => [
       matchPlate(permits.plate, search),
       matchText(permits.type, search),
+      matchText(permits.number, search),
+      matchText(permits.externalId, search),
       await matchReferencedName(db, permits.zoneIds, zones, search),
     ],
     order: [desc(permits.createdAt), permits.plate],
   }),
   describeItem: (permit) => permit.plate,
 
-  insertItem: async ({ db }, values) => {
-    await requireCurrentRows(db, zones, { zoneIds: values.zoneIds });
-    const id = await insertRow(db, permits, values);
-    await openLateAuthorisationReviews(db, [values.plate]);
+  insertItem: async ({ db, principal: { userId } }, values) => {
+    await requireCurrentRows(db, zones, { zoneIds: values.zoneIds ?? [] });
+    const id = randomUUID();
+    await saveAuthorisations(db, "permits", { created: [{ ...values, id }] }, { userId });
     return id;
   },
 
-  updateItem: async ({ db }, permit, values) => {
-    await requireCurrentRows(db, zones, { zoneIds: difference(values.zoneIds, permit.zoneIds) });
-    await db.update(permits, values, eq(permits.id, permit.id));
-    await openLateAuthorisationReviews(db, [values.plate]);
+  updateItem: async ({ db, principal: { userId } }, permit, values) => {
+    await requireCurrentRows(db, zones, {
+      zoneIds: difference(values.zoneIds ?? [], permit.zoneIds),
+    });
+    const updated = [{ ...values, id: permit.id }];
+    await saveAuthorisations(db, "permits", { updated }, { userId });
   },
 
-  archiveItem: ({ db }, permit) => archiveRow(db, permits, permit.id),
+  archiveItem: async ({ db, principal: { userId } }, { id }) => {
+    await saveAuthorisations(db, "permits", { updated: [{ id, isArchived: true }] }, { userId });
+  },
 });

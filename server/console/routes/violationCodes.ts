@@ -7,7 +7,7 @@ import { archiveRow, insertRow } from "../../db/rows";
 import { operators, violationCodes } from "../../db/schema";
 import { violationCodeFields } from "../../features/sync/cachedLists/fields";
 import { publishViolationCode } from "../../features/zones/publishZones";
-import { addCodesToUnrestrictedZones, removeCodeFromZones } from "../../features/zones/zoneCodes";
+import { removeCodeFromZones } from "../../features/zones/zoneCodes";
 import { defineCollectionRoutes } from "../collection";
 import { createTableReader, matchText } from "../tables";
 
@@ -30,7 +30,6 @@ export const violationCodeRoutes = defineCollectionRoutes({
     const { currency } = await requireRow(db, operators, db.scope.operatorId);
     const id = await insertRow(db, violationCodes, { ...values, currency });
     await publishViolationCode(db, id);
-    await addCodesToUnrestrictedZones(db, [id]);
     return id;
   },
 

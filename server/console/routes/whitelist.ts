@@ -1,11 +1,13 @@
-import { desc, eq, isNull } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
+
+import { desc, isNull } from "drizzle-orm";
 import { difference } from "es-toolkit";
 
 import { whitelistEndpoints } from "@shared/schemas/console/authorisations";
 
-import { archiveRow, insertRow, requireCurrentRows } from "../../db/rows";
+import { requireCurrentRows } from "../../db/rows";
 import { whitelistEntries, zones } from "../../db/schema";
-import { openLateAuthorisationReviews } from "../../features/cases/reviews/lateAuthorisation";
+import { saveAuthorisations } from "../../features/authorisations/save";
 import { whitelistEntryFields } from "../../features/sync/cachedLists/fields";
 import { defineCollectionRoutes } from "../collection";
 import { createTableReader, matchPlate, matchReferencedName, matchText } from "../tables";
@@ -26,18 +28,27 @@ export const whitelistRoutes = defineCollectionRoutes({
   }),
   describeItem: (entry) => entry.plate,
 
-  insertItem: async ({ db }, values) => {
-    await requireCurrentRows(db, zones, { zoneIds: values.zoneIds });
-    const id = await insertRow(db, whitelistEntries, values);
-    await openLateAuthorisationReviews(db, [values.plate]);
+  insertItem: async ({ db, principal: { userId } }, values) => {
+    await requireCurrentRows(db, zones, { zoneIds: values.zoneIds ?? [] });
+    const id = randomUUID();
+    await saveAuthorisations(db, "whitelistEntries", { created: [{ ...values, id }] }, { userId });
     return id;
   },
 
-  updateItem: async ({ db }, entry, values) => {
-    await requireCurrentRows(db, zones, { zoneIds: difference(values.zoneIds, entry.zoneIds) });
-    await db.update(whitelistEntries, values, eq(whitelistEntries.id, entry.id));
-    await openLateAuthorisationReviews(db, [values.plate]);
+  updateItem: async ({ db, principal: { userId } }, entry, values) => {
+    await requireCurrentRows(db, zones, {
+      zoneIds: difference(values.zoneIds ?? [], entry.zoneIds),
+    });
+    const updated = [{ ...values, id: entry.id }];
+    await saveAuthorisations(db, "whitelistEntries", { updated }, { userId });
   },
 
-  archiveItem: ({ db }, entry) => archiveRow(db, whitelistEntries, entry.id),
+  archiveItem: async ({ db, principal: { userId } }, { id }) => {
+    await saveAuthorisations(
+      db,
+      "whitelistEntries",
+      { updated: [{ id, isArchived: true }] },
+      { userId },
+    );
+  },
 });

@@ -1,14 +1,15 @@
-import { eq, isNull } from "drizzle-orm";
+import { arrayContains, eq, isNull } from "drizzle-orm";
 
 import { zoneEndpoints } from "@shared/schemas/console/zones";
 
-import { archiveRow, insertRow, requireCurrentRows } from "../../db/rows";
-import { violationCodes, zones } from "../../db/schema";
+import { archiveRow, insertRow } from "../../db/rows";
+import { zones } from "../../db/schema";
 import { unassignZone } from "../../features/accounts/zoneAssignments";
 import { zoneFields } from "../../features/sync/cachedLists/fields";
 import { publishListChange } from "../../features/sync/events/publish";
+import { requireUnusedProviderCodes } from "../../features/zones/providerCodes";
 import { publishZone } from "../../features/zones/publishZones";
-import { listViolationCodeIds } from "../../features/zones/zoneCodes";
+import { resolveCodeChoice } from "../../features/zones/zoneCodes";
 import { defineCollectionRoutes } from "../collection";
 import { createTableReader, matchText } from "../tables";
 
@@ -17,26 +18,27 @@ export const zoneRoutes = defineCollectionRoutes({
   endpoints: zoneEndpoints,
   reader: createTableReader({
     table: zones,
-    fields: zoneFields,
+    fields: { ...zoneFields, providerCodes: zones.providerCodes },
     isListed: isNull(zones.archivedAt),
-    matchSearch: (search) => [matchText(zones.name, search)],
+    matchSearch: (search) => [
+      matchText(zones.name, search),
+      arrayContains(zones.providerCodes, [search]),
+    ],
     order: [zones.name],
   }),
   describeItem: (zone) => zone.name,
 
   insertItem: async ({ db }, values) => {
-    const violationCodeIds = values.violationCodeIds ?? (await listViolationCodeIds(db));
-    await requireCurrentRows(db, violationCodes, { violationCodeIds });
-    const id = await insertRow(db, zones, { ...values, violationCodeIds });
+    const id = await insertRow(db, zones, { ...values, ...(await resolveCodeChoice(db, values)) });
+    await requireUnusedProviderCodes(db, id, values.providerCodes);
     await publishZone(db, id);
     return id;
   },
 
   updateItem: async ({ db }, zone, values) => {
-    await requireCurrentRows(db, violationCodes, {
-      violationCodeIds: values.violationCodeIds ?? [],
-    });
-    await db.update(zones, values, eq(zones.id, zone.id));
+    await requireUnusedProviderCodes(db, zone.id, values.providerCodes);
+    const codeChoice = await resolveCodeChoice(db, values);
+    await db.update(zones, { ...values, ...codeChoice }, eq(zones.id, zone.id));
     await publishZone(db, zone.id);
     // A flag has a copy of the name of its zone.
     if (values.name !== zone.name) await publishListChange(db, "flags", { zoneIds: [zone.id] });

@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import {
   bigint,
+  boolean,
   check,
   index,
   integer,
@@ -23,6 +24,7 @@ import {
   nullableCoordinateColumns,
 } from "./columns";
 import { operatorRowColumns } from "./operators";
+import { versionColumns } from "./versions";
 
 /** Phones cache these five tables. Their rows are evidence, so they are archived, never deleted. */
 const cachedRowColumns = {
@@ -39,6 +41,7 @@ const FOLDABLE_CHARACTERS = [...PLATE_FOLDS.keys()].join("");
 const FOLDED_CHARACTERS = [...PLATE_FOLDS.values()].join("");
 
 const authorisationColumns = {
+  ...versionColumns,
   plate: text().notNull(),
   /** The result of `foldPlate`, so that one index finds a plate and its near matches. */
   foldedPlate: text()
@@ -50,16 +53,34 @@ const authorisationColumns = {
   formerZoneIds: uuid().array().notNull().default([]),
 };
 
+const zoneListColumns = {
+  /** Empty when `coversAllZones` is true. */
+  zoneIds: uuid()
+    .array()
+    .notNull()
+    .default(sql`'{}'`),
+  coversAllZones: boolean().notNull().default(false),
+  /** Whether every phone may hold the row from an earlier version. A trigger maintains it. */
+  wasInAllZones: boolean().notNull().default(false),
+};
+
 export const zones = pgTable(
   "zones",
   {
     ...cachedRowColumns,
     name: text().notNull(),
     polygon: jsonb().$type<ZoneGeometry>().notNull(),
-    violationCodeIds: uuid().array().notNull(),
+    /** Empty when `allowsAllCodes` is true. */
+    violationCodeIds: uuid().array().notNull().default([]),
+    allowsAllCodes: boolean().notNull().default(true),
+    providerCodes: text().array().notNull().default([]),
     gracePeriodMinutes: integer().notNull().default(DEFAULT_GRACE_PERIOD_MINUTES),
   },
   (table) => [
+    check(
+      "zones_codes_check",
+      sql`not ${table.allowsAllCodes} or cardinality(${table.violationCodeIds}) = 0`,
+    ),
     unique("zones_operator_key").on(table.operatorId, table.id),
     uniqueIndex("zones_name_key")
       .on(table.operatorId, sql`lower(${table.name})`)
@@ -94,21 +115,29 @@ export const permits = pgTable(
     ...nullableCoordinateColumns,
     externalId: text(),
     region: text().notNull(),
-    zoneIds: uuid().array().notNull(),
+    ...zoneListColumns,
     type: text().notNull(),
+    /** Not unique, because one permit can list several vehicles. */
+    number: text(),
     validFrom: isoTimestamp().notNull(),
     validTo: isoTimestamp().notNull(),
   },
   (table) => [
     unique("permits_external_key").on(table.operatorId, table.externalId),
     index("permits_plate_index").on(table.operatorId, table.foldedPlate),
+    index("permits_number_index")
+      .on(table.operatorId, table.number)
+      .where(sql`${table.number} is not null`),
     index("permits_change_index").on(table.operatorId, table.changeXid, table.id),
     index("permits_created_index").on(
       table.operatorId,
       table.createdAt.desc().nullsFirst(),
       table.plate,
     ),
-    check("permits_zones_check", sql`cardinality(${table.zoneIds}) > 0`),
+    check(
+      "permits_zones_check",
+      sql`${table.coversAllZones} = (cardinality(${table.zoneIds}) = 0)`,
+    ),
     check("permits_period_check", sql`${table.validFrom} <= ${table.validTo}`),
     check("permits_coordinates_check", hasValidCoordinates(table)),
   ],
@@ -120,14 +149,18 @@ export const whitelistEntries = pgTable(
     ...cachedRowColumns,
     ...authorisationColumns,
     region: text().notNull(),
-    zoneIds: uuid().array().notNull(),
+    ...zoneListColumns,
     reason: text().notNull(),
+    validFrom: isoTimestamp().notNull().default(CURRENT_TIME),
     validTo: isoTimestamp(),
   },
   (table) => [
     index("whitelist_entries_plate_index").on(table.operatorId, table.foldedPlate),
     index("whitelist_entries_change_index").on(table.operatorId, table.changeXid, table.id),
-    check("whitelist_entries_zones_check", sql`cardinality(${table.zoneIds}) > 0`),
+    check(
+      "whitelist_entries_zones_check",
+      sql`${table.coversAllZones} = (cardinality(${table.zoneIds}) = 0)`,
+    ),
   ],
 );
 
@@ -140,7 +173,7 @@ export const paymentSessions = pgTable(
     externalId: text(),
     zoneId: uuid().notNull(),
     startedAt: isoTimestamp().notNull(),
-    paidUntil: isoTimestamp().notNull(),
+    paidUntil: isoTimestamp(),
   },
   (table) => [
     createOperatorForeignKey(table, table.zoneId, zones),

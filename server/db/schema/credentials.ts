@@ -1,4 +1,6 @@
-import { bigint, index, integer, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { bigint, index, integer, jsonb, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
+
+import type { Delivery } from "@shared/schemas/console/apiKeys";
 
 import { users } from "./accounts";
 import { createOperatorForeignKey, CURRENT_TIME, isoTimestamp } from "./columns";
@@ -55,6 +57,7 @@ export const apiKeys = pgTable(
     createdBy: uuid().notNull(),
     createdAt: isoTimestamp().notNull().default(CURRENT_TIME),
     revokedAt: isoTimestamp(),
+    lastDelivery: jsonb().$type<Delivery>(),
   },
   (table) => [createOperatorForeignKey(table, table.createdBy, users)],
 );

@@ -14,3 +14,4 @@ export * from "./operators";
 export * from "./queue";
 export * from "./sync";
 export * from "./shifts";
+export * from "./versions";

@@ -6,7 +6,7 @@ import type { NewRow } from "../../db/ScopedDatabase";
 
 export function getChangedFields<Item extends object>(before: Item, after: Item): string[] {
   const fields = Object.keys(after) as (keyof Item & string)[];
-  return fields.filter((field) => !isEqual(before[field], after[field]));
+  return fields.filter((field) => field !== "version" && !isEqual(before[field], after[field]));
 }
 
 /** Records that the administrator made `change`, unless it is an update that changed no field. */

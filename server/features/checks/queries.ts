@@ -17,6 +17,7 @@ import {
 } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement, type Placeholders, scopeTable } from "../../db/statements";
+import { endsAfter } from "../authorisations/kinds";
 import { isActiveObservation, observationFields } from "../observations/queries";
 import {
   isListedPayment,
@@ -51,7 +52,7 @@ function selectPayments(query: VehicleQuery, searchedZoneIds: SQL): SQL {
       union all
       select * from ${scopeTable(paymentSessions)}
       where ${paymentSessions.zoneId} = any(${searchedZoneIds})
-        and ${paymentSessions.paidUntil} > now() and ${paymentSessions.archivedAt} is null
+        and ${endsAfter(paymentSessions.paidUntil, sql`now()`)} and ${paymentSessions.archivedAt} is null
         and (${paymentSessions.plate} like ${query.prefixPattern}
           or ${paymentSessions.plate} like ${query.suffixPattern})
         and not ${hasPlate}

@@ -1,35 +1,22 @@
 import { and, isNull, sql } from "drizzle-orm";
-import { difference } from "es-toolkit";
 
+import type { Zone } from "@shared/schemas/zones";
+
+import { requireCurrentRows } from "../../db/rows";
 import { violationCodes, zones } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { publishListChange } from "../sync/events/publish";
 
-/** A new zone has these codes unless the administrator chooses fewer. */
-export async function listViolationCodeIds(db: ScopedDatabase): Promise<string[]> {
-  const rows = await db
-    .select({ id: violationCodes.id }, violationCodes, isNull(violationCodes.archivedAt))
-    .orderBy(violationCodes.code);
-  return rows.map(({ id }) => id);
-}
+type CodeChoice = Pick<Zone, "allowsAllCodes" | "violationCodeIds">;
 
-/**
- * Adds codes that were just inserted to each zone that has all the other codes. A zone that an
- * administrator limited to some codes is not changed.
- */
-export async function addCodesToUnrestrictedZones(
+/** Returns the columns to store. A zone that names no `violationCodeIds` allows all codes. */
+export async function resolveCodeChoice(
   db: ScopedDatabase,
-  newCodeIds: string[],
-): Promise<void> {
-  if (newCodeIds.length === 0) return;
-  const codeIds = await listViolationCodeIds(db);
-  const hasOtherCodes = sql`${zones.violationCodeIds} @> ${sql.param(difference(codeIds, newCodeIds))}`;
-  await db.update(
-    zones,
-    { violationCodeIds: codeIds },
-    and(isNull(zones.archivedAt), hasOtherCodes),
-  );
-  await publishListChange(db, "zones", "everyone");
+  { violationCodeIds, allowsAllCodes = !violationCodeIds }: Partial<CodeChoice>,
+): Promise<CodeChoice> {
+  if (allowsAllCodes || !violationCodeIds) return { allowsAllCodes, violationCodeIds: [] };
+  await requireCurrentRows(db, violationCodes, { violationCodeIds });
+  return { allowsAllCodes, violationCodeIds };
 }
 
 export async function removeCodeFromZones(db: ScopedDatabase, codeId: string): Promise<void> {

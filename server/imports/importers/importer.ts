@@ -4,6 +4,7 @@ import type { ImportEntity } from "@shared/schemas/console/importFields";
 import type { ImportOptions, ImportProgress, PreviewRow } from "@shared/schemas/console/imports";
 
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import type { ConsoleContext } from "../../features/changeLog/changes";
 import type { ZoneName } from "../../features/zones/zoneNames";
 import type { MappedTable } from "../columnMapping";
 
@@ -31,7 +32,7 @@ export interface Importer<Item> {
   listStoredRecords: (db: ScopedDatabase, records: Item[]) => Promise<Item[]>;
   /** Runs in a dry run only. It receives every record that would be saved. */
   listWarnings?: (db: ScopedDatabase, records: Item[], source: ImportSource) => Promise<string[]>;
-  saveBatch: (db: ScopedDatabase, records: Item[]) => Promise<unknown>;
+  saveBatch?: (db: ScopedDatabase, records: Item[]) => Promise<unknown>;
   /** The last step of the transaction. It receives every record that was saved. */
-  finishImport?: (db: ScopedDatabase, records: Item[]) => Promise<void>;
+  finishImport?: (context: ConsoleContext, records: Item[]) => Promise<unknown>;
 }

@@ -1,4 +1,3 @@
-import { sql } from "drizzle-orm";
 import { z } from "zod";
 
 import { formatDateTime } from "@shared/format/time";
@@ -6,31 +5,19 @@ import { type PermitValues, permitValuesSchema } from "@shared/schemas/vehicleRe
 
 import type { Importer } from "./importer";
 import {
+  addId,
   createFilePeriodParser,
   createVehicleCellSchemas,
   getVehicleFingerprint,
   matchCurrentRows,
   previewVehicle,
-  reviewEarlierCharges,
 } from "./vehicleRecords";
 import { listVehicleWarnings } from "./vehicleWarnings";
 import { permits } from "../../db/schema";
-import { defineStatement, type Placeholders, scopeOperatorId } from "../../db/statements";
+import { saveAuthorisations } from "../../features/authorisations/save";
 import { permitFields } from "../../features/sync/cachedLists/fields";
 import { parseRows } from "../parseRows";
 import { createCellSchema } from "../values/cellSchema";
-
-const insertPermits = defineStatement(
-  "import_permits",
-  ({
-    records,
-  }: Placeholders<{
-    records: string;
-  }>) => sql`insert into ${permits} (operator_id, plate, region, zone_ids, type, valid_from, valid_to)
-    select ${scopeOperatorId}, records.*
-    from json_to_recordset(${records}) as records (plate text, region text,
-      "zoneIds" uuid[], type text, "validFrom" timestamptz, "validTo" timestamptz)`,
-);
 
 export const permitImporter: Importer<PermitValues> = {
   entity: "permit",
@@ -61,6 +48,6 @@ export const permitImporter: Importer<PermitValues> = {
   listStoredRecords: (db, records) =>
     db.select(permitFields, permits, matchCurrentRows(permits, records)),
   listWarnings: (db, records, source) => listVehicleWarnings(db, permits, records, source),
-  saveBatch: (db, records) => db.execute(insertPermits, { records: JSON.stringify(records) }),
-  finishImport: reviewEarlierCharges,
+  finishImport: ({ db, principal: { userId } }, records) =>
+    saveAuthorisations(db, "permits", { created: records.map(addId) }, { userId }),
 };

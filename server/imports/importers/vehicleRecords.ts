@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { and, isNull, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
 
@@ -5,8 +7,6 @@ import { foldPlate } from "@shared/rules/plate";
 
 import type { ImportSource } from "./importer";
 import type { permits, whitelistEntries } from "../../db/schema";
-import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { openLateAuthorisationReviews } from "../../features/cases/reviews/lateAuthorisation";
 import { createCellSchema } from "../values/cellSchema";
 import { createPeriodParser, DATE_ORDER_CHOICE, type PeriodParser } from "../values/dates";
 import { detectNotation } from "../values/notation";
@@ -18,10 +18,10 @@ export type VehicleTable = typeof permits | typeof whitelistEntries;
 interface VehicleRecord {
   plate: string;
   region: string;
-  zoneIds: string[];
+  zoneIds?: string[];
 }
 
-type VehicleCellSchemas = { [Field in keyof VehicleRecord]: z.ZodType<VehicleRecord[Field]> };
+type VehicleCellSchemas = { [Field in keyof VehicleRecord]-?: z.ZodType<VehicleRecord[Field]> };
 
 export function createVehicleCellSchemas({ operator, zones }: ImportSource): VehicleCellSchemas {
   return {
@@ -42,13 +42,13 @@ export async function createFilePeriodParser(
 }
 
 export function previewVehicle(
-  { plate, region, zoneIds }: VehicleRecord,
+  { plate, region, zoneIds = [] }: VehicleRecord,
   { zones }: ImportSource,
 ): Record<keyof VehicleRecord, string> {
   return { plate, region, zoneIds: formatZoneList(zones, zoneIds) };
 }
 
-export function getVehicleFingerprint({ plate, region, zoneIds }: VehicleRecord): string {
+export function getVehicleFingerprint({ plate, region, zoneIds = [] }: VehicleRecord): string {
   return `${plate} ${region} ${[...zoneIds].sort().join()}`;
 }
 
@@ -62,7 +62,6 @@ export function matchCurrentRows(table: VehicleTable, records: VehicleRecord[]):
   return and(isNull(table.archivedAt), matchPlates(table, records));
 }
 
-export function reviewEarlierCharges(db: ScopedDatabase, records: VehicleRecord[]): Promise<void> {
-  const plates = records.map(({ plate }) => plate);
-  return openLateAuthorisationReviews(db, plates);
+export function addId<Values>(values: Values): Values & { id: string } {
+  return { ...values, id: randomUUID() };
 }

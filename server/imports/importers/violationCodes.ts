@@ -1,5 +1,4 @@
 import { isNull, sql } from "drizzle-orm";
-import { difference } from "es-toolkit";
 import { z } from "zod";
 
 import { formatMoney } from "@shared/format/money";
@@ -11,7 +10,6 @@ import { violationCodes } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement, type Placeholders, scopeOperatorId } from "../../db/statements";
 import { violationCodeFields } from "../../features/sync/cachedLists/fields";
-import { addCodesToUnrestrictedZones, listViolationCodeIds } from "../../features/zones/zoneCodes";
 import { createFieldError } from "../../http/HttpError";
 import type { MappedTable } from "../columnMapping";
 import { parseRows } from "../parseRows";
@@ -29,17 +27,14 @@ const MINOR_UNIT_COLUMN_NAME = /pence|cents|minor/i;
 
 const upsertCodes = defineStatement(
   "import_violation_codes",
-  ({ records }: Placeholders<{ records: string }>) => sql<{
-    id: string;
-  }>`insert into ${violationCodes}
+  ({ records }: Placeholders<{ records: string }>) => sql`insert into ${violationCodes}
       (operator_id, code, description, amount_minor, currency, observation_minutes)
     select ${scopeOperatorId}, records.*
     from json_to_recordset(${records}) as records
       (code text, description text, "amountMinor" int, currency text, "observationMinutes" int)
     on conflict (operator_id, code) where archived_at is null
     do update set description = excluded.description, amount_minor = excluded.amount_minor,
-      observation_minutes = excluded.observation_minutes
-    returning id`,
+      observation_minutes = excluded.observation_minutes`,
 );
 
 function listCurrentCodes(db: ScopedDatabase): Promise<ViolationCode[]> {
@@ -132,10 +127,5 @@ export const violationCodeImporter: Importer<CodeRecord> = {
     },
   }),
 
-  saveBatch: async (db, records) => {
-    const earlierIds = await listViolationCodeIds(db);
-    const savedRows = await db.execute(upsertCodes, { records: JSON.stringify(records) });
-    const savedIds = savedRows.map(({ id }) => id);
-    await addCodesToUnrestrictedZones(db, difference(savedIds, earlierIds));
-  },
+  saveBatch: (db, records) => db.execute(upsertCodes, { records: JSON.stringify(records) }),
 };

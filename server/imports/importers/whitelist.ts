@@ -1,4 +1,3 @@
-import { sql } from "drizzle-orm";
 import { z } from "zod";
 
 import { formatDateTime } from "@shared/format/time";
@@ -9,16 +8,16 @@ import {
 
 import type { Importer, ImportSource } from "./importer";
 import {
+  addId,
   createFilePeriodParser,
   createVehicleCellSchemas,
   getVehicleFingerprint,
   matchCurrentRows,
   previewVehicle,
-  reviewEarlierCharges,
 } from "./vehicleRecords";
 import { listVehicleWarnings } from "./vehicleWarnings";
 import { whitelistEntries } from "../../db/schema";
-import { defineStatement, type Placeholders, scopeOperatorId } from "../../db/statements";
+import { saveAuthorisations } from "../../features/authorisations/save";
 import { whitelistEntryFields } from "../../features/sync/cachedLists/fields";
 import { createFieldError } from "../../http/HttpError";
 import { parseRows } from "../parseRows";
@@ -26,18 +25,6 @@ import { createCellSchema } from "../values/cellSchema";
 import { isDateText } from "../values/dates";
 
 const DATE_SAMPLE_ROW_COUNT = 100;
-
-const insertEntries = defineStatement(
-  "import_whitelist_entries",
-  ({
-    records,
-  }: Placeholders<{
-    records: string;
-  }>) => sql`insert into ${whitelistEntries} (operator_id, plate, region, zone_ids, reason, valid_to)
-    select ${scopeOperatorId}, records.*
-    from json_to_recordset(${records}) as records
-      (plate text, region text, "zoneIds" uuid[], reason text, "validTo" timestamptz)`,
-);
 
 /** An end date column with an unknown name must not exempt every vehicle indefinitely. */
 function requireEndDateMapping({ table, options }: ImportSource): void {
@@ -80,6 +67,6 @@ export const whitelistImporter: Importer<WhitelistEntryValues> = {
   listStoredRecords: (db, records) =>
     db.select(whitelistEntryFields, whitelistEntries, matchCurrentRows(whitelistEntries, records)),
   listWarnings: (db, records, source) => listVehicleWarnings(db, whitelistEntries, records, source),
-  saveBatch: (db, records) => db.execute(insertEntries, { records: JSON.stringify(records) }),
-  finishImport: reviewEarlierCharges,
+  finishImport: ({ db, principal: { userId } }, records) =>
+    saveAuthorisations(db, "whitelistEntries", { created: records.map(addId) }, { userId }),
 };

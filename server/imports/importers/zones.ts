@@ -12,7 +12,6 @@ import { type Zone, type ZoneGeometry, zoneSchema } from "@shared/schemas/zones"
 import type { Importer, ImportSource } from "./importer";
 import { zones } from "../../db/schema";
 import { defineStatement, type Placeholders, scopeOperatorId } from "../../db/statements";
-import { listViolationCodeIds } from "../../features/zones/zoneCodes";
 import { createFieldError } from "../../http/HttpError";
 import { forEachYielding } from "../forEachYielding";
 import { parseRows } from "../parseRows";
@@ -28,13 +27,11 @@ const featureSchema = z.object({
 const upsertZones = defineStatement(
   "import_zones",
   ({
-    codeIds,
     records,
   }: Placeholders<{
     records: string;
-    codeIds: string[];
-  }>) => sql`insert into ${zones} (operator_id, name, polygon, violation_code_ids)
-    select ${scopeOperatorId}, name, polygon, ${codeIds}
+  }>) => sql`insert into ${zones} (operator_id, name, polygon)
+    select ${scopeOperatorId}, name, polygon
     from json_to_recordset(${records}) as records (name text, polygon jsonb)
     on conflict (operator_id, lower(name)) where archived_at is null
     do update set polygon = excluded.polygon`,
@@ -74,9 +71,8 @@ export const zoneImporter: Importer<ZoneShape> = {
     return db.select({ name: zones.name, polygon: zones.polygon }, zones, condition);
   },
 
-  saveBatch: async (db, records) =>
+  saveBatch: (db, records) =>
     db.execute(upsertZones, {
       records: JSON.stringify(records),
-      codeIds: await listViolationCodeIds(db),
     }),
 };

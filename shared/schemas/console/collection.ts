@@ -59,6 +59,8 @@ interface CollectionDefinition<Item, Values> {
   /** The body of POST. PATCH takes any subset of its fields. */
   valuesSchema: z.ZodType<Values, Values> & { shape: z.ZodRawShape };
   archiveSummary?: string;
+  /** Adds the values that the body of a PATCH implies, before it is merged with the stored item. */
+  completeChanges?: (changes: Record<string, unknown>) => Record<string, unknown>;
 }
 
 export function defineCollectionEndpoints<Item, Values>({
@@ -67,6 +69,7 @@ export function defineCollectionEndpoints<Item, Values>({
   itemSchema,
   valuesSchema,
   archiveSummary = `Archive a ${itemName}`,
+  completeChanges = (changes) => changes,
 }: CollectionDefinition<Item, Values>): CollectionEndpoints<Item, Values> {
   const list = defineTableEndpoint(name, itemSchema);
   const { path, access } = list;
@@ -85,7 +88,7 @@ export function defineCollectionEndpoints<Item, Values>({
       ...itemOptions,
       method: "patch",
       summary: `Change a ${itemName}`,
-      body: z.object(valuesSchema.shape).partial(),
+      body: z.object(valuesSchema.shape).partial().overwrite(completeChanges),
       response: itemSchema,
     },
     archive: { ...itemOptions, method: "delete", summary: archiveSummary },

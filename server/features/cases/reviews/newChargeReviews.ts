@@ -1,10 +1,9 @@
 import { and, eq, gte, lt, ne } from "drizzle-orm";
 
-import { isAuthorised } from "@shared/rules/authorisation";
 import { findResolvedSourceFlag, hasEndedBy } from "@shared/rules/chargeSources";
 import { isCounted } from "@shared/rules/chargeState";
 import { MAX_CLOCK_ERROR_MS } from "@shared/rules/clock";
-import { getLocalDayRange, type TimeRange, toTimestamp } from "@shared/rules/time";
+import { getLocalDayRange, type TimeRange } from "@shared/rules/time";
 import { REVIEW_REASONS, type ReviewReason } from "@shared/schemas/chargeReviews";
 import type { CreateCharge } from "@shared/schemas/charges";
 import type { Flag } from "@shared/schemas/queue";
@@ -12,10 +11,7 @@ import type { Flag } from "@shared/schemas/queue";
 import { charges, observations, reviews, type violationCodes } from "../../../db/schema";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
 import { defineStatement, type Placeholders, selectScoped } from "../../../db/statements";
-import {
-  loadAuthorisationHistory,
-  wasAuthorisedAtIssue,
-} from "../../authorisations/authorisationHistory";
+import { hasAuthorisation } from "../../authorisations/history";
 import { matchChargeState } from "../../charges/stateCondition";
 
 /** What the server knows when it receives a charge. */
@@ -25,19 +21,6 @@ interface ChargeContext {
   wasZoneUnassigned: boolean;
   /** The source flag and the vehicle's open flags, before the charge resolves any. */
   flags: Flag[];
-}
-
-async function hasAuthorisation(db: ScopedDatabase, charge: CreateCharge): Promise<boolean> {
-  const nowMs = Date.now();
-  const receivedCharge = { ...charge, receivedAt: toTimestamp(nowMs) };
-  const history = await loadAuthorisationHistory(db, [receivedCharge]);
-
-  // A payment counts only if it covered `issuedAt`.
-  const currentRecords = { ...history.getRecords(charge.plate, nowMs), paymentSessions: [] };
-  return (
-    wasAuthorisedAtIssue(history, receivedCharge) ||
-    isAuthorised(currentRecords, charge.zoneId, nowMs)
-  );
 }
 
 const selectDuplicates = defineStatement(

@@ -3,6 +3,7 @@ import { type SQL, sql } from "drizzle-orm";
 import { PAYMENT_RETENTION_MS, PERMIT_RETENTION_MS } from "@shared/rules/retention";
 
 import { paymentSessions, permits, whitelistEntries } from "../../../db/schema";
+import { endsAfter } from "../../authorisations/kinds";
 
 function getCutoff(retentionMs: number): SQL {
   return sql.raw(`now() - interval '${retentionMs} milliseconds'`);
@@ -14,7 +15,7 @@ export const isListedPermit = sql`${permits.archivedAt} is null
   and ${permits.validTo} > ${getCutoff(PERMIT_RETENTION_MS)}`;
 
 export const isListedWhitelistEntry = sql`${whitelistEntries.archivedAt} is null
-  and coalesce(${whitelistEntries.validTo}, 'infinity') > ${getCutoff(PERMIT_RETENTION_MS)}`;
+  and ${endsAfter(whitelistEntries.validTo, getCutoff(PERMIT_RETENTION_MS))}`;
 
 export const isListedPayment = sql`${paymentSessions.archivedAt} is null
-  and ${paymentSessions.paidUntil} > ${getCutoff(PAYMENT_RETENTION_MS)}`;
+  and ${endsAfter(paymentSessions.paidUntil, getCutoff(PAYMENT_RETENTION_MS))}`;

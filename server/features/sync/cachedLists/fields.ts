@@ -1,3 +1,11 @@
+import { pick } from "es-toolkit";
+
+import {
+  paymentSessionSchema,
+  permitSchema,
+  whitelistEntrySchema,
+} from "@shared/schemas/authorisations";
+
 import {
   paymentSessions,
   permits,
@@ -12,6 +20,7 @@ export const zoneFields = {
   name: zones.name,
   polygon: zones.polygon,
   violationCodeIds: zones.violationCodeIds,
+  allowsAllCodes: zones.allowsAllCodes,
   gracePeriodMinutes: zones.gracePeriodMinutes,
 };
 
@@ -24,33 +33,6 @@ export const violationCodeFields = {
   observationMinutes: violationCodes.observationMinutes,
 };
 
-export const permitFields = {
-  id: permits.id,
-  plate: permits.plate,
-  region: permits.region,
-  zoneIds: permits.zoneIds,
-  type: permits.type,
-  validFrom: permits.validFrom,
-  validTo: permits.validTo,
-  lat: permits.lat,
-  lng: permits.lng,
-};
-
-export const whitelistEntryFields = {
-  id: whitelistEntries.id,
-  plate: whitelistEntries.plate,
-  region: whitelistEntries.region,
-  zoneIds: whitelistEntries.zoneIds,
-  reason: whitelistEntries.reason,
-  validTo: whitelistEntries.validTo,
-};
-
-export const paymentSessionFields = {
-  id: paymentSessions.id,
-  plate: paymentSessions.plate,
-  zoneId: paymentSessions.zoneId,
-  startedAt: paymentSessions.startedAt,
-  paidUntil: paymentSessions.paidUntil,
-  lat: paymentSessions.lat,
-  lng: paymentSessions.lng,
-};
+export const permitFields = pick(permits, permitSchema.keyof().options);
+export const whitelistEntryFields = pick(whitelistEntries, whitelistEntrySchema.keyof().options);
+export const paymentSessionFields = pick(paymentSessions, paymentSessionSchema.keyof().options);

@@ -44,6 +44,14 @@ export interface CachedList<Item> {
   selectItems: (db: ScopedDatabase, condition: SQL) => Promise<Item[]>;
 }
 
+function hasCoveredZones(
+  table: typeof permits | typeof whitelistEntries,
+  zoneIds: SQLWrapper,
+): SQL {
+  return sql`(${table.coversAllZones} or ${table.wasInAllZones}
+    or (${table.formerZoneIds} || ${table.zoneIds}) && ${zoneIds})`;
+}
+
 export const zoneList: CachedList<Zone> = {
   table: zones,
   pageSize: ZONE_PAGE_SIZE,
@@ -63,7 +71,7 @@ export const permitList: CachedList<Permit> = {
   table: permits,
   pageSize: PAGE_SIZE,
   isListed: isListedPermit,
-  wasInZones: (zoneIds) => sql`(${permits.formerZoneIds} || ${permits.zoneIds}) && ${zoneIds}`,
+  wasInZones: (zoneIds) => hasCoveredZones(permits, zoneIds),
   selectItems: (db, condition) => db.select(permitFields, permits, condition),
 };
 
@@ -71,8 +79,7 @@ export const whitelistEntryList: CachedList<WhitelistEntry> = {
   table: whitelistEntries,
   pageSize: PAGE_SIZE,
   isListed: isListedWhitelistEntry,
-  wasInZones: (zoneIds) =>
-    sql`(${whitelistEntries.formerZoneIds} || ${whitelistEntries.zoneIds}) && ${zoneIds}`,
+  wasInZones: (zoneIds) => hasCoveredZones(whitelistEntries, zoneIds),
   selectItems: (db, condition) => db.select(whitelistEntryFields, whitelistEntries, condition),
 };
 

@@ -13,13 +13,14 @@ export interface ScopedRecord {
   id: string;
   zoneId?: string;
   zoneIds?: string[];
+  coversAllZones?: boolean;
   agentId?: string;
 }
 
 export function getRecordAudience(list: RecordListName, record: ScopedRecord): Audience {
   const { id, zoneId, zoneIds, agentId } = record;
   if (list === "zones") return { zoneIds: [id] };
-  if (zoneIds) return { zoneIds };
+  if (zoneIds) return record.coversAllZones ? "everyone" : { zoneIds };
   if (zoneId) return { zoneIds: [zoneId], userIds: agentId ? [agentId] : [] };
   return agentId ? { userIds: [agentId] } : "everyone";
 }
