@@ -5,7 +5,7 @@ import { disputeRoutes } from "./features/cases/disputes/routes";
 import { reviewRoutes } from "./features/cases/reviews/routes";
 import { printRoutes } from "./features/charges/prints/routes";
 import { chargeRoutes } from "./features/charges/routes";
-import { vehicleRoutes } from "./features/checks/routes";
+import { checkRoutes } from "./features/checks/routes";
 import { diagnosticRoutes } from "./features/diagnostics/routes";
 import { healthRoutes } from "./features/health/routes";
 import { locationRoutes } from "./features/locations/routes";
@@ -29,7 +29,7 @@ export const routes: Route[] = [
   ...authRoutes,
   ...changeRoutes,
   ...cachedListRoutes,
-  ...vehicleRoutes,
+  ...checkRoutes,
   ...shiftRoutes,
   ...chargeRoutes,
   ...photoRoutes,

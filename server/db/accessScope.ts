@@ -59,6 +59,8 @@ function getOfficerCondition(table: ScopedTable, parameters: ScopeParameters): S
       return coversAssigned(schema.whitelistEntries);
     case schema.sweepPins:
       return sql`${isOwn(schema.sweepPins.agentId)} or ${isAssigned(schema.sweepPins.zoneId)}`;
+    case schema.checks:
+      return sql`${isOwn(schema.checks.agentId)} or ${isAssigned(schema.checks.zoneId)}`;
     case schema.observations:
       return sql`${isOwn(schema.observations.agentId)} or ${isAssigned(schema.observations.zoneId)}`;
     case schema.charges:

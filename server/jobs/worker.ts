@@ -14,10 +14,11 @@ import { addJob, type Job, type JobArguments, type ScheduledJob } from "./job";
 import { operators } from "../db/schema";
 import { scopeToOperator } from "../db/ScopedDatabase";
 import type { Dependencies } from "../dependencies";
+import { removeCheckPlatesJob } from "../features/checks/checkLog";
 import { closeShiftsJob } from "../features/shifts/service";
 import { sendEmailJob } from "../mail/emailQueue";
 
-const SCHEDULED_JOBS: ScheduledJob[] = [closeShiftsJob];
+const SCHEDULED_JOBS: ScheduledJob[] = [closeShiftsJob, removeCheckPlatesJob];
 const JOBS: Job<never>[] = [...SCHEDULED_JOBS, sendEmailJob];
 
 const MAX_CONCURRENT_JOB_COUNT = 3;

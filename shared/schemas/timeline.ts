@@ -39,6 +39,14 @@ const eventFields = {
 const timelineEventSchema = z.discriminatedUnion("type", [
   z.object({ ...eventFields, type: z.enum(["shift_start", "pin"]) }),
   z.object({ ...eventFields, type: z.literal("shift_end"), isAutomatic: z.boolean() }),
+  z.object({
+    ...eventFields,
+    type: z.literal("checks"),
+    /** The time of the run's last check. */
+    endedAt: timestampSchema,
+    checkCount: z.int(),
+    authorisedCount: z.int(),
+  }),
   chargeSchema
     .pick({
       plate: true,
@@ -92,6 +100,7 @@ export type LocationGap = z.infer<typeof locationGapSchema>;
 const daySummarySchema = z.object({
   /** Without breaks. */
   onDutyMs: z.int(),
+  checkCount: z.int(),
   chargeCount: z.int(),
   /** Cancelled charges add nothing. */
   chargeAmountMinor: z.int(),

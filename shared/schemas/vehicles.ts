@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { authorisationRecordsSchema } from "./authorisations";
 import { chargeSchema } from "./charges";
-import { idSchema, plateSchema, regionSchema } from "./common";
+import { idSchema, plateSchema, regionSchema, timestampSchema } from "./common";
 import { defineEndpoint } from "./endpoint";
 import { observationSchema } from "./observations";
 
@@ -27,11 +27,21 @@ export const vehicleChargeSchema = chargeSchema.pick({
 });
 export type VehicleCharge = z.infer<typeof vehicleChargeSchema>;
 
+const sightingSchema = z.object({
+  at: timestampSchema,
+  zoneId: idSchema.nullable(),
+  agentId: idSchema,
+  agentName: z.string(),
+});
+export type Sighting = z.infer<typeof sightingSchema>;
+
 export const vehicleRecordsSchema = authorisationRecordsSchema.extend({
   /** Recent charges, newest first. */
   charges: z.array(vehicleChargeSchema),
   /** The number of the plate's charges, including those too old to be in `charges`. */
   chargeCount: z.int(),
+  /** The last two logged checks, newest first. The first can be the caller's current one. */
+  sightings: z.array(sightingSchema),
   /** Active observations. */
   observations: z.array(observationSchema),
   /** Valid records of plates that may be this one, mistyped. */

@@ -64,6 +64,14 @@ export const PHONE_ROUTES: AccessTable = {
     expected: ANY_AGENT,
     buildInput: () => ({ body: { locations: [{ ...ZONE_CENTRE, accuracyM: 5, at: NOW }] } }),
   },
+  "GET /checks/counts": { expected: ANY_AGENT },
+  "POST /checks": {
+    expected: ZONE_AGENT,
+    buildInput: ({ zoneId }) => {
+      const check = { plate: TEST_PLATE, zoneId, verdict: "authorised", source: "scan", at: NOW };
+      return { body: { checks: [{ ...check, id: randomUUID() }] } };
+    },
+  },
   "POST /diagnostics": {
     expected: ANY_AGENT,
     buildInput: () => ({

@@ -13,6 +13,7 @@ export function buildVehicleRecords(overrides: Partial<VehicleRecords> = {}): Ve
     nearMatches: buildAuthorisationRecords(),
     charges: [],
     chargeCount: overrides.charges?.length ?? 0,
+    sightings: [],
     observations: [],
     ...overrides,
   };

@@ -36,8 +36,8 @@ function formatDayTotals({ onDutyMs, chargeCount, distanceM }: DaySummary): stri
 function DayFigures({ summary }: Pick<DayHeroProps, "summary">): ReactNode {
   const figures = [
     { label: "On duty", value: summary && formatHoursAndMinutes(summary.onDutyMs) },
+    { label: "Checked", value: summary?.checkCount },
     { label: "Charges", value: summary?.chargeCount },
-    { label: "Resolved", value: summary?.resolutionCount },
     { label: "km", value: summary && (summary.distanceM / METRES_PER_KILOMETRE).toFixed(1) },
   ];
   return (

@@ -53,6 +53,7 @@ export function DaySummarySheet({ timeline, onClose }: DaySummarySheetProps): Re
         Day summary
       </Text>
       <DetailRow label="On duty" value={formatDuration(summary.onDutyMs)} />
+      <DetailRow label="Vehicles checked" value={String(summary.checkCount)} />
       <DetailRow label="Charges" value={joinDetails(String(summary.chargeCount), chargeValue)} />
       <DetailRow label="Tickets printed" value={String(summary.printCount)} />
       <DetailRow label="Flags resolved" value={String(summary.resolutionCount)} />

@@ -57,6 +57,7 @@ const NO_RECORDS: VehicleRecords = {
   nearMatches: NO_AUTHORISATIONS,
   charges: [],
   chargeCount: 0,
+  sightings: [],
   observations: [],
 };
 

@@ -5,18 +5,12 @@ import { formatAge, formatDuration } from "@shared/format/time";
 import { getElapsedMs, selectFixes } from "@shared/rules/agentRoute";
 import { getCoordinates } from "@shared/rules/geometry";
 import type { AgentLocation } from "@shared/schemas/locations";
-import type {
-  ActivityType,
-  DutyPeriod,
-  LocationGap,
-  Timeline,
-  TimelineEvent,
-} from "@shared/schemas/timeline";
+import type { DutyPeriod, LocationGap, Timeline, TimelineEvent } from "@shared/schemas/timeline";
 
 import { describeEvent } from "./eventContent";
 import type { EntryContent, TimelineEntry } from "./timelineEntry";
 
-const NUMBERED_TYPES: ActivityType[] = ["charge", "resolve", "pin"];
+const NUMBERED_TYPES: TimelineEvent["type"][] = ["charge", "resolve", "pin"];
 
 const SHIFT_NOTES = {
   carriedOver: {
@@ -40,7 +34,7 @@ const SHIFT_NOTES = {
 } satisfies Record<string, EntryContent>;
 
 function buildEventEntries(events: TimelineEvent[], timeZone: string): TimelineEntry[] {
-  const countsByType = new Map<ActivityType, number>();
+  const countsByType = new Map<TimelineEvent["type"], number>();
   return events.map((event) => {
     const count = (countsByType.get(event.type) ?? 0) + 1;
     countsByType.set(event.type, count);

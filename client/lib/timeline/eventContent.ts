@@ -4,7 +4,7 @@ import { OUTSIDE_ZONES_LABEL } from "@/lib/agents/agentStatus";
 import { CHARGE_STATUS_LABELS } from "@shared/format/charge";
 import { formatMoney } from "@shared/format/money";
 import { QUEUE_OUTCOME_LABELS } from "@shared/format/queue";
-import { joinDetails } from "@shared/format/text";
+import { formatCount, joinDetails } from "@shared/format/text";
 import { formatDay, formatDuration, formatTime } from "@shared/format/time";
 import { getElapsedMs } from "@shared/rules/agentRoute";
 import { getCoordinates } from "@shared/rules/geometry";
@@ -66,12 +66,28 @@ function describeResolution(resolution: EventOfType<"resolve">): EntryContent {
   };
 }
 
+function describeChecks(run: EventOfType<"checks">, timeZone: string): EntryContent {
+  const { checkCount, authorisedCount, endedAt, zoneName } = run;
+  return {
+    icon: "search",
+    tone: "primary",
+    title: `${formatCount(checkCount, "vehicle")} checked`,
+    subtitle: joinDetails(
+      checkCount > 1 && `Until ${formatTime(endedAt, timeZone)}`,
+      `${authorisedCount} authorised`,
+      zoneName,
+    ),
+  };
+}
+
 function formatEventZone(event: TimelineEvent): string {
   return event.zoneName ?? (getCoordinates(event) ? OUTSIDE_ZONES_LABEL : "No location");
 }
 
-function describeAction(event: TimelineEvent): EntryContent {
+function describeAction(event: TimelineEvent, timeZone: string): EntryContent {
   switch (event.type) {
+    case "checks":
+      return describeChecks(event, timeZone);
     case "charge":
       return describeCharge(event);
     case "print":
@@ -92,6 +108,6 @@ function formatLateSync({ at, receivedAt }: TimelineEvent, timeZone: string): st
 }
 
 export function describeEvent(event: TimelineEvent, timeZone: string): EntryContent {
-  const content = describeAction(event);
+  const content = describeAction(event, timeZone);
   return { ...content, subtitle: joinDetails(content.subtitle, formatLateSync(event, timeZone)) };
 }

@@ -3,6 +3,7 @@ export * from "./activity";
 export * from "./audit";
 export * from "./cachedLists";
 export * from "./charges";
+export * from "./checks";
 export * from "./credentials";
 export * from "./decisions";
 export * from "./devices";

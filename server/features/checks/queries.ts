@@ -9,6 +9,7 @@ import { aggregateJson } from "../../db/json";
 import { getMissingRowError } from "../../db/requireRow";
 import {
   charges,
+  checks,
   observations,
   paymentSessions,
   permits,
@@ -17,6 +18,7 @@ import {
 } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement, type Placeholders, scopeTable } from "../../db/statements";
+import { selectUserName } from "../accounts/userFields";
 import { endsAfter } from "../authorisations/kinds";
 import { isActiveObservation, observationFields } from "../observations/queries";
 import {
@@ -42,6 +44,10 @@ type VehicleQuery = Placeholders<{
 
 const chargeFields = pick(charges, vehicleChargeSchema.keyof().options);
 const newestFirst = desc(charges.issuedAt);
+const sightingFields = {
+  ...pick(checks, ["at", "zoneId", "agentId"]),
+  agentName: selectUserName(checks.agentId),
+};
 const selectZoneIds = sql`select ${zones.id} from ${scopeTable(zones)}`;
 
 /** The second branch finds candidates for a mistyped plate, and `matchPlateRecords` decides. */
@@ -80,6 +86,10 @@ const selectVehicle = defineStatement("select_vehicle", (query: VehicleQuery) =>
         order by ${newestFirst} limit ${sql.raw(String(MAX_LISTED_CHARGE_COUNT))}
       ) ${charges}) as "charges",
       (select count(*)::int ${fromPlateCharges}) as "chargeCount",
+      (select ${aggregateJson(sightingFields, desc(checks.at))} from (
+        select * from ${scopeTable(checks)} where ${checks.plate} = ${plate}
+        order by ${desc(checks.at)} limit 2
+      ) ${checks}) as "sightings",
       (select ${aggregateJson(observationFields)} from ${scopeTable(observations)}
         where ${observations.plate} = ${plate} and ${isActiveObservation}) as "observations"
     where ${zoneId} is null or exists (${selectZoneIds} where ${zones.id} = ${zoneId})`;

@@ -17,11 +17,12 @@ import { type TimeRange, toTimestamp } from "@shared/rules/time";
 import { type Shift, SHIFT_TIMEOUT_HOURS, type ShiftEvent } from "@shared/schemas/shifts";
 
 import { SHIFT_TIMEOUT_MS, type StoredShiftEvent } from "./deriveShift";
-import { activityEvents, agentLocations, shifts } from "../../db/schema";
+import { activityEvents, agentLocations, checks, shifts } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement, type Placeholders, scopeTable } from "../../db/statements";
 
 export type ShiftRow = typeof shifts.$inferSelect;
+type AgentRecordTable = typeof activityEvents | typeof agentLocations | typeof checks;
 export type AgentPeriod = TimeRange & { agentId: string };
 
 const SHIFT_TIMEOUT = sql.raw(`interval '${SHIFT_TIMEOUT_HOURS} hours'`);
@@ -117,16 +118,13 @@ export async function listShiftEvents(
 }
 
 export function isInAgentPeriod(
-  table: typeof activityEvents | typeof agentLocations,
+  table: AgentRecordTable,
   { agentId, start, end }: Placeholders<AgentPeriod>,
 ): SQL {
   return sql`${table.agentId} = ${agentId} and ${table.at} >= ${start} and ${table.at} < ${end}`;
 }
 
-function selectRecordTimes(
-  table: typeof activityEvents | typeof agentLocations,
-  period: Placeholders<AgentPeriod>,
-): SQL {
+function selectRecordTimes(table: AgentRecordTable, period: Placeholders<AgentPeriod>): SQL {
   return sql`select ${table.at} from ${scopeTable(table)} where ${isInAgentPeriod(table, period)}`;
 }
 
@@ -136,6 +134,7 @@ const selectLastRecordTime = defineStatement(
       select at, lead(at, 1, 'infinity') over (order by at) as next_at
       from (
         ${selectRecordTimes(agentLocations, period)}
+        union all ${selectRecordTimes(checks, period)}
         union all ${selectRecordTimes(activityEvents, period)} and ${isEffectiveEvent}
       ) record_times
     ) records
@@ -143,7 +142,7 @@ const selectLastRecordTime = defineStatement(
     order by at limit 1`,
 );
 
-/** Returns the time of the last fix or event of `shift` before `end` and before any timeout. */
+/** Returns the time of the last fix, check or event of `shift` before `end` and before any timeout. */
 export async function getLastRecordTime(
   db: ScopedDatabase,
   { agentId, startedAt }: ShiftRow,

@@ -3,10 +3,10 @@ import { median, range, sumBy } from "es-toolkit";
 import { getElapsedMs } from "@shared/rules/agentRoute";
 import { isCounted } from "@shared/rules/chargeState";
 import { HOUR_MS, type TimeRange, toTimestamp } from "@shared/rules/time";
-import type { ActivityType, DaySummary, TimelineEvent } from "@shared/schemas/timeline";
+import type { DaySummary, TimelineEvent } from "@shared/schemas/timeline";
 
 /** A print follows nearly every charge, so counting it would count that work twice. */
-const ACTION_TYPES: ActivityType[] = ["charge", "resolve", "pin"];
+const ACTION_TYPES: TimelineEvent["type"][] = ["charge", "resolve", "pin"];
 
 type EventTotals = Omit<DaySummary, "onDutyMs" | "distanceM" | "zoneTimes" | "hours">;
 
@@ -17,6 +17,7 @@ export function getEventTotals(events: TimelineEvent[]): EventTotals {
     .map(({ flaggedAt, at }) => Math.max(0, getElapsedMs(flaggedAt, at)));
 
   return {
+    checkCount: sumBy(events, (event) => (event.type === "checks" ? event.checkCount : 0)),
     chargeCount: charges.length,
     chargeAmountMinor: sumBy(charges, (charge) => charge.amountMinor),
     resolutionCount: responseTimesMs.length,

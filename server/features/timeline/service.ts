@@ -1,7 +1,10 @@
+import { sortBy } from "es-toolkit";
+
 import type { TimeRange } from "@shared/rules/time";
 import type { Timeline } from "@shared/schemas/timeline";
 
 import { buildTimeline } from "./buildTimeline";
+import { listCheckRuns } from "./checkRuns";
 import { listEvents, listFixes } from "./queries";
 import { requireRow } from "../../db/requireRow";
 import { users } from "../../db/schema";
@@ -17,12 +20,14 @@ export async function getTimeline(
 ): Promise<Timeline> {
   await requireRow(db, users, agentId);
   const agentDay = { agentId, ...day };
-  const [events, fixes, shifts, zones] = await Promise.all([
+  const [actions, checkRuns, fixes, shifts, zones] = await Promise.all([
     listEvents(db, agentDay),
+    listCheckRuns(db, agentDay),
     listFixes(db, agentDay),
     listShiftsInRange(db, agentId, day),
     // An officer sees the same zone names as their supervisor.
     listZoneAreas(db.widenToOperator(), day.start),
   ]);
+  const events = sortBy([...actions, ...checkRuns], ["at"]);
   return buildTimeline({ events, fixes, shifts, zones }, day, Date.now());
 }

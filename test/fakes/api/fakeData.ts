@@ -1,6 +1,7 @@
 import type { Operator, User } from "@shared/schemas/accounts";
 import type { AuthorisationRecords } from "@shared/schemas/authorisations";
 import type { Charge } from "@shared/schemas/charges";
+import type { CheckRecord } from "@shared/schemas/checks";
 import type { AgentLocation } from "@shared/schemas/locations";
 import type { Observation } from "@shared/schemas/observations";
 import type { SweepPin } from "@shared/schemas/pins";
@@ -28,6 +29,7 @@ export interface FakeData extends AuthorisationRecords {
   observations: Observation[];
   flags: Flag[];
   locations: AgentLocation[];
+  checks: CheckRecord[];
 }
 
 export function createFakeData(): FakeData {
@@ -51,5 +53,6 @@ export function createFakeData(): FakeData {
     observations: [],
     flags: [],
     locations: [],
+    checks: [],
   };
 }

@@ -7,6 +7,7 @@ import { getLocalDay } from "@shared/rules/time";
 import { getProfileEndpoint } from "@shared/schemas/auth";
 import * as cachedLists from "@shared/schemas/cachedLists";
 import { getChargeEndpoint, listChargesEndpoint } from "@shared/schemas/charges";
+import { getCheckCountsEndpoint } from "@shared/schemas/checks";
 import type { Page } from "@shared/schemas/common";
 import { listObservationsEndpoint } from "@shared/schemas/observations";
 import { listPinsEndpoint } from "@shared/schemas/pins";
@@ -78,6 +79,8 @@ export function addReadHandlers(api: FakeApi): void {
     return buildPage(charges, query.cursor, CHARGE_PAGE_SIZE);
   });
 
+  api.setHandler(getCheckCountsEndpoint, () => ({ shifts: [] }));
+
   api.setHandler(getVehicleEndpoint, ({ params }) => {
     const isExact = ({ plate }: { plate: string }) => plate === params.plate;
     const charges = listCharges().filter(isExact);
@@ -85,6 +88,7 @@ export function addReadHandlers(api: FakeApi): void {
       ...matchPlateRecords(data, params.plate, api.getEpochMs()),
       charges,
       chargeCount: charges.length,
+      sightings: [],
       observations: listObservations().filter(isExact),
     };
   });

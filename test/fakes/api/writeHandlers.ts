@@ -12,6 +12,7 @@ import { uploadPhotoEndpoint } from "@shared/schemas/chargePhotos";
 import { createPrintEndpoint } from "@shared/schemas/chargePrints";
 import { createVoidRequestEndpoint } from "@shared/schemas/chargeReviews";
 import { createChargeEndpoint } from "@shared/schemas/charges";
+import { createChecksEndpoint } from "@shared/schemas/checks";
 import { createLocationsEndpoint } from "@shared/schemas/locations";
 import { createObservationEndpoint, endObservationEndpoint } from "@shared/schemas/observations";
 import { createPinEndpoint } from "@shared/schemas/pins";
@@ -121,6 +122,11 @@ export function addWriteHandlers(api: FakeApi): void {
       outcome: body.outcome,
       chargeId: body.chargeId ?? null,
     });
+  });
+
+  api.setHandler(createChecksEndpoint, ({ body }) => {
+    data.checks.push(...body.checks);
+    return { shifts: [] };
   });
 
   api.setHandler(createLocationsEndpoint, ({ body }) => {
