@@ -20,7 +20,7 @@ import { ChangeLogPage } from "./pages/ChangeLogPage";
 import { EmailsPage } from "./pages/EmailsPage";
 import { FlagsPage } from "./pages/FlagsPage";
 import { OverviewPage } from "./pages/OverviewPage";
-import { PaymentsPage } from "./pages/PaymentsPage";
+import { ParkingSessionsPage } from "./pages/ParkingSessionsPage";
 import { PermitsPage } from "./pages/PermitsPage";
 import { SettingsPage } from "./pages/SettingsPage";
 import { StaffPage } from "./pages/StaffPage";
@@ -55,7 +55,7 @@ export const NAVIGATION_SECTIONS: NavigationSection[] = [
       { path: "/flags", label: "Flags", icon: Flag, Component: FlagsPage },
       { path: "/permits", label: "Permits", icon: Award, Component: PermitsPage },
       { path: "/whitelist", label: "Whitelist", icon: Shield, Component: WhitelistPage },
-      { path: "/payments", label: "Payments", icon: CreditCard, Component: PaymentsPage },
+      { path: "/payments", label: "Payments", icon: CreditCard, Component: ParkingSessionsPage },
     ],
   },
   {

@@ -38,7 +38,7 @@ function getNewPayment(): Partial<PaymentSessionValues> {
   return { plate: "", zoneId: undefined, startedAt: toTimestamp(Date.now()), paidUntil: undefined };
 }
 
-export function PaymentsPage(): ReactNode {
+export function ParkingSessionsPage(): ReactNode {
   return (
     <CollectionPage
       title="Payments"
