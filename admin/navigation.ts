@@ -55,7 +55,12 @@ export const NAVIGATION_SECTIONS: NavigationSection[] = [
       { path: "/flags", label: "Flags", icon: Flag, Component: FlagsPage },
       { path: "/permits", label: "Permits", icon: Award, Component: PermitsPage },
       { path: "/whitelist", label: "Whitelist", icon: Shield, Component: WhitelistPage },
-      { path: "/payments", label: "Payments", icon: CreditCard, Component: ParkingSessionsPage },
+      {
+        path: "/parking-sessions",
+        label: "Parking sessions",
+        icon: CreditCard,
+        Component: ParkingSessionsPage,
+      },
     ],
   },
   {

@@ -9,6 +9,7 @@ import {
   revokeApiKeyEndpoint,
 } from "@shared/schemas/console/apiKeys";
 
+import { LastDeliveryCell, RejectedItemsCell } from "../components/apiKeys/Deliveries";
 import { NewKeyModal } from "../components/apiKeys/NewKeyModal";
 import { ArchiveModal } from "../components/collection/ArchiveModal";
 import { FormDrawer } from "../components/form/FormDrawer";
@@ -25,7 +26,16 @@ import { callEndpoint } from "../lib/api";
 const COLUMNS: Column<ApiKey>[] = [
   {
     header: "Name",
-    renderCell: (key) => <DetailText title={key.name} detail={`Created by ${key.createdByName}`} />,
+    renderCell: (key) => (
+      <DetailText
+        title={key.name}
+        detail={
+          <>
+            {key.createdByName}, <TimeCell timestamp={key.createdAt} />
+          </>
+        }
+      />
+    ),
   },
   {
     header: "Key",
@@ -35,7 +45,8 @@ const COLUMNS: Column<ApiKey>[] = [
       </Text>
     ),
   },
-  { header: "Created", renderCell: (key) => <TimeCell timestamp={key.createdAt} /> },
+  { header: "Last delivery", renderCell: (key) => <LastDeliveryCell {...key} /> },
+  { header: "Rejected", renderCell: (key) => <RejectedItemsCell {...key} /> },
   {
     header: "Status",
     renderCell: ({ revokedAt }) =>

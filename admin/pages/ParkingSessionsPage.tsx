@@ -1,9 +1,13 @@
+import { Switch, Text } from "@mantine/core";
 import type { ReactNode } from "react";
 import { CreditCard } from "react-feather";
+import { useFormContext, useWatch } from "react-hook-form";
 
 import { toTimestamp } from "@shared/rules/time";
-import type { PaymentSession } from "@shared/schemas/authorisations";
-import { paymentSessionEndpoints } from "@shared/schemas/console/authorisations";
+import {
+  type ConsolePaymentSession,
+  paymentSessionEndpoints,
+} from "@shared/schemas/console/authorisations";
 import type { PaymentSessionValues } from "@shared/schemas/vehicleRecordValues";
 
 import { CollectionPage } from "../components/collection/CollectionPage";
@@ -11,63 +15,91 @@ import { DateTimeField } from "../components/form/DateTimeField";
 import { PlateField } from "../components/form/plateFields";
 import { TimeZoneNote } from "../components/form/TimeZoneNote";
 import { ZoneField } from "../components/form/zoneFields";
-import { MutedText, TimeCell, ValidityCell, ZonesCell } from "../components/table/cells";
+import { MutedText, PeriodCell, ValidityCell, ZonesCell } from "../components/table/cells";
 import type { Column } from "../components/table/ItemTable";
 import { PlateBadge } from "../components/ui/PlateBadge";
 
-const COLUMNS: Column<PaymentSession>[] = [
-  { header: "Plate", renderCell: (payment) => <PlateBadge plate={payment.plate} /> },
-  { header: "Zone", renderCell: (payment) => <ZonesCell zoneIds={[payment.zoneId]} /> },
-  { header: "Paid from", renderCell: (payment) => <TimeCell timestamp={payment.startedAt} /> },
+const COLUMNS: Column<ConsolePaymentSession>[] = [
+  { header: "Plate", renderCell: ({ plate }) => <PlateBadge plate={plate} /> },
+  { header: "Zone", renderCell: ({ zoneId }) => <ZonesCell zoneIds={[zoneId]} /> },
   {
-    header: "Paid until",
-    renderCell: ({ paidUntil }) =>
-      paidUntil ? (
-        <TimeCell timestamp={paidUntil} boundary="end" />
+    header: "Period",
+    renderCell: ({ startedAt, paidUntil }) => (
+      <PeriodCell start={startedAt} end={paidUntil} openEndLabel="until stopped" />
+    ),
+  },
+  {
+    header: "External ID",
+    renderCell: ({ externalId }) =>
+      externalId ? (
+        <Text inherit ff="monospace" style={{ overflowWrap: "anywhere" }}>
+          {externalId}
+        </Text>
       ) : (
-        <MutedText>Until stopped</MutedText>
+        <MutedText>None</MutedText>
       ),
   },
   {
     header: "Status",
-    renderCell: (payment) => <ValidityCell start={payment.startedAt} end={payment.paidUntil} />,
+    renderCell: ({ startedAt, paidUntil }) => <ValidityCell start={startedAt} end={paidUntil} />,
   },
 ];
 
-function getNewPayment(): Partial<PaymentSessionValues> {
+function getNewSession(): Partial<PaymentSessionValues> {
   return { plate: "", zoneId: undefined, startedAt: toTimestamp(Date.now()), paidUntil: undefined };
+}
+
+/** A session without an end must be chosen, so that an emptied date does not authorise for ever. */
+function SessionEndFields(): ReactNode {
+  const { setValue } = useFormContext();
+  const isOpenEnded = useWatch({ name: "paidUntil" }) === null;
+  return (
+    <>
+      <Switch
+        size="md"
+        label="Runs until it is stopped"
+        checked={isOpenEnded}
+        onChange={(event) =>
+          setValue("paidUntil", event.target.checked ? null : "", { shouldDirty: true })
+        }
+      />
+      {!isOpenEnded && (
+        <DateTimeField name="paidUntil" label="Paid until" boundary="end" isRequired />
+      )}
+    </>
+  );
 }
 
 export function ParkingSessionsPage(): ReactNode {
   return (
     <CollectionPage
-      title="Payments"
+      title="Parking sessions"
       description="Parking that motorists have paid for."
       endpoints={paymentSessionEndpoints}
       isZoneRequired
       columns={COLUMNS}
-      searchLabel="Search by plate or zone"
+      searchLabel="Search by plate, zone or external ID"
       emptyState={{
         icon: CreditCard,
-        title: "No payments yet",
+        title: "No parking sessions yet",
         message:
-          "Give your payment provider an API key and its payments will appear here. You can also add one yourself.",
+          "Give your payment provider an API key and its sessions will appear here. You can also add one yourself.",
       }}
-      addLabel="Add payment"
-      describeItem={(payment) => `the payment for ${payment.plate}`}
-      getNewValues={getNewPayment}
+      addLabel="Add session"
+      describeItem={(session) => `the session for ${session.plate}`}
+      getNewValues={getNewSession}
       renderFields={() => (
         <>
           <PlateField />
           <ZoneField />
           <DateTimeField name="startedAt" label="Paid from" boundary="start" />
-          <DateTimeField name="paidUntil" label="Paid until" boundary="end" />
+          <SessionEndFields />
           <TimeZoneNote />
         </>
       )}
       archiveAction={{
         consequence:
-          "Officers will no longer see this payment. The record is kept as evidence, and no money is refunded.",
+          "Officers will no longer see this session. The record is kept as evidence, and no money is refunded.",
       }}
     />
   );

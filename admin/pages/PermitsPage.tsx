@@ -14,7 +14,7 @@ import { OptionalTextField, TextField } from "../components/form/inputFields";
 import { PlateAndRegionFields } from "../components/form/plateFields";
 import { TimeZoneNote } from "../components/form/TimeZoneNote";
 import { CoveredZonesField } from "../components/form/zoneFields";
-import { PlateCell, TimeCell, ValidityCell, ZonesCell } from "../components/table/cells";
+import { PeriodCell, PlateCell, ValidityCell, ZonesCell } from "../components/table/cells";
 import type { Column } from "../components/table/ItemTable";
 import { DetailText } from "../components/ui/DetailText";
 import { useSession } from "../hooks/useSession";
@@ -36,11 +36,7 @@ const COLUMNS: Column<Permit>[] = [
   },
   {
     header: "Period",
-    renderCell: ({ validFrom, validTo }) => (
-      <>
-        <TimeCell timestamp={validFrom} /> – <TimeCell timestamp={validTo} boundary="end" />
-      </>
-    ),
+    renderCell: ({ validFrom, validTo }) => <PeriodCell start={validFrom} end={validTo} />,
   },
   {
     header: "Status",

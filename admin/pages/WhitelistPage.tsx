@@ -11,7 +11,7 @@ import { TextField } from "../components/form/inputFields";
 import { PlateAndRegionFields } from "../components/form/plateFields";
 import { TimeZoneNote } from "../components/form/TimeZoneNote";
 import { CoveredZonesField } from "../components/form/zoneFields";
-import { MutedText, PlateCell, TimeCell, ValidityCell, ZonesCell } from "../components/table/cells";
+import { PeriodCell, PlateCell, ValidityCell, ZonesCell } from "../components/table/cells";
 import type { Column } from "../components/table/ItemTable";
 import { useSession } from "../hooks/useSession";
 
@@ -22,15 +22,9 @@ const COLUMNS: Column<WhitelistEntry>[] = [
   },
   { header: "Reason", renderCell: (entry) => entry.reason },
   { header: "Zones", renderCell: (entry) => <ZonesCell {...entry} /> },
-  { header: "Valid from", renderCell: (entry) => <TimeCell timestamp={entry.validFrom} /> },
   {
-    header: "Valid to",
-    renderCell: ({ validTo }) =>
-      validTo ? (
-        <TimeCell timestamp={validTo} boundary="end" />
-      ) : (
-        <MutedText>No end date</MutedText>
-      ),
+    header: "Period",
+    renderCell: (entry) => <PeriodCell start={entry.validFrom} end={entry.validTo} />,
   },
   {
     header: "Status",

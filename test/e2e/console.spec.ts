@@ -61,13 +61,13 @@ test("a permit's times are entered in the operator's time zone", async ({ page }
 });
 
 test("a half-typed time is refused instead of covering the whole day", async ({ page }) => {
-  await page.goto("/admin/payments");
-  await pressButton(page, "Add payment");
+  await page.goto("/admin/parking-sessions");
+  await pressButton(page, "Add session");
   await page.getByLabel("Paid until").fill("2099-07-01");
   const timeField = page.getByLabel("Time (optional) of the end");
   await timeField.pressSequentially("05");
 
-  await pressDialogButton(page, "Add payment");
+  await pressDialogButton(page, "Add session");
 
   await expect(timeField).toHaveAccessibleDescription("Complete or clear the time");
 });

@@ -16,8 +16,9 @@ const INCOMPLETE_VALUE = "incomplete";
 /** A date and an optional time in the operator's time zone. Its value is a timestamp or null. */
 export function DateTimeField({
   boundary,
+  isRequired = false,
   ...props
-}: FieldProps & { boundary: PeriodBoundary }): ReactNode {
+}: FieldProps & { boundary: PeriodBoundary; isRequired?: boolean }): ReactNode {
   const { timeZone } = useSession().operator;
   const { value, onChange, error, ...field } = useField<string | null>(props.name);
   const [input, setInput] = useState(() => toDateTimeInput(value, boundary, timeZone));
@@ -30,7 +31,7 @@ export function DateTimeField({
     setInput(nextInput);
     setIsIncomplete(nextIsIncomplete);
     onChange(
-      nextIsIncomplete.day || nextIsIncomplete.time
+      nextIsIncomplete.day || nextIsIncomplete.time || (isRequired && nextInput.day === "")
         ? INCOMPLETE_VALUE
         : parseDateTimeInput(nextInput, boundary, timeZone),
     );

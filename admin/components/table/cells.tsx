@@ -70,6 +70,29 @@ export function TimeCell({ timestamp, boundary = "start" }: TimeCellProps): Reac
   );
 }
 
+interface PeriodCellProps {
+  start: string;
+  end: string | null;
+  openEndLabel?: string;
+}
+
+export function PeriodCell({
+  start,
+  end,
+  openEndLabel = "no end date",
+}: PeriodCellProps): ReactNode {
+  return (
+    <>
+      <TimeCell timestamp={start} /> –{" "}
+      {end ? (
+        <TimeCell timestamp={end} boundary="end" />
+      ) : (
+        <span style={{ whiteSpace: "nowrap" }}>{openEndLabel}</span>
+      )}
+    </>
+  );
+}
+
 export function ValidityCell({ start, end }: { start?: string; end: string | null }): ReactNode {
   const nowMs = useNow();
   if (start && toEpochMs(start) > nowMs) return <StatusBadge tone="warning" label="Upcoming" />;

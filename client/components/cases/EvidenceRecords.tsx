@@ -9,7 +9,12 @@ import { PlateBadge } from "@/components/ui/PlateBadge";
 import { Text } from "@/components/ui/Text";
 import type { Tone } from "@/constants/theme";
 import { useProfile } from "@/context/SessionContext";
-import { formatCoverage, formatRecordPeriod, formatRecordTitle } from "@/lib/cases/evidenceText";
+import {
+  formatCoverage,
+  formatRecordPeriod,
+  formatRecordTitle,
+  listLaterChanges,
+} from "@/lib/cases/evidenceText";
 import type { Charge } from "@shared/schemas/charges";
 import type { CaseEvidence, EvidenceRecord } from "@shared/schemas/decisions";
 
@@ -40,11 +45,18 @@ function RecordRow({ record, charge }: { record: EvidenceRecord; charge: Charge 
         <Text variant="detailStrong" colour={tone}>
           {formatCoverage(record, charge)}
         </Text>
-        {isCovered && record.createdAt > charge.issuedAt && (
-          <Text variant="detail" colour="foregroundMuted">
-            Recorded after the charge was issued
-          </Text>
-        )}
+        {listLaterChanges(record, charge, timeZone).map(({ title, details }) => (
+          <Column key={title} gap="xxs">
+            <Text variant="detailStrong" colour="warning">
+              {title}
+            </Text>
+            {details.map((detail) => (
+              <Text key={detail} variant="detail" colour="foregroundMuted">
+                {detail}
+              </Text>
+            ))}
+          </Column>
+        ))}
       </Column>
     </Row>
   );

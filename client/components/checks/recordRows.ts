@@ -5,7 +5,12 @@ import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatDate, formatDuration } from "@shared/format/time";
 import { findLatestPayment } from "@shared/rules/advisories";
-import { isPaymentValid, isPermitValid, isWhitelistEntryValid } from "@shared/rules/authorisation";
+import {
+  coversZone,
+  isPaymentValid,
+  isPermitValid,
+  isWhitelistEntryValid,
+} from "@shared/rules/authorisation";
 import type { PaymentSession, Permit, WhitelistEntry } from "@shared/schemas/authorisations";
 import type { Zone } from "@shared/schemas/zones";
 
@@ -41,13 +46,17 @@ function formatZoneNames(zoneIds: string[], zones: Zone[]): string {
 }
 
 function describeValidity(
-  { zoneIds, validTo }: Permit | WhitelistEntry,
+  record: Permit | WhitelistEntry,
   isValid: boolean,
-  { zoneId, zones, timeZone }: RowContext,
+  { zoneId, zones, nowMs, timeZone }: RowContext,
 ): RowStatus {
+  const { zoneIds, validFrom, validTo } = record;
+  if (Date.parse(validFrom) > nowMs) {
+    return { tone: "warning", subtitle: `Not valid before ${formatDate(validFrom, timeZone)}` };
+  }
   const endDate = validTo && formatDate(validTo, timeZone);
   if (!isValid) return { tone: "danger", subtitle: `Expired on ${endDate}` };
-  if (zoneId !== null && !zoneIds.includes(zoneId)) {
+  if (zoneId !== null && !coversZone(record, zoneId)) {
     const subtitle = joinDetails("Not valid here", `Covers ${formatZoneNames(zoneIds, zones)}`);
     return { tone: "warning", subtitle };
   }
@@ -55,12 +64,8 @@ function describeValidity(
 }
 
 function describePermit(permit: Permit, context: RowContext): RecordRow {
-  const { id, validFrom } = permit;
-  const status: RowStatus =
-    Date.parse(validFrom) > context.nowMs
-      ? { tone: "warning", subtitle: `Not valid before ${formatDate(validFrom, context.timeZone)}` }
-      : describeValidity(permit, isPermitValid(permit, context.nowMs), context);
-  return { id, icon: "award", title: formatPermitTitle(permit), ...status };
+  const status = describeValidity(permit, isPermitValid(permit, context.nowMs), context);
+  return { id: permit.id, icon: "award", title: formatPermitTitle(permit), ...status };
 }
 
 function describeWhitelistEntry(entry: WhitelistEntry, context: RowContext): RecordRow {
@@ -81,8 +86,9 @@ function describePayment(payment: PaymentSession, context: RowContext): RecordRo
     const title = `Paid in ${formatZoneNames([payment.zoneId], zones)}`;
     return { ...row, tone: "warning", title, subtitle: "Not valid in this zone" };
   }
-  const timeLeft =
-    payment.paidUntil && `${formatDuration(Date.parse(payment.paidUntil) - nowMs)} left`;
+  const timeLeft = payment.paidUntil
+    ? `${formatDuration(Date.parse(payment.paidUntil) - nowMs)} left`
+    : "Until the driver stops it";
   return { ...row, tone: "success", title: paidUntil, subtitle: joinDetails(timeLeft, zoneName) };
 }
 

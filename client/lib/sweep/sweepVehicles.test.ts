@@ -24,6 +24,14 @@ describe("listSweepVehicles", () => {
     expect(buildSweepVehicles({ permits, paymentSessions }, [zone])).toEqual([]);
   });
 
+  it("puts a permit for all zones in the zone of its position", () => {
+    const permits = [buildPermit({ coversAllZones: true, zoneIds: [], ...OTHER_CENTRE })];
+
+    expect(buildSweepVehicles({ permits }, [zone, otherZone])).toMatchObject([
+      { zoneId: otherZone.id },
+    ]);
+  });
+
   it("omits a record of a zone that is not assigned", () => {
     const paymentSessions = [buildPaymentSession({ zoneId: otherZone.id })];
 

@@ -1,6 +1,6 @@
 import { orderBy, sortBy, uniqBy } from "es-toolkit";
 
-import { isPaymentValid, isPermitValid } from "@shared/rules/authorisation";
+import { getEndMs, isPaymentValid, isPermitValid } from "@shared/rules/authorisation";
 import { findZonesContainingPoint, getCoordinates } from "@shared/rules/geometry";
 import { buildPlatePattern } from "@shared/rules/plate";
 import type { PaymentSession, Permit } from "@shared/schemas/authorisations";
@@ -38,11 +38,21 @@ export interface SweepRecords {
   permits: Permit[];
 }
 
-/** A permit with a position is in one zone. One without is counted in each zone that it covers. */
-function findSourceZones({ kind, record }: VehicleSource, zonesById: Map<string, Zone>): Zone[] {
+/**
+ * A permit with a position is in one zone. One without is counted in each zone that it names, or
+ * once if it covers all zones, which can be thousands.
+ */
+function findSourceZones(
+  { kind, record }: VehicleSource,
+  zones: Zone[],
+  zonesById: Map<string, Zone>,
+): Zone[] {
+  const position = getCoordinates(record);
+  if (kind === "permit" && record.coversAllZones) {
+    return (position ? findZonesContainingPoint(zones, position) : zones).slice(0, 1);
+  }
   const zoneIds = kind === "permit" ? record.zoneIds : [record.zoneId];
   const coveredZones = zoneIds.flatMap((zoneId) => zonesById.get(zoneId) ?? []);
-  const position = getCoordinates(record);
   if (!position || coveredZones.length < 2) return coveredZones;
   return [...findZonesContainingPoint(coveredZones, position), ...coveredZones].slice(0, 1);
 }
@@ -61,7 +71,7 @@ export function listSweepVehicles(
 ): SweepVehicle[] {
   const validPayments = orderBy(
     paymentSessions.filter((payment) => isPaymentValid(payment, nowMs)),
-    ["paidUntil"],
+    [({ paidUntil }) => getEndMs(paidUntil)],
     ["desc"],
   );
   const validPermits = permits.filter((permit) => isPermitValid(permit, nowMs));
@@ -73,7 +83,7 @@ export function listSweepVehicles(
 
   const zonesById = new Map(zones.map((zone) => [zone.id, zone]));
   const vehicles = sources.flatMap((source) =>
-    findSourceZones(source, zonesById).map((zone) => buildVehicle(source, zone)),
+    findSourceZones(source, zones, zonesById).map((zone) => buildVehicle(source, zone)),
   );
   return uniqBy(vehicles, ({ id }) => id);
 }
