@@ -19,6 +19,7 @@ const ACTION_VERBS: Record<AuditAction, string> = {
   updated: "Changed",
   archived: "Archived",
   imported: "Imported",
+  import_undone: "Undid the import of",
 };
 
 const SPECIFIC_VERBS: Partial<Record<`${AuditEntity} ${AuditAction}`, string>> = {
@@ -44,7 +45,7 @@ const FIELD_NAMES: Record<string, string> = {
 /** `Added a permit for AB12CDE` */
 export function describeChange({ entity, action, summary }: AuditEntry): string {
   const verb = SPECIFIC_VERBS[`${entity} ${action}`] ?? ACTION_VERBS[action];
-  return action === "imported"
+  return action === "imported" || action === "import_undone"
     ? `${verb} ${summary}`
     : `${verb} ${ENTITY_NOUNS[entity]} ${summary}`;
 }

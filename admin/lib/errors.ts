@@ -8,6 +8,9 @@ const ERROR_MESSAGES: Record<string, string> = {
   account_not_set_up:
     "This email has no administrator account. Officers and supervisors sign in on the phone app.",
   already_resolved: "This flag has already been resolved.",
+  import_not_current:
+    "Someone has already replaced or undone that import. Go back and check again.",
+  import_replaced: "A later import has replaced this one. Undo the later one first.",
   last_administrator:
     "That would lock everyone out. Another administrator must sign in before you give up your access.",
   not_found: "This record is no longer available. Someone may have archived it.",

@@ -7,7 +7,8 @@ import { createFieldError, HttpError } from "./HttpError";
 export function createFileUploadParser(maxFileBytes: number): RequestHandler {
   const parseMultipart = multer({
     storage: memoryStorage(),
-    limits: { fileSize: maxFileBytes, files: 1, fields: 10, fieldSize: 100_000 },
+    defParamCharset: "utf8",
+    limits: { fileSize: maxFileBytes, files: 1, fields: 20, fieldSize: 100_000 },
   }).single("file");
 
   return (request, response, next) => {

@@ -8,7 +8,7 @@ import { flagSchema } from "./queue";
 // The values from which the console, imports and the ingest API create a vehicle's records.
 // A details schema requires no zone id, because a feed may send a provider code instead.
 
-const PERIOD_ORDER_MESSAGE = "The end must not be before the start";
+export const PERIOD_ORDER_MESSAGE = "The end must not be before the start";
 
 const uniqueZoneIdsSchema = permitSchema.shape.zoneIds.overwrite(uniq).optional();
 

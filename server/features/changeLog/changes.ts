@@ -32,18 +32,24 @@ function toDuplicateError(error: unknown): HttpError | undefined {
   return new HttpError(409, "duplicate_value", message, { fields });
 }
 
-/** Runs `applyChange` in a transaction, and reports a duplicate email, name or code as 409. */
-export async function runChange<Result>(
+/** `runChange` for imports, which have their own queue and would fill this one. */
+export async function runUnqueuedChange<Result>(
   context: ConsoleContext,
   applyChange: (context: ConsoleContext) => Promise<Result>,
 ): Promise<Result> {
   try {
-    return await limitConcurrency(() =>
-      context.db.runTransaction((db) => applyChange({ ...context, db })),
-    );
+    return await context.db.runTransaction((db) => applyChange({ ...context, db }));
   } catch (error) {
     throw toDuplicateError(error) ?? error;
   }
+}
+
+/** Runs `applyChange` in a transaction, and reports a duplicate email, name or code as 409. */
+export function runChange<Result>(
+  context: ConsoleContext,
+  applyChange: (context: ConsoleContext) => Promise<Result>,
+): Promise<Result> {
+  return limitConcurrency(() => runUnqueuedChange(context, applyChange));
 }
 
 /** Makes other transactions that lock the operator's `entity` records wait until this one ends. */

@@ -20,7 +20,7 @@ const auditEntrySchema = z.object({
   ]),
   /** Null for an import. */
   entityId: idSchema.nullable(),
-  action: z.enum(["created", "updated", "archived", "imported"]),
+  action: z.enum(["created", "updated", "archived", "imported", "import_undone"]),
   /** The record's name or plate at the time of the change. */
   summary: z.string(),
   changedFields: z.array(z.string()),
