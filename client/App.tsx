@@ -13,9 +13,11 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { RenderErrorBoundary } from "./components/RenderErrorBoundary";
+import { TapGuardOverlay } from "./components/ui/TapGuardOverlay";
 import { ToastHost } from "./components/ui/ToastHost";
 import { ColourSchemeContext } from "./context/ColourSchemeContext";
 import { RuntimeContext } from "./context/RuntimeContext";
+import { TapGuardContext } from "./context/TapGuardContext";
 import type { Runtime } from "./lib/session/runtime";
 import { AuthSwitch } from "./navigation/AuthSwitch";
 import FailureScreen from "./screens/FailureScreen";
@@ -40,20 +42,23 @@ export function App({ runtime }: { runtime: Runtime }): ReactNode {
   return (
     <RuntimeContext value={runtime}>
       <ColourSchemeContext value={colourScheme}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <KeyboardProvider>
-              <StatusBar style={colourScheme === "dark" ? "light" : "dark"} />
-              <RenderErrorBoundary
-                fallback={<FailureScreen title="Something went wrong" />}
-                onError={runtime.reportError}
-              >
-                <AuthSwitch />
-                <ToastHost />
-              </RenderErrorBoundary>
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <TapGuardContext value={runtime.tapGuard}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <KeyboardProvider>
+                <StatusBar style={colourScheme === "dark" ? "light" : "dark"} />
+                <RenderErrorBoundary
+                  fallback={<FailureScreen title="Something went wrong" />}
+                  onError={runtime.reportError}
+                >
+                  <AuthSwitch />
+                  <ToastHost />
+                  <TapGuardOverlay />
+                </RenderErrorBoundary>
+              </KeyboardProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </TapGuardContext>
       </ColourSchemeContext>
     </RuntimeContext>
   );

@@ -1,5 +1,6 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { UNDO_INTERVAL_MS } from "@/lib/queue/queueStore";
 import { getLocalDay } from "@shared/rules/time";
 import { getTimelineEndpoint } from "@shared/schemas/timeline";
 
@@ -48,6 +49,7 @@ it("acceptance check 9: a dropped pin appears at the officer's position and in t
   expect(getMapProps().markers).toContainEqual(
     expect.objectContaining({ accessibilityLabel: "Your sweep pin", position }),
   );
+  await act(async () => services.deviceClock.advanceTime(UNDO_INTERVAL_MS));
   await waitFor(async () =>
     expect(await listTimelineEventTypes(operator, droppedAtMs)).toContain("pin"),
   );

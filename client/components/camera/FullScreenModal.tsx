@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/ui/IconButton";
 import { Column } from "@/components/ui/Layout";
 import { StackHeader } from "@/components/ui/ScreenHeader";
+import { TapGuardOverlay } from "@/components/ui/TapGuardOverlay";
 import { SPACE } from "@/constants/theme";
 import { ColourSchemeContext, usePalette } from "@/context/ColourSchemeContext";
 
@@ -38,6 +39,7 @@ export function FullScreenModal({
         <Column isFlexible style={{ backgroundColor, paddingTop: top, paddingBottom: bottom }}>
           {children}
         </Column>
+        <TapGuardOverlay />
       </ColourSchemeContext>
     </Modal>
   );

@@ -1,14 +1,15 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { intersection, unionBy } from "es-toolkit";
+import { unionBy } from "es-toolkit";
 import { type ReactNode, useRef } from "react";
 import { LayoutAnimation, StyleSheet } from "react-native";
 
 import { List } from "@/components/ui/List";
 import { useSession } from "@/context/SessionContext";
+import { TapGroupContext } from "@/context/TapGuardContext";
 import {
   CARD_TRANSITION_MS,
   useExitingItems,
-  usePressLockRef,
+  useMovedCardGuard,
 } from "@/hooks/queue/useCardTransitions";
 import { useOpenFlags } from "@/hooks/queue/useFlags";
 import { useQueueDistances } from "@/hooks/queue/useQueueDistances";
@@ -44,7 +45,7 @@ export function OpenQueueList({ order, zone }: OpenQueueListProps): ReactNode {
     ({ zoneId }) => !zone || zoneId === zone.id,
   );
   const items = sortFlags(zoneItems, order, measureDistance);
-  const pressLockRef = usePressLockRef(intersection(items, openItems).map(({ id }) => id));
+  useMovedCardGuard(items);
 
   return (
     <List
@@ -65,17 +66,18 @@ export function OpenQueueList({ order, zone }: OpenQueueListProps): ReactNode {
       }
       renderItem={({ item }) => (
         <CardTransition isExiting={!openItems.includes(item)}>
-          <QueueCard
-            item={item}
-            pressLockRef={pressLockRef}
-            distanceText={formatItemDistance(item, measureDistance(item))}
-            ageText={formatAge(item.flaggedAt, nowMs)}
-          />
+          <TapGroupContext value={item.id}>
+            <QueueCard
+              item={item}
+              distanceText={formatItemDistance(item, measureDistance(item))}
+              ageText={formatAge(item.flaggedAt, nowMs)}
+            />
+          </TapGroupContext>
         </CardTransition>
       )}
     />
   );
 }
 
-// Lets the last card's buttons scroll above the Undo toast.
-const styles = StyleSheet.create({ listFooter: { paddingBottom: 72 } });
+// Lets the last card's buttons scroll above two Undo toasts.
+const styles = StyleSheet.create({ listFooter: { paddingBottom: 140 } });

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactNode, type RefObject } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { VerdictBadge } from "@/components/checks/VerdictBadge";
@@ -18,8 +18,6 @@ interface QueueCardProps {
   item: Flag;
   distanceText: string | null;
   ageText: string;
-  /** The card ignores presses while this is true. */
-  pressLockRef: RefObject<boolean>;
 }
 
 /** Memoised, because the list calls `renderItem` for every visible card when one is resolved. */
@@ -27,23 +25,18 @@ export const QueueCard = memo(function QueueCard({
   item,
   distanceText,
   ageText,
-  pressLockRef,
 }: QueueCardProps): ReactNode {
   const navigation = useNavigation();
   const resolveItem = useResolveItem(item);
   const { id, plate, zoneId, zoneName, reason } = item;
 
-  function openItem(): void {
-    if (!pressLockRef.current) navigation.navigate("Flag", { queueItemId: id });
-  }
-
-  function selectOutcome(outcome: QueueOutcome): void {
-    if (!pressLockRef.current) resolveItem(outcome);
-  }
-
   return (
     <Card>
-      <SpringPressable accessibilityHint="Opens the flag" onPress={openItem} style={styles.summary}>
+      <SpringPressable
+        accessibilityHint="Opens the flag"
+        onPress={() => navigation.navigate("Flag", { queueItemId: id })}
+        style={styles.summary}
+      >
         <Row canWrap justify="space-between">
           <PlateBadge plate={plate} />
           <VerdictBadge plate={plate} zoneId={zoneId} />
@@ -63,7 +56,7 @@ export const QueueCard = memo(function QueueCard({
           accessibilityLabel={`Charge ${plate}`}
           size="small"
           flexGrow={2}
-          onPress={() => selectOutcome("charged")}
+          onPress={() => resolveItem("charged")}
         />
         <Button
           label="Gone"
@@ -71,7 +64,7 @@ export const QueueCard = memo(function QueueCard({
           variant="secondary"
           size="small"
           flexGrow={3}
-          onPress={() => selectOutcome("gone")}
+          onPress={() => resolveItem("gone")}
         />
         <Button
           label="Authorised"
@@ -79,7 +72,7 @@ export const QueueCard = memo(function QueueCard({
           variant="secondary"
           size="small"
           flexGrow={1}
-          onPress={() => selectOutcome("authorised")}
+          onPress={() => resolveItem("authorised")}
         />
       </Row>
     </Card>

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { type PickerOption, PickerSheet } from "@/components/ui/PickerSheet";
-import { useDropPin } from "@/hooks/sweep/useDropPin";
+import { TapGroupContext } from "@/context/TapGuardContext";
+import { PIN_BUTTON_GROUP_ID, useDropPin } from "@/hooks/sweep/useDropPin";
 import { formatDistance } from "@shared/format/text";
 import { getDistanceToZoneMetres } from "@shared/rules/zoneDistance";
 import type { Coordinates } from "@shared/schemas/common";
@@ -22,18 +23,30 @@ function listZoneOptions(zones: Zone[], position: Coordinates): PickerOption<Zon
 }
 
 export function DropPinButton({ zones }: { zones: Zone[] }): ReactNode {
-  const { dropPin, isDropping, outsidePosition, clearOutsidePosition, dropPinInZone } =
+  const { dropPin, isDropping, undoPin, outsidePosition, clearOutsidePosition, dropPinInZone } =
     useDropPin(zones);
 
   return (
     <>
-      <Button
-        label="Drop pin"
-        icon="map-pin"
-        isLoading={isDropping}
-        flexGrow={1}
-        onPress={dropPin}
-      />
+      <TapGroupContext value={PIN_BUTTON_GROUP_ID}>
+        {undoPin ? (
+          <Button
+            label="Undo pin"
+            icon="rotate-ccw"
+            variant="secondary"
+            flexGrow={1}
+            onPress={undoPin}
+          />
+        ) : (
+          <Button
+            label="Drop pin"
+            icon="map-pin"
+            isLoading={isDropping}
+            flexGrow={1}
+            onPress={dropPin}
+          />
+        )}
+      </TapGroupContext>
       {outsidePosition && (
         <PickerSheet
           title="You're outside your zones. Which one did you sweep?"

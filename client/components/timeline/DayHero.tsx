@@ -70,6 +70,7 @@ export function DayHero({ day, summary, onDayChange }: DayHeroProps): ReactNode 
           icon="chevron-left"
           colour="onHero"
           accessibilityLabel="Previous day"
+          isRepeatable
           onPress={() => onDayChange(addCalendarDays(day, -1))}
         />
         <SpringPressable
@@ -93,6 +94,7 @@ export function DayHero({ day, summary, onDayChange }: DayHeroProps): ReactNode 
           icon="chevron-right"
           colour="onHero"
           accessibilityLabel="Next day"
+          isRepeatable
           isDisabled={day >= today}
           onPress={() => onDayChange(addCalendarDays(day, 1))}
         />

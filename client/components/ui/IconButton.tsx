@@ -15,6 +15,7 @@ interface IconButtonProps {
   variant?: "plain" | "tile" | "floating";
   colour?: ColourName;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -24,6 +25,7 @@ export function IconButton({
   variant = "plain",
   colour,
   isDisabled = false,
+  isRepeatable,
 }: IconButtonProps): ReactNode {
   const palette = usePalette();
   const variantStyle = {
@@ -36,6 +38,7 @@ export function IconButton({
     <SpringPressable
       aria-label={accessibilityLabel}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[styles.button, variantStyle, isDisabled && styles.disabled]}
     >

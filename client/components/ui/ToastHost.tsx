@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { type ReactNode, useEffect, useState } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Animated, { FadeInDown, FadeInUp, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
@@ -7,8 +7,7 @@ import { useStore } from "zustand";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE, TAB_BAR_HEIGHT, TOAST_SHADOW } from "@/constants/theme";
 import { ColourSchemeContext, usePalette } from "@/context/ColourSchemeContext";
 import { useRuntime } from "@/context/RuntimeContext";
-import { useDebouncedValue } from "@/hooks/ui/useDebouncedValue";
-import type { Toast } from "@/lib/toasts/toastStore";
+import type { ActionToast, Toast } from "@/lib/toasts/toastStore";
 import { joinDetails } from "@shared/format/text";
 
 import { Button } from "./Button";
@@ -16,9 +15,6 @@ import type { IconName } from "./Icon";
 import { IconTile } from "./IconTile";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
-
-/** The second tap of a double tap must not press an action that has appeared under it. */
-export const TOAST_ACTION_DELAY_MS = 500;
 
 const TOAST_ICONS: Record<Toast["tone"], IconName> = {
   primary: "info",
@@ -53,20 +49,39 @@ function ToastCard({ toast, children }: { toast: Toast; children?: ReactNode }):
   );
 }
 
+interface ActionToastSlotProps {
+  toast: ActionToast | null;
+  onPress: () => void;
+}
+
+/** Keeps its height without a toast, so that those above stay still. A closed one takes touches. */
+function ActionToastSlot({ toast, onPress }: ActionToastSlotProps): ReactNode {
+  const [minHeight, setMinHeight] = useState(0);
+  return (
+    <View
+      collapsable={false}
+      onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
+      style={[styles.slot, { minHeight }, !toast && styles.emptySlot]}
+    >
+      {toast?.action && !toast.isClosed && (
+        <Animated.View entering={FadeInDown} exiting={FadeOut}>
+          <ToastCard toast={toast}>
+            <Button label={toast.action.label} variant="plain" size="small" onPress={onPress} />
+          </ToastCard>
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
 /**
- * Shows the current toasts. One with an action appears above the tab bar. Any other appears over the
+ * Shows the current toasts. Those with an action stack above the tab bar. Any other appears over the
  * header, where the keyboard cannot hide it, and lets touches through.
  */
 export function ToastHost(): ReactNode {
   const { toasts } = useRuntime();
-  const { toast, actionToast } = useStore(toasts);
-  const isActionNew = useDebouncedValue(actionToast, TOAST_ACTION_DELAY_MS) !== actionToast;
+  const { toast, actionToasts } = useStore(toasts);
   const { top, bottom } = useSafeAreaInsets();
-
-  function runAction(): void {
-    toasts.hideToasts();
-    actionToast?.action?.onPress();
-  }
 
   return (
     <ColourSchemeContext value="dark">
@@ -79,23 +94,15 @@ export function ToastHost(): ReactNode {
           <ToastCard toast={toast} />
         </Animated.View>
       )}
-      {actionToast?.action && (
-        <Animated.View
-          entering={FadeInDown}
-          exiting={FadeOut}
-          style={[styles.container, styles.bottom, { bottom }]}
-        >
-          <ToastCard toast={actionToast}>
-            <Button
-              label={actionToast.action.label}
-              variant="plain"
-              size="small"
-              isDisabled={isActionNew}
-              onPress={runAction}
-            />
-          </ToastCard>
-        </Animated.View>
-      )}
+      <View style={[styles.container, styles.bottom, { bottom }]}>
+        {actionToasts.map((actionToast, index) => (
+          <ActionToastSlot
+            key={index}
+            toast={actionToast}
+            onPress={() => toasts.pressAction(index)}
+          />
+        ))}
+      </View>
     </ColourSchemeContext>
   );
 }
@@ -103,7 +110,14 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   container: { position: "absolute", left: SPACE.md, right: SPACE.md, alignItems: "center" },
   top: { paddingTop: SPACE.xxs, pointerEvents: "none" },
-  bottom: { marginBottom: TAB_BAR_HEIGHT + SPACE.md, pointerEvents: "box-none" },
+  bottom: {
+    flexDirection: "column-reverse",
+    gap: SPACE.xs,
+    marginBottom: TAB_BAR_HEIGHT + SPACE.md,
+    pointerEvents: "box-none",
+  },
+  slot: { width: "100%", maxWidth: MAX_CONTENT_WIDTH },
+  emptySlot: { pointerEvents: "none" },
   card: {
     width: "100%",
     maxWidth: MAX_CONTENT_WIDTH,

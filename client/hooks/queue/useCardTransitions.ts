@@ -1,24 +1,17 @@
 import { differenceBy } from "es-toolkit";
-import {
-  type RefObject,
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from "react";
+import { use, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
 
-import { useServices } from "@/context/RuntimeContext";
 import { useSession } from "@/context/SessionContext";
+import { TapGuardContext } from "@/context/TapGuardContext";
+import { findMovedRowIds } from "@/lib/taps/tapGuard";
 import type { Flag } from "@shared/schemas/queue";
 
 export const CARD_TRANSITION_MS = 220;
-/** Covers one card's exit and the next card's move into its position. */
-export const PRESS_LOCK_MS = 3 * CARD_TRANSITION_MS;
 
 /** Returns the items that have just left the queue, for as long as their cards animate out. */
 export function useExitingItems(onBeforeRemoval: () => void): Flag[] {
   const { queue, services } = useSession();
+  const tapGuard = use(TapGuardContext);
   const [exitingItems, setExitingItems] = useState<Flag[]>([]);
 
   const removeExitingItems = useEffectEvent(() => {
@@ -30,9 +23,10 @@ export function useExitingItems(onBeforeRemoval: () => void): Flag[] {
     () =>
       queue.subscribe((state, previousState) => {
         const removedItems = differenceBy(previousState.openItems, state.openItems, ({ id }) => id);
+        tapGuard.guardGroups(removedItems.map(({ id }) => id));
         if (removedItems.length > 0) setExitingItems(removedItems);
       }),
-    [queue],
+    [queue, tapGuard],
   );
 
   useEffect(() => {
@@ -43,21 +37,14 @@ export function useExitingItems(onBeforeRemoval: () => void): Flag[] {
   return exitingItems;
 }
 
-/** True just after `itemIds` or their order changed, when a press could reach the wrong card. */
-export function usePressLockRef(itemIds: string[]): RefObject<boolean> {
-  const { deviceClock } = useServices();
-  const isLockedRef = useRef(false);
-  const previousOrderKeyRef = useRef("");
-  const orderKey = itemIds.join();
+/** Makes the cards that have just moved ignore presses. Each card is a group with its flag's id. */
+export function useMovedCardGuard(listedFlags: Flag[]): void {
+  const tapGuard = use(TapGuardContext);
+  const previousIdsRef = useRef<string[]>([]);
 
   useLayoutEffect(() => {
-    // An empty list had no card that the user could be about to press.
-    isLockedRef.current = previousOrderKeyRef.current !== "";
-    previousOrderKeyRef.current = orderKey;
-    return deviceClock.startTimer(() => {
-      isLockedRef.current = false;
-    }, PRESS_LOCK_MS);
-  }, [orderKey, deviceClock]);
-
-  return isLockedRef;
+    const ids = listedFlags.map(({ id }) => id);
+    tapGuard.guardGroups(findMovedRowIds(previousIdsRef.current, ids));
+    previousIdsRef.current = ids;
+  }, [listedFlags, tapGuard]);
 }

@@ -1,6 +1,7 @@
-import { useRef, useState } from "react";
+import { use, useRef, useState } from "react";
 
 import { useSession } from "@/context/SessionContext";
+import { TapGuardContext } from "@/context/TapGuardContext";
 import { getErrorMessage } from "@/lib/api/errors";
 
 type Action<Arguments extends unknown[]> = [
@@ -17,6 +18,7 @@ export function useAction<Arguments extends unknown[]>(
   failureMessage?: string,
 ): Action<Arguments> {
   const { toasts, reportError } = useSession();
+  const tapGuard = use(TapGuardContext);
   const [isRunning, setIsRunning] = useState(false);
   // State changes only with the next render, which is too late for a double tap.
   const isRunningRef = useRef(false);
@@ -29,12 +31,17 @@ export function useAction<Arguments extends unknown[]>(
   function runAction(...args: Arguments): void {
     if (isRunningRef.current) return;
     updateIsRunning(true);
+    const { point } = tapGuard.getState();
     action(...args)
       .catch((error: unknown) => {
         reportError(error);
         toasts.showToast({ tone: "danger", message: failureMessage ?? getErrorMessage(error) });
       })
-      .finally(() => updateIsRunning(false));
+      .finally(() => {
+        // The result can put a new control under the finger long after the press.
+        if (point) tapGuard.guardPoint(point);
+        updateIsRunning(false);
+      });
   }
 
   return [runAction, isRunning];

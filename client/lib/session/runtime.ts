@@ -1,5 +1,6 @@
 import type { AppCore } from "@/lib/dependencies";
 import { createPreferencesStore, type PreferencesStore } from "@/lib/settings/preferencesStore";
+import { createTapGuard, type TapGuard } from "@/lib/taps/tapGuard";
 import type { Services } from "@/services";
 
 import { createAppCore } from "./appCore";
@@ -8,6 +9,7 @@ import { type AuthStore, createAuthStore } from "./authStore";
 export interface Runtime extends AppCore {
   auth: AuthStore;
   preferences: PreferencesStore;
+  tapGuard: TapGuard;
 }
 
 /**
@@ -23,5 +25,5 @@ export function startRuntime(services: Services): Runtime {
   services.appLifecycle.onForeground(() => {
     if (auth.getState().status === "startFailed") void auth.startApp();
   });
-  return { ...app, auth, preferences };
+  return { ...app, auth, preferences, tapGuard: createTapGuard(services.deviceClock) };
 }

@@ -10,7 +10,8 @@ import { applyPendingPins, pinEntity } from "./pinEntity";
 
 /** Today's sweep pins of every agent in the user's zones, and the user's own of the last 24 hours. */
 export interface PinStore extends ServerList<SweepPin> {
-  dropPin: (zoneId: string, position: Coordinates) => Promise<void>;
+  /** Resolves to the pin's id, by which the outbox withdraws it during `holdMs`. */
+  dropPin: (zoneId: string, position: Coordinates, holdMs?: number) => Promise<string>;
 }
 
 export async function createPinStore({
@@ -36,10 +37,11 @@ export async function createPinStore({
 
   return {
     ...list,
-    dropPin: (zoneId, { lat, lng }) => {
+    dropPin: async (zoneId, { lat, lng }, holdMs) => {
       const id = services.generateUuid();
       const pin = { id, zoneId, lat, lng, createdAt: clock.getTimestamp() };
-      return outbox.enqueueWrites([buildWrite(pinEntity, pin)]);
+      await outbox.enqueueWrites([buildWrite(pinEntity, pin)], { holdMs });
+      return id;
     },
   };
 }

@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { DeviceClock } from "@/services/system";
 
 const DEFAULT_DURATION_MS = 3500;
+/** For this long, a tap that was aimed at a closed toast's action reaches nothing below it. */
+export const CLOSED_TOAST_MS = 1000;
 
 export const TOAST_TONES = ["primary", "success", "warning", "danger"] as const;
 
@@ -15,39 +17,69 @@ export interface Toast {
   durationMs?: number;
 }
 
+export interface ActionToast extends Toast {
+  isClosed: boolean;
+}
+
 interface ToastState {
   toast: Toast | null;
-  /** Separate from `toast`, so that a message never removes an Undo before its interval ends. */
-  actionToast: Toast | null;
+  /** From the bottom up. A toast keeps its index, so that no action moves under the finger. */
+  actionToasts: (ActionToast | null)[];
 }
 
 export interface ToastStore extends StoreApi<ToastState> {
-  /** Replaces `actionToast` if `toast` has an action, and otherwise `toast`. */
+  /** A toast with an action stays for its own duration. Any other replaces the current `toast`. */
   showToast: (toast: Toast) => void;
+  /** Runs the action of `actionToasts[index]` and closes that toast. */
+  pressAction: (index: number) => void;
   hideToasts: () => void;
 }
 
-const NO_TOASTS: ToastState = { toast: null, actionToast: null };
+const NO_TOASTS: ToastState = { toast: null, actionToasts: [] };
 
 export function createToastStore(deviceClock: DeviceClock): ToastStore {
   const store = createStore(() => NO_TOASTS);
-  const timerCancellers = new Map<keyof ToastState, () => void>();
+  const timerCancellers = new Map<"toast" | number, () => void>();
+
+  function restartTimer(key: "toast" | number, callback: () => void, delayMs: number): void {
+    timerCancellers.get(key)?.();
+    timerCancellers.set(key, deviceClock.startTimer(callback, delayMs));
+  }
+
+  function setActionToast(index: number, toast: ActionToast | null): void {
+    const actionToasts = [...store.getState().actionToasts];
+    actionToasts[index] = toast;
+    store.setState({ actionToasts: actionToasts.some(Boolean) ? actionToasts : [] });
+  }
+
+  function closeActionToast(index: number, toast: Toast): void {
+    setActionToast(index, { ...toast, isClosed: true });
+    restartTimer(index, () => setActionToast(index, null), CLOSED_TOAST_MS);
+  }
+
+  function showToast(toast: Toast): void {
+    const { durationMs = DEFAULT_DURATION_MS } = toast;
+    if (toast.action) {
+      const index = [...store.getState().actionToasts, null].indexOf(null);
+      setActionToast(index, { ...toast, isClosed: false });
+      restartTimer(index, () => closeActionToast(index, toast), durationMs);
+    } else {
+      store.setState({ toast });
+      restartTimer("toast", () => store.setState({ toast: null }), durationMs);
+    }
+  }
+
+  function pressAction(index: number): void {
+    const toast = store.getState().actionToasts[index];
+    if (!toast || toast.isClosed) return;
+    closeActionToast(index, toast);
+    toast.action?.onPress();
+  }
 
   function hideToasts(): void {
     timerCancellers.forEach((cancelTimer) => cancelTimer());
     store.setState(NO_TOASTS);
   }
 
-  function showToast(toast: Toast): void {
-    const key = toast.action ? "actionToast" : "toast";
-    const hideToast = (): void => store.setState({ [key]: null });
-    timerCancellers.get(key)?.();
-    timerCancellers.set(
-      key,
-      deviceClock.startTimer(hideToast, toast.durationMs ?? DEFAULT_DURATION_MS),
-    );
-    store.setState({ [key]: toast });
-  }
-
-  return { ...store, showToast, hideToasts };
+  return { ...store, showToast, pressAction, hideToasts };
 }

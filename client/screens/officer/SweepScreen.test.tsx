@@ -112,6 +112,18 @@ describe("Drop pin", () => {
     expect(await screen.findByLabelText("Your sweep pin")).toBeOnTheScreen();
   });
 
+  it("withdraws the pin on Undo", async () => {
+    const { api, services } = createFakeApiDevice();
+    await openSweep(services, { isOnDuty: true });
+    await pressControl("Drop pin");
+
+    await pressControl("Undo pin");
+
+    await screen.findByRole("button", { name: "Drop pin" });
+    expect(screen.queryByLabelText("Your sweep pin")).toBeNull();
+    expect(api.data.pins).toEqual([]);
+  });
+
   it("drops nothing when the officer declines to start a shift", async () => {
     const { services } = createFakeApiDevice();
     services.dialogs.answer = false;
