@@ -41,6 +41,14 @@ describe("isAuthorised", () => {
     expect(isAuthorised(records, ZONE_ID, atMs)).toBe(expected);
   });
 
+  it("ignores a whitelist entry before validFrom", () => {
+    const whitelistEntries = [buildWhitelistEntry({ zoneIds: [ZONE_ID], validFrom: END })];
+
+    expect(isAuthorised({ ...NO_RECORDS, whitelistEntries }, ZONE_ID, Date.parse(START))).toBe(
+      false,
+    );
+  });
+
   it("ignores valid records of other zones", () => {
     const records = {
       permits: [buildPermit()],

@@ -16,6 +16,13 @@ it("lists only the zone's codes, in numeric order", () => {
   expect(listZoneCodes(zone, [code30, code10, code2])).toEqual([code2, code10]);
 });
 
+it("lists every code in a zone that allows all codes", () => {
+  expect(listZoneCodes(buildZone({ allowsAllCodes: true }), [code10, code2])).toEqual([
+    code2,
+    code10,
+  ]);
+});
+
 it("ranks an observed code first, then the most used", () => {
   const charges = [{ violationCodeId: code10.id }];
 

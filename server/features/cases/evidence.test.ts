@@ -5,6 +5,7 @@ import { setUpTestServer } from "@test/support/setUpTestServer";
 
 import { getCaseEvidence } from "./evidence";
 import { paymentSessions, permits, whitelistEntries } from "../../db/schema";
+import { saveAuthorisations } from "../authorisations/save";
 
 const ISSUED_AT = "2026-03-10T12:00:00.000Z";
 
@@ -98,5 +99,46 @@ describe("getCaseEvidence", () => {
     await insertCharge({ issuedAt: getTimeAfterIssue(2 * DAY_MS) });
 
     expect((await getEvidence()).otherCharges).toMatchObject([{ id }]);
+  });
+});
+
+describe("a permit that is changed after the charge", () => {
+  async function getEvidenceRecords(valuesAtIssue: object, laterValues: object) {
+    const { db, zone, getEvidence } = await createCharge();
+    const validFrom = getTimeAfterIssue(-90 * DAY_MS);
+    const permit = buildPermit({ zoneIds: [zone.id], validFrom, ...valuesAtIssue });
+    await db.insert(permits, { ...permit, createdAt: validFrom });
+    await saveAuthorisations(db, "permits", { updated: [{ id: permit.id, ...laterValues }] }, {});
+    return (await getEvidence()).records;
+  }
+
+  it("is expired if it had lapsed, and has its extension as a later version", async () => {
+    const [lapsedAt, extendedTo] = [getTimeAfterIssue(-DAY_MS), getTimeAfterIssue(DAY_MS)];
+
+    const records = await getEvidenceRecords({ validTo: lapsedAt }, { validTo: extendedTo });
+
+    expect(records).toMatchObject([
+      {
+        coverage: "expired",
+        endsAt: lapsedAt,
+        laterVersion: { coverage: "covered", endsAt: extendedTo },
+      },
+    ]);
+  });
+
+  it("is listed after it moved to another plate", async () => {
+    const records = await getEvidenceRecords({}, { plate: "NEW1" });
+
+    expect(records).toMatchObject([
+      { plate: "KL68XRT", coverage: "covered", laterVersion: { plate: "NEW1" } },
+    ]);
+  });
+
+  it("has no later version if it was only archived", async () => {
+    const records = await getEvidenceRecords({}, { isArchived: true });
+
+    expect(records).toMatchObject([
+      { coverage: "covered", archivedAt: expect.any(String), laterVersion: null },
+    ]);
   });
 });
