@@ -10,6 +10,7 @@ const SCHEME_INDEPENDENT_COLOURS = {
   onPlate: "#0D0D0D",
   onHero: "#FFFFFF",
   onHeroMuted: "#C9D4E3",
+  heroControl: "rgba(255, 255, 255, 0.16)",
   switchTrackOn: "#22C55E",
   switchTrackOff: "#6B7280",
   paper: "#FFFFFF",

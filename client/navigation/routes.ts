@@ -26,7 +26,7 @@ export type RootRoutes = {
   PhotoViewer: { chargeId: string; photoId: string };
   Lookup: { plate?: string; opensScanner?: boolean } | undefined;
   Flag: { queueItemId: string };
-  ShiftSummary: { startedAt: string; endedAt: string };
+  ShiftSummary: { startedAt: string; endedAt: string; breakMs: number };
   Printer: undefined;
   SyncStatus: undefined;
   Settings: undefined;

@@ -23,6 +23,8 @@ const COMMON_VIOLATION_CODES = VIOLATION_CODES.slice(0, 4);
 /** Each shift loses its signal for these minutes, and syncs when it returns. */
 const OUTAGE = { startMinute: 95, endMinute: 117 };
 
+export const MEAL_BREAK = { startMinute: 160, endMinute: 191 };
+
 export type SeedCharge = NewRow<typeof schema.charges> & { id: string };
 
 export interface ShiftRecords {
@@ -135,6 +137,8 @@ export function simulateShift(
   let nextActionMinute = randomInt(8, 20);
 
   for (const minute of range(durationMinutes)) {
+    if (minute > MEAL_BREAK.startMinute && minute < MEAL_BREAK.endMinute) continue;
+
     // Between steps, the agent stands and checks vehicles.
     if (occursWithProbability(0.6)) gridPoint = patrol.takeStep();
     const position = toCoordinates(gridPoint);

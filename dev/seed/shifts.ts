@@ -21,12 +21,12 @@ import {
 import type { ShiftEvent } from "@shared/schemas/shifts";
 
 import { OPERATOR_SETTINGS } from "./operators";
-import { type SeedCharge, type ShiftRecords, simulateShift } from "./shiftRecords";
+import { MEAL_BREAK, type SeedCharge, type ShiftRecords, simulateShift } from "./shiftRecords";
 import { getUserId, STAFF, type StaffMember } from "./staff";
 import { drawVehiclePicture } from "../vehiclePicture";
 
 const HISTORY_DAY_COUNT = 14;
-const MINUTES_SINCE_LAST_FIX = { moving: 0, stale: 17, ended: 40 };
+const MINUTES_SINCE_LAST_FIX = { moving: 0, break: 12, stale: 17, ended: 40 };
 const limitPhotoWork = pLimit(4);
 
 async function storeChargePhotos(
@@ -109,7 +109,11 @@ async function seedAgentShifts(
   for (const { startMs, durationMinutes, isOpen } of newShifts) {
     await addShiftEvent("shift_start", startMs);
     await insertShift(db, photoStorage, simulateShift(member, startMs, durationMinutes));
-    if (!isOpen) await addShiftEvent("shift_end", startMs + durationMinutes * MINUTE_MS);
+    await addShiftEvent("break_start", startMs + MEAL_BREAK.startMinute * MINUTE_MS);
+    await addShiftEvent("break_end", startMs + MEAL_BREAK.endMinute * MINUTE_MS);
+    const endMs = startMs + durationMinutes * MINUTE_MS;
+    if (!isOpen) await addShiftEvent("shift_end", endMs);
+    else if (member.today === "break") await addShiftEvent("break_start", endMs);
   }
 }
 

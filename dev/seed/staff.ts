@@ -9,7 +9,7 @@ export interface StaffMember {
   role: Role | null;
   zoneNames: ZoneName[];
   /** The state of the member's shift when the server starts. A stale one has stopped reporting. */
-  today?: "moving" | "stale" | "ended";
+  today?: "moving" | "break" | "stale" | "ended";
 }
 
 export const OFFICER: StaffMember = {
@@ -39,7 +39,7 @@ export const STAFF: StaffMember[] = [
     zoneNames: ["Market Square", "Harbour View"],
     today: "moving",
   },
-  { name: "Marek Nowak", role: "officer", zoneNames: ["Station Road"], today: "moving" },
+  { name: "Marek Nowak", role: "officer", zoneNames: ["Station Road"], today: "break" },
   { name: "Grace Bennett", role: "officer", zoneNames: ["Quay Garage"], today: "stale" },
 ];
 

@@ -14,6 +14,7 @@ export const POSITIONS = {
   "Harbour View": [-4, 1.5],
   "Outside every zone": [5, -2],
   "No GPS signal": null,
+  "Location switched off": null,
 } satisfies Record<string, GridPoint | null>;
 
 /** What the scanner sees. */

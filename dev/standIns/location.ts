@@ -31,6 +31,8 @@ export function createLocationService(): LocationService {
   controlsStore.subscribe(emitFix);
 
   return {
+    isSwitchedOn: () =>
+      Promise.resolve(controlsStore.getState().position !== "Location switched off"),
     getLastKnownFix: () => Promise.resolve(lastKnownFix),
     watchPosition: (listener) => Promise.resolve(foregroundEmitter.addListener(listener)),
     startBackgroundUpdates: () => setBackgroundUpdates(true),

@@ -1,3 +1,4 @@
+import { getTotalMs } from "./agentRoute";
 import type { TimeRange } from "./time";
 import type { ShiftBreak, ShiftEvent } from "../schemas/shifts";
 
@@ -8,6 +9,11 @@ export function getBreakStart(breaks: ShiftBreak[]): string | null {
 
 export function endRunningBreak(breaks: ShiftBreak[], at: string): TimeRange[] {
   return breaks.map(({ start, end }) => ({ start, end: end ?? at }));
+}
+
+/** Returns the total duration of `breaks`, counting a running one up to the time `at`. */
+export function getBreakMs(breaks: ShiftBreak[], at: string): number {
+  return getTotalMs(endRunningBreak(breaks, at));
 }
 
 /** A start during a break and an end outside one change nothing. */

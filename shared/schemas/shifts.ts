@@ -3,7 +3,7 @@ import { z } from "zod";
 import { createPageSchema, idSchema, timestampSchema } from "./common";
 import { defineEndpoint } from "./endpoint";
 
-/** A shift without a fix or an event for this many hours is closed at its last record. */
+/** A shift without a fix, a check or an event for this many hours is closed at its last record. */
 export const SHIFT_TIMEOUT_HOURS = 12;
 
 export const SHIFT_EVENT_TYPES = ["shift_start", "shift_end", "break_start", "break_end"] as const;
@@ -54,7 +54,7 @@ export const createShiftEventEndpoint = defineEndpoint({
   summary: "Record the start or the end of a shift or a break",
   access: "agent",
   body: shiftEventSchema,
-  response: shiftEventSchema,
+  response: shiftEventSchema.extend({ latestShift: shiftSchema.nullable() }),
 });
 
 export const listShiftsEndpoint = defineEndpoint({

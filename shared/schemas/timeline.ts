@@ -21,6 +21,8 @@ export const ACTIVITY_TYPES = [
   "charge",
   "print",
   "resolve",
+  "break_start",
+  "break_end",
 ] as const;
 export type ActivityType = (typeof ACTIVITY_TYPES)[number];
 
@@ -37,7 +39,8 @@ const eventFields = {
 };
 
 const timelineEventSchema = z.discriminatedUnion("type", [
-  z.object({ ...eventFields, type: z.enum(["shift_start", "pin"]) }),
+  z.object({ ...eventFields, type: z.enum(["break_start", "break_end", "pin"]) }),
+  z.object({ ...eventFields, type: z.literal("shift_start") }),
   z.object({ ...eventFields, type: z.literal("shift_end"), isAutomatic: z.boolean() }),
   z.object({
     ...eventFields,
@@ -122,7 +125,7 @@ const timelineSchema = z.object({
   route: z.array(agentLocationSchema),
   dutyPeriods: z.array(dutyPeriodSchema),
   /** The parts of breaks that fall on the day. A running break ends at the time of the request. */
-  breaks: z.array(timeRangeSchema),
+  breaks: z.array(timeRangeSchema.extend({ isRunning: z.boolean() })),
   gaps: z.array(locationGapSchema),
   summary: daySummarySchema,
 });

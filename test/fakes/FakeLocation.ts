@@ -8,6 +8,7 @@ import { ZONE_CENTRE } from "../factories/entities";
 export class FakeLocation implements LocationService {
   lastKnownFix: DeviceFix | null;
   hasBackgroundUpdates = false;
+  hasServicesEnabled = true;
   private readonly foregroundEmitter = createEmitter<DeviceFix>();
   private readonly backgroundEmitter = createEmitter<DeviceFix[]>();
 
@@ -16,6 +17,8 @@ export class FakeLocation implements LocationService {
   }
 
   onBackgroundFixes = this.backgroundEmitter.addListener;
+
+  isSwitchedOn = async (): Promise<boolean> => this.hasServicesEnabled;
 
   getLastKnownFix = async (): Promise<DeviceFix | null> => this.lastKnownFix;
 

@@ -17,7 +17,7 @@ import {
   OUTSIDE_ZONES_LABEL,
 } from "@/lib/agents/agentStatus";
 import { joinDetails } from "@shared/format/text";
-import { formatAge } from "@shared/format/time";
+import { formatAge, formatDuration } from "@shared/format/time";
 import type { Agent, AgentActivity, LiveAgent } from "@shared/schemas/agents";
 
 interface AgentRowProps {
@@ -67,6 +67,19 @@ function LastSeenBadge({ at, nowMs }: { at: string | null; nowMs: number }): Rea
 }
 
 export function OnDutyAgentRow({ agent, nowMs }: { agent: LiveAgent; nowMs: number }): ReactNode {
+  if (agent.breakStartedAt) {
+    const breakDuration = formatDuration(nowMs - Date.parse(agent.breakStartedAt));
+    return (
+      <AgentRow
+        agentId={agent.agentId}
+        agent={agent}
+        tone="foregroundMuted"
+        subtitle="Location not shared"
+        badge={<Badge label={joinDetails("Break", breakDuration)} tone="primary" icon="coffee" />}
+      />
+    );
+  }
+
   const zoneLabel = agent.at !== null && (agent.zoneName ?? OUTSIDE_ZONES_LABEL);
   return (
     <AgentRow

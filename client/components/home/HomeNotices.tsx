@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { OpenSettingsButton } from "@/components/ui/OpenSettingsButton";
 import { NO_ZONES_TITLE } from "@/components/zones/NoZonesState";
+import { useSession } from "@/context/SessionContext";
 import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import { usePermissionStatus } from "@/hooks/permissions/usePermissionStatus";
 import { useIsOnline } from "@/hooks/sync/useIsOnline";
@@ -17,6 +19,7 @@ export function HomeNotices(): ReactNode {
   const navigation = useNavigation();
   const sync = useSyncSummary();
   const isOnline = useIsOnline();
+  const isLocationOff = useStore(useSession().locationSharing, (state) => state.isSwitchedOff);
   const locationStatus = usePermissionStatus("location");
   const { zones, hasZoneList } = useReferenceData();
   const [latestNotice, ...otherNotices] = useSyncNotices();
@@ -31,6 +34,14 @@ export function HomeNotices(): ReactNode {
 
   return (
     <>
+      {isLocationOff && (
+        <Banner
+          tone="danger"
+          icon="map-pin"
+          title="Location is switched off"
+          message="Switch it on in your phone's settings. Until then your route has a gap."
+        />
+      )}
       {(locationStatus === "denied" || locationStatus === "approximate") && (
         <Banner
           tone="danger"

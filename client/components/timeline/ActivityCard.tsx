@@ -9,11 +9,11 @@ import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Text } from "@/components/ui/Text";
 import { MIN_TOUCH_SIZE, SPACE } from "@/constants/theme";
 import { useProfile } from "@/context/SessionContext";
-import { getTotalGapMs } from "@/lib/timeline/locationGaps";
 import { selectWorkedHours } from "@/lib/timeline/workedHours";
 import { formatMoney } from "@shared/format/money";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatDuration, formatTime } from "@shared/format/time";
+import { getTotalMs } from "@shared/rules/agentRoute";
 import type { TimeRange } from "@shared/rules/time";
 import type { Timeline } from "@shared/schemas/timeline";
 
@@ -23,7 +23,7 @@ const CHART_HEIGHT = 32;
 
 /** `2 GPS gaps · 42 min` */
 function formatGapTotals({ gaps }: Timeline): string {
-  return joinDetails(formatCount(gaps.length, "GPS gap"), formatDuration(getTotalGapMs(gaps)));
+  return joinDetails(formatCount(gaps.length, "GPS gap"), formatDuration(getTotalMs(gaps)));
 }
 
 interface ActivityCardProps {

@@ -7,10 +7,10 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useProfile } from "@/context/SessionContext";
 import { OUTSIDE_ZONES_LABEL } from "@/lib/agents/agentStatus";
-import { getTotalGapMs } from "@/lib/timeline/locationGaps";
 import { formatMoney } from "@shared/format/money";
 import { formatDistance, joinDetails } from "@shared/format/text";
 import { formatDuration } from "@shared/format/time";
+import { getTotalMs } from "@shared/rules/agentRoute";
 import { MINUTE_MS } from "@shared/rules/time";
 import type { Timeline } from "@shared/schemas/timeline";
 
@@ -32,7 +32,7 @@ function buildZoneShares({ summary, gaps }: Timeline): Share[] {
       zoneName ? "primary" : "foregroundMuted",
     ),
   );
-  const shares = [...zoneShares, buildShare("No location", getTotalGapMs(gaps), "warning")];
+  const shares = [...zoneShares, buildShare("No location", getTotalMs(gaps), "warning")];
   return shares.filter((share) => share.value >= MINUTE_MS);
 }
 
@@ -43,7 +43,7 @@ interface DaySummarySheetProps {
 
 export function DaySummarySheet({ timeline, onClose }: DaySummarySheetProps): ReactNode {
   const { currency } = useProfile().operator;
-  const { summary } = timeline;
+  const { summary, breaks } = timeline;
   const zoneShares = buildZoneShares(timeline);
   const chargeValue = formatMoney(summary.chargeAmountMinor, currency);
 
@@ -53,6 +53,7 @@ export function DaySummarySheet({ timeline, onClose }: DaySummarySheetProps): Re
         Day summary
       </Text>
       <DetailRow label="On duty" value={formatDuration(summary.onDutyMs)} />
+      {breaks.length > 0 && <DetailRow label="Breaks" value={formatDuration(getTotalMs(breaks))} />}
       <DetailRow label="Vehicles checked" value={String(summary.checkCount)} />
       <DetailRow label="Charges" value={joinDetails(String(summary.chargeCount), chargeValue)} />
       <DetailRow label="Tickets printed" value={String(summary.printCount)} />

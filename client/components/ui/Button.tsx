@@ -8,13 +8,14 @@ import { Icon, type IconName } from "./Icon";
 import { SpringPressable } from "./SpringPressable";
 import { Text } from "./Text";
 
-type ButtonVariant = "primary" | "secondary" | "danger" | "plain";
+type ButtonVariant = "primary" | "secondary" | "danger" | "plain" | "hero";
 
 const LABEL_COLOURS: Record<ButtonVariant | "disabled", ColourName> = {
   primary: "onPrimary",
   secondary: "foreground",
   danger: "danger",
   plain: "primary",
+  hero: "onHero",
   disabled: "foregroundDisabled",
 };
 
@@ -53,6 +54,7 @@ export function Button({
     secondary: { backgroundColor: palette.surfaceRaised, borderColor: palette.outline },
     danger: { backgroundColor: getTint(palette, "danger") },
     plain: null,
+    hero: { backgroundColor: palette.heroControl },
     disabled: variant !== "plain" && { borderColor: palette.outlineStrong },
   }[visibleVariant];
 

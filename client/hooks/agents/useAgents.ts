@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
-import { useSession } from "@/context/SessionContext";
+import { useProfile, useSession } from "@/context/SessionContext";
 import { usePolling } from "@/hooks/ui/usePolling";
 import { MINUTE_MS, SECOND_MS } from "@shared/rules/time";
 import {
@@ -13,11 +13,12 @@ import {
 
 export const LIVE_POLL_INTERVAL_MS = 15 * SECOND_MS;
 
-/** Returns every agent of the operator, including former ones. */
+/** Returns every agent of the operator, including former ones. An officer gets no data. */
 export function useAgents(): UseQueryResult<Agent[]> {
   const { api } = useSession();
   return useQuery({
     queryKey: ["agents"],
+    enabled: useProfile().user.role === "supervisor",
     queryFn: async () => (await api.callEndpoint(listAgentsEndpoint, {})).items,
     subscribed: useIsFocused(),
   });

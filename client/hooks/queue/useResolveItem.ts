@@ -1,5 +1,6 @@
 import { useSession } from "@/context/SessionContext";
 import { useStartCharge } from "@/hooks/issue/useStartCharge";
+import { useDuty } from "@/hooks/shifts/useDuty";
 import { useAction } from "@/hooks/ui/useAction";
 import type { OneTapOutcome } from "@/lib/queue/queueStore";
 import { playSuccessHaptic } from "@/services/haptics";
@@ -11,9 +12,11 @@ export function useResolveItem(
   onResolved?: () => void,
 ): (outcome: QueueOutcome) => void {
   const { queue } = useSession();
+  const { ensureOffBreak } = useDuty();
   const startCharge = useStartCharge();
 
   const [resolveNow] = useAction(async (outcome: OneTapOutcome) => {
+    if (!(await ensureOffBreak())) return;
     await queue.resolveItem(item, outcome);
     playSuccessHaptic();
     onResolved?.();

@@ -1,23 +1,33 @@
 import { useNavigation } from "@react-navigation/native";
 import { useStore } from "zustand";
 
-import { useSession } from "@/context/SessionContext";
-import type { Shift } from "@/lib/shifts/shiftStore";
+import { useProfile, useSession } from "@/context/SessionContext";
+import { findOpenShift } from "@/lib/shifts/recentShifts";
+import type { PhoneShift } from "@/lib/shifts/shiftStore";
+import { formatTime } from "@shared/format/time";
+import { getBreakMs, getBreakStart } from "@shared/rules/shiftBreaks";
+import type { Shift } from "@shared/schemas/shifts";
 
 interface Duty {
   /** Null off duty. */
-  shift: Shift | null;
-  /** Asks for the permissions and starts a shift. Resolves to false if location is refused. */
-  goOnDuty: () => Promise<boolean>;
+  shift: PhoneShift | null;
+  /**
+   * Asks for the permissions, and starts a shift or continues that of another phone. Without
+   * `continuedShift` it asks which. Resolves to false if location is refused.
+   */
+  goOnDuty: (continuedShift?: Shift) => Promise<boolean>;
   /** Ends the shift and opens its summary. */
   goOffDuty: () => Promise<void>;
-  /** Call before issuing, observing or dropping a pin. Off duty, it offers to start a shift. */
+  /** Call before an action that needs a shift. It offers to start one, or to end a break. */
   ensureOnDuty: () => Promise<boolean>;
+  /** Call before an action that also works off duty. It offers to end a break. */
+  ensureOffBreak: () => Promise<boolean>;
 }
 
 export function useDuty(): Duty {
   const navigation = useNavigation();
   const session = useSession();
+  const { timeZone } = useProfile().operator;
   const { dialogs, permissions } = session.services;
   const shift = useStore(session.shift, (state) => state.shift);
 
@@ -33,10 +43,22 @@ export function useDuty(): Duty {
     return false;
   }
 
-  async function goOnDuty(): Promise<boolean> {
+  async function chooseShiftToContinue(): Promise<Shift | undefined> {
+    const openShift = findOpenShift(session.recentShifts.getState().items);
+    if (!openShift) return undefined;
+    const shouldContinue = await dialogs.askConfirmation({
+      title: "Continue your shift?",
+      message: `You went on duty at ${formatTime(openShift.onDutySince, timeZone)} on another phone. That phone will go off duty.`,
+      confirmLabel: "Continue shift",
+      cancelLabel: "Start new shift",
+    });
+    return shouldContinue ? openShift : undefined;
+  }
+
+  async function goOnDuty(continuedShift?: Shift): Promise<boolean> {
     if (!(await ensureLocationPermission())) return false;
     await session.permissions.requestPermission("notifications");
-    await session.shift.startShift();
+    await session.shift.startShift(continuedShift ?? (await chooseShiftToContinue()));
     return true;
   }
 
@@ -44,11 +66,25 @@ export function useDuty(): Duty {
     if (!shift) return;
     await session.shift.endShift();
     const endedAt = session.clock.getTimestamp();
-    navigation.navigate("ShiftSummary", { startedAt: shift.startedAt, endedAt });
+    const breakMs = getBreakMs(shift.breaks, endedAt);
+    navigation.navigate("ShiftSummary", { startedAt: shift.onDutySince, endedAt, breakMs });
+  }
+
+  async function ensureOffBreak(): Promise<boolean> {
+    if (!getBreakStart(session.shift.getState().shift?.breaks ?? [])) return true;
+    const shouldEndBreak = await dialogs.askConfirmation({
+      title: "End your break?",
+      message: "You need to be back at work for this. Your location will be shared again.",
+      confirmLabel: "End break",
+      cancelLabel: "Stay on break",
+    });
+    if (shouldEndBreak) await session.shift.setOnBreak(false);
+    return shouldEndBreak;
   }
 
   async function ensureOnDuty(): Promise<boolean> {
-    if (session.shift.getState().shift) return ensureLocationPermission();
+    if (session.shift.getState().shift)
+      return (await ensureLocationPermission()) && ensureOffBreak();
     const shouldStartShift = await dialogs.askConfirmation({
       title: "Start your shift?",
       message: "You need to be on duty for this. Your location is shared until your shift ends.",
@@ -58,5 +94,5 @@ export function useDuty(): Duty {
     return shouldStartShift && goOnDuty();
   }
 
-  return { shift, goOnDuty, goOffDuty, ensureOnDuty };
+  return { shift, goOnDuty, goOffDuty, ensureOnDuty, ensureOffBreak };
 }

@@ -23,21 +23,25 @@ export interface AgentMarker extends MapMarker {
 function buildSingleMarker(agent: LiveAgent, nowMs: number): AgentMarker | null {
   const position = getCoordinates(agent);
   if (!position || !agent.at) return null;
+  const statusText = agent.breakStartedAt
+    ? "on a break"
+    : `last seen ${formatAge(agent.at, nowMs)}`;
   return {
     id: agent.agentId,
     position,
     shape: "badge",
-    tone: getAgentTone(agent.at, nowMs),
+    tone: agent.breakStartedAt ? "foregroundMuted" : getAgentTone(agent.at, nowMs),
     label: getInitials(agent.name),
-    accessibilityLabel: `${agent.name}, last seen ${formatAge(agent.at, nowMs)}`,
+    accessibilityLabel: `${agent.name}, ${statusText}`,
     agents: [agent],
     splitBounds: null,
   };
 }
 
 function getGroupTone(agents: LiveAgent[], nowMs: number): Tone {
-  const staleCount = countStaleAgents(agents, nowMs);
-  if (staleCount === agents.length) return "foregroundMuted";
+  const workingAgents = agents.filter((agent) => agent.breakStartedAt === null);
+  const staleCount = countStaleAgents(workingAgents, nowMs);
+  if (staleCount === workingAgents.length) return "foregroundMuted";
   return staleCount > 0 ? "warning" : "primary";
 }
 

@@ -1,3 +1,5 @@
+import { partition } from "es-toolkit";
+
 import type { Tone } from "@/constants/theme";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatAge } from "@shared/format/time";
@@ -12,6 +14,8 @@ const STALE_AGE_MS = 5 * MINUTE_MS;
 const ACTIVITY_LABELS: Record<ActivityType, string> = {
   shift_start: "Shift started",
   shift_end: "Shift ended",
+  break_start: "Break started",
+  break_end: "Break ended",
   pin: "Pin dropped",
   charge: "Charge issued",
   print: "Ticket printed",
@@ -45,8 +49,16 @@ export function countStaleAgents(agents: LiveAgent[], nowMs: number): number {
   return agents.filter(({ at }) => isStale(at, nowMs)).length;
 }
 
-/** `4 on duty · 1 out of touch` */
+/** `4 on duty · 1 on a break · 1 out of touch` */
 export function formatDutyCounts(agents: LiveAgent[], nowMs: number): string {
-  const staleCount = countStaleAgents(agents, nowMs);
-  return joinDetails(`${agents.length} on duty`, staleCount > 0 && `${staleCount} out of touch`);
+  const [agentsOnBreak, workingAgents] = partition(
+    agents,
+    (agent) => agent.breakStartedAt !== null,
+  );
+  const staleCount = countStaleAgents(workingAgents, nowMs);
+  return joinDetails(
+    `${agents.length} on duty`,
+    agentsOnBreak.length > 0 && `${agentsOnBreak.length} on a break`,
+    staleCount > 0 && `${staleCount} out of touch`,
+  );
 }

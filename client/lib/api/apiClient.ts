@@ -117,6 +117,8 @@ export function createApiClient(
         ...request,
         signal: controller.signal,
         validateStatus: null,
+        // Android pauses timers in the background, but not this timeout, which is native.
+        timeout: request.data instanceof FormData ? undefined : initialTimeoutMs,
         onUploadProgress: request.data instanceof FormData ? restartTimeout : undefined,
       });
     } catch (cause) {

@@ -9,6 +9,8 @@ import { createFakeApiDevice } from "@test/support/testDevice";
 import { getSession, startTestRuntime, startTestSession } from "@test/support/testRuntime";
 import { waitUntil } from "@test/support/waitUntil";
 
+import { SWITCH_POLL_INTERVAL_MS } from "./backgroundUpdates";
+
 async function startSharing({ api, services } = createFakeApiDevice()) {
   const runtime = await startTestRuntime(services);
   const session = getSession(runtime);
@@ -25,6 +27,24 @@ describe("background updates", () => {
     await session.shift.endShift();
 
     await waitUntil(() => expect(services.location.hasBackgroundUpdates).toBe(false));
+  });
+
+  it("stop during a break", async () => {
+    const { services, session } = await startSharing();
+
+    await session.shift.setOnBreak(true);
+
+    await waitUntil(() => expect(services.location.hasBackgroundUpdates).toBe(false));
+  });
+
+  it("resume after a break", async () => {
+    const { services, session } = await startSharing();
+    await session.shift.setOnBreak(true);
+    await waitUntil(() => expect(services.location.hasBackgroundUpdates).toBe(false));
+
+    await session.shift.setOnBreak(false);
+
+    await waitUntil(() => expect(services.location.hasBackgroundUpdates).toBe(true));
   });
 
   it("stop when the session closes", async () => {
@@ -75,26 +95,75 @@ describe("background updates", () => {
   });
 });
 
+describe("the system's Location switch", () => {
+  async function setSwitch({ services, session }, isOn: boolean): Promise<void> {
+    services.location.hasServicesEnabled = isOn;
+    services.deviceClock.advanceTime(SWITCH_POLL_INTERVAL_MS);
+    await waitUntil(() => expect(session.locationSharing.getState().isSwitchedOff).toBe(!isOn));
+  }
+
+  it("ends the sharing status when it is switched off", async () => {
+    const phone = await startSharing();
+
+    await setSwitch(phone, false);
+
+    expect(phone.session.locationSharing.getState().isSharing).toBe(false);
+  });
+
+  it("restarts the updates when it is switched on", async () => {
+    const phone = await startSharing();
+    await setSwitch(phone, false);
+    phone.services.location.hasBackgroundUpdates = false;
+
+    await setSwitch(phone, true);
+
+    expect(phone.services.location.hasBackgroundUpdates).toBe(true);
+  });
+});
+
 describe("a fix", () => {
+  it("does not keep the location task running during its request", async () => {
+    const { services } = await startSharing();
+    vi.spyOn(services.httpClient, "request").mockReturnValue(new Promise(() => {}));
+
+    await expect(services.location.emitFix()).resolves.toBeUndefined();
+  });
+
+  it("from a break never leaves the phone, also when it is delivered afterwards", async () => {
+    const { api, services, session } = await startSharing();
+    await session.shift.setOnBreak(true);
+    services.deviceClock.advanceTime(10 * MINUTE_MS);
+    await session.shift.setOnBreak(false);
+    await waitUntil(() => expect(services.location.hasBackgroundUpdates).toBe(true));
+
+    const deviceEpochMs = services.deviceClock.getEpochMs() - MINUTE_MS;
+    await services.location.emitFix({ ...ZONE_CENTRE, deviceEpochMs });
+    await session.outbox.flushOutbox();
+
+    expect(api.data.locations).toEqual([]);
+  });
+
   it.each([
     ["is shared after 30 s without movement", 30, 0, 2],
     ["is shared after 50 m of movement", 5, 51, 2],
     ["is not shared before 30 s or 50 m", 29, 49, 1],
   ])("%s", async (_case, seconds, metres, expectedCount) => {
-    const { api, services } = await startSharing();
+    const { api, services, session } = await startSharing();
     const startMs = services.deviceClock.getEpochMs();
     await services.location.emitFix({ ...ZONE_CENTRE, deviceEpochMs: startMs });
 
     const deviceEpochMs = startMs + seconds * SECOND_MS;
     await services.location.emitFix({ ...getPositionNorth(metres), deviceEpochMs });
+    await session.outbox.flushOutbox();
 
     expect(api.data.locations).toHaveLength(expectedCount);
   });
 
   it("from before the shift never leaves the phone", async () => {
-    const { api, services } = await startSharing();
+    const { api, services, session } = await startSharing();
 
     await services.location.emitFix({ ...ZONE_CENTRE, deviceEpochMs: Date.now() - 10 * MINUTE_MS });
+    await session.outbox.flushOutbox();
 
     expect(api.data.locations).toEqual([]);
   });
@@ -113,7 +182,9 @@ describe("a fix", () => {
 
     await services.location.emitFix();
 
-    expect(services.notifications.shownNotifications).toMatchObject([{ channel: "flags" }]);
+    await waitUntil(() =>
+      expect(services.notifications.shownNotifications).toMatchObject([{ channel: "flags" }]),
+    );
   });
 
   it("flushes an outbox whose retry timer is paused", async () => {
@@ -126,22 +197,23 @@ describe("a fix", () => {
 
     await services.location.emitFix();
 
-    expect(api.data.pins).toHaveLength(1);
+    await waitUntil(() => expect(api.data.pins).toHaveLength(1));
   });
 
   it("that the server refused does not block later fixes", async () => {
-    const { api, services } = await startSharing();
+    const { api, services, session } = await startSharing();
     api.setFault(createLocationsEndpoint, {
       type: "errorResponse",
       status: 400,
       code: "invalid_input",
     });
     await services.location.emitFix();
+    await session.outbox.flushOutbox();
     api.clearFaults();
 
     await services.location.emitFix(getPositionNorth(80));
 
-    expect(api.data.locations).toMatchObject([getPositionNorth(80)]);
+    await waitUntil(() => expect(api.data.locations).toMatchObject([getPositionNorth(80)]));
   });
 });
 

@@ -1,5 +1,6 @@
 import type { Outbox } from "@/lib/outbox/outbox";
 import type { IdleShiftMonitor } from "@/lib/shifts/idleShiftMonitor";
+import type { PhoneShift } from "@/lib/shifts/shiftStore";
 import type { DeviceFix } from "@/services/location";
 import { getElapsedMs } from "@shared/rules/agentRoute";
 import { getDistanceMetres } from "@shared/rules/geometry";
@@ -34,9 +35,15 @@ function isFixDue(fix: AgentLocation, lastSharedFix: AgentLocation | null): bool
   );
 }
 
+/** The system can deliver a fix from before the shift, or from a break that has ended. */
+function isWorkingTime({ startedAt, breaks }: PhoneShift, at: string): boolean {
+  return at >= startedAt && !breaks.some(({ start, end }) => at >= start && (!end || at < end));
+}
+
 /** Shares the position on duty. Fixes also drive the work whose timers pause in the background. */
 export function startLocationSharing(dependencies: LocationSharingDependencies): LocationSharing {
-  const { idleShiftMonitor, onClose, outbox, position, services, shift } = dependencies;
+  const { idleShiftMonitor, onClose, outbox, position, reportError, services, shift } =
+    dependencies;
   let lastSharedFix: AgentLocation | null = null;
 
   function takeDueFixes(fixes: AgentLocation[]): AgentLocation[] {
@@ -49,6 +56,11 @@ export function startLocationSharing(dependencies: LocationSharingDependencies):
     return dueFixes;
   }
 
+  async function sendOutbox(): Promise<void> {
+    const isServerReachable = await outbox.sendBatches();
+    await (isServerReachable ? outbox.flushOutbox() : outbox.sendDueItems());
+  }
+
   async function handleFixes(deviceFixes: DeviceFix[]): Promise<void> {
     await idleShiftMonitor.checkIdleTime();
     const currentShift = shift.getState().shift;
@@ -56,12 +68,13 @@ export function startLocationSharing(dependencies: LocationSharingDependencies):
     if (!currentShift) return outbox.flushOutbox();
 
     const fixes = deviceFixes.map(position.recordFix);
-    const dueFixes = takeDueFixes(fixes.filter((fix) => fix.at >= currentShift.startedAt));
+    const dueFixes = takeDueFixes(fixes.filter(({ at }) => isWorkingTime(currentShift, at)));
     if (dueFixes.length === 0) return;
 
-    await outbox.enqueueRecords(fixEntity, dueFixes);
-    const isServerReachable = await outbox.sendBatches();
-    await (isServerReachable ? outbox.flushOutbox() : outbox.sendDueItems());
+    const shiftFixes = dueFixes.map((fix) => ({ ...fix, shiftId: currentShift.id }));
+    await outbox.enqueueRecords(fixEntity, shiftFixes);
+    // Not awaited: Android 16 counts the task's runtime against a quota, and then drops fixes.
+    sendOutbox().catch(reportError);
   }
 
   shift.subscribe(() => {

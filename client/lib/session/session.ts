@@ -12,6 +12,7 @@ import { createPrinterStore, type PrinterStore } from "@/lib/printer/printerStor
 import { type FlagAlerts, startFlagAlerts } from "@/lib/queue/flagAlerts";
 import { createQueueStore, type QueueStore } from "@/lib/queue/queueStore";
 import { type IdleShiftMonitor, startIdleShiftMonitor } from "@/lib/shifts/idleShiftMonitor";
+import { openRecentShifts, type RecentShifts } from "@/lib/shifts/recentShifts";
 import { createShiftStore, type ShiftStore } from "@/lib/shifts/shiftStore";
 import { createPinStore, type PinStore } from "@/lib/sweep/pinStore";
 import type { Profile } from "@shared/schemas/accounts";
@@ -22,6 +23,7 @@ import { createSessionCore } from "./sessionCore";
 
 /** The stores and background work of the signed-in user. Each sign-in builds a new session. */
 export interface Session extends SessionCore {
+  recentShifts: RecentShifts;
   shift: ShiftStore;
   position: PositionStore;
   queue: QueueStore;
@@ -45,9 +47,11 @@ export async function createSession(
   const core = await createSessionCore<Session>(app, profile, credentials, OUTBOX_ENTITIES);
   await moveVersion1Lists(core.storage).catch(core.reportError);
 
+  const recentShifts = await openRecentShifts(core);
   const stores = {
     ...core,
-    shift: await createShiftStore(core),
+    recentShifts,
+    shift: await createShiftStore({ ...core, recentShifts }),
     position: await createPositionStore(core),
     queue: await createQueueStore(core),
     referenceCache: await createReferenceCache(core),

@@ -14,7 +14,6 @@ export const ANSWER_TIMEOUT_MS = 15 * MINUTE_MS;
 /** Actions closer together than this are recorded once, to limit storage writes. */
 const ACTION_RESOLUTION_MS = MINUTE_MS;
 const PROMPT_NOTIFICATION_ID = "idle-shift-prompt";
-const ENDED_NOTIFICATION_ID = "idle-shift-ended";
 
 interface IdleShiftState {
   /** While the user is being asked, the time at which the shift ends without an answer. */
@@ -78,23 +77,13 @@ export async function startIdleShiftMonitor(
     scheduleCheck();
   }
 
-  async function endIdleShift(deadlineMs: number): Promise<void> {
-    await shift.endShift(toTimestamp(deadlineMs));
-    await notifications.showNotification({
-      id: ENDED_NOTIFICATION_ID,
-      channel: "shift",
-      title: `Your shift ended at ${formatLocalTime(deadlineMs)}`,
-      body: "You hadn't used Kerbline for over 2 hours. Your location is no longer shared.",
-    });
-  }
-
   async function checkIdleTime(): Promise<void> {
     const nowMs = clock.getEpochMs();
     const { deadlineMs } = store.getState();
     const dueMs = deadlineMs ?? getPromptTimeMs();
     if (dueMs === null || nowMs < dueMs) scheduleCheck();
     else if (deadlineMs === null) await showPrompt(nowMs + ANSWER_TIMEOUT_MS).catch(reportError);
-    else await endIdleShift(deadlineMs).catch(reportError);
+    else await shift.endIdleShift(toTimestamp(deadlineMs)).catch(reportError);
   }
 
   function recordUserAction(): void {

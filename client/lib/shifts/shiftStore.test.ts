@@ -26,7 +26,7 @@ describe("a kill during a shift change", () => {
 
     const { shift, outbox } = await restartAfterFirstWrite(services, session.shift.startShift);
 
-    expect(shift.getState().shift).toMatchObject({ startEventId: outbox.getState().items[0].id });
+    expect(shift.getState().shift).toMatchObject({ id: outbox.getState().items[0].id });
   });
 
   it("leaves the user off duty if the end event was stored", async () => {

@@ -73,10 +73,31 @@ describe("buildEntries", () => {
     });
   });
 
-  it("says when a shift was never ended", () => {
-    const entries = buildEventEntries(buildEvent("shift_start", AT));
+  it.each([
+    ["the server's timeout", []],
+    ["an idle phone", [buildEvent("shift_end", AT, { isAutomatic: true })]],
+  ])("labels an end by %s as automatic", (_case, endEvents) => {
+    const entries = buildEventEntries(buildEvent("shift_start", AT), ...endEvents);
 
-    expect(entries.map((entry) => entry.title)).toEqual(["Shift started", "Shift never ended"]);
+    expect(entries.map(({ title }) => title)).toEqual([
+      "Shift started",
+      "Shift ended automatically",
+    ]);
+  });
+
+  it("lists a break as one entry with its duration", () => {
+    const entries = buildEventEntries(
+      buildEvent("shift_start", getTimestampAt("11:35")),
+      buildEvent("break_start", getTimestampAt("11:40")),
+      buildEvent("break_end", getTimestampAt("12:11")),
+      buildEvent("shift_end", getTimestampAt("12:15")),
+    );
+
+    expect(entries.map(({ title }) => title)).toEqual([
+      "Shift started",
+      "Break · 31 min",
+      "Shift ended",
+    ]);
   });
 
   it("explains both ends of a period that midnight bounds", () => {

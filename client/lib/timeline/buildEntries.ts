@@ -1,13 +1,15 @@
 import { sortBy } from "es-toolkit";
 
 import { getAgentTone } from "@/lib/agents/agentStatus";
+import { joinDetails } from "@shared/format/text";
 import { formatAge, formatDuration } from "@shared/format/time";
 import { getElapsedMs, selectFixes } from "@shared/rules/agentRoute";
 import { getCoordinates } from "@shared/rules/geometry";
-import type { AgentLocation } from "@shared/schemas/locations";
+import type { TimeRange } from "@shared/rules/time";
+import { SHIFT_TIMEOUT_HOURS } from "@shared/schemas/shifts";
 import type { DutyPeriod, LocationGap, Timeline, TimelineEvent } from "@shared/schemas/timeline";
 
-import { describeEvent } from "./eventContent";
+import { describeAutomaticEnd, describeEvent } from "./eventContent";
 import type { EntryContent, TimelineEntry } from "./timelineEntry";
 
 const NUMBERED_TYPES: TimelineEvent["type"][] = ["charge", "resolve", "pin"];
@@ -25,12 +27,8 @@ const SHIFT_NOTES = {
     title: "Shift continues",
     subtitle: "See the next day",
   },
-  abandoned: {
-    icon: "alert-triangle",
-    tone: "warning",
-    title: "Shift never ended",
-    subtitle: "Counted up to its last record",
-  },
+  replaced: describeAutomaticEnd("The last record before the next shift"),
+  timeout: describeAutomaticEnd(`Nothing was recorded for ${SHIFT_TIMEOUT_HOURS} hours`),
 } satisfies Record<string, EntryContent>;
 
 function buildEventEntries(events: TimelineEvent[], timeZone: string): TimelineEntry[] {
@@ -64,13 +62,26 @@ function buildGapEntry(gap: LocationGap): TimelineEntry {
   };
 }
 
+function buildBreakEntry({ start, end }: TimeRange): TimelineEntry {
+  return {
+    id: `break-${start}`,
+    type: "break",
+    at: start,
+    position: null,
+    icon: "coffee",
+    tone: "foregroundMuted",
+    title: joinDetails("Break", formatDuration(getElapsedMs(start, end))),
+    subtitle: "Location not shared",
+  };
+}
+
 function buildShiftNote(name: keyof typeof SHIFT_NOTES, at: string): TimelineEntry {
   return { ...SHIFT_NOTES[name], id: `${name}-${at}`, type: "shift_note", at, position: null };
 }
 
 function buildLastSeenEntry(
   period: DutyPeriod,
-  route: AgentLocation[],
+  { route, breaks }: Timeline,
   nowMs: number,
 ): TimelineEntry {
   const lastFix = selectFixes(route, period).at(-1);
@@ -81,7 +92,7 @@ function buildLastSeenEntry(
     position: lastFix ? getCoordinates(lastFix) : null,
     icon: "navigation",
     tone: getAgentTone(lastFix?.at ?? null, nowMs),
-    title: "Still on duty",
+    title: breaks.some(({ isRunning }) => isRunning) ? "On a break" : "Still on duty",
     subtitle: lastFix ? `Last seen ${formatAge(lastFix.at, nowMs)}` : "No location yet",
   };
 }
@@ -92,20 +103,28 @@ function buildPeriodEntries(
   timeline: Timeline,
   nowMs: number,
 ): TimelineEntry[] {
-  const { start, end, status } = period;
+  const { start, end, status, endReason } = period;
   const hasStartEvent = timeline.events.some(
     ({ type, at }) => type === "shift_start" && at === start,
   );
   const entries = hasStartEvent ? [] : [buildShiftNote("carriedOver", start)];
-  if (status === "ongoing") entries.push(buildLastSeenEntry(period, timeline.route, nowMs));
-  else if (status !== "ended") entries.push(buildShiftNote(status, end));
+  if (status === "ongoing") entries.push(buildLastSeenEntry(period, timeline, nowMs));
+  if (status === "overnight") entries.push(buildShiftNote(status, end));
+  if (endReason === "replaced" || endReason === "timeout") {
+    entries.push(buildShiftNote(endReason, end));
+  }
   return entries;
 }
 
-/** Returns the events, gaps and shift notes of `timeline`, in time order. */
+/** Returns the events, breaks, gaps and shift notes of `timeline`, in time order. */
 export function buildEntries(timeline: Timeline, timeZone: string, nowMs: number): TimelineEntry[] {
+  // A break is one entry, in place of its two events.
+  const events = timeline.events.filter(
+    ({ type }) => type !== "break_start" && type !== "break_end",
+  );
   const entries = [
-    ...buildEventEntries(timeline.events, timeZone),
+    ...buildEventEntries(events, timeZone),
+    ...timeline.breaks.map(buildBreakEntry),
     ...timeline.dutyPeriods.flatMap((period) => buildPeriodEntries(period, timeline, nowMs)),
     ...timeline.gaps.map(buildGapEntry),
   ];

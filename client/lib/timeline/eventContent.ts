@@ -19,6 +19,8 @@ const MIN_LATE_SYNC_MS = 2 * MINUTE_MS;
 const SIMPLE_EVENT_CONTENT = {
   shift_start: { icon: "play", tone: "success", title: "Shift started" },
   shift_end: { icon: "stop-circle", tone: "foregroundMuted", title: "Shift ended" },
+  break_start: { icon: "coffee", tone: "foregroundMuted", title: "Break started" },
+  break_end: { icon: "play", tone: "foregroundMuted", title: "Break ended" },
   pin: { icon: "map-pin", tone: "primary", title: "Sweep pin" },
 } as const;
 
@@ -84,6 +86,21 @@ function formatEventZone(event: TimelineEvent): string {
   return event.zoneName ?? (getCoordinates(event) ? OUTSIDE_ZONES_LABEL : "No location");
 }
 
+function describeShiftEvent(event: EventOfType<"shift_start" | "shift_end">): EntryContent {
+  const content = { ...SIMPLE_EVENT_CONTENT[event.type], subtitle: formatEventZone(event) };
+  if (event.type === "shift_start" && event.refId) {
+    return { ...content, icon: "smartphone", title: "Continued on another phone" };
+  }
+  if (event.type === "shift_end" && event.isAutomatic) {
+    return describeAutomaticEnd("The app wasn't used for over 2 hours");
+  }
+  return content;
+}
+
+export function describeAutomaticEnd(subtitle: string): EntryContent {
+  return { icon: "stop-circle", tone: "warning", title: "Shift ended automatically", subtitle };
+}
+
 function describeAction(event: TimelineEvent, timeZone: string): EntryContent {
   switch (event.type) {
     case "checks":
@@ -94,6 +111,9 @@ function describeAction(event: TimelineEvent, timeZone: string): EntryContent {
       return describePrint(event);
     case "resolve":
       return describeResolution(event);
+    case "shift_start":
+    case "shift_end":
+      return describeShiftEvent(event);
     default:
       return { ...SIMPLE_EVENT_CONTENT[event.type], subtitle: formatEventZone(event) };
   }

@@ -4,6 +4,7 @@ import type { Tone } from "@/constants/theme";
 import type { MapLine } from "@/services/map";
 import { findPositionAt, removeJitter, selectFixes, splitRoute } from "@shared/rules/agentRoute";
 import { type Bounds, getBounds } from "@shared/rules/geometry";
+import { subtractBreaks } from "@shared/rules/shiftBreaks";
 import type { TimeRange } from "@shared/rules/time";
 import type { Coordinates } from "@shared/schemas/common";
 import type { AgentLocation } from "@shared/schemas/locations";
@@ -18,8 +19,11 @@ export interface RouteSegment {
   path: AgentLocation[];
 }
 
-export function buildRouteSegments({ route, dutyPeriods }: Timeline): RouteSegment[] {
-  return splitRoute(route, dutyPeriods).map((fixes) => ({ fixes, path: removeJitter(fixes) }));
+export function buildRouteSegments({ route, dutyPeriods, breaks }: Timeline): RouteSegment[] {
+  return splitRoute(route, subtractBreaks(dutyPeriods, breaks)).map((fixes) => ({
+    fixes,
+    path: removeJitter(fixes),
+  }));
 }
 
 export function buildRouteLines(paths: Coordinates[][], tone: Tone): MapLine[] {

@@ -19,7 +19,9 @@ export interface RouteMoment {
   label: string;
 }
 
-type RouteDay = Pick<Timeline, "route" | "events" | "dutyPeriods"> & { segments: RouteSegment[] };
+type RouteDay = Pick<Timeline, "route" | "events" | "dutyPeriods" | "breaks"> & {
+  segments: RouteSegment[];
+};
 
 /** A pin or a charge records its own position, also during a gap in the route. */
 function findLastLocatedRecord(
@@ -36,6 +38,9 @@ function findLastLocatedRecord(
 export function getRouteMoment(day: RouteDay, zones: Zone[], at: string): RouteMoment {
   const period = day.dutyPeriods.find(({ start, end }) => start <= at && at <= end);
   if (!period) return { position: null, isLocated: false, label: "Off duty" };
+  if (day.breaks.some(({ start, end }) => start <= at && at < end)) {
+    return { position: null, isLocated: false, label: "On a break" };
+  }
 
   const lastRecord = findLastLocatedRecord(day, { start: period.start, end: at });
   const lastPosition = lastRecord ? getCoordinates(lastRecord) : null;

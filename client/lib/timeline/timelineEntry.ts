@@ -27,7 +27,7 @@ export interface EntryContent {
 export interface TimelineEntry extends EntryContent {
   id: string;
   /** `shift_note` bounds a duty period without an event, and `last_seen` ends a running one. */
-  type: ActivityType | "checks" | "gap" | "shift_note" | "last_seen";
+  type: ActivityType | "checks" | "break" | "gap" | "shift_note" | "last_seen";
   at: string;
   position: Coordinates | null;
   /** Charges, resolutions and pins are each numbered from 1. */

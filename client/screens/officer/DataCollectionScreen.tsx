@@ -12,7 +12,7 @@ const DATA_CATEGORIES: ListRowProps[] = [
     icon: "map-pin",
     title: "Location",
     subtitle:
-      "Your position every 30 seconds or 50 metres, only while you are on duty, and where you issue a charge or drop a pin. Supervisors can see your route.",
+      "Your position every 30 seconds or 50 metres, only while you are on duty and not on a break, and where you issue a charge or drop a pin. Supervisors can see your route.",
   },
   {
     icon: "user",

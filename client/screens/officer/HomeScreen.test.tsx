@@ -13,6 +13,18 @@ describe("HomeScreen", () => {
     await waitFor(() => expect(api.data.shiftEvents).toMatchObject([{ type: "shift_start" }]));
   });
 
+  it("offers to end a break before a charge", async () => {
+    const { services } = createFakeApiDevice();
+    services.dialogs.answer = false;
+    await renderApp(services, { isOnDuty: true });
+    await pressControl("Take a break");
+    await screen.findByText("On a break");
+
+    await pressControl("Issue charge");
+
+    expect(services.dialogs.requests).toMatchObject([{ title: "End your break?" }]);
+  });
+
   it("is still on duty after a restart", async () => {
     const { services } = createFakeApiDevice();
     await renderApp(services, { isOnDuty: true });

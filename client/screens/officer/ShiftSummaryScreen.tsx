@@ -12,6 +12,7 @@ import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
 import { useProfile } from "@/context/SessionContext";
 import { useShiftTotals } from "@/hooks/shifts/useShiftTotals";
+import { useOpenOwnTimeline } from "@/hooks/timeline/useOpenOwnTimeline";
 import type { ScreenProps } from "@/navigation/routes";
 import { formatMoney } from "@shared/format/money";
 import { formatCount, joinDetails } from "@shared/format/text";
@@ -22,7 +23,8 @@ export default function ShiftSummaryScreen({
   route,
   navigation,
 }: ScreenProps<"ShiftSummary">): ReactNode {
-  const { startedAt, endedAt } = route.params;
+  const { startedAt, endedAt, breakMs } = route.params;
+  const openOwnTimeline = useOpenOwnTimeline();
   const { timeZone, currency } = useProfile().operator;
   const { charges, chargeAmountMinor, resolutionCount, pinCount } = useShiftTotals(
     startedAt,
@@ -47,7 +49,10 @@ export default function ShiftSummaryScreen({
           </Text>
         </Column>
         <Row canWrap gap="md">
-          <HeroFigure label="On duty" value={formatDuration(getElapsedMs(startedAt, endedAt))} />
+          <HeroFigure
+            label="On duty"
+            value={formatDuration(getElapsedMs(startedAt, endedAt) - breakMs)}
+          />
           <HeroFigure label="Charges" value={charges.length} />
           <HeroFigure label="Value" value={formatMoney(chargeAmountMinor, currency)} />
         </Row>
@@ -59,6 +64,19 @@ export default function ShiftSummaryScreen({
           title={`${formatCount(resolutionCount, "flag")} resolved`}
         />
         <ListRow icon="map-pin" title={`${formatCount(pinCount, "sweep pin")} dropped`} />
+        {breakMs > 0 && (
+          <ListRow
+            icon="coffee"
+            tone="foregroundMuted"
+            title={`${formatDuration(breakMs)} on break`}
+          />
+        )}
+        <ListRow
+          icon="clock"
+          title="My timeline"
+          subtitle="What your supervisor sees"
+          onPress={openOwnTimeline}
+        />
       </Card>
       <ShiftSyncCard />
       <ChargesByZone charges={charges} />

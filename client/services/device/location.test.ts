@@ -67,6 +67,15 @@ describe("background updates", () => {
     );
   });
 
+  it("batches the fixes of 30 seconds into one run of the task", async () => {
+    await deviceLocation.startBackgroundUpdates();
+
+    expect(Location.startLocationUpdatesAsync).toHaveBeenLastCalledWith(
+      "shift-location",
+      expect.objectContaining({ deferredUpdatesInterval: 30_000 }),
+    );
+  });
+
   it("ignores a start from the background, which Android would refuse", async () => {
     AppState.currentState = "background";
 

@@ -27,6 +27,8 @@ const WATCH_OPTIONS: Location.LocationOptions = {
 
 const TASK_OPTIONS: Location.LocationTaskOptions = {
   ...WATCH_OPTIONS,
+  // In the background, one run of the task takes all fixes of this interval. Android limits its runs.
+  deferredUpdatesInterval: 30 * SECOND_MS,
   // The native default on iOS is true, although the library documents false.
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
@@ -62,6 +64,7 @@ async function stopBackgroundUpdates(): Promise<void> {
 }
 
 export const deviceLocation: LocationService = {
+  isSwitchedOn: () => Location.hasServicesEnabledAsync(),
   getLastKnownFix: async () => {
     const location = await Location.getLastKnownPositionAsync();
     return location && toDeviceFix(location);

@@ -23,11 +23,7 @@ import {
 } from "./columns";
 import { operatorRowColumns } from "./operators";
 
-export const activityTypeEnum = pgEnum("activity_type", [
-  ...ACTIVITY_TYPES,
-  "break_start",
-  "break_end",
-]);
+export const activityTypeEnum = pgEnum("activity_type", ACTIVITY_TYPES);
 
 export const activityEvents = pgTable(
   "activity_events",

@@ -100,6 +100,15 @@ describe("GET /agents/live", () => {
     ]);
   });
 
+  it("gives the start of a running break", async () => {
+    const { officer, supervisor } = await createOperatorOnDuty(server);
+    const breakStartedAt = getTimestampFromNow(-MINUTE_MS);
+
+    await postShiftEvent(officer, "break_start", breakStartedAt);
+
+    expect(await listLiveAgents(supervisor)).toMatchObject([{ breakStartedAt }]);
+  });
+
   it("omits an agent whose shift has ended", async () => {
     const { officer, supervisor, db } = await createTestOperator(server);
     await insertShift(db, officer.id, getTimestampFromNow(-HOUR_MS), getTimestampFromNow(0));

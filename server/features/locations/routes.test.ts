@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from "@shared/rules/time";
 import { MAX_LOCATION_BATCH_SIZE } from "@shared/schemas/locations";
 import { buildFix, buildFixes, getTimestampAt, insertShift } from "@test/factories/activity";
 import { getTimestampFromNow } from "@test/factories/entities";
-import { createOperatorOnDuty, postFixes } from "@test/factories/locations";
+import { createOperatorOnDuty, postFixes, postShiftEvent } from "@test/factories/locations";
 import { createTestOperator } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
@@ -52,6 +52,16 @@ describe("POST /locations", () => {
     const { supervisor, db } = await createOperatorOnDuty(server);
 
     await postFixes(supervisor, [buildFix(getTimestampFromNow(0))]);
+
+    expect(await listStoredFixes(db)).toEqual([]);
+  });
+
+  it("discards the fix of a shift that another phone has replaced", async () => {
+    const { officer, db } = await createTestOperator(server);
+    const start = await postShiftEvent(officer, "shift_start", getTimestampAt("08:00"));
+    await postShiftEvent(officer, "shift_start", getTimestampAt("09:00"));
+
+    await postFixes(officer, [{ ...buildFix(getTimestampAt("09:01")), shiftId: start.body.id }]);
 
     expect(await listStoredFixes(db)).toEqual([]);
   });

@@ -4,7 +4,7 @@ import { storeFixes } from "./service";
 import { defineRoute } from "../../http/defineRoute";
 
 export const locationRoutes = [
-  defineRoute(createLocationsEndpoint, async ({ db, principal, body }) => ({
-    queueItems: await storeFixes(db, principal.userId, body.locations),
-  })),
+  defineRoute(createLocationsEndpoint, ({ db, principal, body }) =>
+    storeFixes(db, principal.userId, body.locations),
+  ),
 ];

@@ -14,7 +14,7 @@ interface ShiftHistory {
   nextShift: Shift | undefined;
   /** The shift's break and end events up to the start of `nextShift`, in time order. */
   events: StoredShiftEvent[];
-  /** The last fix or event before the end event, `nextShift` or the first timeout. */
+  /** The last record before the end event, `nextShift` or the first timeout. */
   lastRecordAt: string;
 }
 

@@ -1,4 +1,4 @@
-import { endRunningBreak, getBreakStart } from "@shared/rules/shiftBreaks";
+import { getBreakStart } from "@shared/rules/shiftBreaks";
 import type { TimeRange } from "@shared/rules/time";
 import type { Shift, ShiftEndReason } from "@shared/schemas/shifts";
 import type { DutyPeriod, Timeline } from "@shared/schemas/timeline";
@@ -44,7 +44,11 @@ export function getDutyPeriods(
 ): Pick<Timeline, "dutyPeriods" | "breaks"> {
   const periods = shifts.map((shift) => toDutyPeriod(shift, now));
   const breaks = shifts.flatMap((shift) =>
-    endRunningBreak(shift.breaks, toDutyPeriod(shift, now).end),
+    shift.breaks.map(({ start, end }) => ({
+      start,
+      end: end ?? toDutyPeriod(shift, now).end,
+      isRunning: end === null,
+    })),
   );
   return {
     dutyPeriods: clipToDay(periods, day).map((period) =>

@@ -209,6 +209,27 @@ describe("GET /agents/:id/timeline", () => {
     expect(body.events.map(({ type }) => type)).toEqual(["shift_start", "shift_start"]);
   });
 
+  it("counts a break as neither a gap nor time on duty", async () => {
+    const { officer, supervisor, db } = await createTestOperator(server);
+    const lunchBreak = { start: getTimestampAt("12:00"), end: getTimestampAt("13:00") };
+    await insertShift(db, officer.id, getTimestampAt("11:00"), getTimestampAt("14:00"));
+    await postShiftEvent(officer, "break_start", lunchBreak.start);
+    await postShiftEvent(officer, "break_end", lunchBreak.end);
+    await postFixes(officer, [
+      ...buildFixes(getTimestampAt("11:00"), lunchBreak.start),
+      ...buildFixes(lunchBreak.end, getTimestampAt("14:00")),
+    ]);
+
+    const { body } = await requestTimeline(supervisor, officer);
+
+    expect(body).toMatchObject({
+      dutyPeriods: [{ status: "ended" }],
+      breaks: [lunchBreak],
+      gaps: [],
+      summary: { onDutyMs: 2 * HOUR_MS },
+    });
+  });
+
   it("gives an officer the timeline that their supervisor sees", async () => {
     const { officer, supervisor, db } = await createTestOperator(server);
     await insertShift(db, officer.id, getTimestampAt("08:00"), getTimestampAt("09:00"));

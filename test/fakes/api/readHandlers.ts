@@ -12,6 +12,7 @@ import type { Page } from "@shared/schemas/common";
 import { listObservationsEndpoint } from "@shared/schemas/observations";
 import { listPinsEndpoint } from "@shared/schemas/pins";
 import { listFlagsEndpoint } from "@shared/schemas/queue";
+import { listShiftsEndpoint, type Shift } from "@shared/schemas/shifts";
 import { getVehicleEndpoint } from "@shared/schemas/vehicles";
 
 import type { FakeApi } from "./FakeApi";
@@ -39,6 +40,18 @@ function buildChangePage<Item>(items: Item[]) {
   return { items, deletedIds: [], cursor: "end", hasMore: false, isReset: true };
 }
 
+/** One shift for each start event, newest first. Only an end event that names a shift closes it. */
+export function listShifts({ shiftEvents, user }: FakeApi["data"]): Shift[] {
+  const starts = shiftEvents.filter(({ type }) => type === "shift_start").reverse();
+  return starts.map(({ id, at }) => {
+    const end = shiftEvents.find(({ type, shiftId }) => type === "shift_end" && shiftId === id);
+    const shift = { id, agentId: user.id, startedAt: at, onDutySince: at, breaks: [] };
+    return end
+      ? { ...shift, version: 2, endedAt: end.at, endReason: "user" }
+      : { ...shift, version: 1, endedAt: null, endReason: null };
+  });
+}
+
 export function addReadHandlers(api: FakeApi): void {
   const { data } = api;
   const listCharges = () => orderBy(data.charges, ["issuedAt"], ["desc"]);
@@ -47,7 +60,12 @@ export function addReadHandlers(api: FakeApi): void {
   api.setHandler(getProfileEndpoint, () => ({
     user: data.user,
     operator: data.operator,
-    shift: null,
+    shift: listShifts(data).find(({ endedAt }) => endedAt === null) ?? null,
+  }));
+  api.setHandler(listShiftsEndpoint, () => ({
+    items: listShifts(data),
+    cursor: null,
+    hasMore: false,
   }));
   api.setHandler(cachedLists.listZonesEndpoint, () => buildChangePage(data.zones));
   api.setHandler(cachedLists.listViolationCodesEndpoint, () =>

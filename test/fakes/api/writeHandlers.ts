@@ -21,7 +21,7 @@ import { createShiftEventEndpoint } from "@shared/schemas/shifts";
 import { buildChargeNotice, buildChargeReview } from "@test/factories/entities";
 
 import type { FakeApi } from "./FakeApi";
-import { requireRecord } from "./readHandlers";
+import { listShifts, requireRecord } from "./readHandlers";
 
 export function addWriteHandlers(api: FakeApi): void {
   const { data } = api;
@@ -56,7 +56,10 @@ export function addWriteHandlers(api: FakeApi): void {
 
   api.setHandler(signOutEndpoint, () => undefined);
 
-  api.setHandler(createShiftEventEndpoint, ({ body }) => insertOnce(data.shiftEvents, body, body));
+  api.setHandler(createShiftEventEndpoint, ({ body }) => ({
+    ...insertOnce(data.shiftEvents, body, body),
+    latestShift: listShifts(data)[0] ?? null,
+  }));
 
   api.setHandler(createPinEndpoint, ({ body }) =>
     insertOnce(data.pins, body, { ...body, ...getAgentFields() }),
@@ -131,6 +134,6 @@ export function addWriteHandlers(api: FakeApi): void {
 
   api.setHandler(createLocationsEndpoint, ({ body }) => {
     data.locations.push(...body.locations);
-    return { queueItems: data.flags.filter(({ status }) => status === "open") };
+    return { queueItems: data.flags.filter(({ status }) => status === "open"), discardedCount: 0 };
   });
 }
