@@ -12,6 +12,7 @@ import {
   Map,
   Settings,
   Shield,
+  Upload,
   Users,
 } from "react-feather";
 
@@ -19,6 +20,7 @@ import { ApiKeysPage } from "./pages/ApiKeysPage";
 import { ChangeLogPage } from "./pages/ChangeLogPage";
 import { EmailsPage } from "./pages/EmailsPage";
 import { FlagsPage } from "./pages/FlagsPage";
+import { ImportsPage } from "./pages/ImportsPage";
 import { OverviewPage } from "./pages/OverviewPage";
 import { ParkingSessionsPage } from "./pages/ParkingSessionsPage";
 import { PermitsPage } from "./pages/PermitsPage";
@@ -69,6 +71,7 @@ export const NAVIGATION_SECTIONS: NavigationSection[] = [
       { path: "/settings", label: "Settings", icon: Settings, Component: SettingsPage },
       { path: "/emails", label: "Emails", icon: Mail, Component: EmailsPage },
       { path: "/api-keys", label: "API keys", icon: Key, Component: ApiKeysPage },
+      { path: "/imports", label: "Imports", icon: Upload, Component: ImportsPage },
       { path: "/change-log", label: "Change log", icon: Clock, Component: ChangeLogPage },
     ],
   },

@@ -1,7 +1,10 @@
-import { isEqual, pick } from "es-toolkit";
+import { isEqual, isUndefined, omitBy, pick } from "es-toolkit";
+import { v4 as generateUuid } from "uuid";
 
 import type { ImportEntity } from "@shared/schemas/console/importFields";
 import {
+  exportChangesEndpoint,
+  exportInvalidRowsEndpoint,
   type FileSummary,
   importEventSchema,
   importFileEndpoint,
@@ -16,8 +19,15 @@ import {
 import type { EndpointInput } from "@shared/schemas/endpoint";
 
 import { ApiError, callEndpoint, sendRequest } from "./api";
+import { downloadFile } from "./download";
 
-export type ImportChoices = Omit<ImportOptions, "dryRun">;
+export type ImportChoices = Omit<
+  ImportOptions,
+  "id" | "dryRun" | "skipInvalidRows" | "acceptImplausibleValues" | "lineWidthMetres"
+> & {
+  /** As typed. The server checks it. */
+  lineWidthMetres?: string;
+};
 
 /** A chosen file, with what the administrator has decided about it so far. */
 export interface ImportDraft {
@@ -25,6 +35,26 @@ export interface ImportDraft {
   file: File;
   summary: FileSummary;
   choices: ImportChoices;
+}
+
+/** What importing `draft` would do. */
+export interface ImportPreview {
+  draft: ImportDraft;
+  result: ImportResult;
+  /** Every attempt sends this id, so a retry after a lost response imports once. */
+  importId: string;
+}
+
+/** Reads the columns of `file`, or of its sheet `sheetName`. */
+export async function readImportDraft(
+  entity: ImportEntity,
+  file: File,
+  sheetName?: string,
+): Promise<ImportDraft> {
+  const body = sheetName === undefined ? {} : { sheetName };
+  const summary = await callEndpoint(summariseFileEndpoint, { params: { entity }, body }, file);
+  const choices = { ...body, columnMapping: summary.columnMapping, fixedValues: {} };
+  return { entity, file, summary, choices };
 }
 
 export async function createImportDraft(
@@ -41,14 +71,7 @@ export async function createImportDraft(
     });
   }
   // A copy, so that the import sends what was previewed even if the file changes on disk.
-  const file = new File([await chosenFile.arrayBuffer()], chosenFile.name);
-  const summary = await callEndpoint(summariseFileEndpoint, { params: { entity }, body: {} }, file);
-  return {
-    entity,
-    file,
-    summary,
-    choices: { columnMapping: summary.columnMapping, fixedValues: {} },
-  };
+  return readImportDraft(entity, new File([await chosenFile.arrayBuffer()], chosenFile.name));
 }
 
 function listColumnNames({ summary }: ImportDraft): string[] {
@@ -62,23 +85,36 @@ export function inheritMapping(draft: ImportDraft, previousDraft: ImportDraft | 
     : draft;
 }
 
+type ImportInput = EndpointInput<typeof importFileEndpoint>;
+
 function buildInput(
   { entity, choices }: ImportDraft,
-  dryRun: boolean,
-): EndpointInput<typeof importFileEndpoint> {
-  return {
-    params: { entity },
-    body: {
-      ...choices,
-      columnMapping: JSON.stringify(choices.columnMapping),
-      fixedValues: JSON.stringify(choices.fixedValues),
-      dryRun: String(dryRun),
-    },
+  options: ImportInput["body"] = {},
+): ImportInput {
+  const body: ImportInput["body"] = {
+    ...choices,
+    ...options,
+    columnMapping: JSON.stringify(choices.columnMapping),
+    fixedValues: JSON.stringify(choices.fixedValues),
   };
+  return { params: { entity }, body: omitBy(body, isUndefined) };
 }
 
-export function previewImport(draft: ImportDraft): Promise<ImportResult> {
-  return callEndpoint(importFileEndpoint, buildInput(draft, true), draft.file);
+/** Invalid rows are listed in the preview, where the administrator can choose to skip them. */
+export async function previewImport(draft: ImportDraft): Promise<ImportPreview> {
+  const input = buildInput(draft, { dryRun: "true", skipInvalidRows: "true" });
+  const result = await callEndpoint(importFileEndpoint, input, draft.file);
+  return { draft, result, importId: generateUuid() };
+}
+
+const REPORT_ENDPOINTS = { errors: exportInvalidRowsEndpoint, changes: exportChangesEndpoint };
+export type ReportName = keyof typeof REPORT_ENDPOINTS;
+
+/** Saves a CSV file such as `permits-errors.csv`. */
+export async function downloadReport(draft: ImportDraft, reportName: ReportName): Promise<void> {
+  const response = await sendRequest(REPORT_ENDPOINTS[reportName], buildInput(draft), draft.file);
+  const baseName = draft.file.name.replace(/\.[^.]*$/, "");
+  downloadFile(`${baseName}-${reportName}.csv`, await response.blob());
 }
 
 async function* readLines({ body }: Response): AsyncGenerator<string> {
@@ -92,11 +128,17 @@ async function* readLines({ body }: Response): AsyncGenerator<string> {
   }
 }
 
+/** Call it once the administrator has accepted the preview's questions and invalid rows. */
 export async function runImport(
-  draft: ImportDraft,
+  { draft, result, importId }: ImportPreview,
   onProgress: (progress: ImportProgress) => void,
 ): Promise<ImportResult> {
-  const response = await sendRequest(streamImportEndpoint, buildInput(draft, false), draft.file);
+  const input = buildInput(draft, {
+    id: importId,
+    skipInvalidRows: String(result.invalidCount > 0),
+    acceptImplausibleValues: String(result.questions.length > 0),
+  });
+  const response = await sendRequest(streamImportEndpoint, input, draft.file);
   for await (const line of readLines(response)) {
     const event = importEventSchema.parse(JSON.parse(line));
     if ("error" in event) throw new ApiError(event.error);

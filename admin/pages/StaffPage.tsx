@@ -88,6 +88,7 @@ export function StaffPage(): ReactNode {
       title="Staff"
       description="Everyone who can use the phone app or this console."
       endpoints={userEndpoints}
+      importEntity="staff"
       columns={COLUMNS}
       searchLabel="Search by name or email"
       emptyState={{

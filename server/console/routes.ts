@@ -4,6 +4,7 @@ import { consoleAuthRoutes } from "./routes/auth";
 import { authorisationVersionRoutes } from "./routes/authorisationVersions";
 import { emailRoutes } from "./routes/emails";
 import { flagRoutes } from "./routes/flags";
+import { importHistoryRoutes } from "./routes/imports";
 import { operatorRoutes } from "./routes/operator";
 import { overviewRoutes } from "./routes/overview";
 import { paymentSessionRoutes } from "./routes/paymentSessions";
@@ -28,5 +29,6 @@ export const consoleRoutes: Route[] = [
   ...operatorRoutes,
   ...apiKeyRoutes,
   ...emailRoutes,
+  ...importHistoryRoutes,
   ...auditEntryRoutes,
 ];

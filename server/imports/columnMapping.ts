@@ -1,28 +1,33 @@
-import { difference } from "es-toolkit";
+import { difference, memoize } from "es-toolkit";
 
 import type { ImportField } from "@shared/schemas/console/importFields";
 import type { ColumnMapping, ImportOptions } from "@shared/schemas/console/imports";
 
-import {
-  cleanText,
-  normaliseColumnName,
-  type SourceRow,
-  type SourceTable,
-} from "./files/sourceTable";
+import { cleanText, normaliseColumnName, type SourceTable } from "./files/sourceTable";
+import { forEachYielding } from "./forEachYielding";
 import { createFieldError } from "../http/HttpError";
+
+const STATE_SAMPLE_ROW_COUNT = 200;
+
+/** `NY`, `NSW`, `US-NY` or nothing. */
+const STATE_CODE = /^(([A-Z]{2}-)?[A-Z]{1,3})?$/i;
 
 /** A file's rows, read by field name. */
 export interface MappedTable {
-  rows: SourceRow[];
-  fieldNames: string[];
+  source: SourceTable;
   ignoredColumns: string[];
+  /** The `layoutError` of each row. */
+  layoutErrors: (string | undefined)[];
   /** Whether the field has a column or a fixed value. */
   hasField: (fieldName: string) => boolean;
   /** Returns an empty string for a field without a column. */
   getColumnName: (fieldName: string) => string;
-  getText: (row: SourceRow, fieldName: string) => string;
+  /** Returns the field's text in each row. */
+  listTexts: (fieldName: string) => string[];
+  /** `Row 3` */
+  describeRow: (rowIndex: number) => string;
   /** `Row 3, column Expiry` */
-  describeCell: (row: SourceRow, fieldName: string) => string;
+  describeCell: (rowIndex: number, fieldName: string) => string;
 }
 
 export function listColumnNames({ name, label, aliases }: ImportField): string[] {
@@ -31,15 +36,34 @@ export function listColumnNames({ name, label, aliases }: ImportField): string[]
 
 /** Returns null when no column has one of the field's names, or when several have its best one. */
 function suggestColumn(field: ImportField, columns: string[]): string | null {
+  const normalisedColumns = columns.map(normaliseColumnName);
   for (const name of listColumnNames(field).map(normaliseColumnName)) {
-    const [match, otherMatch] = columns.filter((column) => normaliseColumnName(column) === name);
+    const [match, otherMatch] = columns.filter(
+      (_column, index) => normalisedColumns[index] === name,
+    );
     if (match) return otherMatch ? null : match;
   }
   return null;
 }
 
-export function suggestColumnMapping(fields: ImportField[], columns: string[]): ColumnMapping {
-  return Object.fromEntries(fields.map((field) => [field.name, suggestColumn(field, columns)]));
+export function suggestColumnMapping(
+  fields: ImportField[],
+  { columns, rows }: SourceTable,
+): ColumnMapping {
+  // A column named State holds either the plate's region or the row's status.
+  const stateIndex = columns.findIndex((column) => normaliseColumnName(column) === "state");
+  const hasStateCodes = rows
+    .listFirstRows(stateIndex === -1 ? 0 : STATE_SAMPLE_ROW_COUNT)
+    .every(({ cells }) => STATE_CODE.test(cells[stateIndex] ?? ""));
+  const excludedFieldName = hasStateCodes ? "status" : "region";
+  const otherColumns = columns.filter((_column, index) => index !== stateIndex);
+
+  return Object.fromEntries(
+    fields.map((field) => [
+      field.name,
+      suggestColumn(field, field.name === excludedFieldName ? otherColumns : columns),
+    ]),
+  );
 }
 
 function requireKnownFields(fields: ImportField[], givenNames: string[]): void {
@@ -55,11 +79,12 @@ function findMappingProblem(
   { columns, terms }: SourceTable,
   field: ImportField,
   column: string | null | undefined,
-  fixedValue: string | undefined,
+  { fixedValues, unnamedFeaturePrefix }: ImportOptions,
 ): string | undefined {
   const columnList = `It has: ${columns.filter(Boolean).join(", ") || "none"}`;
   if (!column) {
-    if (field.isOptional || fixedValue) return undefined;
+    const isGenerated = field.name === "name" && Boolean(unnamedFeaturePrefix);
+    if (field.isOptional || fixedValues[field.name] || isGenerated) return undefined;
     return `Choose the file's ${terms.column} for ${field.label}. ${columnList}`;
   }
   const matchCount = columns.filter((name) => name === column).length;
@@ -69,36 +94,50 @@ function findMappingProblem(
 }
 
 /** Throws 400 unless every required field has exactly one column, or a fixed value. */
-export function mapColumns(
-  table: SourceTable,
+export async function mapColumns(
+  source: SourceTable,
   fields: ImportField[],
-  { columnMapping, fixedValues }: ImportOptions,
-): MappedTable {
-  const { columns, rows, terms } = table;
+  options: ImportOptions,
+): Promise<MappedTable> {
+  const { columns, rows, terms } = source;
+  const { columnMapping, fixedValues } = options;
   requireKnownFields(fields, Object.keys({ ...columnMapping, ...fixedValues }));
-  const mapping = { ...suggestColumnMapping(fields, columns), ...columnMapping };
+  const mapping = { ...suggestColumnMapping(fields, source), ...columnMapping };
 
-  const columnIndexes = new Map<string, number>();
+  const mappedColumns: { fieldName: string; index: number; texts: string[] }[] = [];
   for (const field of fields) {
     const column = mapping[field.name];
-    const problem = findMappingProblem(table, field, column, fixedValues[field.name]);
+    const problem = findMappingProblem(source, field, column, options);
     if (problem) throw createFieldError({ [`columnMapping.${field.name}`]: problem });
-    if (column) columnIndexes.set(field.name, columns.indexOf(column));
+    if (column)
+      mappedColumns.push({ fieldName: field.name, index: columns.indexOf(column), texts: [] });
   }
 
+  // Most cells repeat an earlier one, and can share its string.
+  const getCleanText = memoize(cleanText);
+  const rowNumbers: number[] = [];
+  const layoutErrors: MappedTable["layoutErrors"] = [];
+  await forEachYielding(rows, ({ rowNumber, cells, layoutError }) => {
+    layoutErrors.push(layoutError);
+    rowNumbers.push(rowNumber);
+    for (const { index, texts } of mappedColumns) texts.push(getCleanText(cells[index] ?? ""));
+  });
+  getCleanText.cache.clear();
+
+  const describeRow = (rowIndex: number): string => `${terms.row} ${rowNumbers[rowIndex]}`;
   return {
-    rows,
-    fieldNames: fields.map(({ name }) => name),
+    source,
+    layoutErrors,
     ignoredColumns: columns.filter((column) => column && !Object.values(mapping).includes(column)),
-    hasField: (fieldName) => columnIndexes.has(fieldName) || Boolean(fixedValues[fieldName]),
+    hasField: (fieldName) => Boolean(mapping[fieldName]) || Boolean(fixedValues[fieldName]),
     getColumnName: (fieldName) => mapping[fieldName] ?? "",
-    getText: ({ cells }, fieldName) => {
-      const index = columnIndexes.get(fieldName);
-      return cleanText((index === undefined ? fixedValues[fieldName] : cells[index]) ?? "");
-    },
-    describeCell: ({ rowNumber }, fieldName) => {
+    listTexts: (fieldName) =>
+      mappedColumns.find((column) => column.fieldName === fieldName)?.texts ??
+      Array<string>(rows.length).fill(cleanText(fixedValues[fieldName] ?? "")),
+    describeRow,
+    describeCell: (rowIndex, fieldName) => {
       const column = mapping[fieldName];
-      return `${terms.row} ${rowNumber}, ${column ? `${terms.column} ${column}` : fieldName}`;
+      return `${describeRow(rowIndex)}, ${column ? `${terms.column} ${column}` : fieldName}`;
     },
   };
 }

@@ -4,12 +4,14 @@ const MAX_BLOCKING_MS = 3;
 
 /** A loop that lets the server handle other requests every few milliseconds. */
 export async function forEachYielding<Item>(
-  items: Item[],
+  items: Iterable<Item>,
   handleItem: (item: Item, index: number) => void,
 ): Promise<void> {
   let lastYieldMs = performance.now();
-  for (const [index, item] of items.entries()) {
+  let index = 0;
+  for (const item of items) {
     handleItem(item, index);
+    index += 1;
     if (performance.now() - lastYieldMs > MAX_BLOCKING_MS) {
       await setImmediate();
       lastYieldMs = performance.now();

@@ -1,11 +1,14 @@
 import { whitelistEndpoints } from "@shared/schemas/console/authorisations";
 import {
+  exportChangesEndpoint,
+  exportInvalidRowsEndpoint,
   MAX_IMPORT_BYTES,
   streamImportEndpoint,
   summariseFileEndpoint,
 } from "@shared/schemas/console/imports";
 import { buildImportForm, importContent } from "@test/factories/console";
 import { createTestOperator } from "@test/factories/testOperator";
+import { buildWorkbook } from "@test/factories/workbook";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
 const server = setUpTestServer();
@@ -77,6 +80,62 @@ describe("import routes", () => {
       { progress: { phase: "saving" } },
       { result: { importedCount: 1 } },
     ]);
+  });
+
+  it("refuse a file that has only a header", async () => {
+    const { administrator } = await createTestOperator(server);
+
+    const response = await importContent(administrator, "whitelist", "VRM,Zone,Reason\n");
+
+    expect(response.error.fields.file).toContain("no rows");
+  });
+
+  it("list the sheets of a workbook whose first sheet is empty", async () => {
+    const { administrator } = await createTestOperator(server);
+    const body = buildImportForm(buildWorkbook({ Notes: [], Fleet: [["VRM"], ["AB12CDE"]] }));
+
+    const response = await administrator.callEndpoint(summariseFileEndpoint, { params, body });
+
+    expect(response.body).toMatchObject({ rowCount: 0, sheetNames: ["Notes", "Fleet"] });
+  });
+
+  it("import the valid rows when asked to skip the others", async () => {
+    const { administrator } = await createTestOperator(server);
+    const csv = `${CSV}\n7,Market Square,Doctor\nTotal: 2`;
+
+    const response = await importContent(administrator, "whitelist", csv, {
+      columnMapping,
+      skipInvalidRows: true,
+    });
+
+    expect(response.body).toMatchObject({ addedCount: 1, skippedCount: 2, invalidCount: 2 });
+  });
+
+  it("export an invalid row with its error, and a formula as text", async () => {
+    const { administrator } = await createTestOperator(server);
+    const body = buildImportForm(`${CSV}\n7,Market Square,=1+1`, { columnMapping });
+
+    const response = await administrator.callEndpoint(exportInvalidRowsEndpoint, { params, body });
+
+    expect(response.body.trim().split("\n")).toEqual([
+      "Row,Error,VRM,SITE,Purpose",
+      "3,VRM “7”: Enter 2 to 10 letters or digits,7,Market Square,'=1+1",
+    ]);
+  });
+
+  it("export each change with its old values", async () => {
+    const {
+      administrator,
+      violationCode: { code, description },
+    } = await createTestOperator(server);
+    const body = buildImportForm(`Code;Description;Amount\n${code};${description};80`);
+
+    const response = await administrator.callEndpoint(exportChangesEndpoint, {
+      params: { entity: "violation-codes" },
+      body,
+    });
+
+    expect(response.body).toMatch(/^Changed,Row 2,.*£80\.00,.*Amount: £70\.00/m);
   });
 
   it("return 413 for a file over the size limit", async () => {

@@ -1,21 +1,36 @@
+import type { Request } from "express";
+
+import type { ImportEntity } from "@shared/schemas/console/importFields";
 import {
+  exportChangesEndpoint,
+  exportInvalidRowsEndpoint,
   type ImportEvent,
   importFileEndpoint,
+  MAX_IMPORT_BYTES,
+  previewUndoEndpoint,
   streamImportEndpoint,
   summariseFileEndpoint,
-  MAX_IMPORT_BYTES,
+  undoImportEndpoint,
 } from "@shared/schemas/console/imports";
 
-import { importFile, summariseFile } from "./service";
+import { exportPlan, importFile, revertImport, summariseFile, type Upload } from "./service";
 import { defineRoute, type RouteContext } from "../http/defineRoute";
 import { createFileUploadParser, requireUploadedFile } from "../http/fileUpload";
 import { HttpError } from "../http/HttpError";
 
 const ROUTE_OPTIONS = { bodyParser: createFileUploadParser(MAX_IMPORT_BYTES) };
+const MAX_FILE_NAME_LENGTH = 200;
+
+function readUpload(request: Request, entity: ImportEntity): Upload {
+  const content = requireUploadedFile(request);
+  const givenName = request.file?.originalname.slice(0, MAX_FILE_NAME_LENGTH);
+  const name = givenName?.replace(/[\p{Control}\p{Surrogate}]/gu, "") || entity;
+  return { entity, file: { name, content } };
+}
 
 async function streamImport(context: RouteContext<typeof streamImportEndpoint>): Promise<void> {
   const { params, body, request, response } = context;
-  const upload = { entity: params.entity, file: requireUploadedFile(request) };
+  const upload = readUpload(request, params.entity);
 
   function sendEvent(event: ImportEvent): void {
     response.write(`${JSON.stringify(event)}\n`);
@@ -33,20 +48,39 @@ async function streamImport(context: RouteContext<typeof streamImportEndpoint>):
   response.end();
 }
 
+async function sendPlanCsv(
+  context: RouteContext<typeof exportChangesEndpoint>,
+  part: Parameters<typeof exportPlan>[3],
+): Promise<void> {
+  const { params, body, request, response } = context;
+  const csv = await exportPlan(context, readUpload(request, params.entity), body, part);
+  response.type("csv").end(csv);
+}
+
 export const importRoutes = [
   defineRoute(
     summariseFileEndpoint,
-    ({ params, request }) =>
-      summariseFile({ entity: params.entity, file: requireUploadedFile(request) }),
+    ({ params, body, request, ...context }) =>
+      summariseFile(context, readUpload(request, params.entity), body.sheetName),
     ROUTE_OPTIONS,
   ),
-
   defineRoute(
     importFileEndpoint,
     ({ params, body, request, ...context }) =>
-      importFile(context, { entity: params.entity, file: requireUploadedFile(request) }, body),
+      importFile(context, readUpload(request, params.entity), body),
     ROUTE_OPTIONS,
   ),
-
   defineRoute(streamImportEndpoint, streamImport, ROUTE_OPTIONS),
+  defineRoute(
+    exportInvalidRowsEndpoint,
+    (context) => sendPlanCsv(context, "invalidRows"),
+    ROUTE_OPTIONS,
+  ),
+  defineRoute(exportChangesEndpoint, (context) => sendPlanCsv(context, "changes"), ROUTE_OPTIONS),
+  defineRoute(previewUndoEndpoint, (context) =>
+    revertImport(context, context.params.id, { dryRun: true }),
+  ),
+  defineRoute(undoImportEndpoint, (context) =>
+    revertImport(context, context.params.id, { dryRun: false }),
+  ),
 ];

@@ -1,9 +1,8 @@
 import { compact, noop } from "es-toolkit";
-import pLimit from "p-limit";
 
 import { IMPORT_FIELDS, type ImportEntity } from "@shared/schemas/console/importFields";
 import type {
-  ColumnMapping,
+  ChangeList,
   FileSummary,
   ImportOptions,
   ImportProgress,
@@ -11,42 +10,130 @@ import type {
 } from "@shared/schemas/console/imports";
 
 import { listColumnNames, mapColumns, suggestColumnMapping } from "./columnMapping";
-import { readCsvTable } from "./files/csvTable";
-import { readGeoJsonTable } from "./files/geoJsonTable";
-import type { SourceTable } from "./files/sourceTable";
-import type { ImportSource } from "./importers/importer";
+import { readMapFile, readSpreadsheet } from "./files/readTable";
+import { createFileError, type SourceTable } from "./files/sourceTable";
+import { isZipFile, openZipArchive } from "./files/zipArchive";
+import { previewUndo, undoImport } from "./history/undoImport";
+import type { Importer, ImportSettings, ImportSource } from "./importers/importer";
 import { permitImporter } from "./importers/permits";
+import { staffImporter } from "./importers/staff";
 import { violationCodeImporter } from "./importers/violationCodes";
 import { whitelistImporter } from "./importers/whitelist";
 import { zoneImporter } from "./importers/zones";
-import { runImport } from "./runImport";
-import type { ConsoleContext } from "../features/changeLog/changes";
+import { ImportQueue } from "./ImportQueue";
+import { buildChangesCsv, buildInvalidRowsCsv } from "./plan/planCsv";
+import { createPlan, previewImport, runImport, type UploadedFile } from "./runImport";
+import { requireRow } from "../db/requireRow";
+import { imports } from "../db/schema";
+import { type ConsoleContext, runUnqueuedChange } from "../features/changeLog/changes";
 import { getOperator } from "../features/operators/queries";
 import { listCurrentZoneNames } from "../features/zones/zoneNames";
 
 const SAMPLE_ROW_COUNT = 3;
+const MAX_SMALL_TASK_BYTES = 2 * 1024 * 1024;
+const MAX_SMALL_TASK_RECORD_COUNT = 20_000;
 
-/** An import holds its whole file in memory, so further imports are queued. */
-const MAX_CONCURRENT_IMPORT_COUNT = 2;
-const limitConcurrency = pLimit(MAX_CONCURRENT_IMPORT_COUNT);
+const queue = new ImportQueue();
 
-interface Upload {
+export interface Upload {
   entity: ImportEntity;
-  file: Buffer;
+  file: UploadedFile;
+}
+
+/** A table of importers would lose the type of each one's values. */
+function applyImporter<Result>(
+  entity: ImportEntity,
+  callback: <Values extends object>(importer: Importer<Values>) => Result,
+): Result {
+  switch (entity) {
+    case "zones":
+      return callback(zoneImporter);
+    case "violation-codes":
+      return callback(violationCodeImporter);
+    case "permits":
+      return callback(permitImporter);
+    case "whitelist":
+      return callback(whitelistImporter);
+    case "staff":
+      return callback(staffImporter);
+  }
+}
+
+/** Queues `task` by the size of the file and of the earlier import that it reads. */
+async function enqueueTask<Result>(
+  { db }: ConsoleContext,
+  { file, importId }: { file?: UploadedFile; importId?: string },
+  task: () => Promise<Result>,
+): Promise<Result> {
+  const content = file?.content ?? Buffer.alloc(0);
+  const byteCount = isZipFile(content)
+    ? (await openZipArchive(content)).unpackedBytes
+    : content.length;
+  const row = importId === undefined ? undefined : await requireRow(db, imports, importId);
+  const recordCount = row
+    ? row.addedCount + row.changedCount + row.unchangedCount + row.archivedCount
+    : 0;
+  const isSmall = byteCount <= MAX_SMALL_TASK_BYTES && recordCount <= MAX_SMALL_TASK_RECORD_COUNT;
+  return queue.runTask(db.scope.operatorId, isSmall ? "small" : "large", task);
 }
 
 function readTable(
   { entity, file }: Upload,
-  columnMapping: ColumnMapping = {},
+  { sheetName, columnMapping = {} }: Partial<ImportOptions>,
 ): Promise<SourceTable> {
-  if (entity === "zones") return readGeoJsonTable(file);
+  if (entity === "zones") return readMapFile(file.content);
   const suggestedNames = IMPORT_FIELDS[entity].flatMap(listColumnNames);
-  return readCsvTable(file, [...suggestedNames, ...compact(Object.values(columnMapping))]);
+  return readSpreadsheet(
+    file.content,
+    [...suggestedNames, ...compact(Object.values(columnMapping))],
+    sheetName,
+  );
 }
 
-export async function summariseFile(upload: Upload): Promise<FileSummary> {
-  const { columns, rows } = await limitConcurrency(() => readTable(upload));
-  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
+function requireRows(entity: ImportEntity, { rows, sheetNames }: SourceTable): void {
+  if (rows.length > 0) return;
+  if (entity === "zones") throw createFileError("The file has no features");
+  throw createFileError(
+    sheetNames
+      ? `The sheet has no rows below its header. The workbook has: ${sheetNames.join(", ")}`
+      : "The file has no rows below its header",
+  );
+}
+
+async function loadSettings(
+  { db, config }: ConsoleContext,
+  entity: ImportEntity,
+): Promise<ImportSettings> {
+  return {
+    entity,
+    operator: await getOperator(db, config.PUBLIC_URL),
+    zones: await listCurrentZoneNames(db),
+  };
+}
+
+async function readSource(
+  context: ConsoleContext,
+  upload: Upload,
+  options: ImportOptions,
+  reportProgress: (progress: ImportProgress) => void = noop,
+): Promise<ImportSource> {
+  const sourceTable = await readTable(upload, options);
+  requireRows(upload.entity, sourceTable);
+  const table = await mapColumns(sourceTable, IMPORT_FIELDS[upload.entity], options);
+  return { ...(await loadSettings(context, upload.entity)), table, options, reportProgress };
+}
+
+export async function summariseFile(
+  context: ConsoleContext,
+  upload: Upload,
+  sheetName: string | undefined,
+): Promise<FileSummary> {
+  const table = await enqueueTask(context, upload, () => readTable(upload, { sheetName }));
+  const { columns, rows, sheetNames = [], hasLines = false } = table;
+  // An empty sheet is not an error while the administrator can still choose another.
+  if (sheetNames.length < 2) requireRows(upload.entity, table);
+
+  const sampleRows = rows.listFirstRows(SAMPLE_ROW_COUNT);
   return {
     rowCount: rows.length,
     columns: columns
@@ -55,39 +142,60 @@ export async function summariseFile(upload: Upload): Promise<FileSummary> {
         sampleValues: compact(sampleRows.map(({ cells }) => cells[index])),
       }))
       .filter(({ name }) => name !== ""),
-    columnMapping: suggestColumnMapping(IMPORT_FIELDS[upload.entity], columns),
+    columnMapping: suggestColumnMapping(IMPORT_FIELDS[upload.entity], table),
+    sheetNames,
+    hasLines,
   };
-}
-
-function importSource(context: ConsoleContext, source: ImportSource): Promise<ImportResult> {
-  switch (source.entity) {
-    case "zones":
-      return runImport(context, zoneImporter, source);
-    case "violation-codes":
-      return runImport(context, violationCodeImporter, source);
-    case "permits":
-      return runImport(context, permitImporter, source);
-    case "whitelist":
-      return runImport(context, whitelistImporter, source);
-  }
 }
 
 export function importFile(
   context: ConsoleContext,
   upload: Upload,
   options: ImportOptions,
-  reportProgress: (progress: ImportProgress) => void = noop,
+  reportProgress?: (progress: ImportProgress) => void,
 ): Promise<ImportResult> {
-  const { db, config } = context;
-  return limitConcurrency(async () => {
-    const table = await readTable(upload, options.columnMapping);
-    return importSource(context, {
-      entity: upload.entity,
-      table: mapColumns(table, IMPORT_FIELDS[upload.entity], options),
-      options,
-      operator: await getOperator(db, config.PUBLIC_URL),
-      zones: await listCurrentZoneNames(db),
-      reportProgress,
+  const { entity, file } = upload;
+  const handleSource = options.dryRun ? previewImport : runImport;
+  return enqueueTask(context, { file, importId: options.replacesImportId }, async () => {
+    const source = await readSource(context, upload, options, reportProgress);
+    return applyImporter(entity, (importer) => handleSource(context, importer, source, file));
+  });
+}
+
+/** Returns, as CSV, the file's invalid rows or every change that importing it would make. */
+export function exportPlan(
+  context: ConsoleContext,
+  upload: Upload,
+  options: ImportOptions,
+  part: "invalidRows" | "changes",
+): Promise<string> {
+  const { db } = context;
+  return enqueueTask(context, { ...upload, importId: options.replacesImportId }, async () => {
+    const source = await readSource(context, upload, { ...options, skipInvalidRows: true });
+    return applyImporter(upload.entity, async (importer) => {
+      const plan = await createPlan(db, importer, source, await importer.parseRows(source, db));
+      return part === "changes"
+        ? buildChangesCsv(plan, source, importer)
+        : buildInvalidRowsCsv(plan, source);
     });
   });
+}
+
+/** Undoes the import `importId`, or with `dryRun` only lists the changes that would. */
+export async function revertImport(
+  context: ConsoleContext,
+  importId: string,
+  { dryRun }: { dryRun: boolean },
+): Promise<ChangeList> {
+  const { entity } = await requireRow(context.db, imports, importId);
+  const settings = await loadSettings(context, entity);
+  return enqueueTask(context, { importId }, () =>
+    applyImporter(entity, (importer) =>
+      dryRun
+        ? previewUndo(context, importer, settings, importId)
+        : runUnqueuedChange(context, (changeContext) =>
+            undoImport(changeContext, importer, settings, importId),
+          ),
+    ),
+  );
 }

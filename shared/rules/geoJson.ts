@@ -3,27 +3,27 @@ import { z } from "zod";
 import { type ZoneGeometry, zoneGeometrySchema } from "../schemas/zones";
 
 /** Keeps one zone well below the 2 MB that Android can store in one value. */
-const MAX_POSITION_COUNT = 20_000;
+export const MAX_POSITION_COUNT = 20_000;
 
 export const TOO_MANY_POSITIONS_MESSAGE =
   `The shape has more than ${MAX_POSITION_COUNT.toLocaleString("en")} points. ` +
   "Simplify it, or split it into several zones";
 
-const COORDINATE_SYSTEM_MESSAGE =
+export const COORDINATE_SYSTEM_MESSAGE =
   "The coordinates are not longitude, latitude. Export the file as WGS 84 (EPSG:4326)";
 
 /** WGS 84, and ETRS89 and NAD83, which differ from it by less than a GPS fix does. */
-const GEOGRAPHIC_SYSTEM_NAME = /(CRS:?84|:(4326|4258|4269))$/i;
+export const GEOGRAPHIC_SYSTEM_NAME = /(CRS:?84|[:/](4326|4258|4269))$/i;
 
 /** Its message is written for the person who supplied the GeoJSON. */
 export class GeoJsonError extends Error {}
 
-const featureSchema = z.object({
+export const featureSchema = z.object({
   type: z.literal("Feature"),
   properties: z.record(z.string(), z.unknown()).nullish(),
   geometry: z.unknown().optional(),
 });
-export type GeoJsonFeature = z.infer<typeof featureSchema>;
+type GeoJsonFeature = z.infer<typeof featureSchema>;
 
 const documentSchema = z.object({
   type: z.enum(["FeatureCollection", "Feature", "Polygon", "MultiPolygon"]),
@@ -35,6 +35,7 @@ const uncheckedGeometrySchema = z.object({
   type: z.string(),
   coordinates: z.array(z.unknown()).default([]),
 });
+type UncheckedGeometry = z.infer<typeof uncheckedGeometrySchema>;
 
 function parseJson(text: string): unknown {
   try {
@@ -65,9 +66,12 @@ export function parseFeatures(text: string): GeoJsonFeature[] {
   );
 }
 
-export function hasTooManyPositions(geometry: { type: string; coordinates: unknown[] }): boolean {
-  const positions = geometry.coordinates.flat(geometry.type === "Polygon" ? 1 : 2);
-  return positions.length > MAX_POSITION_COUNT;
+export function countPositions(geometry: UncheckedGeometry): number {
+  return geometry.coordinates.flat(geometry.type === "Polygon" ? 1 : 2).length;
+}
+
+export function hasTooManyPositions(geometry: UncheckedGeometry): boolean {
+  return countPositions(geometry) > MAX_POSITION_COUNT;
 }
 
 export function parseZoneGeometry(value: unknown): ZoneGeometry {

@@ -86,6 +86,11 @@ export async function insertRecords(
       body: { paragraphs: [] },
       status: "failed",
     }),
+    importId: await insertRow(db, schema.imports, {
+      userId: administrator.id,
+      entity: "permits",
+      addedCount: 0,
+    }),
     disputeId: await openDispute(db, charge.id),
     reviewId: await openReview(db, charge.id),
   };

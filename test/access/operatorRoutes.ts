@@ -130,6 +130,11 @@ export const OPERATOR_ROUTES: AccessTable = {
   "POST /admin/api/imports/:entity": IMPORT_ROW,
   "POST /admin/api/imports/:entity/columns": IMPORT_ROW,
   "POST /admin/api/imports/:entity/stream": IMPORT_ROW,
+  "POST /admin/api/imports/:entity/invalid-rows.csv": IMPORT_ROW,
+  "POST /admin/api/imports/:entity/changes.csv": IMPORT_ROW,
+  "GET /admin/api/imports": { expected: ANY_ADMINISTRATOR },
+  "GET /admin/api/imports/:id/undo": buildRecordRow("importId"),
+  "POST /admin/api/imports/:id/undo": buildRecordRow("importId"),
 
   "GET /ingest/zones": { expected: ANY_API_KEY },
   "POST /ingest/payment-sessions": buildIngestRow(buildPayment),

@@ -7,7 +7,7 @@ import { ErrorAlert } from "../ui/ErrorAlert";
 
 /** An error's key names either a part of the request or a position in the file. */
 function isFilePosition(key: string): boolean {
-  return !/^(file|columnMapping)/.test(key);
+  return /^(Row|Feature|Zone) /.test(key);
 }
 
 export function ImportErrors({ error }: { error: Error | null }): ReactNode {

@@ -1,20 +1,18 @@
 import { Stepper } from "@mantine/core";
-import { useMediaQuery } from "@mantine/hooks";
 import { useIsMutating } from "@tanstack/react-query";
 import { compact } from "es-toolkit";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 
 import { IMPORT_NOUNS, type ImportEntity } from "@shared/schemas/console/importFields";
-import type { ImportResult } from "@shared/schemas/console/imports";
 
 import { FileStep } from "./FileStep";
+import { ImportDialog } from "./ImportDialog";
 import { MappingStep } from "./MappingStep";
 import { PreviewStep } from "./PreviewStep";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
-import { type ImportDraft, inheritMapping } from "../../lib/imports";
-import { CLOSE_BUTTON_PROPS, PHONE_MEDIA_QUERY } from "../../theme/theme";
+import { countAffectedRecords } from "../../lib/importOutcomes";
+import { type ImportDraft, type ImportPreview, inheritMapping } from "../../lib/imports";
 import { DiscardModal } from "../form/DiscardModal";
-import { Dialog } from "../ui/Dialog";
 
 interface ImportModalProps {
   entity: ImportEntity;
@@ -24,12 +22,11 @@ interface ImportModalProps {
 export function ImportModal({ entity, onClose }: ImportModalProps): ReactNode {
   const [draft, setDraft] = useState<ImportDraft | null>(null);
   const [previousDraft, setPreviousDraft] = useState<ImportDraft | null>(null);
-  const [preview, setPreview] = useState<ImportResult | null>(null);
+  const [preview, setPreview] = useState<ImportPreview | null>(null);
   const completedStepCount = compact([draft, preview]).length;
   const isBusy = useIsMutating() > 0;
-  const isPhone = useMediaQuery(PHONE_MEDIA_QUERY, false, { getInitialValueInEffect: false });
   const [, pluralNoun] = IMPORT_NOUNS[entity];
-  const hasUnsavedRows = draft !== null && preview?.importedCount !== 0;
+  const hasUnsavedRows = preview ? countAffectedRecords(preview.result) > 0 : draft !== null;
   const { isConfirming, requestClose, confirmDiscard, cancelDiscard } = useDiscardConfirmation(
     hasUnsavedRows,
     onClose,
@@ -47,14 +44,9 @@ export function ImportModal({ entity, onClose }: ImportModalProps): ReactNode {
   }
 
   return (
-    <Dialog
+    <ImportDialog
       title={`Import ${pluralNoun}`}
-      size={920}
-      centered={false}
-      {...(isPhone && { fullScreen: true, radius: 0 })}
-      closeOnClickOutside={false}
-      closeOnEscape={!isBusy && !isConfirming}
-      closeButtonProps={{ ...CLOSE_BUTTON_PROPS, disabled: isBusy }}
+      isBusy={isBusy || isConfirming}
       onClose={requestClose}
     >
       <Stepper
@@ -83,10 +75,10 @@ export function ImportModal({ entity, onClose }: ImportModalProps): ReactNode {
           )}
         </Stepper.Step>
         <Stepper.Step label="Preview">
-          {draft && preview && (
+          {preview && (
             <PreviewStep
-              draft={draft}
               preview={preview}
+              onChange={setPreview}
               onImported={onClose}
               onBack={() => setPreview(null)}
             />
@@ -94,6 +86,6 @@ export function ImportModal({ entity, onClose }: ImportModalProps): ReactNode {
         </Stepper.Step>
       </Stepper>
       {isConfirming && <DiscardModal onDiscard={confirmDiscard} onCancel={cancelDiscard} />}
-    </Dialog>
+    </ImportDialog>
   );
 }

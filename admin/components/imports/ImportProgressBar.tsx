@@ -1,12 +1,13 @@
 import { Progress, Stack, Text } from "@mantine/core";
 import type { ReactNode } from "react";
 
+import { formatCount } from "@shared/format/text";
 import type { ImportProgress } from "@shared/schemas/console/imports";
 
 /** In the order in which the server runs them. */
 const PHASE_LABELS: Record<ImportProgress["phase"], string> = {
   checking: "Checking rows",
-  comparing: "Looking for duplicates",
+  comparing: "Comparing with your records",
   saving: "Saving",
 };
 
@@ -16,6 +17,7 @@ function getPercent({ phase, completedCount, totalCount }: ImportProgress): numb
 }
 
 function describeProgress({ phase, completedCount, totalCount }: ImportProgress): string {
+  if (phase === "saving") return `${PHASE_LABELS[phase]} ${formatCount(totalCount, "change")}`;
   return `${PHASE_LABELS[phase]}: ${completedCount.toLocaleString("en")} of ${totalCount.toLocaleString("en")}`;
 }
 

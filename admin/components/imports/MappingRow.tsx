@@ -1,5 +1,5 @@
 import { Grid, MultiSelect, Select, Text, TextInput } from "@mantine/core";
-import { uniq } from "es-toolkit";
+import { uniq, without } from "es-toolkit";
 import type { ReactNode } from "react";
 
 import { joinDetails } from "@shared/format/text";
@@ -10,11 +10,18 @@ import { useZoneOptions } from "../../hooks/useZoneOptions";
 import { MutedText } from "../table/cells";
 
 const ZONE_SEPARATOR = ";";
+const ALL_ZONES_OPTION = { value: "All zones", label: "All zones" };
 
 interface FixedValueProps {
   field: ImportField;
   fixedValue: string;
   onChangeFixedValue: (fixedValue: string) => void;
+}
+
+/** Choosing "All zones" clears the named zones, and choosing a zone clears "All zones". */
+function joinZoneIds(zoneIds: string[]): string {
+  if (zoneIds.at(-1) === ALL_ZONES_OPTION.value) return ALL_ZONES_OPTION.value;
+  return without(zoneIds, ALL_ZONES_OPTION.value).join(ZONE_SEPARATOR);
 }
 
 function FixedValueInput({ field, fixedValue, onChangeFixedValue }: FixedValueProps): ReactNode {
@@ -29,9 +36,9 @@ function FixedValueInput({ field, fixedValue, onChangeFixedValue }: FixedValuePr
     <MultiSelect
       {...inputProps}
       searchable
-      data={zoneOptions}
+      data={[ALL_ZONES_OPTION, ...zoneOptions]}
       value={fixedValue.split(ZONE_SEPARATOR).filter(Boolean)}
-      onChange={(zoneIds) => onChangeFixedValue(zoneIds.join(ZONE_SEPARATOR))}
+      onChange={(zoneIds) => onChangeFixedValue(joinZoneIds(zoneIds))}
     />
   ) : (
     <TextInput
@@ -39,6 +46,26 @@ function FixedValueInput({ field, fixedValue, onChangeFixedValue }: FixedValuePr
       value={fixedValue}
       onChange={(event) => onChangeFixedValue(event.target.value)}
     />
+  );
+}
+
+/** What happens without a column for the fields whose value cannot be the same in every row. */
+const UNMAPPED_FIELD_NOTES: Record<string, string> = {
+  plate: "Each row needs its own plate",
+  code: "Each row needs its own code",
+  email: "Each row needs its own email",
+  permitNumber: "Without it, permits are matched by plate",
+  status: "Without it, every row is active",
+};
+
+function UnmappedField(props: FixedValueProps): ReactNode {
+  const note = UNMAPPED_FIELD_NOTES[props.field.name];
+  return note ? (
+    <Text size="sm" c="dimmed">
+      {note}
+    </Text>
+  ) : (
+    <FixedValueInput {...props} />
   );
 }
 
@@ -82,7 +109,7 @@ export function MappingRow({
             {joinDetails(...uniq(column.sampleValues))}
           </Text>
         ) : (
-          <FixedValueInput {...fixedValueProps} />
+          <UnmappedField {...fixedValueProps} />
         )}
       </Grid.Col>
     </Grid>

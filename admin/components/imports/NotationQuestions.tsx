@@ -7,16 +7,33 @@ import type { ImportChoices } from "../../lib/imports";
 const QUESTIONS = [
   {
     optionName: "dateOrder",
-    label: "Order of day and month",
+    label: "Order of dates",
     answers: {
-      day_first: "Day first: 01/02 is 1 February",
-      month_first: "Month first: 01/02 is 2 January",
+      day_first: "Day first: 01/02/27 is 1 February 2027",
+      month_first: "Month first: 01/02/27 is 2 January 2027",
+      year_first: "Year first: 27/01/02 is 2 January 2027",
     },
   },
   {
     optionName: "decimalSeparator",
     label: "Decimal separator",
     answers: { point: "Point, as in 1,234.50", comma: "Comma, as in 1.234,50" },
+  },
+  {
+    optionName: "utcMidnight",
+    label: "Dates or times",
+    answers: {
+      date: "Dates: cover the whole first and last day",
+      time: "Exact times: start and end at midnight UTC",
+    },
+  },
+  {
+    optionName: "coordinateOrder",
+    label: "Order of coordinates",
+    answers: {
+      latitude_first: "Latitude first: swap them",
+      longitude_first: "Longitude first: the file is right",
+    },
   },
 ] as const;
 

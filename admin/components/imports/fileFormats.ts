@@ -1,34 +1,41 @@
 import type { ImportEntity } from "@shared/schemas/console/importFields";
 
 export const GEOJSON_EXTENSIONS = ".geojson,.json";
-const CSV_FORMAT = { name: "CSV", extensions: ".csv,.tsv,.txt" };
+const SPREADSHEET_FORMAT = {
+  description: "an Excel or CSV file",
+  extensions: ".xlsx,.xlsm,.csv,.tsv,.txt",
+};
 
 interface FileFormat {
-  name: string;
+  description: string;
   extensions: string;
   contents: string;
 }
 
 export const FILE_FORMATS: Record<ImportEntity, FileFormat> = {
   zones: {
-    name: "GeoJSON",
-    extensions: GEOJSON_EXTENSIONS,
+    description: "a GeoJSON or KML file",
+    extensions: `${GEOJSON_EXTENSIONS},.kml,.kmz`,
     contents:
-      "Polygons in longitude and latitude, each with a name. Features that share a name become one zone, and a zone you already have takes the new shape.",
+      "Outlines or kerb lines from your GIS or Google Earth. Features that share a name become one zone.",
   },
   "violation-codes": {
-    ...CSV_FORMAT,
+    ...SPREADSHEET_FORMAT,
     contents:
-      "One row for each code, with its description, its amount and any observation minutes. Codes you already have are updated.",
+      "One row for each code, with its description, its amount and any observation minutes.",
   },
   permits: {
-    ...CSV_FORMAT,
+    ...SPREADSHEET_FORMAT,
     contents:
-      "One row for each permit, with its plate, zone names, type, and first and last day. Permits you already have are skipped.",
+      "One row for each permit, with its plate, zones, type, first and last day, and any permit number or status.",
   },
   whitelist: {
-    ...CSV_FORMAT,
+    ...SPREADSHEET_FORMAT,
+    contents: "One row for each vehicle, with its plate, zones, reason and any last day.",
+  },
+  staff: {
+    ...SPREADSHEET_FORMAT,
     contents:
-      "One row for each vehicle, with its plate, zone names, reason and any last day. Entries you already have are skipped.",
+      "One row for each officer or supervisor, with their name, email, role and zones. New staff get an invitation.",
   },
 };

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { and, eq, ne } from "drizzle-orm";
 
 import { needsInvitation } from "@shared/rules/invitation";
@@ -8,7 +10,7 @@ import { queueInvitation } from "./invitation";
 import { canUseClient } from "./principals";
 import { expireSignInCodes } from "./signInCodes";
 import { assignZones, endSupervisorAccess } from "./zoneAssignments";
-import { countRows, insertRow } from "../../db/rows";
+import { countRows } from "../../db/rows";
 import { sessions, users } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { HttpError } from "../../http/HttpError";
@@ -16,9 +18,13 @@ import type { ConsoleContext } from "../changeLog/changes";
 import { publishAccessChange } from "../sync/events/publish";
 
 /** Creates the user and returns their id. */
-export async function inviteUser(context: ConsoleContext, values: UserValues): Promise<string> {
+export async function inviteUser(
+  context: ConsoleContext,
+  values: UserValues,
+  id: string = randomUUID(),
+): Promise<string> {
   const { zoneIds, ...account } = values;
-  const id = await insertRow(context.db, users, account);
+  await context.db.insert(users, { ...account, id });
   await assignZones(context.db, { id, zoneIds: [] }, zoneIds);
   if (needsInvitation(values)) await queueInvitation(context, id, values);
   return id;

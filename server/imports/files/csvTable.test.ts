@@ -2,8 +2,9 @@ import { MAX_IMPORT_ROW_COUNT } from "@shared/schemas/console/imports";
 
 import { readCsvTable } from "./csvTable";
 
-function readCsv(text, encoding = "utf8") {
-  return readCsvTable(Buffer.from(text, encoding), ["code", "amount"]);
+async function readCsv(text, encoding = "utf8") {
+  const { columns, rows } = await readCsvTable(Buffer.from(text, encoding), ["code", "amount"]);
+  return { columns, rows: [...rows] };
 }
 
 describe("readCsvTable", () => {
@@ -44,10 +45,16 @@ describe("readCsvTable", () => {
   });
 
   it.each([
-    ["an unquoted separator", "code,amount\n01,1,250.50", "Row 2: It has 3 columns"],
-    ["an incomplete row", "code,amount\n01,70\n02", "Row 3: It has 1 column"],
+    ["an unquoted separator", "code,amount\n01,1,250.50", "It has 3 columns"],
+    ["a missing cell", "code,amount\n01,70\n02", "It has 1 column"],
+  ])("marks the row with %s", async (_description, text, expectedMessage) => {
+    const { rows } = await readCsv(text);
+
+    expect(rows.at(-1).layoutError).toContain(expectedMessage);
+  });
+
+  it.each([
     ["an open quote", 'code,amount\n01,70\n"02,50\n03,60', "Row 3: It is not valid CSV"],
-    ["only a header", "code,amount\n", "no rows"],
     ["no content", "", "empty"],
   ])("refuses a file with %s", async (_description, text, expectedMessage) => {
     await expect(readCsv(text)).rejects.toThrow(expectedMessage);

@@ -6,60 +6,55 @@ import { CsvError, type Info, parse } from "csv-parse";
 import { formatCount } from "@shared/format/text";
 import { MAX_IMPORT_ROW_COUNT } from "@shared/schemas/console/imports";
 
-import { CSV_OPTIONS, type CsvLayout, findCsvLayout } from "./csvLayout";
+import { CSV_OPTIONS, type CsvHeader, findCsvHeader } from "./csvHeader";
 import { countCsvRows } from "./csvRowCount";
 import { readChunks } from "./readChunks";
-import { cleanText, type SourceRow, type SourceTable } from "./sourceTable";
-import { createFieldError, type HttpError } from "../../http/HttpError";
+import {
+  cleanText,
+  createFileError,
+  createRowLimitError,
+  RowList,
+  type SourceTable,
+  SPREADSHEET_COLUMN_COUNT,
+  SPREADSHEET_TERMS,
+} from "./sourceTable";
+import { createFieldError } from "../../http/HttpError";
 
 const MAX_ROW_CHARACTERS = 16 * 1024;
 
-/** A spreadsheet can save blank cells as far as its last row and column. */
+/** A spreadsheet can save blank cells as far as its last row. */
 const SPREADSHEET_ROW_COUNT = 1_048_576;
-const SPREADSHEET_COLUMN_COUNT = 16_384;
-
-function createRowLimitError(): HttpError {
-  return createFieldError({
-    file: `The file has more than ${formatCount(MAX_IMPORT_ROW_COUNT, "row")}. Split it into smaller files`,
-  });
-}
 
 /** An unquoted delimiter in a value, as in 1,250.50, would move every later cell. */
-function requireHeaderWidth({ rowNumber, cells }: SourceRow, { header }: CsvLayout): void {
-  const namedColumnCount = header.findLastIndex(Boolean) + 1;
-  if (cells.length >= namedColumnCount && cells.length <= header.length) return;
-  throw createFieldError({
-    [`Row ${rowNumber}`]:
-      `It has ${formatCount(cells.length, "column")}, but the header has ${header.length}. ` +
-      "Complete or remove the row, and put quotes around any value that contains the separator",
-  });
+function findWidthError(cells: string[], header: CsvHeader): string | undefined {
+  const namedColumnCount = header.cells.findLastIndex(Boolean) + 1;
+  if (cells.length >= namedColumnCount && cells.length <= header.cells.length) return undefined;
+  return (
+    `It has ${formatCount(cells.length, "column")}, but the header has ${header.cells.length}. ` +
+    "Complete or remove the row, and put quotes around any value that contains the separator"
+  );
 }
 
 /**
  * The parser is given neither title rows nor empty lines: it is many times slower for each record
  * whose width differs from that of its first.
  */
-async function readRows(content: Buffer, layout: CsvLayout): Promise<SourceRow[]> {
-  const rows: SourceRow[] = [];
-  let rowNumber = layout.headerIndex;
+async function readRows(content: Buffer, header: CsvHeader): Promise<RowList> {
+  const rows = new RowList();
+  let rowNumber = header.rowIndex;
 
   function collectRow(cells: string[], info: Info): undefined {
     const recordCount = info.records;
-    rowNumber = layout.headerIndex + recordCount + info.empty_lines;
+    rowNumber = header.rowIndex + recordCount + info.empty_lines;
+    if (rowNumber > SPREADSHEET_ROW_COUNT) throw createRowLimitError();
     if (recordCount > 1 && cells.some(Boolean)) {
-      const row = { rowNumber, cells };
-      requireHeaderWidth(row, layout);
-      rows.push(row);
-    }
-    // An unpaired quote makes countCsvRows count too few.
-    if (rows.length > MAX_IMPORT_ROW_COUNT || rowNumber > SPREADSHEET_ROW_COUNT) {
-      throw createRowLimitError();
+      rows.addRow({ rowNumber, cells, layoutError: findWidthError(cells, header) });
     }
   }
 
   const parser = parse({
     ...CSV_OPTIONS,
-    delimiter: layout.delimiter,
+    delimiter: header.delimiter,
     skip_empty_lines: true,
     ignore_last_delimiters: SPREADSHEET_COLUMN_COUNT,
     max_record_size: MAX_ROW_CHARACTERS,
@@ -78,18 +73,17 @@ async function readRows(content: Buffer, layout: CsvLayout): Promise<SourceRow[]
 
 export async function readCsvTable(file: Buffer, knownColumnNames: string[]): Promise<SourceTable> {
   if (!isUtf8(file)) {
-    throw createFieldError({
-      file: "The file is not UTF-8 text. In your spreadsheet, choose Save As, then CSV UTF-8",
-    });
+    throw createFileError(
+      "The file is not UTF-8 text. In your spreadsheet, choose Save As, then Excel Workbook or CSV UTF-8",
+    );
   }
-  const layout = findCsvLayout(file, knownColumnNames);
-  if (!layout) throw createFieldError({ file: "The file is empty, or has no header row" });
+  const header = findCsvHeader(file, knownColumnNames);
+  if (!header) throw createFileError("The file is empty, or has no header row");
 
-  const content = file.subarray(layout.headerByteOffset);
-  const dataRowCount = (await countCsvRows(content, layout.delimiter)) - 1;
+  const content = file.subarray(header.byteOffset);
+  const dataRowCount = (await countCsvRows(content, header.delimiter)) - 1;
   if (dataRowCount > MAX_IMPORT_ROW_COUNT) throw createRowLimitError();
 
-  const rows = await readRows(content, layout);
-  if (rows.length === 0) throw createFieldError({ file: "The file has no rows below its header" });
-  return { terms: { row: "Row", column: "column" }, columns: layout.header.map(cleanText), rows };
+  const rows = await readRows(content, header);
+  return { terms: SPREADSHEET_TERMS, columns: header.cells.map(cleanText), rows };
 }

@@ -1,8 +1,23 @@
+import { formatCount } from "@shared/format/text";
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from "@shared/schemas/console/imports";
+
+import { createFieldError, type HttpError } from "../../http/HttpError";
+
+/** A spreadsheet can save blank cells as far as its last column. */
+export const SPREADSHEET_COLUMN_COUNT = 16_384;
+export const SPREADSHEET_TERMS = { row: "Row", column: "column" };
+
+/** A workbook's cells can all refer to one long string, so its own size does not limit theirs. */
+const MAX_SERIALIZED_LENGTH = 3 * MAX_IMPORT_BYTES;
+
 export interface SourceRow {
-  /** As a spreadsheet numbers it, or the position of the GeoJSON feature, from 1. */
+  /** As a spreadsheet numbers it, or the position of the feature, from 1. */
   rowNumber: number;
   cells: string[];
-  geometry?: unknown;
+  /** Unchecked GeoJSON, as text. */
+  geometryText?: string;
+  /** Why the cells cannot be assigned to their columns. */
+  layoutError?: string;
 }
 
 /** The content of an uploaded file, before its columns are mapped to fields. */
@@ -10,7 +25,58 @@ export interface SourceTable {
   /** The words with which a message names a position in this kind of file. */
   terms: { row: string; column: string };
   columns: string[];
-  rows: SourceRow[];
+  rows: RowList;
+  sheetNames?: string[];
+  /** The coordinate reference system that a GeoJSON file declares. */
+  crsName?: string;
+  hasLines?: boolean;
+}
+
+export function createFileError(message: string): HttpError {
+  return createFieldError({ file: message });
+}
+
+export function createRowLimitError(): HttpError {
+  return createFileError(
+    `The file has more than ${formatCount(MAX_IMPORT_ROW_COUNT, "row")}. Split it into smaller files`,
+  );
+}
+
+/**
+ * Applies the limits that every format shares. It holds each row as JSON, because a string for each
+ * cell takes up to ten times the memory.
+ */
+export class RowList {
+  private readonly serializedRows: string[] = [];
+  private serializedLength = 0;
+
+  get length(): number {
+    return this.serializedRows.length;
+  }
+
+  addRow(row: SourceRow): void {
+    if (this.length === MAX_IMPORT_ROW_COUNT) throw createRowLimitError();
+    const serializedRow = JSON.stringify(row);
+    this.serializedLength += serializedRow.length;
+    if (this.serializedLength > MAX_SERIALIZED_LENGTH) {
+      throw createFileError("The file holds too much text. Remove unused columns, or split it");
+    }
+    this.serializedRows.push(serializedRow);
+  }
+
+  getRow(index: number): SourceRow {
+    const serializedRow = this.serializedRows[index];
+    if (!serializedRow) throw new RangeError(`index ${index} is not below ${this.length}`);
+    return JSON.parse(serializedRow) as SourceRow;
+  }
+
+  listFirstRows(maxCount: number): SourceRow[] {
+    return this.serializedRows.slice(0, maxCount).map((_row, index) => this.getRow(index));
+  }
+
+  *[Symbol.iterator](): Generator<SourceRow> {
+    for (let index = 0; index < this.length; index += 1) yield this.getRow(index);
+  }
 }
 
 /** Composes accents, and replaces line breaks, tabs and no-break spaces with one space. */
@@ -23,5 +89,6 @@ export function normaliseColumnName(name: string): string {
   return name
     .normalize("NFKC")
     .toLowerCase()
+    .replace(/#$/, "number")
     .replace(/\([^()]*\)|[^\p{Letter}\p{Number}]/gu, "");
 }

@@ -94,6 +94,18 @@ describe("importing permits", () => {
     expect(await listPermits(administrator)).toMatchObject([{ zoneIds: [zone.id, otherZone.id] }]);
   });
 
+  it("stores “All zones” as a choice", async () => {
+    const { administrator } = await createTestOperator(server);
+
+    await importContent(
+      administrator,
+      "permits",
+      buildCsv(CURRENT_PERMIT_ROW.replace("Market Square", "All zones")),
+    );
+
+    expect(await listPermits(administrator)).toMatchObject([{ coversAllZones: true, zoneIds: [] }]);
+  });
+
   it("asks for an ambiguous day and month order", async () => {
     const { administrator } = await createTestOperator(server);
 
@@ -129,6 +141,128 @@ describe("importing permits", () => {
   });
 });
 
+describe("importing permits with doubtful values", () => {
+  const UTC_MIDNIGHT_ROW =
+    "AB12CDE,Market Square,Resident,2027/02/01 00:00:00+00,2027/05/31 00:00:00+00";
+
+  it("asks whether UTC midnights are dates", async () => {
+    const { administrator } = await createTestOperator(server);
+
+    const response = await importContent(administrator, "permits", buildCsv(UTC_MIDNIGHT_ROW));
+
+    expect(Object.keys(response.error.fields)).toEqual(["utcMidnight"]);
+  });
+
+  it("covers whole local days when UTC midnights are dates", async () => {
+    const { administrator } = await createTestOperator(server, { timeZone: "America/New_York" });
+
+    await importContent(administrator, "permits", buildCsv(UTC_MIDNIGHT_ROW), {
+      utcMidnight: "date",
+    });
+
+    expect(await listPermits(administrator)).toMatchObject([
+      { validFrom: "2027-02-01T05:00:00.000Z", validTo: "2027-06-01T03:59:59.999Z" },
+    ]);
+  });
+
+  it("asks when a two-digit year seems to come first", async () => {
+    const { administrator } = await createTestOperator(server);
+    const row = "AB12CDE,Market Square,Resident,27-01-05,27-12-10";
+
+    const response = await importContent(administrator, "permits", buildCsv(row));
+
+    expect(Object.keys(response.error.fields)).toEqual(["dateOrder"]);
+  });
+
+  it("asks about a mistyped year", async () => {
+    const { administrator } = await createTestOperator(server);
+
+    const response = await importContent(
+      administrator,
+      "permits",
+      buildCsv(CURRENT_PERMIT_ROW.replace("2999", "2207")),
+    );
+
+    expect(response.error.fields.acceptImplausibleValues).toContain("AB12CDE (2207)");
+  });
+});
+
+describe("importing permits with a number or a status", () => {
+  function importRows(administrator, columnName, ...rows) {
+    const csv = [`${columnName},Plate,Zone,Type,Valid From,Valid To`, ...rows].join("\n");
+    return importContent(administrator, "permits", csv);
+  }
+
+  it("changes the permit that has the row's number", async () => {
+    const { administrator } = await createTestOperator(server);
+    await importRows(administrator, "Permit No.", `R-1,${CURRENT_PERMIT_ROW}`);
+
+    await importRows(
+      administrator,
+      "Permit #",
+      `R-1,${CURRENT_PERMIT_ROW.replace("AB12 CDE", "XY99ZZZ")}`,
+    );
+
+    expect(await listPermits(administrator)).toMatchObject([
+      { number: "R-1", plate: "XY99ZZZ", version: 2 },
+    ]);
+  });
+
+  it("keeps both vehicles that share a number", async () => {
+    const { administrator } = await createTestOperator(server);
+    const rows = ["AB12CDE", "XY99ZZZ"].map(
+      (plate) => `R-1,${CURRENT_PERMIT_ROW.replace("AB12 CDE", plate)}`,
+    );
+    await importRows(administrator, "Permit number", ...rows);
+
+    const response = await importRows(administrator, "Permit number", ...rows.toReversed());
+
+    expect(response.body).toMatchObject({ importedCount: 0, unchangedCount: 2 });
+  });
+
+  it("gives a number to the same permit without one", async () => {
+    const { administrator } = await createTestOperator(server);
+    await importContent(administrator, "permits", buildCsv(CURRENT_PERMIT_ROW));
+
+    await importRows(administrator, "Permit number", `R-1,${CURRENT_PERMIT_ROW}`);
+
+    expect(await listPermits(administrator)).toMatchObject([{ number: "R-1" }]);
+  });
+
+  it.each(["Status", "State"])("skips a row whose %s is Void", async (columnName) => {
+    const { administrator } = await createTestOperator(server);
+
+    const response = await importRows(administrator, columnName, `Void,${CURRENT_PERMIT_ROW}`);
+
+    expect(response.body).toMatchObject({ addedCount: 0, skippedCount: 1, invalidCount: 0 });
+  });
+
+  it("reads a State column of state codes as the region", async () => {
+    const { administrator } = await createTestOperator(server);
+
+    await importRows(administrator, "State", `NY,${CURRENT_PERMIT_ROW}`);
+
+    expect(await listPermits(administrator)).toMatchObject([{ region: "NY" }]);
+  });
+
+  it("archives a permit whose row has become Void", async () => {
+    const { administrator } = await createTestOperator(server);
+    await importRows(administrator, "Status", `Active,${CURRENT_PERMIT_ROW}`);
+
+    await importRows(administrator, "Status", `Void,${CURRENT_PERMIT_ROW}`);
+
+    expect(await listPermits(administrator)).toEqual([]);
+  });
+
+  it("refuses an unknown status", async () => {
+    const { administrator } = await createTestOperator(server);
+
+    const response = await importRows(administrator, "Status", `On hold,${CURRENT_PERMIT_ROW}`);
+
+    expect(Object.keys(response.error.fields)).toEqual(["Row 2, column Status"]);
+  });
+});
+
 describe("previewing permits", () => {
   async function listWarnings(administrator, row) {
     const response = await importContent(administrator, "permits", buildCsv(row), { dryRun: true });
@@ -139,7 +273,7 @@ describe("previewing permits", () => {
     const { administrator } = await createTestOperator(server);
     await importContent(administrator, "permits", buildCsv(CURRENT_PERMIT_ROW));
 
-    const warnings = await listWarnings(administrator, CURRENT_PERMIT_ROW.replace("2999", "2021"));
+    const warnings = await listWarnings(administrator, CURRENT_PERMIT_ROW.replace("2999", "2099"));
 
     expect(warnings).toEqual([expect.stringContaining("AB12CDE: you already have")]);
   });
@@ -165,8 +299,12 @@ describe("previewing permits", () => {
 
   it("does not warn about a period next to that of a stored permit", async () => {
     const { administrator } = await createTestOperator(server);
-    await importContent(administrator, "permits", buildCsv(CURRENT_PERMIT_ROW));
-    const row = "AB12CDE,Market Square,Resident,2019-01-01,2019-12-31";
+    await importContent(
+      administrator,
+      "permits",
+      buildCsv(CURRENT_PERMIT_ROW.replace("2999", "2099")),
+    );
+    const row = "AB12CDE,Market Square,Resident,2100-01-01,2100-12-31";
 
     expect(await listWarnings(administrator, row)).toEqual([]);
   });

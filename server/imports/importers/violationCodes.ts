@@ -1,68 +1,57 @@
-import { isNull, sql } from "drizzle-orm";
-import { z } from "zod";
+import { and, eq, inArray, isNull, sql } from "drizzle-orm";
+import { compact, median, pick } from "es-toolkit";
 
 import { formatMoney } from "@shared/format/money";
 import { formatCount } from "@shared/format/text";
 import { type ViolationCode, violationCodeSchema } from "@shared/schemas/violationCodes";
 
-import type { Importer, ImportSource } from "./importer";
-import { violationCodes } from "../../db/schema";
-import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { defineStatement, type Placeholders, scopeOperatorId } from "../../db/statements";
-import { violationCodeFields } from "../../features/sync/cachedLists/fields";
+import type { Importer, ImportSource, RecordChanges } from "./importer";
+import { buildRemark } from "./remarks";
+import { requireRow } from "../../db/requireRow";
+import { archiveRow } from "../../db/rows";
+import { operators, violationCodes } from "../../db/schema";
+import { publishListChange } from "../../features/sync/events/publish";
+import { removeCodeFromZones } from "../../features/zones/zoneCodes";
 import { createFieldError } from "../../http/HttpError";
 import type { MappedTable } from "../columnMapping";
-import { parseRows } from "../parseRows";
-import { createAmountParser, DECIMAL_SEPARATOR_CHOICE } from "../values/amounts";
-import { CellError, createCellSchema } from "../values/cellSchema";
-import { detectNotation } from "../values/notation";
+import { createFileError } from "../files/sourceTable";
+import { createConflictCheck, parseRows } from "../parseRows";
+import { createAmountParser } from "../values/amounts";
+import { CellError, createSchemaParser } from "../values/cells";
+import { detectDecimalSeparator } from "../values/notation";
 
-type CodeRecord = Omit<ViolationCode, "id">;
-
-/** Each zone lists the ids of its codes, and each phone stores those lists. */
+/** Each phone stores every code. */
 const MAX_CODE_COUNT = 2000;
 
 /** Such a column would otherwise be read as amounts a hundred times too large. */
 const MINOR_UNIT_COLUMN_NAME = /pence|cents|minor/i;
 
-const upsertCodes = defineStatement(
-  "import_violation_codes",
-  ({ records }: Placeholders<{ records: string }>) => sql`insert into ${violationCodes}
-      (operator_id, code, description, amount_minor, currency, observation_minutes)
-    select ${scopeOperatorId}, records.*
-    from json_to_recordset(${records}) as records
-      (code text, description text, "amountMinor" int, currency text, "observationMinutes" int)
-    on conflict (operator_id, code) where archived_at is null
-    do update set description = excluded.description, amount_minor = excluded.amount_minor,
-      observation_minutes = excluded.observation_minutes`,
-);
+// A lost or an extra digit changes an amount about tenfold, and a lost decimal point a hundredfold.
+const MAX_PLAUSIBLE_CHANGE_FACTOR = 4;
+const MAX_PLAUSIBLE_MEDIAN_FACTOR = 50;
 
-function listCurrentCodes(db: ScopedDatabase): Promise<ViolationCode[]> {
-  return db.select(violationCodeFields, violationCodes, isNull(violationCodes.archivedAt));
+interface ImportedCode {
+  code: string;
+  description: string;
+  /** In minor units. */
+  amount: number;
+  observationMinutes?: number | null;
 }
 
-function getFingerprint(record: CodeRecord): string {
-  return JSON.stringify([
-    record.code,
-    record.description,
-    record.amountMinor,
-    record.observationMinutes,
-  ]);
-}
+const { shape } = violationCodeSchema;
+const validateMinutes = createSchemaParser(shape.observationMinutes);
 
 /** An empty cell and 0 both mean that the code needs no observation. */
 function parseMinutes(text: string): number | null {
   if (text === "") return null;
   const [, digits] = /^(\d+)(?:[.,]00?)?(?: ?min(?:ute)?s?)?$/i.exec(text.normalize("NFKC")) ?? [];
   if (digits === undefined) throw new CellError("Enter a whole number of minutes");
-  return Number(digits) || null;
+  return validateMinutes(Number(digits) || null);
 }
 
 function requireSupportedTable(table: MappedTable): void {
-  if (table.rows.length > MAX_CODE_COUNT) {
-    throw createFieldError({
-      file: `Import at most ${formatCount(MAX_CODE_COUNT, "violation code")}`,
-    });
+  if (table.source.rows.length > MAX_CODE_COUNT) {
+    throw createFileError(`Import at most ${formatCount(MAX_CODE_COUNT, "violation code")}`);
   }
   const amountColumn = table.getColumnName("amount");
   if (MINOR_UNIT_COLUMN_NAME.test(amountColumn)) {
@@ -72,60 +61,125 @@ function requireSupportedTable(table: MappedTable): void {
   }
 }
 
-async function parseCodes(source: ImportSource, db: ScopedDatabase): Promise<CodeRecord[]> {
-  const { table, options, operator } = source;
-  requireSupportedTable(table);
-  const separator =
-    options.decimalSeparator ?? (await detectNotation(table, ["amount"], DECIMAL_SEPARATOR_CHOICE));
-
-  const fingerprintsByCode = new Map<string, string>();
-  function agreesWithEarlierRows(record: CodeRecord): boolean {
-    const fingerprint = getFingerprint(record);
-    if (!fingerprintsByCode.has(record.code)) fingerprintsByCode.set(record.code, fingerprint);
-    return fingerprintsByCode.get(record.code) === fingerprint;
-  }
-
-  // A file without that column leaves the observation times of existing codes as they are.
-  const retainedCodes = table.hasField("observationMinutes") ? [] : await listCurrentCodes(db);
-  const retainedMinutes = new Map(retainedCodes.map((row) => [row.code, row.observationMinutes]));
-
-  const { shape } = violationCodeSchema;
-  const rowSchema = z
-    .object({
-      code: shape.code,
-      description: shape.description,
-      amount: createCellSchema(createAmountParser(separator, operator.currency)),
-      observationMinutes: createCellSchema(parseMinutes).pipe(shape.observationMinutes),
-    })
-    .transform(({ code, description, amount, observationMinutes }) => ({
-      code,
-      description,
-      amountMinor: amount,
-      currency: operator.currency,
-      observationMinutes: retainedMinutes.get(code) ?? observationMinutes,
-    }))
-    .refine(agreesWithEarlierRows, {
-      path: ["code"],
-      error: "An earlier row has this code with other values",
-    });
-  return parseRows(source, rowSchema);
+function differsByFactor(first: number, second: number, factor: number): boolean {
+  return Math.max(first, second) > factor * Math.min(first, second);
 }
 
-/** An existing code takes the file's description and amount. */
-export const violationCodeImporter: Importer<CodeRecord> = {
+async function listAmountQuestions(
+  { added, changed }: RecordChanges<ImportedCode>,
+  { operator }: ImportSource,
+): Promise<string[]> {
+  const formatAmount = ({ amount }: { amount: number }): string =>
+    formatMoney(amount, operator.currency);
+  const medianAmount = Math.round(median(added.map(({ values }) => values.amount).filter(Boolean)));
+  return compact([
+    await buildRemark(
+      changed,
+      ({ values, previousValues }) =>
+        differsByFactor(values.amount, previousValues.amount, MAX_PLAUSIBLE_CHANGE_FACTOR) &&
+        `Code ${values.code} (${formatAmount(previousValues)} to ${formatAmount(values)})`,
+      "that is a large change. Is the new amount right?",
+    ),
+    await buildRemark(
+      added,
+      ({ values }) =>
+        values.amount > 0 &&
+        differsByFactor(values.amount, medianAmount, MAX_PLAUSIBLE_MEDIAN_FACTOR) &&
+        `Code ${values.code} (${formatAmount(values)})`,
+      "far from the other amounts in the file. Is it right?",
+    ),
+  ]);
+}
+
+function toColumns({
+  amount,
+  observationMinutes = null,
+  ...texts
+}: ImportedCode): Pick<
+  ViolationCode,
+  "code" | "description" | "amountMinor" | "observationMinutes"
+> {
+  return { ...texts, amountMinor: amount, observationMinutes };
+}
+
+/** An existing code takes the file's values. */
+export const violationCodeImporter: Importer<ImportedCode> = {
   entity: "violation_code",
-  parseRecords: parseCodes,
-  getFingerprint,
-  listStoredRecords: listCurrentCodes,
 
-  previewRecord: ({ code, description, amountMinor, currency, observationMinutes }) => ({
-    values: {
-      code,
-      description,
-      amount: formatMoney(amountMinor, currency),
-      observationMinutes: String(observationMinutes ?? "None"),
-    },
-  }),
+  parseRows: async (source) => {
+    const { table, options, operator } = source;
+    requireSupportedTable(table);
+    const separator = options.decimalSeparator ?? (await detectDecimalSeparator(table));
+    const cellParsers = {
+      code: createSchemaParser(shape.code),
+      description: createSchemaParser(shape.description),
+      amount: createAmountParser(separator, operator.currency),
+      observationMinutes: table.hasField("observationMinutes") ? parseMinutes : () => undefined,
+    };
+    return parseRows<ImportedCode>(
+      source,
+      cellParsers,
+      createConflictCheck(violationCodeImporter, "code"),
+    );
+  },
 
-  saveBatch: (db, records) => db.execute(upsertCodes, { records: JSON.stringify(records) }),
+  serializeValues: ({ code, description, amount, observationMinutes = null }) =>
+    JSON.stringify([code, description, amount, observationMinutes]),
+
+  createFormatter:
+    ({ operator }) =>
+    ({ code, description, amount, observationMinutes }) => ({
+      values: {
+        code,
+        description,
+        amount: formatMoney(amount, operator.currency),
+        observationMinutes: String(observationMinutes ?? "None"),
+      },
+    }),
+
+  getIdentity: ({ code }) => code,
+
+  idColumn: violationCodes.id,
+  selectRecords: (db, condition) =>
+    db.select(
+      {
+        id: violationCodes.id,
+        isArchived: sql<boolean>`${violationCodes.archivedAt} is not null`,
+        values: {
+          ...pick(violationCodes, ["code", "description", "observationMinutes"]),
+          amount: violationCodes.amountMinor,
+        },
+      },
+      violationCodes,
+      condition,
+    ),
+  matchRelatedRecords: (rows) =>
+    and(
+      isNull(violationCodes.archivedAt),
+      inArray(violationCodes.code, compact(rows.map(({ code }) => code))),
+    ),
+
+  listQuestions: listAmountQuestions,
+
+  saveChanges: async ({ db }, { added, restored, changed, archived }) => {
+    for (const { id } of archived) {
+      await archiveRow(db, violationCodes, id);
+      await removeCodeFromZones(db, id);
+    }
+    for (const { id, values } of restored.concat(changed)) {
+      await db.update(
+        violationCodes,
+        { ...toColumns(values), archivedAt: null },
+        eq(violationCodes.id, id),
+      );
+    }
+    if (added.length > 0) {
+      const { currency } = await requireRow(db, operators, db.scope.operatorId);
+      await db.insert(
+        violationCodes,
+        added.map(({ id, values }) => ({ ...toColumns(values), id, currency })),
+      );
+    }
+    await publishListChange(db, "violationCodes", "everyone");
+  },
 };

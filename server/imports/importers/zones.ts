@@ -1,78 +1,132 @@
-import { and, inArray, isNull, sql } from "drizzle-orm";
-import { z } from "zod";
+import { hash } from "node:crypto";
 
-import {
-  combineGeometries,
-  hasTooManyPositions,
-  parseZoneGeometry,
-  TOO_MANY_POSITIONS_MESSAGE,
-} from "@shared/rules/geoJson";
-import { type Zone, type ZoneGeometry, zoneSchema } from "@shared/schemas/zones";
+import { area } from "@turf/area";
+import { bbox } from "@turf/bbox";
+import { eq, inArray, sql } from "drizzle-orm";
+import { chunk, compact, inRange } from "es-toolkit";
 
-import type { Importer, ImportSource } from "./importer";
+import { formatDistance } from "@shared/format/text";
+import { countPositions, getPolygonParts } from "@shared/rules/geoJson";
+import { getDistanceMetres } from "@shared/rules/geometry";
+import type { Coordinates } from "@shared/schemas/common";
+import type { Zone, ZoneGeometry } from "@shared/schemas/zones";
+
+import type { Importer } from "./importer";
+import { buildRemark } from "./remarks";
+import { archiveRow } from "../../db/rows";
 import { zones } from "../../db/schema";
-import { defineStatement, type Placeholders, scopeOperatorId } from "../../db/statements";
-import { createFieldError } from "../../http/HttpError";
-import { forEachYielding } from "../forEachYielding";
-import { parseRows } from "../parseRows";
-import { createCellSchema } from "../values/cellSchema";
+import { unassignZone } from "../../features/accounts/zoneAssignments";
+import { publishListChange } from "../../features/sync/events/publish";
+import {
+  deserializePolygon,
+  type ImportedZone,
+  parseZoneRows,
+  serializePolygon,
+} from "../geometry/zoneRows";
 
-type ZoneShape = Pick<Zone, "name" | "polygon">;
+const ZONE_BATCH_SIZE = 20;
+const MAX_THUMBNAIL_POSITION_COUNT = 1000;
+const MIN_RING_POSITION_COUNT = 4;
 
-const featureSchema = z.object({
-  name: zoneSchema.shape.name,
-  geometry: createCellSchema(parseZoneGeometry),
-});
+const MIN_PLAUSIBLE_SQUARE_METRES = 5;
+const MAX_PLAUSIBLE_SQUARE_METRES = 2_000_000_000;
+const MAX_PLAUSIBLE_MOVE_METRES = 5000;
 
-const upsertZones = defineStatement(
-  "import_zones",
-  ({
-    records,
-  }: Placeholders<{
-    records: string;
-  }>) => sql`insert into ${zones} (operator_id, name, polygon)
-    select ${scopeOperatorId}, name, polygon
-    from json_to_recordset(${records}) as records (name text, polygon jsonb)
-    on conflict (operator_id, lower(name)) where archived_at is null
-    do update set polygon = excluded.polygon`,
-);
+/** Drops points of a detailed shape, which a preview draws the size of a thumbnail. */
+function thinShape(polygon: ZoneGeometry): ZoneGeometry {
+  const step = Math.ceil(countPositions(polygon) / MAX_THUMBNAIL_POSITION_COUNT);
+  if (step === 1) return polygon;
+  const coordinates = getPolygonParts(polygon).map((rings) =>
+    rings.map((ring) =>
+      ring.length < step * MIN_RING_POSITION_COUNT
+        ? ring
+        : ring.filter((_position, index) => index % step === 0 || index === ring.length - 1),
+    ),
+  );
+  return { type: "MultiPolygon", coordinates };
+}
 
-/** Features that share a name, in any letter case, become one zone. */
-async function parseZones(source: ImportSource): Promise<ZoneShape[]> {
-  const groups = new Map<string, { name: string; geometries: ZoneGeometry[] }>();
-  await forEachYielding(await parseRows(source, featureSchema), ({ name, geometry }) => {
-    const group = groups.get(name.toLowerCase()) ?? { name, geometries: [] };
-    group.geometries.push(geometry);
-    groups.set(name.toLowerCase(), group);
-  });
+function getCentre({ polygonText }: ImportedZone): Coordinates {
+  const [west, south, east, north] = bbox(deserializePolygon(polygonText));
+  return { lat: (south + north) / 2, lng: (west + east) / 2 };
+}
 
-  const shapes: ZoneShape[] = [];
-  await forEachYielding([...groups.values()], ({ name, geometries }) => {
-    const polygon = combineGeometries(geometries);
-    if (hasTooManyPositions(polygon)) {
-      throw createFieldError({ [`Zone ${name}`]: TOO_MANY_POSITIONS_MESSAGE });
-    }
-    shapes.push({ name, polygon });
-  });
-  return shapes;
+function hasPlausibleArea({ polygonText }: ImportedZone): boolean {
+  return inRange(
+    area(deserializePolygon(polygonText)),
+    MIN_PLAUSIBLE_SQUARE_METRES,
+    MAX_PLAUSIBLE_SQUARE_METRES,
+  );
 }
 
 /** An existing zone of the same name takes the file's shape, and keeps its codes and staff. */
-export const zoneImporter: Importer<ZoneShape> = {
+export const zoneImporter: Importer<ImportedZone> = {
   entity: "zone",
-  batchSize: 20,
-  parseRecords: parseZones,
-  previewRecord: ({ name, polygon }) => ({ values: { name }, polygon }),
-  getFingerprint: ({ name, polygon }) => JSON.stringify([name.toLowerCase(), polygon.coordinates]),
-
-  listStoredRecords: (db, records) => {
-    const names = records.map(({ name }) => sql`lower(${name})`);
-    const condition = and(isNull(zones.archivedAt), inArray(sql`lower(${zones.name})`, names));
-    return db.select({ name: zones.name, polygon: zones.polygon }, zones, condition);
-  },
-
-  saveBatch: (db, records) =>
-    db.execute(upsertZones, {
-      records: JSON.stringify(records),
+  batchSize: ZONE_BATCH_SIZE,
+  parseRows: parseZoneRows,
+  serializeValues: ({ name, polygonText }) => `${name} ${hash("sha1", polygonText)}`,
+  createFormatter:
+    () =>
+    ({ name, polygonText }) => ({
+      values: { name },
+      polygon: thinShape(deserializePolygon(polygonText)),
     }),
+  getIdentity: ({ name }) => name?.toLowerCase(),
+
+  idColumn: zones.id,
+  selectRecords: async (db, condition) => {
+    const { id, name, polygon, archivedAt } = zones;
+    const rows = await db
+      .select({ id, name, polygon, archivedAt }, zones, condition)
+      .orderBy(archivedAt);
+    return rows.map((row) => ({
+      id: row.id,
+      isArchived: row.archivedAt !== null,
+      values: { name: row.name, polygonText: serializePolygon(row.polygon) },
+    }));
+  },
+  // An archived zone of the same name is restored, so that its permits apply again.
+  matchRelatedRecords: (rows) =>
+    inArray(
+      sql`lower(${zones.name})`,
+      rows.map(({ name }) => sql`lower(${name})`),
+    ),
+
+  listQuestions: async ({ added, restored, changed }) =>
+    compact([
+      await buildRemark(
+        added.concat(restored, changed),
+        ({ values }) => !hasPlausibleArea(values) && values.name,
+        "smaller than a parking bay, or larger than a city. Is the shape right?",
+      ),
+      await buildRemark(
+        changed,
+        ({ values, previousValues }) => {
+          const metres = getDistanceMetres(getCentre(previousValues), getCentre(values));
+          return metres > MAX_PLAUSIBLE_MOVE_METRES && `${values.name} (${formatDistance(metres)})`;
+        },
+        "far from your zone of that name, which would move there. Is it the same zone?",
+      ),
+    ]),
+
+  saveChanges: async ({ db }, { added, restored, changed, archived }) => {
+    const toColumns = ({ name, polygonText }: ImportedZone): Pick<Zone, "name" | "polygon"> => ({
+      name,
+      polygon: deserializePolygon(polygonText),
+    });
+    for (const { id } of archived) {
+      await archiveRow(db, zones, id);
+      await unassignZone(db, id);
+    }
+    for (const { id, values } of restored.concat(changed)) {
+      await db.update(zones, { ...toColumns(values), archivedAt: null }, eq(zones.id, id));
+    }
+    for (const batch of chunk(added, ZONE_BATCH_SIZE)) {
+      await db.insert(
+        zones,
+        batch.map(({ id, values }) => ({ id, ...toColumns(values) })),
+      );
+    }
+    await publishListChange(db, "zones", "everyone");
+  },
 };

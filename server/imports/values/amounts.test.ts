@@ -1,3 +1,8 @@
+import fc from "fast-check";
+
+import { amountMinorSchema, MAX_AMOUNT_MINOR } from "@shared/schemas/common";
+import { assertCellProperty, PROPERTY_OPTIONS } from "@test/support/cellProperties";
+
 import { createAmountParser } from "./amounts";
 
 describe("createAmountParser", () => {
@@ -25,5 +30,29 @@ describe("createAmountParser", () => {
     ["99999999", "at most"],
   ])("refuses %j among pounds with a decimal point", (text, expectedMessage) => {
     expect(() => createAmountParser("point", "GBP")(text)).toThrow(expectedMessage);
+  });
+
+  it.each([
+    ["en-IE", "point"],
+    ["de-DE", "comma"],
+    ["fr-FR", "comma"],
+  ])("reads any amount that is formatted for %s", (locale, separator) => {
+    const { format } = new Intl.NumberFormat(locale, { style: "currency", currency: "EUR" });
+    const parseAmount = createAmountParser(separator, "EUR");
+
+    fc.assert(
+      fc.property(fc.nat(MAX_AMOUNT_MINOR), (amountMinor) => {
+        expect(parseAmount(format(amountMinor / 100))).toBe(amountMinor);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it("returns a valid amount or a cell error for any text", () => {
+    assertCellProperty(
+      createAmountParser("point", "GBP"),
+      /^[£$-]?\d{1,12}([., ]\d{1,4}){0,3}(E\+\d)?$/,
+      (amountMinor) => amountMinorSchema.safeParse(amountMinor).success,
+    );
   });
 });

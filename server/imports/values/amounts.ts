@@ -2,8 +2,7 @@ import { formatMoney, getMinorDigitCount } from "@shared/format/money";
 import { MAX_AMOUNT_MINOR } from "@shared/schemas/common";
 import { DECIMAL_SEPARATORS, type DecimalSeparator } from "@shared/schemas/console/imports";
 
-import { CellError } from "./cellSchema";
-import type { NotationChoice } from "./notation";
+import { CellError } from "./cells";
 
 /** A number with its separators, and any currency sign or code on one side of it. */
 const AMOUNT =
@@ -24,18 +23,11 @@ function splitAmount(text: string): { numberText: string; currencyText: string }
 }
 
 /** Returns the number as `1234.5`, or undefined when it is not valid with `separator`. */
-function readDecimal(text: string, separator: DecimalSeparator): string | undefined {
+export function readDecimal(text: string, separator: DecimalSeparator): string | undefined {
   const [, whole, fraction = ""] =
     NUMBER_PATTERNS[separator].exec(splitAmount(text).numberText) ?? [];
   return whole && `${whole.replace(/\D/g, "")}.${fraction}`;
 }
-
-export const DECIMAL_SEPARATOR_CHOICE: NotationChoice<DecimalSeparator> = {
-  optionName: "decimalSeparator",
-  question: "Does the file use a decimal point or a decimal comma?",
-  notations: DECIMAL_SEPARATORS,
-  readValue: readDecimal,
-};
 
 /** For CAD: `CAD`, `CA$` and `$`. */
 function listCurrencySigns(currency: string): string[] {

@@ -1,3 +1,9 @@
+import fc from "fast-check";
+
+import { formatDay } from "@shared/format/time";
+import { expirySchema } from "@shared/schemas/common";
+import { assertCellProperty, PROPERTY_OPTIONS } from "@test/support/cellProperties";
+
 import { createPeriodParser } from "./dates";
 
 const { parseStart, parseEnd } = createPeriodParser("day_first", "Europe/London");
@@ -10,11 +16,56 @@ describe("createPeriodParser", () => {
     "03/09/2027",
     "3.9.2027",
     "03-Sep-2027",
+    "03-Sep-27",
+    "03/09/27",
+    "Sep 3, 27",
     "3 Sept 2027",
     "September 3rd, 2027",
     "Friday, 3 September 2027",
   ])("starts %s at local midnight", (text) => {
     expect(parseStart(text)).toBe("2027-09-02T23:00:00.000Z");
+  });
+
+  it("reads a start in 99 as 1999", () => {
+    expect(parseStart("01/01/99")).toBe("1999-01-01T00:00:00.000Z");
+  });
+
+  it("reads an end in 99 as 2099", () => {
+    expect(parseEnd("31/12/99")).toBe("2099-12-31T23:59:59.999Z");
+  });
+
+  it("reads any day in any supported form", () => {
+    const dates = fc.date({
+      min: new Date("2000-01-01"),
+      max: new Date("2069-12-31"),
+      noInvalidDate: true,
+    });
+    const patterns = fc.constantFrom(
+      "dd/MM/yy",
+      "d.M.yyyy",
+      "d-MMM-yy",
+      "MMMM do, yyyy",
+      "yyyyMMdd",
+    );
+
+    fc.assert(
+      fc.property(dates, patterns, (date, pattern) => {
+        const day = date.toISOString().slice(0, 10);
+        expect(parseStart(formatDay(day, pattern))).toBe(parseStart(day));
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it("returns a valid timestamp or a cell error for any text", () => {
+    const dateLikeText =
+      /^\d{1,4}[-/. ](\d{1,2}|Feb|May)[-/. ]\d{1,4}([T ][0-2]?\d:[0-6]\d(:\d\d(\.\d+)?)? ?(PM|Z|[+-]\d\d)?)?$/;
+
+    assertCellProperty(
+      parseEnd,
+      dateLikeText,
+      (timestamp) => expirySchema.parse(timestamp) === timestamp,
+    );
   });
 
   it("ends a 25-hour day at its last local millisecond", () => {
@@ -33,7 +84,8 @@ describe("createPeriodParser", () => {
 
   it.each([
     ["31/02/2027", "date that exists"],
-    ["01/02/27", "four-digit year"],
+    ["01/02/202", "date that exists"],
+    ["Sep-27", "date that exists"],
     ["46402", "serial number"],
     ["12/31/2027", "one order"],
     ["2027-07-01 25:00", "Enter a time"],

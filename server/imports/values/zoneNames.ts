@@ -1,8 +1,17 @@
 import { uniq } from "es-toolkit";
 
-import { CellError } from "./cellSchema";
+import { CellError } from "./cells";
 import type { ZoneName } from "../../features/zones/zoneNames";
 import { cleanText } from "../files/sourceTable";
+
+/** Whether `text` means every zone, and is not the name of one. */
+export function meansAllZones(text: string, zones: ZoneName[]): boolean {
+  const lowerCaseText = text.toLowerCase();
+  return (
+    ["all", "all zones"].includes(lowerCaseText) &&
+    zones.every(({ name }) => name.toLowerCase() !== lowerCaseText)
+  );
+}
 
 /** The returned function converts a list of zone names or ids to ids. */
 export function createZoneListParser(zones: ZoneName[]): (text: string) => string[] {
@@ -27,9 +36,12 @@ export function createZoneListParser(zones: ZoneName[]): (text: string) => strin
   };
 }
 
-export function formatZoneList(zones: ZoneName[], zoneIds: string[]): string {
-  return zones
-    .filter(({ id }) => zoneIds.includes(id))
-    .map(({ name }) => name)
-    .join(", ");
+/** The returned function converts zone ids to a list of names. */
+export function createZoneListFormatter(zones: ZoneName[]): (zoneIds: string[]) => string {
+  const namesById = new Map(zones.map(({ id, name }) => [id, name]));
+  return (zoneIds) =>
+    zoneIds
+      .map((id) => namesById.get(id) ?? "Archived zone")
+      .sort()
+      .join(", ");
 }

@@ -1,4 +1,12 @@
-export const IMPORT_ENTITIES = ["zones", "violation-codes", "permits", "whitelist"] as const;
+import { formatCount } from "../../format/text";
+
+export const IMPORT_ENTITIES = [
+  "zones",
+  "violation-codes",
+  "permits",
+  "whitelist",
+  "staff",
+] as const;
 export type ImportEntity = (typeof IMPORT_ENTITIES)[number];
 
 export const IMPORT_NOUNS: Record<ImportEntity, [singular: string, plural: string]> = {
@@ -6,7 +14,13 @@ export const IMPORT_NOUNS: Record<ImportEntity, [singular: string, plural: strin
   "violation-codes": ["violation code", "violation codes"],
   permits: ["permit", "permits"],
   whitelist: ["whitelist entry", "whitelist entries"],
+  staff: ["staff member", "staff members"],
 };
+
+/** `1 permit` or `5,000 permits` */
+export function formatRecordCount(entity: ImportEntity, count: number): string {
+  return formatCount(count, ...IMPORT_NOUNS[entity]);
+}
 
 export interface ImportField {
   /** The key in `columnMapping` and `fixedValues`. */
@@ -16,6 +30,20 @@ export interface ImportField {
   /** Other column names that suggest this field, best first. Case and punctuation are ignored. */
   aliases: string[];
 }
+
+const ZONES_FIELD: ImportField = {
+  name: "zoneIds",
+  label: "Zones",
+  aliases: ["zone", "zone names", "zone name", "zone id", "site", "location"],
+};
+
+/** It decides whether a row applies, and is not a value of the record. */
+export const STATUS_FIELD: ImportField = {
+  name: "status",
+  label: "Status",
+  isOptional: true,
+  aliases: ["permit status", "permit state", "current status", "state", "active", "is active"],
+};
 
 const VEHICLE_FIELDS: ImportField[] = [
   {
@@ -38,14 +66,16 @@ const VEHICLE_FIELDS: ImportField[] = [
     name: "region",
     label: "Region",
     isOptional: true,
-    aliases: ["plate region", "plate state", "state", "country"],
+    aliases: ["plate region", "plate state", "registration state", "province", "state", "country"],
   },
-  {
-    name: "zoneIds",
-    label: "Zones",
-    aliases: ["zone", "zone names", "zone name", "zone id", "site", "location"],
-  },
+  ZONES_FIELD,
 ];
+
+const VALID_FROM_FIELD: ImportField = {
+  name: "validFrom",
+  label: "Valid from",
+  aliases: ["start date", "first day", "starts", "start", "from"],
+};
 
 const VALID_TO_FIELD: ImportField = {
   name: "validTo",
@@ -92,16 +122,33 @@ export const IMPORT_FIELDS: Record<ImportEntity, ImportField[]> = {
   permits: [
     ...VEHICLE_FIELDS,
     { name: "type", label: "Permit type", aliases: ["category"] },
-    {
-      name: "validFrom",
-      label: "Valid from",
-      aliases: ["start date", "first day", "starts", "start", "from"],
-    },
+    VALID_FROM_FIELD,
     VALID_TO_FIELD,
+    {
+      name: "permitNumber",
+      label: "Permit number",
+      isOptional: true,
+      aliases: ["permit no", "permit id", "permit reference", "permit ref"],
+    },
+    STATUS_FIELD,
   ],
   whitelist: [
     ...VEHICLE_FIELDS,
     { name: "reason", label: "Reason", aliases: ["description", "notes", "note", "comment"] },
+    { ...VALID_FROM_FIELD, isOptional: true },
     { ...VALID_TO_FIELD, isOptional: true },
+    STATUS_FIELD,
+  ],
+  staff: [
+    { name: "name", label: "Name", aliases: ["full name", "staff name", "employee name"] },
+    { name: "email", label: "Email", aliases: ["email address", "work email"] },
+    { name: "role", label: "Role", aliases: ["access", "job title", "position"] },
+    { ...ZONES_FIELD, isOptional: true },
+    STATUS_FIELD,
   ],
 };
+
+/** The fields that are values of the record. */
+export function listRecordFields(entity: ImportEntity): ImportField[] {
+  return IMPORT_FIELDS[entity].filter((field) => field !== STATUS_FIELD);
+}
