@@ -25,7 +25,7 @@ import {
   isListedPayment,
   isListedPermit,
   isListedWhitelistEntry,
-} from "../sync/cachedLists/conditions";
+} from "../authorisations/currentRecords";
 import {
   paymentSessionFields,
   permitFields,

@@ -5,7 +5,7 @@ import type { ListName } from "@shared/schemas/sync";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
 import type { Zone } from "@shared/schemas/zones";
 
-import { isListedPayment, isListedPermit, isListedWhitelistEntry } from "./conditions";
+import { isListedPayment, isListedPermit, isListedWhitelistEntry } from "../../authorisations/currentRecords";
 import {
   paymentSessionFields,
   permitFields,

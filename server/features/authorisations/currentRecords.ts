@@ -2,8 +2,8 @@ import { type SQL, sql } from "drizzle-orm";
 
 import { PAYMENT_RETENTION_MS, PERMIT_RETENTION_MS } from "@shared/rules/retention";
 
-import { paymentSessions, permits, whitelistEntries } from "../../../db/schema";
-import { endsAfter } from "../../authorisations/kinds";
+import { paymentSessions, permits, whitelistEntries } from "../../db/schema";
+import { endsAfter } from "./kinds";
 
 function getCutoff(retentionMs: number): SQL {
   return sql.raw(`now() - interval '${retentionMs} milliseconds'`);
