@@ -1,8 +1,13 @@
-import { type SQL, sql } from "drizzle-orm";
+import { eq, type SQL, sql } from "drizzle-orm";
 
+import { getPlateAffixes } from "@shared/rules/nearMatch";
+import { foldPlate } from "@shared/rules/plate";
 import { PAYMENT_RETENTION_MS, PERMIT_RETENTION_MS } from "@shared/rules/retention";
 
 import { paymentSessions, permits, whitelistEntries } from "../../db/schema";
+import { aggregateJson } from "../../db/json";
+import { type Placeholders, scopeTable } from "../../db/statements";
+import { paymentSessionFields, permitFields, whitelistEntryFields } from "../sync/cachedLists/fields";
 import { endsAfter } from "./kinds";
 
 function getCutoff(retentionMs: number): SQL {
@@ -19,3 +24,41 @@ export const isListedWhitelistEntry = sql`${whitelistEntries.archivedAt} is null
 
 export const isListedPayment = sql`${paymentSessions.archivedAt} is null
   and ${endsAfter(paymentSessions.paidUntil, getCutoff(PAYMENT_RETENTION_MS))}`;
+
+export interface PlatePatterns {
+  foldedPlate: string;
+  prefixPattern: string;
+  suffixPattern: string;
+}
+
+/** The values that find the records of `plate` and the candidates for its near matches. */
+export function getPlatePatterns(plate: string): PlatePatterns {
+  const { prefix, suffix } = getPlateAffixes(plate);
+  return { foldedPlate: foldPlate(plate), prefixPattern: `${prefix}%`, suffixPattern: `%${suffix}` };
+}
+
+/** Selects the payments whose plate may be mistyped. `matchPlateRecords` decides. */
+export function matchSimilarPayments(patterns: PlatePatterns | Placeholders<PlatePatterns>): SQL {
+  return sql`(${paymentSessions.plate} like ${patterns.prefixPattern}
+    or ${paymentSessions.plate} like ${patterns.suffixPattern})`;
+}
+
+/** A select list for the `AuthorisationRecords` of a plate, with similar payments in `zoneIds`. */
+export function selectCandidateRecords(patterns: Placeholders<PlatePatterns>, zoneIds: SQL): SQL {
+  const { foldedPlate } = patterns;
+  const isPlatePayment = eq(paymentSessions.foldedPlate, foldedPlate);
+  return sql`
+    (select ${aggregateJson(permitFields)} from ${scopeTable(permits)}
+      where ${permits.foldedPlate} = ${foldedPlate} and ${isListedPermit}) as "permits",
+    (select ${aggregateJson(whitelistEntryFields)} from ${scopeTable(whitelistEntries)}
+      where ${whitelistEntries.foldedPlate} = ${foldedPlate}
+        and ${isListedWhitelistEntry}) as "whitelistEntries",
+    (select ${aggregateJson(paymentSessionFields)} from (
+      select * from ${scopeTable(paymentSessions)} where ${isPlatePayment} and ${isListedPayment}
+      union all
+      select * from ${scopeTable(paymentSessions)}
+      where ${paymentSessions.zoneId} = any(${zoneIds}) and ${paymentSessions.archivedAt} is null
+        and ${endsAfter(paymentSessions.paidUntil, sql`now()`)}
+        and ${matchSimilarPayments(patterns)} and not ${isPlatePayment}
+    ) ${paymentSessions}) as "paymentSessions"`;
+}

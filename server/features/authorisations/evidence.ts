@@ -1,6 +1,6 @@
 import assert from "node:assert";
 
-import { and, eq, like, lt, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, lt, type SQL, sql } from "drizzle-orm";
 import { groupBy, isEqual, orderBy } from "es-toolkit";
 
 import {
@@ -9,13 +9,14 @@ import {
   isPermitValid,
   isWhitelistEntryValid,
 } from "@shared/rules/authorisation";
-import { getPlateAffixes, matchPlateRecords } from "@shared/rules/nearMatch";
+import { matchPlateRecords } from "@shared/rules/nearMatch";
 import { foldPlate } from "@shared/rules/plate";
 import { DAY_MS, toTimestamp } from "@shared/rules/time";
 import { AUTHORISATION_LISTS, type AuthorisationList } from "@shared/schemas/authorisations";
 import type { ChargeNotice } from "@shared/schemas/charges";
 import type { EvidenceRecord, EvidenceVersion } from "@shared/schemas/decisions";
 
+import { getPlatePatterns, matchSimilarPayments } from "./currentRecords";
 import { listVersions, type RecordVersion, wasCurrentAt } from "./history";
 import { AUTHORISATION_KINDS, endsAfter } from "./kinds";
 import { authorisationVersions, paymentSessions } from "../../db/schema";
@@ -29,10 +30,9 @@ const MARGINS_MS: Record<AuthorisationList, number> = {
 };
 
 function matchMistypedPayments({ plate, zoneId, issuedAt }: ChargeNotice): SQL | undefined {
-  const { prefix, suffix } = getPlateAffixes(plate);
   return and(
     AUTHORISATION_KINDS.paymentSessions.covers(sql.param(zoneId), sql.param(issuedAt)),
-    or(like(paymentSessions.plate, `${prefix}%`), like(paymentSessions.plate, `%${suffix}`)),
+    matchSimilarPayments(getPlatePatterns(plate)),
   );
 }
 

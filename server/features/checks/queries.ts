@@ -1,8 +1,7 @@
-import { desc, eq, type SQL, sql } from "drizzle-orm";
+import { desc, sql } from "drizzle-orm";
 import { pick } from "es-toolkit";
 
-import { getPlateAffixes, matchPlateRecords } from "@shared/rules/nearMatch";
-import { foldPlate } from "@shared/rules/plate";
+import { matchPlateRecords } from "@shared/rules/nearMatch";
 import { vehicleChargeSchema, type VehicleRecords } from "@shared/schemas/vehicles";
 
 import { aggregateJson } from "../../db/json";
@@ -11,36 +10,17 @@ import {
   charges,
   checks,
   observations,
-  paymentSessions,
-  permits,
-  whitelistEntries,
   zones,
 } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement, type Placeholders, scopeTable } from "../../db/statements";
 import { selectUserName } from "../accounts/userFields";
-import { endsAfter } from "../authorisations/kinds";
+import { getPlatePatterns, type PlatePatterns, selectCandidateRecords } from "../authorisations/currentRecords";
 import { isActiveObservation, observationFields } from "../observations/queries";
-import {
-  isListedPayment,
-  isListedPermit,
-  isListedWhitelistEntry,
-} from "../authorisations/currentRecords";
-import {
-  paymentSessionFields,
-  permitFields,
-  whitelistEntryFields,
-} from "../sync/cachedLists/fields";
 
 export const MAX_LISTED_CHARGE_COUNT = 10;
 
-type VehicleQuery = Placeholders<{
-  plate: string;
-  foldedPlate: string;
-  prefixPattern: string;
-  suffixPattern: string;
-  zoneId: string | null;
-}>;
+type VehicleQuery = Placeholders<PlatePatterns & { plate: string; zoneId: string | null }>;
 
 const chargeFields = pick(charges, vehicleChargeSchema.keyof().options);
 const newestFirst = desc(charges.issuedAt);
@@ -50,24 +30,9 @@ const sightingFields = {
 };
 const selectZoneIds = sql`select ${zones.id} from ${scopeTable(zones)}`;
 
-/** The second branch finds candidates for a mistyped plate, and `matchPlateRecords` decides. */
-function selectPayments(query: VehicleQuery, searchedZoneIds: SQL): SQL {
-  const hasPlate = eq(paymentSessions.foldedPlate, query.foldedPlate);
-  return sql`select ${aggregateJson(paymentSessionFields)} from (
-      select * from ${scopeTable(paymentSessions)} where ${hasPlate} and ${isListedPayment}
-      union all
-      select * from ${scopeTable(paymentSessions)}
-      where ${paymentSessions.zoneId} = any(${searchedZoneIds})
-        and ${endsAfter(paymentSessions.paidUntil, sql`now()`)} and ${paymentSessions.archivedAt} is null
-        and (${paymentSessions.plate} like ${query.prefixPattern}
-          or ${paymentSessions.plate} like ${query.suffixPattern})
-        and not ${hasPlate}
-    ) ${paymentSessions}`;
-}
-
 /** Returns no row when `zoneId` is outside the scope. */
 const selectVehicle = defineStatement("select_vehicle", (query: VehicleQuery) => {
-  const { plate, foldedPlate } = query;
+  const { plate } = query;
   // The subquery hides the value from the planner, which would otherwise plan every call again.
   const zoneId = sql`(select ${query.zoneId}::uuid)`;
   const searchedZoneIds = sql`case when ${zoneId} is null
@@ -75,12 +40,7 @@ const selectVehicle = defineStatement("select_vehicle", (query: VehicleQuery) =>
   const fromPlateCharges = sql`from ${scopeTable(charges)} where ${charges.plate} = ${plate}`;
 
   return sql<Omit<VehicleRecords, "nearMatches">>`select
-      (select ${aggregateJson(permitFields)} from ${scopeTable(permits)}
-        where ${permits.foldedPlate} = ${foldedPlate} and ${isListedPermit}) as "permits",
-      (select ${aggregateJson(whitelistEntryFields)} from ${scopeTable(whitelistEntries)}
-        where ${whitelistEntries.foldedPlate} = ${foldedPlate}
-          and ${isListedWhitelistEntry}) as "whitelistEntries",
-      (${selectPayments(query, searchedZoneIds)}) as "paymentSessions",
+      ${selectCandidateRecords(query, searchedZoneIds)},
       (select ${aggregateJson(chargeFields, newestFirst)} from (
         select * ${fromPlateCharges}
         order by ${newestFirst} limit ${sql.raw(String(MAX_LISTED_CHARGE_COUNT))}
@@ -104,13 +64,10 @@ export async function getVehicleRecords(
   plate: string,
   zoneId: string | null,
 ): Promise<VehicleRecords> {
-  const { prefix, suffix } = getPlateAffixes(plate);
   const [candidates] = await db.execute(selectVehicle, {
     plate,
     zoneId,
-    foldedPlate: foldPlate(plate),
-    prefixPattern: `${prefix}%`,
-    suffixPattern: `%${suffix}`,
+    ...getPlatePatterns(plate),
   });
   if (!candidates) throw await getMissingRowError(db, zones, String(zoneId));
   return { ...candidates, ...matchPlateRecords(candidates, plate, Date.now()) };
