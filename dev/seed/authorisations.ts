@@ -5,8 +5,15 @@ import { paymentSessions, permits, whitelistEntries } from "@server/db/schema";
 import type { NewRow, ScopedDatabase } from "@server/db/ScopedDatabase";
 import { DAY_MS, getLocalDayRange, MINUTE_MS, toTimestamp } from "@shared/rules/time";
 
+import { API_KEY_ID, seedDelivery } from "./consoleHistory";
 import { OPERATOR_SETTINGS } from "./operators";
-import { deriveId, generatePlate, occursWithProbability, pickKerbPosition } from "./random";
+import {
+  deriveId,
+  generateExternalId,
+  generatePlate,
+  occursWithProbability,
+  pickKerbPosition,
+} from "./random";
 import { getZoneId, ZONE_NAMES } from "./zones";
 import type { ZoneName } from "../town";
 
@@ -35,6 +42,7 @@ function buildPermit(
     region: "GB",
     zoneIds: [getZoneId(zoneName)],
     type: sample(PERMIT_TYPES),
+    number: `HP-${1001 + index}`,
     validFrom: getMidnight(-randomInt(30, 300)),
     validTo: toTimestamp(Date.parse(getMidnight(randomInt(7, 330))) - 1),
     ...(occursWithProbability(0.3) && pickKerbPosition(zoneName)),
@@ -48,6 +56,8 @@ function buildPayment(
 ): NewRow<typeof paymentSessions> {
   return {
     plate,
+    externalId: generateExternalId(),
+    source: { apiKeyId: API_KEY_ID },
     zoneId: getZoneId(zoneName),
     startedAt: toTimestamp(Date.now() - randomInt(65, 120) * MINUTE_MS),
     paidUntil: toTimestamp(Date.now() + remainingMinutes * MINUTE_MS),
@@ -66,11 +76,13 @@ async function seedPayments(db: ScopedDatabase): Promise<void> {
     buildPayment("RV22OLM", "Station Road", 180),
     // Keyed with a zero, so AO12XYZ raises the near-match advisory.
     buildPayment("A012XYZ", "Market Square", 180),
+    { ...buildPayment("WK21PNE", "Market Square", 0), paidUntil: null },
     buildPayment("YE19KPD", "Market Square", -57),
     ...range(PAYMENT_COUNT).map(() =>
       buildPayment(generatePlate(), sample(ZONE_NAMES), randomInt(-60, 180)),
     ),
   ]);
+  await seedDelivery(db, PAYMENT_COUNT);
 }
 
 /** Adds permits, whitelist entries and payments that are current now. */
@@ -93,8 +105,9 @@ export async function seedAuthorisations(db: ScopedDatabase): Promise<void> {
         id: deriveId(`whitelist ${reason}`),
         plate: `HM2${index}WHV`,
         region: "GB",
-        zoneIds: ZONE_NAMES.map(getZoneId),
+        coversAllZones: true,
         reason,
+        validFrom: getMidnight(-30),
       })),
     )
     .onConflictDoNothing();

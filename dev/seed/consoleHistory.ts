@@ -1,11 +1,13 @@
-import { apiKeys, auditEntries } from "@server/db/schema";
+import { apiKeys, auditEntries, rejectedItems } from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
 import { generateToken, hashSecret } from "@server/features/accounts/secrets";
 import { DAY_MS, HOUR_MS, toTimestamp } from "@shared/rules/time";
 import type { AuditEntry } from "@shared/schemas/console/auditEntries";
 
+import { deriveId, generateExternalId, generatePlate } from "./random";
 import { ADMINISTRATOR, getUserId, STAFF } from "./staff";
 
+export const API_KEY_ID = deriveId("payment provider key");
 const API_KEY_NAME = "Pay and display machines";
 
 /** Records the administrator's set-up, a month ago, in the console's change log. */
@@ -26,13 +28,35 @@ export async function seedConsoleHistory(db: ScopedDatabase): Promise<void> {
     auditEntries,
     changes.map((change, index) => ({ ...change, userId, at: getTimestamp(index) })),
   );
+}
 
+/** Gives the payment provider's key a delivery with one rejected item. */
+export async function seedDelivery(db: ScopedDatabase, storedCount: number): Promise<void> {
   const key = generateToken();
-  await db.insert(apiKeys, {
-    name: API_KEY_NAME,
-    keyPrefix: key.slice(0, 8),
-    keyHash: hashSecret(key),
-    createdBy: userId,
-    createdAt: getTimestamp(changes.length - 1),
+  const entity = "payment_session";
+  const lastDelivery = {
+    at: toTimestamp(Date.now()),
+    entity,
+    storedCount,
+    rejectedCount: 1,
+  } as const;
+  await db
+    .insert(apiKeys, {
+      id: API_KEY_ID,
+      name: API_KEY_NAME,
+      keyPrefix: key.slice(0, 8),
+      keyHash: hashSecret(key),
+      createdBy: getUserId(ADMINISTRATOR),
+      createdAt: toTimestamp(Date.now() - 29 * DAY_MS),
+      lastDelivery,
+    })
+    .onConflictDoUpdate({ target: apiKeys.id, set: { lastDelivery } });
+  await db.insert(rejectedItems, {
+    apiKeyId: API_KEY_ID,
+    entity,
+    externalId: generateExternalId(),
+    plate: generatePlate(),
+    field: "zoneCode",
+    message: "No current zone has the provider code 4190",
   });
 }

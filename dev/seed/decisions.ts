@@ -8,15 +8,17 @@ import {
   disputeStatements,
   emails,
   paymentSessions,
+  permits,
   reviews,
 } from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
+import { saveAuthorisations } from "@server/features/authorisations/save";
 import { DECISION_MESSAGES } from "@server/features/cases/disputes/decisionEmail";
 import { formatReference } from "@shared/rules/chargeReference";
-import { HOUR_MS, MINUTE_MS, toTimestamp } from "@shared/rules/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS, toTimestamp } from "@shared/rules/time";
 import type { ReviewReason } from "@shared/schemas/chargeReviews";
 
-import { getUserId, SUPERVISOR } from "./staff";
+import { ADMINISTRATOR, getUserId, SUPERVISOR } from "./staff";
 
 type ChargeRow = typeof charges.$inferSelect;
 
@@ -24,6 +26,8 @@ interface DisputeCase {
   statement: string;
   /** The motorist paid, but keyed the plate's last character wrongly. */
   hasMistypedPayment?: true;
+  /** The permit had lapsed at the time of issue, and has been extended since. */
+  hasRenewedPermit?: true;
   decision?: { status: "upheld" | "cancelled"; note: string };
 }
 
@@ -42,7 +46,8 @@ const DISPUTE_CASES: DisputeCase[] = [
   },
   {
     statement:
-      "I stopped for a few minutes to help my mother into the surgery. Her Blue Badge had slipped off the dashboard.",
+      "I have held a resident permit for years. The reminder never arrived, and I renewed it as soon as I saw the ticket.",
+    hasRenewedPermit: true,
   },
   {
     statement: "I did not see any signs.",
@@ -96,6 +101,25 @@ async function insertPayment(
   });
 }
 
+async function insertRenewedPermit(db: ScopedDatabase, charge: ChargeRow): Promise<void> {
+  const id = randomUUID();
+  const source = { userId: getUserId(ADMINISTRATOR) };
+  const validFrom = getTimeAfterIssue(charge, -368 * DAY_MS);
+  await db.insert(permits, {
+    id,
+    plate: charge.plate,
+    region: charge.region,
+    zoneIds: [charge.zoneId],
+    type: "Resident",
+    validFrom,
+    validTo: getTimeAfterIssue(charge, -3 * DAY_MS),
+    createdAt: validFrom,
+    source,
+  });
+  const updated = [{ id, validTo: getTimeAfterIssue(charge, 362 * DAY_MS) }];
+  await saveAuthorisations(db, "permits", { updated }, source);
+}
+
 async function insertRefusedEmail(db: ScopedDatabase, charge: ChargeRow): Promise<void> {
   await db.insert(emails, {
     kind: "decision",
@@ -112,7 +136,7 @@ async function insertRefusedEmail(db: ScopedDatabase, charge: ChargeRow): Promis
 async function insertDispute(
   db: ScopedDatabase,
   charge: ChargeRow,
-  { statement, hasMistypedPayment, decision }: DisputeCase,
+  { statement, hasMistypedPayment, hasRenewedPermit, decision }: DisputeCase,
 ): Promise<void> {
   const disputeId = randomUUID();
   const submittedAt = getTimeAfterIssue(charge, 2 * HOUR_MS);
@@ -125,6 +149,7 @@ async function insertDispute(
   await db.insert(disputeStatements, { disputeId, statement, submittedAt });
   await db.update(charges, { status: decision?.status ?? "disputed" }, eq(charges.id, charge.id));
   if (decision?.status === "cancelled") await insertRefusedEmail(db, charge);
+  if (hasRenewedPermit) await insertRenewedPermit(db, charge);
   if (hasMistypedPayment) await insertPayment(db, charge, `${charge.plate.slice(0, -1)}Q`);
 }
 

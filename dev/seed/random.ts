@@ -62,3 +62,7 @@ export function pickKerbPosition(zoneName: ZoneName): Coordinates {
     occursWithProbability(0.5) ? [x, random(south, north)] : [random(west, east), y],
   );
 }
+
+export function generateExternalId(): string {
+  return `pd-${randomInt(1e9, 1e10)}`;
+}

@@ -4,11 +4,15 @@ import { getPlateAffixes } from "@shared/rules/nearMatch";
 import { foldPlate } from "@shared/rules/plate";
 import { PAYMENT_RETENTION_MS, PERMIT_RETENTION_MS } from "@shared/rules/retention";
 
-import { paymentSessions, permits, whitelistEntries } from "../../db/schema";
-import { aggregateJson } from "../../db/json";
-import { type Placeholders, scopeTable } from "../../db/statements";
-import { paymentSessionFields, permitFields, whitelistEntryFields } from "../sync/cachedLists/fields";
 import { endsAfter } from "./kinds";
+import { aggregateJson } from "../../db/json";
+import { paymentSessions, permits, whitelistEntries } from "../../db/schema";
+import { type Placeholders, scopeTable } from "../../db/statements";
+import {
+  paymentSessionFields,
+  permitFields,
+  whitelistEntryFields,
+} from "../sync/cachedLists/fields";
 
 function getCutoff(retentionMs: number): SQL {
   return sql.raw(`now() - interval '${retentionMs} milliseconds'`);
@@ -34,7 +38,11 @@ export interface PlatePatterns {
 /** The values that find the records of `plate` and the candidates for its near matches. */
 export function getPlatePatterns(plate: string): PlatePatterns {
   const { prefix, suffix } = getPlateAffixes(plate);
-  return { foldedPlate: foldPlate(plate), prefixPattern: `${prefix}%`, suffixPattern: `%${suffix}` };
+  return {
+    foldedPlate: foldPlate(plate),
+    prefixPattern: `${prefix}%`,
+    suffixPattern: `%${suffix}`,
+  };
 }
 
 /** Selects the payments whose plate may be mistyped. `matchPlateRecords` decides. */

@@ -6,16 +6,15 @@ import { vehicleChargeSchema, type VehicleRecords } from "@shared/schemas/vehicl
 
 import { aggregateJson } from "../../db/json";
 import { getMissingRowError } from "../../db/requireRow";
-import {
-  charges,
-  checks,
-  observations,
-  zones,
-} from "../../db/schema";
+import { charges, checks, observations, zones } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement, type Placeholders, scopeTable } from "../../db/statements";
 import { selectUserName } from "../accounts/userFields";
-import { getPlatePatterns, type PlatePatterns, selectCandidateRecords } from "../authorisations/currentRecords";
+import {
+  getPlatePatterns,
+  type PlatePatterns,
+  selectCandidateRecords,
+} from "../authorisations/currentRecords";
 import { isActiveObservation, observationFields } from "../observations/queries";
 
 export const MAX_LISTED_CHARGE_COUNT = 10;

@@ -5,7 +5,6 @@ import type { ListName } from "@shared/schemas/sync";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
 import type { Zone } from "@shared/schemas/zones";
 
-import { isListedPayment, isListedPermit, isListedWhitelistEntry } from "../../authorisations/currentRecords";
 import {
   paymentSessionFields,
   permitFields,
@@ -21,6 +20,11 @@ import {
   zones,
 } from "../../../db/schema";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
+import {
+  isListedPayment,
+  isListedPermit,
+  isListedWhitelistEntry,
+} from "../../authorisations/currentRecords";
 
 /** The phone validates a page in one task, so a larger page would stall its interface. */
 export const PAGE_SIZE = 1000;
