@@ -8,7 +8,7 @@ const ENTITY_NOUNS: Record<AuditEntity, string> = {
   violation_code: "violation code",
   permit: "a permit for",
   whitelist_entry: "a whitelist entry for",
-  payment_session: "a payment for",
+  payment_session: "a parking session for",
   flag: "a flag for",
   operator: "the settings of",
   api_key: "an API key for",
@@ -18,13 +18,14 @@ const ACTION_VERBS: Record<AuditAction, string> = {
   created: "Added",
   updated: "Changed",
   archived: "Archived",
+  restored: "Restored",
   imported: "Imported",
   import_undone: "Undid the import of",
 };
 
 const SPECIFIC_VERBS: Partial<Record<`${AuditEntity} ${AuditAction}`, string>> = {
-  "user created": "Invited",
   "user archived": "Deactivated",
+  "user restored": "Reactivated",
   "flag archived": "Withdrew",
   "api_key archived": "Revoked",
 };

@@ -1,15 +1,11 @@
-import { area } from "@turf/area";
 import { bbox } from "@turf/bbox";
 import { circle } from "@turf/circle";
 import { round } from "es-toolkit";
 
-import { formatCount, joinDetails } from "@shared/format/text";
 import { getPolygonParts } from "@shared/rules/geoJson";
 import { toGeoJsonPosition } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
 import type { ZoneGeometry } from "@shared/schemas/zones";
-
-const SQUARE_METRES_PER_SQUARE_KILOMETRE = 1_000_000;
 
 /** The length of the longer side of a projected shape, in SVG units. */
 const PROJECTED_SIZE = 1000;
@@ -50,22 +46,3 @@ export function projectShape(polygon: ZoneGeometry): { path: string; viewBox: st
   return { path: outlines.join(""), viewBox: `0 0 ${width * scale} ${height * scale}` };
 }
 
-/** `12,400 m² · 3 parts` */
-export function describeShapeSize(polygon: ZoneGeometry): string {
-  const squareMetres = Math.round(area(polygon));
-  const partCount = getPolygonParts(polygon).length;
-  return joinDetails(
-    squareMetres < SQUARE_METRES_PER_SQUARE_KILOMETRE
-      ? `${squareMetres.toLocaleString("en")} m²`
-      : `${(squareMetres / SQUARE_METRES_PER_SQUARE_KILOMETRE).toFixed(1)} km²`,
-    partCount > 1 && formatCount(partCount, "part"),
-  );
-}
-
-/** `50.715° N, 1.987° W`. Without a map, this shows when latitude and longitude were swapped. */
-export function describeShapeCentre(polygon: ZoneGeometry): string {
-  const [west, south, east, north] = bbox(polygon);
-  const [lat, lng] = [(south + north) / 2, (west + east) / 2];
-  const latitudeText = `${Math.abs(lat).toFixed(3)}°\u00a0${lat < 0 ? "S" : "N"}`;
-  return `${latitudeText}, ${Math.abs(lng).toFixed(3)}°\u00a0${lng < 0 ? "W" : "E"}`;
-}

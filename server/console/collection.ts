@@ -1,75 +1,106 @@
+import assert from "node:assert";
+
+import { pick } from "es-toolkit";
 import { json } from "express";
 
-import type { AuditEntity } from "@shared/schemas/console/auditEntries";
-import type { CollectionEndpoints } from "@shared/schemas/console/collection";
+import type { AuditEntity, LoggedValues } from "@shared/schemas/console/auditEntries";
+import type { BulkEndpoint, CollectionEndpoints } from "@shared/schemas/console/collection";
 
+import { createOnce } from "./creations";
 import type { TableReader } from "./tables";
-import { getChangedFields, recordChange } from "../features/changeLog/auditLog";
+import { type Change, getChangedFields, recordChange } from "../features/changeLog/auditLog";
 import { type ConsoleContext, lockCollection, runChange } from "../features/changeLog/changes";
-import { defineRoute, type Route } from "../http/defineRoute";
+import { defineRoute, getWriteStatus, type Route } from "../http/defineRoute";
 import { parseInput } from "../http/parseInput";
 
 /** Large enough for the most detailed zone shape. */
 const ROUTE_OPTIONS = { bodyParser: json({ limit: "2mb" }) };
 
-/** The three writes each run in a transaction, together with their audit entry. */
-interface Collection<Item, Values> {
+type StateAction = "archived" | "restored";
+
+export interface ArchiveHandlers {
+  archiveItems: (context: ConsoleContext, ids: string[]) => Promise<void>;
+  /** Required if the collection has a `restore` endpoint. */
+  restoreItems?: (context: ConsoleContext, ids: string[]) => Promise<void>;
+}
+
+/** Each write runs in a transaction, together with its audit entries. */
+interface Collection<Item, Values> extends ArchiveHandlers {
   entity: AuditEntity;
   endpoints: CollectionEndpoints<Item, Values>;
   reader: TableReader<NoInfer<Item>>;
   describeItem: (item: Item) => string;
-  /** Returns the id of the new item. */
-  insertItem: (context: ConsoleContext, values: Values) => Promise<string>;
+  /** Returns the text that the change log stores in place of some fields' values. */
+  describeValues?: (item: Item) => Record<string, string>;
+  insertItem: (context: ConsoleContext, values: Values & { id: string }) => Promise<void>;
   /** `values` is the stored `item` with the request's changes applied. */
   updateItem: (context: ConsoleContext, item: Item, values: Values) => Promise<void>;
-  archiveItem: (context: ConsoleContext, item: Item) => Promise<void>;
 }
 
-/** Implements GET, POST, PATCH and DELETE for one of the console's collections. */
+/** Implements the endpoints of one of the console's collections. */
 export function defineCollectionRoutes<Item extends { id: string }, Values>(
   collection: Collection<Item, Values>,
 ): Route[] {
-  const { entity, endpoints, reader, describeItem } = collection;
+  const { entity, endpoints, reader } = collection;
+  const valueFields = Object.keys(endpoints.valuesSchema.shape);
 
-  async function createItem(context: ConsoleContext, values: Values): Promise<Item> {
-    const entityId = await collection.insertItem(context, values);
-    const item = await reader.getItem(context.db, entityId);
-    await recordChange(context, {
+  function getLoggedValues(item: Item, fields = valueFields): LoggedValues {
+    const values: LoggedValues = { ...item, ...collection.describeValues?.(item) };
+    return pick(values, fields);
+  }
+
+  function buildChange(action: Change["action"], item: Item): Change {
+    const values = getLoggedValues(item);
+    return {
       entity,
-      entityId,
-      action: "created",
-      summary: describeItem(item),
-    });
-    return item;
+      entityId: item.id,
+      action,
+      summary: collection.describeItem(item),
+      ...(action === "archived" ? { oldValues: values } : { newValues: values }),
+    };
+  }
+
+  async function createItem(context: ConsoleContext, id: string, values: Values): Promise<void> {
+    await collection.insertItem(context, { ...values, id });
+    await recordChange(context, buildChange("created", await reader.getItem(context.db, id)));
   }
 
   async function updateItem(context: ConsoleContext, id: string, changes: object): Promise<Item> {
     await lockCollection(context.db, entity);
     const storedItem = await reader.getItem(context.db, id);
-    const values = parseInput(endpoints.create.body, { ...storedItem, ...changes }, "body");
+    const values = parseInput(endpoints.valuesSchema, { ...storedItem, ...changes }, "body");
     await collection.updateItem(context, storedItem, values);
 
     const item = await reader.getItem(context.db, id);
+    const changedFields = getChangedFields(storedItem, item, valueFields);
     await recordChange(context, {
-      entity,
-      entityId: id,
-      action: "updated",
-      summary: describeItem(item),
-      changedFields: getChangedFields(storedItem, item),
+      ...buildChange("updated", item),
+      changedFields,
+      oldValues: getLoggedValues(storedItem, changedFields),
+      newValues: getLoggedValues(item, changedFields),
     });
     return item;
   }
 
-  async function archiveItem(context: ConsoleContext, entityId: string): Promise<void> {
-    await lockCollection(context.db, entity);
-    const item = await reader.getItem(context.db, entityId);
-    await collection.archiveItem(context, item);
-    await recordChange(context, {
-      entity,
-      entityId,
-      action: "archived",
-      summary: describeItem(item),
-    });
+  async function changeState(context: ConsoleContext, action: StateAction, items: Item[]): Promise<void> {
+    const changeItems = action === "archived" ? collection.archiveItems : collection.restoreItems;
+    assert(changeItems, `The ${entity} collection has no restoreItems`);
+    const ids = items.map(({ id }) => id);
+    await changeItems(context, ids);
+    await recordChange(context, ...items.map((item) => buildChange(action, item)));
+  }
+
+  /** The route skips items that are already in the new state, so a repeated request changes nothing. */
+  function defineBulkRoute(endpoint: BulkEndpoint, action: StateAction): Route {
+    const previousState = action === "archived" ? "current" : "archived";
+    return defineRoute(endpoint, ({ body, ...routeContext }) =>
+      runChange(routeContext, async (context) => {
+        await lockCollection(context.db, entity);
+        const items = await reader.getItems(context.db, body.ids, previousState);
+        if (items.length > 0) await changeState(context, action, items);
+        return { changedCount: items.length };
+      }),
+    );
   }
 
   return [
@@ -77,9 +108,14 @@ export function defineCollectionRoutes<Item extends { id: string }, Values>(
 
     defineRoute(
       endpoints.create,
-      ({ body, response, ...context }) => {
-        response.status(201);
-        return runChange(context, (changeContext) => createItem(changeContext, body));
+      async ({ body, response, ...context }) => {
+        const { id, isFirstWrite } = await createOnce(
+          context,
+          { ...body, entity },
+          (changeContext, itemId) => createItem(changeContext, itemId, body),
+        );
+        response.status(getWriteStatus(isFirstWrite));
+        return reader.getItem(context.db, id, "any");
       },
       ROUTE_OPTIONS,
     ),
@@ -91,8 +127,14 @@ export function defineCollectionRoutes<Item extends { id: string }, Values>(
       ROUTE_OPTIONS,
     ),
 
-    defineRoute(endpoints.archive, ({ params, ...context }) =>
-      runChange(context, (changeContext) => archiveItem(changeContext, params.id)),
+    defineRoute(endpoints.archive, ({ params, ...routeContext }) =>
+      runChange(routeContext, async (context) => {
+        await lockCollection(context.db, entity);
+        await changeState(context, "archived", [await reader.getItem(context.db, params.id)]);
+      }),
     ),
+
+    defineBulkRoute(endpoints.bulkArchive, "archived"),
+    ...(endpoints.restore ? [defineBulkRoute(endpoints.restore, "restored")] : []),
   ];
 }

@@ -1,9 +1,10 @@
-import { and, eq, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, inArray, not, or, type SQL, sql } from "drizzle-orm";
 import type { PgColumn, SelectedFieldsFlat } from "drizzle-orm/pg-core";
 import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 
 import { buildPlatePattern } from "@shared/rules/plate";
 import {
+  type ItemState,
   TABLE_PAGE_SIZE,
   type TablePage,
   type TableQuery,
@@ -14,19 +15,24 @@ import { countRows } from "../db/rows";
 import type { ScopedDatabase } from "../db/ScopedDatabase";
 import { HttpError } from "../http/HttpError";
 
+type StateFilter = ItemState | "any";
+
 interface TableDefinition<Fields> {
   table: OperatorTable & { id: PgColumn };
   fields: Fields;
-  /** Selects the rows that the console shows. By default, all. */
-  isListed?: SQL;
+  isArchived?: SQL;
+  /** The rows that are listed unless a request names a state. By default, the current ones. */
+  listedState?: StateFilter;
   matchSearch: (search: string, db: ScopedDatabase) => SQL[] | Promise<SQL[]>;
   order: (SQL | PgColumn)[];
 }
 
 export interface TableReader<Item> {
   listItems: (db: ScopedDatabase, query: TableQuery) => Promise<TablePage<Item>>;
-  /** Throws 404 unless the item is listed. */
-  getItem: (db: ScopedDatabase, id: string) => Promise<Item>;
+  /** Throws 404 unless the item is in `state`, which by default is the listed one. */
+  getItem: (db: ScopedDatabase, id: string, state?: StateFilter) => Promise<Item>;
+  /** Returns the items of `ids` that are in `state`. Throws 404 if an id is in no state. */
+  getItems: (db: ScopedDatabase, ids: string[], state: ItemState) => Promise<Item[]>;
 }
 
 function toSubstringPattern(text: string): string {
@@ -61,30 +67,33 @@ export async function matchReferencedName(
 export function createTableReader<Fields extends SelectedFieldsFlat>({
   table,
   fields,
-  isListed,
+  isArchived = sql`false`,
+  listedState = "current",
   matchSearch,
   order,
 }: TableDefinition<Fields>): TableReader<SelectResultFields<Fields>> {
-  async function selectPage(
+  const stateConditions = { current: not(isArchived), archived: isArchived, any: undefined };
+
+  async function selectItems(
     db: ScopedDatabase,
     condition: SQL | undefined,
-    offset: number,
+    { offset = 0, limit = TABLE_PAGE_SIZE } = {},
   ): Promise<SelectResultFields<Fields>[]> {
     const rows = await db
       .select<SelectedFieldsFlat, typeof table>(fields, table, condition)
       .orderBy(...order, table.id)
-      .limit(TABLE_PAGE_SIZE)
+      .limit(limit)
       .offset(offset);
     // Drizzle's conditional types do not resolve for generic fields.
     return rows as SelectResultFields<Fields>[];
   }
 
   return {
-    listItems: async (db, { search, cursor }) => {
+    listItems: async (db, { search, state, cursor }) => {
       const searchConditions = search ? await matchSearch(search, db) : [];
-      const condition = and(isListed, or(...searchConditions));
+      const condition = and(stateConditions[state ?? listedState], or(...searchConditions));
       const offset = Number(cursor ?? 0);
-      const items = await selectPage(db, condition, offset);
+      const items = await selectItems(db, condition, { offset });
       const isOnlyPage = offset === 0 && items.length < TABLE_PAGE_SIZE;
       const totalCount = isOnlyPage ? items.length : await countRows(db, table, condition);
       const nextOffset = offset + items.length;
@@ -92,10 +101,18 @@ export function createTableReader<Fields extends SelectedFieldsFlat>({
       return { items, totalCount, hasMore, cursor: hasMore ? String(nextOffset) : null };
     },
 
-    getItem: async (db, id) => {
-      const [item] = await selectPage(db, and(isListed, eq(table.id, id)), 0);
+    getItem: async (db, id, state = listedState) => {
+      const [item] = await selectItems(db, and(stateConditions[state], eq(table.id, id)));
       if (!item) throw new HttpError(404, "not_found", `No current record has id ${id}`);
       return item;
+    },
+
+    getItems: async (db, ids, state) => {
+      const isRequested = inArray(table.id, ids);
+      if ((await countRows(db, table, isRequested)) < new Set(ids).size) {
+        throw new HttpError(404, "not_found", "ids contains an id that no record has");
+      }
+      return selectItems(db, and(stateConditions[state], isRequested), { limit: ids.length });
     },
   };
 }

@@ -1,11 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-import { and, count, eq, isNull, type SQL, sql } from "drizzle-orm";
+import { and, count, isNull, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { uniq } from "es-toolkit";
 
 import type { OperatorTable } from "./accessScope";
-import { CURRENT_TIME } from "./schema/columns";
 import type { NewRow, ScopedDatabase } from "./ScopedDatabase";
 import { createFieldError } from "../http/HttpError";
 
@@ -20,14 +19,6 @@ export async function insertRow<Table extends OperatorTable>(
   const id = randomUUID();
   await db.insert(table, { ...row, id });
   return id;
-}
-
-export async function archiveRow(
-  db: ScopedDatabase,
-  table: ArchivableTable,
-  id: string,
-): Promise<void> {
-  await db.update(table, { archivedAt: CURRENT_TIME }, eq(table.id, id));
 }
 
 /** Throws 400 for the first field with an id that is not an operator's row matching `condition`. */

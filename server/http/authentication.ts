@@ -27,6 +27,10 @@ function getBearerToken(request: IncomingMessage): string | undefined {
   return request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
 }
 
+export function getConsoleToken(request: IncomingMessage): string | undefined {
+  return parseCookie(request.headers.cookie ?? "")[CONSOLE_COOKIE_NAME];
+}
+
 function createUnauthenticatedError(credentialName: string): HttpError {
   return new HttpError(401, "unauthenticated", `The ${credentialName} is missing or not valid`);
 }
@@ -54,7 +58,7 @@ export async function authenticateRequest(
 
   if (access === "administrator") {
     rejectCrossOriginRequest(request, config.PUBLIC_URL);
-    const token = parseCookie(request.headers.cookie ?? "")[CONSOLE_COOKIE_NAME];
+    const token = getConsoleToken(request);
     const principal = token && (await findUserPrincipal(database, token, "console"));
     if (!principal) throw createUnauthenticatedError("session cookie");
     return { principal, scope: { operatorId: principal.operatorId, officer: null } };

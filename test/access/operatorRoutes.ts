@@ -31,6 +31,10 @@ const buildFlag: BuildBody = ({ zoneId }) => ({
   reason: "Overstay",
 });
 
+function buildBulkRow(idName: keyof RecordIds, expected = OPERATOR_ADMINISTRATOR): AccessRow {
+  return { expected, buildInput: (ids) => ({ body: { ids: [ids[idName]] } }) };
+}
+
 function buildCollectionRows(
   name: string,
   idName: keyof RecordIds,
@@ -52,6 +56,8 @@ function buildCollectionRows(
       expected: OPERATOR_ADMINISTRATOR,
       buildInput: (ids) => ({ params: { id: ids[idName] } }),
     },
+    [`POST ${path}/archive`]: buildBulkRow(idName),
+    [`POST ${path}/restore`]: buildBulkRow(idName),
   };
 }
 
@@ -126,7 +132,8 @@ export const OPERATOR_ROUTES: AccessTable = {
   "GET /admin/api/permits/:id/versions": buildRecordRow("permitId"),
   "GET /admin/api/whitelist/:id/versions": buildRecordRow("whitelistEntryId"),
   "GET /admin/api/payment-sessions/:id/versions": buildRecordRow("paymentId"),
-  ...buildCollectionRows("flags", "flagId", buildFlag),
+  ...omit(buildCollectionRows("flags", "flagId", buildFlag), ["POST /admin/api/flags/restore"]),
+  "POST /admin/api/zones/dependents": buildBulkRow("zoneId", ANY_ADMINISTRATOR),
   "POST /admin/api/imports/:entity": IMPORT_ROW,
   "POST /admin/api/imports/:entity/columns": IMPORT_ROW,
   "POST /admin/api/imports/:entity/stream": IMPORT_ROW,

@@ -43,7 +43,7 @@ export function ItemDrawer<Item extends Values & { id: string }, Values extends 
     <FormDrawer
       title={item ? `Edit ${describeItem(item)}` : addLabel}
       submitLabel={item ? "Save" : addLabel}
-      schema={endpoints.create.body}
+      schema={endpoints.valuesSchema}
       defaultValues={item ?? getNewValues()}
       saveValues={saveValues}
       onSaved={(savedItem) => {

@@ -13,6 +13,7 @@ const ACTION_TILES: Record<AuditAction, { icon: Icon; tone: Tone }> = {
   created: { icon: Plus, tone: "success" },
   updated: { icon: Edit2, tone: "primary" },
   archived: { icon: Archive, tone: "danger" },
+  restored: { icon: RotateCcw, tone: "success" },
   imported: { icon: Upload, tone: "warning" },
   import_undone: { icon: RotateCcw, tone: "warning" },
 };

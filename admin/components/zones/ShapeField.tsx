@@ -2,13 +2,12 @@ import { SegmentedControl, Stack, Text } from "@mantine/core";
 import { type ReactNode, useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 
-import { joinDetails } from "@shared/format/text";
 import type { ZoneGeometry } from "@shared/schemas/zones";
 
 import { CircleInputs } from "./CircleInputs";
 import { GeoJsonInputs } from "./GeoJsonInputs";
 import { ZoneShape } from "./ZoneShape";
-import { describeShapeCentre, describeShapeSize } from "../../lib/zoneShape";
+import { describeShape } from "@shared/format/zoneShape";
 
 const SOURCE_OPTIONS = [
   { value: "circle", label: "Centre and radius" },
@@ -45,7 +44,7 @@ export function ShapeField(): ReactNode {
         <div>
           <ZoneShape polygon={polygon} width="100%" height={160} />
           <Text size="sm" c="dimmed" mt={6}>
-            {joinDetails(describeShapeSize(polygon), describeShapeCentre(polygon))}
+            {describeShape(polygon)}
           </Text>
         </div>
       )}

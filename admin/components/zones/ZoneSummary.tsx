@@ -4,7 +4,7 @@ import { memo, type ReactNode } from "react";
 import type { Zone } from "@shared/schemas/zones";
 
 import { ZoneShape } from "./ZoneShape";
-import { describeShapeSize } from "../../lib/zoneShape";
+import { describeShapeSize } from "@shared/format/zoneShape";
 import { DetailText } from "../ui/DetailText";
 
 /** Memoised, because a table renders again on each keystroke and a shape can have many points. */

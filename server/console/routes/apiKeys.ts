@@ -1,5 +1,8 @@
+import assert from "node:assert";
+
 import { and, desc, eq, isNull, sql } from "drizzle-orm";
 import { pick } from "es-toolkit";
+import type { Request } from "express";
 
 import {
   createApiKeyEndpoint,
@@ -9,14 +12,15 @@ import {
   revokeApiKeyEndpoint,
 } from "@shared/schemas/console/apiKeys";
 
-import { insertRow } from "../../db/rows";
 import { apiKeys, rejectedItems } from "../../db/schema";
 import { CURRENT_TIME } from "../../db/schema/columns";
-import { generateToken, hashSecret } from "../../features/accounts/secrets";
+import { deriveToken, hashSecret } from "../../features/accounts/secrets";
 import { selectUserName } from "../../features/accounts/userFields";
 import { recordChange } from "../../features/changeLog/auditLog";
 import { type ConsoleContext, runChange } from "../../features/changeLog/changes";
-import { defineRoute } from "../../http/defineRoute";
+import { getConsoleToken } from "../../http/authentication";
+import { defineRoute, getWriteStatus } from "../../http/defineRoute";
+import { createOnce } from "../creations";
 import { createTableReader, matchText } from "../tables";
 
 const KEY_PREFIX_LENGTH = 8;
@@ -49,35 +53,51 @@ const reader = createTableReader({
   order: [desc(apiKeys.revokedAt), desc(apiKeys.createdAt)],
 });
 
-async function insertApiKey(context: ConsoleContext, name: string, key: string): Promise<string> {
-  const entityId = await insertRow(context.db, apiKeys, {
-    name,
-    keyPrefix: key.slice(0, KEY_PREFIX_LENGTH),
+/**
+ * A replay must return the key, which is stored only as a digest. It is therefore derived from the
+ * session's token, which only the browser has, and the session's id, which only the server has.
+ */
+function deriveApiKey(request: Request, sessionId: string, apiKeyId: string): string {
+  const sessionToken = getConsoleToken(request);
+  assert(sessionToken, "An administrator's request has no session cookie");
+  return `kl_${deriveToken(sessionToken, sessionId + apiKeyId)}`;
+}
+
+async function insertApiKey(
+  context: ConsoleContext,
+  { id, name, key }: { id: string; name: string; key: string },
+): Promise<void> {
+  const values = { name, keyPrefix: key.slice(0, KEY_PREFIX_LENGTH) };
+  await context.db.insert(apiKeys, {
+    ...values,
+    id,
     keyHash: hashSecret(key),
     createdBy: context.principal.userId,
   });
-  await recordChange(context, { entity: "api_key", entityId, action: "created", summary: name });
-  return entityId;
+  await recordChange(context, { entity: "api_key", entityId: id, action: "created", summary: name, newValues: values });
 }
 
 async function revokeApiKey(context: ConsoleContext, entityId: string): Promise<void> {
-  const { name } = await reader.getItem(context.db, entityId);
+  const { name, keyPrefix } = await reader.getItem(context.db, entityId);
   const isActiveKey = and(eq(apiKeys.id, entityId), isNull(apiKeys.revokedAt));
   const { rowCount } = await context.db.update(apiKeys, { revokedAt: CURRENT_TIME }, isActiveKey);
   if (rowCount === 0) return;
-  await recordChange(context, { entity: "api_key", entityId, action: "archived", summary: name });
+  await recordChange(context, { entity: "api_key", entityId, action: "archived", summary: name, oldValues: { name, keyPrefix } });
 }
 
 export const apiKeyRoutes = [
   defineRoute(listApiKeysEndpoint, ({ db, query }) => reader.listItems(db, query)),
 
-  defineRoute(createApiKeyEndpoint, async ({ body, response, ...context }) => {
-    const key = `kl_${generateToken()}`;
-    const id = await runChange(context, (changeContext) =>
-      insertApiKey(changeContext, body.name, key),
+  defineRoute(createApiKeyEndpoint, async ({ body, request, response, ...context }) => {
+    const { sessionId } = context.principal;
+    const deriveKey = (apiKeyId: string): string => deriveApiKey(request, sessionId, apiKeyId);
+    // Another session would derive another key, so its replay is a conflict.
+    const payload = { ...body, entity: "api_key", sessionId } as const;
+    const { id, isFirstWrite } = await createOnce(context, payload, (changeContext, apiKeyId) =>
+      insertApiKey(changeContext, { ...body, id: apiKeyId, key: deriveKey(apiKeyId) }),
     );
-    response.status(201);
-    return { ...(await reader.getItem(context.db, id)), key };
+    response.status(getWriteStatus(isFirstWrite));
+    return { ...(await reader.getItem(context.db, id)), key: deriveKey(id) };
   }),
 
   defineRoute(listRejectedItemsEndpoint, async ({ db, params }) => {

@@ -1,15 +1,10 @@
-import assert from "node:assert";
-
-import { and, desc, eq } from "drizzle-orm";
-import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
+import { and, desc, eq, inArray } from "drizzle-orm";
 
 import { flagEndpoints } from "@shared/schemas/console/flags";
 
 import { requireCurrentRows } from "../../db/rows";
 import { flags, zones } from "../../db/schema";
-import { CURRENT_TIME } from "../../db/schema/columns";
-import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { flagFields } from "../../features/queue/queries";
+import { flagFields, isOpenFlag, withdrawFlags } from "../../features/queue/queries";
 import { createFlags } from "../../features/queue/service";
 import { publishRecords } from "../../features/sync/events/publish";
 import { createFieldError, HttpError } from "../../http/HttpError";
@@ -19,17 +14,8 @@ import { createTableReader, matchPlate, matchReferencedName, matchText } from ".
 /** An officer may have resolved the flag offline, for the vehicle that these fields identify. */
 const IMMUTABLE_FIELDS = ["plate", "zoneId"] as const;
 
-async function updateOpenFlag(
-  db: ScopedDatabase,
-  id: string,
-  values: PgUpdateSetSource<typeof flags>,
-): Promise<void> {
-  const isOpenFlag = and(eq(flags.id, id), eq(flags.status, "open"));
-  const items = await db.update(flags, values, isOpenFlag).returning(flagFields);
-  if (items.length === 0) {
-    throw new HttpError(409, "already_resolved", `Flag ${id} is already resolved`);
-  }
-  await publishRecords(db, "flags", items);
+function createResolvedError(ids: string[]): HttpError {
+  return new HttpError(409, "already_resolved", `Flag ${ids.join(", ")} is already resolved`);
 }
 
 export const flagRoutes = defineCollectionRoutes({
@@ -38,6 +24,8 @@ export const flagRoutes = defineCollectionRoutes({
   reader: createTableReader({
     table: flags,
     fields: flagFields,
+    isArchived: eq(flags.status, "resolved"),
+    listedState: "any",
     matchSearch: async (search, db) => [
       matchPlate(flags.plate, search),
       matchText(flags.reason, search),
@@ -49,9 +37,7 @@ export const flagRoutes = defineCollectionRoutes({
 
   insertItem: async ({ db }, values) => {
     await requireCurrentRows(db, zones, { zoneId: [values.zoneId] });
-    const [flag] = await createFlags(db, [values]);
-    assert(flag, "createFlags skipped a flag that has no externalId");
-    return flag.id;
+    await createFlags(db, [values]);
   },
 
   updateItem: async ({ db }, flag, values) => {
@@ -59,15 +45,15 @@ export const flagRoutes = defineCollectionRoutes({
     if (changedField) {
       throw createFieldError({ [changedField]: "Withdraw this flag and add a new one instead" });
     }
-    await updateOpenFlag(db, flag.id, values);
+    const updatedFlags = await db
+      .update(flags, values, and(eq(flags.id, flag.id), isOpenFlag))
+      .returning(flagFields);
+    if (updatedFlags.length === 0) throw createResolvedError([flag.id]);
+    await publishRecords(db, "flags", updatedFlags);
   },
 
-  // A resolved item needs an outcome. Clients show one without a resolutionId as "Withdrawn".
-  archiveItem: ({ db, principal }, flag) =>
-    updateOpenFlag(db, flag.id, {
-      status: "resolved",
-      outcome: "gone",
-      resolvedBy: principal.userId,
-      resolvedAt: CURRENT_TIME,
-    }),
+  archiveItems: async ({ db, principal }, ids) => {
+    const withdrawnFlags = await withdrawFlags(db, inArray(flags.id, ids), principal.userId);
+    if (withdrawnFlags.length === 0) throw createResolvedError(ids);
+  },
 });

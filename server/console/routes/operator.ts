@@ -1,5 +1,7 @@
 import { isNull } from "drizzle-orm";
+import { pick } from "es-toolkit";
 
+import type { LoggedValues } from "@shared/schemas/console/auditEntries";
 import {
   getOperatorEndpoint,
   type OperatorDetails,
@@ -49,12 +51,15 @@ async function updateOperator(
   await publishRecords(db, "operator", [await getOperator(db, config.PUBLIC_URL)]);
 
   const operator = await getOperatorDetails(db, config.PUBLIC_URL);
+  const changedFields = getChangedFields(stored, operator, Object.keys(settings));
   await recordChange(context, {
     entity: "operator",
     entityId: operator.id,
     action: "updated",
     summary: operator.name,
-    changedFields: getChangedFields(stored, operator),
+    changedFields,
+    oldValues: pick<LoggedValues, string>(stored, changedFields),
+    newValues: pick<LoggedValues, string>(operator, changedFields),
   });
   return operator;
 }

@@ -1,4 +1,4 @@
-import { and, eq, gte, isNull, or, sql } from "drizzle-orm";
+import { and, eq, gte, isNotNull, isNull, or, sql } from "drizzle-orm";
 import { pick } from "es-toolkit";
 
 import { getOverviewEndpoint, getReferenceDataEndpoint } from "@shared/schemas/console/overview";
@@ -42,5 +42,6 @@ export const overviewRoutes = [
     violationCodes: await db
       .select(codeNameFields, violationCodes, isNull(violationCodes.archivedAt))
       .orderBy(violationCodes.code),
+    archivedViolationCodes: await db.select(codeNameFields, violationCodes, isNotNull(violationCodes.archivedAt)),
   })),
 ];

@@ -1,12 +1,11 @@
-import { randomUUID } from "node:crypto";
-
-import { desc, isNull } from "drizzle-orm";
+import { desc, isNotNull } from "drizzle-orm";
 import { difference } from "es-toolkit";
 
 import { getEndMs } from "@shared/rules/authorisation";
 import { toTimestamp } from "@shared/rules/time";
 import { paymentSessionEndpoints } from "@shared/schemas/console/authorisations";
 
+import { createArchiveHandlers } from "./authorisationArchive";
 import { requireCurrentRows } from "../../db/rows";
 import { paymentSessions, zones } from "../../db/schema";
 import { saveAuthorisations } from "../../features/authorisations/save";
@@ -20,7 +19,7 @@ export const paymentSessionRoutes = defineCollectionRoutes({
   reader: createTableReader({
     table: paymentSessions,
     fields: { ...paymentSessionFields, externalId: paymentSessions.externalId },
-    isListed: isNull(paymentSessions.archivedAt),
+    isArchived: isNotNull(paymentSessions.archivedAt),
     matchSearch: async (search, db) => [
       matchPlate(paymentSessions.plate, search),
       matchText(paymentSessions.externalId, search),
@@ -36,14 +35,12 @@ export const paymentSessionRoutes = defineCollectionRoutes({
     // The default start is now, unless the payment has already ended.
     const startedAt =
       values.startedAt ?? toTimestamp(Math.min(Date.now(), getEndMs(values.paidUntil)));
-    const id = randomUUID();
     await saveAuthorisations(
       db,
       "paymentSessions",
-      { created: [{ ...values, startedAt, id }] },
+      { created: [{ ...values, startedAt }] },
       { userId },
     );
-    return id;
   },
 
   updateItem: async ({ db, principal: { userId } }, payment, values) => {
@@ -52,12 +49,5 @@ export const paymentSessionRoutes = defineCollectionRoutes({
     await saveAuthorisations(db, "paymentSessions", { updated }, { userId });
   },
 
-  archiveItem: async ({ db, principal: { userId } }, { id }) => {
-    await saveAuthorisations(
-      db,
-      "paymentSessions",
-      { updated: [{ id, isArchived: true }] },
-      { userId },
-    );
-  },
+  ...createArchiveHandlers("paymentSessions"),
 });

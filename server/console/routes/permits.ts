@@ -1,10 +1,9 @@
-import { randomUUID } from "node:crypto";
-
-import { desc, isNull } from "drizzle-orm";
+import { desc, isNotNull } from "drizzle-orm";
 import { difference } from "es-toolkit";
 
 import { permitEndpoints } from "@shared/schemas/console/authorisations";
 
+import { createArchiveHandlers } from "./authorisationArchive";
 import { requireCurrentRows } from "../../db/rows";
 import { permits, zones } from "../../db/schema";
 import { saveAuthorisations } from "../../features/authorisations/save";
@@ -18,7 +17,7 @@ export const permitRoutes = defineCollectionRoutes({
   reader: createTableReader({
     table: permits,
     fields: { ...permitFields, externalId: permits.externalId },
-    isListed: isNull(permits.archivedAt),
+    isArchived: isNotNull(permits.archivedAt),
     matchSearch: async (search, db) => [
       matchPlate(permits.plate, search),
       matchText(permits.type, search),
@@ -32,9 +31,7 @@ export const permitRoutes = defineCollectionRoutes({
 
   insertItem: async ({ db, principal: { userId } }, values) => {
     await requireCurrentRows(db, zones, { zoneIds: values.zoneIds ?? [] });
-    const id = randomUUID();
-    await saveAuthorisations(db, "permits", { created: [{ ...values, id }] }, { userId });
-    return id;
+    await saveAuthorisations(db, "permits", { created: [values] }, { userId });
   },
 
   updateItem: async ({ db, principal: { userId } }, permit, values) => {
@@ -45,7 +42,5 @@ export const permitRoutes = defineCollectionRoutes({
     await saveAuthorisations(db, "permits", { updated }, { userId });
   },
 
-  archiveItem: async ({ db, principal: { userId } }, { id }) => {
-    await saveAuthorisations(db, "permits", { updated: [{ id, isArchived: true }] }, { userId });
-  },
+  ...createArchiveHandlers("permits"),
 });

@@ -1,13 +1,13 @@
-import { eq, isNull } from "drizzle-orm";
+import { eq, isNotNull } from "drizzle-orm";
 
+import { formatMoney } from "@shared/format/money";
 import { violationCodeEndpoints } from "@shared/schemas/console/violationCodes";
 
 import { requireRow } from "../../db/requireRow";
-import { archiveRow, insertRow } from "../../db/rows";
 import { operators, violationCodes } from "../../db/schema";
 import { violationCodeFields } from "../../features/sync/cachedLists/fields";
-import { publishViolationCode } from "../../features/zones/publishZones";
-import { removeCodeFromZones } from "../../features/zones/zoneCodes";
+import { publishViolationCodes } from "../../features/zones/publishZones";
+import { archiveViolationCodes, restoreViolationCodes } from "../../features/zones/zoneCodes";
 import { defineCollectionRoutes } from "../collection";
 import { createTableReader, matchText } from "../tables";
 
@@ -17,7 +17,7 @@ export const violationCodeRoutes = defineCollectionRoutes({
   reader: createTableReader({
     table: violationCodes,
     fields: violationCodeFields,
-    isListed: isNull(violationCodes.archivedAt),
+    isArchived: isNotNull(violationCodes.archivedAt),
     matchSearch: (search) => [
       matchText(violationCodes.code, search),
       matchText(violationCodes.description, search),
@@ -25,22 +25,19 @@ export const violationCodeRoutes = defineCollectionRoutes({
     order: [violationCodes.code],
   }),
   describeItem: ({ code }) => code,
+  describeValues: ({ amountMinor, currency }) => ({ amountMinor: formatMoney(amountMinor, currency) }),
 
   insertItem: async ({ db }, values) => {
     const { currency } = await requireRow(db, operators, db.scope.operatorId);
-    const id = await insertRow(db, violationCodes, { ...values, currency });
-    await publishViolationCode(db, id);
-    return id;
+    await db.insert(violationCodes, { ...values, currency });
+    await publishViolationCodes(db, [values.id]);
   },
 
   updateItem: async ({ db }, { id }, values) => {
     await db.update(violationCodes, values, eq(violationCodes.id, id));
-    await publishViolationCode(db, id);
+    await publishViolationCodes(db, [id]);
   },
 
-  archiveItem: async ({ db }, { id }) => {
-    await archiveRow(db, violationCodes, id);
-    await publishViolationCode(db, id);
-    await removeCodeFromZones(db, id);
-  },
+  archiveItems: ({ db }, ids) => archiveViolationCodes(db, ids),
+  restoreItems: ({ db }, ids) => restoreViolationCodes(db, ids),
 });

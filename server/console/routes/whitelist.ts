@@ -1,10 +1,9 @@
-import { randomUUID } from "node:crypto";
-
-import { desc, isNull } from "drizzle-orm";
+import { desc, isNotNull } from "drizzle-orm";
 import { difference } from "es-toolkit";
 
 import { whitelistEndpoints } from "@shared/schemas/console/authorisations";
 
+import { createArchiveHandlers } from "./authorisationArchive";
 import { requireCurrentRows } from "../../db/rows";
 import { whitelistEntries, zones } from "../../db/schema";
 import { saveAuthorisations } from "../../features/authorisations/save";
@@ -18,7 +17,7 @@ export const whitelistRoutes = defineCollectionRoutes({
   reader: createTableReader({
     table: whitelistEntries,
     fields: whitelistEntryFields,
-    isListed: isNull(whitelistEntries.archivedAt),
+    isArchived: isNotNull(whitelistEntries.archivedAt),
     matchSearch: async (search, db) => [
       matchPlate(whitelistEntries.plate, search),
       matchText(whitelistEntries.reason, search),
@@ -30,9 +29,7 @@ export const whitelistRoutes = defineCollectionRoutes({
 
   insertItem: async ({ db, principal: { userId } }, values) => {
     await requireCurrentRows(db, zones, { zoneIds: values.zoneIds ?? [] });
-    const id = randomUUID();
-    await saveAuthorisations(db, "whitelistEntries", { created: [{ ...values, id }] }, { userId });
-    return id;
+    await saveAuthorisations(db, "whitelistEntries", { created: [values] }, { userId });
   },
 
   updateItem: async ({ db, principal: { userId } }, entry, values) => {
@@ -43,12 +40,5 @@ export const whitelistRoutes = defineCollectionRoutes({
     await saveAuthorisations(db, "whitelistEntries", { updated }, { userId });
   },
 
-  archiveItem: async ({ db, principal: { userId } }, { id }) => {
-    await saveAuthorisations(
-      db,
-      "whitelistEntries",
-      { updated: [{ id, isArchived: true }] },
-      { userId },
-    );
-  },
+  ...createArchiveHandlers("whitelistEntries"),
 });

@@ -1,6 +1,4 @@
-import { randomUUID } from "node:crypto";
-
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq, inArray, ne } from "drizzle-orm";
 
 import { needsInvitation } from "@shared/rules/invitation";
 import type { User } from "@shared/schemas/accounts";
@@ -9,6 +7,7 @@ import type { UserValues } from "@shared/schemas/console/users";
 import { queueInvitation } from "./invitation";
 import { canUseClient } from "./principals";
 import { expireSignInCodes } from "./signInCodes";
+import { userFields } from "./userFields";
 import { assignZones, endSupervisorAccess } from "./zoneAssignments";
 import { countRows } from "../../db/rows";
 import { sessions, users } from "../../db/schema";
@@ -17,17 +16,11 @@ import { HttpError } from "../../http/HttpError";
 import type { ConsoleContext } from "../changeLog/changes";
 import { publishAccessChange } from "../sync/events/publish";
 
-/** Creates the user and returns their id. */
-export async function inviteUser(
-  context: ConsoleContext,
-  values: UserValues,
-  id: string = randomUUID(),
-): Promise<string> {
+export async function inviteUser(context: ConsoleContext, values: UserValues & { id: string }): Promise<void> {
   const { zoneIds, ...account } = values;
-  await context.db.insert(users, { ...account, id });
-  await assignZones(context.db, { id, zoneIds: [] }, zoneIds);
-  if (needsInvitation(values)) await queueInvitation(context, id, values);
-  return id;
+  await context.db.insert(users, account);
+  await assignZones(context.db, { id: values.id, zoneIds: [] }, zoneIds);
+  if (needsInvitation(values)) await queueInvitation(context, values.id, values);
 }
 
 async function revokeSessions(
@@ -86,4 +79,10 @@ export async function updateUser(
   await publishAccessChange(db, user.id);
 
   if (needsInvitation(values, user)) await queueInvitation(context, user.id, values);
+}
+
+export async function setUsersActive(context: ConsoleContext, ids: string[], active: boolean): Promise<void> {
+  for (const user of await context.db.select(userFields, users, inArray(users.id, ids))) {
+    await updateUser(context, user, { ...user, active });
+  }
 }

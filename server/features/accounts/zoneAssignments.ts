@@ -1,5 +1,5 @@
 import { and, eq, inArray, isNull, type SQL } from "drizzle-orm";
-import { difference, uniq } from "es-toolkit";
+import { chunk, difference, uniq } from "es-toolkit";
 
 import { toTimestamp } from "@shared/rules/time";
 import type { User } from "@shared/schemas/accounts";
@@ -9,6 +9,9 @@ import { zoneAssignments, zones } from "../../db/schema";
 import { CURRENT_TIME } from "../../db/schema/columns";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { publishAccessChange } from "../sync/events/publish";
+
+/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
+const INSERT_BATCH_SIZE = 5000;
 
 function endAssignments(db: ScopedDatabase, ...conditions: SQL[]): Promise<{ userId: string }[]> {
   const condition = and(isNull(zoneAssignments.unassignedAt), ...conditions);
@@ -52,9 +55,26 @@ export async function endSupervisorAccess(db: ScopedDatabase, userId: string): P
   );
 }
 
-/** Ends every current assignment of the zone. */
-export async function unassignZone(db: ScopedDatabase, zoneId: string): Promise<void> {
-  for (const { userId } of await endAssignments(db, eq(zoneAssignments.zoneId, zoneId))) {
+async function publishAssignments(db: ScopedDatabase, assignments: { userId: string }[]): Promise<void> {
+  for (const userId of new Set(assignments.map((assignment) => assignment.userId))) {
     await publishAccessChange(db, userId);
   }
+}
+
+/** Ends every current assignment of the zones. */
+export async function unassignZones(db: ScopedDatabase, zoneIds: string[]): Promise<void> {
+  await publishAssignments(db, await endAssignments(db, inArray(zoneAssignments.zoneId, zoneIds)));
+}
+
+/** Starts again the assignments that ended in the transactions that archived the zones. */
+export async function reassignArchivedZones(db: ScopedDatabase, zoneIds: string[]): Promise<void> {
+  const assignments = await db
+    .select(
+      { userId: zoneAssignments.userId, zoneId: zoneAssignments.zoneId },
+      zoneAssignments,
+      and(inArray(zones.id, zoneIds), eq(zoneAssignments.unassignedAt, zones.archivedAt)),
+    )
+    .innerJoin(zones, eq(zones.id, zoneAssignments.zoneId));
+  for (const batch of chunk(assignments, INSERT_BATCH_SIZE)) await db.insert(zoneAssignments, batch);
+  await publishAssignments(db, assignments);
 }

@@ -1,19 +1,28 @@
 import { isEqual } from "es-toolkit";
 
+import type { LoggedValues } from "@shared/schemas/console/auditEntries";
+
 import type { ConsoleContext } from "./changes";
 import { auditEntries } from "../../db/schema";
 import type { NewRow } from "../../db/ScopedDatabase";
 
-export function getChangedFields<Item extends object>(before: Item, after: Item): string[] {
-  const fields = Object.keys(after) as (keyof Item & string)[];
-  return fields.filter((field) => field !== "version" && !isEqual(before[field], after[field]));
+export type Change = Omit<NewRow<typeof auditEntries>, "userId">;
+
+export function getChangedFields(
+  before: LoggedValues,
+  after: LoggedValues,
+  fields: string[],
+): string[] {
+  return fields.filter((field) => !isEqual(before[field], after[field]));
 }
 
-/** Records that the administrator made `change`, unless it is an update that changed no field. */
+/** Records that the administrator made `changes`, except any update that changed no field. */
 export async function recordChange(
   { db, principal }: ConsoleContext,
-  change: Omit<NewRow<typeof auditEntries>, "userId">,
+  ...changes: Change[]
 ): Promise<void> {
-  if (change.changedFields?.length === 0) return;
-  await db.insert(auditEntries, { ...change, userId: principal.userId });
+  const entries = changes
+    .filter(({ changedFields }) => changedFields?.length !== 0)
+    .map((change) => ({ ...change, userId: principal.userId }));
+  if (entries.length > 0) await db.insert(auditEntries, entries);
 }

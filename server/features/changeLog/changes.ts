@@ -26,6 +26,9 @@ const UNIQUE_CONSTRAINT_FIELDS: Record<string, Record<string, string>> = {
 
 function toDuplicateError(error: unknown): HttpError | undefined {
   if (!(error instanceof Error && error.cause instanceof DatabaseError)) return undefined;
+  if (error.cause.constraint?.endsWith("_pkey")) {
+    return new HttpError(409, "id_conflict", "id belongs to another record");
+  }
   const fields = UNIQUE_CONSTRAINT_FIELDS[error.cause.constraint ?? ""];
   if (!fields) return undefined;
   const message = `${Object.keys(fields).join()} is already in use`;
@@ -44,7 +47,7 @@ export async function runUnqueuedChange<Result>(
   }
 }
 
-/** Runs `applyChange` in a transaction, and reports a duplicate email, name or code as 409. */
+/** Runs `applyChange` in a transaction, and reports a duplicate id, email, name or code as 409. */
 export function runChange<Result>(
   context: ConsoleContext,
   applyChange: (context: ConsoleContext) => Promise<Result>,

@@ -8,6 +8,7 @@ import { aggregateJson } from "../../db/json";
 import { createKeyset } from "../../db/pagination";
 import { getMissingRowError } from "../../db/requireRow";
 import { flags, zones } from "../../db/schema";
+import { CURRENT_TIME } from "../../db/schema/columns";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { scopeTable } from "../../db/statements";
 import { selectUserName } from "../accounts/userFields";
@@ -100,4 +101,18 @@ export async function saveResolution(
     .returning(flagFields);
   if (flag) await publishRecords(db, "flags", [flag]);
   return flag;
+}
+
+/** Withdraws the open flags that match `condition`, and returns them. */
+export async function withdrawFlags(db: ScopedDatabase, condition: SQL, userId: string): Promise<Flag[]> {
+  // A resolved flag needs an outcome. Clients show one without a resolutionId as "Withdrawn".
+  const withdrawnFlags = await db
+    .update(
+      flags,
+      { status: "resolved", outcome: "gone", resolvedBy: userId, resolvedAt: CURRENT_TIME },
+      and(condition, isOpenFlag),
+    )
+    .returning(flagFields);
+  await publishRecords(db, "flags", withdrawnFlags);
+  return withdrawnFlags;
 }

@@ -11,7 +11,7 @@ import { requireZoneAccessAt } from "../zones/assignments";
 
 export type NewFlag = Pick<
   NewRow<typeof flags>,
-  "plate" | "zoneId" | "reason" | "lat" | "lng" | "externalId"
+  "id" | "plate" | "zoneId" | "reason" | "lat" | "lng" | "externalId"
 >;
 
 /**

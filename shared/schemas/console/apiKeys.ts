@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { defineTableEndpoint } from "./collection";
+import { clientIdFields, defineTableEndpoint } from "./collection";
 import { nameSchema } from "../accounts";
 import { idParamsSchema, idSchema, timestampSchema } from "../common";
 import { defineEndpoint } from "../endpoint";
@@ -48,9 +48,9 @@ export const listApiKeysEndpoint = defineTableEndpoint("api-keys", apiKeySchema)
 export const createApiKeyEndpoint = defineEndpoint({
   method: "post",
   path: listApiKeysEndpoint.path,
-  summary: "Create a key for the ingest API; only this response contains it",
+  summary: "Create a key for the ingest API; only this response and its replay contain it",
   access: "administrator",
-  body: apiKeySchema.pick({ name: true }),
+  body: apiKeySchema.pick({ name: true }).extend(clientIdFields),
   response: apiKeySchema.extend({ key: z.string() }),
 });
 

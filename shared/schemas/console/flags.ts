@@ -8,4 +8,5 @@ export const flagEndpoints = defineCollectionEndpoints({
   itemSchema: flagSchema,
   valuesSchema: flagValuesSchema,
   archiveSummary: "Withdraw an open flag",
+  isRestorable: false,
 });

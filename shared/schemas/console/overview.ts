@@ -27,10 +27,14 @@ export const getOverviewEndpoint = defineEndpoint({
   response: overviewSchema,
 });
 
+const codeNameSchema = violationCodeSchema.pick({ id: true, code: true, description: true });
+
 const referenceDataSchema = z.object({
   /** Includes archived zones, which older records still name. */
   zones: z.array(zoneSchema.pick({ id: true, name: true }).extend({ isArchived: z.boolean() })),
-  violationCodes: z.array(violationCodeSchema.pick({ id: true, code: true, description: true })),
+  violationCodes: z.array(codeNameSchema),
+  /** The change log still names these. */
+  archivedViolationCodes: z.array(codeNameSchema),
 });
 export type ReferenceData = z.infer<typeof referenceDataSchema>;
 

@@ -1,7 +1,16 @@
-import type { z } from "zod";
+import { z } from "zod";
 
 import { defineCollectionEndpoints } from "./collection";
+import { EMAIL_STATUSES } from "./emails";
 import { userSchema } from "../accounts";
+
+const consoleUserSchema = userSchema.extend({
+  /** Whether the user has signed in with their current email. */
+  hasSignedIn: z.boolean(),
+  /** The status of the latest invitation, if there is one. */
+  invitationStatus: z.enum(EMAIL_STATUSES).nullable(),
+});
+export type ConsoleUser = z.infer<typeof consoleUserSchema>;
 
 const userValuesSchema = userSchema
   .omit({ id: true, operatorId: true })
@@ -11,7 +20,7 @@ export type UserValues = z.infer<typeof userValuesSchema>;
 export const userEndpoints = defineCollectionEndpoints({
   name: "users",
   itemName: "user",
-  itemSchema: userSchema,
+  itemSchema: consoleUserSchema,
   valuesSchema: userValuesSchema,
   archiveSummary: "Deactivate a user",
 });

@@ -1,8 +1,9 @@
 import { uniq } from "es-toolkit";
-import type { z } from "zod";
+import { z } from "zod";
 
-import { defineCollectionEndpoints } from "./collection";
+import { bulkBodySchema, defineCollectionEndpoints } from "./collection";
 import { hasTooManyPositions, TOO_MANY_POSITIONS_MESSAGE } from "../../rules/geoJson";
+import { defineEndpoint } from "../endpoint";
 import { providerCodesSchema, zoneGeometrySchema, zoneSchema } from "../zones";
 
 const consoleZoneSchema = zoneSchema.extend({ providerCodes: providerCodesSchema });
@@ -27,4 +28,23 @@ export const zoneEndpoints = defineCollectionEndpoints({
   valuesSchema: zoneValuesSchema,
   completeChanges: (changes) =>
     changes.violationCodeIds ? { allowsAllCodes: false, ...changes } : changes,
+});
+
+/** The three kinds of authorisation count if they are unexpired and name one of the zones. */
+const zoneDependentsSchema = z.object({
+  permitCount: z.int(),
+  whitelistEntryCount: z.int(),
+  paymentSessionCount: z.int(),
+  openFlagCount: z.int(),
+  officerCount: z.int(),
+});
+export type ZoneDependents = z.infer<typeof zoneDependentsSchema>;
+
+export const countZoneDependentsEndpoint = defineEndpoint({
+  method: "post",
+  path: `${zoneEndpoints.list.path}/dependents`,
+  summary: "Count the records that archiving some zones would affect",
+  access: "administrator",
+  body: bulkBodySchema,
+  response: zoneDependentsSchema,
 });
