@@ -1,12 +1,14 @@
 import { useDebouncedValue } from "@mantine/hooks";
-import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { SECOND_MS } from "@shared/rules/time";
 import {
+  type ItemState,
   TABLE_PAGE_SIZE,
   type TableEndpoint,
   type TablePage,
+  type TableQuery,
 } from "@shared/schemas/console/collection";
 
 import { callEndpoint } from "../lib/api";
@@ -17,8 +19,8 @@ const SEARCH_DELAY_MS = 250;
 const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
 interface TableState<Item> {
-  /** Its data includes the search that it answers, which lags behind `searchText`. */
-  pageQuery: UseQueryResult<TablePage<Item> & { search: string }>;
+  /** Its data includes the filter that it answers, whose search lags behind `searchText`. */
+  pageQuery: UseQueryResult<TablePage<Item> & { filter: Omit<TableQuery, "cursor"> }>;
   searchText: string;
   changeSearchText: (text: string) => void;
   pageNumber: number;
@@ -26,16 +28,21 @@ interface TableState<Item> {
   setPageNumber: (pageNumber: number) => void;
 }
 
-export function useTablePage<Item>(endpoint: TableEndpoint<Item>): TableState<Item> {
+export function useTablePage<Item>(
+  endpoint: TableEndpoint<Item>,
+  state?: ItemState,
+): TableState<Item> {
   const [searchText, setSearchText] = useState("");
   const [search] = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   const [pageNumber, setPageNumber] = useState(1);
 
-  const query = { search, cursor: String((pageNumber - 1) * TABLE_PAGE_SIZE) };
+  const filter = { search, ...(state && { state }) };
+  const query = { ...filter, cursor: String((pageNumber - 1) * TABLE_PAGE_SIZE) };
   const pageQuery = useQuery({
     queryKey: [endpoint.path, query],
-    queryFn: async () => ({ ...(await callEndpoint(endpoint, { query })), search }),
-    placeholderData: keepPreviousData,
+    queryFn: async () => ({ ...(await callEndpoint(endpoint, { query })), filter }),
+    // Rows of the other state would be shown with the wrong actions.
+    placeholderData: (page) => (page?.filter.state === state ? page : undefined),
     refetchInterval: REFRESH_INTERVAL_MS,
   });
 

@@ -1,5 +1,3 @@
-import { lowerCase, upperFirst } from "es-toolkit";
-
 import type { AuditAction, AuditEntity, AuditEntry } from "@shared/schemas/console/auditEntries";
 
 const ENTITY_NOUNS: Record<AuditEntity, string> = {
@@ -30,30 +28,10 @@ const SPECIFIC_VERBS: Partial<Record<`${AuditEntity} ${AuditAction}`, string>> =
   "api_key archived": "Revoked",
 };
 
-const FIELD_NAMES: Record<string, string> = {
-  amountMinor: "amount",
-  isAdministrator: "administrator access",
-  lat: "latitude",
-  lng: "longitude",
-  paymentUrl: "payment page",
-  polygon: "shape",
-  portalUrl: "motorist portal",
-  violationCodeIds: "violation codes",
-  zoneId: "zone",
-  zoneIds: "zones",
-};
-
 /** `Added a permit for AB12CDE` */
 export function describeChange({ entity, action, summary }: AuditEntry): string {
   const verb = SPECIFIC_VERBS[`${entity} ${action}`] ?? ACTION_VERBS[action];
   return action === "imported" || action === "import_undone"
     ? `${verb} ${summary}`
     : `${verb} ${ENTITY_NOUNS[entity]} ${summary}`;
-}
-
-/** `Zones, valid to` */
-export function describeChangedFields({ changedFields }: AuditEntry): string {
-  return upperFirst(
-    changedFields.map((field) => FIELD_NAMES[field] ?? lowerCase(field)).join(", "),
-  );
 }

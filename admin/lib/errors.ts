@@ -11,6 +11,10 @@ const ERROR_MESSAGES: Record<string, string> = {
   import_not_current:
     "Someone has already replaced or undone that import. Go back and check again.",
   import_replaced: "A later import has replaced this one. Undo the later one first.",
+  currency_mismatch:
+    "A code from before you changed your currency cannot be restored. Add it again.",
+  duplicate_value: "A current record already has that name or code. Rename or archive it first.",
+  id_conflict: "Your earlier attempt was saved after all. Close this form to find it in the list.",
   last_administrator:
     "That would lock everyone out. Another administrator must sign in before you give up your access.",
   not_found: "This record is no longer available. Someone may have archived it.",

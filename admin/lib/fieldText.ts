@@ -1,7 +1,7 @@
 import { difference, intersection, isPlainObject, lowerCase, upperFirst } from "es-toolkit";
 
-import { formatDay } from "@shared/format/time";
 import { formatCount, joinDetails } from "@shared/format/text";
+import { formatDay } from "@shared/format/time";
 import type { PeriodBoundary } from "@shared/rules/localTime";
 import type { AuditEntry } from "@shared/schemas/console/auditEntries";
 
@@ -9,7 +9,10 @@ import { toDateTimeInput } from "./dateTimeInput";
 import type { Session } from "./session";
 
 /** Supplies the names for ids, and the time zone. */
-type ValueContext = Pick<Session, "zones" | "violationCodes" | "archivedViolationCodes" | "operator">;
+type ValueContext = Pick<
+  Session,
+  "zones" | "violationCodes" | "archivedViolationCodes" | "operator"
+>;
 
 type FormatValue = (text: string, context: ValueContext) => string;
 
@@ -28,7 +31,8 @@ const formatZoneId: FormatValue = (zoneId, { zones }) =>
   zones.find(({ id }) => id === zoneId)?.name ?? "A new zone";
 
 const formatCodeId: FormatValue = (codeId, { violationCodes, archivedViolationCodes }) =>
-  [...violationCodes, ...archivedViolationCodes].find(({ id }) => id === codeId)?.code ?? "A new code";
+  [...violationCodes, ...archivedViolationCodes].find(({ id }) => id === codeId)?.code ??
+  "A new code";
 
 /** A field that is absent here is labelled with the words of its name, and shown as it is stored. */
 const FIELDS: Record<string, { label?: string; formatValue?: FormatValue }> = {
@@ -36,7 +40,10 @@ const FIELDS: Record<string, { label?: string; formatValue?: FormatValue }> = {
   amountMinor: { label: "Amount" },
   coversAllZones: { label: "All zones" },
   defaultRegion: { label: "Default plate region" },
-  discountDays: { label: "Discount period", formatValue: (days) => formatCount(Number(days), "day") },
+  discountDays: {
+    label: "Discount period",
+    formatValue: (days) => formatCount(Number(days), "day"),
+  },
   discountPercent: { label: "Discount", formatValue: (percent) => `${percent}%` },
   gracePeriodMinutes: { label: "Grace period", formatValue: formatMinutes },
   isAdministrator: { label: "Administrator" },
@@ -70,9 +77,12 @@ function formatFieldValue(field: string, value: unknown, context: ValueContext):
   if (isBlank(value)) return "None";
   if (typeof value === "boolean") return value ? "Yes" : "No";
   if (isPlainObject(value)) return describeValues(value, context);
-  if (!Array.isArray(value)) return FIELDS[field]?.formatValue?.(String(value), context) ?? String(value);
+  if (!Array.isArray(value))
+    return FIELDS[field]?.formatValue?.(String(value), context) ?? String(value);
 
-  const texts = value.slice(0, MAX_LISTED_VALUE_COUNT).map((item) => formatFieldValue(field, item, context));
+  const texts = value
+    .slice(0, MAX_LISTED_VALUE_COUNT)
+    .map((item) => formatFieldValue(field, item, context));
   const hiddenCount = value.length - texts.length;
   return texts.join(", ") + (hiddenCount > 0 ? ` and ${hiddenCount} more` : "");
 }
@@ -81,7 +91,9 @@ function formatFieldValue(field: string, value: unknown, context: ValueContext):
 export function describeValues(values: Record<string, unknown>, context: ValueContext): string {
   const entries = Object.entries(values).filter(([, value]) => !isBlank(value) && value !== false);
   return joinDetails(
-    ...entries.map(([field, value]) => `${getFieldLabel(field)}: ${formatFieldValue(field, value, context)}`),
+    ...entries.map(
+      ([field, value]) => `${getFieldLabel(field)}: ${formatFieldValue(field, value, context)}`,
+    ),
   );
 }
 
@@ -99,7 +111,11 @@ interface ValueChange {
 }
 
 export function describeValueChanges(
-  { changedFields, oldValues, newValues }: Pick<AuditEntry, "changedFields" | "oldValues" | "newValues">,
+  {
+    changedFields,
+    oldValues,
+    newValues,
+  }: Pick<AuditEntry, "changedFields" | "oldValues" | "newValues">,
   context: ValueContext,
 ): ValueChange[] {
   return changedFields.map((field) => {

@@ -45,4 +45,3 @@ export function projectShape(polygon: ZoneGeometry): { path: string; viewBox: st
     });
   return { path: outlines.join(""), viewBox: `0 0 ${width * scale} ${height * scale}` };
 }
-

@@ -1,6 +1,7 @@
 import { Button, Text } from "@mantine/core";
 import { type ReactNode, useState } from "react";
 import { Key, Plus, Slash } from "react-feather";
+import { v4 as generateUuid } from "uuid";
 
 import {
   type ApiKey,
@@ -59,7 +60,9 @@ const COLUMNS: Column<ApiKey>[] = [
 ];
 
 type OpenDialog =
-  { type: "form" } | { type: "newKey"; key: string } | { type: "revoke"; apiKey: ApiKey };
+  | { type: "form"; id: string }
+  | { type: "newKey"; key: string }
+  | { type: "revoke"; apiKey: ApiKey };
 
 export function ApiKeysPage(): ReactNode {
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
@@ -72,7 +75,7 @@ export function ApiKeysPage(): ReactNode {
       actions={
         <Button
           leftSection={<Plus size={18} aria-hidden />}
-          onClick={() => setDialog({ type: "form" })}
+          onClick={() => setDialog({ type: "form", id: generateUuid() })}
         >
           Create key
         </Button>
@@ -104,7 +107,7 @@ export function ApiKeysPage(): ReactNode {
           title="Create key"
           submitLabel="Create key"
           schema={createApiKeyEndpoint.body}
-          defaultValues={{ name: "" }}
+          defaultValues={{ id: dialog.id, name: "" }}
           saveValues={(body) => callEndpoint(createApiKeyEndpoint, { body })}
           onSaved={({ key }) => setDialog({ type: "newKey", key })}
           onClose={closeDialog}

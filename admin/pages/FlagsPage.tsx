@@ -23,10 +23,6 @@ const OUTCOME_TONES: Record<QueueOutcome, Tone> = {
   authorised: "success",
 };
 
-function isOpenFlag(flag: Flag): boolean {
-  return flag.status === "open";
-}
-
 function renderOutcome({ outcome, resolutionId, resolvedByName, resolvedAt }: Flag): ReactNode {
   if (outcome === null || resolvedAt === null) return <StatusBadge tone="warning" label="Open" />;
   return (
@@ -95,12 +91,12 @@ export function FlagsPage(): ReactNode {
       describeItem={(flag) => `the flag for ${flag.plate}`}
       getNewValues={() => ({ plate: "", zoneId: undefined, reason: "", lat: null, lng: null })}
       renderFields={renderFields}
-      canEdit={isOpenFlag}
-      canArchive={isOpenFlag}
+      isArchived={(flag) => flag.status !== "open"}
       archiveAction={{
         verb: "Withdraw",
         icon: XCircle,
-        consequence: "It will leave the queue of every officer.",
+        pastVerb: "Withdrew",
+        consequence: "A withdrawn flag leaves the queue of every officer. This cannot be undone.",
       }}
     />
   );

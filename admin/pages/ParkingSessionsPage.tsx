@@ -41,7 +41,10 @@ const COLUMNS: Column<ConsolePaymentSession>[] = [
   },
   {
     header: "Status",
-    renderCell: ({ startedAt, paidUntil }) => <ValidityCell start={startedAt} end={paidUntil} />,
+    isCurrentOnly: true,
+    renderCell: ({ zoneId, startedAt, paidUntil }) => (
+      <ValidityCell zoneIds={[zoneId]} start={startedAt} end={paidUntil} />
+    ),
   },
 ];
 
@@ -99,7 +102,7 @@ export function ParkingSessionsPage(): ReactNode {
       )}
       archiveAction={{
         consequence:
-          "Officers will no longer see this session. The record is kept as evidence, and no money is refunded.",
+          "Officers no longer see an archived session. It is kept as evidence, and no money is refunded.",
       }}
     />
   );

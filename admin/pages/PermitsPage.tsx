@@ -40,7 +40,10 @@ const COLUMNS: Column<Permit>[] = [
   },
   {
     header: "Status",
-    renderCell: (permit) => <ValidityCell start={permit.validFrom} end={permit.validTo} />,
+    isCurrentOnly: true,
+    renderCell: (permit) => (
+      <ValidityCell zoneIds={permit.zoneIds} start={permit.validFrom} end={permit.validTo} />
+    ),
   },
 ];
 
@@ -94,7 +97,8 @@ export function PermitsPage(): ReactNode {
         </>
       )}
       archiveAction={{
-        consequence: "It will stop authorising the vehicle. The record is kept as evidence.",
+        consequence:
+          "An archived permit no longer authorises its vehicle. It is kept as evidence, and you can restore it.",
       }}
     />
   );

@@ -1,18 +1,18 @@
 import { Box, Center, Flex, Stack, Text } from "@mantine/core";
 import { useDocumentTitle } from "@mantine/hooks";
-import { notifications } from "@mantine/notifications";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import { CodeForm } from "../components/auth/CodeForm";
 import { EmailForm } from "../components/auth/EmailForm";
 import { Brand } from "../components/ui/Brand";
+import { useToastDismissal } from "../hooks/useToastDismissal";
 import type { CodeRequest } from "../lib/session";
 
 export function SignInPage({ isSessionExpired }: { isSessionExpired: boolean }): ReactNode {
   useDocumentTitle("Sign in · Kerbline");
   const [codeRequest, setCodeRequest] = useState<CodeRequest | null>(null);
   // A notification from the previous session can name a person or a vehicle.
-  useEffect(() => notifications.clean(), []);
+  useToastDismissal();
 
   return (
     <Flex component="main" mih="100dvh">

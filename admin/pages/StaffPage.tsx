@@ -1,13 +1,16 @@
-import { Group } from "@mantine/core";
+import { Anchor, Group, Stack } from "@mantine/core";
 import { capitalize } from "es-toolkit";
 import type { ReactNode } from "react";
-import { Users, UserX } from "react-feather";
+import { UserCheck, Users, UserX } from "react-feather";
+import { Link } from "react-router";
 
-import { ROLES, type User } from "@shared/schemas/accounts";
-import { userEndpoints } from "@shared/schemas/console/users";
+import { needsInvitation } from "@shared/rules/invitation";
+import type { User } from "@shared/schemas/accounts";
+import { type ConsoleUser, userEndpoints } from "@shared/schemas/console/users";
 
 import { CollectionPage } from "../components/collection/CollectionPage";
-import { SelectField, SwitchField, TextField } from "../components/form/inputFields";
+import { SwitchField, TextField } from "../components/form/inputFields";
+import { RoleField } from "../components/form/RoleField";
 import { ZonesField } from "../components/form/zoneFields";
 import { MutedText, ZonesCell } from "../components/table/cells";
 import type { Column } from "../components/table/ItemTable";
@@ -15,8 +18,6 @@ import { BreakableText } from "../components/ui/BreakableText";
 import { DetailText } from "../components/ui/DetailText";
 import { InitialsAvatar } from "../components/ui/InitialsAvatar";
 import { StatusBadge } from "../components/ui/StatusBadge";
-
-const ROLE_OPTIONS = ROLES.map((role) => ({ value: role, label: capitalize(role) }));
 
 function renderName({ name, email }: User): ReactNode {
   return (
@@ -38,6 +39,22 @@ function renderAccess({ active, role, isAdministrator }: User): ReactNode {
   );
 }
 
+function renderInvitation({ active, hasSignedIn, invitationStatus }: ConsoleUser): ReactNode {
+  if (!active || invitationStatus === null) return null;
+  if (invitationStatus === "pending") return <MutedText>Sending invitation</MutedText>;
+  if (invitationStatus === "sent") return !hasSignedIn && <MutedText>Invitation emailed</MutedText>;
+  return (
+    <Anchor component={Link} to="/emails" inherit c="danger" underline="always">
+      Invitation not sent
+    </Anchor>
+  );
+}
+
+function describeInvitation(user: User, previousUser: User | undefined): string | undefined {
+  if (needsInvitation(user, previousUser)) return "We are sending their invitation.";
+  return previousUser ? undefined : "They have no access yet, so they were not invited.";
+}
+
 function renderZones({ role, zoneIds }: User): ReactNode {
   if (role === null) return <MutedText>Does not use the app</MutedText>;
   if (role === "supervisor") return "All zones";
@@ -45,9 +62,17 @@ function renderZones({ role, zoneIds }: User): ReactNode {
   return <ZonesCell zoneIds={zoneIds} />;
 }
 
-const COLUMNS: Column<User>[] = [
+const COLUMNS: Column<ConsoleUser>[] = [
   { header: "Name", renderCell: renderName },
-  { header: "Access", renderCell: renderAccess },
+  {
+    header: "Access",
+    renderCell: (user) => (
+      <Stack gap={2} align="flex-start">
+        {renderAccess(user)}
+        {renderInvitation(user)}
+      </Stack>
+    ),
+  },
   { header: "Zones", renderCell: renderZones },
 ];
 
@@ -61,16 +86,7 @@ function renderFields(user: User | undefined): ReactNode {
         type="email"
         description="Their invitation and sign-in codes go here."
       />
-      <SelectField
-        name="role"
-        label="Role"
-        description="Only people with a role can use the phone app."
-        placeholder="No role"
-        searchable={false}
-        allowDeselect
-        clearable
-        data={ROLE_OPTIONS}
-      />
+      <RoleField />
       <ZonesField description="Officers see only these. Supervisors see every zone." />
       <SwitchField
         name="isAdministrator"
@@ -97,7 +113,7 @@ export function StaffPage(): ReactNode {
         message: "Invite your officers and supervisors by email.",
       }}
       addLabel="Invite staff"
-      addedVerb="Emailed an invitation to"
+      describeSideEffect={describeInvitation}
       describeItem={(user) => user.name}
       getNewValues={() => ({
         name: "",
@@ -107,12 +123,21 @@ export function StaffPage(): ReactNode {
         isAdministrator: false,
       })}
       renderFields={renderFields}
-      canArchive={(user) => user.active}
+      isArchived={(user) => !user.active}
+      canEditArchived
       archiveAction={{
         verb: "Deactivate",
         icon: UserX,
+        pastVerb: "Deactivated",
         consequence:
-          "They will be signed out at once. Their records are kept. To reactivate them, edit them and turn on Active; work still on their phone then syncs.",
+          "They will be signed out at once. Their records are kept, and you can reactivate them.",
+      }}
+      restoreAction={{
+        verb: "Reactivate",
+        pastVerb: "Reactivated",
+        icon: UserCheck,
+        consequence:
+          "They will be invited to sign in again, and work still on their phone then syncs.",
       }}
     />
   );

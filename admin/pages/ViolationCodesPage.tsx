@@ -81,8 +81,11 @@ export function ViolationCodesPage(): ReactNode {
         </>
       )}
       archiveAction={{
+        consequence: "Officers cannot choose an archived code. Charges that used it do not change.",
+      }}
+      restoreAction={{
         consequence:
-          "Officers will no longer be able to choose it. Charges that used it do not change.",
+          "A restored code applies in every zone that has all codes. Add it to any other zone yourself.",
       }}
     />
   );

@@ -28,7 +28,10 @@ const COLUMNS: Column<WhitelistEntry>[] = [
   },
   {
     header: "Status",
-    renderCell: (entry) => <ValidityCell start={entry.validFrom} end={entry.validTo} />,
+    isCurrentOnly: true,
+    renderCell: (entry) => (
+      <ValidityCell zoneIds={entry.zoneIds} start={entry.validFrom} end={entry.validTo} />
+    ),
   },
 ];
 
@@ -75,7 +78,8 @@ export function WhitelistPage(): ReactNode {
         </>
       )}
       archiveAction={{
-        consequence: "The vehicle will no longer be exempt. The record is kept as evidence.",
+        consequence:
+          "An archived entry no longer exempts its vehicle. It is kept as evidence, and you can restore it.",
       }}
     />
   );

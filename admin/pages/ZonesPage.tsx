@@ -12,7 +12,9 @@ import { MultiSelectField } from "../components/form/MultiSelectField";
 import { MutedText, ShortList } from "../components/table/cells";
 import type { Column } from "../components/table/ItemTable";
 import { StatusBadge } from "../components/ui/StatusBadge";
+import { ArchivedNameNotice } from "../components/zones/ArchivedNameNotice";
 import { ShapeField } from "../components/zones/ShapeField";
+import { ZoneDependentList } from "../components/zones/ZoneDependentList";
 import { ZoneSummary } from "../components/zones/ZoneSummary";
 import { useSession } from "../hooks/useSession";
 
@@ -55,7 +57,7 @@ export function ZonesPage(): ReactNode {
         icon: Map,
         title: "No zones yet",
         message:
-          "Draw your zones in a mapping tool such as QGIS or geojson.io, save them as GeoJSON, and import the file.",
+          "Add a zone from a point on a map and a radius, or import outlines from a mapping tool.",
       }}
       addLabel="Add zone"
       describeItem={(zone) => zone.name}
@@ -67,9 +69,10 @@ export function ZonesPage(): ReactNode {
         providerCodes: [],
         gracePeriodMinutes: DEFAULT_GRACE_PERIOD_MINUTES,
       })}
-      renderFields={() => (
+      renderFields={(zone, closeForm) => (
         <>
           <TextField name="name" label="Name" data-autofocus />
+          {!zone && <ArchivedNameNotice onRestored={closeForm} />}
           <ShapeField />
           <AllOrSomeField
             name="allowsAllCodes"
@@ -97,8 +100,12 @@ export function ZonesPage(): ReactNode {
         </>
       )}
       archiveAction={{
+        consequence: "Charges issued there are kept, and you can restore an archived zone.",
+        renderDetails: (zones) => <ZoneDependentList ids={zones.map(({ id }) => id)} />,
+      }}
+      restoreAction={{
         consequence:
-          "It will be taken from its officers, and this cannot be undone. Charges issued there are kept.",
+          "A restored zone returns to its officers, and its permits apply again. Its flags stay withdrawn.",
       }}
     />
   );

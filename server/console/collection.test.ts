@@ -1,3 +1,7 @@
+import { randomUUID } from "node:crypto";
+
+import { range } from "es-toolkit";
+
 import { DAY_MS, HOUR_MS } from "@shared/rules/time";
 import { listAuditEntriesEndpoint } from "@shared/schemas/console/auditEntries";
 import {
@@ -5,7 +9,7 @@ import {
   permitEndpoints,
   whitelistEndpoints,
 } from "@shared/schemas/console/authorisations";
-import { TABLE_PAGE_SIZE } from "@shared/schemas/console/collection";
+import { MAX_BULK_ITEM_COUNT, TABLE_PAGE_SIZE } from "@shared/schemas/console/collection";
 import { buildPermitValues } from "@test/factories/console";
 import { getTimestampFromNow } from "@test/factories/entities";
 import { createTestOperator } from "@test/factories/testOperator";
@@ -152,7 +156,7 @@ describe("PATCH", () => {
     expect(response.error.fields).toEqual({ validTo: "The end must not be before the start" });
   });
 
-  it("records who changed which fields", async () => {
+  it("records who changed which fields, with their old and new values", async () => {
     const { administrator, params } = await createOperatorWithPermit();
 
     await administrator.callEndpoint(permitEndpoints.update, {
@@ -166,6 +170,8 @@ describe("PATCH", () => {
       entityId: params.id,
       action: "updated",
       changedFields: ["type"],
+      oldValues: { type: "Resident" },
+      newValues: { type: "Business" },
     });
   });
 
@@ -187,5 +193,71 @@ describe("DELETE", () => {
 
     expect((await administrator.callEndpoint(permitEndpoints.list)).body.items).toEqual([]);
     expect(await db.select({ id: permits.id }, permits)).toEqual([params]);
+  });
+});
+
+describe("POST /archive", () => {
+  it("moves the largest selection to the archived list", async () => {
+    const { administrator, zone, db } = await createTestOperator(server);
+    const ids = range(MAX_BULK_ITEM_COUNT).map(() => randomUUID());
+    await db.insert(
+      permits,
+      ids.map((id) => ({ ...buildPermitValues(zone), id })),
+    );
+
+    await administrator.callEndpoint(permitEndpoints.bulkArchive, { body: { ids } });
+
+    const query = { state: "archived" };
+    const response = await administrator.callEndpoint(permitEndpoints.list, { query });
+    expect(response.body.totalCount).toBe(MAX_BULK_ITEM_COUNT);
+  });
+
+  it("changes nothing when it is repeated", async () => {
+    const { administrator, permit } = await createOperatorWithPermit();
+    const body = { ids: [permit.id] };
+    await administrator.callEndpoint(permitEndpoints.bulkArchive, { body });
+
+    const response = await administrator.callEndpoint(permitEndpoints.bulkArchive, { body });
+
+    expect(response.body).toEqual({ changedCount: 0 });
+  });
+
+  it("archives nothing when an id belongs to another operator", async () => {
+    const { administrator, permit } = await createOperatorWithPermit();
+    const body = { ids: [permit.id, (await createOperatorWithPermit()).permit.id] };
+
+    await administrator.callEndpoint(permitEndpoints.bulkArchive, { body });
+
+    expect((await administrator.callEndpoint(permitEndpoints.list)).body.items).toEqual([permit]);
+  });
+});
+
+describe("POST /restore", () => {
+  async function archiveAndRestorePermit() {
+    const operator = await createOperatorWithPermit();
+    const { administrator, params } = operator;
+    await administrator.callEndpoint(permitEndpoints.archive, { params });
+    await administrator.callEndpoint(permitEndpoints.restore, { body: { ids: [params.id] } });
+    return operator;
+  }
+
+  it("lists the record again, as a new version", async () => {
+    const { administrator, permit } = await archiveAndRestorePermit();
+
+    const { items } = (await administrator.callEndpoint(permitEndpoints.list)).body;
+
+    expect(items).toEqual([{ ...permit, version: 3 }]);
+  });
+
+  it("logs each action with the record's values", async () => {
+    const { administrator } = await archiveAndRestorePermit();
+
+    const { items } = (await administrator.callEndpoint(listAuditEntriesEndpoint)).body;
+
+    expect(items).toMatchObject([
+      { action: "restored", newValues: { type: "Resident" } },
+      { action: "archived", oldValues: { type: "Resident" } },
+      { action: "created", newValues: { type: "Resident" } },
+    ]);
   });
 });

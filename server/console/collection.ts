@@ -8,6 +8,7 @@ import type { BulkEndpoint, CollectionEndpoints } from "@shared/schemas/console/
 
 import { createOnce } from "./creations";
 import type { TableReader } from "./tables";
+import { getIds } from "../db/rows";
 import { type Change, getChangedFields, recordChange } from "../features/changeLog/auditLog";
 import { type ConsoleContext, lockCollection, runChange } from "../features/changeLog/changes";
 import { defineRoute, getWriteStatus, type Route } from "../http/defineRoute";
@@ -82,11 +83,14 @@ export function defineCollectionRoutes<Item extends { id: string }, Values>(
     return item;
   }
 
-  async function changeState(context: ConsoleContext, action: StateAction, items: Item[]): Promise<void> {
+  async function changeState(
+    context: ConsoleContext,
+    action: StateAction,
+    items: Item[],
+  ): Promise<void> {
     const changeItems = action === "archived" ? collection.archiveItems : collection.restoreItems;
     assert(changeItems, `The ${entity} collection has no restoreItems`);
-    const ids = items.map(({ id }) => id);
-    await changeItems(context, ids);
+    await changeItems(context, getIds(items));
     await recordChange(context, ...items.map((item) => buildChange(action, item)));
   }
 

@@ -10,6 +10,10 @@ import { createFieldError } from "../http/HttpError";
 
 type ArchivableTable = OperatorTable & { id: PgColumn; archivedAt: PgColumn };
 
+export function getIds(rows: { id: string }[]): string[] {
+  return rows.map(({ id }) => id);
+}
+
 /** Inserts `row` and returns its id. */
 export async function insertRow<Table extends OperatorTable>(
   db: ScopedDatabase,

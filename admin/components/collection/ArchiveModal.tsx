@@ -2,6 +2,7 @@ import { Button, Stack, Text } from "@mantine/core";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
+import type { Tone } from "../../theme/theme";
 import { ButtonRow } from "../ui/ButtonRow";
 import { Dialog } from "../ui/Dialog";
 import { ErrorAlert } from "../ui/ErrorAlert";
@@ -12,6 +13,9 @@ interface ArchiveModalProps {
   consequence: string;
   archiveItem: () => Promise<void>;
   onClose: () => void;
+  tone?: Tone;
+  /** Details that follow `consequence`. */
+  children?: ReactNode;
 }
 
 export function ArchiveModal({
@@ -20,18 +24,21 @@ export function ArchiveModal({
   consequence,
   archiveItem,
   onClose,
+  tone = "danger",
+  children,
 }: ArchiveModalProps): ReactNode {
   const { mutate, isPending, error } = useMutation({ mutationFn: archiveItem, onSuccess: onClose });
   return (
     <Dialog title={`${verb} ${itemName}?`} onClose={onClose}>
       <Stack gap="lg">
         <Text c="dimmed">{consequence}</Text>
+        {children}
         <ErrorAlert error={error} />
         <ButtonRow>
           <Button variant="default" onClick={onClose} data-autofocus>
             Cancel
           </Button>
-          <Button color="danger" loading={isPending} onClick={() => mutate()}>
+          <Button color={tone} loading={isPending} onClick={() => mutate()}>
             {verb}
           </Button>
         </ButtonRow>

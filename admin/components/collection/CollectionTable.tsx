@@ -3,7 +3,11 @@ import { type ReactNode, useState } from "react";
 import { Archive, type Icon, RotateCcw } from "react-feather";
 
 import { formatCount } from "@shared/format/text";
-import type { BulkEndpoint, CollectionEndpoints, ItemState } from "@shared/schemas/console/collection";
+import type {
+  BulkEndpoint,
+  CollectionEndpoints,
+  ItemState,
+} from "@shared/schemas/console/collection";
 
 import { ArchiveModal } from "./ArchiveModal";
 import { callEndpoint } from "../../lib/api";
@@ -29,7 +33,12 @@ interface StateAction<Item> extends ActionWording<Item> {
 
 type ActionOptions<Item> = Partial<ActionWording<Item>> & { consequence: string };
 
-const ARCHIVE_DEFAULTS = { verb: "Archive", pastVerb: "Archived", icon: Archive, tone: "danger" } as const;
+const ARCHIVE_DEFAULTS = {
+  verb: "Archive",
+  pastVerb: "Archived",
+  icon: Archive,
+  tone: "danger",
+} as const;
 const RESTORE_DEFAULTS = {
   verb: "Restore",
   pastVerb: "Restored",
@@ -38,8 +47,10 @@ const RESTORE_DEFAULTS = {
   consequence: "A restored record applies again, with the values that it had.",
 } as const;
 
-export interface CollectionTableProps<Item>
-  extends Pick<ServerTableProps<Item>, "label" | "columns" | "searchLabel" | "emptyState"> {
+export interface CollectionTableProps<Item> extends Pick<
+  ServerTableProps<Item>,
+  "label" | "columns" | "searchLabel" | "emptyState"
+> {
   endpoints: Pick<CollectionEndpoints<Item, never>, "list" | "bulkArchive" | "restore">;
   describeItem: (item: Item) => string;
   archiveAction: ActionOptions<Item>;
@@ -66,10 +77,20 @@ export function CollectionTable<Item extends { id: string }>({
 
   const isArchivedItem = isArchived ?? (() => state === "archived");
   const actions: StateAction<Item>[] = [
-    { ...ARCHIVE_DEFAULTS, ...archiveAction, endpoint: endpoints.bulkArchive, isApplicable: (item) => !isArchivedItem(item) },
+    {
+      ...ARCHIVE_DEFAULTS,
+      ...archiveAction,
+      endpoint: endpoints.bulkArchive,
+      isApplicable: (item) => !isArchivedItem(item),
+    },
   ];
   if (endpoints.restore) {
-    actions.push({ ...RESTORE_DEFAULTS, ...restoreAction, endpoint: endpoints.restore, isApplicable: isArchivedItem });
+    actions.push({
+      ...RESTORE_DEFAULTS,
+      ...restoreAction,
+      endpoint: endpoints.restore,
+      isApplicable: isArchivedItem,
+    });
   }
 
   function describeItems([firstItem, ...otherItems]: Item[]): string {

@@ -1,22 +1,24 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import type { FieldValues } from "react-hook-form";
+import { v4 as generateUuid } from "uuid";
 
 import type { CollectionEndpoints } from "@shared/schemas/console/collection";
 
 import { callEndpoint } from "../../lib/api";
+import { createItem } from "../../lib/collection";
 import { showSuccess } from "../../lib/notifications";
 import { FormDrawer } from "../form/FormDrawer";
 
 export interface ItemFormProps<Item, Values> {
   endpoints: CollectionEndpoints<Item, Values>;
   addLabel: string;
-  /** Precedes the item's name in the confirmation of a new item. */
-  addedVerb?: string;
+  /** Returns a sentence to append to the confirmation of a save. */
+  describeSideEffect?: (savedItem: Item, previousItem: Item | undefined) => string | undefined;
   /** Names the item after a verb, as in "Edit the permit for AB12CDE". */
   describeItem: (item: Item) => string;
   getNewValues: () => NoInfer<Partial<Values>>;
   /** `item` is undefined in the form for a new item. */
-  renderFields: (item: Item | undefined) => ReactNode;
+  renderFields: (item: Item | undefined, closeForm: () => void) => ReactNode;
 }
 
 interface ItemDrawerProps<Item, Values> extends ItemFormProps<Item, Values> {
@@ -27,15 +29,17 @@ interface ItemDrawerProps<Item, Values> extends ItemFormProps<Item, Values> {
 export function ItemDrawer<Item extends Values & { id: string }, Values extends FieldValues>({
   endpoints,
   addLabel,
-  addedVerb = "Added",
+  describeSideEffect,
   describeItem,
   getNewValues,
   renderFields,
   item,
   onClose,
 }: ItemDrawerProps<Item, Values>): ReactNode {
+  const [newItemId] = useState(() => generateUuid());
+
   function saveValues(values: Values, changedValues: Partial<Values>): Promise<Item> {
-    if (!item) return callEndpoint(endpoints.create, { body: values });
+    if (!item) return createItem(endpoints, newItemId, values);
     return callEndpoint(endpoints.update, { params: { id: item.id }, body: changedValues });
   }
 
@@ -47,12 +51,14 @@ export function ItemDrawer<Item extends Values & { id: string }, Values extends 
       defaultValues={item ?? getNewValues()}
       saveValues={saveValues}
       onSaved={(savedItem) => {
-        showSuccess(`${item ? "Saved" : addedVerb} ${describeItem(savedItem)}`);
+        const confirmation = `${item ? "Saved" : "Added"} ${describeItem(savedItem)}`;
+        const sideEffect = describeSideEffect?.(savedItem, item);
+        showSuccess(sideEffect ? `${confirmation}. ${sideEffect}` : confirmation);
         onClose();
       }}
       onClose={onClose}
     >
-      {renderFields(item)}
+      {renderFields(item, onClose)}
     </FormDrawer>
   );
 }

@@ -2,10 +2,10 @@ import { Stack, Text, VisuallyHidden } from "@mantine/core";
 import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 
+import { describeShapeCentre } from "@shared/format/zoneShape";
 import { type ImportEntity, listRecordFields } from "@shared/schemas/console/importFields";
 import type { ListedRow } from "@shared/schemas/console/imports";
 
-import { describeShapeCentre } from "../../lib/zoneShape";
 import { type Column, ItemTable } from "../table/ItemTable";
 import { PlateBadge } from "../ui/PlateBadge";
 import { ZoneSummary } from "../zones/ZoneSummary";

@@ -18,9 +18,15 @@ const ACTION_TILES: Record<AuditAction, { icon: Icon; tone: Tone }> = {
   import_undone: { icon: RotateCcw, tone: "warning" },
 };
 
-export function ChangeSummary({ entry, detail }: { entry: AuditEntry; detail: string }): ReactNode {
+export function ChangeSummary({
+  entry,
+  detail,
+}: {
+  entry: AuditEntry;
+  detail: ReactNode;
+}): ReactNode {
   return (
-    <Group gap="sm" wrap="nowrap">
+    <Group gap="sm" wrap="nowrap" align="flex-start">
       <IconTile {...ACTION_TILES[entry.action]} />
       <DetailText title={describeChange(entry)} detail={detail} />
     </Group>

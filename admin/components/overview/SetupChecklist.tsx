@@ -35,7 +35,7 @@ interface SetupStep {
 const STEPS: SetupStep[] = [
   {
     title: "Add your zones",
-    hint: "Import their outlines from a GeoJSON file",
+    hint: "From a point on a map, or a file of outlines",
     path: "/zones",
     icon: Map,
     isDone: ({ zoneCount }) => zoneCount > 0,

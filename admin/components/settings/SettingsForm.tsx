@@ -1,4 +1,4 @@
-import { Button, Flex, Group, Paper, Stack, Text } from "@mantine/core";
+import { Button, Flex, Group, Stack, Text } from "@mantine/core";
 import type { ReactNode } from "react";
 
 import {
@@ -15,6 +15,7 @@ import { useUnsavedChanges } from "../../hooks/useUnsavedChanges";
 import { callEndpoint } from "../../lib/api";
 import { showSuccess } from "../../lib/notifications";
 import { Form } from "../form/Form";
+import { ActionBar } from "../ui/ActionBar";
 import { ErrorAlert } from "../ui/ErrorAlert";
 
 function toSettings(operator: OperatorDetails): OperatorSettings {
@@ -42,14 +43,7 @@ export function SettingsForm({ operator }: { operator: OperatorDetails }): React
         <Stack flex="1 1 22rem">
           <SettingsFields operator={operator} />
           {isDirty && (
-            <Paper
-              pos="sticky"
-              bottom={16}
-              p="sm"
-              shadow="lg"
-              bd="1px solid var(--primary)"
-              style={{ zIndex: 2 }}
-            >
+            <ActionBar>
               <Stack gap="sm">
                 <ErrorAlert error={formError} />
                 <Group justify="space-between" pl={8}>
@@ -59,7 +53,7 @@ export function SettingsForm({ operator }: { operator: OperatorDetails }): React
                   </Button>
                 </Group>
               </Stack>
-            </Paper>
+            </ActionBar>
           )}
         </Stack>
         <TicketPreview operator={operator} />

@@ -4,10 +4,36 @@
   overflow-wrap: anywhere;
 }
 
+.table tr {
+  background: var(--surface);
+}
+
+.table tbody tr:has(.selector :checked) {
+  background: color-mix(in srgb, var(--primary) 7%, var(--surface));
+}
+
+.selector {
+  width: var(--touch-target);
+  padding: 0;
+}
+
+.selector + * {
+  padding-left: 4px;
+}
+
+.checkboxTarget {
+  display: grid;
+  width: var(--touch-target);
+  height: var(--touch-target);
+  padding-left: 4px;
+  place-items: center;
+  cursor: pointer;
+}
+
 .actions {
   position: sticky;
   right: 0;
-  background: var(--surface);
+  background: inherit;
 }
 
 .cell[data-align="right"] {
@@ -22,13 +48,19 @@
 
   .table tr {
     display: grid;
-    grid-template-columns: minmax(0, 1fr) auto;
+    grid-template-columns: auto minmax(0, 1fr) auto;
     align-items: center;
     row-gap: 6px;
     padding-block: var(--mantine-spacing-sm);
   }
 
+  .selector {
+    width: auto;
+    min-width: 12px;
+  }
+
   .cell {
+    grid-column: 2;
     padding-block: 0;
   }
 
@@ -48,7 +80,7 @@
   .actions {
     position: static;
     background: none;
-    grid-area: 1 / 2;
+    grid-area: 1 / 3;
     margin-left: calc(-1 * var(--mantine-spacing-lg));
   }
 }
@@ -56,7 +88,7 @@
 /* On the narrowest phones the first cell needs the whole width, so the actions go last. */
 @media (max-width: 22em) {
   .actions {
-    grid-area: auto / 1;
+    grid-area: auto / 1 / auto / -1;
     margin-block: calc(-1 * var(--mantine-spacing-xs));
   }
 }

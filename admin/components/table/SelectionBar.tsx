@@ -11,15 +11,15 @@ import { ActionBar } from "../ui/ActionBar";
 interface SelectionBarProps<Item> {
   selection: Selection<Item>;
   totalCount: number;
-  fetchBulkItems: () => Promise<Item[]>;
+  fetchAllItems: () => Promise<Item[]>;
 }
 
 export function SelectionBar<Item>({
   selection: { items, isSelectable, onChange, actions },
   totalCount,
-  fetchBulkItems,
+  fetchAllItems,
 }: SelectionBarProps<Item>): ReactNode {
-  const { mutate, isPending } = useMutation({ mutationFn: fetchBulkItems, onError: showError });
+  const { mutate, isPending } = useMutation({ mutationFn: fetchAllItems, onError: showError });
   const selectableCount = Math.min(totalCount, MAX_BULK_ITEM_COUNT);
 
   function selectAllItems(): void {

@@ -93,8 +93,19 @@ export function PeriodCell({
   );
 }
 
-export function ValidityCell({ start, end }: { start?: string; end: string | null }): ReactNode {
+interface ValidityCellProps {
+  start?: string;
+  end: string | null;
+  /** Empty for a record that covers all zones. */
+  zoneIds: string[];
+}
+
+export function ValidityCell({ start, end, zoneIds }: ValidityCellProps): ReactNode {
   const nowMs = useNow();
+  const zones = useSession().zones.filter(({ id }) => zoneIds.includes(id));
+  if (zones.length > 0 && zones.every(({ isArchived }) => isArchived)) {
+    return <StatusBadge tone="danger" label="Zone archived" />;
+  }
   if (start && toEpochMs(start) > nowMs) return <StatusBadge tone="warning" label="Upcoming" />;
   if (end && toEpochMs(end) < nowMs) return <StatusBadge tone="muted" label="Expired" />;
   return <StatusBadge tone="success" label="Valid" />;

@@ -7,7 +7,14 @@ import { useToastDismissal } from "../../hooks/useToastDismissal";
 export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   useToastDismissal();
   return (
-    <Paper pos="sticky" bottom={16} p="sm" shadow="lg" bd="1px solid var(--primary)" style={{ zIndex: 2 }}>
+    <Paper
+      pos="sticky"
+      bottom={16}
+      p="sm"
+      shadow="lg"
+      bd="1px solid var(--primary)"
+      style={{ zIndex: 2 }}
+    >
       {children}
     </Paper>
   );

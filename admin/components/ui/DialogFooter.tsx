@@ -1,8 +1,11 @@
 import { Stack } from "@mantine/core";
 import type { ReactNode } from "react";
 
+import { useToastDismissal } from "../../hooks/useToastDismissal";
+
 /** Keeps the buttons of a drawer or a modal visible while its content scrolls. */
 export function DialogFooter({ children }: { children: ReactNode }): ReactNode {
+  useToastDismissal();
   return (
     <Stack
       pos="sticky"

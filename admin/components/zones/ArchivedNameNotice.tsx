@@ -27,10 +27,14 @@ export function ArchivedNameNotice({ onRestored }: { onRestored: () => void }): 
   const [zone] = matchingZones;
   if (!zone || matchingZones.some(({ isArchived }) => !isArchived)) return null;
   return (
-    <Alert color="warning" icon={<Archive aria-hidden />} title="You archived a zone with this name">
+    <Alert
+      color="warning"
+      icon={<Archive aria-hidden />}
+      title="You archived a zone with this name"
+    >
       <Stack gap="sm" align="flex-start">
-        Its permits and officers will not carry over to a new zone. To keep them, restore it and then
-        edit it.
+        Its permits and officers will not carry over to a new zone. To keep them, restore it and
+        then edit it.
         <ErrorAlert error={error} />
         <Button variant="default" size="sm" loading={isPending} onClick={() => mutate(zone)}>
           Restore it instead

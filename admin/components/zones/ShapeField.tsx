@@ -2,12 +2,12 @@ import { SegmentedControl, Stack, Text } from "@mantine/core";
 import { type ReactNode, useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 
+import { describeShape } from "@shared/format/zoneShape";
 import type { ZoneGeometry } from "@shared/schemas/zones";
 
 import { CircleInputs } from "./CircleInputs";
 import { GeoJsonInputs } from "./GeoJsonInputs";
 import { ZoneShape } from "./ZoneShape";
-import { describeShape } from "@shared/format/zoneShape";
 
 const SOURCE_OPTIONS = [
   { value: "circle", label: "Centre and radius" },

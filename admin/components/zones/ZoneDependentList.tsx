@@ -23,10 +23,26 @@ const AUTHORISATION_EFFECT = "Will no longer apply there";
 
 const DEPENDENT_KINDS: DependentKind[] = [
   { countName: "openFlagCount", icon: Flag, singular: "open flag", effect: "Will be withdrawn" },
-  { countName: "officerCount", icon: Users, singular: "officer", effect: "Will no longer patrol there" },
+  {
+    countName: "officerCount",
+    icon: Users,
+    singular: "officer",
+    effect: "Will no longer patrol there",
+  },
   { countName: "permitCount", icon: Award, singular: "permit", effect: AUTHORISATION_EFFECT },
-  { countName: "whitelistEntryCount", icon: Shield, singular: "whitelist entry", plural: "whitelist entries", effect: AUTHORISATION_EFFECT },
-  { countName: "paymentSessionCount", icon: CreditCard, singular: "parking session", effect: AUTHORISATION_EFFECT },
+  {
+    countName: "whitelistEntryCount",
+    icon: Shield,
+    singular: "whitelist entry",
+    plural: "whitelist entries",
+    effect: AUTHORISATION_EFFECT,
+  },
+  {
+    countName: "paymentSessionCount",
+    icon: CreditCard,
+    singular: "parking session",
+    effect: AUTHORISATION_EFFECT,
+  },
 ];
 
 /** What archiving the zones `ids` would affect. */
@@ -37,7 +53,11 @@ export function ZoneDependentList({ ids }: { ids: string[] }): ReactNode {
     gcTime: 0,
   });
   if (!counts) {
-    return error ? <ErrorAlert error={error} /> : <Skeleton height={96} role="status" aria-label="Loading" />;
+    return error ? (
+      <ErrorAlert error={error} />
+    ) : (
+      <Skeleton height={96} role="status" aria-label="Loading" />
+    );
   }
 
   const kinds = DEPENDENT_KINDS.filter(({ countName }) => counts[countName] > 0);

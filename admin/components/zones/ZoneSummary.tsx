@@ -1,10 +1,10 @@
 import { Group } from "@mantine/core";
 import { memo, type ReactNode } from "react";
 
+import { describeShapeSize } from "@shared/format/zoneShape";
 import type { Zone } from "@shared/schemas/zones";
 
 import { ZoneShape } from "./ZoneShape";
-import { describeShapeSize } from "@shared/format/zoneShape";
 import { DetailText } from "../ui/DetailText";
 
 /** Memoised, because a table renders again on each keystroke and a shape can have many points. */

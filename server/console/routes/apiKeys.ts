@@ -74,7 +74,13 @@ async function insertApiKey(
     keyHash: hashSecret(key),
     createdBy: context.principal.userId,
   });
-  await recordChange(context, { entity: "api_key", entityId: id, action: "created", summary: name, newValues: values });
+  await recordChange(context, {
+    entity: "api_key",
+    entityId: id,
+    action: "created",
+    summary: name,
+    newValues: values,
+  });
 }
 
 async function revokeApiKey(context: ConsoleContext, entityId: string): Promise<void> {
@@ -82,7 +88,13 @@ async function revokeApiKey(context: ConsoleContext, entityId: string): Promise<
   const isActiveKey = and(eq(apiKeys.id, entityId), isNull(apiKeys.revokedAt));
   const { rowCount } = await context.db.update(apiKeys, { revokedAt: CURRENT_TIME }, isActiveKey);
   if (rowCount === 0) return;
-  await recordChange(context, { entity: "api_key", entityId, action: "archived", summary: name, oldValues: { name, keyPrefix } });
+  await recordChange(context, {
+    entity: "api_key",
+    entityId,
+    action: "archived",
+    summary: name,
+    oldValues: { name, keyPrefix },
+  });
 }
 
 export const apiKeyRoutes = [

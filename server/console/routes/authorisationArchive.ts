@@ -5,9 +5,7 @@ import type { ConsoleContext } from "../../features/changeLog/changes";
 import type { ArchiveHandlers } from "../collection";
 
 /** Archives and restores the records of `list` as new versions. */
-export function createArchiveHandlers(
-  list: AuthorisationList,
-): ArchiveHandlers {
+export function createArchiveHandlers(list: AuthorisationList): ArchiveHandlers {
   async function setArchived(
     { db, principal: { userId } }: ConsoleContext,
     ids: string[],

@@ -42,6 +42,10 @@ export const overviewRoutes = [
     violationCodes: await db
       .select(codeNameFields, violationCodes, isNull(violationCodes.archivedAt))
       .orderBy(violationCodes.code),
-    archivedViolationCodes: await db.select(codeNameFields, violationCodes, isNotNull(violationCodes.archivedAt)),
+    archivedViolationCodes: await db.select(
+      codeNameFields,
+      violationCodes,
+      isNotNull(violationCodes.archivedAt),
+    ),
   })),
 ];

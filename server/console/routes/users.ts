@@ -25,9 +25,7 @@ export const userRoutes = defineCollectionRoutes({
     order: [desc(users.active), users.name],
   }),
   describeItem: (user) => user.name,
-  insertItem: async (context, values) => {
- await inviteUser(context, values);
- },
+  insertItem: inviteUser,
   updateItem: updateUser,
   archiveItems: (context, ids) => setUsersActive(context, ids, false),
   restoreItems: (context, ids) => setUsersActive(context, ids, true),

@@ -25,7 +25,9 @@ export const violationCodeRoutes = defineCollectionRoutes({
     order: [violationCodes.code],
   }),
   describeItem: ({ code }) => code,
-  describeValues: ({ amountMinor, currency }) => ({ amountMinor: formatMoney(amountMinor, currency) }),
+  describeValues: ({ amountMinor, currency }) => ({
+    amountMinor: formatMoney(amountMinor, currency),
+  }),
 
   insertItem: async ({ db }, values) => {
     const { currency } = await requireRow(db, operators, db.scope.operatorId);

@@ -4,26 +4,26 @@ import { describeShape } from "@shared/format/zoneShape";
 import { countZoneDependentsEndpoint, zoneEndpoints } from "@shared/schemas/console/zones";
 
 import { zones } from "../../db/schema";
-import { archiveZones, countZoneDependents, restoreZones } from "../../features/zones/archive";
-import { defineRoute } from "../../http/defineRoute";
 import { zoneFields } from "../../features/sync/cachedLists/fields";
 import { publishListChange } from "../../features/sync/events/publish";
+import { archiveZones, countZoneDependents, restoreZones } from "../../features/zones/archive";
 import { requireUnusedProviderCodes } from "../../features/zones/providerCodes";
 import { publishZones } from "../../features/zones/publishZones";
 import { resolveCodeChoice } from "../../features/zones/zoneCodes";
+import { defineRoute } from "../../http/defineRoute";
 import { defineCollectionRoutes } from "../collection";
 import { createTableReader, matchText } from "../tables";
 
 const reader = createTableReader({
-    table: zones,
-    fields: { ...zoneFields, providerCodes: zones.providerCodes },
-    isArchived: isNotNull(zones.archivedAt),
-    matchSearch: (search) => [
-      matchText(zones.name, search),
-      arrayContains(zones.providerCodes, [search]),
-    ],
-    order: [zones.name],
-  });
+  table: zones,
+  fields: { ...zoneFields, providerCodes: zones.providerCodes },
+  isArchived: isNotNull(zones.archivedAt),
+  matchSearch: (search) => [
+    matchText(zones.name, search),
+    arrayContains(zones.providerCodes, [search]),
+  ],
+  order: [zones.name],
+});
 
 const collectionRoutes = defineCollectionRoutes({
   entity: "zone",

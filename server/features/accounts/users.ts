@@ -16,7 +16,10 @@ import { HttpError } from "../../http/HttpError";
 import type { ConsoleContext } from "../changeLog/changes";
 import { publishAccessChange } from "../sync/events/publish";
 
-export async function inviteUser(context: ConsoleContext, values: UserValues & { id: string }): Promise<void> {
+export async function inviteUser(
+  context: ConsoleContext,
+  values: UserValues & { id: string },
+): Promise<void> {
   const { zoneIds, ...account } = values;
   await context.db.insert(users, account);
   await assignZones(context.db, { id: values.id, zoneIds: [] }, zoneIds);
@@ -81,7 +84,11 @@ export async function updateUser(
   if (needsInvitation(values, user)) await queueInvitation(context, user.id, values);
 }
 
-export async function setUsersActive(context: ConsoleContext, ids: string[], active: boolean): Promise<void> {
+export async function setUsersActive(
+  context: ConsoleContext,
+  ids: string[],
+  active: boolean,
+): Promise<void> {
   for (const user of await context.db.select(userFields, users, inArray(users.id, ids))) {
     await updateUser(context, user, { ...user, active });
   }

@@ -55,7 +55,10 @@ export async function endSupervisorAccess(db: ScopedDatabase, userId: string): P
   );
 }
 
-async function publishAssignments(db: ScopedDatabase, assignments: { userId: string }[]): Promise<void> {
+async function publishAssignments(
+  db: ScopedDatabase,
+  assignments: { userId: string }[],
+): Promise<void> {
   for (const userId of new Set(assignments.map((assignment) => assignment.userId))) {
     await publishAccessChange(db, userId);
   }
@@ -75,6 +78,7 @@ export async function reassignArchivedZones(db: ScopedDatabase, zoneIds: string[
       and(inArray(zones.id, zoneIds), eq(zoneAssignments.unassignedAt, zones.archivedAt)),
     )
     .innerJoin(zones, eq(zones.id, zoneAssignments.zoneId));
-  for (const batch of chunk(assignments, INSERT_BATCH_SIZE)) await db.insert(zoneAssignments, batch);
+  for (const batch of chunk(assignments, INSERT_BATCH_SIZE))
+    await db.insert(zoneAssignments, batch);
   await publishAssignments(db, assignments);
 }

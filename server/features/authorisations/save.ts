@@ -5,6 +5,7 @@ import type { AuthorisationList, AuthorisationRecord } from "@shared/schemas/aut
 
 import { AUTHORISATION_KINDS } from "./kinds";
 import { getInsertStatement, getUpdateStatement, getValueColumns } from "./saveStatements";
+import { getIds } from "../../db/rows";
 import type { paymentSessions, permits, VersionSource, whitelistEntries } from "../../db/schema";
 import type { NewRow, ScopedDatabase } from "../../db/ScopedDatabase";
 import { openLateAuthorisationReviews } from "../cases/reviews/lateAuthorisation";
@@ -40,10 +41,6 @@ interface AuthorisationChanges<List extends AuthorisationList> {
 }
 
 type StoredRecord = AuthorisationRecord & { isArchived: boolean };
-
-function getIds(records: { id: string }[]): string[] {
-  return records.map(({ id }) => id);
-}
 
 async function lockRecords(
   db: ScopedDatabase,

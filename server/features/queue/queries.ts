@@ -104,7 +104,11 @@ export async function saveResolution(
 }
 
 /** Withdraws the open flags that match `condition`, and returns them. */
-export async function withdrawFlags(db: ScopedDatabase, condition: SQL, userId: string): Promise<Flag[]> {
+export async function withdrawFlags(
+  db: ScopedDatabase,
+  condition: SQL,
+  userId: string,
+): Promise<Flag[]> {
   // A resolved flag needs an outcome. Clients show one without a resolutionId as "Withdrawn".
   const withdrawnFlags = await db
     .update(

@@ -16,7 +16,10 @@ import type { ConsoleContext } from "../changeLog/changes";
 import { isOpenFlag, withdrawFlags } from "../queue/queries";
 
 /** Archives current zones, withdraws their open flags and ends their assignments. */
-export async function archiveZones({ db, principal }: ConsoleContext, ids: string[]): Promise<void> {
+export async function archiveZones(
+  { db, principal }: ConsoleContext,
+  ids: string[],
+): Promise<void> {
   await db.update(zones, { archivedAt: CURRENT_TIME }, inArray(zones.id, ids));
   await publishZones(db, ids);
   await withdrawFlags(db, inArray(flags.zoneId, ids), principal.userId);
@@ -36,13 +39,20 @@ export async function restoreZones({ db }: ConsoleContext, ids: string[]): Promi
   await publishZones(db, ids);
 }
 
-export async function countZoneDependents(db: ScopedDatabase, ids: string[]): Promise<ZoneDependents> {
+export async function countZoneDependents(
+  db: ScopedDatabase,
+  ids: string[],
+): Promise<ZoneDependents> {
   const now = sql`now()`;
   const countUnexpiredRows = (table: typeof permits | typeof whitelistEntries): Promise<number> =>
     countRows(
       db,
       table,
-      and(isNull(table.archivedAt), arrayOverlaps(table.zoneIds, ids), endsAfter(table.validTo, now)),
+      and(
+        isNull(table.archivedAt),
+        arrayOverlaps(table.zoneIds, ids),
+        endsAfter(table.validTo, now),
+      ),
     );
   const isUnexpiredPayment = and(
     isNull(paymentSessions.archivedAt),

@@ -24,7 +24,11 @@ export async function resolveCodeChoice(
 }
 
 export async function removeArchivedCodesFromZones(db: ScopedDatabase): Promise<void> {
-  const archivedIds = db.select({ id: violationCodes.id }, violationCodes, isNotNull(violationCodes.archivedAt));
+  const archivedIds = db.select(
+    { id: violationCodes.id },
+    violationCodes,
+    isNotNull(violationCodes.archivedAt),
+  );
   const remainingIds = sql`array(
     select code_id from unnest(${zones.violationCodeIds}) code_id where code_id not in ${archivedIds})`;
   const { rowCount } = await db.update(
@@ -42,7 +46,10 @@ export async function archiveViolationCodes(db: ScopedDatabase, ids: string[]): 
 }
 
 /** Throws 409 if the operator's currency has changed since a code was archived. */
-export async function restoreViolationCodes(transaction: ScopedDatabase, ids: string[]): Promise<void> {
+export async function restoreViolationCodes(
+  transaction: ScopedDatabase,
+  ids: string[],
+): Promise<void> {
   const operator = await requireRow(transaction, operators, transaction.scope.operatorId);
   const codes = await transaction
     .update(violationCodes, { archivedAt: null }, inArray(violationCodes.id, ids))

@@ -41,7 +41,7 @@ async function inviteImportedUser(
   { id, values }: RecordChange<ImportedUser>,
 ): Promise<void> {
   try {
-    await inviteUser(context, { ...values, zoneIds: values.zoneIds ?? [] }, id);
+    await inviteUser(context, { ...values, id, zoneIds: values.zoneIds ?? [] });
   } catch (error) {
     const cause = error instanceof Error ? error.cause : undefined;
     if (!(cause instanceof DatabaseError && cause.constraint === "users_email_unique")) throw error;

@@ -8,10 +8,10 @@ import { type ViolationCode, violationCodeSchema } from "@shared/schemas/violati
 import type { Importer, ImportSource, RecordChanges } from "./importer";
 import { buildRemark } from "./remarks";
 import { requireRow } from "../../db/requireRow";
-import { archiveRow } from "../../db/rows";
+import { getIds } from "../../db/rows";
 import { operators, violationCodes } from "../../db/schema";
 import { publishListChange } from "../../features/sync/events/publish";
-import { removeCodeFromZones } from "../../features/zones/zoneCodes";
+import { archiveViolationCodes, restoreViolationCodes } from "../../features/zones/zoneCodes";
 import { createFieldError } from "../../http/HttpError";
 import type { MappedTable } from "../columnMapping";
 import { createFileError } from "../files/sourceTable";
@@ -162,17 +162,11 @@ export const violationCodeImporter: Importer<ImportedCode> = {
   listQuestions: listAmountQuestions,
 
   saveChanges: async ({ db }, { added, restored, changed, archived }) => {
-    for (const { id } of archived) {
-      await archiveRow(db, violationCodes, id);
-      await removeCodeFromZones(db, id);
-    }
+    await archiveViolationCodes(db, getIds(archived));
     for (const { id, values } of restored.concat(changed)) {
-      await db.update(
-        violationCodes,
-        { ...toColumns(values), archivedAt: null },
-        eq(violationCodes.id, id),
-      );
+      await db.update(violationCodes, toColumns(values), eq(violationCodes.id, id));
     }
+    await restoreViolationCodes(db, getIds(restored));
     if (added.length > 0) {
       const { currency } = await requireRow(db, operators, db.scope.operatorId);
       await db.insert(

@@ -13,10 +13,10 @@ import type { Zone, ZoneGeometry } from "@shared/schemas/zones";
 
 import type { Importer } from "./importer";
 import { buildRemark } from "./remarks";
-import { archiveRow } from "../../db/rows";
+import { getIds } from "../../db/rows";
 import { zones } from "../../db/schema";
-import { unassignZone } from "../../features/accounts/zoneAssignments";
 import { publishListChange } from "../../features/sync/events/publish";
+import { archiveZones, restoreZones } from "../../features/zones/archive";
 import {
   deserializePolygon,
   type ImportedZone,
@@ -109,18 +109,17 @@ export const zoneImporter: Importer<ImportedZone> = {
       ),
     ]),
 
-  saveChanges: async ({ db }, { added, restored, changed, archived }) => {
+  saveChanges: async (context, { added, restored, changed, archived }) => {
+    const { db } = context;
     const toColumns = ({ name, polygonText }: ImportedZone): Pick<Zone, "name" | "polygon"> => ({
       name,
       polygon: deserializePolygon(polygonText),
     });
-    for (const { id } of archived) {
-      await archiveRow(db, zones, id);
-      await unassignZone(db, id);
-    }
+    for (const ids of chunk(getIds(archived), ZONE_BATCH_SIZE)) await archiveZones(context, ids);
     for (const { id, values } of restored.concat(changed)) {
-      await db.update(zones, { ...toColumns(values), archivedAt: null }, eq(zones.id, id));
+      await db.update(zones, toColumns(values), eq(zones.id, id));
     }
+    for (const ids of chunk(getIds(restored), ZONE_BATCH_SIZE)) await restoreZones(context, ids);
     for (const batch of chunk(added, ZONE_BATCH_SIZE)) {
       await db.insert(
         zones,

@@ -81,7 +81,6 @@ interface CollectionDefinition<Item, Values> {
   /** The body of POST. PATCH takes any subset of its fields. */
   valuesSchema: ValuesSchema<Values>;
   archiveSummary?: string;
-  isRestorable?: boolean;
   /** Adds the values that the body of a PATCH implies, before it is merged with the stored item. */
   completeChanges?: (changes: Record<string, unknown>) => Record<string, unknown>;
 }
@@ -92,15 +91,21 @@ export function defineCollectionEndpoints<Item, Values>({
   itemSchema,
   valuesSchema,
   archiveSummary = `Archive a ${itemName}`,
-  isRestorable = true,
   completeChanges = (changes) => changes,
-}: CollectionDefinition<Item, Values>): CollectionEndpoints<Item, Values> {
+}: CollectionDefinition<Item, Values>): Required<CollectionEndpoints<Item, Values>> {
   const list = defineTableEndpoint(name, itemSchema);
   const { path, access } = list;
   const itemOptions = { path: `${path}/:id`, access, params: idParamsSchema };
-  const bulkOptions = { method: "post", access, body: bulkBodySchema, response: bulkResponseSchema } as const;
+  const bulkOptions = {
+    method: "post",
+    access,
+    body: bulkBodySchema,
+    response: bulkResponseSchema,
+  } as const;
   // Zod's types cannot extend an object whose fields are generic.
-  const creationSchema: z.ZodType = (valuesSchema as z.ZodType as z.ZodObject).safeExtend(clientIdFields);
+  const creationSchema: z.ZodType = (valuesSchema as z.ZodType as z.ZodObject).safeExtend(
+    clientIdFields,
+  );
   return {
     valuesSchema,
     list,
@@ -120,9 +125,15 @@ export function defineCollectionEndpoints<Item, Values>({
       response: itemSchema,
     },
     archive: { ...itemOptions, method: "delete", summary: archiveSummary },
-    bulkArchive: { ...bulkOptions, path: `${path}/archive`, summary: `${archiveSummary} for each id` },
-    restore: isRestorable
-      ? { ...bulkOptions, path: `${path}/restore`, summary: `Restore a ${itemName} for each id` }
-      : undefined,
+    bulkArchive: {
+      ...bulkOptions,
+      path: `${path}/archive`,
+      summary: `${archiveSummary} for each id`,
+    },
+    restore: {
+      ...bulkOptions,
+      path: `${path}/restore`,
+      summary: `Restore a ${itemName} for each id`,
+    },
   };
 }
