@@ -32,8 +32,8 @@ export function MissingPhoto({ isUploaded, onRetry }: MissingPhotoProps): ReactN
     return (
       <EmptyState
         icon="image"
-        title="Not received yet"
-        message="This photo appears when the phone that took it has synced."
+        title="Not received"
+        message="The phone that took this photo hasn't sent it yet, or no longer has it."
       />
     );
   }

@@ -10,6 +10,7 @@ export const UPLOAD_STATE_APPEARANCES: Record<UploadState, Required<BadgeProps>>
   pending: { label: "Pending", tone: "warning", icon: "clock" },
   uploaded: { label: "Uploaded", tone: "success", icon: "check" },
   failed: { label: "Not sent", tone: "danger", icon: "alert-circle" },
+  absent: { label: "Missing", tone: "foregroundMuted", icon: "slash" },
 };
 
 export function UploadStateLabel({ uploadState }: { uploadState: UploadState }): ReactNode {

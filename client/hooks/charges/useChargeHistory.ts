@@ -11,6 +11,7 @@ import { CHARGES_QUERY_KEY } from "@/lib/charges/chargeRecords";
 import { applyPendingCharges } from "@/lib/charges/localCharges";
 import { type Charge, listChargesEndpoint } from "@shared/schemas/charges";
 
+export const HISTORY_QUERY_KEY = [CHARGES_QUERY_KEY, "history"];
 const SEARCH_DEBOUNCE_MS = 300;
 
 export interface ChargeHistory {
@@ -37,7 +38,7 @@ export function useChargeHistory(filter: ChargeFilter): ChargeHistory {
   const storedStatus = filter.status === "queued_offline" ? null : filter.status;
   const query = { ...filter.dayRange, status: storedStatus ?? undefined, search };
   const result = useInfiniteQuery({
-    queryKey: [CHARGES_QUERY_KEY, "history", query],
+    queryKey: [...HISTORY_QUERY_KEY, query],
     queryFn: ({ pageParam }) =>
       api.callEndpoint(listChargesEndpoint, { query: { ...query, cursor: pageParam } }),
     initialPageParam: undefined as string | undefined,

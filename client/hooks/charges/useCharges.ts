@@ -1,11 +1,14 @@
-import { useQuery } from "@tanstack/react-query";
+import { type InfiniteData, type QueryClient, useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
 
+import type { Page } from "@shared/schemas/common";
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { CHARGES_QUERY_KEY } from "@/lib/charges/chargeRecords";
 import { applyPendingCharges } from "@/lib/charges/localCharges";
 import { type Charge, getChargeEndpoint } from "@shared/schemas/charges";
+
+import { HISTORY_QUERY_KEY } from "./useChargeHistory";
 
 /** Returns the user's unsynced and recent charges, newest first. It works offline. */
 export function useRecentCharges(): Charge[] {
@@ -19,9 +22,15 @@ interface ChargeResult {
   refetchCharge: () => Promise<unknown>;
 }
 
-/** Returns a recent charge from the phone, and any other charge from the server. */
+function listHistoryCharges(queryClient: QueryClient): Charge[] {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Charge>>>({ queryKey: HISTORY_QUERY_KEY })
+    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);
+}
+
+/** Returns a recent charge from the phone. Any other is fetched, and History's copy serves meanwhile. */
 export function useCharge(chargeId: string): ChargeResult {
-  const { api, charges } = useSession();
+  const { api, charges, queryClient } = useSession();
   const { user } = useProfile();
   const outboxItems = useOutboxItems();
   const isRequestedCharge = (charge: Charge): boolean => charge.id === chargeId;
@@ -30,6 +39,7 @@ export function useCharge(chargeId: string): ChargeResult {
   const { data, error, refetch } = useQuery({
     queryKey: [CHARGES_QUERY_KEY, chargeId],
     queryFn: () => api.callEndpoint(getChargeEndpoint, { params: { id: chargeId } }),
+    initialData: () => listHistoryCharges(queryClient).find(isRequestedCharge),
     enabled: !recentCharge,
   });
 

@@ -34,11 +34,17 @@ export function addChargeRecords(charge: Charge, records: ChargeRecords): Charge
   };
 }
 
-/** A charge never loses a record or a decision, and never returns to `issued`. */
+/** A charge moves through these in order. */
+const LATER_STATUSES: Charge["status"][] = ["disputed", "upheld", "cancelled"];
+
+/** Grows with each change of status and each decision, so the newer copy has the larger value. */
+function getRevision({ status, reviews }: Charge): number {
+  return LATER_STATUSES.indexOf(status) + reviews.filter((review) => review.status !== "open").length;
+}
+
+/** Returns the newer copy of a charge, with the records of both. */
 export function mergeChargeCopies(currentCharge: Charge, receivedCharge: Charge): Charge {
-  const countChanges = ({ status, reviews }: Charge): number =>
-    Number(status !== "issued") + reviews.filter((review) => review.status !== "open").length;
-  return countChanges(receivedCharge) < countChanges(currentCharge)
+  return getRevision(receivedCharge) < getRevision(currentCharge)
     ? addChargeRecords(currentCharge, receivedCharge)
     : addChargeRecords(receivedCharge, currentCharge);
 }

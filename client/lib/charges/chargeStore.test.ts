@@ -7,8 +7,8 @@ import { issueTestCharge } from "@test/factories/issuedCharge";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { startTestSession } from "@test/support/testRuntime";
 
-async function issueAndSendCharge(session: Session): Promise<ChargeNotice> {
-  const notice = await issueTestCharge(session);
+async function issueAndSendCharge(session: Session, overrides = {}): Promise<ChargeNotice> {
+  const notice = await issueTestCharge(session, overrides);
   await session.outbox.flushOutbox();
   return notice;
 }
@@ -55,9 +55,9 @@ describe("the recent charges", () => {
     expect(charges.getState().items).toEqual(api.data.charges);
   });
 
-  it("end with the first page that has a charge older than two days", async () => {
+  it("end with the first page that has a charge older than 7 days", async () => {
     const { api, services } = createFakeApiDevice();
-    const issuedAt = getTimestampFromNow(-3 * DAY_MS);
+    const issuedAt = getTimestampFromNow(-8 * DAY_MS);
     api.data.charges.push(...Array.from({ length: 60 }, () => buildCharge({ issuedAt })));
 
     const { charges } = await startTestSession(services);
@@ -78,7 +78,7 @@ describe("a photo file", () => {
   it("is deleted when the charge is no longer recent", async () => {
     const { api, services } = createFakeApiDevice();
     const session = await startTestSession(services);
-    await issueAndSendCharge(session);
+    await issueAndSendCharge(session, { issuedAt: getTimestampFromNow(-8 * DAY_MS) });
     api.data.charges = [];
 
     await session.charges.refreshItems();
@@ -90,7 +90,7 @@ describe("a photo file", () => {
     const { api, services } = createFakeApiDevice();
     api.setFault(uploadPhotoEndpoint, { type: "unreachable" });
     const session = await startTestSession(services);
-    await issueAndSendCharge(session);
+    await issueAndSendCharge(session, { issuedAt: getTimestampFromNow(-8 * DAY_MS) });
     api.data.charges = [];
 
     await session.charges.refreshItems();

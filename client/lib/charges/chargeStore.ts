@@ -18,16 +18,17 @@ import { CHARGES_QUERY_KEY, mergeChargeCopies } from "./chargeRecords";
 import { applyPendingCharges } from "./localCharges";
 import { photoEntity } from "./photoEntity";
 import { printEntity } from "./printEntity";
+import { resendMissingRecords } from "./resendMissingRecords";
 import { voidRequestEntity } from "./voidRequestEntity";
 
-const RECENT_PERIOD_MS = 2 * DAY_MS;
+const RECENT_PERIOD_MS = 7 * DAY_MS;
 
 export interface CapturedPhoto {
   id: string;
   takenAt: string;
 }
 
-/** The user's unsent and recent charges, newest first: the last two days', and at least one page. */
+/** The user's unsent and recent charges, newest first: the last 7 days', and at least one page. */
 export interface ChargeStore extends ServerList<Charge> {
   /** Stores the charge, its photos and `relatedWrites` in the outbox, in one write. */
   issueCharge: (
@@ -52,16 +53,22 @@ export async function createChargeStore(
   const isOld = (charge: Charge): boolean =>
     clock.getEpochMs() - Date.parse(charge.issuedAt) > RECENT_PERIOD_MS;
 
+  async function fetchRecentCharges(confirmedCharges: Charge[]): Promise<Charge[]> {
+    const serverCharges = await fetchAllPages(
+      (cursor) => api.callEndpoint(listChargesEndpoint, { query: { cursor } }),
+      (charges) => charges.some(isOld),
+    );
+    const expectedCharges = confirmedCharges.filter((charge) => charge.agentId === userId && !isOld(charge));
+    await resendMissingRecords(dependencies, expectedCharges, serverCharges);
+    return serverCharges;
+  }
+
   const list = await openServerList({
     name: CHARGES_QUERY_KEY,
     itemSchema: chargeSchema,
     // With a key for each charge, a confirmation writes only that charge.
     getPartitionName: ({ id }) => id,
-    fetchItems: () =>
-      fetchAllPages(
-        (cursor) => api.callEndpoint(listChargesEndpoint, { query: { cursor } }),
-        (charges) => charges.some(isOld),
-      ),
+    fetchItems: fetchRecentCharges,
     applyPendingWrites: applyPendingCharges,
     mergeCopies: mergeChargeCopies,
   });

@@ -13,7 +13,7 @@ describe("getEvidencePhotos", () => {
   it.each([
     ["uploaded", "the server has it", { ...charge, photos }, []],
     ["pending", "it is in the outbox", charge, [items.photo]],
-    ["pending", "it is on another phone", charge, []],
+    ["absent", "it was discarded or is on another phone", charge, []],
     ["failed", "its last attempt failed", charge, [refusedItems.photo]],
   ])("gives a photo state %s when %s", (uploadState, _condition, photoCharge, outboxItems) => {
     expect(getEvidencePhotos(photoCharge, outboxItems)).toMatchObject([{ uploadState }]);

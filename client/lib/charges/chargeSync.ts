@@ -9,12 +9,13 @@ import type { Charge } from "@shared/schemas/charges";
 
 import { photoEntity } from "./photoEntity";
 
-export type UploadState = "pending" | "uploaded" | "failed";
+/** `absent` is on neither the server nor this phone: it was discarded, or another phone has it. */
+export type UploadState = "pending" | "uploaded" | "failed" | "absent";
 
 export interface EvidencePhoto {
   id: string;
   chargeId: string;
-  /** Null for a photo that another phone has not uploaded yet. */
+  /** Null for an absent photo. */
   takenAt: string | null;
   uploadState: UploadState;
 }
@@ -29,8 +30,9 @@ export function getEvidencePhotos(charge: Charge, outboxItems: OutboxItem[]): Ev
     if (storedPhoto) return { id, chargeId, takenAt: storedPhoto.takenAt, uploadState: "uploaded" };
 
     const upload = uploads.find((item) => item.id === id);
-    const uploadState = upload?.lastError ? "failed" : "pending";
-    return { id, chargeId, takenAt: upload?.payload.takenAt ?? null, uploadState };
+    if (!upload) return { id, chargeId, takenAt: null, uploadState: "absent" };
+    const uploadState = upload.lastError ? "failed" : "pending";
+    return { id, chargeId, takenAt: upload.payload.takenAt, uploadState };
   });
 }
 

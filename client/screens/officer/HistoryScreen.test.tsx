@@ -38,17 +38,27 @@ describe("History", () => {
     expect(await screen.findByText("No charges yet")).toBeOnTheScreen();
   });
 
-  it("finds a charge that only the server has", async () => {
-    await openHistory([
-      oldCharge,
-      ...Array.from({ length: 50 }, () =>
-        buildCharge({ issuedAt: getTimestampFromNow(-3 * DAY_MS) }),
-      ),
-    ]);
-
+  async function searchBeyondRecentCharges() {
+    const issuedAt = getTimestampFromNow(-8 * DAY_MS);
+    const phone = await openHistory([oldCharge, ...Array.from({ length: 50 }, () => buildCharge({ issuedAt }))]);
     await enterText("Search plate or reference", "old 1");
+    return phone;
+  }
+
+  it("finds a charge that only the server has", async () => {
+    await searchBeyondRecentCharges();
 
     expect(await screen.findByText(oldCharge.plate)).toBeOnTheScreen();
+  });
+
+  it("opens a listed older charge without signal", async () => {
+    const { services } = await searchBeyondRecentCharges();
+    await screen.findByText(oldCharge.plate);
+    await act(async () => services.connectivity.setOnline(false));
+
+    await pressControl(new RegExp(oldCharge.plate));
+
+    expect(await screen.findByRole("button", { name: /void/i })).toBeOnTheScreen();
   });
 
   it.each([

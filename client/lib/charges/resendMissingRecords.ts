@@ -1,0 +1,63 @@
+import { differenceBy, keyBy } from "es-toolkit";
+
+import type { Dependencies } from "@/lib/dependencies";
+import { buildWrite, type OutboxWrite } from "@/lib/outbox/outboxEntity";
+import { getPhotoDirectory, getPhotoPath } from "@/lib/photos/photoPaths";
+import { isCounted } from "@shared/rules/chargeState";
+import type { Charge } from "@shared/schemas/charges";
+
+import { chargeEntity } from "./chargeEntity";
+import { photoEntity } from "./photoEntity";
+import { printEntity } from "./printEntity";
+import { voidRequestEntity } from "./voidRequestEntity";
+
+export const LOST_CANCELLATION_REASON = "It was cancelled before the office restored its records.";
+
+const getId = ({ id }: { id: string }): string => id;
+
+/**
+ * Queues each of `confirmedCharges` that `serverCharges` lacks, and likewise their photos, prints and
+ * void requests. That happens when the database is restored from an older dump.
+ */
+export async function resendMissingRecords(
+  { outbox, services, userId }: Dependencies<"outbox" | "services" | "userId">,
+  confirmedCharges: Charge[],
+  serverCharges: Charge[],
+): Promise<void> {
+  const serverChargesById = keyBy(serverCharges, getId);
+
+  function buildRecordWrites(charge: Charge): OutboxWrite[] {
+    const serverCharge = serverChargesById[charge.id];
+    const prints = differenceBy(charge.prints, serverCharge?.prints ?? [], getId);
+    const voidRequests = differenceBy(charge.reviews, serverCharge?.reviews ?? [], getId)
+      .filter(({ reason }) => reason === "void_request")
+      .map(({ id, detail }) => ({ id, reason: detail ?? LOST_CANCELLATION_REASON }));
+
+    // Only a supervisor can cancel, so a lost cancellation becomes a request for another.
+    const isCancellationLost = !isCounted(charge) && (!serverCharge || isCounted(serverCharge));
+    if (isCancellationLost && voidRequests.length === 0) {
+      voidRequests.push({ id: services.generateUuid(), reason: LOST_CANCELLATION_REASON });
+    }
+
+    return [
+      ...(serverCharge ? [] : [buildWrite(chargeEntity, charge)]),
+      ...prints.map((print) => buildWrite(printEntity, print)),
+      ...voidRequests.map((request) => buildWrite(voidRequestEntity, { ...request, chargeId: charge.id })),
+    ];
+  }
+
+  /** A photo that another of the user's phones took has no file here. */
+  async function buildPhotoWrites(): Promise<OutboxWrite[]> {
+    const photos = confirmedCharges.flatMap((charge) =>
+      differenceBy(charge.photos, serverChargesById[charge.id]?.photos ?? [], getId),
+    );
+    if (photos.length === 0) return [];
+    const paths = new Set(await services.photoFiles.listPhotos(getPhotoDirectory(userId)));
+    return photos
+      .filter(({ id }) => paths.has(getPhotoPath(userId, id)))
+      .map((photo) => buildWrite(photoEntity, photo));
+  }
+
+  const writes = [...confirmedCharges.flatMap(buildRecordWrites), ...(await buildPhotoWrites())];
+  if (writes.length > 0) await outbox.enqueueWrites(writes);
+}
