@@ -64,6 +64,20 @@ describe("storage", () => {
     expect(api.data.charges).toHaveLength(1);
   });
 
+  it("sends a stored payload as it was queued, whatever its schema would make of it", async () => {
+    const { api, services, session } = await startPhone({ isOnline: false });
+    const { id } = await issueTestCharge(session);
+    const envelope = JSON.parse((await session.storage.readValues([`outbox:${id}`]))[0]);
+    Object.assign(envelope.value.payload, { make: "Ford ", removedField: true });
+    await session.outbox.flushOutbox();
+    await session.storage.writeEntries([[`outbox:${id}`, JSON.stringify(envelope)]]);
+    services.connectivity.isOnline = true;
+
+    await startTestSession(services);
+
+    expect(api.requests).toContainEqual({ endpoint: createChargeEndpoint, body: envelope.value.payload });
+  });
+
   it("rejects a write that cannot be stored, and does not queue it", async () => {
     const { services, session, listItems } = await startPhone();
     services.storage.capacityBytes = 0;
