@@ -2,6 +2,7 @@ import { type Runtime, startRuntime } from "@/lib/session/runtime";
 import type { Session } from "@/lib/session/session";
 
 import { waitUntil } from "./waitUntil";
+import type { FakeApi } from "../fakes/api/FakeApi";
 import type { FakeServices } from "../fakes/fakeServices";
 import type { FakeStorage } from "../fakes/FakeStorage";
 
@@ -35,4 +36,13 @@ export async function startTestSession(services: FakeServices): Promise<Session>
   const session = getSession(await startTestRuntime(services));
   await session.syncNow();
   return session;
+}
+
+/** Signs in as the fake API's user, and resolves after the first sync attempt. */
+export async function signInToFakeApi(runtime: Runtime, api: FakeApi): Promise<Session> {
+  const { email } = api.data.user;
+  await runtime.auth.requestSignInCode(email);
+  await runtime.auth.signIn({ email, code: api.data.signInCode ?? "" });
+  await getSession(runtime).syncNow();
+  return getSession(runtime);
 }

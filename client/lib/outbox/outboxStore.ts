@@ -2,10 +2,12 @@ import { compact } from "es-toolkit";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
+import { removeUserPrefix } from "@/lib/storage/userStorage";
 import type { ReadonlyStore } from "@/lib/derivedStore";
 import { readValuesByPrefix, serializeValue } from "@/lib/storage/storedValue";
 import type { KeyValueStorage, StorageEntry } from "@/services/storage";
 
+import type { BatchEntity } from "./batchQueue";
 import type { OutboxEntity, OutboxItem, OutboxPayload, OutboxWrite } from "./outboxEntity";
 
 const KEY_PREFIX = "outbox:";
@@ -40,9 +42,11 @@ interface OutboxStore extends ReadonlyStore<OutboxItemState> {
   removeItem: (id: string) => Promise<void>;
 }
 
-/** Whether the phone holds outbox items of any user. */
-export async function hasStoredOutboxItems(deviceStorage: KeyValueStorage): Promise<boolean> {
-  return (await deviceStorage.listKeys()).some((key) => key.includes(`:${KEY_PREFIX}`));
+/** Whether the phone holds outbox items or batch records of any user. */
+export async function hasStoredWrites(deviceStorage: KeyValueStorage, batchEntities: BatchEntity[]): Promise<boolean> {
+  const prefixes = [KEY_PREFIX, ...batchEntities.map(({ name }) => `${name}:`)];
+  const keys = await deviceStorage.listKeys();
+  return keys.some((key) => prefixes.some((prefix) => removeUserPrefix(key).startsWith(prefix)));
 }
 
 function toStorageEntry(item: OutboxItem): StorageEntry {

@@ -11,18 +11,10 @@ import { issueTestCharge } from "@test/factories/issuedCharge";
 import { createTestOperator } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 import { createFakeApiDevice, createRealApiDevice } from "@test/support/testDevice";
-import { getSession, startTestRuntime, startTestSession } from "@test/support/testRuntime";
+import { getSession, signInToFakeApi, startTestRuntime, startTestSession } from "@test/support/testRuntime";
 import { waitUntil } from "@test/support/waitUntil";
 
 const UNAUTHENTICATED = { type: "errorResponse", status: 401, code: "unauthenticated" };
-
-async function signIn(runtime, api) {
-  const { email } = api.data.user;
-  await runtime.auth.requestSignInCode(email);
-  await runtime.auth.signIn({ email, code: api.data.signInCode });
-  await getSession(runtime).syncNow();
-  return getSession(runtime);
-}
 
 async function expireTokenWithPendingCharges(chargeCount) {
   const { api, services } = createFakeApiDevice();
@@ -97,7 +89,7 @@ describe("a forgotten shift whose token has expired", () => {
   it("has its end sent after the next sign-in", async () => {
     const { api, runtime } = await restartNextDay();
 
-    await signIn(runtime, api);
+    await signInToFakeApi(runtime, api);
 
     expect(api.data.shiftEvents).toMatchObject([{ type: "shift_start" }, { type: "shift_end" }]);
   });
@@ -116,7 +108,7 @@ describe("an expired token", () => {
   it("keeps 40 pending charges, which sync when the same user signs in", async () => {
     const { api, runtime } = await expireTokenWithPendingCharges(40);
 
-    await signIn(runtime, api);
+    await signInToFakeApi(runtime, api);
 
     expect(api.data.charges.filter((charge) => charge.photos.length === 1)).toHaveLength(40);
   });
@@ -125,7 +117,7 @@ describe("an expired token", () => {
     const { api, runtime } = await expireTokenWithPendingCharges(1);
     api.data.user = buildUser();
 
-    const session = await signIn(runtime, api);
+    const session = await signInToFakeApi(runtime, api);
 
     expect(session.outbox.getState().items).toEqual([]);
     expect(api.data.charges).toEqual([]);
@@ -160,7 +152,7 @@ describe("signOut", () => {
     const runtime = await startTestRuntime(services);
     await issueTestCharge(getSession(runtime));
 
-    await runtime.auth.signOut();
+    await runtime.auth.signOut({ deletesUnsyncedWork: true });
 
     expect(services.tokenStorage.token).toBeNull();
     expect(await services.storage.listKeys()).not.toContainEqual(
@@ -194,7 +186,7 @@ describe("signOut", () => {
     api.clearFaults();
     Object.assign(api.data, { user: buildUser(), charges: [] });
 
-    const session = await signIn(runtime, api);
+    const session = await signInToFakeApi(runtime, api);
     sendResponse();
     await session.syncNow();
 

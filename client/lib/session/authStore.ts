@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { selectUnfinishedDraft } from "@/lib/issue/draftStore";
 import { createApiClient } from "@/lib/api/apiClient";
 import type { AppCore } from "@/lib/dependencies";
-import { hasStoredOutboxItems } from "@/lib/outbox/outboxStore";
+import { hasStoredWrites } from "@/lib/outbox/outboxStore";
 import { getPhotoDirectory } from "@/lib/photos/photoPaths";
 import type { PreferencesStore } from "@/lib/settings/preferencesStore";
 import { createStoredValue } from "@/lib/storage/storedValue";
@@ -16,6 +17,8 @@ import {
   verifySignInEndpoint,
 } from "@shared/schemas/auth";
 
+import { OUTBOX_ENTITIES } from "./outboxEntities";
+import { listUnsyncedWork } from "./unsyncedWork";
 import { createSession, type Session } from "./session";
 
 export const PROFILE_STORAGE_KEY = "profile";
@@ -28,13 +31,18 @@ export type AuthState =
   | { status: "signedOut"; hasSessionExpired: boolean; hasUnsyncedItems: boolean }
   | { status: "signedIn"; session: Session };
 
+export interface SignOutOptions {
+  /** By default, unsynced work stays on the phone for the user's next sign-in. */
+  deletesUnsyncedWork?: boolean;
+}
+
 export interface AuthStore extends StoreApi<AuthState> {
   /** Loads the stored settings and session. It needs no network, and never rejects. */
   startApp: () => Promise<void>;
   requestSignInCode: (email: string) => Promise<void>;
   signIn: (credentials: SignInCredentials) => Promise<void>;
-  /** Erases the user's data from the phone, including unsynced items. */
-  signOut: () => Promise<void>;
+  /** Erases the user's data from the phone, unless it includes unsynced work. */
+  signOut: (options?: SignOutOptions) => Promise<void>;
   /** Stops the session's requests and timers, and leaves its stored data. */
   closeSession: () => void;
 }
@@ -52,7 +60,7 @@ export function createAuthStore(app: AppCore, preferences: PreferencesStore): Au
   }
 
   async function showSignIn({ hasSessionExpired }: { hasSessionExpired: boolean }): Promise<void> {
-    const hasUnsyncedItems = await hasStoredOutboxItems(storage);
+    const hasUnsyncedItems = await hasStoredWrites(storage, OUTBOX_ENTITIES.batchEntities);
     store.setState({ status: "signedOut", hasSessionExpired, hasUnsyncedItems }, true);
   }
 
@@ -82,8 +90,12 @@ export function createAuthStore(app: AppCore, preferences: PreferencesStore): Au
     startSyncTriggers(session);
   }
 
-  async function eraseUserData(session: Session): Promise<void> {
+  async function removeUserData(session: Session, { deletesUnsyncedWork }: SignOutOptions): Promise<void> {
     await removeCredentials();
+    const draft = selectUnfinishedDraft(session.draft.getState());
+    const hasUnsyncedWork = listUnsyncedWork(session.outbox.getState(), draft).length > 0;
+    if (hasUnsyncedWork && !deletesUnsyncedWork) return session.storage.evictCache();
+
     await session.storage.eraseStorage();
     await photoFiles.deleteDirectory(getPhotoDirectory(session.userId));
   }
@@ -122,7 +134,7 @@ export function createAuthStore(app: AppCore, preferences: PreferencesStore): Au
       await openSession(token, profile);
     },
 
-    signOut: async () => {
+    signOut: async (options = {}) => {
       const state = store.getState();
       if (state.status !== "signedIn") return;
       const { session } = state;
@@ -131,7 +143,7 @@ export function createAuthStore(app: AppCore, preferences: PreferencesStore): Au
       await session.api
         .callEndpoint(signOutEndpoint, {}, { timeoutMs: SIGN_OUT_TIMEOUT_MS })
         .catch(session.reportError);
-      await eraseUserData(session).catch(app.reportError);
+      await removeUserData(session, options).catch(app.reportError);
       await showSignIn({ hasSessionExpired: false });
     },
   };

@@ -8,8 +8,14 @@ export interface UserStorage extends KeyValueStorage {
   writeCacheEntries: (entries: StorageEntry[]) => Promise<void>;
   /** `evictCache` runs when `writeEntries` fails, before that write is tried once more. */
   onStorageFull: (evictCache: () => Promise<void>) => Unsubscribe;
+  /** Runs the `onStorageFull` listeners. */
+  evictCache: () => Promise<void>;
   /** Removes every key of the user, and refuses later writes from work still in progress. */
   eraseStorage: () => Promise<void>;
+}
+
+export function removeUserPrefix(deviceKey: string): string {
+  return deviceKey.replace(/^user:[^:]+:/, "");
 }
 
 export function createUserStorage(storage: KeyValueStorage, userId: string): UserStorage {
@@ -32,6 +38,7 @@ export function createUserStorage(storage: KeyValueStorage, userId: string): Use
     listKeys,
     writeCacheEntries,
     onStorageFull: storageFullEmitter.addListener,
+    evictCache: storageFullEmitter.emitEvent,
     readValues: (keys) => storage.readValues(keys.map(addPrefix)),
     removeKeys: (keys) => storage.removeKeys(keys.map(addPrefix)),
     writeEntries: async (entries) => {

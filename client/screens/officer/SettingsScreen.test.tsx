@@ -1,4 +1,6 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { formatReference } from "@shared/rules/chargeReference";
+import { createVoidRequestEndpoint } from "@shared/schemas/chargeReviews";
+import { act, screen } from "@testing-library/react-native";
 
 import { PALETTES } from "@/constants/theme";
 import { getPhotoDirectory } from "@/lib/photos/photoPaths";
@@ -34,63 +36,65 @@ describe("appearance", () => {
 });
 
 describe("sign-out", () => {
-  it("ends the shift and returns to sign-in", async () => {
+  it("ends the shift and returns to sign-in once confirmed", async () => {
     const { api } = await openSettings();
-
     await pressControl("Sign out");
+
+    await pressControl("Sign out now");
 
     expect(await screen.findByRole("heading", { name: "Sign in" })).toBeOnTheScreen();
     expect(api.data.shiftEvents.at(-1).type).toBe("shift_end");
   });
+});
 
-  it("keeps the shift when an officer on duty declines", async () => {
-    const { services, session } = await openSettings();
-    services.dialogs.answer = false;
-
+describe("sign-out with an unsynced charge", () => {
+  async function openSignOutSheet() {
+    const phone = await openSettings({ chargeFault: { type: "unreachable" } });
     await pressControl("Sign out");
+    return phone;
+  }
 
-    expect(services.dialogs.requests).toMatchObject([{ title: "Sign out and end your shift?" }]);
+  it("keeps the shift when the officer stays signed in", async () => {
+    const { session } = await openSignOutSheet();
+
+    await pressControl("Stay signed in");
+
     expect(session.shift.getState().shift).not.toBeNull();
   });
 
-  it("warns that an unfinished charge will be deleted", async () => {
-    const { services, session } = await openSettings();
-    await act(() => session.draft.startDraft({ plate: "KL68XRT", make: "Ford" }));
-    services.dialogs.answer = false;
+  it("still asks when the charge syncs meanwhile", async () => {
+    const { api } = await openSettings({ chargeFault: { type: "unreachable" } });
+    api.clearFaults();
 
     await pressControl("Sign out");
 
-    expect(services.dialogs.requests[0].message).toMatch(/unfinished charge/);
+    expect(await screen.findByRole("button", { name: "Sign out now" })).toBeOnTheScreen();
   });
 
-  it("asks an officer who is off duty", async () => {
-    const { services, session } = await openSettings();
-    await act(() => session.shift.endShift().then(session.outbox.flushOutbox));
-    services.dialogs.answer = false;
+  it("can keep the charge on the phone", async () => {
+    await openSignOutSheet();
 
-    await pressControl("Sign out");
+    await pressControl("Keep work and sign out");
 
-    expect(services.dialogs.requests).toMatchObject([{ title: "Sign out?" }]);
+    expect(await screen.findByText("This phone holds unsynced work")).toBeOnTheScreen();
   });
 
-  it("is blocked while a charge is unsynced and the user declines the loss", async () => {
-    const { services, session } = await openSettings({ chargeFault: { type: "unreachable" } });
+  it("is blocked when the officer does not confirm the deletion", async () => {
+    const { services, session } = await openSignOutSheet();
     services.dialogs.answer = false;
 
-    await pressControl("Sign out");
+    await pressControl("Delete work and sign out");
 
-    await waitFor(() =>
-      expect(services.dialogs.requests).toMatchObject([{ title: "1 item not synced" }]),
-    );
     expect(session.signal.aborted).toBe(false);
   });
 
-  it("proceeds with an unsynced charge when the user confirms the loss", async () => {
-    await openSettings({ chargeFault: { type: "unreachable" } });
+  it("deletes the charge when the officer confirms", async () => {
+    const { services } = await openSignOutSheet();
 
-    await pressControl("Sign out");
+    await pressControl("Delete work and sign out");
 
-    expect(await screen.findByRole("heading", { name: "Sign in" })).toBeOnTheScreen();
+    await screen.findByRole("heading", { name: "Sign in" });
+    expect(services.photoFiles.files.size).toBe(0);
   });
 });
 
@@ -103,6 +107,31 @@ describe("Sync status", () => {
     await pressControl(/^Sync status/);
 
     expect(await screen.findByText(/isn't assigned to you/)).toBeOnTheScreen();
+  });
+
+  it("names the charge of a void request", async () => {
+    const { api, session } = await openSettings();
+    api.setFault(createVoidRequestEndpoint, { type: "unreachable" });
+    await act(async () => {
+      await session.charges.requestVoid((await issueTestCharge(session)).id, "Wrong plate");
+      await session.outbox.flushOutbox();
+    });
+
+    await pressControl(/^Sync status/);
+
+    const reference = formatReference(api.data.charges[0].reference);
+    expect(await screen.findByText(new RegExp(`^${reference} · Saved`))).toBeOnTheScreen();
+  });
+
+  it("opens from Home's update, which stays until it is dismissed", async () => {
+    const { session } = await openSettings();
+    await act(() => session.syncNotices.addNotice({ id: "1", tone: "warning", message: "Already resolved" }));
+    await pressControl("Back");
+    await pressControl("Open Sync status");
+
+    await pressControl("Got it");
+
+    expect(session.syncNotices.getState().notices).toEqual([]);
   });
 
   it("opens from Home's notice of a refusal", async () => {
