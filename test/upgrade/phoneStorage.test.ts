@@ -17,13 +17,21 @@ const SAMPLE_EPOCH_MS = Date.parse("2027-01-07T11:30:00Z");
 const { user } = STORAGE_SAMPLE.profile.value;
 
 function listValues(keyPrefix: string) {
-  return SAMPLE_ENTRIES.filter(([key]) => key.startsWith(`user:${user.id}:${keyPrefix}`)).map(([, { value }]) => value);
+  return SAMPLE_ENTRIES.filter(([key]) => key.startsWith(`user:${user.id}:${keyPrefix}`)).map(
+    ([, { value }]) => value,
+  );
 }
 
-const payloads = Object.fromEntries(listValues("outbox:").map(({ entity, payload }) => [entity, payload]));
+const payloads = Object.fromEntries(
+  listValues("outbox:").map(({ entity, payload }) => [entity, payload]),
+);
 const [recentCharge] = listValues("recentCharges")[0].items;
 const [flag] = listValues("queue")[0].items;
-const photoIds = [payloads.photo.id, listValues("chargeDraft")[0].photos[0].id, ...recentCharge.photoIds];
+const photoIds = [
+  payloads.photo.id,
+  listValues("chargeDraft")[0].photos[0].id,
+  ...recentCharge.photoIds,
+];
 
 const server = setUpTestServer();
 
@@ -73,7 +81,10 @@ describe("a version 1.0 phone that syncs", () => {
 
   beforeAll(async () => {
     const { db, createUser } = await createTestOperator(server, { id: user.operatorId });
-    await db.insert(violationCodes, buildViolationCode({ id: payloads.charge.violationCodeId, code: "06" }));
+    await db.insert(
+      violationCodes,
+      buildViolationCode({ id: payloads.charge.violationCodeId, code: "06" }),
+    );
     await db.insert(zones, buildZone({ id: flag.zoneId, name: "Old Quay" }));
     await db.insert(flags, flag);
     const { outbox, services } = await openSampleOffline((await createUser(user)).token);
@@ -96,7 +107,11 @@ describe("a version 1.0 phone that syncs", () => {
     ["print", "charge_prints", { id: payloads.print.id }],
     ["void request", "reviews", { id: payloads.voidRequest.id }],
     ["pin", "sweep_pins", { id: payloads.pin.id }],
-    ["ended observation", "observations", { id: payloads.observation.id, ended_at: expect.anything() }],
+    [
+      "ended observation",
+      "observations",
+      { id: payloads.observation.id, ended_at: expect.anything() },
+    ],
     ["resolution", "queue_items", { id: flag.id, charge_id: payloads.charge.id }],
     ["fix", "agent_locations", { agent_id: user.id }],
   ])("stores its %s", async (_record, tableName, expectedRow) => {

@@ -32,7 +32,10 @@ function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { auth, services } = useRuntime();
   const isOnDuty = useStore(session.shift, (state) => state.shift !== null);
   const noticeCount = useSyncNotices().length;
-  const work = listUnsyncedWork(useStore(session.outbox), useStore(session.draft, selectUnfinishedDraft));
+  const work = listUnsyncedWork(
+    useStore(session.outbox),
+    useStore(session.draft, selectUnfinishedDraft),
+  );
   const hasWork = work.length > 0;
 
   const [signOut, isSigningOut] = useAction(() => endShiftAndSignOut(session, auth));
@@ -53,7 +56,11 @@ function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
         </Text>
       </Column>
       {noticeCount > 0 && (
-        <Banner tone="warning" icon="bell" title={`${formatCount(noticeCount, "unread update")} in Sync status`} />
+        <Banner
+          tone="warning"
+          icon="bell"
+          title={`${formatCount(noticeCount, "unread update")} in Sync status`}
+        />
       )}
       {hasWork && (
         <Section title="Not synced yet">
@@ -84,7 +91,12 @@ function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
             onPress={deleteAndSignOut}
           />
         )}
-        <Button label="Stay signed in" variant="plain" isDisabled={isSigningOut || isDeleting} onPress={onClose} />
+        <Button
+          label="Stay signed in"
+          variant="plain"
+          isDisabled={isSigningOut || isDeleting}
+          onPress={onClose}
+        />
       </Column>
     </Sheet>
   );

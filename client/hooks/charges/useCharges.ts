@@ -1,12 +1,12 @@
 import { type InfiniteData, type QueryClient, useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
 
-import type { Page } from "@shared/schemas/common";
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { CHARGES_QUERY_KEY } from "@/lib/charges/chargeRecords";
 import { applyPendingCharges } from "@/lib/charges/localCharges";
 import { type Charge, getChargeEndpoint } from "@shared/schemas/charges";
+import type { Page } from "@shared/schemas/common";
 
 import { HISTORY_QUERY_KEY } from "./useChargeHistory";
 

@@ -15,17 +15,23 @@ describe.each([
     ["disputed", "upheld"],
     ["upheld", "cancelled"],
   ])("replaces status %s with %s", (olderStatus, status) => {
-    expect(mergeCopies({ ...charge, status: olderStatus }, { ...charge, status })).toMatchObject({ status });
+    expect(mergeCopies({ ...charge, status: olderStatus }, { ...charge, status })).toMatchObject({
+      status,
+    });
   });
 
   it("keeps the decision of a review", () => {
     const reviews = [{ ...review, status: "confirmed" }];
 
-    expect(mergeCopies({ ...charge, reviews: [review] }, { ...charge, reviews })).toMatchObject({ reviews });
+    expect(mergeCopies({ ...charge, reviews: [review] }, { ...charge, reviews })).toMatchObject({
+      reviews,
+    });
   });
 
   it("keeps a print that only the older copy has", () => {
-    const printedCharge = addChargeRecords(charge, { prints: [buildChargeOutboxItems(charge).print.payload] });
+    const printedCharge = addChargeRecords(charge, {
+      prints: [buildChargeOutboxItems(charge).print.payload],
+    });
 
     expect(mergeCopies(printedCharge, { ...charge, status: "cancelled" }).printCount).toBe(1);
   });

@@ -39,7 +39,9 @@ const LATER_STATUSES: Charge["status"][] = ["disputed", "upheld", "cancelled"];
 
 /** Grows with each change of status and each decision, so the newer copy has the larger value. */
 function getRevision({ status, reviews }: Charge): number {
-  return LATER_STATUSES.indexOf(status) + reviews.filter((review) => review.status !== "open").length;
+  return (
+    LATER_STATUSES.indexOf(status) + reviews.filter((review) => review.status !== "open").length
+  );
 }
 
 /** Returns the newer copy of a charge, with the records of both. */

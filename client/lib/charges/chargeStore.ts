@@ -58,7 +58,9 @@ export async function createChargeStore(
       (cursor) => api.callEndpoint(listChargesEndpoint, { query: { cursor } }),
       (charges) => charges.some(isOld),
     );
-    const expectedCharges = confirmedCharges.filter((charge) => charge.agentId === userId && !isOld(charge));
+    const expectedCharges = confirmedCharges.filter(
+      (charge) => charge.agentId === userId && !isOld(charge),
+    );
     await resendMissingRecords(dependencies, expectedCharges, serverCharges);
     return serverCharges;
   }

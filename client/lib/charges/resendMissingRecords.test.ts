@@ -28,7 +28,9 @@ async function syncNewCharge(overrides = {}) {
   /** Leaves the database as a dump from before these rows would. */
   async function deleteRows(tableNames = CHARGE_TABLES) {
     for (const name of tableNames) {
-      await server.database.$client.query(`delete from ${name} where operator_id = $1`, [operator.id]);
+      await server.database.$client.query(`delete from ${name} where operator_id = $1`, [
+        operator.id,
+      ]);
     }
   }
 
@@ -44,7 +46,9 @@ async function syncNewCharge(overrides = {}) {
 describe("after the database is restored from an older dump", () => {
   it("a restarted phone sends a 6-day-old charge and its photo again", async () => {
     const issuedAt = getTimestampFromNow(-6 * DAY_MS);
-    const { services, notice, deleteRows, listServerChargesAfterSync } = await syncNewCharge({ issuedAt });
+    const { services, notice, deleteRows, listServerChargesAfterSync } = await syncNewCharge({
+      issuedAt,
+    });
     await deleteRows();
 
     const session = await startTestSession(services);
@@ -68,7 +72,9 @@ describe("after the database is restored from an older dump", () => {
 
     await deleteRows(["charge_photos"]);
 
-    expect(await listServerChargesAfterSync()).toMatchObject([{ photos: [{ id: notice.photoIds[0] }] }]);
+    expect(await listServerChargesAfterSync()).toMatchObject([
+      { photos: [{ id: notice.photoIds[0] }] },
+    ]);
   });
 
   it("sends the charge's print and void request again", async () => {
@@ -85,7 +91,8 @@ describe("after the database is restored from an older dump", () => {
   });
 
   it("asks a supervisor to void a charge that had been cancelled", async () => {
-    const { operator, session, notice, deleteRows, listServerChargesAfterSync } = await syncNewCharge();
+    const { operator, session, notice, deleteRows, listServerChargesAfterSync } =
+      await syncNewCharge();
     await operator.db.update(charges, { status: "cancelled" }, eq(charges.id, notice.id));
     await session.charges.downloadItems();
 
@@ -98,7 +105,9 @@ describe("after the database is restored from an older dump", () => {
 
   it("queues no photo on a second phone, which lacks the file", async () => {
     const { operator, deleteRows, listServerChargesAfterSync } = await syncNewCharge();
-    const secondPhone = await startTestSession(createRealApiDevice(server, operator, operator.officer));
+    const secondPhone = await startTestSession(
+      createRealApiDevice(server, operator, operator.officer),
+    );
     await deleteRows();
 
     await listServerChargesAfterSync(secondPhone);

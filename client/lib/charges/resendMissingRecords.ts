@@ -42,7 +42,9 @@ export async function resendMissingRecords(
     return [
       ...(serverCharge ? [] : [buildWrite(chargeEntity, charge)]),
       ...prints.map((print) => buildWrite(printEntity, print)),
-      ...voidRequests.map((request) => buildWrite(voidRequestEntity, { ...request, chargeId: charge.id })),
+      ...voidRequests.map((request) =>
+        buildWrite(voidRequestEntity, { ...request, chargeId: charge.id }),
+      ),
     ];
   }
 

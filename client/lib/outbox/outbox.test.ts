@@ -75,7 +75,10 @@ describe("storage", () => {
 
     await startTestSession(services);
 
-    expect(api.requests).toContainEqual({ endpoint: createChargeEndpoint, body: envelope.value.payload });
+    expect(api.requests).toContainEqual({
+      endpoint: createChargeEndpoint,
+      body: envelope.value.payload,
+    });
   });
 
   it("rejects a write that cannot be stored, and does not queue it", async () => {

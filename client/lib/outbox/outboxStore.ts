@@ -2,9 +2,9 @@ import { compact } from "es-toolkit";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
-import { removeUserPrefix } from "@/lib/storage/userStorage";
 import type { ReadonlyStore } from "@/lib/derivedStore";
 import { readValuesByPrefix, serializeValue } from "@/lib/storage/storedValue";
+import { removeUserPrefix } from "@/lib/storage/userStorage";
 import type { KeyValueStorage, StorageEntry } from "@/services/storage";
 
 import type { BatchEntity } from "./batchQueue";
@@ -43,7 +43,10 @@ interface OutboxStore extends ReadonlyStore<OutboxItemState> {
 }
 
 /** Whether the phone holds outbox items or batch records of any user. */
-export async function hasStoredWrites(deviceStorage: KeyValueStorage, batchEntities: BatchEntity[]): Promise<boolean> {
+export async function hasStoredWrites(
+  deviceStorage: KeyValueStorage,
+  batchEntities: BatchEntity[],
+): Promise<boolean> {
   const prefixes = [KEY_PREFIX, ...batchEntities.map(({ name }) => `${name}:`)];
   const keys = await deviceStorage.listKeys();
   return keys.some((key) => prefixes.some((prefix) => removeUserPrefix(key).startsWith(prefix)));

@@ -11,7 +11,12 @@ import { issueTestCharge } from "@test/factories/issuedCharge";
 import { createTestOperator } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 import { createFakeApiDevice, createRealApiDevice } from "@test/support/testDevice";
-import { getSession, signInToFakeApi, startTestRuntime, startTestSession } from "@test/support/testRuntime";
+import {
+  getSession,
+  signInToFakeApi,
+  startTestRuntime,
+  startTestSession,
+} from "@test/support/testRuntime";
 import { waitUntil } from "@test/support/waitUntil";
 
 const UNAUTHENTICATED = { type: "errorResponse", status: 401, code: "unauthenticated" };

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { selectUnfinishedDraft } from "@/lib/issue/draftStore";
 import { createApiClient } from "@/lib/api/apiClient";
 import type { AppCore } from "@/lib/dependencies";
+import { selectUnfinishedDraft } from "@/lib/issue/draftStore";
 import { hasStoredWrites } from "@/lib/outbox/outboxStore";
 import { getPhotoDirectory } from "@/lib/photos/photoPaths";
 import type { PreferencesStore } from "@/lib/settings/preferencesStore";
@@ -18,8 +18,8 @@ import {
 } from "@shared/schemas/auth";
 
 import { OUTBOX_ENTITIES } from "./outboxEntities";
-import { listUnsyncedWork } from "./unsyncedWork";
 import { createSession, type Session } from "./session";
+import { listUnsyncedWork } from "./unsyncedWork";
 
 export const PROFILE_STORAGE_KEY = "profile";
 const SIGN_OUT_TIMEOUT_MS = 3 * SECOND_MS;
@@ -90,7 +90,10 @@ export function createAuthStore(app: AppCore, preferences: PreferencesStore): Au
     startSyncTriggers(session);
   }
 
-  async function removeUserData(session: Session, { deletesUnsyncedWork }: SignOutOptions): Promise<void> {
+  async function removeUserData(
+    session: Session,
+    { deletesUnsyncedWork }: SignOutOptions,
+  ): Promise<void> {
     await removeCredentials();
     const draft = selectUnfinishedDraft(session.draft.getState());
     const hasUnsyncedWork = listUnsyncedWork(session.outbox.getState(), draft).length > 0;

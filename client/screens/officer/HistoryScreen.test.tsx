@@ -40,7 +40,10 @@ describe("History", () => {
 
   async function searchBeyondRecentCharges() {
     const issuedAt = getTimestampFromNow(-8 * DAY_MS);
-    const phone = await openHistory([oldCharge, ...Array.from({ length: 50 }, () => buildCharge({ issuedAt }))]);
+    const phone = await openHistory([
+      oldCharge,
+      ...Array.from({ length: 50 }, () => buildCharge({ issuedAt })),
+    ]);
     await enterText("Search plate or reference", "old 1");
     return phone;
   }

@@ -1,9 +1,9 @@
-import { formatReference } from "@shared/rules/chargeReference";
-import { createVoidRequestEndpoint } from "@shared/schemas/chargeReviews";
 import { act, screen } from "@testing-library/react-native";
 
 import { PALETTES } from "@/constants/theme";
 import { getPhotoDirectory } from "@/lib/photos/photoPaths";
+import { formatReference } from "@shared/rules/chargeReference";
+import { createVoidRequestEndpoint } from "@shared/schemas/chargeReviews";
 import { createChargeEndpoint } from "@shared/schemas/charges";
 import { issueTestCharge } from "@test/factories/issuedCharge";
 import { pressControl, renderApp } from "@test/support/renderApp";
@@ -125,7 +125,9 @@ describe("Sync status", () => {
 
   it("opens from Home's update, which stays until it is dismissed", async () => {
     const { session } = await openSettings();
-    await act(() => session.syncNotices.addNotice({ id: "1", tone: "warning", message: "Already resolved" }));
+    await act(() =>
+      session.syncNotices.addNotice({ id: "1", tone: "warning", message: "Already resolved" }),
+    );
     await pressControl("Back");
     await pressControl("Open Sync status");
 
