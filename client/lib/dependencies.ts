@@ -41,10 +41,6 @@ export interface SessionCore extends AppCore {
   signal: AbortSignal;
   /** Runs `cleanUp` when the session closes, or at once if it has closed. */
   onClose: (cleanUp: () => void) => void;
-  /** Flushes the outbox, refetches every active query and runs the `onSync` listeners. */
-  syncNow: () => Promise<void>;
-  /** `refreshData` runs at start, on reconnection, on foregrounding and every 15 minutes. */
-  onSync: (refreshData: () => Promise<void>) => Unsubscribe;
 }
 
 /** The parameter of a factory, which names the parts of the session that it uses. */

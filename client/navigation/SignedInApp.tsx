@@ -8,6 +8,7 @@ import { IdleShiftGuard } from "@/components/shifts/IdleShiftGuard";
 import { useColourScheme, usePalette } from "@/context/ColourSchemeContext";
 import { SessionContext } from "@/context/SessionContext";
 import type { Session } from "@/lib/session/session";
+import { pollWithoutSocket } from "@/lib/sync/syncTriggers";
 
 import { AppStack } from "./AppStack";
 
@@ -29,7 +30,10 @@ export function SignedInApp({ session }: { session: Session }): ReactNode {
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={session.queryClient}>
-        <NavigationContainer theme={navigationTheme}>
+        <NavigationContainer
+          theme={navigationTheme}
+          onStateChange={() => void pollWithoutSocket(session)}
+        >
           <IdleShiftGuard>
             <BottomSheetModalProvider>
               <AppStack />

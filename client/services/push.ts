@@ -1,5 +1,6 @@
 import type { ApiClient } from "@/lib/api/apiClient";
 import type { DeviceRegistration } from "@shared/schemas/devices";
+import type { ChangeMessage } from "@shared/schemas/events";
 import type { Flag } from "@shared/schemas/queue";
 
 import type { TokenStorage } from "./storage";
@@ -11,8 +12,12 @@ export interface PushChannel {
    * failure, the channel tries again by itself.
    */
   registerDevice: () => Promise<void>;
+  /** Whether changes are arriving now. */
+  isConnected: () => boolean;
   /** Reports the items that were flagged, edited or resolved in the user's zones. */
   onFlag: (handler: (items: Flag[]) => Promise<void>) => Unsubscribe;
+  /** Reports every other change in the user's scope. */
+  onChange: (handler: (message: ChangeMessage) => Promise<void>) => Unsubscribe;
   /** Reports each connection. The channel does not repeat the events from before it. */
   onConnect: (handler: () => Promise<void>) => Unsubscribe;
   /** Reports that the user's session, role or zones may have changed. */

@@ -16,9 +16,10 @@ import { scopeToOperator } from "../db/ScopedDatabase";
 import type { Dependencies } from "../dependencies";
 import { removeCheckPlatesJob } from "../features/checks/checkLog";
 import { closeShiftsJob } from "../features/shifts/service";
+import { pruneChangeLogJob } from "../features/sync/changes/changeLog";
 import { sendEmailJob } from "../mail/emailQueue";
 
-const SCHEDULED_JOBS: ScheduledJob[] = [closeShiftsJob, removeCheckPlatesJob];
+const SCHEDULED_JOBS: ScheduledJob[] = [pruneChangeLogJob, closeShiftsJob, removeCheckPlatesJob];
 const JOBS: Job<never>[] = [...SCHEDULED_JOBS, sendEmailJob];
 
 const MAX_CONCURRENT_JOB_COUNT = 3;

@@ -4,7 +4,7 @@ import { paymentSessionSchema, permitSchema, whitelistEntrySchema } from "./auth
 import { cursorSchema, idSchema, pageQuerySchema } from "./common";
 import { defineEndpoint } from "./endpoint";
 import { violationCodeSchema } from "./violationCodes";
-import { zoneSchema } from "./zones";
+import { scopeZoneIdsSchema, zoneSchema } from "./zones";
 
 const changePageSchema = z.object({
   /** Records that were archived, or that left the user's zones. */
@@ -14,6 +14,7 @@ const changePageSchema = z.object({
   hasMore: z.boolean(),
   /** True on the first page of a complete download, which replaces the phone's copy. */
   isReset: z.boolean(),
+  scopeZoneIds: scopeZoneIdsSchema,
 });
 export type ChangePage<Item> = z.infer<typeof changePageSchema> & { items: Item[] };
 

@@ -40,6 +40,7 @@ export const serverMessageSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("listChange"), list: listNameSchema, maxDelayMs: z.number() }),
 ]);
 export type ServerMessage = z.infer<typeof serverMessageSchema>;
+export type ChangeMessage = Extract<ServerMessage, { type: "records" | "listChange" }>;
 
 /** Returns null when `text` is not JSON or fails `schema`. */
 export function parseMessage<Message>(text: string, schema: z.ZodType<Message>): Message | null {

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { operatorSchema } from "./accounts";
 import { paymentSessionSchema, permitSchema, whitelistEntrySchema } from "./authorisations";
 import { chargeSchema } from "./charges";
-import { cursorSchema, pageQuerySchema } from "./common";
+import { createOpenEnum, cursorSchema, pageQuerySchema } from "./common";
 import { defineEndpoint } from "./endpoint";
 import { observationSchema } from "./observations";
 import { sweepPinSchema } from "./pins";
@@ -37,10 +37,8 @@ export const listNameSchema = z.enum(LIST_NAMES);
 export type ListName = z.infer<typeof listNameSchema>;
 
 const changedListsSchema = z.object({
-  /** Every list, if the request had no cursor or its cursor no longer applies. */
-  changedLists: z.array(listNameSchema),
-  /** True if the database was restored or moved since the cursor, and so can lack confirmed writes. */
-  isRestored: z.boolean(),
+  /** Every list without a cursor, after a change of the user's zones, and after a database restore. */
+  changedLists: z.array(createOpenEnum(LIST_NAMES)),
   cursor: cursorSchema,
 });
 export type ChangedLists = z.infer<typeof changedListsSchema>;

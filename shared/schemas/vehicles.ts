@@ -5,6 +5,7 @@ import { chargeSchema } from "./charges";
 import { idSchema, plateSchema, regionSchema, timestampSchema } from "./common";
 import { defineEndpoint } from "./endpoint";
 import { observationSchema } from "./observations";
+import { scopeZoneIdsSchema } from "./zones";
 
 export const vehicleChargeSchema = chargeSchema.pick({
   id: true,
@@ -46,6 +47,7 @@ export const vehicleRecordsSchema = authorisationRecordsSchema.extend({
   observations: z.array(observationSchema),
   /** Valid records of plates that may be this one, mistyped. */
   nearMatches: authorisationRecordsSchema,
+  scopeZoneIds: scopeZoneIdsSchema,
 });
 export type VehicleRecords = z.infer<typeof vehicleRecordsSchema>;
 

@@ -39,6 +39,9 @@ export const zoneSchema = z.object({
 });
 export type Zone = z.infer<typeof zoneSchema>;
 
+/** The zones that a response covers: an officer's, or null for all of the operator's. */
+export const scopeZoneIdsSchema = z.array(idSchema).nullable();
+
 /** What a payment provider or a permit system calls a zone, or one location in it. */
 export const providerCodeSchema = createTextSchema(60).min(1, "Enter a code");
 export const providerCodesSchema = z.array(providerCodeSchema).max(500, "Use at most 500 codes");

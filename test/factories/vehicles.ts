@@ -15,6 +15,7 @@ export function buildVehicleRecords(overrides: Partial<VehicleRecords> = {}): Ve
     chargeCount: overrides.charges?.length ?? 0,
     sightings: [],
     observations: [],
+    scopeZoneIds: null,
     ...overrides,
   };
 }

@@ -26,7 +26,13 @@ export function formatPaidUntil(
 }
 
 /** `Checked live just now` or `Using records cached 12 min ago` */
-export function formatCheckSource({ source, checkedAt, nowMs }: VehicleCheck): string {
+export function formatCheckSource({
+  isZoneUnassigned,
+  source,
+  checkedAt,
+  nowMs,
+}: VehicleCheck): string {
+  if (isZoneUnassigned) return "Choose another zone, or ask your administrator";
   if (checkedAt === null) return "The cached records are incomplete";
   const age = formatAge(checkedAt, nowMs);
   return source === "live" ? `Checked live ${age}` : `Using records cached ${age}`;
@@ -46,7 +52,12 @@ export function formatVerdictLabel(check: VehicleCheck, zoneId: string, timeZone
   return formatPaidUntil(payment, nowMs, timeZone);
 }
 
-export function formatVerdictTitle({ verdict, zoneVerdicts }: VehicleCheck): string {
+export function formatVerdictTitle({
+  isZoneUnassigned,
+  verdict,
+  zoneVerdicts,
+}: VehicleCheck): string {
+  if (isZoneUnassigned) return "This zone is no longer yours";
   if (verdict === "authorised") return "Vehicle has valid authorisation";
   if (verdict === "unknown") return "Could not check";
   const [first, second] = zoneVerdicts;

@@ -10,6 +10,7 @@ import { PlateBadge } from "@/components/ui/PlateBadge";
 import { Sheet } from "@/components/ui/Sheet";
 import { useVehicleCheck } from "@/hooks/checks/useVehicleCheck";
 import { useStartCharge } from "@/hooks/issue/useStartCharge";
+import { useOpenFlags } from "@/hooks/queue/useFlags";
 import type { SweepVehicle } from "@/lib/sweep/sweepVehicles";
 
 interface VehicleSheetProps {
@@ -20,7 +21,7 @@ interface VehicleSheetProps {
 export function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): ReactNode {
   const { plate, zoneId, zoneName, kind, record } = vehicle;
   const region = kind === "permit" ? record.region : undefined;
-  const flag = kind === "flag" ? record : undefined;
+  const flags = useOpenFlags().filter((flag) => flag.plate === plate && flag.zoneId === zoneId);
   const { check } = useVehicleCheck({ plate, zoneId, region });
   const startCharge = useStartCharge();
 
@@ -30,7 +31,7 @@ export function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): ReactNode
       <Button
         label="Issue charge"
         flexGrow={3}
-        onPress={() => startCharge({ plate, zoneId, region, queueItemId: flag?.id })}
+        onPress={() => startCharge({ plate, zoneId, region, queueItemId: flags[0]?.id })}
       />
     </>
   );
@@ -41,7 +42,9 @@ export function VehicleSheet({ vehicle, onClose }: VehicleSheetProps): ReactNode
         <PlateBadge plate={plate} size="large" />
         <Badge label={zoneName} tone="primary" icon="map-pin" />
       </Row>
-      {flag && <OpenFlagRow item={flag} />}
+      {flags.map((flag) => (
+        <OpenFlagRow key={flag.id} item={flag} />
+      ))}
       <VehicleDetails check={check} />
     </Sheet>
   );

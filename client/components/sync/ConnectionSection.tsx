@@ -36,7 +36,7 @@ export function ConnectionSection(): ReactNode {
           tone={lastSyncedAt ? "primary" : "warning"}
           title="Permits and payments"
           subtitle={
-            lastSyncedAt ? `Downloaded ${formatAge(lastSyncedAt, nowMs)}` : "Not downloaded yet"
+            lastSyncedAt ? `Synced ${formatAge(lastSyncedAt, nowMs)}` : "Not fully downloaded yet"
           }
         />
       </Card>

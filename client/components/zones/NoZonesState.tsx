@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -10,8 +11,9 @@ export const NO_ZONES_TITLE = "No zones assigned – contact your administrator"
 
 /** Distinguishes a user without zones from one whose zones have not been downloaded. */
 export function NoZonesState(): ReactNode {
-  const { syncNow } = useSession();
-  const { hasZoneList, isRefreshing } = useReferenceData();
+  const { listSync, syncNow } = useSession();
+  const { hasZoneList } = useReferenceData();
+  const isSyncing = useStore(listSync, (state) => state.isSyncing);
 
   if (hasZoneList) {
     return (
@@ -22,7 +24,7 @@ export function NoZonesState(): ReactNode {
       />
     );
   }
-  if (isRefreshing) return <Skeleton height={360} />;
+  if (isSyncing) return <Skeleton height={360} />;
   return (
     <EmptyState
       icon="wifi-off"

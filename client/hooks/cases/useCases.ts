@@ -8,28 +8,23 @@ import {
 } from "@tanstack/react-query";
 
 import { useSession } from "@/context/SessionContext";
-import { usePolling } from "@/hooks/ui/usePolling";
 import {
   CASE_REQUESTS,
+  CASES_QUERY_KEY,
   type CaseDetail,
   type CaseKind,
   type CaseSummary,
 } from "@/lib/cases/caseRequests";
-import { MINUTE_MS } from "@shared/rules/time";
 import { type CaseListStatus, countOpenCasesEndpoint } from "@shared/schemas/decisions";
-
-/** Every TanStack Query that returns disputes or reviews has a key that starts with this. */
-export const CASES_QUERY_KEY = "cases";
 
 /** Both counts are 0 until the first response. */
 export function useOpenCaseCounts(): Record<CaseKind, number> {
   const { api } = useSession();
-  const { data, refetch } = useQuery({
+  const { data } = useQuery({
     queryKey: [CASES_QUERY_KEY, "openCounts"],
     queryFn: () => api.callEndpoint(countOpenCasesEndpoint, {}),
     subscribed: useIsFocused(),
   });
-  usePolling(refetch, MINUTE_MS);
   return { dispute: data?.disputeCount ?? 0, review: data?.reviewCount ?? 0 };
 }
 

@@ -2,10 +2,15 @@ import { useState } from "react";
 
 import { useSession } from "@/context/SessionContext";
 import { ApiError } from "@/lib/api/errors";
-import { CASE_REQUESTS, type CaseDetail, type CaseKind } from "@/lib/cases/caseRequests";
+import {
+  CASE_REQUESTS,
+  CASES_QUERY_KEY,
+  type CaseDetail,
+  type CaseKind,
+} from "@/lib/cases/caseRequests";
 import { CHARGES_QUERY_KEY } from "@/lib/charges/chargeRecords";
 
-import { CASES_QUERY_KEY, getCaseQueryKey } from "./useCases";
+import { getCaseQueryKey } from "./useCases";
 
 interface DecisionResult {
   /** False when an earlier decision prevented this one. */

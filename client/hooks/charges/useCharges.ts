@@ -37,7 +37,7 @@ export function useCharge(chargeId: string): ChargeResult {
 
   const recentCharge = useRecentCharges().find(isRequestedCharge);
   const { data, error, refetch } = useQuery({
-    queryKey: [CHARGES_QUERY_KEY, chargeId],
+    queryKey: [CHARGES_QUERY_KEY, "detail", chargeId],
     queryFn: () => api.callEndpoint(getChargeEndpoint, { params: { id: chargeId } }),
     initialData: () => listHistoryCharges(queryClient).find(isRequestedCharge),
     enabled: !recentCharge,

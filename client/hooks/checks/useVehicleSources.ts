@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useSession } from "@/context/SessionContext";
 import { useDebouncedValue } from "@/hooks/ui/useDebouncedValue";
 import type { PlateQuery } from "@/lib/authorisations/cachedRecords";
-import { CACHED_RECORDS_QUERY_KEY } from "@/lib/authorisations/referenceCache";
+import { getCachedPlateQueryKey } from "@/lib/authorisations/referenceCache";
 import type { VehicleSources } from "@/lib/checks/vehicleCheck";
 import { fetchLiveRecords, getLiveQueryKey } from "@/lib/checks/vehicleSources";
 import { isValidPlate } from "@shared/rules/plate";
@@ -22,12 +22,12 @@ interface VehicleSourcesResult {
  */
 export function useVehicleSources(query: PlateQuery, staleTimeMs: number): VehicleSourcesResult {
   const session = useSession();
-  const { plate, zoneId } = query;
+  const { plate } = query;
   const isValid = isValidPlate(plate);
   const isPlateStable = useDebouncedValue(plate, LIVE_CHECK_DEBOUNCE_MS) === plate;
 
   const cached = useQuery({
-    queryKey: [CACHED_RECORDS_QUERY_KEY, plate, zoneId],
+    queryKey: getCachedPlateQueryKey(query),
     queryFn: () => session.referenceCache.findPlateRecords(query),
     enabled: isValid,
   });

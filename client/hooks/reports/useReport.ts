@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from "react";
 
 import { useSession } from "@/context/SessionContext";
 import { useAction } from "@/hooks/ui/useAction";
-import { downloadReport } from "@/lib/reports/downloadReport";
+import { downloadReport, REPORTS_QUERY_KEY } from "@/lib/reports/downloadReport";
 import { getReportRangeError } from "@shared/rules/reportRange";
 import {
   getReportSummaryEndpoint,
@@ -15,7 +15,7 @@ import {
 export function useReportSummary(filter: ReportFilter): UseQueryResult<ReportSummary> {
   const { api } = useSession();
   return useQuery({
-    queryKey: ["reportSummary", filter],
+    queryKey: [REPORTS_QUERY_KEY, "summary", filter],
     queryFn: () => api.callEndpoint(getReportSummaryEndpoint, { query: filter }),
     enabled: getReportRangeError(filter) === null,
   });

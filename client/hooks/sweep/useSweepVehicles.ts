@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type QueryStatus, useQuery } from "@tanstack/react-query";
+import { type QueryStatus, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { useSession } from "@/context/SessionContext";
@@ -7,7 +7,7 @@ import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import { useOpenFlags } from "@/hooks/queue/useFlags";
 import { useFocusedValue } from "@/hooks/ui/useFocusedValue";
 import { useNow } from "@/hooks/ui/useNow";
-import { CACHED_RECORDS_QUERY_KEY } from "@/lib/authorisations/referenceCache";
+import { getCachedListQueryKey } from "@/lib/authorisations/referenceCache";
 import {
   isKindShown,
   listSweepVehicles,
@@ -15,6 +15,8 @@ import {
   type SweepVehicle,
 } from "@/lib/sweep/sweepVehicles";
 import { MINUTE_MS } from "@shared/rules/time";
+import type { AuthorisationList } from "@shared/schemas/authorisations";
+import type { ListRecord } from "@shared/schemas/sync";
 
 interface SweepVehicles {
   vehicles: SweepVehicle[];
@@ -22,32 +24,40 @@ interface SweepVehicles {
   cacheStatus: QueryStatus;
 }
 
-/** Reading and clustering the cache is slow, so the result does not change on a hidden screen. */
-export function useSweepVehicles(filter: SweepFilter): SweepVehicles {
+function useCachedList<Name extends AuthorisationList>(
+  name: Name,
+): UseQueryResult<{ items: ListRecord<Name>[]; readAtMs: number }> {
   const { referenceCache, clock } = useSession();
-  const { zones } = useReferenceData();
-  const flags = useFocusedValue(useOpenFlags());
-  const nowMs = useFocusedValue(useNow(MINUTE_MS));
-  const { data: records, status: cacheStatus } = useQuery({
-    queryKey: [CACHED_RECORDS_QUERY_KEY, "all"],
+  return useQuery({
+    queryKey: getCachedListQueryKey(name),
     queryFn: async () => ({
-      ...(await referenceCache.listAuthorisationRecords()),
+      items: await referenceCache.listRecords(name),
       readAtMs: clock.getEpochMs(),
     }),
     enabled: useIsFocused(),
     staleTime: Infinity,
     structuralSharing: false,
   });
+}
+
+/** Reading and clustering the cache is slow, so the result does not change on a hidden screen. */
+export function useSweepVehicles(filter: SweepFilter): SweepVehicles {
+  const { zones } = useReferenceData();
+  const flags = useFocusedValue(useOpenFlags());
+  const nowMs = useFocusedValue(useNow(MINUTE_MS));
+  const { data: permits, status: permitStatus } = useCachedList("permits");
+  const { data: payments, status: paymentStatus } = useCachedList("paymentSessions");
 
   const vehicles = useMemo(() => {
     const shownRecords = {
       flags: isKindShown("flag", filter) ? flags : [],
-      paymentSessions: records && isKindShown("payment", filter) ? records.paymentSessions : [],
-      permits: records && isKindShown("permit", filter) ? records.permits : [],
+      paymentSessions: payments && isKindShown("payment", filter) ? payments.items : [],
+      permits: permits && isKindShown("permit", filter) ? permits.items : [],
     };
     // `nowMs` lags by up to a minute, which would hide a payment that has only just started.
-    return listSweepVehicles(shownRecords, zones, Math.max(nowMs, records?.readAtMs ?? 0));
-  }, [filter, flags, records, zones, nowMs]);
+    const latestMs = Math.max(nowMs, payments?.readAtMs ?? 0, permits?.readAtMs ?? 0);
+    return listSweepVehicles(shownRecords, zones, latestMs);
+  }, [filter, flags, payments, permits, zones, nowMs]);
 
-  return { vehicles, cacheStatus };
+  return { vehicles, cacheStatus: permitStatus === "success" ? paymentStatus : permitStatus };
 }

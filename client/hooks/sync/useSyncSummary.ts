@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import type { Tone } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
 import { useDebouncedValue } from "@/hooks/ui/useDebouncedValue";
+import { UnreadableResponseError } from "@/lib/api/errors";
 import type { OutboxState } from "@/lib/outbox/outbox";
 import { selectPendingItemCount } from "@/lib/outbox/pendingEntries";
 import { formatCount } from "@shared/format/text";
@@ -16,7 +17,7 @@ const BATCH_DISPLAY_DELAY_MS = 2 * SECOND_MS;
 
 interface SyncSummary {
   pendingItemCount: number;
-  /** `failed` means that an item is refused or unreadable, and so is not retried automatically. */
+  /** `failed` needs the user's attention, and Home shows it as a banner. */
   status: "synced" | "pending" | "failed";
   title: string;
   message: string;
@@ -24,12 +25,46 @@ interface SyncSummary {
   tone: Tone;
 }
 
+type SyncDescription = Omit<SyncSummary, "pendingItemCount">;
+
+const UPDATE_REQUIRED: SyncDescription = {
+  status: "failed",
+  title: "Update Kerbline",
+  message: "This version can't read the latest records. Your work is safe on this phone.",
+  icon: "arrow-up-circle",
+  tone: "danger",
+};
+
+const LISTS_DOWNLOADING: SyncDescription = {
+  status: "pending",
+  title: "Downloading permits and payments",
+  message: "Checks need signal until this finishes.",
+  icon: "download-cloud",
+  tone: "primary",
+};
+
+const LISTS_INCOMPLETE: SyncDescription = {
+  status: "failed",
+  title: "Your lists are incomplete",
+  message: "Checks need signal until permits and payments have downloaded. Kerbline keeps trying.",
+  icon: "download-cloud",
+  tone: "warning",
+};
+
+const LISTS_OUTDATED: SyncDescription = {
+  status: "pending",
+  title: "Couldn't get the latest changes",
+  message: "Your work has reached the office. Kerbline keeps trying.",
+  icon: "download-cloud",
+  tone: "warning",
+};
+
 function selectHasFailedItems({ items, unreadableItemCount }: OutboxState): boolean {
   return unreadableItemCount > 0 || items.some((item) => item.refusalCode !== null);
 }
 
 export function useSyncSummary(): SyncSummary {
-  const { outbox } = useSession();
+  const { listSync, outbox, referenceCache } = useSession();
   const batchCount = useStore(outbox, (state) => state.batches.length);
   const shownBatchCount = Math.min(
     batchCount,
@@ -37,8 +72,12 @@ export function useSyncSummary(): SyncSummary {
   );
   const pendingItemCount = useStore(outbox, selectPendingItemCount) + shownBatchCount;
   const hasFailedItems = useStore(outbox, selectHasFailedItems);
+  const syncError = useStore(listSync, (state) => state.syncError);
+  const areListsComplete = useStore(referenceCache, (state) => state.lastSyncedAt !== null);
+  const isDownloading = useStore(listSync, (state) => state.isSyncing && !areListsComplete);
   const isOnline = useIsOnline();
 
+  if (syncError instanceof UnreadableResponseError) return { ...UPDATE_REQUIRED, pendingItemCount };
   if (hasFailedItems) {
     return {
       pendingItemCount,
@@ -47,6 +86,12 @@ export function useSyncSummary(): SyncSummary {
       message: "Some work couldn't sync. It is still on this phone.",
       icon: "alert-triangle",
       tone: "danger",
+    };
+  }
+  if (!areListsComplete) {
+    return {
+      ...(isDownloading && !syncError ? LISTS_DOWNLOADING : LISTS_INCOMPLETE),
+      pendingItemCount,
     };
   }
   if (pendingItemCount > 0) {
@@ -61,6 +106,7 @@ export function useSyncSummary(): SyncSummary {
       tone: "warning",
     };
   }
+  if (syncError && isOnline) return { ...LISTS_OUTDATED, pendingItemCount };
   return {
     pendingItemCount,
     status: "synced",

@@ -14,7 +14,7 @@ import { errorResponseSchema } from "@shared/schemas/errors";
 import { SERVER_TIME_HEADER } from "@shared/schemas/health";
 
 import type { ConnectivityStore } from "./connectivity";
-import { ApiError, NetworkError } from "./errors";
+import { ApiError, NetworkError, UnreadableResponseError } from "./errors";
 import type { ServerClock } from "./serverClock";
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
@@ -29,7 +29,7 @@ interface CallOptions {
 }
 
 export interface ApiClient {
-  /** Resolves to the validated response. Rejects with `ApiError` or `NetworkError`. */
+  /** Resolves to the validated response. Rejects with one of the errors of `errors.ts`. */
   callEndpoint: <E extends Endpoint>(
     endpoint: E,
     input: EndpointInput<E>,
@@ -52,17 +52,27 @@ interface RequestInput {
   body?: object;
 }
 
-function parseResponse(endpoint: Endpoint, { status, data }: AxiosResponse<unknown>): unknown {
+function parseResponse(
+  endpoint: Endpoint,
+  { status, data, headers }: AxiosResponse<unknown>,
+): unknown {
   if (status >= 400) {
     const errorResponse = errorResponseSchema.safeParse(data);
     if (errorResponse.success) throw new ApiError(status, errorResponse.data.error);
   } else if (endpoint.response) {
     const response = endpoint.response.safeParse(data);
     if (response.success) return response.data;
+    // A truncated body is not JSON, and stays a string.
+    if (headers[SERVER_TIME_HEADER] && typeof data === "object") {
+      const message = `The response to ${endpoint.path} does not match its schema`;
+      throw new UnreadableResponseError(message, { cause: response.error });
+    }
   } else if (status === 204) {
     return undefined;
   }
-  throw new NetworkError(`The ${status} response to ${endpoint.path} does not match its schema`);
+  throw new NetworkError(
+    `The ${status} response to ${endpoint.path} is truncated or not the API's`,
+  );
 }
 
 /** Uses both clocks: the monotonic one omits the time for which a response waited during sleep. */

@@ -16,6 +16,9 @@ export class ApiError extends Error {
 /** No valid answer came from the API: no connection, a timeout, or a proxy's or portal's page. */
 export class NetworkError extends Error {}
 
+/** The API answered in a format that this version of the app cannot read. */
+export class UnreadableResponseError extends Error {}
+
 const TEMPORARY_CLIENT_STATUSES = [401, 408, 429];
 
 /** Whether the API refused the request itself, so that repeating it would fail again. */
@@ -34,6 +37,9 @@ export function getErrorMessage(
 ): string {
   if (error instanceof NetworkError) {
     return "Can't reach the server. Check your connection and try again.";
+  }
+  if (error instanceof UnreadableResponseError) {
+    return "Update Kerbline. This version can't read what the server sent.";
   }
   const messages: Record<string, string> = {
     forbidden: "You don't have access to this.",

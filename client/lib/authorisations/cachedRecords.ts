@@ -1,11 +1,10 @@
-import { intersection, isEqual } from "es-toolkit";
+import { flatMapAsync, intersection, isEqual, uniqBy } from "es-toolkit";
 
-import type { CachedList, Coverage } from "@/lib/cache/cachedList";
-import type { DeviceClock } from "@/services/system";
+import type { CachedList, Completeness } from "@/lib/cache/cachedList";
 import { matchPlateRecords, type PlateRecords } from "@shared/rules/nearMatch";
-import type { AuthorisationRecords } from "@shared/schemas/authorisations";
+import { AUTHORISATION_LISTS } from "@shared/schemas/authorisations";
 
-import { getPlateShardKey, type ReferenceLists } from "./referenceLists";
+import { listPlateShardKeys, type ReferenceListName, type ReferenceLists } from "./referenceLists";
 
 export interface PlateQuery {
   /** A normalised plate. */
@@ -17,24 +16,38 @@ export interface PlateQuery {
 export interface CachedRecords {
   records: PlateRecords;
   /** Null while a list is incomplete. */
-  coverage: Coverage | null;
+  completeness: Completeness | null;
+  readAtMs: number;
 }
 
-function intersectCoverage(first: Coverage | null, second: Coverage | null): Coverage | null {
+function intersectCompleteness(
+  first: Completeness | null,
+  second: Completeness | null,
+): Completeness | null {
   if (!first || !second) return null;
   return {
-    zoneIds: intersection(first.zoneIds, second.zoneIds),
+    zoneIds:
+      first.zoneIds && second.zoneIds
+        ? intersection(first.zoneIds, second.zoneIds)
+        : (first.zoneIds ?? second.zoneIds),
     syncedAt: first.syncedAt < second.syncedAt ? first.syncedAt : second.syncedAt,
   };
 }
 
-/** Returns the zones that all of `lists` cover, with the time of the oldest. */
-export function getCommonCoverage(lists: CachedList<unknown>[]): Coverage | null {
-  return lists.map((list) => list.getCoverage()).reduce(intersectCoverage);
+/** Returns the zones for which all the lists `names` are complete, with the time of the oldest. */
+export function getCommonCompleteness(
+  lists: ReferenceLists,
+  names: ReferenceListName[],
+): Completeness | null {
+  return names.map((name) => lists[name].getCompleteness()).reduce(intersectCompleteness);
 }
 
-export function getAuthorisationLists(lists: ReferenceLists): CachedList<unknown>[] {
-  return [lists.permits, lists.whitelistEntries, lists.paymentSessions];
+async function readPlateShards<Item extends { id: string }>(
+  list: CachedList<Item>,
+  plate: string,
+): Promise<Item[]> {
+  const items = await flatMapAsync(listPlateShardKeys(list, plate), (key) => list.readItems(key));
+  return uniqBy(items, ({ id }) => id);
 }
 
 export async function findCachedRecords(
@@ -42,40 +55,19 @@ export async function findCachedRecords(
   query: PlateQuery,
   nowMs: number,
 ): Promise<CachedRecords> {
-  const getCoverage = (): Coverage | null => getCommonCoverage(getAuthorisationLists(lists));
-  const coverage = getCoverage();
-  const plateShardKey = getPlateShardKey(query);
-  const zoneIds = query.zoneId === null ? lists.paymentSessions.listShardKeys() : [query.zoneId];
-  const [permits, whitelistEntries, paymentShards] = await Promise.all([
-    lists.permits.readShard(plateShardKey),
-    lists.whitelistEntries.readShard(plateShardKey),
-    Promise.all(zoneIds.map(lists.paymentSessions.readShard)),
+  const { plate, zoneId } = query;
+  const completeness = getCommonCompleteness(lists, AUTHORISATION_LISTS);
+  const [permits, whitelistEntries, paymentSessions] = await Promise.all([
+    readPlateShards(lists.permits, plate),
+    readPlateShards(lists.whitelistEntries, plate),
+    lists.paymentSessions.readItems(zoneId ?? undefined),
   ]);
 
-  // After a refresh or an eviction during the reads, `coverage` does not describe these shards.
-  if (!isEqual(coverage, getCoverage())) return findCachedRecords(lists, query, nowMs);
-
-  const candidates = { permits, whitelistEntries, paymentSessions: paymentShards.flat() };
-  return { records: matchPlateRecords(candidates, query.plate, nowMs), coverage };
-}
-
-export async function listCachedRecords(
-  lists: ReferenceLists,
-  deviceClock: DeviceClock,
-): Promise<AuthorisationRecords> {
-  async function readAllShards<Item>(list: CachedList<Item>): Promise<Item[]> {
-    const shards: Item[][] = [];
-    for (const shardKey of list.listShardKeys()) {
-      shards.push(await list.readShard(shardKey));
-      // A timer, unlike a resolved promise, lets touches and rendering run.
-      await new Promise<void>((resolve) => deviceClock.startTimer(resolve, 0));
-    }
-    return shards.flat();
+  // After a reset or an eviction during the reads, `completeness` does not describe these shards.
+  if (!isEqual(completeness?.zoneIds, getCommonCompleteness(lists, AUTHORISATION_LISTS)?.zoneIds)) {
+    return findCachedRecords(lists, query, nowMs);
   }
 
-  return {
-    permits: await readAllShards(lists.permits),
-    whitelistEntries: await readAllShards(lists.whitelistEntries),
-    paymentSessions: await readAllShards(lists.paymentSessions),
-  };
+  const records = matchPlateRecords({ permits, whitelistEntries, paymentSessions }, plate, nowMs);
+  return { records, completeness, readAtMs: nowMs };
 }

@@ -1,26 +1,42 @@
-import { isEqual } from "es-toolkit";
+import type { QueryKey } from "@tanstack/react-query";
+import { differenceBy, differenceWith, isEqual, throttle } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { CachedList, Coverage } from "@/lib/cache/cachedList";
-import { coalesceRuns } from "@/lib/coalesceRuns";
+import { refetchAfterChange, REFETCH_THROTTLE_MS } from "@/lib/api/queryClient";
 import type { Dependencies } from "@/lib/dependencies";
-import { toTimestamp } from "@shared/rules/time";
-import type { AuthorisationRecords } from "@shared/schemas/authorisations";
+import type { RecordListHandler } from "@/lib/sync/listSync";
+import { formatCount } from "@shared/format/text";
+import { isZoneInScope } from "@shared/rules/zoneScope";
+import { AUTHORISATION_LISTS, type AuthorisationList } from "@shared/schemas/authorisations";
+import type { ListRecord } from "@shared/schemas/sync";
+import type { VehicleRecords } from "@shared/schemas/vehicles";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
 import type { Zone } from "@shared/schemas/zones";
 
 import {
   type CachedRecords,
   findCachedRecords,
-  getAuthorisationLists,
-  getCommonCoverage,
-  listCachedRecords,
+  getCommonCompleteness,
   type PlateQuery,
 } from "./cachedRecords";
-import { openReferenceLists, SINGLE_SHARD_KEY } from "./referenceLists";
+import { openReferenceLists, type ReferenceListName } from "./referenceLists";
 
-/** A TanStack Query whose key starts with this is refetched whenever the cache changes. */
-export const CACHED_RECORDS_QUERY_KEY = "cachedRecords";
+export const REFERENCE_LISTS: ReferenceListName[] = [
+  "zones",
+  "violationCodes",
+  ...AUTHORISATION_LISTS,
+];
+const CACHED_PLATE_QUERY_KEY = "cachedPlate";
+
+/** The key of a TanStack Query for `findPlateRecords`. It is refetched when the cache changes. */
+export function getCachedPlateQueryKey({ plate, zoneId }: PlateQuery): QueryKey {
+  return [CACHED_PLATE_QUERY_KEY, plate, zoneId];
+}
+
+/** The same for `listRecords`. A change of another list does not refetch it. */
+export function getCachedListQueryKey(name: ReferenceListName): QueryKey {
+  return ["cachedList", name];
+}
 
 export interface ReferenceCacheState {
   /** Ordered by name. */
@@ -29,16 +45,23 @@ export interface ReferenceCacheState {
   violationCodes: ViolationCode[];
   /** False until the zones have been downloaded once. */
   hasZoneList: boolean;
-  /** The time of the last complete refresh of all five lists. */
+  /** When all five lists were last current. Null while one is incomplete for a zone of the user. */
   lastSyncedAt: string | null;
-  isRefreshing: boolean;
 }
 
 /** Zones and codes are in memory. Permits, whitelist entries and payments are read on demand. */
 export interface ReferenceCache extends StoreApi<ReferenceCacheState> {
   findPlateRecords: (query: PlateQuery) => Promise<CachedRecords>;
-  /** Returns every cached record, including recently expired ones. */
-  listAuthorisationRecords: () => Promise<AuthorisationRecords>;
+  /** Returns every cached record of a list, including recently expired ones. */
+  listRecords: <Name extends AuthorisationList>(name: Name) => Promise<ListRecord<Name>[]>;
+  /** Calls `fetchRecords`, and makes the cached records of the plate equal to its result. */
+  updatePlateRecords: (
+    query: PlateQuery,
+    fetchRecords: () => Promise<VehicleRecords>,
+  ) => Promise<VehicleRecords>;
+  createListHandler: <Name extends ReferenceListName>(
+    name: Name,
+  ) => RecordListHandler<ListRecord<Name>>;
 }
 
 /** Sorts `items` by label. An unchanged list keeps its identity, so that nothing renders again. */
@@ -53,74 +76,155 @@ function sortItems<Item>(
   return isEqual(sorted, previous) ? previous : sorted;
 }
 
+function formatZoneRemoval([zone, ...otherZones]: Zone[]): string | null {
+  if (!zone) return null;
+  return otherZones.length === 0
+    ? `${zone.name} is no longer one of your zones`
+    : `${zone.name} and ${formatCount(otherZones.length, "other zone")} are no longer yours`;
+}
+
+type RecordsByList = { [Name in AuthorisationList]: ListRecord<Name>[] };
+
+function listExactAndNearMatches<Name extends AuthorisationList>(
+  name: Name,
+  records: RecordsByList & { nearMatches: RecordsByList },
+): ListRecord<Name>[] {
+  const exactMatches: RecordsByList = records;
+  return [...exactMatches[name], ...records.nearMatches[name]];
+}
+
 export async function createReferenceCache(
   dependencies: Dependencies<
-    "api" | "clock" | "onSync" | "queryClient" | "reportError" | "services" | "storage"
+    | "api"
+    | "clock"
+    | "onClose"
+    | "queryClient"
+    | "reportError"
+    | "services"
+    | "storage"
+    | "syncNotices"
   >,
 ): Promise<ReferenceCache> {
-  const { clock, onSync, queryClient, reportError, services, storage } = dependencies;
-  const { deviceClock } = services;
+  const { clock, onClose, queryClient, reportError, storage, syncNotices } = dependencies;
+  const { deviceClock, generateUuid } = dependencies.services;
   const lists = await openReferenceLists(dependencies);
-  const authorisationLists = getAuthorisationLists(lists);
-  const allLists = [lists.zones, lists.violationCodes, ...authorisationLists];
   const store = createStore<ReferenceCacheState>(() => ({
     zones: [],
     violationCodes: [],
     hasZoneList: false,
     lastSyncedAt: null,
-    isRefreshing: false,
   }));
 
-  async function loadState(): Promise<void> {
-    const zones = await lists.zones.readShard(SINGLE_SHARD_KEY);
-    const violationCodes = await lists.violationCodes.readShard(SINGLE_SHARD_KEY);
+  function getSyncState(zones: Zone[]): Pick<ReferenceCacheState, "hasZoneList" | "lastSyncedAt"> {
+    const completeness = getCommonCompleteness(lists, REFERENCE_LISTS);
+    const isComplete =
+      completeness && zones.every(({ id }) => isZoneInScope(completeness.zoneIds, id));
+    return {
+      hasZoneList: lists.zones.getCompleteness() !== null,
+      lastSyncedAt: isComplete ? completeness.syncedAt : null,
+    };
+  }
+
+  async function loadZonesAndCodes(): Promise<void> {
+    const zones = await lists.zones.readItems();
+    const violationCodes = await lists.violationCodes.readItems();
     store.setState((state) => ({
       zones: sortItems(zones, state.zones, ({ name }) => name),
       violationCodes: sortItems(violationCodes, state.violationCodes, ({ code }) => code),
-      hasZoneList: lists.zones.getCoverage() !== null,
-      lastSyncedAt: getCommonCoverage(allLists)?.syncedAt ?? null,
+      ...getSyncState(zones),
     }));
   }
 
-  async function publishChanges(): Promise<void> {
-    await loadState();
-    void queryClient.invalidateQueries({ queryKey: [CACHED_RECORDS_QUERY_KEY] });
+  /** Updates the state and the queries that read the list `name`. */
+  async function notifyReaders(name: ReferenceListName): Promise<void> {
+    if (name === "zones" || name === "violationCodes") return loadZonesAndCodes();
+    store.setState(({ zones }) => getSyncState(zones));
+    void refetchAfterChange(queryClient, [CACHED_PLATE_QUERY_KEY]);
+    void refetchAfterChange(queryClient, getCachedListQueryKey(name));
   }
 
-  /** Zones must succeed first: a list that is downloaded after them is complete for each of them. */
-  async function refreshLists(): Promise<void> {
-    const deviceStartMs = deviceClock.getEpochMs();
-    // Evaluated after a response, which may have corrected the clock.
-    const buildCoverage = (): Coverage => ({
-      zoneIds: store.getState().zones.map((zone) => zone.id),
-      syncedAt: toTimestamp(clock.correctDeviceTime(deviceStartMs)),
-    });
-    const tryRefresh = (list: CachedList<unknown>): Promise<void> =>
-      list.refreshList(buildCoverage).catch(reportError);
+  function createListHandler<Name extends ReferenceListName>(
+    name: Name,
+  ): RecordListHandler<ListRecord<Name>> {
+    const list = lists[name];
+    const handleStoredChanges = throttle(() => {
+      Promise.all([notifyReaders(name), list.persistChanges()]).catch(reportError);
+    }, REFETCH_THROTTLE_MS);
+    onClose(handleStoredChanges.flush);
 
-    await lists.zones.refreshList(buildCoverage);
-    await tryRefresh(lists.violationCodes);
-    await loadState();
-    await Promise.all(authorisationLists.map(tryRefresh));
-    await publishChanges();
+    return {
+      needsPull: list.needsPull,
+      // A failed pull can have stored some of its pages.
+      pullList: () => list.pullList().finally(() => notifyReaders(name)),
+      markCurrent: async (currentAtMs) => {
+        await list.markCurrent(currentAtMs);
+        store.setState(({ zones }) => getSyncState(zones));
+        void refetchAfterChange(queryClient, [CACHED_PLATE_QUERY_KEY]);
+      },
+      storeRecords: (items, deletedIds) => {
+        list.storeChanges({ items, deletedIds, currentAtMs: deviceClock.getMonotonicMs() });
+        handleStoredChanges();
+      },
+    };
   }
 
-  function refreshCache(): Promise<void> {
-    store.setState({ isRefreshing: true });
-    return refreshLists().finally(() => store.setState({ isRefreshing: false }));
+  function findPlateRecords(query: PlateQuery): Promise<CachedRecords> {
+    return findCachedRecords(lists, query, clock.getEpochMs());
   }
 
-  await loadState();
-  onSync(coalesceRuns(refreshCache));
+  async function updatePlateRecords(
+    query: PlateQuery,
+    fetchRecords: () => Promise<VehicleRecords>,
+  ): Promise<VehicleRecords> {
+    const currentAtMs = deviceClock.getMonotonicMs();
+    // The cache is read now, because the response can lack a record that arrives during the request.
+    const [cached, live] = await Promise.all([
+      findPlateRecords(query).catch(reportError),
+      fetchRecords(),
+    ]);
+    const hasEveryZone = store
+      .getState()
+      .zones.every(({ id }) => isZoneInScope(live.scopeZoneIds, id));
+
+    async function storeDifferences<Name extends AuthorisationList>(name: Name): Promise<void> {
+      const cachedItems = cached ? listExactAndNearMatches(name, cached.records) : [];
+      const liveItems = listExactAndNearMatches(name, live);
+      const items = differenceWith(liveItems, cachedItems, isEqual);
+      // The response also omits expired near matches, and the records of a zone that was unassigned.
+      const deletedIds = differenceBy(cachedItems, liveItems, ({ id }) => id)
+        .filter(({ plate }) => hasEveryZone && plate === query.plate)
+        .map(({ id }) => id);
+      if (items.length + deletedIds.length === 0) return;
+
+      lists[name].storeChanges({ items, deletedIds, currentAtMs });
+      await lists[name].persistChanges().catch(reportError);
+      await refetchAfterChange(queryClient, [CACHED_PLATE_QUERY_KEY]);
+      void refetchAfterChange(queryClient, getCachedListQueryKey(name));
+    }
+
+    await Promise.all(AUTHORISATION_LISTS.map(storeDifferences));
+    return live;
+  }
+
+  await loadZonesAndCodes();
+
+  store.subscribe(({ zones, hasZoneList }, previousState) => {
+    if (zones === previousState.zones || !hasZoneList) return;
+    const message = formatZoneRemoval(differenceBy(previousState.zones, zones, ({ id }) => id));
+    if (message)
+      syncNotices.addNotice({ id: generateUuid(), tone: "warning", message }).catch(reportError);
+  });
   // Zones and codes stay, because issuing is impossible without them.
   storage.onStorageFull(async () => {
-    await Promise.all(authorisationLists.map((list) => list.clearList()));
-    await publishChanges();
+    await Promise.all(AUTHORISATION_LISTS.map((name) => lists[name].clearList()));
+    await Promise.all(AUTHORISATION_LISTS.map(notifyReaders));
   });
 
   return {
     ...store,
-    findPlateRecords: (query) => findCachedRecords(lists, query, clock.getEpochMs()),
-    listAuthorisationRecords: () => listCachedRecords(lists, deviceClock),
+    findPlateRecords,
+    listRecords: (name) => lists[name].readItems(),
+    updatePlateRecords,
+    createListHandler,
   };
 }

@@ -16,20 +16,20 @@ export interface ChangeBatch<Item> extends Omit<ChangePage<Item>, "items" | "del
 
 function addPage<Item extends { id: string }>(
   batch: ChangeBatch<Item> | null,
-  { items, deletedIds, cursor, hasMore, isReset }: ChangePage<Item>,
+  { items, deletedIds, isReset, ...page }: ChangePage<Item>,
 ): ChangeBatch<Item> {
   const earlierBatch = isReset ? null : batch;
   const itemsById = earlierBatch?.itemsById ?? new Map<string, Item | null>();
   for (const id of deletedIds) itemsById.set(id, null);
   for (const item of items) itemsById.set(item.id, item);
-  return { itemsById, cursor, hasMore, isReset: earlierBatch?.isReset ?? isReset };
+  return { ...page, itemsById, isReset: earlierBatch?.isReset ?? isReset };
 }
 
 /** A cursor that the server refuses would fail for ever, so the download starts again. */
-async function fetchFirstPage<Item>(
-  fetchPage: FetchChangePage<Item>,
+export async function fetchFromCursor<Page>(
+  fetchPage: (cursor: string | undefined) => Promise<Page>,
   cursor: string | undefined,
-): Promise<ChangePage<Item>> {
+): Promise<Page> {
   try {
     return await fetchPage(cursor);
   } catch (error) {
@@ -42,7 +42,7 @@ export async function fetchChangeBatch<Item extends { id: string }>(
   fetchPage: FetchChangePage<Item>,
   cursor: string | undefined,
 ): Promise<ChangeBatch<Item>> {
-  let batch = addPage(null, await fetchFirstPage(fetchPage, cursor));
+  let batch = addPage(null, await fetchFromCursor(fetchPage, cursor));
   try {
     while (batch.hasMore && batch.itemsById.size < MAX_BATCH_ITEM_COUNT) {
       batch = addPage(batch, await fetchPage(batch.cursor));

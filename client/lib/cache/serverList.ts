@@ -38,6 +38,10 @@ export interface ServerListActions<Item> {
   findServerItem: (id: string) => Item | undefined;
   /** Resolves once the server's list is in storage. A failure keeps the items. */
   downloadItems: () => Promise<void>;
+  /** True until the first download, if storage lacked some of the list. */
+  needsDownload: () => boolean;
+  /** Records that a sync found no change to the list. */
+  markCurrent: () => void;
   /** `downloadItems` for a screen, which reads a failure from `refreshError`. Never rejects. */
   refreshItems: () => Promise<void>;
   /** Stores records that arrived over the socket, or in another response. */
@@ -95,6 +99,8 @@ export async function openServerList<Item extends { id: string }>(
     ...options,
   });
   let storedRefreshedAt = await storedRefreshTime.readValue();
+  let isIncomplete =
+    storedRefreshedAt === null || storedList.initialItems.length >= MAX_STORED_ITEM_COUNT;
   let changesDuringFetch: ListChange<Item>[] = [];
 
   const queryKey = [name, "list"];
@@ -174,6 +180,7 @@ export async function openServerList<Item extends { id: string }>(
 
   const downloadItems = coalesceRuns(async () => {
     await observer.refetch({ throwOnError: true });
+    isIncomplete = false;
     await writeData();
   });
 
@@ -186,6 +193,10 @@ export async function openServerList<Item extends { id: string }>(
       return writeData();
     },
     downloadItems,
+    needsDownload: () => isIncomplete,
+    markCurrent: () => {
+      queryClient.setQueryData(queryKey, { ...getData(), refreshedAt: clock.getTimestamp() });
+    },
     refreshItems: () => downloadItems().catch(reportError),
   };
 }

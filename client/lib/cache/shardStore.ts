@@ -41,6 +41,7 @@ interface ShardStore<Item> {
 export function createShardStore<Item extends { id: string }>(
   storage: ChunkedStorage,
   { getShardKey, isExpired = () => false }: ShardLayout<Item>,
+  upgradeItems: (storedItems: Item[]) => Item[],
 ): ShardStore<Item> {
   // The API client validated each record, and doing so again would dominate a lookup.
   const itemsSchema = z.custom<Item[]>(Array.isArray);
@@ -57,7 +58,7 @@ export function createShardStore<Item extends { id: string }>(
   }
 
   async function readItems(shardKey: string): Promise<Item[]> {
-    return (await readValue(ITEMS_PREFIX + shardKey, itemsSchema)) ?? [];
+    return upgradeItems((await readValue(ITEMS_PREFIX + shardKey, itemsSchema)) ?? []);
   }
 
   /** Consecutive checks in a zone share its payments, so recent shards stay in memory. */

@@ -16,6 +16,9 @@ import {
   type ReviewSummary,
 } from "@shared/schemas/reviews";
 
+/** Every TanStack Query that returns disputes or reviews has a key that starts with this. */
+export const CASES_QUERY_KEY = "cases";
+
 export type CaseKind = "dispute" | "review";
 export type CaseSummary = DisputeSummary | ReviewSummary;
 export type CaseDetail = DisputeDetail | ReviewDetail;

@@ -3,6 +3,7 @@ import { orderBy, unionBy } from "es-toolkit";
 import type { CachedRecords, PlateQuery } from "@/lib/authorisations/cachedRecords";
 import { type Advisory, findAdvisories } from "@shared/rules/advisories";
 import { isAuthorised } from "@shared/rules/authorisation";
+import { isZoneInScope } from "@shared/rules/zoneScope";
 import type { VehicleCharge, VehicleRecords } from "@shared/schemas/vehicles";
 import type { Zone } from "@shared/schemas/zones";
 
@@ -42,6 +43,8 @@ export interface VehicleCheck extends VehicleQuery {
   verdict: Verdict;
   /** The verdict in the zone `zoneId`, or else in each of the user's zones. */
   zoneVerdicts: { zone: Zone; verdict: Verdict }[];
+  /** True if `zoneId` is no longer one of the user's zones. The verdict is then `unknown`. */
+  isZoneUnassigned: boolean;
   advisories: Advisory[];
   records: VehicleRecords;
   source: "live" | "cached";
@@ -59,26 +62,50 @@ const NO_RECORDS: VehicleRecords = {
   chargeCount: 0,
   sightings: [],
   observations: [],
+  scopeZoneIds: null,
 };
 
-interface SelectedSource extends Pick<VehicleCheck, "records" | "source" | "checkedAt"> {
+interface MergedSources extends Pick<VehicleCheck, "records" | "checkedAt"> {
   coversZone: (zoneId: string) => boolean;
 }
 
-function selectFreshestSource(
-  { cached, live, hasLiveCheckFailed }: VehicleSources,
-  zoneIds: string[],
-): SelectedSource {
-  const syncedAt = cached?.coverage?.syncedAt ?? null;
-  const coversZone = (zoneId: string): boolean =>
-    cached?.coverage?.zoneIds.includes(zoneId) ?? false;
-  const isCacheComplete = syncedAt !== null && zoneIds.every(coversZone);
+/**
+ * The cache receives every live and pushed record, so its authorisations are the newest. While it
+ * is incomplete, as after an eviction, it can lack some that the live result has.
+ */
+function mergeSources({ cached, live }: VehicleSources, zoneIds: string[]): MergedSources {
+  const completeness = cached?.completeness;
+  const isCached = (zoneId: string): boolean =>
+    !!completeness && isZoneInScope(completeness.zoneIds, zoneId);
+  const isCheckedLive = (zoneId: string): boolean =>
+    !!live && isZoneInScope(live.records.scopeZoneIds, zoneId);
+  const isCacheNewer = completeness && (!live || completeness.syncedAt > live.checkedAt);
 
-  if (!live || (isCacheComplete && syncedAt > live.checkedAt)) {
-    const records = { ...NO_RECORDS, ...live?.records, ...cached?.records };
-    return { records, source: "cached", checkedAt: syncedAt, coversZone };
+  const scopeZoneIds = isCacheNewer ? completeness.zoneIds : (live?.records.scopeZoneIds ?? null);
+  const records = { ...NO_RECORDS, ...live?.records, ...cached?.records, scopeZoneIds };
+  if (live && !zoneIds.every(isCached)) {
+    const getId = ({ id }: { id: string }): string => id;
+    records.permits = unionBy(records.permits, live.records.permits, getId);
+    records.whitelistEntries = unionBy(
+      records.whitelistEntries,
+      live.records.whitelistEntries,
+      getId,
+    );
+    records.paymentSessions = unionBy(records.paymentSessions, live.records.paymentSessions, getId);
+    records.nearMatches = live.records.nearMatches;
   }
-  return { ...live, source: hasLiveCheckFailed ? "cached" : "live", coversZone: () => true };
+
+  return {
+    records,
+    checkedAt: isCacheNewer ? completeness.syncedAt : (live?.checkedAt ?? null),
+    coversZone: (zoneId) => isCached(zoneId) || isCheckedLive(zoneId),
+  };
+}
+
+/** Omits a zone that a live result, newer than the last sync, shows to be no longer the user's. */
+function selectAssignedZones(zones: Zone[], { cached, live }: VehicleSources): Zone[] {
+  if (!live || live.checkedAt < (cached?.completeness?.syncedAt ?? "")) return zones;
+  return zones.filter(({ id }) => isZoneInScope(live.records.scopeZoneIds, id));
 }
 
 /** Adds the charges that the server did not have, or could not be asked for. */
@@ -97,24 +124,30 @@ function addOwnCharges(records: VehicleRecords, ownCharges: VehicleCharge[]): Ve
   };
 }
 
-/** Derives the verdict and the advisories for `query` from the freshest of `sources`. */
+/** Derives the verdict and the advisories for `query` from `sources`. */
 export function buildVehicleCheck(
   query: VehicleQuery,
   sources: VehicleSources,
   context: VehicleCheckContext,
 ): VehicleCheck {
   const { plate, zoneId, violationCodeId } = query;
-  const zones = context.zones.filter(({ id }) => zoneId === null || id === zoneId);
+  const zones = selectAssignedZones(context.zones, sources).filter(
+    ({ id }) => zoneId === null || id === zoneId,
+  );
   const zoneIds = zones.map(({ id }) => id);
-  const { source, coversZone, ...selected } = selectFreshestSource(sources, zoneIds);
+  const { coversZone, ...selected } = mergeSources(sources, zoneIds);
   const ownCharges = context.ownCharges.filter((charge) => charge.plate === plate);
   const records = addOwnCharges(selected.records, ownCharges);
 
   // The server sends no records for a zone that is not the user's, so that zone is never complete.
   const isComplete = (ids: string[]): boolean => ids.length > 0 && ids.every(coversZone);
   const checkedAt = isComplete(zoneIds) ? selected.checkedAt : null;
-  // A payment that started a moment before the response must count, though the clock tick is older.
-  const nowMs = Math.max(context.nowMs, selected.checkedAt ? Date.parse(selected.checkedAt) : 0);
+  // A payment that started just before it reached the phone must count, though `nowMs` is older.
+  const nowMs = Math.max(
+    context.nowMs,
+    sources.cached?.readAtMs ?? 0,
+    selected.checkedAt ? Date.parse(selected.checkedAt) : 0,
+  );
 
   function getVerdict(ids: string[]): Verdict {
     if (ids.some((id) => isAuthorised(records, id, nowMs))) return "authorised";
@@ -125,6 +158,8 @@ export function buildVehicleCheck(
     ...query,
     verdict: getVerdict(zoneIds),
     zoneVerdicts: zones.map((zone) => ({ zone, verdict: getVerdict([zone.id]) })),
+    isZoneUnassigned:
+      zoneId !== null && zones.length === 0 && !isZoneInScope(records.scopeZoneIds, zoneId),
     advisories: findAdvisories({
       records,
       checkedAt,
@@ -134,7 +169,7 @@ export function buildVehicleCheck(
       nowMs,
     }),
     records,
-    source,
+    source: sources.live && !sources.hasLiveCheckFailed ? "live" : "cached",
     checkedAt,
     nowMs,
   };

@@ -1,19 +1,12 @@
 import { differenceBy } from "es-toolkit";
-import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Dependencies } from "@/lib/dependencies";
-import { createStoredValue } from "@/lib/storage/storedValue";
 import type { PushChannel } from "@/services/push";
-import { idSchema, timestampSchema } from "@shared/schemas/common";
-import { EVENTS_PATH } from "@shared/schemas/events";
 import { MAX_POLLED_ITEM_COUNT, type Flag } from "@shared/schemas/queue";
 
 import { type AlertTarget, getAlertTarget, updateNotifications } from "./flagNotifications";
 import type { QueueState, QueueStore } from "./queueStore";
-
-const registrationSchema = z.object({ deviceId: idSchema, signedInAt: timestampSchema });
-type Registration = z.infer<typeof registrationSchema>;
 
 /** `pressedTarget` holds a press until the screens exist, which on a cold start is later. */
 export interface FlagAlerts extends StoreApi<{ pressedTarget: AlertTarget | null }> {
@@ -22,53 +15,11 @@ export interface FlagAlerts extends StoreApi<{ pressedTarget: AlertTarget | null
   receiveOpenItems: (items: Flag[]) => Promise<void>;
 }
 
-interface FlagAlertDependencies extends Dependencies<
-  | "api"
-  | "clock"
-  | "onClose"
-  | "onSync"
-  | "reportError"
-  | "services"
-  | "signal"
-  | "storage"
-  | "syncNow"
-> {
+interface FlagAlertDependencies extends Dependencies<"onClose" | "reportError" | "services"> {
   queue: QueueStore;
-}
-
-/** The registration is created at sign-in, and erased with the user's storage at sign-out. */
-async function loadRegistration({
-  clock,
-  reportError,
-  services,
-  storage,
-}: FlagAlertDependencies): Promise<Registration> {
-  const storedValue = createStoredValue(storage, "alertRegistration", registrationSchema);
-  const storedRegistration = await storedValue.readValue();
-  if (storedRegistration) return storedRegistration;
-
-  const registration = {
-    deviceId: services.generateUuid(),
-    signedInAt: clock.getTimestamp(),
-  };
-  await storedValue.writeValue(registration).catch(reportError);
-  return registration;
-}
-
-function createChannel(
-  { api, reportError, services, signal }: FlagAlertDependencies,
-  deviceId: string,
-): PushChannel | undefined {
-  const { createPushChannel, httpClient, appLifecycle, tokenStorage, deviceClock } = services;
-  return createPushChannel?.({
-    api,
-    eventsUrl: httpClient.getUri({ url: EVENTS_PATH }).replace(/^http/, "ws"),
-    device: { id: deviceId, platform: appLifecycle.platform, appVersion: appLifecycle.appVersion },
-    readToken: tokenStorage.readToken,
-    deviceClock,
-    signal,
-    reportError,
-  });
+  pushChannel: PushChannel | undefined;
+  /** An earlier flag raises no alert. */
+  signedInAt: string;
 }
 
 /** Whether the newest open items, `polledItems`, imply changes that only a refresh can fetch. */
@@ -81,10 +32,9 @@ function isRefreshNeeded({ openItems, resolvedItems }: QueueState, polledItems: 
 }
 
 /** Feeds the queue from the push channel, and keeps one notification for each new open flag. */
-export async function startFlagAlerts(dependencies: FlagAlertDependencies): Promise<FlagAlerts> {
-  const { onClose, onSync, queue, reportError, services, syncNow } = dependencies;
+export function startFlagAlerts(dependencies: FlagAlertDependencies): FlagAlerts {
+  const { onClose, pushChannel, queue, reportError, services, signedInAt } = dependencies;
   const { notifications } = services;
-  const { deviceId, signedInAt } = await loadRegistration(dependencies);
   const store = createStore<{ pressedTarget: AlertTarget | null }>(() => ({ pressedTarget: null }));
 
   // Updates run in sequence, so that a dismissal never precedes the notification that it removes.
@@ -106,13 +56,7 @@ export async function startFlagAlerts(dependencies: FlagAlertDependencies): Prom
   // The next user of the phone must not see this user's alerts.
   onClose(() => handleQueueChange({ ...queue.getState(), openItems: [] }, queue.getState()));
 
-  const channel = createChannel(dependencies, deviceId);
-  if (channel) {
-    onClose(channel.onFlag(receiveItems));
-    onClose(channel.onConnect(async () => void (await queue.refreshItems())));
-    onClose(channel.onAccessChange(syncNow));
-    onSync(channel.registerDevice);
-  }
+  if (pushChannel) onClose(pushChannel.onFlag(receiveItems));
 
   return {
     ...store,
@@ -121,7 +65,7 @@ export async function startFlagAlerts(dependencies: FlagAlertDependencies): Prom
       if (isRefreshNeeded(queue.getState(), items)) await queue.refreshItems();
       await receiveItems(items);
       // Android pauses the channel's own reconnection timer in the background.
-      await channel?.registerDevice();
+      await pushChannel?.registerDevice();
     },
   };
 }

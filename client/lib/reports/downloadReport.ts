@@ -5,6 +5,9 @@ import { getReportFileName } from "@shared/rules/reportRange";
 import { SECOND_MS } from "@shared/rules/time";
 import { exportChargesEndpoint, type ReportFilter } from "@shared/schemas/reports";
 
+/** A TanStack Query whose key starts with this is refetched when a charge changes. */
+export const REPORTS_QUERY_KEY = "reports";
+
 /** Longer than a request's timeout, because the server can queue an export behind others. */
 export const DOWNLOAD_IDLE_TIMEOUT_MS = 45 * SECOND_MS;
 

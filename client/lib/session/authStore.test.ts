@@ -3,9 +3,9 @@ import { range } from "es-toolkit";
 
 import { users } from "@server/db/schema";
 import { DAY_MS } from "@shared/rules/time";
-import { getProfileEndpoint } from "@shared/schemas/auth";
 import { createChargeEndpoint, listChargesEndpoint } from "@shared/schemas/charges";
 import { createShiftEventEndpoint } from "@shared/schemas/shifts";
+import { getChangedListsEndpoint } from "@shared/schemas/sync";
 import { buildCharge, buildUser } from "@test/factories/entities";
 import { issueTestCharge } from "@test/factories/issuedCharge";
 import { createTestOperator } from "@test/factories/testOperator";
@@ -28,7 +28,7 @@ async function expireTokenWithPendingCharges(chargeCount) {
   api.setFault(createChargeEndpoint, { type: "unreachable" });
   await Promise.all(range(chargeCount).map(() => issueTestCharge(session)));
 
-  api.setFault(getProfileEndpoint, UNAUTHENTICATED);
+  api.setFault(getChangedListsEndpoint, UNAUTHENTICATED);
   await session.syncNow();
   await waitUntil(() => expect(runtime.auth.getState().status).toBe("signedOut"));
   api.clearFaults();

@@ -1,4 +1,5 @@
-import type { ApiCredentials } from "@/lib/api/apiClient";
+import { type ApiCredentials, REQUEST_TIMEOUT_MS } from "@/lib/api/apiClient";
+import { refetchFailedQueries } from "@/lib/api/queryClient";
 import { createReferenceCache, type ReferenceCache } from "@/lib/authorisations/referenceCache";
 import { type ChargeStore, createChargeStore, listPhotoIds } from "@/lib/charges/chargeStore";
 import type { AppCore, SessionCore } from "@/lib/dependencies";
@@ -15,11 +16,18 @@ import { type IdleShiftMonitor, startIdleShiftMonitor } from "@/lib/shifts/idleS
 import { openRecentShifts, type RecentShifts } from "@/lib/shifts/recentShifts";
 import { createShiftStore, type ShiftStore } from "@/lib/shifts/shiftStore";
 import { createPinStore, type PinStore } from "@/lib/sweep/pinStore";
+import { loadRegistration, openPushChannel } from "@/lib/sync/deviceRegistration";
+import { createListSync, type ListSync } from "@/lib/sync/listSync";
+import type { PushChannel } from "@/services/push";
 import type { Profile } from "@shared/schemas/accounts";
 
+import { createListHandlers } from "./listHandlers";
 import { moveVersion1Lists } from "./moveVersion1Lists";
 import { OUTBOX_ENTITIES } from "./outboxEntities";
 import { createSessionCore } from "./sessionCore";
+
+/** On a stalled connection a whole flush takes one request timeout for each item. */
+const SYNC_FLUSH_TIMEOUT_MS = 2 * REQUEST_TIMEOUT_MS;
 
 /** The stores and background work of the signed-in user. Each sign-in builds a new session. */
 export interface Session extends SessionCore {
@@ -37,6 +45,10 @@ export interface Session extends SessionCore {
   diagnostics: DiagnosticsStore;
   idleShiftMonitor: IdleShiftMonitor;
   locationSharing: LocationSharing;
+  listSync: ListSync;
+  pushChannel: PushChannel | undefined;
+  /** Flushes the outbox, pulls the changed lists and connects the socket. Never rejects. */
+  syncNow: () => Promise<void>;
 }
 
 export async function createSession(
@@ -62,10 +74,32 @@ export async function createSession(
     diagnostics: await createDiagnosticsStore(core),
   };
   const draft = await createDraftStore(stores);
-  const flagAlerts = await startFlagAlerts(stores);
+  const { deviceId, signedInAt } = await loadRegistration(core);
+  const pushChannel = openPushChannel(core, deviceId);
+  const listSync = await createListSync(core, createListHandlers(stores));
+  const flagAlerts = startFlagAlerts({ ...stores, pushChannel, signedInAt });
   const idleShiftMonitor = await startIdleShiftMonitor(stores);
   const locationSharing = startLocationSharing({ ...stores, idleShiftMonitor });
-  const session = { ...stores, draft, flagAlerts, idleShiftMonitor, locationSharing };
+
+  async function syncNow(): Promise<void> {
+    await Promise.all([
+      core.outbox.flushWithTimeout(SYNC_FLUSH_TIMEOUT_MS),
+      listSync.syncLists(),
+      refetchFailedQueries(core.queryClient),
+      pushChannel?.registerDevice(),
+    ]);
+  }
+
+  const session = {
+    ...stores,
+    listSync,
+    pushChannel,
+    syncNow,
+    draft,
+    flagAlerts,
+    idleShiftMonitor,
+    locationSharing,
+  };
 
   await deleteOrphanedPhotos(core, [
     ...listPhotoIds(stores.charges.getState().items),

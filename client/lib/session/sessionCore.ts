@@ -1,6 +1,6 @@
 import { QueryObserver } from "@tanstack/react-query";
 
-import { type ApiCredentials, createApiClient, REQUEST_TIMEOUT_MS } from "@/lib/api/apiClient";
+import { type ApiCredentials, createApiClient } from "@/lib/api/apiClient";
 import { ApiError, NetworkError } from "@/lib/api/errors";
 import { createQueryClient } from "@/lib/api/queryClient";
 import { openServerList } from "@/lib/cache/serverList";
@@ -13,15 +13,14 @@ import { createSyncNotices } from "@/lib/sync/syncNotices";
 import type { Profile } from "@shared/schemas/accounts";
 import { getProfileEndpoint } from "@shared/schemas/auth";
 
-/** On a stalled connection a whole flush takes one request timeout for each item. */
-const SYNC_FLUSH_TIMEOUT_MS = 2 * REQUEST_TIMEOUT_MS;
+export const PROFILE_QUERY_KEY = ["profile"];
 
 function observeProfile(
   { api, queryClient }: Dependencies<"api" | "queryClient">,
   initialData: Profile,
 ): ReadonlyStore<Profile> {
   const observer = new QueryObserver(queryClient, {
-    queryKey: ["profile"],
+    queryKey: PROFILE_QUERY_KEY,
     queryFn: () => api.callEndpoint(getProfileEndpoint, {}),
     initialData,
     staleTime: Infinity,
@@ -66,7 +65,6 @@ export async function createSessionCore<EntityDependencies extends object>(
   const queryClient = createQueryClient();
   onClose(() => queryClient.clear());
   const profile = observeProfile({ api, queryClient }, initialProfile);
-  const syncEmitter = createEmitter();
   const mechanisms = { ...app, api, onClose, outbox, profile, queryClient, reportError, storage };
 
   return {
@@ -75,13 +73,5 @@ export async function createSessionCore<EntityDependencies extends object>(
     signal,
     syncNotices: await createSyncNotices({ storage, clock, toasts }),
     openServerList: (options) => openServerList(mechanisms, options),
-    onSync: (refreshData) => syncEmitter.addListener(() => refreshData().catch(reportError)),
-    syncNow: async () => {
-      await Promise.all([
-        outbox.flushWithTimeout(SYNC_FLUSH_TIMEOUT_MS),
-        queryClient.invalidateQueries(),
-        syncEmitter.emitEvent(),
-      ]);
-    },
   };
 }

@@ -3,7 +3,7 @@ import { createEmitter } from "@/lib/emitter";
 import type { PushChannel, PushChannelOptions } from "@/services/push";
 import { SECOND_MS } from "@shared/rules/time";
 import { registerDeviceEndpoint } from "@shared/schemas/devices";
-import { CLOSE_CODES, type ServerMessage } from "@shared/schemas/events";
+import { type ChangeMessage, CLOSE_CODES, type ServerMessage } from "@shared/schemas/events";
 import type { Flag } from "@shared/schemas/queue";
 
 import { type EventConnection, type EventSocket, startEventConnection } from "./eventConnection";
@@ -23,18 +23,23 @@ export function createSocketPushChannel(
   openSocket: (url: string) => EventSocket,
 ): PushChannel {
   const flagEmitter = createEmitter<Flag[]>();
+  const changeEmitter = createEmitter<ChangeMessage>();
   const connectEmitter = createEmitter();
   const accessChangeEmitter = createEmitter();
   const registerDevice = coalesceRuns(ensureConnection);
   let connection: EventConnection | undefined;
   let cancelReconnect: (() => void) | undefined;
   let isRegistered = false;
+  let isSubscribed = false;
   let failureCount = 0;
 
   function handleMessage(message: ServerMessage): void {
     if (message.type === "queueItems") {
       flagEmitter.emitEvent(message.items).catch(reportError);
+    } else if (message.type === "records" || message.type === "listChange") {
+      changeEmitter.emitEvent(message).catch(reportError);
     } else if (message.type === "ready") {
+      isSubscribed = true;
       failureCount = 0;
       connectEmitter.emitEvent().catch(reportError);
     }
@@ -50,6 +55,7 @@ export function createSocketPushChannel(
   }
 
   function closeConnection(): void {
+    isSubscribed = false;
     cancelReconnect?.();
     connection?.closeConnection();
   }
@@ -82,7 +88,9 @@ export function createSocketPushChannel(
 
   return {
     registerDevice,
+    isConnected: () => isSubscribed && connection?.isHealthy() === true,
     onFlag: flagEmitter.addListener,
+    onChange: changeEmitter.addListener,
     onConnect: connectEmitter.addListener,
     onAccessChange: accessChangeEmitter.addListener,
   };

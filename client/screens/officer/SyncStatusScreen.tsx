@@ -17,8 +17,9 @@ import { listPendingEntries } from "@/lib/outbox/pendingEntries";
 import type { Session } from "@/lib/session/session";
 
 /** Explains why a sync that has just ended was incomplete, or returns null if it was not. */
-function getSyncWarning({ connectivity, outbox }: Session): string | null {
+function getSyncWarning({ connectivity, listSync, outbox }: Session): string | null {
   if (!connectivity.getState().isOnline) return "No signal. Syncing resumes by itself.";
+  if (listSync.getState().syncError) return "Couldn't download everything. Kerbline keeps trying.";
   const isAwaitingRetry = outbox
     .getState()
     .items.some(({ lastError, refusalCode }) => lastError !== null && refusalCode === null);

@@ -1,8 +1,8 @@
 import { eq, type SQL, sql } from "drizzle-orm";
 
+import { PAYMENT_CACHE_WINDOW_MS, PERMIT_CACHE_WINDOW_MS } from "@shared/rules/cacheWindows";
 import { getPlateAffixes } from "@shared/rules/nearMatch";
 import { foldPlate } from "@shared/rules/plate";
-import { PAYMENT_RETENTION_MS, PERMIT_RETENTION_MS } from "@shared/rules/retention";
 
 import { endsAfter } from "./kinds";
 import { aggregateJson } from "../../db/json";
@@ -14,20 +14,20 @@ import {
   whitelistEntryFields,
 } from "../sync/cachedLists/fields";
 
-function getCutoff(retentionMs: number): SQL {
-  return sql.raw(`now() - interval '${retentionMs} milliseconds'`);
+function getCutoff(windowMs: number): SQL {
+  return sql.raw(`now() - interval '${windowMs} milliseconds'`);
 }
 
 // Phones receive the records that are neither archived nor long expired.
 
 export const isListedPermit = sql`${permits.archivedAt} is null
-  and ${permits.validTo} > ${getCutoff(PERMIT_RETENTION_MS)}`;
+  and ${permits.validTo} > ${getCutoff(PERMIT_CACHE_WINDOW_MS)}`;
 
 export const isListedWhitelistEntry = sql`${whitelistEntries.archivedAt} is null
-  and ${endsAfter(whitelistEntries.validTo, getCutoff(PERMIT_RETENTION_MS))}`;
+  and ${endsAfter(whitelistEntries.validTo, getCutoff(PERMIT_CACHE_WINDOW_MS))}`;
 
 export const isListedPayment = sql`${paymentSessions.archivedAt} is null
-  and ${endsAfter(paymentSessions.paidUntil, getCutoff(PAYMENT_RETENTION_MS))}`;
+  and ${endsAfter(paymentSessions.paidUntil, getCutoff(PAYMENT_CACHE_WINDOW_MS))}`;
 
 export interface PlatePatterns {
   foldedPlate: string;

@@ -38,7 +38,7 @@ const selectVehicle = defineStatement("select_vehicle", (query: VehicleQuery) =>
     then array(${selectZoneIds}) else array[${zoneId}] end`;
   const fromPlateCharges = sql`from ${scopeTable(charges)} where ${charges.plate} = ${plate}`;
 
-  return sql<Omit<VehicleRecords, "nearMatches">>`select
+  return sql<Omit<VehicleRecords, "nearMatches" | "scopeZoneIds">>`select
       ${selectCandidateRecords(query, searchedZoneIds)},
       (select ${aggregateJson(chargeFields, newestFirst)} from (
         select * ${fromPlateCharges}
@@ -69,5 +69,9 @@ export async function getVehicleRecords(
     ...getPlatePatterns(plate),
   });
   if (!candidates) throw await getMissingRowError(db, zones, String(zoneId));
-  return { ...candidates, ...matchPlateRecords(candidates, plate, Date.now()) };
+  return {
+    ...candidates,
+    ...matchPlateRecords(candidates, plate, Date.now()),
+    scopeZoneIds: db.scope.officer?.zoneIds ?? null,
+  };
 }

@@ -14,9 +14,7 @@ export const snapshotSchema = z.object({ nextXid: xidSchema, runningXids: z.arra
 export type Snapshot = z.infer<typeof snapshotSchema>;
 
 export const databaseStateSchema = z.object({
-  /** Identifies one history of one database. Transaction ids compare only within it. */
-  databaseDigest: z.string(),
-  /** Identifies the database and the user's zones. */
+  /** Identifies the user's zones and one history of one database. A cursor applies only to those. */
   scopeDigest: z.string(),
   snapshot: snapshotSchema,
 });
@@ -38,18 +36,14 @@ const selectDatabaseState = defineStatement(
     where datname = current_database()`,
 );
 
-function computeDigest(...values: unknown[]): string {
-  return hash("sha256", JSON.stringify(values), "base64url");
-}
-
 export async function readDatabaseState(db: ScopedDatabase): Promise<DatabaseState> {
   const [row] = await db.execute(selectDatabaseState, {});
   if (!row) throw new Error("select_database_state returned no row");
 
   const { operatorId, officer } = db.scope;
+  const scope = [row.databaseId, operatorId, officer?.zoneIds.toSorted()];
   return {
-    databaseDigest: computeDigest(row.databaseId),
-    scopeDigest: computeDigest(row.databaseId, operatorId, officer?.zoneIds.toSorted()),
+    scopeDigest: hash("sha256", JSON.stringify(scope), "base64url"),
     snapshot: row.snapshot,
   };
 }

@@ -1,4 +1,4 @@
-import { orderBy } from "es-toolkit";
+import { mapValues, orderBy } from "es-toolkit";
 
 import { HttpError } from "@server/http/HttpError";
 import { matchPlateRecords } from "@shared/rules/nearMatch";
@@ -13,6 +13,7 @@ import { listObservationsEndpoint } from "@shared/schemas/observations";
 import { listPinsEndpoint } from "@shared/schemas/pins";
 import { listFlagsEndpoint } from "@shared/schemas/queue";
 import { listShiftsEndpoint, type Shift } from "@shared/schemas/shifts";
+import { getChangedListsEndpoint, LIST_NAMES } from "@shared/schemas/sync";
 import { getVehicleEndpoint } from "@shared/schemas/vehicles";
 
 import type { FakeApi } from "./FakeApi";
@@ -37,7 +38,27 @@ export function buildPage<Item>(items: Item[], cursor = "0", pageSize = Infinity
 
 /** The fake answers every refresh with a complete download. */
 function buildChangePage<Item>(items: Item[]) {
-  return { items, deletedIds: [], cursor: "end", hasMore: false, isReset: true };
+  return {
+    items,
+    deletedIds: [],
+    cursor: "end",
+    hasMore: false,
+    isReset: true,
+    scopeZoneIds: null,
+  };
+}
+
+/** A cursor is the index of a snapshot of `api.data`. A list that is not there is always changed. */
+function addChangedListsHandler(api: FakeApi): void {
+  const snapshots: Record<string, string>[] = [];
+  api.setHandler(getChangedListsEndpoint, ({ query }) => {
+    const previous = snapshots[Number(query.cursor)] ?? {};
+    const current: Record<string, string> = mapValues(api.data, (value) => JSON.stringify(value));
+    return {
+      changedLists: LIST_NAMES.filter((name) => !current[name] || current[name] !== previous[name]),
+      cursor: String(snapshots.push(current) - 1),
+    };
+  });
 }
 
 /** One shift for each start event, newest first. Only an end event that names a shift closes it. */
@@ -57,6 +78,7 @@ export function addReadHandlers(api: FakeApi): void {
   const listCharges = () => orderBy(data.charges, ["issuedAt"], ["desc"]);
   const listObservations = () => data.observations.filter(({ endedAt }) => endedAt === null);
 
+  addChangedListsHandler(api);
   api.setHandler(getProfileEndpoint, () => ({
     user: data.user,
     operator: data.operator,
@@ -106,6 +128,7 @@ export function addReadHandlers(api: FakeApi): void {
       ...matchPlateRecords(data, params.plate, api.getEpochMs()),
       charges,
       chargeCount: charges.length,
+      scopeZoneIds: null,
       sightings: [],
       observations: listObservations().filter(isExact),
     };

@@ -64,5 +64,6 @@ export async function listChanges<Item extends { id: string }>(
     cursor: encodeCursor(nextCursor),
     hasMore,
     isReset: previousSnapshot === null && position.lastKey === null,
+    scopeZoneIds: db.scope.officer?.zoneIds ?? null,
   };
 }

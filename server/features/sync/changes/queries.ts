@@ -60,19 +60,14 @@ export async function getChangedLists(
 ): Promise<ChangedLists> {
   const state = await readDatabaseState(db);
   const cursor = encodeCursor({ ...state, createdAtMs: Date.now() });
-  if (encodedCursor === undefined)
-    return { changedLists: [...LIST_NAMES], isRestored: false, cursor };
-
-  const previous = decodeCursor(encodedCursor, syncCursorSchema);
-  const isRestored =
-    previous.databaseDigest !== state.databaseDigest ||
-    isLaterSnapshot(previous.snapshot, state.snapshot);
+  const previous =
+    encodedCursor === undefined ? null : decodeCursor(encodedCursor, syncCursorSchema);
   const isCursorUsable =
-    !isRestored &&
-    previous.scopeDigest === state.scopeDigest &&
+    previous?.scopeDigest === state.scopeDigest &&
+    !isLaterSnapshot(previous.snapshot, state.snapshot) &&
     Date.now() - previous.createdAtMs < MAX_CURSOR_AGE_MS;
   const changedLists = isCursorUsable
     ? await listChangedSince(db, principal, previous.snapshot)
     : [...LIST_NAMES];
-  return { changedLists, isRestored, cursor };
+  return { changedLists, cursor };
 }

@@ -15,7 +15,6 @@ import { startSocketTimers } from "./socketTimers";
 import { sendMessage, Subscriptions } from "./subscriptions";
 import type { Dependencies } from "../../../dependencies";
 import { findUserPrincipal, type UserPrincipal } from "../../accounts/principals";
-import { startChangeLogPruning } from "../changes/changeLog";
 
 export const MAX_CLIENT_MESSAGE_BYTES = 1024;
 
@@ -83,11 +82,9 @@ export async function startEventServer(
     socketServer.handleUpgrade(request, connection, head, acceptSocket),
   );
   await listener.startListening();
-  const stopPruning = startChangeLogPruning(database, logger);
 
   return {
     stopEventServer: () => {
-      stopPruning();
       socketServer.close();
       // A closing handshake with a phone that has lost its signal would delay the shutdown.
       for (const socket of socketServer.clients) socket.terminate();

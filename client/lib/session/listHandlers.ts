@@ -1,0 +1,143 @@
+import type { QueryKey } from "@tanstack/react-query";
+import { throttle, uniq } from "es-toolkit";
+
+import { REFETCH_THROTTLE_MS, refetchAfterChange, waitForFetches } from "@/lib/api/queryClient";
+import type { ReferenceCache } from "@/lib/authorisations/referenceCache";
+import type { ServerListActions } from "@/lib/cache/serverList";
+import { CASES_QUERY_KEY } from "@/lib/cases/caseRequests";
+import { CHARGES_QUERY_KEY } from "@/lib/charges/chargeRecords";
+import type { ChargeStore } from "@/lib/charges/chargeStore";
+import { LIVE_VEHICLE_QUERY_KEY } from "@/lib/checks/vehicleSources";
+import { coalesceRuns } from "@/lib/coalesceRuns";
+import type { Dependencies } from "@/lib/dependencies";
+import type { ObservationStore } from "@/lib/observations/observationStore";
+import type { QueueStore } from "@/lib/queue/queueStore";
+import { REPORTS_QUERY_KEY } from "@/lib/reports/downloadReport";
+import type { ShiftStore } from "@/lib/shifts/shiftStore";
+import type { PinStore } from "@/lib/sweep/pinStore";
+import type { ListHandlers, RecordListHandler } from "@/lib/sync/listSync";
+import type { Profile } from "@shared/schemas/accounts";
+import { getChargeEndpoint } from "@shared/schemas/charges";
+import type { Shift } from "@shared/schemas/shifts";
+
+import { PROFILE_QUERY_KEY } from "./sessionCore";
+
+interface ListHandlerDependencies extends Dependencies<
+  "api" | "onClose" | "queryClient" | "userId"
+> {
+  referenceCache: ReferenceCache;
+  queue: QueueStore;
+  pins: PinStore;
+  observations: ObservationStore;
+  charges: ChargeStore;
+  shift: ShiftStore;
+  recentShifts: ServerListActions<Shift>;
+}
+
+function createServerListHandler<Item>(list: ServerListActions<Item>): RecordListHandler<Item> {
+  const { downloadItems, markCurrent, needsDownload, storeItems } = list;
+  return {
+    pullList: downloadItems,
+    needsPull: needsDownload,
+    markCurrent,
+    storeRecords: storeItems,
+  };
+}
+
+/** The socket only names a changed charge. The user's own is fetched, and a screen refetches any other. */
+function createChargeHandler({
+  api,
+  charges,
+  observations,
+  onClose,
+  queryClient,
+  userId,
+}: ListHandlerDependencies): ListHandlers["charges"] {
+  const changedOwnIds = new Set<string>();
+  const fetchOwnCharges = coalesceRuns(async () => {
+    const ids = [...changedOwnIds];
+    changedOwnIds.clear();
+    for (const id of ids) {
+      charges.storeItems([await api.callEndpoint(getChargeEndpoint, { params: { id } })]);
+    }
+  });
+
+  function refetchQueries(...queryKeys: QueryKey[]): void {
+    for (const queryKey of queryKeys) void refetchAfterChange(queryClient, queryKey);
+  }
+
+  const refetchSummaries = throttle(
+    () => refetchQueries([CHARGES_QUERY_KEY, "history"], [REPORTS_QUERY_KEY]),
+    REFETCH_THROTTLE_MS,
+  );
+  onClose(refetchSummaries.cancel);
+
+  return {
+    ...createServerListHandler(charges),
+
+    pullList: () => {
+      refetchSummaries();
+      refetchQueries([CHARGES_QUERY_KEY, "detail"], [LIVE_VEHICLE_QUERY_KEY]);
+      const hasObservations = observations.getState().items.length > 0;
+      return Promise.all([
+        charges.downloadItems(),
+        hasObservations && observations.downloadItems(),
+      ]);
+    },
+
+    storeRecords: (items) => {
+      refetchSummaries();
+      for (const { id, agentId } of items) {
+        refetchQueries([CHARGES_QUERY_KEY, "detail", id]);
+        if (agentId === userId) changedOwnIds.add(id);
+      }
+      const plates = uniq(items.map(({ plate }) => plate));
+      refetchQueries(...plates.map((plate) => [LIVE_VEHICLE_QUERY_KEY, plate]));
+      // A charge ends an observation of its plate without changing that record.
+      const isObserved = observations.getState().items.some(({ plate }) => plates.includes(plate));
+      return Promise.all([fetchOwnCharges(), isObserved && observations.downloadItems()]);
+    },
+  };
+}
+
+/** Says how each of the server's lists is pulled, and where its pushed records go. */
+export function createListHandlers(dependencies: ListHandlerDependencies): ListHandlers {
+  const { observations, pins, queryClient, queue, recentShifts, referenceCache, shift, userId } =
+    dependencies;
+  const pullProfile = (): Promise<void> =>
+    refetchAfterChange(queryClient, PROFILE_QUERY_KEY, { throwOnError: true });
+
+  return {
+    user: { pullList: pullProfile },
+    operator: {
+      pullList: pullProfile,
+      storeRecords: async ([operator]) => {
+        await waitForFetches(queryClient, PROFILE_QUERY_KEY);
+        queryClient.setQueryData<Profile>(
+          PROFILE_QUERY_KEY,
+          (profile) => profile && operator && { ...profile, operator },
+        );
+      },
+    },
+    zones: referenceCache.createListHandler("zones"),
+    violationCodes: referenceCache.createListHandler("violationCodes"),
+    permits: referenceCache.createListHandler("permits"),
+    whitelistEntries: referenceCache.createListHandler("whitelistEntries"),
+    paymentSessions: referenceCache.createListHandler("paymentSessions"),
+    flags: createServerListHandler(queue),
+    pins: createServerListHandler(pins),
+    observations: createServerListHandler(observations),
+    shifts: {
+      ...createServerListHandler(recentShifts),
+      pullList: shift.syncShift,
+      // A supervisor receives the shifts of every agent.
+      storeRecords: (items) => {
+        recentShifts.storeItems(items.filter(({ agentId }) => agentId === userId));
+        for (const { agentId } of items)
+          void refetchAfterChange(queryClient, ["timeline", agentId]);
+      },
+    },
+    charges: createChargeHandler(dependencies),
+    cases: { pullList: () => refetchAfterChange(queryClient, [CASES_QUERY_KEY]) },
+  };
+}
