@@ -10,7 +10,7 @@ import {
 } from "@shared/schemas/console/authorisations";
 import type { PaymentSessionValues } from "@shared/schemas/vehicleRecordValues";
 
-import { CollectionPage } from "../components/collection/CollectionPage";
+import { VersionedCollectionPage } from "../components/collection/VersionedCollectionPage";
 import { DateTimeField } from "../components/form/DateTimeField";
 import { PlateField } from "../components/form/plateFields";
 import { TimeZoneNote } from "../components/form/TimeZoneNote";
@@ -75,7 +75,8 @@ function SessionEndFields(): ReactNode {
 
 export function ParkingSessionsPage(): ReactNode {
   return (
-    <CollectionPage
+    <VersionedCollectionPage
+      list="paymentSessions"
       title="Parking sessions"
       description="Parking that motorists have paid for."
       endpoints={paymentSessionEndpoints}

@@ -8,7 +8,7 @@ import type { Permit } from "@shared/schemas/authorisations";
 import { permitEndpoints } from "@shared/schemas/console/authorisations";
 import type { PermitValues } from "@shared/schemas/vehicleRecordValues";
 
-import { CollectionPage } from "../components/collection/CollectionPage";
+import { VersionedCollectionPage } from "../components/collection/VersionedCollectionPage";
 import { DateTimeField } from "../components/form/DateTimeField";
 import { OptionalTextField, TextField } from "../components/form/inputFields";
 import { PlateAndRegionFields } from "../components/form/plateFields";
@@ -64,7 +64,8 @@ function getNewPermit({ defaultRegion, timeZone }: Operator): Partial<PermitValu
 export function PermitsPage(): ReactNode {
   const { operator } = useSession();
   return (
-    <CollectionPage
+    <VersionedCollectionPage
+      list="permits"
       title="Permits"
       description="Vehicles that may park in certain zones for a period."
       endpoints={permitEndpoints}

@@ -5,7 +5,7 @@ import { toTimestamp } from "@shared/rules/time";
 import type { WhitelistEntry } from "@shared/schemas/authorisations";
 import { whitelistEndpoints } from "@shared/schemas/console/authorisations";
 
-import { CollectionPage } from "../components/collection/CollectionPage";
+import { VersionedCollectionPage } from "../components/collection/VersionedCollectionPage";
 import { DateTimeField } from "../components/form/DateTimeField";
 import { TextField } from "../components/form/inputFields";
 import { PlateAndRegionFields } from "../components/form/plateFields";
@@ -38,7 +38,8 @@ const COLUMNS: Column<WhitelistEntry>[] = [
 export function WhitelistPage(): ReactNode {
   const { defaultRegion } = useSession().operator;
   return (
-    <CollectionPage
+    <VersionedCollectionPage
+      list="whitelistEntries"
       title="Whitelist"
       description="Vehicles that need no permit or payment."
       endpoints={whitelistEndpoints}

@@ -21,10 +21,12 @@ const buildUser: BuildBody = ({ zoneId }) => entities.buildUser({ zoneIds: [zone
 const buildZone: BuildBody = (ids) =>
   entities.buildZone({ name: "Quay", violationCodeIds: [ids.violationCodeId] });
 const buildViolationCode: BuildBody = () => entities.buildViolationCode({ code: "99" });
-const buildPermit: BuildBody = ({ zoneId }) => entities.buildPermit({ zoneIds: [zoneId] });
+const buildPermit: BuildBody = ({ zoneId }) =>
+  omit(entities.buildPermit({ zoneIds: [zoneId] }), ["version"]);
 const buildWhitelistEntry: BuildBody = ({ zoneId }) =>
-  entities.buildWhitelistEntry({ zoneIds: [zoneId] });
-const buildPayment: BuildBody = ({ zoneId }) => entities.buildPaymentSession({ zoneId });
+  omit(entities.buildWhitelistEntry({ zoneIds: [zoneId] }), ["version"]);
+const buildPayment: BuildBody = ({ zoneId }) =>
+  omit(entities.buildPaymentSession({ zoneId }), ["version"]);
 const buildFlag: BuildBody = ({ zoneId }) => ({
   plate: entities.TEST_PLATE,
   zoneId,

@@ -13,7 +13,7 @@ import { PageLayout } from "../layout/PageLayout";
 import { IconButton } from "../ui/IconButton";
 import { NoZonesNotice } from "../zones/NoZonesNotice";
 
-interface CollectionPageProps<Item, Values>
+export interface CollectionPageProps<Item, Values>
   extends
     ItemFormProps<Item, Values>,
     Omit<CollectionTableProps<Item>, "label" | "endpoints" | "renderActions"> {

@@ -8,7 +8,7 @@ import {
 } from "@shared/schemas/console/authorisations";
 
 import { getMissingRowError, requireRow } from "../../db/requireRow";
-import { apiKeys, users, type VersionSource } from "../../db/schema";
+import { apiKeys, imports, users, type VersionSource } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { listVersions } from "../../features/authorisations/history";
 import { AUTHORISATION_KINDS } from "../../features/authorisations/kinds";
@@ -23,8 +23,10 @@ function createSourceReader(
 
   return async ({ userId, apiKeyId, importId }) => {
     if (apiKeyId) return { type: "feed", name: (await getApiKey(apiKeyId)).name };
-    if (userId) return { type: importId ? "import" : "form", name: (await getUser(userId)).name };
-    return null;
+    if (!userId) return null;
+    const { name } = await getUser(userId);
+    if (!importId) return { type: "form", name };
+    return { type: "import", name, fileName: (await requireRow(db, imports, importId)).fileName };
   };
 }
 

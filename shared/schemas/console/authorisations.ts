@@ -55,6 +55,7 @@ const versionDetailsSchema = z.object({
       type: z.enum(["form", "import", "feed"]),
       /** The administrator's name, or the API key's. */
       name: z.string(),
+      fileName: z.string().nullish(),
     })
     .nullable(),
 });
