@@ -58,7 +58,7 @@ function FailedEmailActions({ email }: { email: QueuedEmail }): ReactNode {
   });
 
   return (
-    <Group gap={4} wrap="nowrap">
+    <Group gap={4} py="xs" wrap="nowrap">
       <Button variant="default" size="sm" h={44} loading={isPending} onClick={() => mutate()}>
         Send again
       </Button>

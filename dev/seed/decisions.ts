@@ -124,7 +124,7 @@ async function insertRefusedEmail(db: ScopedDatabase, charge: ChargeRow): Promis
   await db.insert(emails, {
     kind: "decision",
     chargeId: charge.id,
-    recipient: "sam.okafor@motorist.test",
+    recipient: "j.whitfield@motorist.test",
     subject: `Parking charge ${formatReference(charge.reference)} has been cancelled`,
     body: { paragraphs: [DECISION_MESSAGES.cancelled] },
     status: "failed",

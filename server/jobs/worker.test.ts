@@ -39,7 +39,7 @@ function listSentEmails(user) {
 async function failAttempts(attemptCount: number, errorFields = {}): Promise<void> {
   const error = Object.assign(new Error("The SMTP server failed"), errorFields);
   const sendEmail = vi.spyOn(server.mailer, "sendEmail").mockRejectedValue(error);
-  for (const _attempt of range(attemptCount)) await server.runJobs();
+  for (let index = 0; index < attemptCount; index++) await server.runJobs();
   sendEmail.mockRestore();
 }
 

@@ -88,8 +88,9 @@ function buildShifts(events: TimelineEvent[], fixes: AgentLocation[]): TimelineS
   const shifts: TimelineShift[] = [];
   for (const { type, at } of sortBy(records, ["at"])) {
     const end = { endedAt: at, lastRecordAt: at };
-    if (type === "shift_start")
+    if (type === "shift_start") {
       shifts.push({ ...end, startedAt: at, endReason: "timeout", breaks: [] });
+    }
     const shift = shifts.at(-1);
     if (shift?.endReason !== "timeout") continue;
     Object.assign(shift, end);

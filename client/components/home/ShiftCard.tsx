@@ -112,7 +112,7 @@ export function ShiftCard(): ReactNode {
         />
       )}
       <Row gap="xs">
-        <Row isFlexible gap="md" canWrap>
+        <Row isFlexible gap="sm" canWrap>
           {shift ? <ShiftFigures shift={shift} /> : <TodayFigures />}
         </Row>
         <IconButton

@@ -83,8 +83,9 @@ export function useDuty(): Duty {
   }
 
   async function ensureOnDuty(): Promise<boolean> {
-    if (session.shift.getState().shift)
+    if (session.shift.getState().shift) {
       return (await ensureLocationPermission()) && ensureOffBreak();
+    }
     const shouldStartShift = await dialogs.askConfirmation({
       title: "Start your shift?",
       message: "You need to be on duty for this. Your location is shared until your shift ends.",

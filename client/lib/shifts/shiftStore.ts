@@ -156,8 +156,9 @@ export async function createShiftStore(dependencies: ShiftStoreDependencies): Pr
     syncShift: async () => {
       await recentShifts.downloadItems();
       await changeShift(async (shift) => {
-        if (!recentShifts.findServerItem(shift.id))
+        if (!recentShifts.findServerItem(shift.id)) {
           await recordEvent(buildStartEvent(shift), shift);
+        }
       });
     },
   };

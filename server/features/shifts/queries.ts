@@ -6,7 +6,6 @@ import {
   getTableColumns,
   inArray,
   isNull,
-  lte,
   or,
   type SQL,
   sql,

@@ -106,8 +106,9 @@ export function recordShiftEvent(
 
   return runWithShiftLock(db, agentId, async (transaction) => {
     const row = { id, agentId, type, refId, at, isAutomatic };
-    if (!(await insertOnce(transaction, activityEvents, row, { ...request, agentId })))
+    if (!(await insertOnce(transaction, activityEvents, row, { ...request, agentId }))) {
       return false;
+    }
 
     if (type === "shift_start") await insertShift(transaction, agentId, event);
     for (const shift of await listAffectedShifts(transaction, agentId, event)) {

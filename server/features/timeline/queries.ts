@@ -1,4 +1,4 @@
-import { type SQL, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import type { AgentLocation } from "@shared/schemas/locations";
 import type { TimelineEvent } from "@shared/schemas/timeline";

@@ -52,6 +52,7 @@ export async function queueDecisionEmail(
 
   const topic = { kind: "decision", chargeId } as const;
   await discardUnsentEmails(db, topic);
-  for (const to of await listRecipients(db, chargeId))
+  for (const to of await listRecipients(db, chargeId)) {
     await queueEmail(db, topic, { ...email, to });
+  }
 }
