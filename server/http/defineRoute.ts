@@ -13,7 +13,7 @@ import {
 } from "@shared/schemas/endpoint";
 
 import { authenticateRequest } from "./authentication";
-import { parseInput } from "./parseInput";
+import { parseBodyInput, parseInput } from "./parseInput";
 import type { Database } from "../db/database";
 import { ScopedDatabase } from "../db/ScopedDatabase";
 import type { Dependencies } from "../dependencies";
@@ -36,6 +36,8 @@ export interface Route {
 interface RouteOptions {
   /** Replaces the default, which is JSON of at most 100 KB. It runs after authentication. */
   bodyParser?: RequestHandler;
+  /** An array of the body. Its valid items are handled before the 400 that names the others. */
+  batchField?: string;
 }
 
 const parseDefaultBody = json({ limit: "100kb" });
@@ -58,7 +60,7 @@ async function getAccessContext(
 export function defineRoute<E extends Endpoint>(
   endpoint: E,
   handleRequest: (context: RouteContext<E>) => Promise<EndpointResponse<E>>,
-  { bodyParser = parseDefaultBody }: RouteOptions = {},
+  { bodyParser = parseDefaultBody, batchField }: RouteOptions = {},
 ): Route {
   const parseBody = promisify(bodyParser);
 
@@ -70,7 +72,7 @@ export function defineRoute<E extends Endpoint>(
       const params = endpoint.params && parseInput(endpoint.params, request.params, "path");
       const query = endpoint.query && parseInput(endpoint.query, request.query, "query");
       if (endpoint.body) await parseBody(request, response);
-      const body = endpoint.body && parseInput(endpoint.body, request.body, "body");
+      const { body, itemError } = parseBodyInput(endpoint.body, request.body, batchField);
 
       const context = {
         ...otherDependencies,
@@ -82,6 +84,7 @@ export function defineRoute<E extends Endpoint>(
         response,
       };
       const result = await handleRequest(context as unknown as RouteContext<E>);
+      if (itemError) throw itemError;
 
       if (endpoint.response) response.json(result);
       else if (!endpoint.responseMediaType) response.status(204).end();

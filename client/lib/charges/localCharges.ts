@@ -79,5 +79,8 @@ export function applyPendingCharges(
       const [prints, reviews] = [printsByChargeId[charge.id], reviewsByChargeId[charge.id]];
       return prints || reviews ? addChargeRecords(charge, { prints, reviews }) : charge;
     })
-    .sort((first, second) => Date.parse(second.issuedAt) - Date.parse(first.issuedAt));
+    .sort(
+      (first, second) =>
+        Number(first.issuedAt < second.issuedAt) - Number(first.issuedAt > second.issuedAt),
+    );
 }

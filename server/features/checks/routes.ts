@@ -18,7 +18,7 @@ export const checkRoutes = [
       await storeChecks(db, principal.userId, body.checks);
       return { shifts: await listCheckCounts(db, principal.userId) };
     },
-    { bodyParser: json({ limit: "250kb" }) },
+    { bodyParser: json({ limit: "250kb" }), batchField: "checks" },
   ),
 
   defineRoute(getCheckCountsEndpoint, async ({ db, principal }) => ({

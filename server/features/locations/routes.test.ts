@@ -88,6 +88,15 @@ describe("POST /locations", () => {
     expect(response.body.queueItems).toMatchObject([{ plate: "YE19KPD" }]);
   });
 
+  it("stores the valid fixes of a batch that it refuses", async () => {
+    const { officer, db } = await createOperatorOnDuty(server);
+    const fix = buildFix(getTimestampFromNow(0));
+
+    await postFixes(officer, [{ ...fix, lat: 91 }, null, fix]);
+
+    expect(await listStoredFixes(db)).toEqual([fix]);
+  });
+
   it("returns 400 for a latitude out of range", async () => {
     const { officer } = await createOperatorOnDuty(server);
 

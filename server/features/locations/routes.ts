@@ -4,7 +4,9 @@ import { storeFixes } from "./service";
 import { defineRoute } from "../../http/defineRoute";
 
 export const locationRoutes = [
-  defineRoute(createLocationsEndpoint, ({ db, principal, body }) =>
-    storeFixes(db, principal.userId, body.locations),
+  defineRoute(
+    createLocationsEndpoint,
+    ({ db, principal, body }) => storeFixes(db, principal.userId, body.locations),
+    { batchField: "locations" },
   ),
 ];
