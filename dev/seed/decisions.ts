@@ -62,6 +62,7 @@ const DISPUTE_CASES: DisputeCase[] = [
 const REVIEW_CASES: ReviewCase[] = [
   { reason: "late_authorisation", hasPayment: true },
   { reason: "override", detail: "Paid, but parked across the fire exit.", hasPayment: true },
+  { reason: "clock_changed" },
   { reason: "void_request", detail: "The driver returned and showed a delivery note." },
   {
     reason: "void_request",

@@ -7,15 +7,19 @@ import type { Flag } from "../schemas/queue";
 
 type FlagMatchFields = Pick<ChargeNotice, "plate" | "zoneId" | "issuedAt" | "queueItemId">;
 
-/**
- * Whether `flag` is about the vehicle of `charge`, in the same zone. The source flag also matches
- * after the agent corrected a confusable character of its plate.
- */
+/** False once the agent has changed the zone, or more of the plate than a confusable character. */
+export function isSourceFlag(flag: Flag, charge: Omit<FlagMatchFields, "issuedAt">): boolean {
+  return (
+    flag.id === charge.queueItemId &&
+    flag.zoneId === charge.zoneId &&
+    foldPlate(flag.plate) === foldPlate(charge.plate)
+  );
+}
+
+/** Whether `charge` resolves `flag`, if that is still open. */
 export function isFlagOfCharge(flag: Flag, charge: FlagMatchFields): boolean {
-  if (flag.zoneId !== charge.zoneId) return false;
-  return flag.id === charge.queueItemId
-    ? foldPlate(flag.plate) === foldPlate(charge.plate)
-    : flag.plate === charge.plate && flag.flaggedAt <= charge.issuedAt;
+  const isSameVehicle = flag.plate === charge.plate && flag.zoneId === charge.zoneId;
+  return isSourceFlag(flag, charge) || (isSameVehicle && flag.flaggedAt <= charge.issuedAt);
 }
 
 /** The office withdraws a flag without a resolution. */

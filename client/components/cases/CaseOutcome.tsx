@@ -23,7 +23,7 @@ export function CaseOutcome({ detail }: { detail: CaseDetail }): ReactNode {
       title={label}
       message={joinDetails(decidedByName, formatDateTime(decidedAt, timeZone))}
     >
-      <Text selectable>{note}</Text>
+      <Text selectable>{note ?? "The charge had already been cancelled."}</Text>
     </Banner>
   );
 }

@@ -19,6 +19,7 @@ import {
   KEEP_CHARGE_LABELS,
 } from "@/lib/cases/caseText";
 import { playSuccessHaptic, playWarningHaptic } from "@/services/haptics";
+import { isReviewable } from "@shared/rules/chargeState";
 import { decisionRequestSchema } from "@shared/schemas/decisions";
 
 const DISCARD_QUESTION = {
@@ -86,7 +87,7 @@ export function DecisionForm({ kind, detail }: { kind: CaseKind; detail: CaseDet
       />
       <Row canWrap>
         {renderButton(getCancellationLabel(kind, detail), true)}
-        {detail.charge.status !== "cancelled" && renderButton(KEEP_CHARGE_LABELS[kind], false)}
+        {isReviewable(detail.charge) && renderButton(KEEP_CHARGE_LABELS[kind], false)}
       </Row>
     </Column>
   );

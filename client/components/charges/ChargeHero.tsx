@@ -9,6 +9,7 @@ import { useProfile } from "@/context/SessionContext";
 import { useIsNarrowWindow } from "@/hooks/ui/useIsNarrowWindow";
 import { formatMoney } from "@shared/format/money";
 import { formatCount } from "@shared/format/text";
+import { isPayable } from "@shared/rules/chargeState";
 import { getDiscount } from "@shared/rules/discount";
 import type { Charge } from "@shared/schemas/charges";
 
@@ -22,7 +23,7 @@ type HeroCharge = Pick<
 
 /** `£42.00 within 14 days`, or null for a payable charge without a discount. */
 function formatPaymentTerms(charge: HeroCharge, timeZone: string): string | null {
-  if (charge.status === "cancelled") return "Nothing to pay";
+  if (!isPayable(charge)) return "Nothing to pay";
   const discount = getDiscount(charge, timeZone);
   if (!discount || charge.discountDays === null) return null;
   const amount = formatMoney(discount.amountMinor, charge.currency);
@@ -30,7 +31,7 @@ function formatPaymentTerms(charge: HeroCharge, timeZone: string): string | null
 }
 
 export function ChargeHero({ charge }: { charge: HeroCharge }): ReactNode {
-  const { plate, status, amountMinor, currency } = charge;
+  const { plate, amountMinor, currency } = charge;
   const terms = formatPaymentTerms(charge, useProfile().operator.timeZone);
   const hasLargePlate = !useIsNarrowWindow() && plate.length <= LARGE_PLATE_MAX_LENGTH;
   const termsText = terms !== null && (
@@ -44,11 +45,7 @@ export function ChargeHero({ charge }: { charge: HeroCharge }): ReactNode {
       <Row canWrap>
         <PlateBadge plate={plate} size={hasLargePlate ? "large" : "medium"} />
         <Column align="flex-end" style={styles.amounts}>
-          <Text
-            variant="display"
-            colour="onHero"
-            style={status === "cancelled" && styles.cancelled}
-          >
+          <Text variant="display" colour="onHero" style={!isPayable(charge) && styles.cancelled}>
             {formatMoney(amountMinor, currency)}
           </Text>
           {hasLargePlate && termsText}

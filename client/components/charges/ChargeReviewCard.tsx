@@ -34,7 +34,7 @@ export function ChargeReviewCard({ review }: { review: ChargeReview }): ReactNod
           <Text variant="detailStrong" colour="foregroundMuted">
             {joinDetails(review.decidedByName, formatDateTime(review.decidedAt, timeZone))}
           </Text>
-          <Text>{review.note}</Text>
+          {review.note !== null && <Text>{review.note}</Text>}
         </Column>
       )}
     </Card>

@@ -21,6 +21,7 @@ import type { PhoneShift } from "@/lib/shifts/shiftStore";
 import type { ConfirmationRequest } from "@/services/system";
 import { joinDetails } from "@shared/format/text";
 import { formatDuration, formatTime } from "@shared/format/time";
+import { isCounted } from "@shared/rules/chargeState";
 import { getBreakMs, getBreakStart } from "@shared/rules/shiftBreaks";
 import { toTimestamp } from "@shared/rules/time";
 
@@ -49,7 +50,7 @@ function ShiftFigures({ shift: { onDutySince, breaks } }: { shift: PhoneShift })
 
 function TodayFigures(): ReactNode {
   const { userId } = useSession();
-  const chargeCount = useTodayCharges().length;
+  const chargeCount = useTodayCharges().filter(isCounted).length;
   const pinCount = useTodayPins().filter(({ agentId }) => agentId === userId).length;
 
   return (

@@ -13,7 +13,6 @@ import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
 import { useNow } from "@/hooks/ui/useNow";
 import { formatVehicleWithBodyType, formatViolationCode } from "@/lib/charges/chargeText";
 import type { IssueStep } from "@/lib/issue/chargeDraft";
-import { getObservedFrom } from "@/lib/issue/chargeNotice";
 import { formatFix } from "@/lib/issue/draftText";
 import { formatObservationPeriod } from "@shared/format/observationPeriod";
 import { toTimestamp } from "@shared/rules/time";
@@ -26,8 +25,8 @@ interface SummaryRow {
 }
 
 function listRows(flow: IssueFlow, nowMs: number, timeZone: string): SummaryRow[] {
-  const { draft, violationCode, zone, fix, check } = flow;
-  const observedFrom = getObservedFrom(flow.observationRequirement, nowMs);
+  const { draft, violationCode, zone, fix, check, observationRequirement: requirement } = flow;
+  const observedFrom = requirement?.status === "met" ? requirement.observation.startedAt : null;
   const period = formatObservationPeriod({ observedFrom, issuedAt: toTimestamp(nowMs) }, timeZone);
   const { colour } = draft;
   const vehicle =

@@ -8,17 +8,18 @@ import { PlateBadge } from "@/components/ui/PlateBadge";
 import { Screen } from "@/components/ui/Screen";
 import { MAX_CELL_FONT_SCALE, Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
-import type { ChargeForm } from "@/hooks/issue/useChargeForm";
+import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
 import { useHardwareBack } from "@/hooks/ui/useHardwareBack";
 import { useScrollReset } from "@/hooks/ui/useScrollReset";
 import { hasContent, ISSUE_STEPS } from "@/lib/issue/chargeDraft";
 import { STEP_TITLES } from "@/lib/issue/draftText";
 
+import { IssueWarnings } from "./IssueWarnings";
 import { LeaveSheet } from "./LeaveSheet";
 import { StepHeader } from "./StepHeader";
 
 interface StepLayoutProps {
-  flow: ChargeForm;
+  flow: IssueFlow;
   hasPlateBadge?: boolean;
   /** Scrolls to the top when it becomes true, to show a banner that blocks the step. */
   hasBlockingBanner?: boolean;
@@ -29,18 +30,20 @@ interface StepLayoutProps {
 }
 
 export function StepLayout({
-  flow: { draft, updateDraft, failedSubmitCount },
+  flow,
   hasPlateBadge = false,
   hasBlockingBanner = false,
   isLocked = false,
   footer,
   children,
 }: StepLayoutProps): ReactNode {
+  const { draft, updateDraft, failedSubmitCount } = flow;
   const navigation = useNavigation();
   const [isLeaveSheetOpen, setIsLeaveSheetOpen] = useState(false);
   const previousStep = ISSUE_STEPS[ISSUE_STEPS.indexOf(draft.step) - 1];
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   useScrollReset(scrollViewRef, hasBlockingBanner);
+  useScrollReset(scrollViewRef, flow.warnings.length);
   // Every step has its required fields first.
   useScrollReset(scrollViewRef, failedSubmitCount);
 
@@ -79,6 +82,7 @@ export function StepLayout({
           </Text>
           {hasPlateBadge && <PlateBadge plate={draft.plate} />}
         </Row>
+        <IssueWarnings flow={flow} />
         {children}
       </Screen>
       {isLeaveSheetOpen && (

@@ -30,7 +30,7 @@ export function ViolationStep({ flow }: { flow: IssueFlow }): ReactNode {
           <StartObservationButton flow={flow} />
         ) : (
           <ContinueButton
-            isDisabled={isCheckBlocking || isZoneWithoutCodes}
+            isDisabled={isCheckBlocking || isZoneWithoutCodes || flow.warnings.length > 0}
             onPress={flow.submitStep}
           />
         )

@@ -4,8 +4,8 @@ import { Button } from "@/components/ui/Button";
 import { useSession } from "@/context/SessionContext";
 import { usePrintCharge, usePrinterState } from "@/hooks/printer/usePrinter";
 import { useAction } from "@/hooks/ui/useAction";
-import { canPrintCharge } from "@/lib/charges/chargeRules";
 import type { PairedPrinter } from "@/lib/printer/printerStore";
+import { isPrintable } from "@shared/rules/chargeState";
 import type { Charge } from "@shared/schemas/charges";
 
 import { PrinterSearchSheet } from "./PrinterSearchSheet";
@@ -33,7 +33,7 @@ export function PrintButton({ charge, onPrinted }: PrintButtonProps): ReactNode 
         label="Print"
         icon="printer"
         flexGrow={4}
-        isDisabled={!canPrintCharge(charge)}
+        isDisabled={!isPrintable(charge)}
         isLoading={isPrinting || isPairing}
         onPress={() => (selectedPrinter ? printCharge(charge) : setIsSearching(true))}
       />

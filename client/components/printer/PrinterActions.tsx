@@ -8,17 +8,17 @@ import { useRecentCharges } from "@/hooks/charges/useCharges";
 import { usePrintCharge, usePrinterState } from "@/hooks/printer/usePrinter";
 import { useAction } from "@/hooks/ui/useAction";
 import { useToday } from "@/hooks/ui/useToday";
-import { canPrintCharge } from "@/lib/charges/chargeRules";
 import { printTestTicket } from "@/lib/printer/printJobs";
 import { joinDetails } from "@shared/format/text";
 import { formatTimeWithDay } from "@shared/format/time";
+import { isPrintable } from "@shared/rules/chargeState";
 
 export function PrinterActions(): ReactNode {
   const session = useSession();
   const { timeZone } = useProfile().operator;
   const today = useToday();
   const { isPrinting } = usePrinterState();
-  const lastCharge = useRecentCharges().find(canPrintCharge);
+  const lastCharge = useRecentCharges().find(isPrintable);
   const printCharge = usePrintCharge();
   const [printTest] = useAction(() => printTestTicket(session));
 

@@ -1,5 +1,6 @@
 import type { BadgeProps } from "@/components/ui/Badge";
 import { QUEUE_OUTCOME_LABELS } from "@shared/format/queue";
+import { isWithdrawn } from "@shared/rules/chargeSources";
 import type { Flag, QueueOutcome } from "@shared/schemas/queue";
 
 type OutcomeAppearance = Required<BadgeProps>;
@@ -10,10 +11,10 @@ export const OUTCOME_APPEARANCES: Record<QueueOutcome, OutcomeAppearance> = {
   authorised: { label: QUEUE_OUTCOME_LABELS.authorised, icon: "check-circle", tone: "success" },
 };
 
-export function getResolutionAppearance({ outcome, resolutionId }: Flag): OutcomeAppearance {
+export function getResolutionAppearance(flag: Flag): OutcomeAppearance {
+  const { outcome } = flag;
   // After a conflict, the outcome is unknown until a refresh fetches the winning resolution.
   if (outcome === null) return { label: "Resolved", icon: "check", tone: "foregroundMuted" };
-  // An administrator withdraws a flag in the console, without a resolution from a phone.
-  if (resolutionId === null) return { label: "Withdrawn", icon: "slash", tone: "foregroundMuted" };
+  if (isWithdrawn(flag)) return { label: "Withdrawn", icon: "slash", tone: "foregroundMuted" };
   return OUTCOME_APPEARANCES[outcome];
 }

@@ -27,7 +27,7 @@ export interface DraftZone {
   fix: AgentLocation | null;
 }
 
-/** Selects the draft's zone from GPS, and clears a zone or a code that is no longer available. */
+/** Selects the draft's zone from GPS, and clears a zone that is no longer available. */
 export function useDraftZone({ draft, updateDraft }: ChargeForm): DraftZone {
   const { zones, violationCodes } = useReferenceData();
   const lastFix = usePosition();
@@ -40,8 +40,7 @@ export function useDraftZone({ draft, updateDraft }: ChargeForm): DraftZone {
     const isZoneRemoved = draft.zoneId !== null && !zone;
     const zoneChanges = isZoneRemoved ? EMPTY_ZONE : getDetectedZoneChanges(draft, zoneDetection);
     if (zoneChanges) updateDraft(zoneChanges);
-    if (draft.violationCodeId !== null && !violationCode) updateDraft({ violationCodeId: null });
-  }, [draft, zone, zoneDetection, violationCode, updateDraft]);
+  }, [draft, zone, zoneDetection, updateDraft]);
 
   const fix = selectChargeFix(draft, zone, lastFix);
   return { zone, zoneDetection, zoneCodes, violationCode, fix };

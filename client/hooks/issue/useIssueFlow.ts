@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { useStore } from "zustand";
 
 import { useSession } from "@/context/SessionContext";
 import { useVehicleCheck } from "@/hooks/checks/useVehicleCheck";
@@ -7,9 +8,11 @@ import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
 import type { ChargeDraft } from "@/lib/issue/chargeDraft";
 import {
   getObservationRequirement,
+  getRequiredObservation,
   isBlockedByCheck,
   type ObservationRequirement,
 } from "@/lib/issue/issueRequirements";
+import { findIssueWarnings, type IssueWarning } from "@/lib/issue/issueWarnings";
 import type { ActiveObservation } from "@/lib/observations/activeObservations";
 
 import { type ChargeForm, useChargeForm } from "./useChargeForm";
@@ -24,22 +27,30 @@ export interface IssueFlow extends ChargeForm, DraftZone {
   /** The active observations of the draft's plate in its zone. */
   observations: ActiveObservation[];
   observationRequirement: ObservationRequirement | null;
+  warnings: IssueWarning[];
 }
 
 export function useIssueFlow(initialDraft: ChargeDraft): IssueFlow {
   const session = useSession();
   const form = useChargeForm(initialDraft);
   const draftZone = useDraftZone(form);
-  const { draft } = form;
-  const { plate, region, zoneId, violationCodeId, step } = draft;
+  const { draft, updateDraft } = form;
+  const { plate, region, zoneId, violationCodeId } = draft;
   const vehicle = useVehicleCheck({ plate, region, zoneId, violationCodeId });
   const check = zoneId === null ? null : vehicle.check;
   const observations = useVehicleObservations(plate, zoneId);
+  const observationRequirement = getObservationRequirement(
+    draft,
+    draftZone.violationCode,
+    observations,
+  );
+  const resolvedFlags = useStore(session.queue, (state) => state.resolvedItems);
+  const clockChanges = useStore(session.clockMonitor);
 
-  // Another officer can start or end an observation at any time, so each step refreshes them.
+  const observationId = getRequiredObservation(observationRequirement)?.id;
   useEffect(() => {
-    void session.observations.refreshItems();
-  }, [session, step]);
+    if (observationId && observationId !== draft.observationId) updateDraft({ observationId });
+  }, [observationId, draft.observationId, updateDraft]);
 
   return {
     ...form,
@@ -48,6 +59,13 @@ export function useIssueFlow(initialDraft: ChargeDraft): IssueFlow {
     isCheckBlocking: check !== null && isBlockedByCheck(draft, check),
     recheckVehicle: vehicle.recheckVehicle,
     observations,
-    observationRequirement: getObservationRequirement(draft, draftZone.violationCode, observations),
+    observationRequirement,
+    warnings: findIssueWarnings(draft, {
+      ...draftZone,
+      resolvedFlags,
+      observations,
+      observationRequirement,
+      clockChanges,
+    }),
   };
 }

@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { useProfile, useSession } from "@/context/SessionContext";
+import { useSession } from "@/context/SessionContext";
 import { usePermissionStatus } from "@/hooks/permissions/usePermissionStatus";
 import { useDuty } from "@/hooks/shifts/useDuty";
 import { useAction } from "@/hooks/ui/useAction";
 import type { CompleteDraft } from "@/lib/issue/chargeForm";
-import { toChargeNotice } from "@/lib/issue/chargeNotice";
-import { isBlockedByCheck } from "@/lib/issue/issueRequirements";
+import { issueDraft } from "@/lib/issue/issueDraft";
 import type { ScreenProps } from "@/navigation/routes";
 import { playSuccessHaptic, playWarningHaptic } from "@/services/haptics";
 
@@ -22,51 +21,31 @@ interface IssueSubmission {
 export function useIssueSubmission(flow: IssueFlow): IssueSubmission {
   const navigation = useNavigation<ScreenProps<"IssueCharge">["navigation"]>();
   const session = useSession();
-  const { operator } = useProfile();
   const { ensureOnDuty } = useDuty();
-  const { zone, violationCode, fix, observationRequirement } = flow;
+  const { fix, observationRequirement, recheckVehicle } = flow;
   const hasPosition = usePermissionStatus("location") === "granted" && fix !== null;
   const isObserved = observationRequirement === null || observationRequirement.status === "met";
 
-  async function issueDraft(draft: CompleteDraft): Promise<void> {
+  async function submitDraft(draft: CompleteDraft): Promise<void> {
     // The draft is already closed on a second tap during the exit transition.
-    if (!zone || !violationCode || !fix || session.draft.getState().isClosed) return;
+    if (!fix || session.draft.getState().isClosed) return;
     if (!(await ensureOnDuty())) return;
 
-    const check = await flow.recheckVehicle();
-    // A 401 from the check ends the session. The draft is offered again after sign-in.
-    if (session.signal.aborted) return;
-    const isAuthorised = check.verdict === "authorised";
-    if (isBlockedByCheck(draft, check)) {
-      const reason = isAuthorised ? "the vehicle is now authorised" : "there is a new warning";
+    const refusal = await issueDraft(session, draft, { fix, recheckVehicle });
+    if (refusal !== null) {
       playWarningHaptic();
-      session.toasts.showToast({ tone: "warning", message: `Not issued: ${reason}` });
+      session.toasts.showToast({ tone: "warning", message: `Not issued: ${refusal}` });
       return;
     }
-
-    const notice = toChargeNotice(draft, {
-      operator,
-      zone,
-      violationCode,
-      fix,
-      observationRequirement,
-      isAuthorised,
-      issuedAtMs: session.clock.getEpochMs(),
-    });
-    const resolutions = session.queue.buildChargeResolutions(
-      notice,
-      draft.queueItemId ?? undefined,
-    );
-    await session.charges.issueCharge(notice, draft.photos, resolutions);
     await session.draft.closeIssuedDraft();
     playSuccessHaptic();
-    navigation.replace("PrintTicket", { chargeId: notice.id, isJustIssued: true });
+    navigation.replace("PrintTicket", { chargeId: draft.id, isJustIssued: true });
   }
 
   const [issueCharge, isIssuing] = useAction(
-    () => flow.submitForm(issueDraft),
+    () => flow.submitForm(submitDraft),
     "Not issued: the charge couldn't be saved. Free up storage and try again.",
   );
-  const canIssue = hasPosition && isObserved && !flow.isCheckBlocking;
+  const canIssue = hasPosition && isObserved && !flow.isCheckBlocking && flow.warnings.length === 0;
   return { canIssue, issueCharge, isIssuing };
 }

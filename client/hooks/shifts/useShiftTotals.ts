@@ -3,11 +3,12 @@ import { useStore } from "zustand";
 
 import { useSession } from "@/context/SessionContext";
 import { useRecentCharges } from "@/hooks/charges/useCharges";
+import { isCounted } from "@shared/rules/chargeState";
 import type { Charge } from "@shared/schemas/charges";
 
 interface ShiftTotals {
+  /** Without the cancelled ones. */
   charges: Charge[];
-  /** Cancelled charges add nothing. */
   chargeAmountMinor: number;
   resolutionCount: number;
   pinCount: number;
@@ -21,12 +22,13 @@ export function useShiftTotals(startedAt: string, endedAt?: string): ShiftTotals
   const isInShift = (agentId: string | null, at: string | null): boolean =>
     agentId === session.userId && at !== null && at >= startedAt && (!endedAt || at <= endedAt);
 
-  const charges = useRecentCharges().filter((charge) => isInShift(charge.agentId, charge.issuedAt));
-  const payableCharges = charges.filter((charge) => charge.status !== "cancelled");
+  const charges = useRecentCharges().filter(
+    (charge) => isInShift(charge.agentId, charge.issuedAt) && isCounted(charge),
+  );
 
   return {
     charges,
-    chargeAmountMinor: sumBy(payableCharges, (charge) => charge.amountMinor),
+    chargeAmountMinor: sumBy(charges, (charge) => charge.amountMinor),
     resolutionCount: flags.filter((flag) => isInShift(flag.resolvedBy, flag.resolvedAt)).length,
     pinCount: pins.filter((pin) => isInShift(pin.agentId, pin.createdAt)).length,
   };

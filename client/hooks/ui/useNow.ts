@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { useRuntime } from "@/context/RuntimeContext";
 import { SECOND_MS } from "@shared/rules/time";
@@ -9,9 +9,13 @@ const DEFAULT_INTERVAL_MS = 15 * SECOND_MS;
 export function useNow(intervalMs = DEFAULT_INTERVAL_MS): number {
   const { clock, services } = useRuntime();
   const [nowMs, setNowMs] = useState(clock.getEpochMs);
+  const previousIntervalMsRef = useRef(intervalMs);
 
   useEffect(() => {
-    let cancelTimer = services.deviceClock.startTimer(updateTime, intervalMs);
+    // When `intervalMs` becomes shorter, the current value is already too old.
+    const firstDelayMs = intervalMs < previousIntervalMsRef.current ? 0 : intervalMs;
+    previousIntervalMsRef.current = intervalMs;
+    let cancelTimer = services.deviceClock.startTimer(updateTime, firstDelayMs);
     function updateTime(): void {
       cancelTimer();
       cancelTimer = services.deviceClock.startTimer(updateTime, intervalMs);

@@ -1,13 +1,15 @@
 import { z } from "zod";
 
+import { createEmitter } from "@/lib/emitter";
 import { createStoredValue } from "@/lib/storage/storedValue";
 import type { Services } from "@/services";
+import type { Unsubscribe } from "@/services/system";
 import { SECOND_MS, toTimestamp } from "@shared/rules/time";
 
 /** A smaller change of the offset is network latency, and applying it would reorder events. */
 const MIN_OFFSET_CHANGE_MS = 2 * SECOND_MS;
 
-export interface ServerTimeSample {
+interface ServerTimeSample {
   /** The server's time in the response. */
   epochMs: number;
   /** `DeviceClock.getMonotonicMs()` when the response arrived. */
@@ -22,6 +24,8 @@ export interface ServerClock {
   /** Null until this process has had a response. */
   getLastSample: () => ServerTimeSample | null;
   recordServerTime: (serverEpochMs: number, roundTripMs: number) => void;
+  /** Reports after each response by how much, at least, the corrected time had been wrong. */
+  onVerification: (listener: (errorMs: number) => void | Promise<void>) => Unsubscribe;
   /** Loads the offset that an earlier process stored. */
   restoreOffset: () => Promise<void>;
 }
@@ -31,6 +35,7 @@ export function createServerClock(
   reportError: (error: unknown) => void,
 ): ServerClock {
   const storedOffset = createStoredValue(storage, "clockOffsetMs", z.number());
+  const verificationEmitter = createEmitter<number>();
   let offsetMs = 0;
   let lastSample: ServerTimeSample | null = null;
 
@@ -52,16 +57,21 @@ export function createServerClock(
     getTimestamp: () => toTimestamp(getEpochMs()),
     correctDeviceTime: (deviceEpochMs) => deviceEpochMs + getOffsetMs(),
     getLastSample: () => lastSample,
+    onVerification: verificationEmitter.addListener,
 
     recordServerTime: (serverEpochMs, roundTripMs) => {
-      lastSample = { epochMs: serverEpochMs, monotonicMs: deviceClock.getMonotonicMs() };
-
       // The server read its clock at an unknown moment of the round trip.
       const uncertaintyMs = roundTripMs / 2;
-      const errorMs = serverEpochMs + uncertaintyMs - (deviceClock.getEpochMs() + offsetMs);
-      if (Math.abs(errorMs) <= uncertaintyMs + MIN_OFFSET_CHANGE_MS) return;
-      offsetMs += Math.round(errorMs);
-      storedOffset.writeValue(offsetMs).catch(reportError);
+      const serverNowMs = serverEpochMs + uncertaintyMs;
+      const errorMs = Math.max(0, Math.abs(serverNowMs - getEpochMs()) - uncertaintyMs);
+      lastSample = { epochMs: serverEpochMs, monotonicMs: deviceClock.getMonotonicMs() };
+
+      const newOffsetMs = Math.round(serverNowMs - deviceClock.getEpochMs());
+      if (Math.abs(newOffsetMs - offsetMs) > uncertaintyMs + MIN_OFFSET_CHANGE_MS) {
+        offsetMs = newOffsetMs;
+        storedOffset.writeValue(offsetMs).catch(reportError);
+      }
+      verificationEmitter.emitEvent(errorMs).catch(reportError);
     },
 
     restoreOffset: async () => {

@@ -1,5 +1,6 @@
 import type { ConfirmationRequest } from "@/services/system";
 import { formatMoney } from "@shared/format/money";
+import { isReviewable } from "@shared/rules/chargeState";
 import type { ReviewReason } from "@shared/schemas/chargeReviews";
 
 import type { CaseDetail, CaseKind } from "./caseRequests";
@@ -27,7 +28,7 @@ export const REVIEW_EXPLANATIONS: Record<ReviewReason, string> = {
 
 /** A review can open after its charge was cancelled. It then only needs to be closed. */
 export function getCancellationLabel(kind: CaseKind, { charge }: CaseDetail): string {
-  return charge.status === "cancelled" ? `Close ${kind}` : "Cancel charge";
+  return isReviewable(charge) ? "Cancel charge" : `Close ${kind}`;
 }
 
 function describeDecision(
@@ -36,7 +37,7 @@ function describeDecision(
   isCancellation: boolean,
 ): string {
   const subject = `The ${formatMoney(charge.amountMinor, charge.currency)} charge for ${charge.plate}`;
-  if (charge.status === "cancelled") return `${subject} is already cancelled.`;
+  if (!isReviewable(charge)) return `${subject} is already cancelled.`;
   if (!isCancellation) return `${subject} stays payable.`;
 
   const hasOtherOpenCase =

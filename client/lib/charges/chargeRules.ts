@@ -1,3 +1,4 @@
+import { isReviewable } from "@shared/rules/chargeState";
 import type { ChargeReview } from "@shared/schemas/chargeReviews";
 import type { Charge } from "@shared/schemas/charges";
 
@@ -13,13 +14,16 @@ export function getReviewStatus({ reviews }: Pick<Charge, "reviews">): ReviewSta
   );
 }
 
-export function canPrintCharge(charge: Charge): boolean {
-  return charge.status !== "cancelled";
-}
-
 export function canRequestVoid(charge: Charge, userId: string): boolean {
   const hasOpenRequest = charge.reviews.some(
     ({ reason, status }) => reason === "void_request" && status === "open",
   );
-  return charge.agentId === userId && charge.status !== "cancelled" && !hasOpenRequest;
+  return charge.agentId === userId && isReviewable(charge) && !hasOpenRequest;
+}
+
+/** The open reviews that the officer did not knowingly cause with an override or a void request. */
+export function listUnexpectedReviews({ reviews }: Pick<Charge, "reviews">): ChargeReview[] {
+  return reviews.filter(
+    ({ status, reason }) => status === "open" && reason !== "override" && reason !== "void_request",
+  );
 }

@@ -7,6 +7,7 @@ import { isCounted } from "@shared/rules/chargeState";
 import type { Charge } from "@shared/schemas/charges";
 
 import { chargeEntity } from "./chargeEntity";
+import { clockChangeEntity } from "./clockChangeEntity";
 import { photoEntity } from "./photoEntity";
 import { printEntity } from "./printEntity";
 import { voidRequestEntity } from "./voidRequestEntity";
@@ -29,7 +30,11 @@ export async function resendMissingRecords(
   function buildRecordWrites(charge: Charge): OutboxWrite[] {
     const serverCharge = serverChargesById[charge.id];
     const prints = differenceBy(charge.prints, serverCharge?.prints ?? [], getId);
-    const voidRequests = differenceBy(charge.reviews, serverCharge?.reviews ?? [], getId)
+    const reviews = differenceBy(charge.reviews, serverCharge?.reviews ?? [], getId);
+    const clockChanges = serverCharge
+      ? []
+      : reviews.filter(({ reason }) => reason === "clock_changed");
+    const voidRequests = reviews
       .filter(({ reason }) => reason === "void_request")
       .map(({ id, detail }) => ({ id, reason: detail ?? LOST_CANCELLATION_REASON }));
 
@@ -41,6 +46,7 @@ export async function resendMissingRecords(
 
     return [
       ...(serverCharge ? [] : [buildWrite(chargeEntity, charge)]),
+      ...clockChanges.map(({ id }) => buildWrite(clockChangeEntity, { id, chargeId: charge.id })),
       ...prints.map((print) => buildWrite(printEntity, print)),
       ...voidRequests.map((request) =>
         buildWrite(voidRequestEntity, { ...request, chargeId: charge.id }),

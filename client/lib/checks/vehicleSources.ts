@@ -9,7 +9,7 @@ import { getVehicleEndpoint } from "@shared/schemas/vehicles";
 
 import type { LiveRecords, VehicleSources } from "./vehicleCheck";
 
-const RECHECK_TIMEOUT_MS = 2 * SECOND_MS;
+export const RECHECK_TIMEOUT_MS = 2 * SECOND_MS;
 
 export const LIVE_VEHICLE_QUERY_KEY = "vehicle";
 

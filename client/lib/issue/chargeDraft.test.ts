@@ -10,6 +10,8 @@ it("resets the override, acknowledgements and observation confirmation for anoth
   expect(getPlateChanges(buildDraft({ plate: "KL68XRT" }), "MT70WFA")).toEqual({
     plate: "MT70WFA",
     overrideReason: "",
+    acceptedReviewReasons: [],
+    observationId: null,
     acknowledgedAdvisories: [],
     confirmedObservationId: null,
   });

@@ -1,6 +1,8 @@
 import { z } from "zod";
 
+import type { Migration } from "@/lib/storage/storedValue";
 import { chargePhotoSchema } from "@shared/schemas/chargePhotos";
+import { REVIEW_REASONS } from "@shared/schemas/chargeReviews";
 import { chargeNoticeSchema } from "@shared/schemas/charges";
 import { idSchema } from "@shared/schemas/common";
 import { agentLocationSchema } from "@shared/schemas/locations";
@@ -25,6 +27,10 @@ export const chargeDraftSchema = z.object({
   queueItemId: idSchema.nullable(),
   overrideReason: z.string(),
   acknowledgedAdvisories: noticeFields.advisories,
+  /** The reviews that the officer was warned of, and accepted. */
+  acceptedReviewReasons: z.array(z.enum(REVIEW_REASONS)),
+  /** The observation that the chosen code relies on. It stays here after that observation ends. */
+  observationId: idSchema.nullable(),
   /** The observation since whose start the officer confirmed that the vehicle has not moved. */
   confirmedObservationId: idSchema.nullable(),
   /** The plate for which the fields below were entered. */
@@ -40,10 +46,20 @@ export const chargeDraftSchema = z.object({
 export type ChargeDraft = z.infer<typeof chargeDraftSchema>;
 export type DraftChanges = Partial<Omit<ChargeDraft, "id">>;
 
+export const DRAFT_MIGRATIONS: Migration[] = [
+  (draft: { confirmedObservationId: string | null }) => ({
+    ...draft,
+    acceptedReviewReasons: [],
+    observationId: draft.confirmedObservationId,
+  }),
+];
+
 /** The officer's decisions apply to one plate in one zone, and are reset when either changes. */
 export const EMPTY_DECISIONS = {
   overrideReason: "",
   acknowledgedAdvisories: [],
+  acceptedReviewReasons: [],
+  observationId: null,
   confirmedObservationId: null,
 } satisfies DraftChanges;
 

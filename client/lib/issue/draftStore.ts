@@ -10,6 +10,7 @@ import {
   type ChargeDraft,
   chargeDraftSchema,
   createEmptyDraft,
+  DRAFT_MIGRATIONS,
   type DraftChanges,
   hasContent,
 } from "./chargeDraft";
@@ -49,7 +50,12 @@ interface DraftDependencies extends Dependencies<
 
 export async function createDraftStore(dependencies: DraftDependencies): Promise<DraftStore> {
   const { charges, profile, reportError, services, storage, userId } = dependencies;
-  const storedDraft = createStoredValue(storage, "chargeDraft", chargeDraftSchema);
+  const storedDraft = createStoredValue(
+    storage,
+    "chargeDraft",
+    chargeDraftSchema,
+    DRAFT_MIGRATIONS,
+  );
   const initialDraft = await storedDraft.readValue();
   const store = createStore<DraftState>(() => ({ draft: initialDraft, isClosed: false }));
   const getOpenDraft = (): ChargeDraft | null => selectOpenDraft(store.getState());

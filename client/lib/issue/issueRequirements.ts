@@ -48,3 +48,9 @@ export function getObservationRequirement(
   const isConfirmed = draft.confirmedObservationId === observation.id;
   return { status: isConfirmed ? "met" : "unconfirmed", observation, remainingMs };
 }
+
+export function getRequiredObservation(
+  requirement: ObservationRequirement | null,
+): ActiveObservation | null {
+  return requirement && requirement.status !== "not_started" ? requirement.observation : null;
+}

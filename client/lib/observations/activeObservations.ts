@@ -8,13 +8,9 @@ import type { ViolationCode } from "@shared/schemas/violationCodes";
 
 const EXPIRY_MS = OBSERVATION_EXPIRY_MINUTES * MINUTE_MS;
 
-/** An observation with the durations that `ObservationTimer` measured. */
-export interface MeasuredObservation extends Observation {
+export interface ActiveObservation extends Observation {
+  /** Includes the time for which the phone slept or the app was closed. */
   elapsedMs: number;
-  ageMs: number;
-}
-
-export interface ActiveObservation extends MeasuredObservation {
   violationCode: ViolationCode;
 }
 
@@ -32,17 +28,19 @@ export function getRemainingMs(
 
 /** Omits the observations that have expired or that a charge has ended. The next due is first. */
 export function selectActiveObservations(
-  observations: MeasuredObservation[],
+  observations: Observation[],
   violationCodes: ViolationCode[],
   charges: Pick<Charge, "plate" | "issuedAt">[],
+  nowMs: number,
 ): ActiveObservation[] {
   const activeObservations = observations.flatMap((observation) => {
     const violationCode = violationCodes.find(({ id }) => id === observation.violationCodeId);
-    if (!violationCode || observation.ageMs >= getRequiredMs(violationCode) + EXPIRY_MS) return [];
+    const elapsedMs = nowMs - Date.parse(observation.startedAt);
+    if (!violationCode || elapsedMs >= getRequiredMs(violationCode) + EXPIRY_MS) return [];
     const isCharged = charges.some(
       ({ plate, issuedAt }) => plate === observation.plate && issuedAt >= observation.startedAt,
     );
-    return isCharged ? [] : [{ ...observation, violationCode }];
+    return isCharged ? [] : [{ ...observation, violationCode, elapsedMs }];
   });
   return sortBy(activeObservations, [(observation) => getRemainingMs(observation), "startedAt"]);
 }

@@ -2,22 +2,17 @@ import { fetchAllPages } from "@/lib/api/fetchAllPages";
 import type { ServerList } from "@/lib/cache/serverList";
 import type { Dependencies } from "@/lib/dependencies";
 import { buildWrite } from "@/lib/outbox/outboxEntity";
-import { SECOND_MS } from "@shared/rules/time";
 import {
   listObservationsEndpoint,
   type Observation,
   observationSchema,
 } from "@shared/schemas/observations";
 
-import type { MeasuredObservation } from "./activeObservations";
 import {
   applyPendingObservations,
   observationEndEntity,
   observationEntity,
 } from "./observationEntities";
-import { createObservationTimer } from "./observationTimer";
-
-const PROGRESS_SAVE_INTERVAL_MS = 15 * SECOND_MS;
 
 export type NewObservation = Pick<
   Observation,
@@ -26,26 +21,19 @@ export type NewObservation = Pick<
 
 /** The observations of every agent in the user's zones, without those marked gone. */
 export interface ObservationStore extends ServerList<Observation> {
-  /** Returns the observations with their durations now. */
-  measureObservations: () => MeasuredObservation[];
   startObservation: (observation: NewObservation) => Promise<void>;
   endObservation: (observationId: string) => Promise<void>;
 }
 
-export async function createObservationStore(
-  dependencies: Dependencies<
-    | "api"
-    | "clock"
-    | "onClose"
-    | "openServerList"
-    | "outbox"
-    | "reportError"
-    | "services"
-    | "storage"
-  >,
-): Promise<ObservationStore> {
-  const { api, clock, onClose, openServerList, outbox, reportError, services } = dependencies;
-  const timer = await createObservationTimer(dependencies);
+export async function createObservationStore({
+  api,
+  clock,
+  openServerList,
+  outbox,
+  services,
+}: Dependencies<
+  "api" | "clock" | "openServerList" | "outbox" | "services"
+>): Promise<ObservationStore> {
   const list = await openServerList({
     name: "observations",
     itemSchema: observationSchema,
@@ -55,31 +43,12 @@ export async function createObservationStore(
     mergeCopies: (current, received) => (current.endedAt && !received.endedAt ? current : received),
   });
 
-  let cancelSaveTimer: (() => void) | undefined;
-  function saveProgress(): void {
-    cancelSaveTimer?.();
-    const observations = list.getState().items;
-    if (observations.length === 0) return;
-    timer.saveProgress(observations).catch(reportError);
-    cancelSaveTimer = services.deviceClock.startTimer(saveProgress, PROGRESS_SAVE_INTERVAL_MS);
-  }
-  saveProgress();
-  onClose(list.subscribe(saveProgress));
-  onClose(() => cancelSaveTimer?.());
-
   return {
     ...list,
 
-    measureObservations: () =>
-      list.getState().items.map((observation) => ({
-        ...observation,
-        elapsedMs: timer.getElapsedMs(observation),
-        ageMs: timer.getAgeMs(observation),
-      })),
-
     startObservation: (observation) => {
       const id = services.generateUuid();
-      const payload = { ...observation, id, startedAt: timer.getStartTimestamp() };
+      const payload = { ...observation, id, startedAt: clock.getTimestamp() };
       return outbox.enqueueWrites([buildWrite(observationEntity, payload)]);
     },
 

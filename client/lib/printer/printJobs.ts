@@ -1,6 +1,7 @@
 import type { ChargeStore } from "@/lib/charges/chargeStore";
 import type { Dependencies } from "@/lib/dependencies";
 import type { ConfirmationRequest } from "@/services/system";
+import { isPrintable } from "@shared/rules/chargeState";
 import { buildTestTicket, buildTicket } from "@shared/rules/ticket";
 import type { Charge } from "@shared/schemas/charges";
 
@@ -27,7 +28,9 @@ export async function printCharge(
   charge: Charge,
 ): Promise<boolean> {
   const { printer, charges, profile, services } = dependencies;
-  if (printer.getState().isPrinting) return false;
+  // A cancellation can arrive while a printer is being paired.
+  const latestCharge = charges.findServerItem(charge.id) ?? charge;
+  if (printer.getState().isPrinting || !isPrintable(latestCharge)) return false;
 
   const outcome = await printer.printTicket(buildTicket(charge, profile.getState().operator));
   const isPrinted =

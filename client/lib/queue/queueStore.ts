@@ -2,20 +2,14 @@ import { differenceBy, partition } from "es-toolkit";
 
 import { fetchAllPages } from "@/lib/api/fetchAllPages";
 import type { ServerList, ServerListActions, ServerListState } from "@/lib/cache/serverList";
+import type { ChargeStore } from "@/lib/charges/chargeStore";
 import type { Dependencies } from "@/lib/dependencies";
 import { createDerivedStore, type ReadonlyStore, reuseEqualArray } from "@/lib/derivedStore";
-import { buildWrite, type OutboxWrite, selectItems } from "@/lib/outbox/outboxEntity";
-import { foldPlate } from "@shared/rules/plate";
+import { buildWrite, selectItems } from "@/lib/outbox/outboxEntity";
 import { DAY_MS, SECOND_MS } from "@shared/rules/time";
-import type { ChargeNotice } from "@shared/schemas/charges";
-import {
-  type Flag,
-  flagSchema,
-  listFlagsEndpoint,
-  type QueueOutcome,
-  type Resolution,
-} from "@shared/schemas/queue";
+import { type Flag, flagSchema, listFlagsEndpoint, type QueueOutcome } from "@shared/schemas/queue";
 
+import { applyOwnCharges } from "./chargedFlags";
 import { applyPendingResolutions, buildConflictToast, resolutionEntity } from "./resolutionEntity";
 
 export const UNDO_INTERVAL_MS = 5 * SECOND_MS;
@@ -28,15 +22,10 @@ export interface QueueState extends Omit<ServerListState<Flag>, "items"> {
   resolvedItems: Flag[];
 }
 
-/** The queue as the user sees it: the server's items, with the user's unsent resolutions applied. */
+/** The queue as the user sees it: the server's flags, with the user's resolutions and charges applied. */
 export interface QueueStore extends ReadonlyStore<QueueState>, ServerListActions<Flag> {
   /** Stores the resolution now, offers Undo in a toast, and sends it when that offer ends. */
   resolveItem: (item: Flag, outcome: OneTapOutcome) => Promise<void>;
-  /**
-   * Returns the writes that resolve the open flags of the notice's plate and zone. The item that
-   * started the charge, `queueItemId`, is included unless the officer entered another vehicle.
-   */
-  buildChargeResolutions: (notice: ChargeNotice, queueItemId?: string) => OutboxWrite[];
 }
 
 type FlagListDependencies = Dependencies<"api" | "clock" | "openServerList" | "userId">;
@@ -71,29 +60,23 @@ function openFlagList({
 
 export async function createQueueStore(
   dependencies: FlagListDependencies &
-    Dependencies<"outbox" | "reportError" | "services" | "toasts">,
+    Dependencies<"outbox" | "reportError" | "services" | "toasts"> & { charges: ChargeStore },
 ): Promise<QueueStore> {
-  const { clock, outbox, reportError, services, toasts, userId } = dependencies;
+  const { charges, clock, outbox, reportError, services, toasts, userId } = dependencies;
   const list = await openFlagList(dependencies);
-  const store = createDerivedStore([list], (previousState?: QueueState): QueueState => {
-    const { items, ...refreshState } = list.getState();
-    const [openItems, resolvedItems] = partition(items, (item) => item.status === "open");
-    return {
-      ...refreshState,
-      resolvedItems,
-      openItems: reuseEqualArray(previousState?.openItems, openItems),
-    };
-  });
-
-  function buildResolutionWrite(item: Flag, resolution: Omit<Resolution, "id">): OutboxWrite {
-    const id = services.generateUuid();
-    return buildWrite(resolutionEntity, {
-      ...resolution,
-      id,
-      queueItemId: item.id,
-      plate: item.plate,
-    });
-  }
+  const store = createDerivedStore(
+    [list, charges, outbox],
+    (previousState?: QueueState): QueueState => {
+      const { items, ...refreshState } = list.getState();
+      const flags = applyOwnCharges(items, charges.getState().items, outbox.getState().items);
+      const [openItems, resolvedItems] = partition(flags, (item) => item.status === "open");
+      return {
+        ...refreshState,
+        resolvedItems: reuseEqualArray(previousState?.resolvedItems, resolvedItems),
+        openItems: reuseEqualArray(previousState?.openItems, openItems),
+      };
+    },
+  );
 
   async function undoResolution(resolutionId: string, plate: string): Promise<void> {
     const isWithdrawn = await outbox.withdrawItem(resolutionId).catch(reportError);
@@ -120,7 +103,13 @@ export async function createQueueStore(
     }
 
     await withdrawRefusedResolutions(item);
-    const write = buildResolutionWrite(item, { outcome, resolvedAt: clock.getTimestamp() });
+    const write = buildWrite(resolutionEntity, {
+      id: services.generateUuid(),
+      queueItemId: item.id,
+      plate: item.plate,
+      outcome,
+      resolvedAt: clock.getTimestamp(),
+    });
     await outbox.enqueueWrites([write], { holdMs: UNDO_INTERVAL_MS });
     toasts.showToast({
       tone: "success",
@@ -130,21 +119,5 @@ export async function createQueueStore(
     });
   }
 
-  function buildChargeResolutions(notice: ChargeNotice, queueItemId?: string): OutboxWrite[] {
-    const isCharged = ({ id, plate, zoneId }: Flag): boolean =>
-      id === queueItemId
-        ? foldPlate(plate) === foldPlate(notice.plate)
-        : plate === notice.plate && zoneId === notice.zoneId;
-    const resolution = {
-      outcome: "charged",
-      chargeId: notice.id,
-      resolvedAt: notice.issuedAt,
-    } as const;
-    return store
-      .getState()
-      .openItems.filter(isCharged)
-      .map((item) => buildResolutionWrite(item, resolution));
-  }
-
-  return { ...list, ...store, resolveItem, buildChargeResolutions };
+  return { ...list, ...store, resolveItem };
 }

@@ -1,4 +1,5 @@
 import { chargeEntity } from "@/lib/charges/chargeEntity";
+import { clockChangeEntity } from "@/lib/charges/clockChangeEntity";
 import { photoEntity } from "@/lib/charges/photoEntity";
 import { printEntity } from "@/lib/charges/printEntity";
 import { voidRequestEntity } from "@/lib/charges/voidRequestEntity";
@@ -12,6 +13,7 @@ import { pinEntity } from "@/lib/sweep/pinEntity";
 export const OUTBOX_ENTITIES = {
   entities: [
     chargeEntity,
+    clockChangeEntity,
     observationEndEntity,
     observationEntity,
     photoEntity,

@@ -1,9 +1,11 @@
 import { type ApiCredentials, REQUEST_TIMEOUT_MS } from "@/lib/api/apiClient";
 import { refetchFailedQueries } from "@/lib/api/queryClient";
 import { createReferenceCache, type ReferenceCache } from "@/lib/authorisations/referenceCache";
+import { watchCancellations } from "@/lib/charges/cancellationNotices";
 import { type ChargeStore, createChargeStore, listPhotoIds } from "@/lib/charges/chargeStore";
 import type { AppCore, SessionCore } from "@/lib/dependencies";
 import { createDiagnosticsStore, type DiagnosticsStore } from "@/lib/diagnostics/diagnosticsStore";
+import { type ClockMonitor, startClockMonitor } from "@/lib/issue/clockMonitor";
 import { createDraftStore, type DraftStore } from "@/lib/issue/draftStore";
 import { type LocationSharing, startLocationSharing } from "@/lib/locations/locationSharing";
 import { createPositionStore, type PositionStore } from "@/lib/locations/positionStore";
@@ -38,6 +40,7 @@ export interface Session extends SessionCore {
   flagAlerts: FlagAlerts;
   referenceCache: ReferenceCache;
   charges: ChargeStore;
+  clockMonitor: ClockMonitor;
   draft: DraftStore;
   observations: ObservationStore;
   pins: PinStore;
@@ -60,19 +63,22 @@ export async function createSession(
   await moveVersion1Lists(core.storage).catch(core.reportError);
 
   const recentShifts = await openRecentShifts(core);
+  const charges = await createChargeStore(core);
   const stores = {
     ...core,
     recentShifts,
     shift: await createShiftStore({ ...core, recentShifts }),
     position: await createPositionStore(core),
-    queue: await createQueueStore(core),
+    queue: await createQueueStore({ ...core, charges }),
     referenceCache: await createReferenceCache(core),
-    charges: await createChargeStore(core),
+    charges,
+    clockMonitor: await startClockMonitor(core),
     observations: await createObservationStore(core),
     pins: await createPinStore(core),
     printer: await createPrinterStore(core),
     diagnostics: await createDiagnosticsStore(core),
   };
+  watchCancellations(stores);
   const draft = await createDraftStore(stores);
   const { deviceId, signedInAt } = await loadRegistration(core);
   const pushChannel = openPushChannel(core, deviceId);

@@ -11,8 +11,8 @@ import { ChargeSyncBanner } from "@/components/charges/ChargeSyncBanner";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Section } from "@/components/ui/Section";
-import { canPrintCharge } from "@/lib/charges/chargeRules";
 import type { ScreenProps } from "@/navigation/routes";
+import { isPrintable } from "@shared/rules/chargeState";
 
 const TITLE = "Charge";
 
@@ -22,7 +22,7 @@ export default function ChargeDetailScreen({ route }: ScreenProps<"ChargeDetail"
       {(charge, refetchCharge) => (
         <Screen
           header={<StackHeader title={TITLE} />}
-          footer={canPrintCharge(charge) && <ChargeActions charge={charge} />}
+          footer={isPrintable(charge) && <ChargeActions charge={charge} />}
           onRefresh={refetchCharge}
         >
           <ChargeHero charge={charge} />

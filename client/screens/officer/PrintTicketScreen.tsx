@@ -1,7 +1,9 @@
 import { type ReactNode, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { ChargeHero } from "@/components/charges/ChargeHero";
 import { ChargeLoader } from "@/components/charges/ChargeLoader";
+import { TicketBanner } from "@/components/charges/TicketBanner";
 import { IssuedHeading } from "@/components/printer/IssuedHeading";
 import { PrintButton } from "@/components/printer/PrintButton";
 import { PrinterProblemBanner } from "@/components/printer/PrinterBanners";
@@ -14,17 +16,42 @@ import { SPACE } from "@/constants/theme";
 import { useProfile } from "@/context/SessionContext";
 import { usePrinterState, useRefreshPrinterOnMount } from "@/hooks/printer/usePrinter";
 import { useScrollReset } from "@/hooks/ui/useScrollReset";
+import { listUnexpectedReviews } from "@/lib/charges/chargeRules";
 import type { ScreenProps } from "@/navigation/routes";
+import { isPrintable } from "@shared/rules/chargeState";
 import { buildTicket } from "@shared/rules/ticket";
 import type { Charge } from "@shared/schemas/charges";
 
 const TITLE = "Ticket";
 
-function ChargeTicket({ charge }: { charge: Charge }): ReactNode {
+function TicketContent({
+  charge,
+  isJustIssued,
+}: {
+  charge: Charge;
+  isJustIssued: boolean;
+}): ReactNode {
   const { operator } = useProfile();
+  const { fault, isPrinting } = usePrinterState();
   // Otherwise the recorded print would add COPY to the preview while the screen closes.
   const [initialCharge] = useState(charge);
-  return <TicketPreview ticket={buildTicket(initialCharge, operator)} />;
+  const scrollViewRef = useRef<ScrollView>(null);
+  // The banners are above the ticket.
+  useScrollReset(scrollViewRef, fault !== null && !isPrinting);
+  useScrollReset(scrollViewRef, listUnexpectedReviews(charge).length);
+
+  return (
+    <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+      {isJustIssued && isPrintable(charge) && <IssuedHeading charge={charge} />}
+      <TicketBanner charge={charge} />
+      <PrinterProblemBanner />
+      {isPrintable(charge) ? (
+        <TicketPreview ticket={buildTicket(initialCharge, operator)} />
+      ) : (
+        <ChargeHero charge={charge} />
+      )}
+    </ScrollView>
+  );
 }
 
 export default function PrintTicketScreen({
@@ -32,10 +59,6 @@ export default function PrintTicketScreen({
   route,
 }: ScreenProps<"PrintTicket">): ReactNode {
   const { chargeId, isJustIssued } = route.params;
-  const { fault, isPrinting } = usePrinterState();
-  const scrollViewRef = useRef<ScrollView>(null);
-  // The advice about a fault is above the ticket.
-  useScrollReset(scrollViewRef, fault !== null && !isPrinting);
   useRefreshPrinterOnMount();
 
   function closeScreen(): void {
@@ -57,11 +80,7 @@ export default function PrintTicketScreen({
             </>
           }
         >
-          <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-            {isJustIssued && <IssuedHeading charge={charge} />}
-            <PrinterProblemBanner />
-            <ChargeTicket charge={charge} />
-          </ScrollView>
+          <TicketContent charge={charge} isJustIssued={isJustIssued} />
           <View style={styles.printer}>
             <PrinterCard />
           </View>

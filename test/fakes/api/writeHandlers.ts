@@ -11,7 +11,7 @@ import {
 import { uploadPhotoEndpoint } from "@shared/schemas/chargePhotos";
 import { createPrintEndpoint } from "@shared/schemas/chargePrints";
 import { createVoidRequestEndpoint } from "@shared/schemas/chargeReviews";
-import { createChargeEndpoint } from "@shared/schemas/charges";
+import { createChargeEndpoint, reportClockChangeEndpoint } from "@shared/schemas/charges";
 import { createChecksEndpoint } from "@shared/schemas/checks";
 import { createLocationsEndpoint } from "@shared/schemas/locations";
 import { createObservationEndpoint, endObservationEndpoint } from "@shared/schemas/observations";
@@ -99,6 +99,8 @@ export function addWriteHandlers(api: FakeApi): void {
     });
     return insertOnce(requireRecord(data.charges, params.id).reviews, body, review);
   });
+
+  api.setHandler(reportClockChangeEndpoint, ({ params }) => requireRecord(data.charges, params.id));
 
   api.setHandler(createObservationEndpoint, ({ body }) =>
     insertOnce(data.observations, body, { ...body, ...getAgentFields(), endedAt: null }),

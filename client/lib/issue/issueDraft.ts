@@ -1,0 +1,124 @@
+import type { ReferenceCache } from "@/lib/authorisations/referenceCache";
+import type { ChargeStore } from "@/lib/charges/chargeStore";
+import { clockChangeEntity } from "@/lib/charges/clockChangeEntity";
+import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
+import { RECHECK_TIMEOUT_MS } from "@/lib/checks/vehicleSources";
+import type { Dependencies } from "@/lib/dependencies";
+import { selectActiveObservations } from "@/lib/observations/activeObservations";
+import type { ObservationStore } from "@/lib/observations/observationStore";
+import { buildWrite } from "@/lib/outbox/outboxEntity";
+import type { QueueStore } from "@/lib/queue/queueStore";
+import type { ListSync } from "@/lib/sync/listSync";
+import type { AgentLocation } from "@shared/schemas/locations";
+import { getFlagEndpoint } from "@shared/schemas/queue";
+
+import type { CompleteDraft } from "./chargeForm";
+import { toChargeNotice } from "./chargeNotice";
+import { listZoneCodes } from "./choiceRanking";
+import type { ClockMonitor } from "./clockMonitor";
+import {
+  getObservationRequirement,
+  getRequiredObservation,
+  isBlockedByCheck,
+} from "./issueRequirements";
+import { type DraftSources, findIssueWarnings } from "./issueWarnings";
+
+interface IssueDependencies extends Dependencies<
+  "api" | "clock" | "profile" | "reportError" | "services" | "signal"
+> {
+  charges: ChargeStore;
+  clockMonitor: ClockMonitor;
+  listSync: ListSync;
+  observations: ObservationStore;
+  queue: QueueStore;
+  referenceCache: ReferenceCache;
+}
+
+/** Asks the server for changes, since a socket can be dead for a while before that is noticed. */
+function refreshSources(
+  { api, listSync, queue, reportError, services }: IssueDependencies,
+  { queueItemId }: CompleteDraft,
+): Promise<void> {
+  async function pullChanges(): Promise<void> {
+    await listSync.pollLists();
+    // The queue omits a flag that was resolved before today.
+    if (queueItemId === null || queue.findServerItem(queueItemId)) return;
+    queue.storeItems([await api.callEndpoint(getFlagEndpoint, { params: { id: queueItemId } })]);
+  }
+
+  return new Promise((resolve) => {
+    const cancelTimeout = services.deviceClock.startTimer(resolve, RECHECK_TIMEOUT_MS);
+    void pullChanges().catch(reportError).finally(cancelTimeout).then(resolve);
+  });
+}
+
+function readSources(
+  { charges, clock, clockMonitor, observations, queue, referenceCache }: IssueDependencies,
+  draft: CompleteDraft,
+): DraftSources {
+  const { zones, violationCodes } = referenceCache.getState();
+  const zone = zones.find(({ id }) => id === draft.zoneId);
+  const violationCode = listZoneCodes(zone, violationCodes).find(
+    ({ id }) => id === draft.violationCodeId,
+  );
+  const vehicleObservations = selectActiveObservations(
+    observations
+      .getState()
+      .items.filter(({ plate, zoneId }) => plate === draft.plate && zoneId === draft.zoneId),
+    violationCodes,
+    charges.getState().items,
+    clock.getEpochMs(),
+  );
+  return {
+    zone,
+    violationCode,
+    resolvedFlags: queue.getState().resolvedItems,
+    observations: vehicleObservations,
+    observationRequirement: getObservationRequirement(draft, violationCode, vehicleObservations),
+    clockChanges: clockMonitor.getState(),
+  };
+}
+
+/**
+ * Judges `draft` again by the newest data that arrives within 2 seconds, and queues its charge.
+ * Resolves to null, or to the reason why it was not issued, in the officer's words.
+ */
+export async function issueDraft(
+  dependencies: IssueDependencies,
+  draft: CompleteDraft,
+  { fix, recheckVehicle }: { fix: AgentLocation; recheckVehicle: () => Promise<VehicleCheck> },
+): Promise<string | null> {
+  const { charges, clock, clockMonitor, profile, services, signal } = dependencies;
+  const [check] = await Promise.all([recheckVehicle(), refreshSources(dependencies, draft)]);
+  // A 401 ends the session. The draft is offered again after sign-in.
+  if (signal.aborted) return "sign in again first";
+
+  clockMonitor.checkClock();
+  const sources = readSources(dependencies, draft);
+  const { zone, violationCode, observationRequirement, clockChanges } = sources;
+  const isAuthorised = check.verdict === "authorised";
+  if (!zone) return "the zone is no longer yours";
+  if (isBlockedByCheck(draft, check))
+    return isAuthorised ? "the vehicle is now authorised" : "there is a new warning";
+  if (!violationCode || findIssueWarnings(draft, sources).length > 0)
+    return "there is a new warning";
+  if (observationRequirement && observationRequirement.status !== "met")
+    return "the observation isn't complete";
+
+  const observation = getRequiredObservation(observationRequirement);
+  const notice = toChargeNotice(draft, {
+    operator: profile.getState().operator,
+    zone,
+    violationCode,
+    fix,
+    observation,
+    isAuthorised,
+    issuedAtMs: clock.getEpochMs(),
+  });
+  const clockChangeWrites =
+    observation && clockChanges.affectedObservationIds.includes(observation.id)
+      ? [buildWrite(clockChangeEntity, { id: services.generateUuid(), chargeId: notice.id })]
+      : [];
+  await charges.issueCharge(notice, draft.photos, clockChangeWrites);
+  return null;
+}
