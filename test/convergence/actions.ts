@@ -1,18 +1,22 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout } from "node:timers/promises";
 
+import { refetchVehicleSources } from "@/lib/checks/vehicleSources";
 import { UNDO_INTERVAL_MS } from "@/lib/queue/queueStore";
 import type { Session } from "@/lib/session/session";
 import { findOpenShift } from "@/lib/shifts/recentShifts";
 import { HOUR_MS } from "@shared/rules/time";
-import { paymentSessionEndpoints, permitEndpoints, whitelistEndpoints } from "@shared/schemas/console/authorisations";
+import {
+  paymentSessionEndpoints,
+  permitEndpoints,
+  whitelistEndpoints,
+} from "@shared/schemas/console/authorisations";
 import { flagEndpoints } from "@shared/schemas/console/flags";
 import { userEndpoints } from "@shared/schemas/console/users";
 import { violationCodeEndpoints } from "@shared/schemas/console/violationCodes";
 import type { Endpoint } from "@shared/schemas/endpoint";
 import { decideReviewEndpoint, listReviewsEndpoint } from "@shared/schemas/reviews";
 import type { Zone } from "@shared/schemas/zones";
-import { refetchVehicleSources } from "@/lib/checks/vehicleSources";
 
 import { buildPermitValues } from "../factories/console";
 import { buildDecision } from "../factories/decisions";
@@ -59,7 +63,10 @@ export async function restoreSignal(phone: Phone): Promise<void> {
 }
 
 /** Each collection ignores the fields of `body` that belong to the others. */
-async function createOfficeRecord({ officeRecords, operator, plate, zone }: ActionContext, collection: Collection): Promise<void> {
+async function createOfficeRecord(
+  { officeRecords, operator, plate, zone }: ActionContext,
+  collection: Collection,
+): Promise<void> {
   const body = {
     ...buildPermitValues(zone, { plate }),
     id: randomUUID(),
@@ -73,7 +80,10 @@ async function createOfficeRecord({ officeRecords, operator, plate, zone }: Acti
   officeRecords.push({ collection, id: body.id });
 }
 
-async function changeOfficeRecord(context: ActionContext, change: "update" | "archive"): Promise<void> {
+async function changeOfficeRecord(
+  context: ActionContext,
+  change: "update" | "archive",
+): Promise<void> {
   const record = pickItem(context.officeRecords, context);
   if (!record) return;
   const { operator, plate, zone } = context;
@@ -107,10 +117,15 @@ export const ACTIONS: Record<string, (context: ActionContext) => unknown> = {
 
   cancelCharge: async (context) => {
     const { supervisor } = context.operator;
-    const { body } = await supervisor.callEndpoint(listReviewsEndpoint, { query: { status: "open" } });
+    const { body } = await supervisor.callEndpoint(listReviewsEndpoint, {
+      query: { status: "open" },
+    });
     const review = pickItem(body.items, context);
     if (!review) return;
-    await supervisor.callEndpoint(decideReviewEndpoint, { params: review, body: buildDecision("cancelled") });
+    await supervisor.callEndpoint(decideReviewEndpoint, {
+      params: review,
+      body: buildDecision("cancelled"),
+    });
   },
 
   // An agent
@@ -119,7 +134,11 @@ export const ACTIONS: Record<string, (context: ActionContext) => unknown> = {
   issueCharge: (context) => {
     const { operator, phone, plate } = context;
     const zone = pickItem(phone.session.referenceCache.getState().zones, context);
-    const notice = { plate, violationCodeId: operator.violationCode.id, issuedAt: phone.session.clock.getTimestamp() };
+    const notice = {
+      plate,
+      violationCodeId: operator.violationCode.id,
+      issuedAt: phone.session.clock.getTimestamp(),
+    };
     return zone && issueTestCharge(phone.session, { ...notice, zoneId: zone.id });
   },
 
@@ -144,7 +163,12 @@ export const ACTIONS: Record<string, (context: ActionContext) => unknown> = {
   startObservation: (context) => {
     const { operator, phone, plate } = context;
     const zone = pickItem(phone.session.referenceCache.getState().zones, context);
-    const observation = { ...ZONE_CENTRE, plate, region: "GB", violationCodeId: operator.violationCode.id };
+    const observation = {
+      ...ZONE_CENTRE,
+      plate,
+      region: "GB",
+      violationCodeId: operator.violationCode.id,
+    };
     return zone && phone.session.observations.startObservation({ ...observation, zoneId: zone.id });
   },
 

@@ -1,6 +1,6 @@
 // CONVERGENCE_SEED and CONVERGENCE_RUN_COUNT try other scenarios than those of `npm test`.
-import fc from "fast-check";
 import { mapAsync } from "es-toolkit";
+import fc from "fast-check";
 
 import { UNDO_INTERVAL_MS } from "@/lib/queue/queueStore";
 import { createSession } from "@server/features/accounts/signIn";
@@ -40,7 +40,13 @@ async function startPhone(operator: TestOperator, user: TestUser): Promise<Phone
   const token = await createSession(operator.db, user.id, "phone");
   const services = createSocketDevice(phoneServer, operator, { ...user, token });
   const session = await startConnectedSession(services);
-  const phone = { user, services, session, losesResponses: false, startedShiftIds: new Set<string>() };
+  const phone = {
+    user,
+    services,
+    session,
+    losesResponses: false,
+    startedShiftIds: new Set<string>(),
+  };
   services.httpClient.interceptors.response.use((response) => {
     if (phone.losesResponses) throw new Error("The response was dropped");
     return response;
@@ -61,7 +67,13 @@ it("gives every phone the server's state once signal returns, without a manual s
     const officeRecords = [];
 
     for (const { action, phoneIndex, zoneName, ...values } of steps) {
-      await ACTIONS[action]({ ...values, operator, officeRecords, phone: phones[phoneIndex], zone: operator[zoneName] });
+      await ACTIONS[action]({
+        ...values,
+        operator,
+        officeRecords,
+        phone: phones[phoneIndex],
+        zone: operator[zoneName],
+      });
     }
     for (const phone of phones) {
       await restoreSignal(phone);
@@ -70,9 +82,15 @@ it("gives every phone the server's state once signal returns, without a manual s
 
     await waitUntil(() => expect(phones.flatMap(listUnsentItems)).toEqual([]));
     const expectedStates = await mapAsync(phones, readServerState);
-    await waitUntil(async () => expect(await mapAsync(phones, readPhoneState)).toEqual(expectedStates));
+    await waitUntil(async () =>
+      expect(await mapAsync(phones, readPhoneState)).toEqual(expectedStates),
+    );
   });
 
   // A failure can depend on timing, so shrinking it would mislead.
-  await fc.assert(property.afterEach(stopTestRuntimes), { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true });
+  await fc.assert(property.afterEach(stopTestRuntimes), {
+    seed: SEED,
+    numRuns: RUN_COUNT,
+    endOnFailure: true,
+  });
 });

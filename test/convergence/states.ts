@@ -5,11 +5,11 @@ import { isAuthorised } from "@shared/rules/authorisation";
 import { getBreakStart } from "@shared/rules/shiftBreaks";
 import { listViolationCodesEndpoint, listZonesEndpoint } from "@shared/schemas/cachedLists";
 import { listChargesEndpoint } from "@shared/schemas/charges";
+import type { Charge } from "@shared/schemas/charges";
 import { listObservationsEndpoint } from "@shared/schemas/observations";
 import { listFlagsEndpoint } from "@shared/schemas/queue";
 import { listShiftsEndpoint, type Shift } from "@shared/schemas/shifts";
 import { getVehicleEndpoint } from "@shared/schemas/vehicles";
-import type { Charge } from "@shared/schemas/charges";
 
 import { type Phone, PLATES } from "./actions";
 import { checkPlate } from "../support/connectedPhone";
@@ -58,15 +58,16 @@ export async function readPhoneState({ session }: Phone): Promise<object> {
 
 /** The same state, as the server has it for the user of `phone`. */
 export async function readServerState({ user, startedShiftIds }: Phone): Promise<object> {
-  const [zones, violationCodes, openFlags, resolvedFlags, observations, charges, shifts] = await Promise.all([
-    user.callEndpoint(listZonesEndpoint),
-    user.callEndpoint(listViolationCodesEndpoint),
-    user.callEndpoint(listFlagsEndpoint),
-    user.callEndpoint(listFlagsEndpoint, { query: { status: "resolved" } }),
-    user.callEndpoint(listObservationsEndpoint),
-    user.callEndpoint(listChargesEndpoint),
-    user.callEndpoint(listShiftsEndpoint),
-  ]);
+  const [zones, violationCodes, openFlags, resolvedFlags, observations, charges, shifts] =
+    await Promise.all([
+      user.callEndpoint(listZonesEndpoint),
+      user.callEndpoint(listViolationCodesEndpoint),
+      user.callEndpoint(listFlagsEndpoint),
+      user.callEndpoint(listFlagsEndpoint, { query: { status: "resolved" } }),
+      user.callEndpoint(listObservationsEndpoint),
+      user.callEndpoint(listChargesEndpoint),
+      user.callEndpoint(listShiftsEndpoint),
+    ]);
   const verdicts = await flatMapAsync(PLATES, async (plate) => {
     const { body: records } = await user.callEndpoint(getVehicleEndpoint, { params: { plate } });
     return zones.body.items.map((zone) => {

@@ -1,8 +1,12 @@
 import { WebSocket } from "ws";
 
 import { NetworkError } from "@/lib/api/errors";
-import { buildVehicleCheck, type VehicleCheck, type VehicleSources } from "@/lib/checks/vehicleCheck";
 import type { PlateQuery } from "@/lib/authorisations/cachedRecords";
+import {
+  buildVehicleCheck,
+  type VehicleCheck,
+  type VehicleSources,
+} from "@/lib/checks/vehicleCheck";
 import type { Session } from "@/lib/session/session";
 import { createSocketPushChannel } from "@/lib/sync/socketPushChannel";
 import type { Operator } from "@shared/schemas/accounts";
@@ -14,7 +18,11 @@ import type { TestUser } from "../factories/testOperator";
 import type { FakeServices } from "../fakes/fakeServices";
 
 /** A signed-in phone with the real socket channel, which `connectivity.setOnline` also controls. */
-export function createSocketDevice(server: { url: string }, operator: Operator, user: TestUser): FakeServices {
+export function createSocketDevice(
+  server: { url: string },
+  operator: Operator,
+  user: TestUser,
+): FakeServices {
   const services = createRealApiDevice(server, operator, user);
 
   function openSocket(url: string): WebSocket {
@@ -24,7 +32,10 @@ export function createSocketDevice(server: { url: string }, operator: Operator, 
     return socket.once("close", unsubscribe);
   }
 
-  return { ...services, createPushChannel: (options) => createSocketPushChannel(options, openSocket) };
+  return {
+    ...services,
+    createPushChannel: (options) => createSocketPushChannel(options, openSocket),
+  };
 }
 
 /** Resolves once no sync is running, so that only the socket can bring a change. */
@@ -38,13 +49,21 @@ export async function startConnectedSession(services: FakeServices): Promise<Ses
 }
 
 /** Checks a plate against `sources`, which by default are the cache alone. */
-export async function checkPlate(session: Session, query: PlateQuery, sources?: VehicleSources): Promise<VehicleCheck> {
+export async function checkPlate(
+  session: Session,
+  query: PlateQuery,
+  sources?: VehicleSources,
+): Promise<VehicleCheck> {
   const { profile, referenceCache } = session;
   const cached = await referenceCache.findPlateRecords(query);
-  return buildVehicleCheck(query, sources ?? { cached, live: undefined, hasLiveCheckFailed: true }, {
-    zones: referenceCache.getState().zones,
-    ownCharges: [],
-    timeZone: profile.getState().operator.timeZone,
-    nowMs: Date.now(),
-  });
+  return buildVehicleCheck(
+    query,
+    sources ?? { cached, live: undefined, hasLiveCheckFailed: true },
+    {
+      zones: referenceCache.getState().zones,
+      ownCharges: [],
+      timeZone: profile.getState().operator.timeZone,
+      nowMs: Date.now(),
+    },
+  );
 }

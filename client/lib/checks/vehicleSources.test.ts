@@ -1,16 +1,16 @@
 import { REQUEST_TIMEOUT_MS } from "@/lib/api/apiClient";
 import { SECOND_MS } from "@shared/rules/time";
+import { userEndpoints } from "@shared/schemas/console/users";
 import { getVehicleEndpoint } from "@shared/schemas/vehicles";
 import { buildPaymentSession, TEST_PLATE } from "@test/factories/entities";
+import { createTestOperator } from "@test/factories/testOperator";
+import { checkPlate } from "@test/support/connectedPhone";
+import { setUpTestServer } from "@test/support/setUpTestServer";
 import { createFakeApiDevice, createRealApiDevice } from "@test/support/testDevice";
 import { startTestSession } from "@test/support/testRuntime";
+import { waitUntil } from "@test/support/waitUntil";
 
 import { refetchVehicleSources } from "./vehicleSources";
-import { checkPlate } from "@test/support/connectedPhone";
-import { createTestOperator } from "@test/factories/testOperator";
-import { setUpTestServer } from "@test/support/setUpTestServer";
-import { userEndpoints } from "@shared/schemas/console/users";
-import { waitUntil } from "@test/support/waitUntil";
 
 async function setUpRecheck() {
   const { api, services } = createFakeApiDevice();
@@ -89,7 +89,10 @@ describe("a live check in a zone that was just unassigned", () => {
     const operator = await createTestOperator(server);
     const { administrator, officer, zone } = operator;
     const session = await startTestSession(createRealApiDevice(server, operator, officer));
-    await administrator.callEndpoint(userEndpoints.update, { params: officer, body: { zoneIds: [] } });
+    await administrator.callEndpoint(userEndpoints.update, {
+      params: officer,
+      body: { zoneIds: [] },
+    });
     return { session, query: { plate: TEST_PLATE, zoneId: zone.id } };
   }
 
@@ -98,7 +101,10 @@ describe("a live check in a zone that was just unassigned", () => {
 
     const sources = await refetchVehicleSources(session, { ...query, zoneId: null });
 
-    expect(await checkPlate(session, query, sources)).toMatchObject({ verdict: "unknown", isZoneUnassigned: true });
+    expect(await checkPlate(session, query, sources)).toMatchObject({
+      verdict: "unknown",
+      isZoneUnassigned: true,
+    });
   });
 
   it("starts a sync that removes the zone", async () => {

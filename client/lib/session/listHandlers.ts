@@ -1,5 +1,5 @@
 import type { QueryKey } from "@tanstack/react-query";
-import { throttle, uniq } from "es-toolkit";
+import { throttle } from "es-toolkit";
 
 import { REFETCH_THROTTLE_MS, refetchAfterChange, waitForFetches } from "@/lib/api/queryClient";
 import type { ReferenceCache } from "@/lib/authorisations/referenceCache";
@@ -48,7 +48,6 @@ function createServerListHandler<Item>(list: ServerListActions<Item>): RecordLis
 function createChargeHandler({
   api,
   charges,
-  observations,
   onClose,
   queryClient,
   userId,
@@ -78,24 +77,16 @@ function createChargeHandler({
     pullList: () => {
       refetchSummaries();
       refetchQueries([CHARGES_QUERY_KEY, "detail"], [LIVE_VEHICLE_QUERY_KEY]);
-      const hasObservations = observations.getState().items.length > 0;
-      return Promise.all([
-        charges.downloadItems(),
-        hasObservations && observations.downloadItems(),
-      ]);
+      return charges.downloadItems();
     },
 
     storeRecords: (items) => {
       refetchSummaries();
-      for (const { id, agentId } of items) {
-        refetchQueries([CHARGES_QUERY_KEY, "detail", id]);
+      for (const { id, agentId, plate } of items) {
+        refetchQueries([CHARGES_QUERY_KEY, "detail", id], [LIVE_VEHICLE_QUERY_KEY, plate]);
         if (agentId === userId) changedOwnIds.add(id);
       }
-      const plates = uniq(items.map(({ plate }) => plate));
-      refetchQueries(...plates.map((plate) => [LIVE_VEHICLE_QUERY_KEY, plate]));
-      // A charge ends an observation of its plate without changing that record.
-      const isObserved = observations.getState().items.some(({ plate }) => plates.includes(plate));
-      return Promise.all([fetchOwnCharges(), isObserved && observations.downloadItems()]);
+      return fetchOwnCharges();
     },
   };
 }

@@ -91,6 +91,7 @@ it("pulls every list after an update of the app", async () => {
 it("distinguishes a response that it cannot read from an outage", async () => {
   const { api, services } = createFakeApiDevice();
   api.setHandler(getChangedListsEndpoint, () => ({ format: 2 }));
+  vi.spyOn(console, "warn").mockReturnValue();
 
   const { listSync } = await startTestSession(services);
 
@@ -105,7 +106,12 @@ it("pulls the list of a pushed record that it cannot read", async () => {
   api.data.permits.push(permit);
   vi.spyOn(console, "warn").mockReturnValue();
 
-  await channel.emitChange({ type: "records", list: "permits", items: [{ id: permit.id }], deletedIds: [] });
+  await channel.emitChange({
+    type: "records",
+    list: "permits",
+    items: [{ id: permit.id }],
+    deletedIds: [],
+  });
 
   expect(await referenceCache.listRecords("permits")).toEqual([permit]);
 });

@@ -8,6 +8,7 @@ import { activityEvents, charges, operators, violationCodes } from "../../db/sch
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { lockPlate } from "../cases/reviews/locks";
 import { openNewChargeReviews } from "../cases/reviews/newChargeReviews";
+import { publishChargedObservations } from "../observations/queries";
 import { lockFlagsOfCharge, resolveFlagsByCharge } from "../queue/chargedFlags";
 import { publishListChange, publishRecords } from "../sync/events/publish";
 import { requireWritableZone } from "../zones/assignments";
@@ -62,6 +63,7 @@ export async function createCharge(
     });
 
     await publishRecords(transaction, "charges", [RECORD_SCHEMAS.charges.parse(row)]);
+    await publishChargedObservations(transaction, charge);
     if (reviewCount > 0) await publishListChange(transaction, "cases", "supervisors");
     return true;
   });

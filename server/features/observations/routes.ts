@@ -5,11 +5,12 @@ import {
 } from "@shared/schemas/observations";
 
 import { endObservation } from "./endObservation";
-import { listActiveObservations } from "./queries";
+import { getObservation, listActiveObservations } from "./queries";
 import { insertOnce } from "../../db/insertOnce";
 import { requireRow } from "../../db/requireRow";
 import { observations, violationCodes } from "../../db/schema";
 import { defineRoute, getWriteStatus } from "../../http/defineRoute";
+import { lockPlate } from "../cases/reviews/locks";
 import { publishRecords } from "../sync/events/publish";
 import { requireWritableZone, requireZoneAccessAt } from "../zones/assignments";
 
@@ -24,9 +25,9 @@ export const observationRoutes = [
     const observation = { ...body, agentId: principal.userId };
     return db.runTransaction(async (transaction) => {
       const isFirstWrite = await insertOnce(transaction, observations, observation);
-      // Another officer can end the observation between its first write and a replay.
-      const { endedAt } = await requireRow(transaction, observations, body.id);
-      const item = { ...observation, agentName: principal.userName, endedAt };
+      // A charge can have ended the observation already. The lock orders a concurrent one.
+      await lockPlate(transaction, body.plate);
+      const item = await getObservation(transaction, body.id);
       if (isFirstWrite) await publishRecords(transaction, "observations", [item]);
       response.status(getWriteStatus(isFirstWrite));
       return item;
