@@ -49,6 +49,19 @@ describe("a server list", () => {
     expect(session.outbox.getState().items).toHaveLength(1);
   });
 
+  it("is downloaded again when a stored item no longer matches its schema", async () => {
+    const { api, services } = createFakeApiDevice();
+    const flag = addFlag(api);
+    await startTestSession(services);
+    for (const [key, text] of services.storage.values) {
+      if (key.includes(":list:flags:")) services.storage.values.set(key, text.replace('"plate"', '"oldPlate"'));
+    }
+
+    const { queue } = await startTestSession(services);
+
+    expect(queue.getState().openItems).toEqual([flag]);
+  });
+
   it("drops an item that the server no longer lists", async () => {
     const { api, services } = createFakeApiDevice();
     addFlag(api);

@@ -98,6 +98,8 @@ export async function openServerList<Item extends { id: string }>(
     getPartitionName: ({ id }) => id.slice(0, 1),
     ...options,
   });
+  // Without a refresh time the list is downloaded again. Its readable items serve until then.
+  if (storedList.hasUnreadableItems) await storedRefreshTime.removeValue().catch(reportError);
   let storedRefreshedAt = await storedRefreshTime.readValue();
   let isIncomplete =
     storedRefreshedAt === null || storedList.initialItems.length >= MAX_STORED_ITEM_COUNT;

@@ -46,7 +46,7 @@ describe("signing out with an unsent charge", () => {
     expect(api.data.charges).toMatchObject([{ agentId: user.id, photos: [{}] }]);
   });
 
-  it("removes the permits, which can be downloaded again", async () => {
+  it("removes the cached permits", async () => {
     const device = createFakeApiDevice();
     device.api.data.permits.push(buildPermit({ plate: "MT70WFA" }));
     const { services, signOut } = await issueUnsentCharge(device);
@@ -54,6 +54,17 @@ describe("signing out with an unsent charge", () => {
     await signOut();
 
     expect([...services.storage.values.values()].join()).not.toContain("MT70WFA");
+  });
+
+  it("downloads the permits again at the next sign-in", async () => {
+    const device = createFakeApiDevice();
+    device.api.data.permits.push(buildPermit());
+    const { signOut, signIn } = await issueUnsentCharge(device);
+    await signOut();
+
+    const { referenceCache } = await signIn();
+
+    expect((await referenceCache.listAuthorisationRecords()).permits).toHaveLength(1);
   });
 
   it("deletes the charge with deletesUnsyncedWork", async () => {

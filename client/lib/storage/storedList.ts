@@ -17,6 +17,7 @@ export interface StoredListFormat<Item> {
 interface StoredList<Item> {
   /** In no particular order, and without any item that was unreadable. */
   initialItems: Item[];
+  hasUnreadableItems: boolean;
   /** Replaces the list, and writes only the partitions that changed. Calls must not overlap. */
   writeItems: (items: Item[]) => Promise<void>;
 }
@@ -27,13 +28,11 @@ export async function openStoredList<Item>(
   keyPrefix: string,
   { itemSchema, migrations = [], getPartitionName }: StoredListFormat<Item>,
 ): Promise<StoredList<Item>> {
-  const partitionSchema = z
-    .array(itemSchema.nullable().catch(null))
-    .transform((items) => items.filter((item) => item !== null));
+  const partitionSchema = z.array(itemSchema.nullable().catch(null));
   const partitionMigrations = migrations.map(
     (migrateItem) => (items: never[]) => items.map((item) => migrateItem(item)),
   );
-  const storedPartitions = await readValuesByPrefix<Item[]>(
+  const storedPartitions = await readValuesByPrefix<(Item | null)[]>(
     storage,
     keyPrefix,
     partitionSchema,
@@ -43,8 +42,8 @@ export async function openStoredList<Item>(
   async function writeItems(allItems: Item[]): Promise<void> {
     const partitions = groupBy(allItems, (item) => keyPrefix + getPartitionName(item));
     const changedPartitions = Object.entries(partitions).filter(([key, items]) => {
-      const storedItems = storedPartitions.get(key) ?? [];
-      return reuseEqualArray(storedItems, items) !== storedItems;
+      const previousItems = storedPartitions.get(key) ?? [];
+      return reuseEqualArray(previousItems, items) !== previousItems;
     });
     if (changedPartitions.length > 0) {
       await storage.writeEntries(
@@ -58,8 +57,7 @@ export async function openStoredList<Item>(
     for (const key of emptyKeys) storedPartitions.delete(key);
   }
 
-  return {
-    initialItems: [...storedPartitions.values()].flatMap((items) => items ?? []),
-    writeItems,
-  };
+  const storedItems = [...storedPartitions.values()].flatMap((items) => items ?? [null]);
+  const initialItems = storedItems.filter((item) => item !== null);
+  return { initialItems, hasUnreadableItems: storedItems.includes(null), writeItems };
 }
