@@ -1,21 +1,33 @@
-import { apiKeys, auditEntries, rejectedItems } from "@server/db/schema";
+import { apiKeys, auditEntries, rejectedItems, zones } from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
 import { generateToken, hashSecret } from "@server/features/accounts/secrets";
+import type { Change } from "@server/features/changeLog/auditLog";
 import { DAY_MS, HOUR_MS, toTimestamp } from "@shared/rules/time";
-import type { AuditEntry } from "@shared/schemas/console/auditEntries";
+import type { LoggedValues } from "@shared/schemas/console/auditEntries";
 
 import { deriveId, generateExternalId, generatePlate } from "./random";
 import { ADMINISTRATOR, getUserId, STAFF } from "./staff";
+import { buildZonePolygon } from "./zones";
 
 export const API_KEY_ID = deriveId("payment provider key");
 const API_KEY_NAME = "Pay and display machines";
+
+const ARCHIVED_ZONE = {
+  name: "Ferry Terminal",
+  polygon: buildZonePolygon({ west: -6, south: -6, east: -4, north: -5 }),
+};
+
+function buildUpdate(entity: Change["entity"], summary: string, oldValues: LoggedValues, newValues: LoggedValues): Change {
+  const changedFields = Object.keys(newValues);
+  return { entity, action: "updated", summary, changedFields, oldValues, newValues };
+}
 
 /** Records the administrator's set-up, a month ago, in the console's change log. */
 export async function seedConsoleHistory(db: ScopedDatabase): Promise<void> {
   const userId = getUserId(ADMINISTRATOR);
   const getTimestamp = (index: number): string =>
     toTimestamp(Date.now() - 30 * DAY_MS + index * HOUR_MS);
-  const changes: Pick<AuditEntry, "entity" | "action" | "summary">[] = [
+  const changes: Change[] = [
     { entity: "zone", action: "imported", summary: "4 zones" },
     { entity: "violation_code", action: "imported", summary: "12 violation codes" },
     ...STAFF.filter(({ role }) => role !== null).map(
@@ -23,7 +35,11 @@ export async function seedConsoleHistory(db: ScopedDatabase): Promise<void> {
     ),
     { entity: "permit", action: "imported", summary: "320 permits" },
     { entity: "api_key", action: "created", summary: API_KEY_NAME },
+    buildUpdate("violation_code", "06", { amountMinor: "£60.00" }, { amountMinor: "£70.00" }),
+    buildUpdate("violation_code", "25", { observationMinutes: null }, { observationMinutes: 5 }),
+    { entity: "zone", action: "archived", summary: ARCHIVED_ZONE.name },
   ];
+  await db.insert(zones, { ...ARCHIVED_ZONE, archivedAt: getTimestamp(changes.length - 1) });
   await db.insert(
     auditEntries,
     changes.map((change, index) => ({ ...change, userId, at: getTimestamp(index) })),

@@ -1,37 +1,19 @@
-import { type Cookie, expect, test } from "@playwright/test";
+import { expect, test } from "@playwright/test";
 
 import { TEST_LOGINS } from "@dev/seed/staff";
 
 import { listAccessibilityViolations } from "./support/accessibility";
 import {
   chooseImportFile,
-  CONSOLE_VIEWPORT,
   getTableRow,
   openConsolePage,
   pressDialogButton,
+  setUpConsoleSession,
   signInToConsole,
 } from "./support/console";
 import { pressButton } from "./support/phone";
 
-// The browser's time zone differs from the operator's, which is Europe/London.
-test.use({
-  viewport: CONSOLE_VIEWPORT,
-  timezoneId: "Asia/Tokyo",
-  contextOptions: { reducedMotion: "reduce" },
-});
-
-let sessionCookies: Cookie[];
-
-// The tests share one session, because an account gets few sign-in codes an hour.
-test.beforeAll(async ({ browser }) => {
-  const page = await browser.newPage();
-  await page.goto("/admin/");
-  await signInToConsole(page, TEST_LOGINS["Console administrator"]);
-  sessionCookies = await page.context().cookies();
-  await page.close();
-});
-
-test.beforeEach(({ context }) => context.addCookies(sessionCookies));
+setUpConsoleSession(TEST_LOGINS["Console administrator"]);
 
 test("an administrator invites an officer to a zone", async ({ page }) => {
   await page.goto("/admin/staff");

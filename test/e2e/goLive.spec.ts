@@ -67,11 +67,7 @@ async function inviteStaff(page: Page, email: string, role: string): Promise<voi
   await pressButton(page, "Invite staff");
   await page.getByRole("textbox", { name: "Name" }).fill(`Quayside ${role}`);
   await page.getByRole("textbox", { name: "Email" }).fill(email);
-  const roleField = page.getByRole("combobox", { name: "Role" });
-  if ((await roleField.inputValue()) !== role) {
-    await roleField.click();
-    await page.getByRole("option", { name: role }).click();
-  }
+  await page.getByRole("radiogroup", { name: "Role" }).getByText(role).click();
   await page.getByRole("combobox", { name: "Zones" }).fill("Old");
   await page.getByRole("option", { name: "Old Town" }).click();
   await page.getByRole("textbox", { name: "Name" }).press("Enter");

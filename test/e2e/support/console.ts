@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from "@playwright/test";
+import { type Cookie, expect, type Locator, type Page, test } from "@playwright/test";
 
 import { pressButton, readSignInCode } from "./phone";
 
@@ -17,6 +17,26 @@ export async function signInToConsole(
   await codeField.fill(await readCode(page, email));
   await pressButton(page, "Sign in");
   await expect(page.getByRole("navigation")).toBeVisible();
+}
+
+/** Signs in once, and gives that session to every test of the file. */
+export function setUpConsoleSession(email: string): void {
+  // The browser's time zone differs from the operator's, which is Europe/London.
+  test.use({
+    viewport: CONSOLE_VIEWPORT,
+    timezoneId: "Asia/Tokyo",
+    contextOptions: { reducedMotion: "reduce" },
+  });
+
+  let sessionCookies: Cookie[];
+  test.beforeAll(async ({ browser }) => {
+    const page = await browser.newPage();
+    await page.goto("/admin/");
+    await signInToConsole(page, email);
+    sessionCookies = await page.context().cookies();
+    await page.close();
+  });
+  test.beforeEach(({ context }) => context.addCookies(sessionCookies));
 }
 
 export async function openConsolePage(page: Page, name: string): Promise<void> {
