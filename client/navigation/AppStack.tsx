@@ -9,6 +9,7 @@ import DataCollectionScreen from "@/screens/officer/DataCollectionScreen";
 import FlagScreen from "@/screens/officer/FlagScreen";
 import IssueChargeScreen from "@/screens/officer/IssueChargeScreen";
 import LookupScreen from "@/screens/officer/LookupScreen";
+import PatrolScreen from "@/screens/officer/PatrolScreen";
 import PhotoViewerScreen from "@/screens/officer/PhotoViewerScreen";
 import PrinterScreen from "@/screens/officer/PrinterScreen";
 import PrintTicketScreen from "@/screens/officer/PrintTicketScreen";
@@ -58,6 +59,7 @@ export function AppStack(): ReactNode {
         component={PhotoViewerScreen}
         options={{ animation: "fade" }}
       />
+      <Stack.Screen name="Patrol" component={PatrolScreen} options={FULL_SCREEN_FLOW_OPTIONS} />
       <Stack.Screen name="Lookup" component={LookupScreen} />
       <Stack.Screen name="Flag" component={FlagScreen} />
       <Stack.Screen name="ShiftSummary" component={ShiftSummaryScreen} />

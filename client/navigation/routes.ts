@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { CapturedPhoto } from "@/lib/charges/chargeStore";
+
 export type TabRoutes = {
   Home: undefined;
   Sweep: undefined;
@@ -15,6 +17,10 @@ export interface ChargePrefill {
   region?: string;
   zoneId?: string;
   queueItemId?: string;
+  /** A saved frame, which becomes the first photo. */
+  photo?: CapturedPhoto;
+  /** The officer has already seen the plate and its check, and neither needs a decision. */
+  skipsPlateStep?: boolean;
 }
 
 export type RootRoutes = {
@@ -24,7 +30,8 @@ export type RootRoutes = {
   ChargeDetail: { chargeId: string };
   VoidRequest: { chargeId: string };
   PhotoViewer: { chargeId: string; photoId: string };
-  Lookup: { plate?: string; opensScanner?: boolean } | undefined;
+  Patrol: undefined;
+  Lookup: { plate?: string; zoneId?: string; opensScanner?: boolean } | undefined;
   Flag: { queueItemId: string };
   ShiftSummary: { startedAt: string; endedAt: string; breakMs: number };
   Printer: undefined;

@@ -15,6 +15,7 @@ import {
   pickKerbPosition,
 } from "./random";
 import { getZoneId, ZONE_NAMES } from "./zones";
+import { PARKED_ROW, PARKED_ROW_ZONE_NAME } from "../parkedRow";
 import type { ZoneName } from "../town";
 
 const PERMIT_COUNT = 320;
@@ -65,6 +66,10 @@ function buildPayment(
   };
 }
 
+function listRowPlates(authorisation: "permit" | "payment"): string[] {
+  return PARKED_ROW.filter((vehicle) => vehicle.authorisation === authorisation).map(({ plate }) => plate);
+}
+
 async function seedPayments(db: ScopedDatabase): Promise<void> {
   const isRecent = gt(paymentSessions.createdAt, toTimestamp(Date.now() - 10 * MINUTE_MS));
   const [recentPayment] = await db
@@ -78,6 +83,7 @@ async function seedPayments(db: ScopedDatabase): Promise<void> {
     buildPayment("A012XYZ", "Market Square", 180),
     { ...buildPayment("WK21PNE", "Market Square", 0), paidUntil: null },
     buildPayment("YE19KPD", "Market Square", -57),
+    ...listRowPlates("payment").map((plate) => buildPayment(plate, PARKED_ROW_ZONE_NAME, randomInt(180, 360))),
     ...range(PAYMENT_COUNT).map(() =>
       buildPayment(generatePlate(), sample(ZONE_NAMES), randomInt(-60, 180)),
     ),
@@ -91,6 +97,7 @@ export async function seedAuthorisations(db: ScopedDatabase): Promise<void> {
     .insert(permits, [
       { ...buildPermit(0, "MT70WFA", "Market Square"), type: "Resident" },
       ...range(1, PERMIT_COUNT).map((index) => buildPermit(index)),
+      ...listRowPlates("permit").map((plate, index) => buildPermit(PERMIT_COUNT + index, plate, PARKED_ROW_ZONE_NAME)),
     ])
     .onConflictDoUpdate({
       target: permits.id,

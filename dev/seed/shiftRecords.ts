@@ -11,13 +11,15 @@ import type { Coordinates } from "@shared/schemas/common";
 import { buildRandomFlag } from "./flags";
 import { OPERATOR_SETTINGS } from "./operators";
 import { createPatrol, findZoneAt } from "./patrol";
-import { generateVehicle, occursWithProbability } from "./random";
+import { generatePlate, generateVehicle, occursWithProbability } from "./random";
 import { getUserId, type StaffMember } from "./staff";
 import { getZoneId, VIOLATION_CODES } from "./zones";
+import { PARKED_ROW } from "../parkedRow";
 import { toCoordinates, type ZoneName } from "../town";
 
 /** The order in which an agent's actions repeat, about 25 minutes apart. */
 const ACTION_CYCLE = [addPin, addCharge, addResolution, addPin, addCharge, addPin];
+const CHECK_INTERVAL_MS = 9 * SECOND_MS;
 const COMMON_VIOLATION_CODES = VIOLATION_CODES.slice(0, 4);
 
 /** Each shift loses its signal for these minutes, and syncs when it returns. */
@@ -31,6 +33,7 @@ export interface ShiftRecords {
   locations: NewRow<typeof schema.agentLocations>[];
   events: NewRow<typeof schema.activityEvents>[];
   pins: NewRow<typeof schema.sweepPins>[];
+  checks: NewRow<typeof schema.checks>[];
   charges: SeedCharge[];
   prints: NewRow<typeof schema.chargePrints>[];
   flags: NewRow<typeof schema.flags>[];
@@ -56,15 +59,32 @@ function addPin(records: ShiftRecords, { zoneName, position, ...event }: ActionC
   records.events.push({ ...event, type: "pin", refId: id });
 }
 
-function addCharge(records: ShiftRecords, { zoneName, position, ...event }: ActionContext): void {
+/** Adds the run of checks that ends with `chargedPlate`. */
+function addChecks(records: ShiftRecords, context: ActionContext, chargedPlate: string): void {
+  const { agentId, zoneName, position } = context;
+  const plates = range(randomInt(12, 40)).map(() =>
+    occursWithProbability(0.1) ? sample(PARKED_ROW).plate : generatePlate(),
+  );
+  for (const [index, plate] of [chargedPlate, ...plates].entries()) {
+    const at = toTimestamp(Date.parse(context.at) - MINUTE_MS - index * CHECK_INTERVAL_MS);
+    const verdict = index === 0 ? "not_authorised" : "authorised";
+    const zoneId = getZoneId(zoneName);
+    records.checks.push({ ...position, agentId, zoneId, plate, verdict, source: "scan", at, receivedAt: at });
+  }
+}
+
+function addCharge(records: ShiftRecords, context: ActionContext): void {
+  const { zoneName, position, ...event } = context;
   const { agentId, at, receivedAt } = event;
   const [id, printId] = [randomUUID(), randomUUID()];
   const violation = sample(occursWithProbability(0.7) ? COMMON_VIOLATION_CODES : VIOLATION_CODES);
   const printedAt = toTimestamp(Date.parse(at) + 20 * SECOND_MS);
   const observedMs = (violation.observationMinutes ?? 0) * MINUTE_MS;
 
+  const vehicle = generateVehicle();
+  addChecks(records, context, vehicle.plate);
   records.charges.push({
-    ...generateVehicle(),
+    ...vehicle,
     ...position,
     id,
     agentId,
@@ -126,6 +146,7 @@ export function simulateShift(
     locations: [],
     events: [],
     pins: [],
+    checks: [],
     charges: [],
     prints: [],
     flags: [],

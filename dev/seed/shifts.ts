@@ -51,6 +51,7 @@ async function insertShift(
     await transaction.insert(schema.activityEvents, records.events);
     await transaction.insert(schema.agentLocations, records.locations);
     await transaction.insert(schema.sweepPins, records.pins);
+    await transaction.insert(schema.checks, records.checks);
     await transaction.insert(schema.charges, records.charges);
     await transaction.insert(schema.chargePrints, records.prints);
     await transaction.insert(schema.flags, records.flags);

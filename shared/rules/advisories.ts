@@ -1,4 +1,4 @@
-import { maxBy } from "es-toolkit";
+import { maxBy, minBy } from "es-toolkit";
 
 import { findAuthorisingRecords, getEndMs, hasRecords } from "./authorisation";
 import { isCounted } from "./chargeState";
@@ -43,6 +43,14 @@ export function findLatestPayment(
       (payment) => payment.zoneId === zoneId && Date.parse(payment.startedAt) <= nowMs,
     ),
     (payment) => getEndMs(payment.paidUntil),
+  );
+}
+
+/** Of the payments in `zoneId` that start after `nowMs`, returns the first. */
+export function findNextPayment(payments: PaymentSession[], zoneId: string, nowMs: number): PaymentSession | undefined {
+  return minBy(
+    payments.filter((payment) => payment.zoneId === zoneId && Date.parse(payment.startedAt) > nowMs),
+    (payment) => Date.parse(payment.startedAt),
   );
 }
 

@@ -38,7 +38,8 @@ export function getPlateAffixes(plate: string): { prefix: string; suffix: string
   };
 }
 
-function isMistypedPlate(typedPlate: string, plate: string): boolean {
+/** Whether `typedPlate` is the start of `plate`, or differs from it by one edit. */
+export function isMistypedPlate(typedPlate: string, plate: string): boolean {
   const typedCharacters = Array.from(typedPlate);
   const isTruncated = typedCharacters.length >= MIN_PREFIX_LENGTH && plate.startsWith(typedPlate);
   return isTruncated || isWithinOneEdit(typedCharacters, Array.from(plate));
@@ -59,7 +60,7 @@ export function matchPlateRecords(
   const { prefix, suffix } = getPlateAffixes(plate);
   const isExact = (record: { plate: string }): boolean => record.plate === plate;
   const isConfusable = (record: { plate: string }): boolean =>
-    !isExact(record) && foldPlate(record.plate) === foldedPlate;
+    record.plate.length === plate.length && !isExact(record) && foldPlate(record.plate) === foldedPlate;
   const isMistyped = (record: { plate: string }): boolean =>
     !isExact(record) &&
     (record.plate.startsWith(prefix) || record.plate.endsWith(suffix)) &&

@@ -5,8 +5,6 @@ import { defineEndpoint } from "./endpoint";
 
 export const MAX_CHECK_BATCH_SIZE = 500;
 export const CHECK_PLATE_RETENTION_DAYS = 30;
-/** An agent's further checks of a plate within this time are part of the first. */
-export const CHECK_REPEAT_MINUTES = 10;
 
 /** `unknown` means that the zone's records are incomplete and none of them authorises the plate. */
 export const VERDICTS = ["authorised", "not_authorised", "unknown"] as const;

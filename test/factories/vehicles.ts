@@ -1,3 +1,4 @@
+import type { RecognisedLine } from "@/services/camera";
 import type { AuthorisationRecords } from "@shared/schemas/authorisations";
 import type { VehicleRecords } from "@shared/schemas/vehicles";
 
@@ -18,4 +19,8 @@ export function buildVehicleRecords(overrides: Partial<VehicleRecords> = {}): Ve
     scopeZoneIds: null,
     ...overrides,
   };
+}
+
+export function buildRecognisedLine(text: string, { x = 100, y = 500, height = 80 } = {}): RecognisedLine {
+  return { text, boundingBox: { x, y, height, width: text.length * height * 0.6 } };
 }

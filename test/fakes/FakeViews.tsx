@@ -6,9 +6,17 @@ import { Pressable, View } from "react-native";
 import type { CameraViewProps } from "@/services/camera";
 import type { MapViewProps } from "@/services/map";
 
-export function FakeCameraView({ ref, onReady, isTorchOn }: CameraViewProps) {
+/** A scanning camera returns each picture only when a test calls `finishFrame`. */
+export const fakeCamera: { finishFrame: (() => void) | null } = { finishFrame: null };
+
+export function FakeCameraView({ ref, onReady, isTorchOn, isScanning }: CameraViewProps) {
+  useEffect(() => () => void (fakeCamera.finishFrame = null), []);
   useImperativeHandle(ref, () => ({
-    takePicture: async () => `file:///cache/${randomUUID()}.jpg`,
+    takePicture: async () => {
+      if (isScanning) await new Promise<void>((resolve) => (fakeCamera.finishFrame = resolve));
+      fakeCamera.finishFrame = null;
+      return `file:///cache/${randomUUID()}.jpg`;
+    },
   }));
   const reportReady = useEffectEvent(onReady);
   useEffect(() => reportReady(), []);

@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, cleanup, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import { App } from "@/App";
@@ -7,7 +7,8 @@ import type { Services } from "@/services";
 
 import { getSession, startTestRuntime } from "./testRuntime";
 import type { FakeServices } from "../fakes/fakeServices";
-import { FakeCameraView, FakeMapView } from "../fakes/FakeViews";
+import { buildRecognisedLine } from "../factories/vehicles";
+import { fakeCamera, FakeCameraView, FakeMapView } from "../fakes/FakeViews";
 
 interface RenderOptions {
   isOnDuty?: boolean;
@@ -47,4 +48,13 @@ export async function enterText(label: string | RegExp, text: string): Promise<v
 /** React Navigation gives a tab the role `button` on iOS. */
 export function pressTab(name: keyof TabRoutes): Promise<void> {
   return pressControl(new RegExp(`^${name}(,|$)`), Platform.OS === "ios" ? "button" : "tab");
+}
+
+/** Lets the open scanner take one frame of each of `texts`. */
+export async function scanFrames(services: FakeServices, ...texts: string[]): Promise<void> {
+  for (const text of texts) {
+    services.textRecogniser.lines = [buildRecognisedLine(text)];
+    await waitFor(() => expect(fakeCamera.finishFrame).not.toBeNull());
+    await act(async () => fakeCamera.finishFrame?.());
+  }
 }

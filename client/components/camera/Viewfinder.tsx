@@ -1,26 +1,20 @@
-import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { type ReactNode, useRef, useState } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { IconButton } from "@/components/ui/IconButton";
-import { Column, Row } from "@/components/ui/Layout";
+import { Row } from "@/components/ui/Layout";
 import { FieldError } from "@/components/ui/Section";
-import { SPACE } from "@/constants/theme";
-import { useServices } from "@/context/RuntimeContext";
+import { useSession } from "@/context/SessionContext";
 import { useCamera } from "@/hooks/camera/useCamera";
-import { usePermissionStatus } from "@/hooks/permissions/usePermissionStatus";
+import { useAction } from "@/hooks/ui/useAction";
+import type { CameraHandle } from "@/services/camera";
 
-import { CameraDeniedState } from "./CameraDeniedState";
+import { CameraPreview, TorchButton } from "./CameraPreview";
 import { FullScreenLayout } from "./FullScreenModal";
 import { ShutterButton } from "./ShutterButton";
 
 interface ViewfinderProps {
   title: string;
-  shutterLabel: string;
-  /** Shown when taking the picture, or `onPicture`, fails. */
-  failureMessage: string;
   onPicture: (pictureUri: string) => Promise<void>;
   onClose: () => void;
   beforeShutter?: ReactNode;
@@ -33,8 +27,6 @@ interface ViewfinderProps {
 
 export function Viewfinder({
   title,
-  shutterLabel,
-  failureMessage,
   onPicture,
   onClose,
   beforeShutter,
@@ -42,33 +34,37 @@ export function Viewfinder({
   hasDoneButton = false,
   children,
 }: ViewfinderProps): ReactNode {
-  const { CameraView } = useServices();
-  const permissionStatus = usePermissionStatus("camera");
-  const { cameraRef, ...camera } = useCamera(onPicture);
+  const { reportError } = useSession();
+  const camera = useCamera();
+  const cameraRef = useRef<CameraHandle>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const hasPreview = permissionStatus === "granted" && camera.status !== "failed";
+  const [hasCaptureFailed, setHasCaptureFailed] = useState(false);
 
-  const torchButton = (
-    <IconButton
-      icon={isTorchOn ? "zap" : "zap-off"}
-      colour={isTorchOn ? "plate" : "foreground"}
-      accessibilityLabel={isTorchOn ? "Turn torch off" : "Turn torch on"}
-      onPress={() => setIsTorchOn(!isTorchOn)}
-    />
-  );
+  const [capturePicture, isCapturing] = useAction(async () => {
+    if (!cameraRef.current) return;
+    setHasCaptureFailed(false);
+    try {
+      await onPicture(await cameraRef.current.takePicture());
+    } catch (error) {
+      // The camera's modal would cover the toast that `useAction` shows.
+      reportError(error);
+      setHasCaptureFailed(true);
+    }
+  });
+
   const controls = (
     <>
       <Row>
         <Row isFlexible>{beforeShutter}</Row>
         <ShutterButton
-          accessibilityLabel={shutterLabel}
+          accessibilityLabel="Take photo"
           isDisabled={camera.status !== "ready"}
-          isBusy={camera.isCapturing}
-          onPress={camera.capturePicture}
+          isBusy={isCapturing}
+          onPress={capturePicture}
         />
         <Row isFlexible justify="flex-end">
           {hasDoneButton && (
-            <Button label="Done" isDisabled={camera.isCapturing} onPress={onClose} />
+            <Button label="Done" isDisabled={isCapturing} onPress={onClose} />
           )}
         </Row>
       </Row>
@@ -81,41 +77,17 @@ export function Viewfinder({
       title={title}
       closeLabel="Close camera"
       onClose={onClose}
-      trailing={hasPreview && torchButton}
-      footer={hasPreview && controls}
+      trailing={camera.hasPreview && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
+      footer={camera.hasPreview && controls}
     >
-      {hasPreview && (
-        <>
-          <CameraView
-            ref={cameraRef}
-            isTorchOn={isTorchOn}
-            isScanning={false}
-            onReady={camera.handleReady}
-            onError={camera.handleError}
-          />
-          <Column gap="md" justify="flex-end" style={[StyleSheet.absoluteFill, styles.overlay]}>
-            {children}
-            {camera.hasCaptureFailed && (
-              <Card>
-                <FieldError message={failureMessage} />
-              </Card>
-            )}
-          </Column>
-        </>
-      )}
-      {permissionStatus === "denied" && <CameraDeniedState />}
-      {camera.status === "failed" && (
-        <EmptyState
-          icon="camera-off"
-          tone="warning"
-          title="The camera didn't start"
-          message="Close any other app that is using it, then try again."
-        >
-          <Button label="Try again" icon="refresh-cw" onPress={camera.restartCamera} />
-        </EmptyState>
-      )}
+      <CameraPreview ref={cameraRef} camera={camera} isTorchOn={isTorchOn} isScanning={false}>
+        {children}
+        {hasCaptureFailed && (
+          <Card>
+            <FieldError message="Couldn't save the photo. Check the phone's storage and try again." />
+          </Card>
+        )}
+      </CameraPreview>
     </FullScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ overlay: { padding: SPACE.lg } });

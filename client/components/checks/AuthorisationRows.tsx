@@ -7,6 +7,7 @@ import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
 
 import { EarlierCharges } from "./EarlierCharges";
+import { LastSeenRow } from "./LastSeenRow";
 import { buildRecordRows } from "./recordRows";
 
 /** The plate's permits, whitelist entries, payment status and earlier charges. */
@@ -20,6 +21,7 @@ export function AuthorisationRows({ check }: { check: VehicleCheck }): ReactNode
       {rows.map(({ id, ...rowProps }) => (
         <ListRow key={id} {...rowProps} />
       ))}
+      <LastSeenRow check={check} />
       <EarlierCharges key={check.plate} records={check.records} />
     </Column>
   );

@@ -7,7 +7,7 @@ import { Row } from "@/components/ui/Layout";
 import { PickerChip } from "@/components/ui/PickerChip";
 import { NoZonesState } from "@/components/zones/NoZonesState";
 import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
-import { useVehicleCheck } from "@/hooks/checks/useVehicleCheck";
+import type { VehicleCheckResult } from "@/hooks/checks/useVehicleCheck";
 import { useOpenFlags } from "@/hooks/queue/useFlags";
 
 import { VehicleDetails } from "./VehicleDetails";
@@ -15,14 +15,16 @@ import { ZoneVerdictList } from "./ZoneVerdictList";
 
 interface LookupResultProps {
   plate: string;
+  /** The check of `plate` across all of the user's zones. */
+  vehicle: VehicleCheckResult;
   /** Null shows the result across all of the user's zones. */
   zoneId: string | null;
   onSelectZone: (zoneId: string | null) => void;
 }
 
-export function LookupResult({ plate, zoneId, onSelectZone }: LookupResultProps): ReactNode {
+export function LookupResult({ plate, vehicle, zoneId, onSelectZone }: LookupResultProps): ReactNode {
   const { zones, hasZoneList } = useReferenceData();
-  const { check, isCheckingLive, getZoneCheck } = useVehicleCheck({ plate, zoneId: null });
+  const { check, isCheckingLive, getZoneCheck } = vehicle;
   const flags = useOpenFlags().filter(
     (item) => item.plate === plate && (zoneId === null || item.zoneId === zoneId),
   );

@@ -1,21 +1,15 @@
 import { clamp } from "es-toolkit";
 import { type ReactNode, type Ref, useState } from "react";
-import { Keyboard, StyleSheet, TextInput } from "react-native";
+import { StyleSheet, TextInput } from "react-native";
 
-import { FullScreenModal } from "@/components/camera/FullScreenModal";
-import { Icon } from "@/components/ui/Icon";
 import { Column, Row } from "@/components/ui/Layout";
 import { FieldError } from "@/components/ui/Section";
-import { SpringPressable } from "@/components/ui/SpringPressable";
-import { FONT_FAMILIES, getTint, RADIUS, SPACE } from "@/constants/theme";
+import { FONT_FAMILIES, RADIUS, SPACE } from "@/constants/theme";
 import { useColourScheme, usePalette } from "@/context/ColourSchemeContext";
-import { useProfile } from "@/context/SessionContext";
 import { normalisePlate } from "@shared/rules/plate";
 import { plateSchema } from "@shared/schemas/common";
 
-import { PlateScanner } from "./PlateScanner";
-
-const FIELD_HEIGHT = 76;
+export const PLATE_FIELD_HEIGHT = 76;
 const MAX_FONT_SIZE = 38;
 const MIN_FONT_SIZE = 22;
 /** The width of a character and its spacing, relative to the font size. */
@@ -26,14 +20,14 @@ const MAX_INPUT_LENGTH = 16;
 interface PlateFieldProps {
   ref?: Ref<TextInput>;
   value: string;
-  /** Receives the normalised text, typed or scanned. It can be an invalid plate. */
+  /** Receives the normalised text. It can be an invalid plate. */
   onChange: (plate: string) => void;
-  /** Helps the scanner to rank plates. By default, the operator's region. */
-  region?: string;
+  /** Handles Enter, which then leaves the keyboard open. */
+  onSubmit?: () => void;
   error?: string;
   autoFocus?: boolean;
-  /** Opens the scanner when the field mounts. */
-  opensScanner?: boolean;
+  /** A button beside the field. */
+  trailing?: ReactNode;
 }
 
 function getFontSize(plate: string, inputWidth: number): number {
@@ -47,32 +41,19 @@ function getFormatError(plate: string): string | undefined {
   return plate.length > 1 ? plateSchema.safeParse(plate).error?.issues[0]?.message : undefined;
 }
 
-export function PlateField({
-  ref,
-  value,
-  onChange,
-  region,
-  error,
-  autoFocus = false,
-  opensScanner = false,
-}: PlateFieldProps): ReactNode {
+export function PlateField({ ref, value, onChange, onSubmit, error, autoFocus = false, trailing }: PlateFieldProps): ReactNode {
   const palette = usePalette();
   const colourScheme = useColourScheme();
-  const { defaultRegion } = useProfile().operator;
   const [inputWidth, setInputWidth] = useState(Infinity);
-  const fontSize = getFontSize(value, inputWidth);
+  // Rewriting the text on each keystroke duplicates characters on some Android keyboards.
+  const [rawText, setRawText] = useState(value);
+  const text = normalisePlate(rawText) === value ? rawText : value;
+  const fontSize = getFontSize(text, inputWidth);
   const errorMessage = error ?? getFormatError(value);
-  const [isScanning, setIsScanning] = useState(opensScanner);
-  const closeScanner = (): void => setIsScanning(false);
 
-  function openScanner(): void {
-    Keyboard.dismiss();
-    setIsScanning(true);
-  }
-
-  function confirmPlate(plate: string): void {
-    closeScanner();
-    onChange(plate);
+  function changeText(newText: string): void {
+    setRawText(newText);
+    onChange(normalisePlate(newText));
   }
 
   return (
@@ -81,44 +62,32 @@ export function PlateField({
         <TextInput
           ref={ref}
           aria-label="Plate"
-          value={value}
-          onChangeText={(text) => onChange(normalisePlate(text))}
+          value={text}
+          onChangeText={changeText}
+          onBlur={() => setRawText(value)}
+          onSubmitEditing={onSubmit}
+          blurOnSubmit={!onSubmit}
           onLayout={({ nativeEvent }) => setInputWidth(nativeEvent.layout.width)}
           placeholder="Enter plate"
           placeholderTextColor={palette.onPaperMuted}
           cursorColor={palette.onPlate}
           maxLength={MAX_INPUT_LENGTH}
-          autoFocus={autoFocus && !opensScanner}
+          autoFocus={autoFocus}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
           spellCheck={false}
           allowFontScaling={false}
-          enterKeyHint="done"
+          enterKeyHint={onSubmit ? "go" : "done"}
           keyboardAppearance={colourScheme}
           style={[
             styles.input,
             { fontSize, backgroundColor: palette.plate, color: palette.onPlate },
           ]}
         />
-        <SpringPressable
-          aria-label="Scan plate"
-          onPress={openScanner}
-          style={[styles.scanButton, { backgroundColor: getTint(palette, "primary") }]}
-        >
-          <Icon name="camera" size={28} colour="primary" />
-        </SpringPressable>
+        {trailing}
       </Row>
       {errorMessage !== undefined && <FieldError message={errorMessage} />}
-      {isScanning && (
-        <FullScreenModal accessibilityLabel="Scanner" onClose={closeScanner}>
-          <PlateScanner
-            region={region ?? defaultRegion}
-            onConfirm={confirmPlate}
-            onClose={closeScanner}
-          />
-        </FullScreenModal>
-      )}
     </Column>
   );
 }
@@ -127,7 +96,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    height: FIELD_HEIGHT,
+    height: PLATE_FIELD_HEIGHT,
     paddingHorizontal: SPACE.sm,
     paddingVertical: 0,
     borderRadius: RADIUS.field,
@@ -136,12 +105,5 @@ const styles = StyleSheet.create({
     textAlign: "center",
     outlineStyle: "solid",
     outlineWidth: 0,
-  },
-  scanButton: {
-    width: FIELD_HEIGHT,
-    height: FIELD_HEIGHT,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADIUS.field,
   },
 });

@@ -1,10 +1,10 @@
-import { orderBy } from "es-toolkit";
+import { compact, orderBy } from "es-toolkit";
 
 import type { ListRowProps } from "@/components/ui/ListRow";
 import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatDate, formatDuration } from "@shared/format/time";
-import { findLatestPayment } from "@shared/rules/advisories";
+import { findLatestPayment, findNextPayment } from "@shared/rules/advisories";
 import {
   coversZone,
   isPaymentValid,
@@ -14,7 +14,7 @@ import {
 import type { PaymentSession, Permit, WhitelistEntry } from "@shared/schemas/authorisations";
 import type { Zone } from "@shared/schemas/zones";
 
-import { formatPaidUntil } from "./verdictText";
+import { formatPaidUntil, formatPaymentStart } from "./verdictText";
 
 const MAX_NAMED_ZONE_COUNT = 2;
 
@@ -79,8 +79,10 @@ function describePayment(payment: PaymentSession, context: RowContext): RecordRo
   const paidUntil = formatPaidUntil(payment, nowMs, timeZone);
   const zoneName = zoneId === null && formatZoneNames([payment.zoneId], zones);
   if (!isPaymentValid(payment, nowMs)) {
-    const subtitle = joinDetails(paidUntil, zoneName);
-    return { ...row, tone: "danger", title: "Payment expired", subtitle };
+    const subtitle = joinDetails(payment.paidUntil && paidUntil, zoneName);
+    return Date.parse(payment.startedAt) > nowMs
+      ? { ...row, tone: "warning", title: formatPaymentStart(payment, nowMs, timeZone), subtitle }
+      : { ...row, tone: "danger", title: "Payment expired", subtitle };
   }
   if (zoneId !== null && zoneId !== payment.zoneId) {
     const title = `Paid in ${formatZoneNames([payment.zoneId], zones)}`;
@@ -92,13 +94,13 @@ function describePayment(payment: PaymentSession, context: RowContext): RecordRo
   return { ...row, tone: "success", title: paidUntil, subtitle: joinDetails(timeLeft, zoneName) };
 }
 
-/** The latest payment in each checked zone, and any current one in a zone paid for by mistake. */
+/** The latest and the next payment in each checked zone, and any current one in another zone. */
 function listRelevantPayments(
   payments: PaymentSession[],
   { zoneId, zones, nowMs }: RowContext,
 ): PaymentSession[] {
   return zones
-    .flatMap((zone) => findLatestPayment(payments, zone.id, nowMs) ?? [])
+    .flatMap(({ id }) => compact([findLatestPayment(payments, id, nowMs), findNextPayment(payments, id, nowMs)]))
     .filter(
       (payment) => zoneId === null || payment.zoneId === zoneId || isPaymentValid(payment, nowMs),
     );

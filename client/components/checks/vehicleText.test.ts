@@ -64,6 +64,17 @@ describe("formatRegionMismatch", () => {
 });
 
 describe("buildRecordRows", () => {
+  it("lists a payment that has not started, after one that has expired", () => {
+    const { paymentSessions } = buildPaymentsUntil("2027-01-07T10:00:00Z");
+    const times = { startedAt: "2027-01-07T12:02:00Z", paidUntil: "2027-01-07T13:00:00Z" };
+    paymentSessions.push(buildPaymentSession({ zoneId: zone.id, ...times }));
+
+    expect(buildRecordRows(checkRecords({ paymentSessions }), context).slice(0, 2)).toMatchObject([
+      { title: "Payment expired" },
+      { title: "Payment starts at 12:02", subtitle: "Paid until 13:00", tone: "warning" },
+    ]);
+  });
+
   it.each([
     ["Valid until 31 March 2027", {}],
     ["Expired on 2 January 2027", { validTo: "2027-01-02T12:00:00Z" }],

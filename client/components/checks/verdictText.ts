@@ -25,6 +25,11 @@ export function formatPaidUntil(
   return `Paid until ${formatTimeWithDay(paidUntil, getLocalDay(nowMs, timeZone), timeZone)}`;
 }
 
+/** `Payment starts at 12:30`, or `Payment starts at 8 Jan, 09:00` */
+export function formatPaymentStart({ startedAt }: PaymentSession, nowMs: number, timeZone: string): string {
+  return `Payment starts at ${formatTimeWithDay(startedAt, getLocalDay(nowMs, timeZone), timeZone)}`;
+}
+
 /** `Checked live just now` or `Using records cached 12 min ago` */
 export function formatCheckSource({
   isZoneUnassigned,

@@ -12,9 +12,10 @@ import { useProfile, useSession } from "@/context/SessionContext";
 import { useTodayCharges } from "@/hooks/charges/useTodayCharges";
 import { useDuty } from "@/hooks/shifts/useDuty";
 import { useShiftTotals } from "@/hooks/shifts/useShiftTotals";
-import { useTodayPins } from "@/hooks/sweep/useTodayPins";
+import { useToday } from "@/hooks/ui/useToday";
 import { useOpenOwnTimeline } from "@/hooks/timeline/useOpenOwnTimeline";
 import { useAction } from "@/hooks/ui/useAction";
+import { useIsShortWindow } from "@/hooks/ui/useIsShortWindow";
 import { useNow } from "@/hooks/ui/useNow";
 import { findOpenShift } from "@/lib/shifts/recentShifts";
 import type { PhoneShift } from "@/lib/shifts/shiftStore";
@@ -23,7 +24,7 @@ import { joinDetails } from "@shared/format/text";
 import { formatDuration, formatTime } from "@shared/format/time";
 import { isCounted } from "@shared/rules/chargeState";
 import { getBreakMs, getBreakStart } from "@shared/rules/shiftBreaks";
-import { toTimestamp } from "@shared/rules/time";
+import { getDayRange, toTimestamp } from "@shared/rules/time";
 
 const SAVE_FAILURE_MESSAGE = "Couldn't save that. Try again.";
 
@@ -35,28 +36,29 @@ const END_SHIFT_CONFIRMATION: ConfirmationRequest = {
 };
 
 function ShiftFigures({ shift: { onDutySince, breaks } }: { shift: PhoneShift }): ReactNode {
-  const { charges, pinCount } = useShiftTotals(onDutySince);
+  const { charges, checkCount } = useShiftTotals(onDutySince);
+  const isShortWindow = useIsShortWindow();
   const nowMs = useNow();
   const durationMs = nowMs - Date.parse(onDutySince) - getBreakMs(breaks, toTimestamp(nowMs));
 
   return (
     <>
-      <HeroFigure label="Shift" value={formatDuration(durationMs)} />
+      {!isShortWindow && <HeroFigure label="Shift" value={formatDuration(durationMs)} />}
+      <HeroFigure label="Checked" value={checkCount} />
       <HeroFigure label="Charges" value={charges.length} />
-      <HeroFigure label="Pins" value={pinCount} />
     </>
   );
 }
 
 function TodayFigures(): ReactNode {
-  const { userId } = useSession();
+  const { start } = getDayRange(useToday(), useProfile().operator.timeZone);
+  const { checkCount } = useShiftTotals(start);
   const chargeCount = useTodayCharges().filter(isCounted).length;
-  const pinCount = useTodayPins().filter(({ agentId }) => agentId === userId).length;
 
   return (
     <>
+      <HeroFigure label="Checked today" value={checkCount} />
       <HeroFigure label="Charges today" value={chargeCount} />
-      <HeroFigure label="Pins today" value={pinCount} />
     </>
   );
 }

@@ -45,8 +45,6 @@ export function EvidenceCamera({
   return (
     <Viewfinder
       title={retakenPhoto ? `Retake photo ${photoIndex + 1}` : `Photo ${photoIndex + 1}`}
-      shutterLabel="Take photo"
-      failureMessage="Couldn't save the photo. Check the phone's storage and try again."
       onPicture={savePicture}
       onClose={onClose}
       hasDoneButton={!retakenPhoto && photos.length > 0}

@@ -2,6 +2,7 @@ import { type ReactNode, useRef } from "react";
 import type { TextInput } from "react-native";
 
 import { PlateField } from "@/components/checks/PlateField";
+import { ScanButton } from "@/components/checks/ScanButton";
 import { ObservationRow } from "@/components/observations/ObservationRow";
 import { ObserveButton } from "@/components/observations/ObserveButton";
 import { Card } from "@/components/ui/Card";
@@ -9,6 +10,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useServices } from "@/context/RuntimeContext";
 import { useProfile } from "@/context/SessionContext";
+import { useCheckLogging } from "@/hooks/checks/useCheckLogging";
 import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
 import { useAction } from "@/hooks/ui/useAction";
 import {
@@ -26,6 +28,7 @@ import { CheckDecisions } from "./CheckDecisions";
 import { LocationBanner } from "./LocationBanner";
 import { PlateActions } from "./PlateActions";
 import { PlateChangeBanner } from "./PlateChangeBanner";
+import { PlatePhoto } from "./PlatePhoto";
 import { RegionChip } from "./RegionChip";
 import { StepLayout } from "./StepLayout";
 import { ZoneField } from "./ZoneField";
@@ -37,6 +40,14 @@ export function PlateStep({ flow }: { flow: IssueFlow }): ReactNode {
   const { draft, updateDraft, check, zone } = flow;
   const [observation] = flow.observations;
   const canCheck = zone !== undefined && isValidPlate(draft.plate);
+  const [photo] = draft.photos;
+  const markScanned = useCheckLogging(draft.plate, check);
+  const changePlate = (plate: string): void => updateDraft(getPlateChanges(draft, plate));
+
+  function enterScannedPlate(plate: string): void {
+    markScanned(plate);
+    changePlate(plate);
+  }
 
   const [startNextVehicle] = useAction(async () => {
     const hasInput = hasDetails(draft) || draft.overrideReason !== "";
@@ -53,11 +64,12 @@ export function PlateStep({ flow }: { flow: IssueFlow }): ReactNode {
       <PlateField
         ref={plateInputRef}
         value={draft.plate}
-        region={draft.region}
         error={flow.errors.plate?.message}
         autoFocus={draft.plate === ""}
-        onChange={(plate) => updateDraft(getPlateChanges(draft, plate))}
+        onChange={changePlate}
+        trailing={<ScanButton region={draft.region} zoneId={draft.zoneId} onPlate={enterScannedPlate} />}
       />
+      {photo && <PlatePhoto photoId={photo.id} plate={draft.plate} isCompact />}
       <ZoneField
         flow={flow}
         leading={

@@ -80,7 +80,7 @@ export function StepLayout({
           <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
             {STEP_TITLES[draft.step]}
           </Text>
-          {hasPlateBadge && <PlateBadge plate={draft.plate} />}
+          {hasPlateBadge && <PlateBadge plate={draft.plate} size="large" />}
         </Row>
         <IssueWarnings flow={flow} />
         {children}

@@ -13,12 +13,14 @@ import { BODY_TYPES } from "@shared/schemas/charges";
 import { ColourField } from "./ColourField";
 import { ContinueButton } from "./ContinueButton";
 import { MakeField } from "./MakeField";
+import { PlatePhoto } from "./PlatePhoto";
 import { StepLayout } from "./StepLayout";
 
 export function VehicleStep({ flow }: { flow: IssueFlow }): ReactNode {
   const { draft, errors, updateDraft } = flow;
   // The same plate from another region is another vehicle.
   const lastCharge = flow.check?.records.charges.find(({ region }) => region === draft.region);
+  const [photo] = draft.photos;
   const isEmpty = !hasVehicleDetails(draft);
 
   // The live check can deliver the last charge after this step has opened.
@@ -35,6 +37,7 @@ export function VehicleStep({ flow }: { flow: IssueFlow }): ReactNode {
 
   return (
     <StepLayout flow={flow} hasPlateBadge footer={<ContinueButton onPress={flow.submitStep} />}>
+      {photo && <PlatePhoto photoId={photo.id} plate={draft.plate} isCompact />}
       {lastCharge && (
         <Banner
           tone="primary"

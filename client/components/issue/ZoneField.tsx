@@ -1,4 +1,3 @@
-import { sortBy, union } from "es-toolkit";
 import type { ReactNode } from "react";
 
 import { Chip, ChipGroup } from "@/components/ui/Chip";
@@ -9,7 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
 import {
-  describeProximity,
+  listZoneOptions,
   getPickedZoneChanges,
   type ZoneDetection,
 } from "@/lib/issue/zoneSelection";
@@ -51,11 +50,7 @@ export function ZoneField({ flow, leading }: ZoneFieldProps): ReactNode {
             title="Zone"
             label={zone?.name ?? "Choose zone"}
             icon={draft.zoneSource === "gps" ? "navigation" : "map-pin"}
-            options={union(detectedZones, sortBy(zones, ["name"])).map((option) => ({
-              value: option.id,
-              label: option.name,
-              detail: describeProximity(option, zoneDetection),
-            }))}
+            options={listZoneOptions(zones, zoneDetection)}
             selectedValue={zone?.id}
             onSelect={pickZone}
           />

@@ -2,6 +2,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { MapLayout } from "@/components/map/MapLayout";
+import { PatrolButton } from "@/components/patrol/PatrolButton";
 import { FilterChips } from "@/components/ui/FilterChips";
 import { IconButton } from "@/components/ui/IconButton";
 import { Column, Row } from "@/components/ui/Layout";
@@ -104,6 +105,7 @@ export function SweepMap({ zones, initialBounds, onSelectVehicle }: SweepMapProp
           onSelect={({ polygon }) => fitBounds(getBounds([polygon]))}
         />
         <Row>
+          <PatrolButton variant="secondary" flexGrow={1} />
           <DropPinButton zones={zones} />
           <IconButton
             icon="list"

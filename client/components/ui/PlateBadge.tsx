@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { FONT_FAMILIES, RADIUS } from "@/constants/theme";
+import { FONT_FAMILIES, MAX_FONT_SCALE, RADIUS } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
 
-import { Text } from "./Text";
+import { MAX_CELL_FONT_SCALE, Text } from "./Text";
 
-const FONT_SIZES = { small: 14, medium: 18, large: 24 };
+const FONT_SIZES = { small: 14, medium: 18, large: 24, hero: 28 };
 
 interface PlateBadgeProps {
   plate: string;
@@ -20,7 +20,7 @@ export function PlateBadge({ plate, size = "medium" }: PlateBadgeProps): ReactNo
 
   return (
     <View style={[styles.badge, badgeStyle]}>
-      <Text colour="onPlate" numberOfLines={1} style={[styles.text, textStyle]}>
+      <Text colour="onPlate" numberOfLines={1} maxFontSizeMultiplier={size === "hero" ? MAX_CELL_FONT_SCALE : MAX_FONT_SCALE} style={[styles.text, textStyle]}>
         {plate}
       </Text>
     </View>

@@ -1,54 +1,36 @@
-import { type RefObject, useEffect, useRef, useState } from "react";
+import { useEffect, useState } from "react";
 
 import { useSession } from "@/context/SessionContext";
-import { useAction } from "@/hooks/ui/useAction";
-import type { CameraHandle } from "@/services/camera";
+import { usePermissionStatus } from "@/hooks/permissions/usePermissionStatus";
 
-interface Camera {
-  cameraRef: RefObject<CameraHandle | null>;
-  status: "starting" | "ready" | "failed";
+export interface Camera {
+  status: "awaiting_permission" | "denied" | "starting" | "ready" | "failed";
+  hasPreview: boolean;
   handleReady: () => void;
-  handleError: (error: Error) => void;
+  handleError: (error: unknown) => void;
   restartCamera: () => void;
-  capturePicture: () => void;
-  isCapturing: boolean;
-  hasCaptureFailed: boolean;
 }
 
-/** Asks for the camera permission, and passes each picture's temporary URI to `onPicture`. */
-export function useCamera(onPicture: (pictureUri: string) => Promise<void>): Camera {
+/** Asks for the camera permission, and follows the state of one `CameraPreview`. */
+export function useCamera(): Camera {
   const { permissions, reportError } = useSession();
-  const cameraRef = useRef<CameraHandle>(null);
-  const [status, setStatus] = useState<Camera["status"]>("starting");
-  const [hasCaptureFailed, setHasCaptureFailed] = useState(false);
+  const permissionStatus = usePermissionStatus("camera");
+  const [viewStatus, setViewStatus] = useState<Camera["status"]>("starting");
+  const refusalStatus = permissionStatus === "denied" ? "denied" : "awaiting_permission";
+  const status = permissionStatus === "granted" ? viewStatus : refusalStatus;
 
   useEffect(() => {
     permissions.requestPermission("camera").catch(reportError);
   }, [permissions, reportError]);
 
-  const [capturePicture, isCapturing] = useAction(async () => {
-    if (!cameraRef.current) return;
-    setHasCaptureFailed(false);
-    try {
-      await onPicture(await cameraRef.current.takePicture());
-    } catch (error) {
-      // The camera's modal would cover the toast that `useAction` shows.
-      reportError(error);
-      setHasCaptureFailed(true);
-    }
-  });
-
   return {
-    cameraRef,
     status,
-    capturePicture,
-    isCapturing,
-    hasCaptureFailed,
-    handleReady: () => setStatus("ready"),
-    restartCamera: () => setStatus("starting"),
+    hasPreview: status === "starting" || status === "ready",
+    handleReady: () => setViewStatus("ready"),
+    restartCamera: () => setViewStatus("starting"),
     handleError: (error) => {
       reportError(error);
-      setStatus("failed");
+      setViewStatus("failed");
     },
   };
 }

@@ -9,7 +9,7 @@ import { normalisePlate } from "@shared/rules/plate";
 
 import { useVehicleSources } from "./useVehicleSources";
 
-interface VehicleCheckResult {
+export interface VehicleCheckResult {
   /** Null for an invalid plate, and until the cache has been read. */
   check: VehicleCheck | null;
   isCheckingLive: boolean;

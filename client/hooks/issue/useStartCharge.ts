@@ -7,8 +7,11 @@ import { type ChargeDraft, isDraftOfVehicle } from "@/lib/issue/chargeDraft";
 import { selectUnfinishedDraft } from "@/lib/issue/draftStore";
 import type { ChargePrefill } from "@/navigation/routes";
 
-/** Returns the function that opens the issue flow. A draft of the same vehicle is resumed. */
-export function useStartCharge(): (prefill?: ChargePrefill) => void {
+/**
+ * Returns the function that opens the issue flow. A draft of the same vehicle is resumed.
+ * `onVehicleDraft` is called unless the user chooses to resume the draft of another vehicle.
+ */
+export function useStartCharge(onVehicleDraft?: (draft: ChargeDraft) => void): (prefill?: ChargePrefill) => void {
   const navigation = useNavigation();
   const session = useSession();
   const { defaultRegion } = useProfile().operator;
@@ -31,7 +34,10 @@ export function useStartCharge(): (prefill?: ChargePrefill) => void {
       await session.draft.saveDraft({ ...draft, queueItemId }).catch(session.reportError);
     } else if (!draft || (await confirmReplacement(draft))) {
       await session.draft.startDraft({
+        step: prefill?.skipsPlateStep ? "vehicle" : "plate",
         plate: prefill?.plate ?? "",
+        detailsPlate: prefill?.plate ?? "",
+        photos: prefill?.photo ? [prefill.photo] : [],
         region: prefill?.region ?? defaultRegion,
         zoneId: prefill?.zoneId ?? null,
         queueItemId: prefill?.queueItemId ?? null,
@@ -42,6 +48,8 @@ export function useStartCharge(): (prefill?: ChargePrefill) => void {
   const [startCharge] = useAction(async (prefill?: ChargePrefill) => {
     if (!(await ensureOnDuty())) return;
     await prepareDraft(prefill);
+    const { draft } = session.draft.getState();
+    if (draft && prefill && isDraftOfVehicle(draft, prefill)) onVehicleDraft?.(draft);
     // A notification can open a flag above the flow; `pop` avoids a second copy of the flow.
     navigation.navigate("IssueCharge", undefined, { pop: true });
   });

@@ -1,15 +1,15 @@
-import { sumBy } from "es-toolkit";
 import { useStore } from "zustand";
 
 import { useSession } from "@/context/SessionContext";
 import { useRecentCharges } from "@/hooks/charges/useCharges";
 import { isCounted } from "@shared/rules/chargeState";
+import { countChecks } from "@/lib/checks/checkLog";
 import type { Charge } from "@shared/schemas/charges";
 
 interface ShiftTotals {
   /** Without the cancelled ones. */
   charges: Charge[];
-  chargeAmountMinor: number;
+  checkCount: number;
   resolutionCount: number;
   pinCount: number;
 }
@@ -19,6 +19,7 @@ export function useShiftTotals(startedAt: string, endedAt?: string): ShiftTotals
   const session = useSession();
   const pins = useStore(session.pins, (state) => state.items);
   const flags = useStore(session.queue, (state) => state.resolvedItems);
+  const checkCount = useStore(session.checkLog, (state) => countChecks(state, startedAt, endedAt));
   const isInShift = (agentId: string | null, at: string | null): boolean =>
     agentId === session.userId && at !== null && at >= startedAt && (!endedAt || at <= endedAt);
 
@@ -28,7 +29,7 @@ export function useShiftTotals(startedAt: string, endedAt?: string): ShiftTotals
 
   return {
     charges,
-    chargeAmountMinor: sumBy(charges, (charge) => charge.amountMinor),
+    checkCount,
     resolutionCount: flags.filter((flag) => isInShift(flag.resolvedBy, flag.resolvedAt)).length,
     pinCount: pins.filter((pin) => isInShift(pin.agentId, pin.createdAt)).length,
   };

@@ -1,10 +1,8 @@
 import { range } from "es-toolkit";
 
-import { findNearestPlates, rankPlateCandidates } from "./plateCandidates";
+import { buildRecognisedLine as buildLine } from "@test/factories/vehicles";
 
-function buildLine(text: string, { x = 100, y = 500, height = 80 } = {}) {
-  return { text, boundingBox: { x, y, height, width: text.length * height * 0.6 } };
-}
+import { findNearestPlates, rankPlateCandidates } from "./plateCandidates";
 
 it.each([
   ["a dealer's name", "HARTWELL"],

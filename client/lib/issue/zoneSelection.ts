@@ -47,9 +47,16 @@ export function detectZones(
   };
 }
 
-export function describeProximity(zone: Zone, detection: ZoneDetection): string | undefined {
-  if (zone === detection.currentZone) return "You are here";
-  return detection.detectedZones.includes(zone) ? "Nearby" : undefined;
+/** Lists `zones` for a picker, beginning with the detected ones. */
+export function listZoneOptions(
+  zones: Zone[],
+  { currentZone, detectedZones }: ZoneDetection,
+): { value: string; label: string; detail?: string }[] {
+  return union(detectedZones, zones).map((zone) => {
+    const option = { value: zone.id, label: zone.name };
+    if (zone === currentZone) return { ...option, detail: "You are here" };
+    return detectedZones.includes(zone) ? { ...option, detail: "Nearby" } : option;
+  });
 }
 
 /**
@@ -65,7 +72,8 @@ export function getDetectedZoneChanges(
     draft.zoneId === null || (draft.zoneSource === "gps" && !hasContent(draft));
 
   if (!isFollowingGps) {
-    const isInZone = detectedZones.some(({ id }) => id === draft.zoneId);
+    const containingZones = freshFix ? findZonesContainingPoint(detectedZones, freshFix) : [];
+    const isInZone = containingZones.some(({ id }) => id === draft.zoneId);
     return draft.zoneSource === null && isInZone ? gpsSource : null;
   }
   const zoneId = currentZone?.id ?? null;

@@ -54,6 +54,11 @@ export interface BatchState {
   attempts: number;
 }
 
+/** Returns the unsent records of `entity`, oldest first. */
+export function selectBatchRecords<QueuedRecord extends BatchRecord>(batches: BatchState[], entity: BatchEntity<QueuedRecord>): QueuedRecord[] {
+  return (batches.find((batch) => batch.entity === entity)?.records ?? []) as QueuedRecord[];
+}
+
 export interface BatchQueue extends ReadonlyStore<BatchState> {
   /** Never rejects: after a failed write, the records are still sent from memory. */
   addRecords: (records: BatchRecord[]) => Promise<void>;

@@ -12,6 +12,8 @@ export async function deleteOrphanedPhotos(
   { outbox, services: { photoFiles }, userId }: Dependencies<"outbox" | "services" | "userId">,
   usedPhotoIds: string[],
 ): Promise<void> {
+  await photoFiles.clearTemporaryPictures();
+
   const { items, unreadableItemCount } = outbox.getState();
   // An unreadable item can be a photo that has not been uploaded.
   if (unreadableItemCount > 0) return;

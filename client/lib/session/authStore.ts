@@ -101,6 +101,7 @@ export function createAuthStore(app: AppCore, preferences: PreferencesStore): Au
 
     await session.storage.eraseStorage();
     await photoFiles.deleteDirectory(getPhotoDirectory(session.userId));
+    await photoFiles.clearTemporaryPictures();
   }
 
   return {

@@ -3,6 +3,7 @@ import { clockChangeEntity } from "@/lib/charges/clockChangeEntity";
 import { photoEntity } from "@/lib/charges/photoEntity";
 import { printEntity } from "@/lib/charges/printEntity";
 import { voidRequestEntity } from "@/lib/charges/voidRequestEntity";
+import { checkEntity } from "@/lib/checks/checkEntity";
 import { fixEntity } from "@/lib/locations/fixEntity";
 import { observationEndEntity, observationEntity } from "@/lib/observations/observationEntities";
 import { resolutionEntity } from "@/lib/queue/resolutionEntity";
@@ -23,5 +24,5 @@ export const OUTBOX_ENTITIES = {
     shiftEventEntity,
     voidRequestEntity,
   ],
-  batchEntities: [fixEntity],
+  batchEntities: [fixEntity, checkEntity],
 };

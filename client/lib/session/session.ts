@@ -3,6 +3,7 @@ import { refetchFailedQueries } from "@/lib/api/queryClient";
 import { createReferenceCache, type ReferenceCache } from "@/lib/authorisations/referenceCache";
 import { watchCancellations } from "@/lib/charges/cancellationNotices";
 import { type ChargeStore, createChargeStore, listPhotoIds } from "@/lib/charges/chargeStore";
+import { type CheckLog, createCheckLog } from "@/lib/checks/checkLog";
 import type { AppCore, SessionCore } from "@/lib/dependencies";
 import { createDiagnosticsStore, type DiagnosticsStore } from "@/lib/diagnostics/diagnosticsStore";
 import { type ClockMonitor, startClockMonitor } from "@/lib/issue/clockMonitor";
@@ -41,6 +42,7 @@ export interface Session extends SessionCore {
   referenceCache: ReferenceCache;
   charges: ChargeStore;
   clockMonitor: ClockMonitor;
+  checkLog: CheckLog;
   draft: DraftStore;
   observations: ObservationStore;
   pins: PinStore;
@@ -80,11 +82,12 @@ export async function createSession(
   };
   watchCancellations(stores);
   const draft = await createDraftStore(stores);
+  const idleShiftMonitor = await startIdleShiftMonitor(stores);
+  const checkLog = await createCheckLog({ ...stores, idleShiftMonitor });
   const { deviceId, signedInAt } = await loadRegistration(core);
   const pushChannel = openPushChannel(core, deviceId);
-  const listSync = await createListSync(core, createListHandlers(stores));
+  const listSync = await createListSync(core, createListHandlers({ ...stores, checkLog }));
   const flagAlerts = startFlagAlerts({ ...stores, pushChannel, signedInAt });
-  const idleShiftMonitor = await startIdleShiftMonitor(stores);
   const locationSharing = startLocationSharing({ ...stores, idleShiftMonitor });
 
   async function syncNow(): Promise<void> {
@@ -101,6 +104,7 @@ export async function createSession(
     listSync,
     pushChannel,
     syncNow,
+    checkLog,
     draft,
     flagAlerts,
     idleShiftMonitor,

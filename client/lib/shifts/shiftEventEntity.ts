@@ -1,9 +1,11 @@
 import type { ApiClient } from "@/lib/api/apiClient";
 import type { ServerListActions } from "@/lib/cache/serverList";
+import type { BatchRecord } from "@/lib/outbox/batchQueue";
 import {
   defineOutboxEntity,
   type OutboxItem,
   requireRecordId,
+  selectItems,
   selectPayloads,
 } from "@/lib/outbox/outboxEntity";
 import {
@@ -49,4 +51,12 @@ export function applyPendingShiftEvents(shifts: Shift[], outboxItems: OutboxItem
     const closingEvent = events.find((event) => closesShift(event, shift));
     return closingEvent && !shift.endedAt ? { ...shift, endedAt: closingEvent.at } : shift;
   });
+}
+
+/** The server assigns a fix or a check to a shift, so each waits for the start event of its own. */
+export function omitRecordsOfUnsentShift<ShiftRecord extends BatchRecord>(records: ShiftRecord[], outboxItems: OutboxItem[]): ShiftRecord[] {
+  const pendingStart = selectItems(outboxItems, shiftEventEntity).find(
+    ({ payload, refusalCode }) => payload.type === "shift_start" && refusalCode === null,
+  );
+  return pendingStart ? records.filter(({ at }) => at < pendingStart.payload.at) : records;
 }

@@ -77,8 +77,8 @@ function describeChecks(run: EventOfType<"checks">, timeZone: string): EntryCont
     subtitle: joinDetails(
       checkCount > 1 && `Until ${formatTime(endedAt, timeZone)}`,
       `${authorisedCount} authorised`,
-      zoneName,
     ),
+    note: zoneName === null ? undefined : `In ${zoneName}`,
   };
 }
 

@@ -6,6 +6,7 @@ import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { useProfile } from "@/context/SessionContext";
+import { CHECK_PLATE_RETENTION_DAYS } from "@shared/schemas/checks";
 
 const DATA_CATEGORIES: ListRowProps[] = [
   {
@@ -25,6 +26,11 @@ const DATA_CATEGORIES: ListRowProps[] = [
     title: "Your work",
     subtitle:
       "Charges, photos, notes, observations, pins, prints and resolved flags. A motorist can see their own charge and its photos, but not your notes.",
+  },
+  {
+    icon: "search",
+    title: "Vehicle checks",
+    subtitle: `The plate, time, zone, position and result of each vehicle that you check on duty. The plate is removed after ${CHECK_PLATE_RETENTION_DAYS} days. Plates are read on this phone, and a picture is kept only as evidence.`,
   },
   {
     icon: "smartphone",

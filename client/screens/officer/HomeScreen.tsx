@@ -11,10 +11,13 @@ import { ObservationList } from "@/components/observations/ObservationList";
 import { PrinterCard } from "@/components/printer/PrinterCard";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
+import { Row } from "@/components/ui/Layout";
+import { PatrolButton } from "@/components/patrol/PatrolButton";
 import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useStartCharge } from "@/hooks/issue/useStartCharge";
+import { useIsNarrowWindow } from "@/hooks/ui/useIsNarrowWindow";
 import { useIsShortWindow } from "@/hooks/ui/useIsShortWindow";
 import { useNow } from "@/hooks/ui/useNow";
 import { formatInstant } from "@shared/format/time";
@@ -33,6 +36,8 @@ export default function HomeScreen(): ReactNode {
   const localHour = Number(formatInstant(useNow(MINUTE_MS), operator.timeZone, "H"));
   // The header does not scroll, and the longer greetings would add a line to it.
   const greeting = useIsShortWindow() ? "Hello" : getGreeting(localHour);
+  const isNarrowWindow = useIsNarrowWindow();
+  const buttonSize = isNarrowWindow ? "medium" : "large";
   const [firstName] = user.name.split(" ");
 
   return (
@@ -55,7 +60,10 @@ export default function HomeScreen(): ReactNode {
       }
     >
       <ShiftCard />
-      <Button label="Issue charge" icon="file-plus" size="large" onPress={() => startCharge()} />
+      <Row canWrap>
+        <PatrolButton icon="camera" size={buttonSize} flexGrow={3} />
+        <Button label="Issue charge" icon={isNarrowWindow ? undefined : "file-plus"} variant="secondary" size={buttonSize} flexGrow={1} onPress={() => startCharge()} />
+      </Row>
       <DraftBanner />
       <HomeNotices />
       <LookupShortcut />

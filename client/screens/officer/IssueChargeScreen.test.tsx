@@ -15,7 +15,7 @@ import {
   openReview,
   takePhotos,
 } from "@test/support/issueFlow";
-import { enterText, pressControl, renderApp } from "@test/support/renderApp";
+import { enterText, pressControl, renderApp, scanFrames } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
 
 let api;
@@ -49,15 +49,12 @@ if (Platform.OS === "android") {
 }
 
 describe("plate step", () => {
-  it("enters a scanned plate when the officer confirms it", async () => {
-    const boundingBox = { x: 0, y: 0, width: 400, height: 80 };
-    services.textRecogniser.lines = [{ text: "GB KL68 XRT", boundingBox }];
+  it("enters a plate that the scanner reads twice", async () => {
     await renderOnDuty();
     await pressControl("Issue charge");
     await pressControl("Scan plate");
-    await pressControl("Read plate");
 
-    await pressControl("Use KL68XRT");
+    await scanFrames(services, "GB KL68 XRT", "KL68 XRT");
 
     expect(await screen.findByText("Not authorised in Market Square")).toBeOnTheScreen();
   });

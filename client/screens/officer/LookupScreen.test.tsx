@@ -13,6 +13,7 @@ import {
 import { addFlag } from "@test/factories/queue";
 import { enterText, pressControl, renderApp } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
+import { getSession } from "@test/support/testRuntime";
 
 async function lookUpPlate(plate = TEST_PLATE): Promise<void> {
   await pressControl("Look up a plate");
@@ -122,6 +123,29 @@ describe("Lookup", () => {
     await pressControl("Look up a plate");
 
     expect(await screen.findByRole("button", { name: `Look up ${TEST_PLATE}` })).toBeOnTheScreen();
+  });
+
+  it("logs one check for a typed plate, on Next vehicle", async () => {
+    const { api, services } = createFakeApiDevice();
+    api.data.permits.push(buildPermit({ zoneIds: [api.data.zone.id] }));
+    const session = getSession(await renderApp(services, { isOnDuty: true }));
+    await lookUpPlate("KL68");
+    await screen.findByText("Not authorised in Market Square");
+    await enterText("Plate", "kl68 xrt");
+
+    await pressControl("Next vehicle");
+
+    expect(session.checkLog.getState().unsentChecks).toMatchObject([
+      { plate: TEST_PLATE, verdict: "authorised", source: "keyboard" },
+    ]);
+  });
+
+  it("leaves the typed text as it is", async () => {
+    await renderApp(createFakeApiDevice().services);
+
+    await lookUpPlate("kl68 x");
+
+    expect(screen.getByLabelText("Plate")).toHaveDisplayValue("kl68 x");
   });
 
   it("opens the issue flow with the plate", async () => {

@@ -2,6 +2,8 @@ import { type ReactNode, useRef, useState } from "react";
 import { Keyboard, type TextInput } from "react-native";
 
 import { LookupResult } from "@/components/checks/LookupResult";
+import { PlateChoices } from "@/components/checks/PlateChoices";
+import { ScanButton } from "@/components/checks/ScanButton";
 import { PlateField } from "@/components/checks/PlateField";
 import { RecentLookupList } from "@/components/checks/RecentLookupList";
 import { ObserveButton } from "@/components/observations/ObserveButton";
@@ -9,9 +11,15 @@ import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
+import { useProfile } from "@/context/SessionContext";
+import { useCheckLogging } from "@/hooks/checks/useCheckLogging";
+import { usePlateSuggestions } from "@/hooks/checks/usePlateSuggestions";
+import { useVehicleCheck } from "@/hooks/checks/useVehicleCheck";
+import { playSuccessHaptic } from "@/services/haptics";
 import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import { useRecentLookups } from "@/hooks/checks/useRecentLookups";
 import { useStartCharge } from "@/hooks/issue/useStartCharge";
+import { useOpenFlags } from "@/hooks/queue/useFlags";
 import { useDefaultZoneId } from "@/hooks/zones/useDefaultZoneId";
 import type { ScreenProps } from "@/navigation/routes";
 import { isValidPlate } from "@shared/rules/plate";
@@ -19,7 +27,8 @@ import { isValidPlate } from "@shared/rules/plate";
 export default function LookupScreen({ route: { params } }: ScreenProps<"Lookup">): ReactNode {
   const inputRef = useRef<TextInput>(null);
   const [plate, setPlate] = useState(params?.plate ?? "");
-  const [chosenZoneId, setChosenZoneId] = useState<string | null>();
+  const [chosenZoneId, setChosenZoneId] = useState<string | null | undefined>(params?.zoneId);
+  const { defaultRegion } = useProfile().operator;
   const hasZones = useReferenceData().zones.length > 0;
   const defaultZoneId = useDefaultZoneId();
   const { lookups, clearLookups } = useRecentLookups(plate);
@@ -27,10 +36,28 @@ export default function LookupScreen({ route: { params } }: ScreenProps<"Lookup"
 
   const zoneId = chosenZoneId === undefined ? defaultZoneId : chosenZoneId;
   const isValid = isValidPlate(plate);
+  const vehicle = useVehicleCheck({ plate, zoneId: null });
+  const check = vehicle.getZoneCheck(zoneId);
+  const isAuthorised = check?.verdict === "authorised";
+  const isFlagged = useOpenFlags().some((flag) => flag.plate === plate);
+  const suggestions = usePlateSuggestions(plate, plate === "" ? null : zoneId);
+  const markScanned = useCheckLogging(plate, check);
 
   function clearPlate(): void {
     setPlate("");
     inputRef.current?.focus();
+  }
+
+  /** Moves on from an authorised vehicle. Any other result needs the whole screen. */
+  function handleEnter(): void {
+    if (!isAuthorised || isFlagged) return Keyboard.dismiss();
+    playSuccessHaptic();
+    clearPlate();
+  }
+
+  function enterScannedPlate(scannedPlate: string): void {
+    markScanned(scannedPlate);
+    setPlate(scannedPlate);
   }
 
   function selectRecentPlate(recentPlate: string): void {
@@ -43,12 +70,14 @@ export default function LookupScreen({ route: { params } }: ScreenProps<"Lookup"
   );
   const actions = (
     <>
-      {zoneId !== null && <ObserveButton plate={plate} zoneId={zoneId} flexGrow={1} />}
+      {zoneId !== null && !isAuthorised && <ObserveButton plate={plate} zoneId={zoneId} flexGrow={1} />}
       <Button
         label="Issue charge"
-        flexGrow={3}
+        variant={isAuthorised ? "secondary" : "primary"}
+        flexGrow={isAuthorised ? 1 : 3}
         onPress={() => startCharge({ plate, zoneId: chosenZoneId ?? undefined })}
       />
+      {isAuthorised && <Button label="Next vehicle" flexGrow={3} onPress={clearPlate} />}
     </>
   );
 
@@ -61,10 +90,13 @@ export default function LookupScreen({ route: { params } }: ScreenProps<"Lookup"
         ref={inputRef}
         value={plate}
         onChange={setPlate}
-        autoFocus={params?.plate === undefined}
-        opensScanner={params?.opensScanner}
+        onSubmit={handleEnter}
+        autoFocus={params?.plate === undefined && !params?.opensScanner}
+        trailing={<ScanButton region={defaultRegion} zoneId={zoneId} isInitiallyOpen={params?.opensScanner} onPlate={enterScannedPlate} />}
       />
-      {isValid && <LookupResult plate={plate} zoneId={zoneId} onSelectZone={setChosenZoneId} />}
+      {!isAuthorised && <PlateChoices title="Authorised here" plates={suggestions} onSelect={setPlate} />}
+      {isValid && <LookupResult plate={plate} vehicle={vehicle} zoneId={zoneId} onSelectZone={setChosenZoneId} />}
+      {isAuthorised && zoneId !== null && <ObserveButton plate={plate} zoneId={zoneId} size="small" />}
       {!isValid && lookups && (
         <RecentLookupList lookups={lookups} onSelect={selectRecentPlate} onClear={clearLookups} />
       )}

@@ -14,7 +14,6 @@ import { useProfile } from "@/context/SessionContext";
 import { useShiftTotals } from "@/hooks/shifts/useShiftTotals";
 import { useOpenOwnTimeline } from "@/hooks/timeline/useOpenOwnTimeline";
 import type { ScreenProps } from "@/navigation/routes";
-import { formatMoney } from "@shared/format/money";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatDate, formatDuration, formatTime } from "@shared/format/time";
 import { getElapsedMs } from "@shared/rules/agentRoute";
@@ -25,8 +24,8 @@ export default function ShiftSummaryScreen({
 }: ScreenProps<"ShiftSummary">): ReactNode {
   const { startedAt, endedAt, breakMs } = route.params;
   const openOwnTimeline = useOpenOwnTimeline();
-  const { timeZone, currency } = useProfile().operator;
-  const { charges, chargeAmountMinor, resolutionCount, pinCount } = useShiftTotals(
+  const { timeZone } = useProfile().operator;
+  const { charges, checkCount, resolutionCount, pinCount } = useShiftTotals(
     startedAt,
     endedAt,
   );
@@ -53,8 +52,8 @@ export default function ShiftSummaryScreen({
             label="On duty"
             value={formatDuration(getElapsedMs(startedAt, endedAt) - breakMs)}
           />
+          <HeroFigure label="Checked" value={checkCount} />
           <HeroFigure label="Charges" value={charges.length} />
-          <HeroFigure label="Value" value={formatMoney(chargeAmountMinor, currency)} />
         </Row>
       </HeroCard>
       <Card>

@@ -9,9 +9,11 @@ const VEHICLE_TAPS: Tap[] = [
   ["button", "Volkswagen"],
   ["radio", "Blue"],
 ];
-const EVIDENCE_AND_PRINT_TAPS: Tap[] = [
+const PHOTO_TAPS: Tap[] = [
   ["button", "Take photo"],
   ["button", "Done"],
+];
+const ISSUE_AND_PRINT_TAPS: Tap[] = [
   ["button", "Issue"],
   ["button", "Print"],
 ];
@@ -21,6 +23,10 @@ interface ChargeInput {
   violation: RegExp;
   /** The make and colour are then prefilled. */
   wasChargedBefore?: boolean;
+}
+
+async function performTaps(page: Page, taps: Tap[]): Promise<void> {
+  for (const [role, name] of taps) await page.getByRole(role, { name, exact: true }).click();
 }
 
 export async function pairPrinter(page: Page): Promise<void> {
@@ -47,11 +53,26 @@ export async function issueAndPrint(
     CONTINUE,
     ["radio", violation],
     CONTINUE,
-    ...EVIDENCE_AND_PRINT_TAPS,
+    ...PHOTO_TAPS,
+    ...ISSUE_AND_PRINT_TAPS,
   ];
-  for (const [role, name] of laterTaps) await page.getByRole(role, { name, exact: true }).click();
+  await performTaps(page, laterTaps);
 
   await expect(page.getByRole("switch", { name: "On duty" })).toBeVisible();
   await expect(page.getByText("Ticket printed")).toBeVisible();
   return 1 + laterTaps.length;
+}
+
+/** Goes from a vehicle for which Patrol has stopped to a printed ticket, and counts the taps. */
+export async function chargeStoppedVehicle(page: Page, violation: RegExp): Promise<number> {
+  const taps: Tap[] = [
+    ["button", "Charge"],
+    ...VEHICLE_TAPS,
+    CONTINUE,
+    ["radio", violation],
+    CONTINUE,
+    ...ISSUE_AND_PRINT_TAPS,
+  ];
+  await performTaps(page, taps);
+  return taps.length;
 }

@@ -30,3 +30,8 @@ export async function goOnDuty(page: Page): Promise<void> {
   await dutySwitch.click();
   await expect(dutySwitch).toBeChecked();
 }
+
+/** Changes the simulated phone. The panel is hidden at a phone's width. */
+export async function setDevControl(page: Page, name: string, value: string): Promise<void> {
+  await page.locator(`select[name=${name}]`).selectOption(value, { force: true });
+}
