@@ -2,12 +2,13 @@ import { uniq } from "es-toolkit";
 
 import type { IconName } from "@/components/ui/Icon";
 import type { Tone } from "@/constants/theme";
-import type { VehicleCheck, Verdict } from "@/lib/checks/vehicleCheck";
+import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
 import { formatAge, formatTimeWithDay } from "@shared/format/time";
 import { findLatestPayment } from "@shared/rules/advisories";
 import { findAuthorisingRecords } from "@shared/rules/authorisation";
 import { getLocalDay } from "@shared/rules/time";
 import type { PaymentSession } from "@shared/schemas/authorisations";
+import type { Verdict } from "@shared/schemas/checks";
 
 export const VERDICT_STYLES: Record<Verdict, { tone: Tone; icon: IconName }> = {
   authorised: { tone: "success", icon: "check-circle" },

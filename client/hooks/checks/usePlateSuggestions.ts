@@ -4,7 +4,7 @@ import { useSession } from "@/context/SessionContext";
 import { listAuthorisedPlates, suggestPlates } from "@/lib/checks/plateSuggestions";
 import { MINUTE_MS } from "@shared/rules/time";
 
-/** Listing reads the whole cache. An old list is harmless, because a chosen plate is checked. */
+/** Listing is slow. An old list is harmless, because a chosen plate is checked. */
 const PLATE_LIST_STALE_TIME_MS = 3 * MINUTE_MS;
 
 /** Returns the plates that are authorised in `zoneId` and contain `typedPlate`. */
@@ -15,10 +15,7 @@ export function usePlateSuggestions(typedPlate: string, zoneId: string | null): 
     queryFn:
       zoneId === null
         ? skipToken
-        : async () => {
-            const records = await referenceCache.listAuthorisationRecords();
-            return listAuthorisedPlates(records, zoneId, clock.getEpochMs());
-          },
+        : () => listAuthorisedPlates(referenceCache, zoneId, clock.getEpochMs()),
     staleTime: PLATE_LIST_STALE_TIME_MS,
     structuralSharing: false,
   });

@@ -1,5 +1,6 @@
 import { sortBy, uniq } from "es-toolkit";
 
+import type { ReferenceCache } from "@/lib/authorisations/referenceCache";
 import { findAuthorisingRecords } from "@shared/rules/authorisation";
 import { buildPlatePattern } from "@shared/rules/plate";
 import type { AuthorisationRecords } from "@shared/schemas/authorisations";
@@ -11,7 +12,13 @@ export function listPlates({ permits, whitelistEntries, paymentSessions }: Autho
   return uniq([...paymentSessions, ...permits, ...whitelistEntries].map(({ plate }) => plate));
 }
 
-export function listAuthorisedPlates(records: AuthorisationRecords, zoneId: string, nowMs: number): string[] {
+/** Reads the whole cache, a shard at a time. */
+export async function listAuthorisedPlates(referenceCache: ReferenceCache, zoneId: string, nowMs: number): Promise<string[]> {
+  const records = {
+    permits: await referenceCache.listRecords("permits"),
+    whitelistEntries: await referenceCache.listRecords("whitelistEntries"),
+    paymentSessions: await referenceCache.listRecords("paymentSessions"),
+  };
   return listPlates(findAuthorisingRecords(records, zoneId, nowMs));
 }
 

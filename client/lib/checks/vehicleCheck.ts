@@ -4,11 +4,9 @@ import type { CachedRecords, PlateQuery } from "@/lib/authorisations/cachedRecor
 import { type Advisory, findAdvisories } from "@shared/rules/advisories";
 import { isAuthorised } from "@shared/rules/authorisation";
 import { isZoneInScope } from "@shared/rules/zoneScope";
+import type { Verdict } from "@shared/schemas/checks";
 import type { VehicleCharge, VehicleRecords } from "@shared/schemas/vehicles";
 import type { Zone } from "@shared/schemas/zones";
-
-/** `unknown` means that the zone's records are incomplete and none of them authorises the plate. */
-export type Verdict = "authorised" | "not_authorised" | "unknown";
 
 export interface VehicleQuery extends PlateQuery {
   region?: string;

@@ -7,6 +7,7 @@ import type { ServerListActions } from "@/lib/cache/serverList";
 import { CASES_QUERY_KEY } from "@/lib/cases/caseRequests";
 import { CHARGES_QUERY_KEY } from "@/lib/charges/chargeRecords";
 import type { ChargeStore } from "@/lib/charges/chargeStore";
+import type { CheckLog } from "@/lib/checks/checkLog";
 import { LIVE_VEHICLE_QUERY_KEY } from "@/lib/checks/vehicleSources";
 import { coalesceRuns } from "@/lib/coalesceRuns";
 import type { Dependencies } from "@/lib/dependencies";
@@ -30,6 +31,7 @@ interface ListHandlerDependencies extends Dependencies<
   pins: PinStore;
   observations: ObservationStore;
   charges: ChargeStore;
+  checkLog: CheckLog;
   shift: ShiftStore;
   recentShifts: ServerListActions<Shift>;
 }
@@ -93,7 +95,7 @@ function createChargeHandler({
 
 /** Says how each of the server's lists is pulled, and where its pushed records go. */
 export function createListHandlers(dependencies: ListHandlerDependencies): ListHandlers {
-  const { observations, pins, queryClient, queue, recentShifts, referenceCache, shift, userId } =
+  const { checkLog, observations, pins, queryClient, queue, recentShifts, referenceCache, shift, userId } =
     dependencies;
   const pullProfile = (): Promise<void> =>
     refetchAfterChange(queryClient, PROFILE_QUERY_KEY, { throwOnError: true });
@@ -120,10 +122,13 @@ export function createListHandlers(dependencies: ListHandlerDependencies): ListH
     observations: createServerListHandler(observations),
     shifts: {
       ...createServerListHandler(recentShifts),
-      pullList: shift.syncShift,
+      // Another phone can have logged checks only in a shift that has since changed.
+      pullList: () => Promise.all([shift.syncShift(), checkLog.downloadItems()]),
       // A supervisor receives the shifts of every agent.
       storeRecords: (items) => {
-        recentShifts.storeItems(items.filter(({ agentId }) => agentId === userId));
+        const ownShifts = items.filter(({ agentId }) => agentId === userId);
+        recentShifts.storeItems(ownShifts);
+        if (ownShifts.some(({ endedAt }) => endedAt !== null)) void checkLog.refreshItems();
         for (const { agentId } of items)
           void refetchAfterChange(queryClient, ["timeline", agentId]);
       },
