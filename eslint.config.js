@@ -45,7 +45,7 @@ const CLIENT_MECHANISMS = "api|cache|outbox|storage|sync|toasts";
 const CLIENT_ZONES = [
   {
     target: `./client/lib/@(${CLIENT_MECHANISMS})/**`,
-    from: [`./client/lib/!(${CLIENT_MECHANISMS})/**`, "./client/lib/dependencies.*"],
+    from: `./client/lib/!(${CLIENT_MECHANISMS})/**`,
   },
   { target: ["./client/lib/*", "./client/lib/!(session)/**"], from: "./client/lib/session" },
   { target: "./client/lib", from: "./client/@(components|context|hooks|navigation|screens)/**" },

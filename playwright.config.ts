@@ -22,9 +22,9 @@ export default defineConfig({
   workers: 2,
   // The phone app's files share a test login, so they run one at a time.
   projects: [
-    { name: "console", testMatch: "console.spec.ts" },
+    { name: "console", testMatch: "console*.spec.ts", workers: 1 },
     { name: "deployment", testMatch: "goLive.spec.ts" },
-    { name: "phone", testIgnore: ["console.spec.ts", "goLive.spec.ts"], workers: 1 },
+    { name: "phone", testIgnore: ["console*.spec.ts", "goLive.spec.ts"], workers: 1 },
   ],
   retries: process.env.CI ? 1 : 0,
   timeout: 180_000,

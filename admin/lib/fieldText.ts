@@ -78,7 +78,7 @@ function formatFieldValue(field: string, value: unknown, context: ValueContext):
   if (typeof value === "boolean") return value ? "Yes" : "No";
   if (isPlainObject(value)) return describeValues(value, context);
   if (!Array.isArray(value))
-    return FIELDS[field]?.formatValue?.(String(value), context) ?? String(value);
+    {return FIELDS[field]?.formatValue?.(String(value), context) ?? String(value);}
 
   const texts = value
     .slice(0, MAX_LISTED_VALUE_COUNT)

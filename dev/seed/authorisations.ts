@@ -67,7 +67,9 @@ function buildPayment(
 }
 
 function listRowPlates(authorisation: "permit" | "payment"): string[] {
-  return PARKED_ROW.filter((vehicle) => vehicle.authorisation === authorisation).map(({ plate }) => plate);
+  return PARKED_ROW.filter((vehicle) => vehicle.authorisation === authorisation).map(
+    ({ plate }) => plate,
+  );
 }
 
 async function seedPayments(db: ScopedDatabase): Promise<void> {
@@ -83,7 +85,9 @@ async function seedPayments(db: ScopedDatabase): Promise<void> {
     buildPayment("A012XYZ", "Market Square", 180),
     { ...buildPayment("WK21PNE", "Market Square", 0), paidUntil: null },
     buildPayment("YE19KPD", "Market Square", -57),
-    ...listRowPlates("payment").map((plate) => buildPayment(plate, PARKED_ROW_ZONE_NAME, randomInt(180, 360))),
+    ...listRowPlates("payment").map((plate) =>
+      buildPayment(plate, PARKED_ROW_ZONE_NAME, randomInt(180, 360)),
+    ),
     ...range(PAYMENT_COUNT).map(() =>
       buildPayment(generatePlate(), sample(ZONE_NAMES), randomInt(-60, 180)),
     ),
@@ -97,7 +101,9 @@ export async function seedAuthorisations(db: ScopedDatabase): Promise<void> {
     .insert(permits, [
       { ...buildPermit(0, "MT70WFA", "Market Square"), type: "Resident" },
       ...range(1, PERMIT_COUNT).map((index) => buildPermit(index)),
-      ...listRowPlates("permit").map((plate, index) => buildPermit(PERMIT_COUNT + index, plate, PARKED_ROW_ZONE_NAME)),
+      ...listRowPlates("permit").map((plate, index) =>
+        buildPermit(PERMIT_COUNT + index, plate, PARKED_ROW_ZONE_NAME),
+      ),
     ])
     .onConflictDoUpdate({
       target: permits.id,

@@ -17,7 +17,12 @@ const ARCHIVED_ZONE = {
   polygon: buildZonePolygon({ west: -6, south: -6, east: -4, north: -5 }),
 };
 
-function buildUpdate(entity: Change["entity"], summary: string, oldValues: LoggedValues, newValues: LoggedValues): Change {
+function buildUpdate(
+  entity: Change["entity"],
+  summary: string,
+  oldValues: LoggedValues,
+  newValues: LoggedValues,
+): Change {
   const changedFields = Object.keys(newValues);
   return { entity, action: "updated", summary, changedFields, oldValues, newValues };
 }

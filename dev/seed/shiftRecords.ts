@@ -69,7 +69,16 @@ function addChecks(records: ShiftRecords, context: ActionContext, chargedPlate: 
     const at = toTimestamp(Date.parse(context.at) - MINUTE_MS - index * CHECK_INTERVAL_MS);
     const verdict = index === 0 ? "not_authorised" : "authorised";
     const zoneId = getZoneId(zoneName);
-    records.checks.push({ ...position, agentId, zoneId, plate, verdict, source: "scan", at, receivedAt: at });
+    records.checks.push({
+      ...position,
+      agentId,
+      zoneId,
+      plate,
+      verdict,
+      source: "scan",
+      at,
+      receivedAt: at,
+    });
   }
 }
 

@@ -26,7 +26,7 @@ const SAMPLE_TABLE_NAMES = [
   "dispute_statements",
 ];
 
-const CONVERTED_COLUMN_NAMES = ["violation_code_ids"];
+const CONVERTED_COLUMN_NAMES = ["violation_code_ids", "change_xid"];
 
 let database: Database;
 const rowsBeforeUpgrade: Record<string, object[]> = {};

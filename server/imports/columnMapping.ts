@@ -110,7 +110,7 @@ export async function mapColumns(
     const problem = findMappingProblem(source, field, column, options);
     if (problem) throw createFieldError({ [`columnMapping.${field.name}`]: problem });
     if (column)
-      mappedColumns.push({ fieldName: field.name, index: columns.indexOf(column), texts: [] });
+      {mappedColumns.push({ fieldName: field.name, index: columns.indexOf(column), texts: [] });}
   }
 
   // Most cells repeat an earlier one, and can share its string.

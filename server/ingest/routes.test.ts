@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { omit, range } from "es-toolkit";
 
 import { formatReference, getChargeReference } from "@shared/rules/chargeReference";
-import { DAY_MS, HOUR_MS } from "@shared/rules/time";
+import { DAY_MS } from "@shared/rules/time";
 import type { Endpoint } from "@shared/schemas/endpoint";
 import {
   ingestDisputesEndpoint,

@@ -1,7 +1,7 @@
 import { capitalize } from "es-toolkit";
 
 import { joinDetails } from "./text";
-import type { BodyType, ChargeNotice, ChargeStatus } from "../schemas/charges";
+import type { BodyType, Charge, ChargeNotice, ChargeStatus } from "../schemas/charges";
 
 export const CHARGE_STATUS_LABELS: Record<ChargeStatus, string> = {
   draft: "Draft",
@@ -10,6 +10,7 @@ export const CHARGE_STATUS_LABELS: Record<ChargeStatus, string> = {
   disputed: "Disputed",
   upheld: "Upheld",
   cancelled: "Cancelled",
+  unknown: "Other status",
 };
 
 export const BODY_TYPE_LABELS: Record<BodyType, string> = {
@@ -23,8 +24,12 @@ export const BODY_TYPE_LABELS: Record<BodyType, string> = {
 };
 
 /** `Blue Volkswagen Golf` */
-export function formatVehicle(vehicle: Pick<ChargeNotice, "colour" | "make" | "model">): string {
-  return [capitalize(vehicle.colour), vehicle.make, vehicle.model].filter(Boolean).join(" ");
+export function formatVehicle({
+  colour,
+  make,
+  model,
+}: Pick<Charge, "colour" | "make" | "model">): string {
+  return [colour !== "unknown" && capitalize(colour), make, model].filter(Boolean).join(" ");
 }
 
 /** `05 · Paid time expired` */

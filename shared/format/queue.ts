@@ -1,7 +1,8 @@
 import type { QueueOutcome } from "../schemas/queue";
 
-export const QUEUE_OUTCOME_LABELS: Record<QueueOutcome, string> = {
+export const QUEUE_OUTCOME_LABELS: Record<QueueOutcome | "unknown", string> = {
   charged: "Charged",
   gone: "Vehicle gone",
   authorised: "Authorised",
+  unknown: "Resolved",
 };

@@ -1,6 +1,6 @@
-import type { ChargeReview, ReviewReason } from "../schemas/chargeReviews";
+import type { ChargeReview } from "../schemas/chargeReviews";
 
-export const REVIEW_REASON_LABELS: Record<ReviewReason, string> = {
+export const REVIEW_REASON_LABELS: Record<ChargeReview["reason"], string> = {
   late_authorisation: "Vehicle may have been authorised",
   override: "Authorisation overridden",
   duplicate_charge: "Possible duplicate charge",
@@ -11,10 +11,12 @@ export const REVIEW_REASON_LABELS: Record<ReviewReason, string> = {
   observation_ended: "Observation had ended",
   code_archived: "Violation was no longer in use",
   clock_changed: "Phone's clock was changed",
+  unknown: "Other reason",
 };
 
 export const REVIEW_STATUS_LABELS: Record<ChargeReview["status"], string> = {
   open: "Under review",
   confirmed: "Confirmed on review",
   cancelled: "Cancelled on review",
+  unknown: "Reviewed",
 };

@@ -47,9 +47,15 @@ export function findLatestPayment(
 }
 
 /** Of the payments in `zoneId` that start after `nowMs`, returns the first. */
-export function findNextPayment(payments: PaymentSession[], zoneId: string, nowMs: number): PaymentSession | undefined {
+export function findNextPayment(
+  payments: PaymentSession[],
+  zoneId: string,
+  nowMs: number,
+): PaymentSession | undefined {
   return minBy(
-    payments.filter((payment) => payment.zoneId === zoneId && Date.parse(payment.startedAt) > nowMs),
+    payments.filter(
+      (payment) => payment.zoneId === zoneId && Date.parse(payment.startedAt) > nowMs,
+    ),
     (payment) => Date.parse(payment.startedAt),
   );
 }

@@ -15,6 +15,7 @@ function isActive({ status }: ChargeState): boolean {
       return true;
     case "draft":
     case "cancelled":
+    case "unknown":
       return false;
   }
 }
@@ -49,6 +50,7 @@ export function isDisputable({ status }: ChargeState): boolean {
     case "queued_offline":
     case "upheld":
     case "cancelled":
+    case "unknown":
       return false;
   }
 }

@@ -60,7 +60,9 @@ export function matchPlateRecords(
   const { prefix, suffix } = getPlateAffixes(plate);
   const isExact = (record: { plate: string }): boolean => record.plate === plate;
   const isConfusable = (record: { plate: string }): boolean =>
-    record.plate.length === plate.length && !isExact(record) && foldPlate(record.plate) === foldedPlate;
+    record.plate.length === plate.length &&
+    !isExact(record) &&
+    foldPlate(record.plate) === foldedPlate;
   const isMistyped = (record: { plate: string }): boolean =>
     !isExact(record) &&
     (record.plate.startsWith(prefix) || record.plate.endsWith(suffix)) &&

@@ -40,5 +40,9 @@ export const operatorSchema = z.object({
 });
 export type Operator = z.infer<typeof operatorSchema>;
 
-export const profileSchema = z.object({ user: userSchema, operator: operatorSchema });
+export const profileSchema = z.object({
+  // A role that this version lacks gives access to the officer screens only.
+  user: userSchema.extend({ role: userSchema.shape.role.catch(null) }),
+  operator: operatorSchema,
+});
 export type Profile = z.infer<typeof profileSchema>;

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { userSchema } from "./accounts";
 import {
   accuracySchema,
+  createOpenEnum,
   createPageSchema,
   idSchema,
   nullableCoordinateFields,
@@ -13,7 +14,7 @@ import { ACTIVITY_TYPES } from "./timeline";
 
 const agentActivitySchema = z.object({
   name: z.string(),
-  lastActivityType: z.enum(ACTIVITY_TYPES).nullable(),
+  lastActivityType: createOpenEnum(ACTIVITY_TYPES).nullable(),
   lastActivityAt: timestampSchema.nullable(),
   today: z.object({ chargeCount: z.int(), resolutionCount: z.int(), pinCount: z.int() }),
 });

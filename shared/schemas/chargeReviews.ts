@@ -1,6 +1,12 @@
 import { z } from "zod";
 
-import { createTextSchema, idParamsSchema, idSchema, timestampSchema } from "./common";
+import {
+  createOpenEnum,
+  createTextSchema,
+  idParamsSchema,
+  idSchema,
+  timestampSchema,
+} from "./common";
 import { defineEndpoint } from "./endpoint";
 
 export const REVIEW_REASONS = [
@@ -22,10 +28,10 @@ export const REVIEW_STATUSES = ["open", "confirmed", "cancelled"] as const;
 export const chargeReviewSchema = z.object({
   id: idSchema,
   chargeId: idSchema,
-  reason: z.enum(REVIEW_REASONS),
+  reason: createOpenEnum(REVIEW_REASONS),
   /** The officer's own words, for `override` and `void_request`. */
   detail: z.string().nullable(),
-  status: z.enum(REVIEW_STATUSES),
+  status: createOpenEnum(REVIEW_STATUSES),
   openedAt: timestampSchema,
   decisionId: idSchema.nullable(),
   decidedBy: idSchema.nullable(),

@@ -8,6 +8,7 @@ import {
   accuracySchema,
   amountMinorSchema,
   coordinatesSchema,
+  createOpenEnum,
   createPageSchema,
   createTextSchema,
   currencySchema,
@@ -57,7 +58,11 @@ export const ZONE_SOURCES = ["gps", "manual"] as const;
 
 /** The statuses that the server stores. `draft` and `queued_offline` exist only on the phone. */
 export const STORED_CHARGE_STATUSES = ["issued", "disputed", "upheld", "cancelled"] as const;
-export const chargeStatusSchema = z.enum(["draft", "queued_offline", ...STORED_CHARGE_STATUSES]);
+export const chargeStatusSchema = createOpenEnum([
+  "draft",
+  "queued_offline",
+  ...STORED_CHARGE_STATUSES,
+]);
 export type ChargeStatus = z.infer<typeof chargeStatusSchema>;
 
 export const overrideReasonSchema = createTextSchema(500).min(
@@ -115,6 +120,10 @@ export const chargeNoticeSchema = requiredFieldsSchema.extend(optionalFieldsSche
 export type ChargeNotice = z.infer<typeof chargeNoticeSchema>;
 
 export const chargeSchema = chargeNoticeSchema.extend({
+  colour: createOpenEnum(VEHICLE_COLOURS),
+  bodyType: chargeNoticeSchema.shape.bodyType.catch("other"),
+  advisories: z.array(createOpenEnum(ADVISORY_TYPES)),
+  zoneSource: chargeNoticeSchema.shape.zoneSource.catch(null),
   operatorId: idSchema,
   agentId: idSchema,
   agentName: z.string(),

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { chargeSchema } from "./charges";
 import {
+  createOpenEnum,
   createTextSchema,
   expirySchema,
   idSchema,
@@ -42,7 +43,7 @@ export const chargeSummarySchema = chargeSchema.pick({
 export type ChargeSummary = z.infer<typeof chargeSummarySchema>;
 
 const evidenceVersionSchema = z.object({
-  kind: z.enum(["permit", "whitelist_entry", "payment"]),
+  kind: createOpenEnum(["permit", "whitelist_entry", "payment"]),
   /** It differs from the charge's plate for a near match. */
   plate: z.string(),
   /** A permit's type, or a whitelist entry's reason. Empty for a payment. */
@@ -52,7 +53,7 @@ const evidenceVersionSchema = z.object({
   startsAt: timestampSchema,
   endsAt: expirySchema.nullable(),
   /** Whether the record covered the charge's zone at the time of issue, or else why not. */
-  coverage: z.enum(["covered", "archived", "other_zone", "not_started", "expired"]),
+  coverage: createOpenEnum(["covered", "archived", "other_zone", "not_started", "expired"]),
 });
 export type EvidenceVersion = z.infer<typeof evidenceVersionSchema>;
 

@@ -1,7 +1,13 @@
 import { z } from "zod";
 
 import { chargeReviewSchema } from "./chargeReviews";
-import { createPageSchema, idParamsSchema, idSchema, timestampSchema } from "./common";
+import {
+  createOpenEnum,
+  createPageSchema,
+  idParamsSchema,
+  idSchema,
+  timestampSchema,
+} from "./common";
 import {
   caseEvidenceSchema,
   caseListQuerySchema,
@@ -30,7 +36,7 @@ const disputeSchema = chargeReviewSchema
     note: true,
   })
   .extend({
-    status: z.enum(DISPUTE_STATUSES),
+    status: createOpenEnum(DISPUTE_STATUSES),
     /** The statement that opened the dispute. */
     statement: z.string(),
     submittedAt: timestampSchema,
@@ -70,6 +76,6 @@ export const decideDisputeEndpoint = defineEndpoint({
   summary: "Uphold or cancel the charge of an open dispute",
   access: "supervisor",
   params: idParamsSchema,
-  body: decisionRequestSchema.extend({ decision: disputeSchema.shape.status.exclude(["open"]) }),
+  body: decisionRequestSchema.extend({ decision: z.enum(DISPUTE_STATUSES).exclude(["open"]) }),
   response: disputeDetailSchema,
 });

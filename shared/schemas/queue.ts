@@ -28,12 +28,12 @@ export const flagSchema = z.object({
   reason: createTextSchema(200).min(1, "Enter a reason"),
   ...nullableCoordinateFields,
   flaggedAt: timestampSchema,
-  status: z.enum(QUEUE_STATUSES),
+  status: z.enum(QUEUE_STATUSES).catch("resolved"),
   resolutionId: idSchema.nullable(),
   resolvedBy: idSchema.nullable(),
   resolvedByName: z.string().nullable(),
   resolvedAt: timestampSchema.nullable(),
-  outcome: z.enum(QUEUE_OUTCOMES).nullable(),
+  outcome: z.enum(QUEUE_OUTCOMES).nullable().catch(null),
   chargeId: idSchema.nullable(),
 });
 export type Flag = z.infer<typeof flagSchema>;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { chargeSchema, STORED_CHARGE_STATUSES } from "./charges";
+import { chargeSchema } from "./charges";
 import { currencySchema, daySchema, idSchema } from "./common";
 import { defineEndpoint } from "./endpoint";
 import { getReportRangeError } from "../rules/reportRange";
@@ -20,7 +20,7 @@ export type ReportFilter = z.infer<typeof reportFilterSchema>;
 
 const reportSummarySchema = z.object({
   chargeCount: z.int(),
-  countsByStatus: z.partialRecord(z.enum(STORED_CHARGE_STATUSES), z.int()),
+  countsByStatus: z.record(z.string(), z.int()),
   /** The value of the charges that are not cancelled. An operator can change its currency. */
   amounts: z.array(z.object({ currency: currencySchema, amountMinor: z.int() })),
   /** Every day of the range, in order. */

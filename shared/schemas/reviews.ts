@@ -1,6 +1,6 @@
-import type { z } from "zod";
+import { z } from "zod";
 
-import { chargeReviewSchema } from "./chargeReviews";
+import { chargeReviewSchema, REVIEW_STATUSES } from "./chargeReviews";
 import { createPageSchema, idParamsSchema } from "./common";
 import {
   caseEvidenceSchema,
@@ -41,7 +41,7 @@ export const decideReviewEndpoint = defineEndpoint({
   access: "supervisor",
   params: idParamsSchema,
   body: decisionRequestSchema.extend({
-    decision: chargeReviewSchema.shape.status.exclude(["open"]),
+    decision: z.enum(REVIEW_STATUSES).exclude(["open"]),
   }),
   response: reviewDetailSchema,
 });

@@ -43,7 +43,7 @@ export const shiftSchema = z.object({
   /** `startedAt`, or the `onDutySince` of the shift that this one continues. */
   onDutySince: timestampSchema,
   endedAt: timestampSchema.nullable(),
-  endReason: z.enum(SHIFT_END_REASONS).nullable(),
+  endReason: z.enum(SHIFT_END_REASONS).nullable().catch(null),
   breaks: z.array(shiftBreakSchema),
 });
 export type Shift = z.infer<typeof shiftSchema>;

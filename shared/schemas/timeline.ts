@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { chargeSchema } from "./charges";
 import {
+  createOpenEnum,
   daySchema,
   idParamsSchema,
   idSchema,
@@ -11,7 +12,7 @@ import {
 } from "./common";
 import { defineEndpoint } from "./endpoint";
 import { agentLocationSchema } from "./locations";
-import { QUEUE_OUTCOMES, flagSchema } from "./queue";
+import { flagSchema, QUEUE_OUTCOMES } from "./queue";
 import { SHIFT_END_REASONS } from "./shifts";
 
 export const ACTIVITY_TYPES = [
@@ -38,7 +39,7 @@ const eventFields = {
   zoneName: z.string().nullable(),
 };
 
-const timelineEventSchema = z.discriminatedUnion("type", [
+const knownEventSchema = z.discriminatedUnion("type", [
   z.object({ ...eventFields, type: z.enum(["break_start", "break_end", "pin"]) }),
   z.object({ ...eventFields, type: z.literal("shift_start") }),
   z.object({ ...eventFields, type: z.literal("shift_end"), isAutomatic: z.boolean() }),
@@ -74,10 +75,20 @@ const timelineEventSchema = z.discriminatedUnion("type", [
     /** 1 for the first print of the charge. */
     printNumber: z.int(),
   }),
-  flagSchema
-    .pick({ plate: true, reason: true, flaggedAt: true, chargeId: true })
-    .extend({ ...eventFields, type: z.literal("resolve"), outcome: z.enum(QUEUE_OUTCOMES) }),
+  flagSchema.pick({ plate: true, reason: true, flaggedAt: true, chargeId: true }).extend({
+    ...eventFields,
+    type: z.literal("resolve"),
+    outcome: createOpenEnum(QUEUE_OUTCOMES),
+  }),
 ]);
+
+/** An event of a type that only a newer server has. */
+const unknownEventSchema = z.object({
+  ...eventFields,
+  type: z.literal("unknown").catch("unknown"),
+});
+
+const timelineEventSchema = z.union([knownEventSchema, unknownEventSchema]);
 export type TimelineEvent = z.infer<typeof timelineEventSchema>;
 
 const timeRangeSchema = z.object({ start: timestampSchema, end: timestampSchema });
@@ -88,8 +99,8 @@ const dutyPeriodSchema = timeRangeSchema.extend({
    * What `end` is: the end event (`ended`), midnight (`overnight`), or the last record of a shift
    * that is still running (`ongoing`) or was never ended (`abandoned`).
    */
-  status: z.enum(["ended", "overnight", "ongoing", "abandoned"]),
-  endReason: z.enum(SHIFT_END_REASONS).nullable(),
+  status: createOpenEnum(["ended", "overnight", "ongoing", "abandoned"]),
+  endReason: createOpenEnum(SHIFT_END_REASONS).nullable(),
 });
 export type DutyPeriod = z.infer<typeof dutyPeriodSchema>;
 

@@ -12,7 +12,9 @@ const UNAUTHORISED_VEHICLES = PARKED_ROW.filter(({ authorisation }) => authorisa
 const VIOLATIONS_BY_NETWORK = { online: /No valid payment/, offline: /No permit in a permit bay/ };
 
 for (const [network, violation] of Object.entries(VIOLATIONS_BY_NETWORK)) {
-  test(`60 vehicles and 5 tickets take at most 45 taps and log 60 checks, ${network}`, async ({ page }) => {
+  test(`60 vehicles and 5 tickets take at most 45 taps and log 60 checks, ${network}`, async ({
+    page,
+  }) => {
     await page.goto("/");
     const countRequest = page.waitForRequest("/checks/counts");
     await signIn(page, TEST_LOGINS.Officer);
@@ -34,7 +36,10 @@ for (const [network, violation] of Object.entries(VIOLATIONS_BY_NETWORK)) {
     expect(tapCount + 1).toBeLessThanOrEqual(45);
     const headers = (await countRequest).headers();
     await expect
-      .poll(async () => (await (await page.request.get("/checks/counts", { headers })).json()).shifts[0])
+      .poll(
+        async () =>
+          (await (await page.request.get("/checks/counts", { headers })).json()).shifts[0],
+      )
       .toMatchObject({ checkCount: 60 });
   });
 }

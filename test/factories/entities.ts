@@ -175,7 +175,7 @@ export function buildChargeNotice(overrides: Partial<ChargeNotice> = {}): Charge
   };
 }
 
-export function buildCharge(overrides: Partial<Charge> = {}): Charge {
+export function buildCharge(overrides: Partial<Charge & ChargeNotice> = {}): Charge {
   const queuedCharge = toQueuedCharge(buildChargeNotice(overrides), buildUser());
   return { ...queuedCharge, status: "issued", receivedAt: queuedCharge.issuedAt, ...overrides };
 }

@@ -21,6 +21,9 @@ export function buildVehicleRecords(overrides: Partial<VehicleRecords> = {}): Ve
   };
 }
 
-export function buildRecognisedLine(text: string, { x = 100, y = 500, height = 80 } = {}): RecognisedLine {
+export function buildRecognisedLine(
+  text: string,
+  { x = 100, y = 500, height = 80 } = {},
+): RecognisedLine {
   return { text, boundingBox: { x, y, height, width: text.length * height * 0.6 } };
 }

@@ -6,8 +6,8 @@ import type { TabRoutes } from "@/navigation/routes";
 import type { Services } from "@/services";
 
 import { getSession, startTestRuntime } from "./testRuntime";
-import type { FakeServices } from "../fakes/fakeServices";
 import { buildRecognisedLine } from "../factories/vehicles";
+import type { FakeServices } from "../fakes/fakeServices";
 import { fakeCamera, FakeCameraView, FakeMapView } from "../fakes/FakeViews";
 
 interface RenderOptions {

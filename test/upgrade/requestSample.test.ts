@@ -95,7 +95,7 @@ describe("a new database", () => {
     await db.insert(disputes, { id: IDS.dispute, chargeId: disputedCharge.id });
 
     for (const request of REQUESTS)
-      firstStatuses[request.name] = await sendRequest(server, request);
+      {firstStatuses[request.name] = await sendRequest(server, request);}
   });
 
   it.each(REQUESTS)("accepts $name", ({ name }) => {

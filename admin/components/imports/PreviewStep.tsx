@@ -32,9 +32,9 @@ function findOpenDecision(
     return "First choose whether this file replaces the earlier import.";
   }
   if (result.invalidCount > 0 && !decisions.skipsInvalidRows)
-    return "First correct the errors, or choose to skip them.";
+    {return "First correct the errors, or choose to skip them.";}
   if (result.questions.length > 0 && !decisions.acceptsValues)
-    return "First confirm the unusual values.";
+    {return "First confirm the unusual values.";}
   return undefined;
 }
 
@@ -97,7 +97,7 @@ export function PreviewStep({
   function getActionLabel(): string {
     if (changeCount === 0) return "Done";
     if (changeCount === result.addedCount)
-      return `Import ${formatRecordCount(entity, changeCount)}`;
+      {return `Import ${formatRecordCount(entity, changeCount)}`;}
     return `Save ${formatCount(changeCount, "change")}`;
   }
 

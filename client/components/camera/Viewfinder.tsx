@@ -63,9 +63,7 @@ export function Viewfinder({
           onPress={capturePicture}
         />
         <Row isFlexible justify="flex-end">
-          {hasDoneButton && (
-            <Button label="Done" isDisabled={isCapturing} onPress={onClose} />
-          )}
+          {hasDoneButton && <Button label="Done" isDisabled={isCapturing} onPress={onClose} />}
         </Row>
       </Row>
       {belowShutter}

@@ -22,6 +22,7 @@ const RECORD_ICONS: Record<EvidenceRecord["kind"], IconName> = {
   permit: "award",
   whitelist_entry: "shield",
   payment: "credit-card",
+  unknown: "file",
 };
 
 function RecordRow({ record, charge }: { record: EvidenceRecord; charge: Charge }): ReactNode {

@@ -9,4 +9,5 @@ export const CASE_STATUS_APPEARANCES: Record<CaseSummary["status"], Required<Bad
   upheld: { label: "Charge upheld", tone: "success", icon: "check-circle" },
   confirmed: { label: "Charge confirmed", tone: "success", icon: "check-circle" },
   cancelled: { label: "Charge cancelled", tone: "danger", icon: "x-circle" },
+  unknown: { label: "Decided", tone: "foregroundMuted", icon: "check" },
 };

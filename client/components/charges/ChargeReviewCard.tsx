@@ -16,6 +16,7 @@ const OUTCOMES: Record<ChargeReview["status"], string> = {
   open: "Waiting for a supervisor",
   confirmed: "The charge stands",
   cancelled: "The charge was cancelled",
+  unknown: "Decided",
 };
 
 export function ChargeReviewCard({ review }: { review: ChargeReview }): ReactNode {

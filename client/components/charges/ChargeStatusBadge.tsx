@@ -11,6 +11,7 @@ const APPEARANCES: Record<ChargeStatus, Omit<BadgeProps, "label">> = {
   disputed: { tone: "warning", icon: "message-square" },
   upheld: { tone: "success", icon: "check-circle" },
   cancelled: { tone: "danger", icon: "x-circle" },
+  unknown: { tone: "foregroundMuted", icon: "help-circle" },
 };
 
 export function ChargeStatusBadge({ status }: { status: ChargeStatus }): ReactNode {

@@ -6,4 +6,5 @@ export const REVIEW_APPEARANCES: Record<ChargeReview["status"], { tone: Tone; ic
   open: { tone: "warning", icon: "eye" },
   confirmed: { tone: "success", icon: "check-circle" },
   cancelled: { tone: "danger", icon: "x-circle" },
+  unknown: { tone: "foregroundMuted", icon: "help-circle" },
 };

@@ -12,7 +12,11 @@ import { formatAge } from "@shared/format/time";
 import type { Sighting } from "@shared/schemas/vehicles";
 
 /** The vehicle's last check by any agent, apart from the one that the user is making. */
-export function LastSeenRow({ check: { plate, records, nowMs } }: { check: VehicleCheck }): ReactNode {
+export function LastSeenRow({
+  check: { plate, records, nowMs },
+}: {
+  check: VehicleCheck;
+}): ReactNode {
   const { checkLog, userId } = useSession();
   const { zones } = useReferenceData();
   const unsentSightings = useStore(checkLog, (state) => state.unsentChecks)

@@ -22,7 +22,12 @@ interface LookupResultProps {
   onSelectZone: (zoneId: string | null) => void;
 }
 
-export function LookupResult({ plate, vehicle, zoneId, onSelectZone }: LookupResultProps): ReactNode {
+export function LookupResult({
+  plate,
+  vehicle,
+  zoneId,
+  onSelectZone,
+}: LookupResultProps): ReactNode {
   const { zones, hasZoneList } = useReferenceData();
   const { check, isCheckingLive, getZoneCheck } = vehicle;
   const flags = useOpenFlags().filter(

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { ChipScroller } from "@/components/ui/Chip";
+import { Column } from "@/components/ui/Layout";
 import { PlateBadge } from "@/components/ui/PlateBadge";
 import { SectionTitle } from "@/components/ui/Section";
 import { SpringPressable } from "@/components/ui/SpringPressable";
-import { Column } from "@/components/ui/Layout";
 import { MIN_TOUCH_SIZE } from "@/constants/theme";
 
 interface PlateButtonProps {
@@ -15,7 +15,11 @@ interface PlateButtonProps {
 
 export function PlateButton({ plate, onSelect }: PlateButtonProps): ReactNode {
   return (
-    <SpringPressable aria-label={`Use ${plate}`} onPress={() => onSelect(plate)} style={styles.button}>
+    <SpringPressable
+      aria-label={`Use ${plate}`}
+      onPress={() => onSelect(plate)}
+      style={styles.button}
+    >
       <PlateBadge plate={plate} />
     </SpringPressable>
   );

@@ -41,7 +41,15 @@ function getFormatError(plate: string): string | undefined {
   return plate.length > 1 ? plateSchema.safeParse(plate).error?.issues[0]?.message : undefined;
 }
 
-export function PlateField({ ref, value, onChange, onSubmit, error, autoFocus = false, trailing }: PlateFieldProps): ReactNode {
+export function PlateField({
+  ref,
+  value,
+  onChange,
+  onSubmit,
+  error,
+  autoFocus = false,
+  trailing,
+}: PlateFieldProps): ReactNode {
   const palette = usePalette();
   const colourScheme = useColourScheme();
   const [inputWidth, setInputWidth] = useState(Infinity);

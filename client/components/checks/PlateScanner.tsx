@@ -15,7 +15,12 @@ interface PlateScannerProps extends PlateScannerOptions {
 }
 
 /** The camera's picture, from which plates are read for as long as it is mounted. */
-export function PlateScanner({ isTorchOn, onTorchChange, onConfirm, ...options }: PlateScannerProps): ReactNode {
+export function PlateScanner({
+  isTorchOn,
+  onTorchChange,
+  onConfirm,
+  ...options
+}: PlateScannerProps): ReactNode {
   const { camera, cameraRef, uncertainPlate, isViewEmpty } = usePlateScanner(options);
 
   return (
@@ -28,7 +33,12 @@ export function PlateScanner({ isTorchOn, onTorchChange, onConfirm, ...options }
       {uncertainPlate === null && isViewEmpty && (
         <CameraHint message={`No plate in view. ${isTorchOn ? "Move closer." : "Is it too dark?"}`}>
           {!isTorchOn && (
-            <Button label="Use the torch" icon="zap" size="small" onPress={() => onTorchChange(true)} />
+            <Button
+              label="Use the torch"
+              icon="zap"
+              size="small"
+              onPress={() => onTorchChange(true)}
+            />
           )}
         </CameraHint>
       )}

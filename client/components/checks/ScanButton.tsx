@@ -20,7 +20,11 @@ interface ScanButtonProps extends ScanContext {
 }
 
 /** Opens the scanner until it has read one plate. */
-export function ScanButton({ onPlate, isInitiallyOpen = false, ...context }: ScanButtonProps): ReactNode {
+export function ScanButton({
+  onPlate,
+  isInitiallyOpen = false,
+  ...context
+}: ScanButtonProps): ReactNode {
   const backgroundColor = getTint(usePalette(), "primary");
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -39,7 +43,11 @@ export function ScanButton({ onPlate, isInitiallyOpen = false, ...context }: Sca
 
   return (
     <>
-      <SpringPressable aria-label="Scan plate" onPress={openScanner} style={[styles.button, { backgroundColor }]}>
+      <SpringPressable
+        aria-label="Scan plate"
+        onPress={openScanner}
+        style={[styles.button, { backgroundColor }]}
+      >
         <Icon name="camera" size={28} colour="primary" />
       </SpringPressable>
       {isOpen && (

@@ -100,7 +100,9 @@ function listRelevantPayments(
   { zoneId, zones, nowMs }: RowContext,
 ): PaymentSession[] {
   return zones
-    .flatMap(({ id }) => compact([findLatestPayment(payments, id, nowMs), findNextPayment(payments, id, nowMs)]))
+    .flatMap(({ id }) =>
+      compact([findLatestPayment(payments, id, nowMs), findNextPayment(payments, id, nowMs)]),
+    )
     .filter(
       (payment) => zoneId === null || payment.zoneId === zoneId || isPaymentValid(payment, nowMs),
     );

@@ -27,7 +27,11 @@ export function formatPaidUntil(
 }
 
 /** `Payment starts at 12:30`, or `Payment starts at 8 Jan, 09:00` */
-export function formatPaymentStart({ startedAt }: PaymentSession, nowMs: number, timeZone: string): string {
+export function formatPaymentStart(
+  { startedAt }: PaymentSession,
+  nowMs: number,
+  timeZone: string,
+): string {
   return `Payment starts at ${formatTimeWithDay(startedAt, getLocalDay(nowMs, timeZone), timeZone)}`;
 }
 

@@ -58,5 +58,11 @@ export function PlatePhoto({ photoId, plate, isCompact = false }: PlatePhotoProp
 
 const styles = StyleSheet.create({
   photo: { borderRadius: RADIUS.card },
-  icon: { position: "absolute", top: SPACE.sm, right: SPACE.sm, padding: SPACE.sm, borderRadius: RADIUS.pill },
+  icon: {
+    position: "absolute",
+    top: SPACE.sm,
+    right: SPACE.sm,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.pill,
+  },
 });

@@ -67,7 +67,9 @@ export function PlateStep({ flow }: { flow: IssueFlow }): ReactNode {
         error={flow.errors.plate?.message}
         autoFocus={draft.plate === ""}
         onChange={changePlate}
-        trailing={<ScanButton region={draft.region} zoneId={draft.zoneId} onPlate={enterScannedPlate} />}
+        trailing={
+          <ScanButton region={draft.region} zoneId={draft.zoneId} onPlate={enterScannedPlate} />
+        }
       />
       {photo && <PlatePhoto photoId={photo.id} plate={draft.plate} isCompact />}
       <ZoneField

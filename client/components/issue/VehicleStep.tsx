@@ -27,7 +27,12 @@ export function VehicleStep({ flow }: { flow: IssueFlow }): ReactNode {
   useEffect(() => {
     if (!lastCharge || !isEmpty) return;
     const { make, model, colour, bodyType } = lastCharge;
-    updateDraft({ make, model: model ?? "", colour, bodyType });
+    updateDraft({
+      make,
+      model: model ?? "",
+      colour: colour === "unknown" ? null : colour,
+      bodyType,
+    });
   }, [lastCharge, isEmpty, updateDraft]);
 
   function changeMake(make: string): void {

@@ -16,7 +16,11 @@ interface DecisionCardProps {
   detail: string;
 }
 
-export function DecisionCard({ plate, text: { tone, icon, title }, detail }: DecisionCardProps): ReactNode {
+export function DecisionCard({
+  plate,
+  text: { tone, icon, title },
+  detail,
+}: DecisionCardProps): ReactNode {
   const palette = usePalette();
   const colourStyle = { backgroundColor: getTint(palette, tone), borderColor: palette[tone] };
 

@@ -6,7 +6,9 @@ import { useDuty } from "@/hooks/shifts/useDuty";
 import { useAction } from "@/hooks/ui/useAction";
 
 /** Opens Patrol. Off duty, it offers to start a shift. */
-export function PatrolButton(props: Pick<ButtonProps, "icon" | "variant" | "size" | "flexGrow">): ReactNode {
+export function PatrolButton(
+  props: Pick<ButtonProps, "icon" | "variant" | "size" | "flexGrow">,
+): ReactNode {
   const navigation = useNavigation();
   const { ensureOnDuty } = useDuty();
   const [startPatrol] = useAction(async () => {

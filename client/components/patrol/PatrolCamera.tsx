@@ -28,7 +28,15 @@ interface PatrolCameraProps {
 }
 
 /** Patrol by camera. The camera is off while Patrol is paused. */
-export function PatrolCamera({ header, patrol, zoneId, onPlate, onUseKeyboard, children, ...torchProps }: PatrolCameraProps): ReactNode {
+export function PatrolCamera({
+  header,
+  patrol,
+  zoneId,
+  onPlate,
+  onUseKeyboard,
+  children,
+  ...torchProps
+}: PatrolCameraProps): ReactNode {
   const { defaultRegion } = useProfile().operator;
   const backgroundColor = usePalette().surface;
   const minHeight = useIsShortWindow() ? SHORT_PREVIEW_HEIGHT : PREVIEW_HEIGHT;
@@ -36,7 +44,13 @@ export function PatrolCamera({ header, patrol, zoneId, onPlate, onUseKeyboard, c
 
   const footer = (
     <>
-      <Button label="Type plate" icon="type" variant="secondary" flexGrow={1} onPress={onUseKeyboard} />
+      <Button
+        label="Type plate"
+        icon="type"
+        variant="secondary"
+        flexGrow={1}
+        onPress={onUseKeyboard}
+      />
       <Button
         label={isPaused ? "Resume" : "Pause"}
         icon={isPaused ? "play" : "pause"}

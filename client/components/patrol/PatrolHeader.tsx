@@ -20,7 +20,13 @@ interface PatrolHeaderProps {
   trailing: ReactNode;
 }
 
-export function PatrolHeader({ zoneId, detection, onPickZone, subtitle, trailing }: PatrolHeaderProps): ReactNode {
+export function PatrolHeader({
+  zoneId,
+  detection,
+  onPickZone,
+  subtitle,
+  trailing,
+}: PatrolHeaderProps): ReactNode {
   const navigation = useNavigation();
   const { zones } = useReferenceData();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -28,9 +34,19 @@ export function PatrolHeader({ zoneId, detection, onPickZone, subtitle, trailing
   return (
     <Row style={styles.header}>
       <IconButton icon="x" accessibilityLabel="End patrol" onPress={() => navigation.goBack()} />
-      <SpringPressable accessibilityHint="Changes the zone" onPress={() => setIsPickerOpen(true)} style={styles.zone}>
+      <SpringPressable
+        accessibilityHint="Changes the zone"
+        onPress={() => setIsPickerOpen(true)}
+        style={styles.zone}
+      >
         <Row gap="xs" style={styles.titleRow}>
-          <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} style={styles.title}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            style={styles.title}
+          >
             {zones.find(({ id }) => id === zoneId)?.name ?? "Choose zone"}
           </Text>
           <Icon name="chevron-down" size={18} />

@@ -17,7 +17,13 @@ interface PatrolKeyboardProps {
 }
 
 /** Patrol by typing. The field keeps the keyboard from one vehicle to the next. */
-export function PatrolKeyboard({ header, zoneId, onPlate, onUseCamera, children }: PatrolKeyboardProps): ReactNode {
+export function PatrolKeyboard({
+  header,
+  zoneId,
+  onPlate,
+  onUseCamera,
+  children,
+}: PatrolKeyboardProps): ReactNode {
   const inputRef = useRef<TextInput>(null);
   const [typedPlate, setTypedPlate] = useState("");
   const suggestions = usePlateSuggestions(typedPlate, zoneId);
@@ -31,14 +37,31 @@ export function PatrolKeyboard({ header, zoneId, onPlate, onUseCamera, children 
 
   const footer = (
     <>
-      <Button label="Use camera" icon="camera" variant="secondary" flexGrow={1} onPress={onUseCamera} />
-      <Button label="Check" flexGrow={2} isDisabled={!isValidPlate(typedPlate)} onPress={() => submitPlate(typedPlate)} />
+      <Button
+        label="Use camera"
+        icon="camera"
+        variant="secondary"
+        flexGrow={1}
+        onPress={onUseCamera}
+      />
+      <Button
+        label="Check"
+        flexGrow={2}
+        isDisabled={!isValidPlate(typedPlate)}
+        onPress={() => submitPlate(typedPlate)}
+      />
     </>
   );
 
   return (
     <Screen header={header} footer={footer}>
-      <PlateField ref={inputRef} value={typedPlate} onChange={setTypedPlate} onSubmit={() => submitPlate(typedPlate)} autoFocus />
+      <PlateField
+        ref={inputRef}
+        value={typedPlate}
+        onChange={setTypedPlate}
+        onSubmit={() => submitPlate(typedPlate)}
+        autoFocus
+      />
       <PlateChoices title="Authorised here" plates={suggestions} onSelect={submitPlate} />
       {children}
     </Screen>

@@ -30,32 +30,58 @@ export function ZonePrompt({ detection, onPickZone }: ZonePromptProps): ReactNod
       <EmptyState
         icon="map-pin"
         title="Which zone are you patrolling?"
-        message={detection.freshFix ? "GPS shows you outside your zones." : "There is no accurate GPS position."}
+        message={
+          detection.freshFix
+            ? "GPS shows you outside your zones."
+            : "There is no accurate GPS position."
+        }
       />
       <Card>
         {options.slice(0, MAX_LISTED_ZONE_COUNT).map(({ value, label, detail }) => (
-          <ListRow key={value} icon="map-pin" title={label} subtitle={detail} onPress={() => onPickZone(value)} />
+          <ListRow
+            key={value}
+            icon="map-pin"
+            title={label}
+            subtitle={detail}
+            onPress={() => onPickZone(value)}
+          />
         ))}
       </Card>
       {options.length > MAX_LISTED_ZONE_COUNT && (
         <Button label="All zones" variant="plain" onPress={() => setIsPickerOpen(true)} />
       )}
       {isPickerOpen && (
-        <PickerSheet title="Zone" options={options} selectedValue={undefined} onSelect={onPickZone} onClose={() => setIsPickerOpen(false)} />
+        <PickerSheet
+          title="Zone"
+          options={options}
+          selectedValue={undefined}
+          onSelect={onPickZone}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </>
   );
 }
 
 /** Warns when the checks may be in the wrong zone, or are not being logged. */
-export function PatrolNotices({ zone, detection }: { zone: Zone; detection: ZoneDetection }): ReactNode {
+export function PatrolNotices({
+  zone,
+  detection,
+}: {
+  zone: Zone;
+  detection: ZoneDetection;
+}): ReactNode {
   const { shift } = useDuty();
   const isElsewhere = detection.freshFix !== null && !detection.detectedZones.includes(zone);
 
   return (
     <>
-      {isElsewhere && <Banner tone="warning" icon="map-pin" title={`GPS shows you outside ${zone.name}`} />}
-      {!shift && <Banner tone="warning" icon="moon" title="You are off duty, so checks aren't logged" />}
+      {isElsewhere && (
+        <Banner tone="warning" icon="map-pin" title={`GPS shows you outside ${zone.name}`} />
+      )}
+      {!shift && (
+        <Banner tone="warning" icon="moon" title="You are off duty, so checks aren't logged" />
+      )}
     </>
   );
 }

@@ -1,4 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { formatCheckSource } from "@/components/checks/verdictText";
 import { Badge } from "@/components/ui/Badge";
@@ -14,8 +16,6 @@ import type { PatrolResult } from "@/lib/patrol/patrolStore";
 import { joinDetails } from "@shared/format/text";
 import { formatTime } from "@shared/format/time";
 import type { Charge } from "@shared/schemas/charges";
-import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
 
 import { DecisionCard } from "./DecisionCard";
 import { CHARGED_TEXT, type DecisionText, describeDecision } from "./decisionText";
@@ -83,7 +83,10 @@ export function PatrolResults({ results, charges, isTyping }: PatrolResultsProps
             {earlierResults.map((result) => {
               const { tone, icon, label } = describeResult(result);
               return (
-                <SpringPressable key={result.check.plate + result.zoneId} onPress={() => openResult(result)}>
+                <SpringPressable
+                  key={result.check.plate + result.zoneId}
+                  onPress={() => openResult(result)}
+                >
                   <Row canWrap justify="space-between" style={styles.row}>
                     <PlateBadge plate={result.check.plate} size="small" />
                     <Badge tone={tone} icon={icon} label={label} />

@@ -19,7 +19,12 @@ interface PlateCorrectionProps {
   onClose: () => void;
 }
 
-export function PlateCorrection({ header, patrol, stop, onClose }: PlateCorrectionProps): ReactNode {
+export function PlateCorrection({
+  header,
+  patrol,
+  stop,
+  onClose,
+}: PlateCorrectionProps): ReactNode {
   const { check, zoneId, photo, readings } = stop;
   const [typedPlate, setTypedPlate] = useState(check.plate);
   const otherPlates = without(union(listPlates(check.records.nearMatches), readings), check.plate);
@@ -34,13 +39,23 @@ export function PlateCorrection({ header, patrol, stop, onClose }: PlateCorrecti
   const footer = (
     <>
       <Button label="Cancel" variant="secondary" flexGrow={1} onPress={onClose} />
-      <Button label="Check again" flexGrow={3} isDisabled={!isValidPlate(typedPlate)} onPress={() => submitPlate(typedPlate)} />
+      <Button
+        label="Check again"
+        flexGrow={3}
+        isDisabled={!isValidPlate(typedPlate)}
+        onPress={() => submitPlate(typedPlate)}
+      />
     </>
   );
 
   return (
     <Screen header={header} footer={footer}>
-      <PlateField value={typedPlate} onChange={setTypedPlate} onSubmit={() => submitPlate(typedPlate)} autoFocus />
+      <PlateField
+        value={typedPlate}
+        onChange={setTypedPlate}
+        onSubmit={() => submitPlate(typedPlate)}
+        autoFocus
+      />
       <PlateChoices title="Or is it" plates={otherPlates} onSelect={submitPlate} />
       {photo && <PlatePhoto photoId={photo.id} plate={check.plate} />}
     </Screen>

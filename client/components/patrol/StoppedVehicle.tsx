@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Layout";
 import { Screen } from "@/components/ui/Screen";
+import { useProfile } from "@/context/SessionContext";
 import { useVehicleCheck } from "@/hooks/checks/useVehicleCheck";
 import { useStartCharge } from "@/hooks/issue/useStartCharge";
 import { useOpenFlags } from "@/hooks/queue/useFlags";
@@ -18,7 +19,6 @@ import type { PatrolStop, PatrolStore } from "@/lib/patrol/patrolStore";
 import { DecisionCard } from "./DecisionCard";
 import { describeDecision } from "./decisionText";
 import { PlateCorrection } from "./PlateCorrection";
-import { useProfile } from "@/context/SessionContext";
 
 interface StoppedVehicleProps {
   header: ReactNode;
@@ -43,7 +43,14 @@ export function StoppedVehicle({ header, patrol, stop }: StoppedVehicleProps): R
   }, [patrol, currentCheck, isCheckingLive, flags]);
 
   if (isCorrecting) {
-    return <PlateCorrection header={header} patrol={patrol} stop={stop} onClose={() => setIsCorrecting(false)} />;
+    return (
+      <PlateCorrection
+        header={header}
+        patrol={patrol}
+        stop={stop}
+        onClose={() => setIsCorrecting(false)}
+      />
+    );
   }
 
   const flag = decision.reason === "flagged" ? decision.flag : null;
@@ -57,12 +64,28 @@ export function StoppedVehicle({ header, patrol, stop }: StoppedVehicleProps): R
   const footer = (
     <Column isFlexible gap="sm">
       <Row canWrap>
-        <Button label="Fix plate" icon="edit-2" variant="secondary" flexGrow={1} onPress={() => setIsCorrecting(true)} />
+        <Button
+          label="Fix plate"
+          icon="edit-2"
+          variant="secondary"
+          flexGrow={1}
+          onPress={() => setIsCorrecting(true)}
+        />
         <ObserveButton plate={plate} zoneId={zoneId} flexGrow={1} />
       </Row>
       <Row canWrap>
-        <Button label="Next" variant={isClearlyUnauthorised ? "secondary" : "primary"} flexGrow={1} onPress={() => patrol.endStop()} />
-        <Button label="Charge" variant={isClearlyUnauthorised ? "primary" : "secondary"} flexGrow={4} onPress={chargeVehicle} />
+        <Button
+          label="Next"
+          variant={isClearlyUnauthorised ? "secondary" : "primary"}
+          flexGrow={1}
+          onPress={() => patrol.endStop()}
+        />
+        <Button
+          label="Charge"
+          variant={isClearlyUnauthorised ? "primary" : "secondary"}
+          flexGrow={4}
+          onPress={chargeVehicle}
+        />
       </Row>
     </Column>
   );

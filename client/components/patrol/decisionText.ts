@@ -24,10 +24,17 @@ export const CHARGED_TEXT: DecisionText = {
   label: "Charged",
 };
 
-export function describeDecision({ decision, check: { nowMs } }: PatrolResult, timeZone: string): DecisionText {
+export function describeDecision(
+  { decision, check: { nowMs } }: PatrolResult,
+  timeZone: string,
+): DecisionText {
   switch (decision.reason) {
     case "permit":
-      return { ...PASS_STYLE, title: formatPermitTitle(decision.permit), label: decision.permit.type };
+      return {
+        ...PASS_STYLE,
+        title: formatPermitTitle(decision.permit),
+        label: decision.permit.type,
+      };
     case "whitelist":
       return { ...PASS_STYLE, title: formatWhitelistTitle(decision.entry), label: "Whitelisted" };
     case "payment": {

@@ -12,7 +12,7 @@ import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
 import { useResolveItem } from "@/hooks/queue/useResolveItem";
 import { joinDetails } from "@shared/format/text";
-import type { Flag, QueueOutcome } from "@shared/schemas/queue";
+import type { Flag } from "@shared/schemas/queue";
 
 interface QueueCardProps {
   item: Flag;

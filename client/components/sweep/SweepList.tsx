@@ -2,8 +2,8 @@ import { orderBy } from "es-toolkit";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { EmptyState } from "@/components/ui/EmptyState";
 import { PatrolButton } from "@/components/patrol/PatrolButton";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { FilterChips } from "@/components/ui/FilterChips";
 import { Column, Row } from "@/components/ui/Layout";
 import { List } from "@/components/ui/List";
@@ -74,7 +74,15 @@ export function SweepList({ zones, onSelectVehicle }: SweepListProps): ReactNode
   }
 
   return (
-    <ScreenFrame header={<TabHeader title="Sweep" />} footer={<><PatrolButton variant="secondary" flexGrow={1} /><DropPinButton zones={zones} /></>}>
+    <ScreenFrame
+      header={<TabHeader title="Sweep" />}
+      footer={
+        <>
+          <PatrolButton variant="secondary" flexGrow={1} />
+          <DropPinButton zones={zones} />
+        </>
+      }
+    >
       <List
         data={
           isPinList ? orderBy(pins, ["createdAt"], ["desc"]) : searchVehicles(vehicles, searchText)

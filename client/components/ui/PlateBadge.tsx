@@ -20,7 +20,12 @@ export function PlateBadge({ plate, size = "medium" }: PlateBadgeProps): ReactNo
 
   return (
     <View style={[styles.badge, badgeStyle]}>
-      <Text colour="onPlate" numberOfLines={1} maxFontSizeMultiplier={size === "hero" ? MAX_CELL_FONT_SCALE : MAX_FONT_SCALE} style={[styles.text, textStyle]}>
+      <Text
+        colour="onPlate"
+        numberOfLines={1}
+        maxFontSizeMultiplier={size === "hero" ? MAX_CELL_FONT_SCALE : MAX_FONT_SCALE}
+        style={[styles.text, textStyle]}
+      >
         {plate}
       </Text>
     </View>

@@ -14,7 +14,10 @@ const DELETION_DEBOUNCE_MS = 800;
  * another plate is scanned, or the screen is left. The beginnings of a typed plate are not logged.
  * Returns the function that marks a plate as scanned.
  */
-export function useCheckLogging(plate: string, check: VehicleCheck | null): (scannedPlate: string) => void {
+export function useCheckLogging(
+  plate: string,
+  check: VehicleCheck | null,
+): (scannedPlate: string) => void {
   const { checkLog, services } = useSession();
   const isFocused = useIsFocused();
   const isPlateStable = useDebouncedValue(plate, DELETION_DEBOUNCE_MS) === plate;

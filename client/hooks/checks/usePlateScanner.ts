@@ -38,7 +38,9 @@ export function usePlateScanner({ onRead, ...context }: PlateScannerOptions): Pl
     const result = await reader.readFrame(frame.lines, context);
     if (signal.aborted) return;
     setUncertainPlate(result.uncertainPlate);
-    setEmptyFrameCount((count) => (result.hasPlate ? 0 : Math.min(count + 1, MAX_EMPTY_FRAME_COUNT)));
+    setEmptyFrameCount((count) =>
+      result.hasPlate ? 0 : Math.min(count + 1, MAX_EMPTY_FRAME_COUNT),
+    );
     if (result.check) await onRead(result.check, frame);
   });
 
@@ -55,5 +57,10 @@ export function usePlateScanner({ onRead, ...context }: PlateScannerOptions): Pl
     return () => abortController.abort();
   }, [session, isReady]);
 
-  return { camera, cameraRef, uncertainPlate, isViewEmpty: emptyFrameCount === MAX_EMPTY_FRAME_COUNT };
+  return {
+    camera,
+    cameraRef,
+    uncertainPlate,
+    isViewEmpty: emptyFrameCount === MAX_EMPTY_FRAME_COUNT,
+  };
 }

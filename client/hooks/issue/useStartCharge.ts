@@ -11,7 +11,9 @@ import type { ChargePrefill } from "@/navigation/routes";
  * Returns the function that opens the issue flow. A draft of the same vehicle is resumed.
  * `onVehicleDraft` is called unless the user chooses to resume the draft of another vehicle.
  */
-export function useStartCharge(onVehicleDraft?: (draft: ChargeDraft) => void): (prefill?: ChargePrefill) => void {
+export function useStartCharge(
+  onVehicleDraft?: (draft: ChargeDraft) => void,
+): (prefill?: ChargePrefill) => void {
   const navigation = useNavigation();
   const session = useSession();
   const { defaultRegion } = useProfile().operator;

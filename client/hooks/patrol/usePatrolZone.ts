@@ -34,5 +34,9 @@ export function usePatrolZone(): PatrolZoneChoice {
     toasts.showToast({ tone: "primary", message: `Now checking ${zone.name}` });
   }, [zone, choice.isPicked, toasts]);
 
-  return { zone, detection, pickZone: (zoneId) => setChoice({ ...choice, zoneId, isPicked: true }) };
+  return {
+    zone,
+    detection,
+    pickZone: (zoneId) => setChoice({ ...choice, zoneId, isPicked: true }),
+  };
 }

@@ -2,8 +2,8 @@ import { useStore } from "zustand";
 
 import { useSession } from "@/context/SessionContext";
 import { useRecentCharges } from "@/hooks/charges/useCharges";
-import { isCounted } from "@shared/rules/chargeState";
 import { countChecks } from "@/lib/checks/checkLog";
+import { isCounted } from "@shared/rules/chargeState";
 import type { Charge } from "@shared/schemas/charges";
 
 interface ShiftTotals {

@@ -11,7 +11,7 @@ export const OUTSIDE_ZONES_LABEL = "Outside zones";
 
 const STALE_AGE_MS = 5 * MINUTE_MS;
 
-const ACTIVITY_LABELS: Record<ActivityType, string> = {
+const ACTIVITY_LABELS: Record<ActivityType | "unknown", string> = {
   shift_start: "Shift started",
   shift_end: "Shift ended",
   break_start: "Break started",
@@ -20,6 +20,7 @@ const ACTIVITY_LABELS: Record<ActivityType, string> = {
   charge: "Charge issued",
   print: "Ticket printed",
   resolve: "Flag resolved",
+  unknown: "Active",
 };
 
 export function isStale(lastSeenAt: string | null, nowMs: number): boolean {

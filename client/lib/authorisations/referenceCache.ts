@@ -212,7 +212,7 @@ export async function createReferenceCache(
     if (zones === previousState.zones || !hasZoneList) return;
     const message = formatZoneRemoval(differenceBy(previousState.zones, zones, ({ id }) => id));
     if (message)
-      syncNotices.addNotice({ id: generateUuid(), tone: "warning", message }).catch(reportError);
+      {syncNotices.addNotice({ id: generateUuid(), tone: "warning", message }).catch(reportError);}
   });
   // Zones and codes stay, because issuing is impossible without them.
   storage.onStorageFull(async () => {

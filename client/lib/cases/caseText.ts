@@ -1,7 +1,7 @@
 import type { ConfirmationRequest } from "@/services/system";
 import { formatMoney } from "@shared/format/money";
 import { isReviewable } from "@shared/rules/chargeState";
-import type { ReviewReason } from "@shared/schemas/chargeReviews";
+import type { ChargeReview } from "@shared/schemas/chargeReviews";
 
 import type { CaseDetail, CaseKind } from "./caseRequests";
 
@@ -11,7 +11,7 @@ export const KEEP_CHARGE_LABELS: Record<CaseKind, string> = {
   review: "Confirm charge",
 };
 
-export const REVIEW_EXPLANATIONS: Record<ReviewReason, string> = {
+export const REVIEW_EXPLANATIONS: Record<ChargeReview["reason"], string> = {
   late_authorisation:
     "A permit, whitelist entry or payment may not have reached the officer in time.",
   override: "The officer saw a valid authorisation and still issued the charge.",
@@ -24,6 +24,7 @@ export const REVIEW_EXPLANATIONS: Record<ReviewReason, string> = {
   observation_ended: "The vehicle was marked as gone during the observation on the ticket.",
   code_archived: "The office had archived this violation before the time of issue.",
   clock_changed: "The time of issue, or the observed period, may be wrong.",
+  unknown: "Update Kerbline to see why this review was opened.",
 };
 
 /** A review can open after its charge was cancelled. It then only needs to be closed. */

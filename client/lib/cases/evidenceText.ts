@@ -3,13 +3,14 @@ import { compact, isEqual } from "es-toolkit";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatDuration, formatInstant } from "@shared/format/time";
 import { DAY_MS, getLocalDay, MINUTE_MS } from "@shared/rules/time";
-import type { ChargeNotice } from "@shared/schemas/charges";
+import type { Charge } from "@shared/schemas/charges";
 import type { EvidenceRecord, EvidenceVersion } from "@shared/schemas/decisions";
 
 const KIND_LABELS: Record<EvidenceRecord["kind"], string> = {
   permit: "Permit",
   whitelist_entry: "Whitelist",
   payment: "Payment",
+  unknown: "Record",
 };
 
 /** `Permit · Resident` */
@@ -43,7 +44,7 @@ function formatInterval(firstTime: string, secondTime: string): string {
 /** Says whether `record` covered the vehicle at the time of issue, and if not, why. */
 export function formatCoverage(
   record: EvidenceRecord,
-  { plate, zoneName, issuedAt }: ChargeNotice,
+  { plate, zoneName, issuedAt }: Charge,
 ): string {
   switch (record.coverage) {
     case "covered":
@@ -59,6 +60,8 @@ export function formatCoverage(
       return `Not covered: started ${formatInterval(issuedAt, record.startsAt ?? issuedAt)} later`;
     case "expired":
       return `Not covered: ended ${formatInterval(issuedAt, record.endsAt ?? issuedAt)} earlier`;
+    case "unknown":
+      return "Update Kerbline to see whether this covered the vehicle";
   }
 }
 
@@ -70,7 +73,7 @@ interface LaterChange {
 function listChangedValues(
   record: EvidenceRecord,
   laterVersion: EvidenceVersion,
-  charge: ChargeNotice,
+  charge: Charge,
   timeZone: string,
 ): string[] {
   const hasChanged = (field: keyof EvidenceVersion): boolean =>
@@ -91,7 +94,7 @@ function listChangedValues(
 /** Describes what has happened to `record` since `charge` was issued. */
 export function listLaterChanges(
   record: EvidenceRecord,
-  charge: ChargeNotice,
+  charge: Charge,
   timeZone: string,
 ): LaterChange[] {
   const { createdAt, laterVersion, archivedAt } = record;

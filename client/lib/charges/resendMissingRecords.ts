@@ -4,7 +4,7 @@ import type { Dependencies } from "@/lib/dependencies";
 import { buildWrite, type OutboxWrite } from "@/lib/outbox/outboxEntity";
 import { getPhotoDirectory, getPhotoPath } from "@/lib/photos/photoPaths";
 import { isCounted } from "@shared/rules/chargeState";
-import type { Charge } from "@shared/schemas/charges";
+import { type Charge, chargeNoticeSchema } from "@shared/schemas/charges";
 
 import { chargeEntity } from "./chargeEntity";
 import { clockChangeEntity } from "./clockChangeEntity";
@@ -44,8 +44,12 @@ export async function resendMissingRecords(
       voidRequests.push({ id: services.generateUuid(), reason: LOST_CANCELLATION_REASON });
     }
 
+    // A charge with a value that this version lacks is sent again by the phone that issued it.
+    const { data: notice } = chargeNoticeSchema.safeParse(charge);
+    if (!notice) return [];
+
     return [
-      ...(serverCharge ? [] : [buildWrite(chargeEntity, charge)]),
+      ...(serverCharge ? [] : [buildWrite(chargeEntity, notice)]),
       ...clockChanges.map(({ id }) => buildWrite(clockChangeEntity, { id, chargeId: charge.id })),
       ...prints.map((print) => buildWrite(printEntity, print)),
       ...voidRequests.map((request) =>

@@ -47,14 +47,21 @@ export function isRecentCheck({ at }: { at: string }, nowMs: number): boolean {
 }
 
 /** Counts the checks, sent or not, of the shifts that began from `start` until `end`, or now. */
-export function countChecks({ shiftCounts, unsentChecks }: CheckLogState, start: string, end?: string): number {
+export function countChecks(
+  { shiftCounts, unsentChecks }: CheckLogState,
+  start: string,
+  end?: string,
+): number {
   const isInRange = (at: string): boolean => at >= start && (!end || at <= end);
-  const sentCount = sumBy(shiftCounts, (shift) => (isInRange(shift.startedAt) ? shift.checkCount : 0));
+  const sentCount = sumBy(shiftCounts, (shift) =>
+    isInRange(shift.startedAt) ? shift.checkCount : 0,
+  );
   return sentCount + unsentChecks.filter(({ at }) => isInRange(at)).length;
 }
 
 export async function createCheckLog(dependencies: CheckLogDependencies): Promise<CheckLog> {
-  const { api, clock, idleShiftMonitor, openServerList, outbox, position, services, shift } = dependencies;
+  const { api, clock, idleShiftMonitor, openServerList, outbox, position, services, shift } =
+    dependencies;
   const counts = await openServerList({
     name: "checkCounts",
     itemSchema: shiftCheckCountSchema,

@@ -8,12 +8,20 @@ import type { AuthorisationRecords } from "@shared/schemas/authorisations";
 const MIN_SEARCH_LENGTH = 3;
 const MAX_SUGGESTION_COUNT = 6;
 
-export function listPlates({ permits, whitelistEntries, paymentSessions }: AuthorisationRecords): string[] {
+export function listPlates({
+  permits,
+  whitelistEntries,
+  paymentSessions,
+}: AuthorisationRecords): string[] {
   return uniq([...paymentSessions, ...permits, ...whitelistEntries].map(({ plate }) => plate));
 }
 
 /** Reads the whole cache, a shard at a time. */
-export async function listAuthorisedPlates(referenceCache: ReferenceCache, zoneId: string, nowMs: number): Promise<string[]> {
+export async function listAuthorisedPlates(
+  referenceCache: ReferenceCache,
+  zoneId: string,
+  nowMs: number,
+): Promise<string[]> {
   const records = {
     permits: await referenceCache.listRecords("permits"),
     whitelistEntries: await referenceCache.listRecords("whitelistEntries"),

@@ -99,11 +99,11 @@ export async function issueDraft(
   const isAuthorised = check.verdict === "authorised";
   if (!zone) return "the zone is no longer yours";
   if (isBlockedByCheck(draft, check))
-    return isAuthorised ? "the vehicle is now authorised" : "there is a new warning";
+    {return isAuthorised ? "the vehicle is now authorised" : "there is a new warning";}
   if (!violationCode || findIssueWarnings(draft, sources).length > 0)
-    return "there is a new warning";
+    {return "there is a new warning";}
   if (observationRequirement && observationRequirement.status !== "met")
-    return "the observation isn't complete";
+    {return "the observation isn't complete";}
 
   const observation = getRequiredObservation(observationRequirement);
   const notice = toChargeNotice(draft, {

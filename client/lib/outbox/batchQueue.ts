@@ -55,7 +55,10 @@ export interface BatchState {
 }
 
 /** Returns the unsent records of `entity`, oldest first. */
-export function selectBatchRecords<QueuedRecord extends BatchRecord>(batches: BatchState[], entity: BatchEntity<QueuedRecord>): QueuedRecord[] {
+export function selectBatchRecords<QueuedRecord extends BatchRecord>(
+  batches: BatchState[],
+  entity: BatchEntity<QueuedRecord>,
+): QueuedRecord[] {
   return (batches.find((batch) => batch.entity === entity)?.records ?? []) as QueuedRecord[];
 }
 
@@ -100,7 +103,7 @@ export async function createBatchQueue(
       await deliverRecords(records);
     } catch (error) {
       if (!(error instanceof ApiError && INVALID_RECORD_STATUSES.includes(error.status)))
-        throw error;
+        {throw error;}
       if (records.length > 1) return sendBatches(records, Math.ceil(records.length / 2));
     }
     setState({ records: difference(getRecords(), records), attempts: 0 });

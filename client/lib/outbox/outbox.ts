@@ -225,7 +225,7 @@ export async function createOutbox<Dependencies extends object>(
       const queue = batchQueues.find((candidate) => candidate.getState().entity === entity);
       if (!queue) throw new Error(`batchEntities does not include ${entity.name}`);
       if (!batchDelays.isDelayed(entity.name))
-        batchDelays.delayItem(entity.name, BATCH_INTERVAL_MS);
+        {batchDelays.delayItem(entity.name, BATCH_INTERVAL_MS);}
       await queue.addRecords(records);
     },
 

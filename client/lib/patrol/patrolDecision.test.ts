@@ -1,6 +1,14 @@
 import { buildVehicleCheck } from "@/lib/checks/vehicleCheck";
 import { MINUTE_MS } from "@shared/rules/time";
-import { buildFlag, buildPaymentSession, buildPermit, buildWhitelistEntry, buildZone, getTimestampFromNow, TEST_PLATE } from "@test/factories/entities";
+import {
+  buildFlag,
+  buildPaymentSession,
+  buildPermit,
+  buildWhitelistEntry,
+  buildZone,
+  getTimestampFromNow,
+  TEST_PLATE,
+} from "@test/factories/entities";
 import { buildAuthorisationRecords, buildVehicleRecords } from "@test/factories/vehicles";
 
 import { decidePatrolStop } from "./patrolDecision";
@@ -9,12 +17,16 @@ const zone = buildZone({ gracePeriodMinutes: 10 });
 const permits = [buildPermit({ zoneIds: [zone.id] })];
 
 function buildPayments(startMinute: number, endMinute: number) {
-  const [startedAt, paidUntil] = [startMinute, endMinute].map((minute) => getTimestampFromNow(minute * MINUTE_MS));
+  const [startedAt, paidUntil] = [startMinute, endMinute].map((minute) =>
+    getTimestampFromNow(minute * MINUTE_MS),
+  );
   return { paymentSessions: [buildPaymentSession({ zoneId: zone.id, startedAt, paidUntil })] };
 }
 
 function decideStop(records: object | null, flags = []) {
-  const live = records ? { records: buildVehicleRecords(records), checkedAt: getTimestampFromNow(0) } : undefined;
+  const live = records
+    ? { records: buildVehicleRecords(records), checkedAt: getTimestampFromNow(0) }
+    : undefined;
   const check = buildVehicleCheck(
     { plate: TEST_PLATE, zoneId: zone.id },
     { cached: undefined, live, hasLiveCheckFailed: false },
@@ -42,8 +54,11 @@ it.each([
   expect(decideStop(records)).toMatchObject({ shouldStop: true, reason });
 });
 
-it.each([TEST_PLATE, "KL6BXRT"])("stops for an authorised vehicle that is flagged as %s", (plate) => {
-  const flag = buildFlag({ plate });
+it.each([TEST_PLATE, "KL6BXRT"])(
+  "stops for an authorised vehicle that is flagged as %s",
+  (plate) => {
+    const flag = buildFlag({ plate });
 
-  expect(decideStop({ permits }, [flag])).toEqual({ shouldStop: true, reason: "flagged", flag });
-});
+    expect(decideStop({ permits }, [flag])).toEqual({ shouldStop: true, reason: "flagged", flag });
+  },
+);

@@ -16,7 +16,8 @@ type StopReason =
   | { reason: "payment_not_started"; payment: PaymentSession }
   | { reason: "unknown" | "near_match" | "grace_period" | "not_authorised" };
 
-export type PatrolDecision = (PassReason & { shouldStop: false }) | (StopReason & { shouldStop: true });
+export type PatrolDecision =
+  (PassReason & { shouldStop: false }) | (StopReason & { shouldStop: true });
 
 export interface PatrolFacts {
   check: VehicleCheck;
@@ -56,5 +57,7 @@ export function decidePatrolStop(facts: PatrolFacts): PatrolDecision {
   if (flag) return { shouldStop: true, reason: "flagged", flag };
 
   const passReason = findPassReason(facts);
-  return passReason ? { shouldStop: false, ...passReason } : { shouldStop: true, ...getStopReason(facts) };
+  return passReason
+    ? { shouldStop: false, ...passReason }
+    : { shouldStop: true, ...getStopReason(facts) };
 }

@@ -20,7 +20,8 @@ const EMPTY_FRAMES = range(4).map(() => "");
 async function startPatrol() {
   const { api, services } = createFakeApiDevice();
   const zoneId = api.data.zone.id;
-  const addPermit = (plate: string) => api.data.permits.push(buildPermit({ plate, zoneIds: [zoneId] }));
+  const addPermit = (plate: string) =>
+    api.data.permits.push(buildPermit({ plate, zoneIds: [zoneId] }));
   [PERMIT_PLATE, OTHER_PERMIT_PLATE].forEach(addPermit);
   api.setFault(createChecksEndpoint, { type: "unreachable" });
   const session = await startTestSession(services);
@@ -38,7 +39,9 @@ async function startPatrol() {
         const uri = `file:///cache/${services.generateUuid()}.jpg`;
         services.photoFiles.temporaryFiles.set(uri, DEFAULT_PICTURE);
         const plates = texts.shift()?.split(",") ?? [];
-        services.textRecogniser.lines = plates.map((plate, index) => buildRecognisedLine(plate, { x: index * 800 }));
+        services.textRecogniser.lines = plates.map((plate, index) =>
+          buildRecognisedLine(plate, { x: index * 800 }),
+        );
         return uri;
       },
       onFrame: async (frame) => {
@@ -59,7 +62,10 @@ describe("a read", () => {
 
     await scanFrames(PERMIT_PLATE);
 
-    expect(patrol.getState()).toMatchObject({ stop: null, results: [{ decision: { reason: "permit" } }] });
+    expect(patrol.getState()).toMatchObject({
+      stop: null,
+      results: [{ decision: { reason: "permit" } }],
+    });
   });
 
   it("stops Patrol when an unauthorised plate repeats", async () => {
@@ -194,7 +200,9 @@ it("gives up on a camera that fails three times in a row", async () => {
   const takePicture = vi.fn().mockRejectedValue(new Error("In use"));
   const { signal } = new AbortController();
 
-  await expect(runFrameLoop(session, { takePicture, onFrame: vi.fn(), signal })).rejects.toThrow("In use");
+  await expect(runFrameLoop(session, { takePicture, onFrame: vi.fn(), signal })).rejects.toThrow(
+    "In use",
+  );
   expect(takePicture).toHaveBeenCalledTimes(3);
 });
 

@@ -151,7 +151,8 @@ export function createPatrolStore(dependencies: PatrolDependencies): PatrolStore
       isRepeat: false,
     };
 
-    const earlierResult = frame && listRecentResults().find((earlier) => isSameVehicle(earlier, result));
+    const earlierResult =
+      frame && listRecentResults().find((earlier) => isSameVehicle(earlier, result));
     if (earlierResult?.shownReasons.includes(decision.reason)) {
       const isShown = earlierResult === store.getState().results[0];
       if (!isShown) addResult({ ...earlierResult, isRepeat: true });
@@ -185,7 +186,8 @@ export function createPatrolStore(dependencies: PatrolDependencies): PatrolStore
 
     updateStop: (check) => {
       const { stop } = store.getState();
-      if (stop?.check.plate === check.plate && stop.zoneId === check.zoneId) replaceCheck(stop, check);
+      if (stop?.check.plate === check.plate && stop.zoneId === check.zoneId)
+        {replaceCheck(stop, check);}
     },
 
     correctStop: async (plate, zoneId) => {

@@ -14,7 +14,10 @@ export const NO_PATROL_ZONE: PatrolZone = { zoneId: null, isPicked: false, gpsZo
  * Follows the officer into another zone, and returns `current` itself if they have entered none. A
  * zone stays through a loss of GPS, as in a garage, and a picked one also while it is near.
  */
-export function followPosition(current: PatrolZone, { currentZone, detectedZones }: ZoneDetection): PatrolZone {
+export function followPosition(
+  current: PatrolZone,
+  { currentZone, detectedZones }: ZoneDetection,
+): PatrolZone {
   if (!currentZone || currentZone.id === current.gpsZoneId) return current;
   const gpsZoneId = currentZone.id;
   const keepsZone = current.isPicked && detectedZones.some(({ id }) => id === current.zoneId);

@@ -95,8 +95,17 @@ function createChargeHandler({
 
 /** Says how each of the server's lists is pulled, and where its pushed records go. */
 export function createListHandlers(dependencies: ListHandlerDependencies): ListHandlers {
-  const { checkLog, observations, pins, queryClient, queue, recentShifts, referenceCache, shift, userId } =
-    dependencies;
+  const {
+    checkLog,
+    observations,
+    pins,
+    queryClient,
+    queue,
+    recentShifts,
+    referenceCache,
+    shift,
+    userId,
+  } = dependencies;
   const pullProfile = (): Promise<void> =>
     refetchAfterChange(queryClient, PROFILE_QUERY_KEY, { throwOnError: true });
 
@@ -130,7 +139,7 @@ export function createListHandlers(dependencies: ListHandlerDependencies): ListH
         recentShifts.storeItems(ownShifts);
         if (ownShifts.some(({ endedAt }) => endedAt !== null)) void checkLog.refreshItems();
         for (const { agentId } of items)
-          void refetchAfterChange(queryClient, ["timeline", agentId]);
+          {void refetchAfterChange(queryClient, ["timeline", agentId]);}
       },
     },
     charges: createChargeHandler(dependencies),

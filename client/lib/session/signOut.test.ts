@@ -64,7 +64,7 @@ describe("signing out with an unsent charge", () => {
 
     const { referenceCache } = await signIn();
 
-    expect((await referenceCache.listAuthorisationRecords()).permits).toHaveLength(1);
+    expect(await referenceCache.listRecords("permits")).toHaveLength(1);
   });
 
   it("deletes the charge with deletesUnsyncedWork", async () => {

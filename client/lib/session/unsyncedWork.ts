@@ -17,7 +17,7 @@ export interface UnsyncedWork {
 function formatDetail(entries: PendingEntry[]): string | undefined {
   const plates = uniq(compact(entries.map((entry) => entry.plate)));
   if (plates.length === 0)
-    return entries.length === 1 ? entries[0]?.contents || undefined : undefined;
+    {return entries.length === 1 ? entries[0]?.contents || undefined : undefined;}
   const listedPlates = plates.slice(0, MAX_LISTED_PLATE_COUNT).join(", ");
   const otherCount = plates.length - MAX_LISTED_PLATE_COUNT;
   return otherCount > 0 ? `${listedPlates} and ${otherCount} more` : listedPlates;

@@ -54,7 +54,10 @@ export function applyPendingShiftEvents(shifts: Shift[], outboxItems: OutboxItem
 }
 
 /** The server assigns a fix or a check to a shift, so each waits for the start event of its own. */
-export function omitRecordsOfUnsentShift<ShiftRecord extends BatchRecord>(records: ShiftRecord[], outboxItems: OutboxItem[]): ShiftRecord[] {
+export function omitRecordsOfUnsentShift<ShiftRecord extends BatchRecord>(
+  records: ShiftRecord[],
+  outboxItems: OutboxItem[],
+): ShiftRecord[] {
   const pendingStart = selectItems(outboxItems, shiftEventEntity).find(
     ({ payload, refusalCode }) => payload.type === "shift_start" && refusalCode === null,
   );

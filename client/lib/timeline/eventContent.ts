@@ -22,6 +22,7 @@ const SIMPLE_EVENT_CONTENT = {
   break_start: { icon: "coffee", tone: "foregroundMuted", title: "Break started" },
   break_end: { icon: "play", tone: "foregroundMuted", title: "Break ended" },
   pin: { icon: "map-pin", tone: "primary", title: "Sweep pin" },
+  unknown: { icon: "help-circle", tone: "foregroundMuted", title: "Other activity" },
 } as const;
 
 type EventOfType<Type> = Extract<TimelineEvent, { type: Type }>;

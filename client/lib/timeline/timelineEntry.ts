@@ -3,7 +3,7 @@ import type { FeatherIconName } from "@react-native-vector-icons/feather";
 import type { Tone } from "@/constants/theme";
 import type { TimeRange } from "@shared/rules/time";
 import type { Coordinates } from "@shared/schemas/common";
-import type { ActivityType } from "@shared/schemas/timeline";
+import type { TimelineEvent } from "@shared/schemas/timeline";
 
 export interface EntryBadge {
   label: string;
@@ -27,7 +27,7 @@ export interface EntryContent {
 export interface TimelineEntry extends EntryContent {
   id: string;
   /** `shift_note` bounds a duty period without an event, and `last_seen` ends a running one. */
-  type: ActivityType | "checks" | "break" | "gap" | "shift_note" | "last_seen";
+  type: TimelineEvent["type"] | "break" | "gap" | "shift_note" | "last_seen";
   at: string;
   position: Coordinates | null;
   /** Charges, resolutions and pins are each numbered from 1. */

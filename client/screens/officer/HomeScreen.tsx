@@ -8,11 +8,11 @@ import { LookupShortcut } from "@/components/home/LookupShortcut";
 import { ShiftCard } from "@/components/home/ShiftCard";
 import { DraftBanner } from "@/components/issue/DraftBanner";
 import { ObservationList } from "@/components/observations/ObservationList";
+import { PatrolButton } from "@/components/patrol/PatrolButton";
 import { PrinterCard } from "@/components/printer/PrinterCard";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Layout";
-import { PatrolButton } from "@/components/patrol/PatrolButton";
 import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/ScreenHeader";
 import { useProfile, useSession } from "@/context/SessionContext";
@@ -62,7 +62,14 @@ export default function HomeScreen(): ReactNode {
       <ShiftCard />
       <Row canWrap>
         <PatrolButton icon="camera" size={buttonSize} flexGrow={3} />
-        <Button label="Issue charge" icon={isNarrowWindow ? undefined : "file-plus"} variant="secondary" size={buttonSize} flexGrow={1} onPress={() => startCharge()} />
+        <Button
+          label="Issue charge"
+          icon={isNarrowWindow ? undefined : "file-plus"}
+          variant="secondary"
+          size={buttonSize}
+          flexGrow={1}
+          onPress={() => startCharge()}
+        />
       </Row>
       <DraftBanner />
       <HomeNotices />

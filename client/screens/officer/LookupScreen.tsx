@@ -3,25 +3,25 @@ import { Keyboard, type TextInput } from "react-native";
 
 import { LookupResult } from "@/components/checks/LookupResult";
 import { PlateChoices } from "@/components/checks/PlateChoices";
-import { ScanButton } from "@/components/checks/ScanButton";
 import { PlateField } from "@/components/checks/PlateField";
 import { RecentLookupList } from "@/components/checks/RecentLookupList";
+import { ScanButton } from "@/components/checks/ScanButton";
 import { ObserveButton } from "@/components/observations/ObserveButton";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
 import { useProfile } from "@/context/SessionContext";
+import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import { useCheckLogging } from "@/hooks/checks/useCheckLogging";
 import { usePlateSuggestions } from "@/hooks/checks/usePlateSuggestions";
-import { useVehicleCheck } from "@/hooks/checks/useVehicleCheck";
-import { playSuccessHaptic } from "@/services/haptics";
-import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import { useRecentLookups } from "@/hooks/checks/useRecentLookups";
+import { useVehicleCheck } from "@/hooks/checks/useVehicleCheck";
 import { useStartCharge } from "@/hooks/issue/useStartCharge";
 import { useOpenFlags } from "@/hooks/queue/useFlags";
 import { useDefaultZoneId } from "@/hooks/zones/useDefaultZoneId";
 import type { ScreenProps } from "@/navigation/routes";
+import { playSuccessHaptic } from "@/services/haptics";
 import { isValidPlate } from "@shared/rules/plate";
 
 export default function LookupScreen({ route: { params } }: ScreenProps<"Lookup">): ReactNode {
@@ -70,7 +70,9 @@ export default function LookupScreen({ route: { params } }: ScreenProps<"Lookup"
   );
   const actions = (
     <>
-      {zoneId !== null && !isAuthorised && <ObserveButton plate={plate} zoneId={zoneId} flexGrow={1} />}
+      {zoneId !== null && !isAuthorised && (
+        <ObserveButton plate={plate} zoneId={zoneId} flexGrow={1} />
+      )}
       <Button
         label="Issue charge"
         variant={isAuthorised ? "secondary" : "primary"}
@@ -92,11 +94,29 @@ export default function LookupScreen({ route: { params } }: ScreenProps<"Lookup"
         onChange={setPlate}
         onSubmit={handleEnter}
         autoFocus={params?.plate === undefined && !params?.opensScanner}
-        trailing={<ScanButton region={defaultRegion} zoneId={zoneId} isInitiallyOpen={params?.opensScanner} onPlate={enterScannedPlate} />}
+        trailing={
+          <ScanButton
+            region={defaultRegion}
+            zoneId={zoneId}
+            isInitiallyOpen={params?.opensScanner}
+            onPlate={enterScannedPlate}
+          />
+        }
       />
-      {!isAuthorised && <PlateChoices title="Authorised here" plates={suggestions} onSelect={setPlate} />}
-      {isValid && <LookupResult plate={plate} vehicle={vehicle} zoneId={zoneId} onSelectZone={setChosenZoneId} />}
-      {isAuthorised && zoneId !== null && <ObserveButton plate={plate} zoneId={zoneId} size="small" />}
+      {!isAuthorised && (
+        <PlateChoices title="Authorised here" plates={suggestions} onSelect={setPlate} />
+      )}
+      {isValid && (
+        <LookupResult
+          plate={plate}
+          vehicle={vehicle}
+          zoneId={zoneId}
+          onSelectZone={setChosenZoneId}
+        />
+      )}
+      {isAuthorised && zoneId !== null && (
+        <ObserveButton plate={plate} zoneId={zoneId} size="small" />
+      )}
       {!isValid && lookups && (
         <RecentLookupList lookups={lookups} onSelect={selectRecentPlate} onClear={clearLookups} />
       )}

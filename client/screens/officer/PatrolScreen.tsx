@@ -54,13 +54,20 @@ function PatrolContent(): ReactNode {
       zoneId={stop?.zoneId ?? zone.id}
       detection={detection}
       onPickZone={changeZone}
-      subtitle={joinDetails(`${vehicleCount + (stop ? 1 : 0)} checked`, `${charges.length} charged`)}
+      subtitle={joinDetails(
+        `${vehicleCount + (stop ? 1 : 0)} checked`,
+        `${charges.length} charged`,
+      )}
       trailing={!isTyping && !stop && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
     />
   );
   if (stop) return <StoppedVehicle header={header} patrol={patrol} stop={stop} />;
 
-  const inputProps = { header, zoneId: zone.id, onPlate: (plate: string) => checkPlate(plate, zone.id) };
+  const inputProps = {
+    header,
+    zoneId: zone.id,
+    onPlate: (plate: string) => checkPlate(plate, zone.id),
+  };
   const content = (
     <>
       <PatrolNotices zone={zone} detection={detection} />
@@ -73,7 +80,13 @@ function PatrolContent(): ReactNode {
       {content}
     </PatrolKeyboard>
   ) : (
-    <PatrolCamera {...inputProps} patrol={patrol} isTorchOn={isTorchOn} onTorchChange={setIsTorchOn} onUseKeyboard={() => setIsTyping(true)}>
+    <PatrolCamera
+      {...inputProps}
+      patrol={patrol}
+      isTorchOn={isTorchOn}
+      onTorchChange={setIsTorchOn}
+      onUseKeyboard={() => setIsTyping(true)}
+    >
       {content}
     </PatrolCamera>
   );

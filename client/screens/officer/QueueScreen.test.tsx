@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { intersection, noop, range } from "es-toolkit";
 
-import { VERDICT_POLL_INTERVAL_MS } from "@/hooks/queue/useQueueRefresh";
 import * as resolveItemModule from "@/hooks/queue/useResolveItem";
 import { getNotificationId } from "@/lib/queue/flagNotifications";
 import { TAP_GUARD_MS } from "@/lib/taps/tapGuard";
+import { MINUTE_MS } from "@shared/rules/time";
 import { getFlagEndpoint, listFlagsEndpoint } from "@shared/schemas/queue";
 import {
   buildPaymentSession,
@@ -80,7 +80,7 @@ describe("the list", () => {
     await screen.findByText("Not authorised");
     addPayment(api, items[0]);
 
-    await act(async () => services.deviceClock.advanceTime(VERDICT_POLL_INTERVAL_MS));
+    await act(async () => services.deviceClock.advanceTime(MINUTE_MS));
 
     expect(await screen.findByText(/^Paid until/)).toBeOnTheScreen();
   });

@@ -25,10 +25,7 @@ export default function ShiftSummaryScreen({
   const { startedAt, endedAt, breakMs } = route.params;
   const openOwnTimeline = useOpenOwnTimeline();
   const { timeZone } = useProfile().operator;
-  const { charges, checkCount, resolutionCount, pinCount } = useShiftTotals(
-    startedAt,
-    endedAt,
-  );
+  const { charges, checkCount, resolutionCount, pinCount } = useShiftTotals(startedAt, endedAt);
 
   return (
     <Screen

@@ -8,7 +8,6 @@ import { assignedZoneIds } from "./userFields";
 import type { AccessScope } from "../../db/accessScope";
 import type { Database } from "../../db/database";
 import { apiKeys, type Audience, operators, sessions, users } from "../../db/schema";
-import { defineStatement } from "../../db/statements";
 
 export interface UserPrincipal {
   sessionId: string;

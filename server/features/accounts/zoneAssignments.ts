@@ -79,6 +79,6 @@ export async function reassignArchivedZones(db: ScopedDatabase, zoneIds: string[
     )
     .innerJoin(zones, eq(zones.id, zoneAssignments.zoneId));
   for (const batch of chunk(assignments, INSERT_BATCH_SIZE))
-    await db.insert(zoneAssignments, batch);
+    {await db.insert(zoneAssignments, batch);}
   await publishAssignments(db, assignments);
 }

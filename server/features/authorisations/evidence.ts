@@ -13,13 +13,13 @@ import { matchPlateRecords } from "@shared/rules/nearMatch";
 import { foldPlate } from "@shared/rules/plate";
 import { DAY_MS, toTimestamp } from "@shared/rules/time";
 import { AUTHORISATION_LISTS, type AuthorisationList } from "@shared/schemas/authorisations";
-import type { ChargeNotice } from "@shared/schemas/charges";
+import type { Charge } from "@shared/schemas/charges";
 import type { EvidenceRecord, EvidenceVersion } from "@shared/schemas/decisions";
 
 import { getPlatePatterns, matchSimilarPayments } from "./currentRecords";
 import { listVersions, type RecordVersion, wasCurrentAt } from "./history";
 import { AUTHORISATION_KINDS, endsAfter } from "./kinds";
-import { authorisationVersions, paymentSessions } from "../../db/schema";
+import { authorisationVersions } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 
 /** How long before or after the time of issue a record is still relevant. */
@@ -29,7 +29,7 @@ const MARGINS_MS: Record<AuthorisationList, number> = {
   paymentSessions: DAY_MS,
 };
 
-function matchMistypedPayments({ plate, zoneId, issuedAt }: ChargeNotice): SQL | undefined {
+function matchMistypedPayments({ plate, zoneId, issuedAt }: Charge): SQL | undefined {
   return and(
     AUTHORISATION_KINDS.paymentSessions.covers(sql.param(zoneId), sql.param(issuedAt)),
     matchSimilarPayments(getPlatePatterns(plate)),
@@ -40,9 +40,9 @@ function matchMistypedPayments({ plate, zoneId, issuedAt }: ChargeNotice): SQL |
 async function listCandidateVersions<List extends AuthorisationList>(
   db: ScopedDatabase,
   list: List,
-  charge: ChargeNotice,
+  charge: Charge,
 ): Promise<RecordVersion<List>[]> {
-  const { table, startColumn, endColumn } = AUTHORISATION_KINDS[list as AuthorisationList];
+  const { table, startColumn, endColumn } = AUTHORISATION_KINDS[list];
   const issuedAtMs = Date.parse(charge.issuedAt);
   const isNearIssue = and(
     eq(table.foldedPlate, foldPlate(charge.plate)),
@@ -95,10 +95,7 @@ function summariseRecord(record: RecordVersion, atMs: number): RecordSummary {
   return { ...summary, kind: "whitelist_entry", description: record.reason, isInPeriod };
 }
 
-function toEvidenceVersion(
-  record: RecordVersion,
-  { zoneId, issuedAt }: ChargeNotice,
-): EvidenceVersion {
+function toEvidenceVersion(record: RecordVersion, { zoneId, issuedAt }: Charge): EvidenceVersion {
   const { zones, isInPeriod, ...summary } = summariseRecord(record, Date.parse(issuedAt));
 
   function judgeRecord(): EvidenceVersion["coverage"] {
@@ -111,7 +108,7 @@ function toEvidenceVersion(
 }
 
 /** `versions` are those of one record, oldest first. */
-function toEvidenceRecord(versions: RecordVersion[], charge: ChargeNotice): EvidenceRecord {
+function toEvidenceRecord(versions: RecordVersion[], charge: Charge): EvidenceRecord {
   const [first] = versions;
   const current = versions.at(-1);
   assert(first && current, "versions is empty");
@@ -133,7 +130,7 @@ function toEvidenceRecord(versions: RecordVersion[], charge: ChargeNotice): Evid
 /** Lists the records of the charge's plate and its near matches, as recorded at the time of issue. */
 export async function listEvidenceRecords(
   db: ScopedDatabase,
-  charge: ChargeNotice,
+  charge: Charge,
 ): Promise<EvidenceRecord[]> {
   const candidates = {
     permits: await listCandidateVersions(db, "permits", charge),

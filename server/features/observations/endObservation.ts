@@ -33,7 +33,7 @@ export function endObservation(
       and(eq(charges.plate, plate), eq(charges.observationId, id), gte(charges.issuedAt, endedAt)),
     );
     for (const charge of laterCharges)
-      await openReview(transaction, charge.id, "observation_ended");
+      {await openReview(transaction, charge.id, "observation_ended");}
 
     await publishRecords(transaction, "observations", [observation]);
     return observation;

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { MAX_CLOCK_ERROR_MS } from "@shared/rules/clock";
 import { HOUR_MS } from "@shared/rules/time";
 import { createPrintEndpoint } from "@shared/schemas/chargePrints";
 import { createChargeEndpoint } from "@shared/schemas/charges";
@@ -13,7 +14,7 @@ import { setUpTestServer } from "@test/support/setUpTestServer";
 import { observations } from "../../db/schema";
 
 const BEFORE_CHANGE = getTimestampFromNow(-HOUR_MS);
-const AFTER_CHANGE = getTimestampFromNow(HOUR_MS);
+const AFTER_CHANGE = getTimestampFromNow(MAX_CLOCK_ERROR_MS);
 
 const server = setUpTestServer();
 let operator: TestOperator;

@@ -77,7 +77,9 @@ export async function readWorkbookTable(
 ): Promise<SourceTable> {
   const workbook = await readWorkbook(archive);
   const sheetNames = workbook.sheets.map(({ name }) => name);
-  const sheet = workbook.sheets.find(({ name }) => sheetName === undefined || name === sheetName);
+  const sheet = workbook.sheets.find(
+    ({ name }) => sheetName === undefined || name.trim() === sheetName,
+  );
   if (!sheet) {
     throw createFieldError({
       sheetName: `The workbook has no such sheet. It has: ${sheetNames.join(", ") || "none"}`,

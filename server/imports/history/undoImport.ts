@@ -47,7 +47,7 @@ async function planRestorations<Values>(
   });
   await forEachYielding(records, (record) => {
     if (currentKeys.has(getKey(record.values)))
-      plan.skipped.push({ ...record, reason: "Added again since the import" });
+      {plan.skipped.push({ ...record, reason: "Added again since the import" });}
     else plan.restored.push(record);
   });
 }
@@ -151,7 +151,7 @@ export async function undoImport<Values>(
   const { listedRows, ...undoCounts } = describeUndo(importer, settings, plan);
   await db.update(imports, { status: "undone", undoCounts }, eq(imports.id, importId));
   if (replacesImportId)
-    await db.update(imports, { status: "current" }, eq(imports.id, replacesImportId));
+    {await db.update(imports, { status: "current" }, eq(imports.id, replacesImportId));}
   const summary = fileName ?? formatRecordCount(entity, addedCount);
   await recordChange(context, { entity: importer.entity, action: "import_undone", summary });
   await importer.saveChanges(context, plan, importId);

@@ -31,7 +31,7 @@ interface ImportedUser {
 function parseRole(text: string): Role {
   if (/^supervisor$/i.test(text)) return "supervisor";
   if (/^((civil|parking|traffic|enforcement) )*(officer|warden|attendant)$/i.test(text))
-    return "officer";
+    {return "officer";}
   throw new CellError("Enter Officer or Supervisor. Administrators are invited on the Staff page");
 }
 

@@ -39,7 +39,7 @@ const importOptionsSchema = z.object({
   /** Becomes `importId`. Sending the same request again returns the first result. */
   id: idSchema.optional(),
   /** A workbook's sheet. By default, its first visible one. */
-  sheetName: z.string().max(100).optional(),
+  sheetName: createTextSchema(100).optional(),
   /** A field that is omitted uses the column that its name suggests. */
   columnMapping: jsonTextSchema.pipe(columnMappingSchema).default({}),
   /** The text to use in every row for a field that has no column. */

@@ -26,6 +26,10 @@ export async function signIn(page: Page, email: string, readCode = readSignInCod
 }
 
 export async function goOnDuty(page: Page): Promise<void> {
+  // An earlier test can have left the user's shift open.
+  await page.addLocatorHandler(page.getByRole("button", { name: "Start new shift" }), (button) =>
+    button.click(),
+  );
   const dutySwitch = page.getByRole("switch", { name: "On duty" });
   await dutySwitch.click();
   await expect(dutySwitch).toBeChecked();
