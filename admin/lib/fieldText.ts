@@ -77,8 +77,9 @@ function formatFieldValue(field: string, value: unknown, context: ValueContext):
   if (isBlank(value)) return "None";
   if (typeof value === "boolean") return value ? "Yes" : "No";
   if (isPlainObject(value)) return describeValues(value, context);
-  if (!Array.isArray(value))
-    {return FIELDS[field]?.formatValue?.(String(value), context) ?? String(value);}
+  if (!Array.isArray(value)) {
+    return FIELDS[field]?.formatValue?.(String(value), context) ?? String(value);
+  }
 
   const texts = value
     .slice(0, MAX_LISTED_VALUE_COUNT)

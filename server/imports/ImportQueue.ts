@@ -28,8 +28,9 @@ export class ImportQueue {
     task: () => Promise<Result>,
   ): Promise<Result> {
     const queue = this.operatorQueues.get(operatorId) ?? { limit: pLimit(1), taskCount: 0 };
-    if (queue.taskCount === MAX_TASK_COUNT_PER_OPERATOR)
-      {throw new RateLimitError(RETRY_AFTER_SECONDS);}
+    if (queue.taskCount === MAX_TASK_COUNT_PER_OPERATOR) {
+      throw new RateLimitError(RETRY_AFTER_SECONDS);
+    }
     this.operatorQueues.set(operatorId, queue);
     queue.taskCount += 1;
     try {

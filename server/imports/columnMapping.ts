@@ -109,8 +109,9 @@ export async function mapColumns(
     const column = mapping[field.name];
     const problem = findMappingProblem(source, field, column, options);
     if (problem) throw createFieldError({ [`columnMapping.${field.name}`]: problem });
-    if (column)
-      {mappedColumns.push({ fieldName: field.name, index: columns.indexOf(column), texts: [] });}
+    if (column) {
+      mappedColumns.push({ fieldName: field.name, index: columns.indexOf(column), texts: [] });
+    }
   }
 
   // Most cells repeat an earlier one, and can share its string.

@@ -94,8 +94,9 @@ describe("a new database", () => {
     const disputedCharge = await insertCharge({ status: "disputed" });
     await db.insert(disputes, { id: IDS.dispute, chargeId: disputedCharge.id });
 
-    for (const request of REQUESTS)
-      {firstStatuses[request.name] = await sendRequest(server, request);}
+    for (const request of REQUESTS) {
+      firstStatuses[request.name] = await sendRequest(server, request);
+    }
   });
 
   it.each(REQUESTS)("accepts $name", ({ name }) => {

@@ -31,10 +31,12 @@ function findOpenDecision(
   if (result.replaceableImports[0]?.isSuggested && !decisions.hasChosenReplacement) {
     return "First choose whether this file replaces the earlier import.";
   }
-  if (result.invalidCount > 0 && !decisions.skipsInvalidRows)
-    {return "First correct the errors, or choose to skip them.";}
-  if (result.questions.length > 0 && !decisions.acceptsValues)
-    {return "First confirm the unusual values.";}
+  if (result.invalidCount > 0 && !decisions.skipsInvalidRows) {
+    return "First correct the errors, or choose to skip them.";
+  }
+  if (result.questions.length > 0 && !decisions.acceptsValues) {
+    return "First confirm the unusual values.";
+  }
   return undefined;
 }
 
@@ -96,8 +98,9 @@ export function PreviewStep({
 
   function getActionLabel(): string {
     if (changeCount === 0) return "Done";
-    if (changeCount === result.addedCount)
-      {return `Import ${formatRecordCount(entity, changeCount)}`;}
+    if (changeCount === result.addedCount) {
+      return `Import ${formatRecordCount(entity, changeCount)}`;
+    }
     return `Save ${formatCount(changeCount, "change")}`;
   }
 

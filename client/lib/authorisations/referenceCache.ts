@@ -211,8 +211,9 @@ export async function createReferenceCache(
   store.subscribe(({ zones, hasZoneList }, previousState) => {
     if (zones === previousState.zones || !hasZoneList) return;
     const message = formatZoneRemoval(differenceBy(previousState.zones, zones, ({ id }) => id));
-    if (message)
-      {syncNotices.addNotice({ id: generateUuid(), tone: "warning", message }).catch(reportError);}
+    if (message) {
+      syncNotices.addNotice({ id: generateUuid(), tone: "warning", message }).catch(reportError);
+    }
   });
   // Zones and codes stay, because issuing is impossible without them.
   storage.onStorageFull(async () => {

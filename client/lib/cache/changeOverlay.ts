@@ -81,8 +81,9 @@ export async function openChangeOverlay<Item extends CachedItem>(
 
     const overlayItems = new Map<string, Item>();
     for (const [id, { item }] of entries) {
-      if (item && (shardKey === undefined || getShardKey(item) === shardKey))
-        {overlayItems.set(id, item);}
+      if (item && (shardKey === undefined || getShardKey(item) === shardKey)) {
+        overlayItems.set(id, item);
+      }
     }
     const currentShardItems = shardItems.filter((shardItem) => {
       const entry = entries.get(shardItem.id);

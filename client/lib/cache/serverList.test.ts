@@ -54,8 +54,9 @@ describe("a server list", () => {
     const flag = addFlag(api);
     await startTestSession(services);
     for (const [key, text] of services.storage.values) {
-      if (key.includes(":list:flags:"))
-        {services.storage.values.set(key, text.replace('"plate"', '"oldPlate"'));}
+      if (key.includes(":list:flags:")) {
+        services.storage.values.set(key, text.replace('"plate"', '"oldPlate"'));
+      }
     }
 
     const { queue } = await startTestSession(services);

@@ -98,12 +98,15 @@ export async function issueDraft(
   const { zone, violationCode, observationRequirement, clockChanges } = sources;
   const isAuthorised = check.verdict === "authorised";
   if (!zone) return "the zone is no longer yours";
-  if (isBlockedByCheck(draft, check))
-    {return isAuthorised ? "the vehicle is now authorised" : "there is a new warning";}
-  if (!violationCode || findIssueWarnings(draft, sources).length > 0)
-    {return "there is a new warning";}
-  if (observationRequirement && observationRequirement.status !== "met")
-    {return "the observation isn't complete";}
+  if (isBlockedByCheck(draft, check)) {
+    return isAuthorised ? "the vehicle is now authorised" : "there is a new warning";
+  }
+  if (!violationCode || findIssueWarnings(draft, sources).length > 0) {
+    return "there is a new warning";
+  }
+  if (observationRequirement && observationRequirement.status !== "met") {
+    return "the observation isn't complete";
+  }
 
   const observation = getRequiredObservation(observationRequirement);
   const notice = toChargeNotice(draft, {

@@ -102,8 +102,9 @@ export async function createBatchQueue(
     try {
       await deliverRecords(records);
     } catch (error) {
-      if (!(error instanceof ApiError && INVALID_RECORD_STATUSES.includes(error.status)))
-        {throw error;}
+      if (!(error instanceof ApiError && INVALID_RECORD_STATUSES.includes(error.status))) {
+        throw error;
+      }
       if (records.length > 1) return sendBatches(records, Math.ceil(records.length / 2));
     }
     setState({ records: difference(getRecords(), records), attempts: 0 });

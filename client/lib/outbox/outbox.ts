@@ -224,8 +224,9 @@ export async function createOutbox<Dependencies extends object>(
     enqueueRecords: async (entity, records) => {
       const queue = batchQueues.find((candidate) => candidate.getState().entity === entity);
       if (!queue) throw new Error(`batchEntities does not include ${entity.name}`);
-      if (!batchDelays.isDelayed(entity.name))
-        {batchDelays.delayItem(entity.name, BATCH_INTERVAL_MS);}
+      if (!batchDelays.isDelayed(entity.name)) {
+        batchDelays.delayItem(entity.name, BATCH_INTERVAL_MS);
+      }
       await queue.addRecords(records);
     },
 

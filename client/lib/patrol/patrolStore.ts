@@ -186,8 +186,9 @@ export function createPatrolStore(dependencies: PatrolDependencies): PatrolStore
 
     updateStop: (check) => {
       const { stop } = store.getState();
-      if (stop?.check.plate === check.plate && stop.zoneId === check.zoneId)
-        {replaceCheck(stop, check);}
+      if (stop?.check.plate === check.plate && stop.zoneId === check.zoneId) {
+        replaceCheck(stop, check);
+      }
     },
 
     correctStop: async (plate, zoneId) => {

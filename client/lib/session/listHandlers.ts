@@ -138,8 +138,9 @@ export function createListHandlers(dependencies: ListHandlerDependencies): ListH
         const ownShifts = items.filter(({ agentId }) => agentId === userId);
         recentShifts.storeItems(ownShifts);
         if (ownShifts.some(({ endedAt }) => endedAt !== null)) void checkLog.refreshItems();
-        for (const { agentId } of items)
-          {void refetchAfterChange(queryClient, ["timeline", agentId]);}
+        for (const { agentId } of items) {
+          void refetchAfterChange(queryClient, ["timeline", agentId]);
+        }
       },
     },
     charges: createChargeHandler(dependencies),

@@ -16,8 +16,9 @@ export interface UnsyncedWork {
 /** `KL68XRT, YE19KPD, RV22OLM and 2 more`, or the contents of entries without a plate. */
 function formatDetail(entries: PendingEntry[]): string | undefined {
   const plates = uniq(compact(entries.map((entry) => entry.plate)));
-  if (plates.length === 0)
-    {return entries.length === 1 ? entries[0]?.contents || undefined : undefined;}
+  if (plates.length === 0) {
+    return entries.length === 1 ? entries[0]?.contents || undefined : undefined;
+  }
   const listedPlates = plates.slice(0, MAX_LISTED_PLATE_COUNT).join(", ");
   const otherCount = plates.length - MAX_LISTED_PLATE_COUNT;
   return otherCount > 0 ? `${listedPlates} and ${otherCount} more` : listedPlates;

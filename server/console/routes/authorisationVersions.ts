@@ -35,8 +35,9 @@ export const authorisationVersionRoutes = AUTHORISATION_LISTS.map((list) => {
 
   return defineRoute(endpoint, async ({ db, params: { id } }) => {
     const versions = await listVersions(db, list, [id]);
-    if (versions.length === 0)
-      {throw await getMissingRowError(db, AUTHORISATION_KINDS[list].table, id);}
+    if (versions.length === 0) {
+      throw await getMissingRowError(db, AUTHORISATION_KINDS[list].table, id);
+    }
 
     const readSource = createSourceReader(db);
     const items = [];

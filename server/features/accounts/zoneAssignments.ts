@@ -78,7 +78,8 @@ export async function reassignArchivedZones(db: ScopedDatabase, zoneIds: string[
       and(inArray(zones.id, zoneIds), eq(zoneAssignments.unassignedAt, zones.archivedAt)),
     )
     .innerJoin(zones, eq(zones.id, zoneAssignments.zoneId));
-  for (const batch of chunk(assignments, INSERT_BATCH_SIZE))
-    {await db.insert(zoneAssignments, batch);}
+  for (const batch of chunk(assignments, INSERT_BATCH_SIZE)) {
+    await db.insert(zoneAssignments, batch);
+  }
   await publishAssignments(db, assignments);
 }

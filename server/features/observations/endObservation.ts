@@ -32,8 +32,9 @@ export function endObservation(
       charges,
       and(eq(charges.plate, plate), eq(charges.observationId, id), gte(charges.issuedAt, endedAt)),
     );
-    for (const charge of laterCharges)
-      {await openReview(transaction, charge.id, "observation_ended");}
+    for (const charge of laterCharges) {
+      await openReview(transaction, charge.id, "observation_ended");
+    }
 
     await publishRecords(transaction, "observations", [observation]);
     return observation;

@@ -46,9 +46,9 @@ async function planRestorations<Values>(
     if (!record.isArchived && !revertedIds.has(id)) currentKeys.add(getKey(record.values));
   });
   await forEachYielding(records, (record) => {
-    if (currentKeys.has(getKey(record.values)))
-      {plan.skipped.push({ ...record, reason: "Added again since the import" });}
-    else plan.restored.push(record);
+    if (currentKeys.has(getKey(record.values))) {
+      plan.skipped.push({ ...record, reason: "Added again since the import" });
+    } else plan.restored.push(record);
   });
 }
 
@@ -150,8 +150,9 @@ export async function undoImport<Values>(
   const plan = await planUndo(db, importer, storedImport);
   const { listedRows, ...undoCounts } = describeUndo(importer, settings, plan);
   await db.update(imports, { status: "undone", undoCounts }, eq(imports.id, importId));
-  if (replacesImportId)
-    {await db.update(imports, { status: "current" }, eq(imports.id, replacesImportId));}
+  if (replacesImportId) {
+    await db.update(imports, { status: "current" }, eq(imports.id, replacesImportId));
+  }
   const summary = fileName ?? formatRecordCount(entity, addedCount);
   await recordChange(context, { entity: importer.entity, action: "import_undone", summary });
   await importer.saveChanges(context, plan, importId);

@@ -30,8 +30,9 @@ interface ImportedUser {
 /** Accepts job titles such as Civil Enforcement Officer. Only the exact word makes a supervisor. */
 function parseRole(text: string): Role {
   if (/^supervisor$/i.test(text)) return "supervisor";
-  if (/^((civil|parking|traffic|enforcement) )*(officer|warden|attendant)$/i.test(text))
-    {return "officer";}
+  if (/^((civil|parking|traffic|enforcement) )*(officer|warden|attendant)$/i.test(text)) {
+    return "officer";
+  }
   throw new CellError("Enter Officer or Supervisor. Administrators are invited on the Staff page");
 }
 
