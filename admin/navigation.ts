@@ -10,6 +10,7 @@ import {
   Key,
   Mail,
   Map,
+  PauseCircle,
   Settings,
   Shield,
   Upload,
@@ -26,6 +27,7 @@ import { ParkingSessionsPage } from "./pages/ParkingSessionsPage";
 import { PermitsPage } from "./pages/PermitsPage";
 import { SettingsPage } from "./pages/SettingsPage";
 import { StaffPage } from "./pages/StaffPage";
+import { SuspensionsPage } from "./pages/SuspensionsPage";
 import { ViolationCodesPage } from "./pages/ViolationCodesPage";
 import { WhitelistPage } from "./pages/WhitelistPage";
 import { ZonesPage } from "./pages/ZonesPage";
@@ -43,6 +45,7 @@ export const NAVIGATION_SECTIONS: NavigationSection[] = [
       { path: "/", label: "Overview", icon: Home, Component: OverviewPage },
       { path: "/staff", label: "Staff", icon: Users, Component: StaffPage },
       { path: "/zones", label: "Zones", icon: Map, Component: ZonesPage },
+      { path: "/suspensions", label: "Suspensions", icon: PauseCircle, Component: SuspensionsPage },
       {
         path: "/violation-codes",
         label: "Violation codes",

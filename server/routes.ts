@@ -19,6 +19,7 @@ import { cachedListRoutes } from "./features/sync/cachedLists/routes";
 import { changeRoutes } from "./features/sync/changes/routes";
 import { deviceRoutes } from "./features/sync/devices/routes";
 import { timelineRoutes } from "./features/timeline/routes";
+import { suspensionRoutes } from "./features/zones/routes";
 import { listCallerRoutes, type Route } from "./http/defineRoute";
 import { importRoutes } from "./imports/routes";
 import { ingestRoutes } from "./ingest/routes";
@@ -29,6 +30,7 @@ export const routes: Route[] = [
   ...authRoutes,
   ...changeRoutes,
   ...cachedListRoutes,
+  ...suspensionRoutes,
   ...checkRoutes,
   ...shiftRoutes,
   ...chargeRoutes,

@@ -8,6 +8,7 @@ const ENTITY_NOUNS: Record<AuditEntity, string> = {
   whitelist_entry: "a whitelist entry for",
   payment_session: "a parking session for",
   flag: "a flag for",
+  suspension: "a suspension for",
   operator: "the settings of",
   api_key: "an API key for",
 };
@@ -25,6 +26,7 @@ const SPECIFIC_VERBS: Partial<Record<`${AuditEntity} ${AuditAction}`, string>> =
   "user archived": "Deactivated",
   "user restored": "Reactivated",
   "flag archived": "Withdrew",
+  "suspension archived": "Ended",
   "api_key archived": "Revoked",
 };
 

@@ -7,6 +7,7 @@ import type { AuditEntry } from "@shared/schemas/console/auditEntries";
 
 import { toDateTimeInput } from "./dateTimeInput";
 import type { Session } from "./session";
+import { DAY_NAMES } from "./weeklyHours";
 
 /** Supplies the names for ids, and the time zone. */
 type ValueContext = Pick<
@@ -39,6 +40,11 @@ const FIELDS: Record<string, { label?: string; formatValue?: FormatValue }> = {
   allowsAllCodes: { label: "All violation codes" },
   amountMinor: { label: "Amount" },
   coversAllZones: { label: "All zones" },
+  days: { formatValue: (day) => DAY_NAMES[Number(day) - 1] ?? day },
+  endsAt: { label: "Until", formatValue: formatBoundary("end") },
+  startsAt: { label: "From", formatValue: formatBoundary("start") },
+  isStayFree: { label: "Free stay" },
+  maxStayMinutes: { label: "Maximum stay", formatValue: formatMinutes },
   defaultRegion: { label: "Default plate region" },
   discountDays: {
     label: "Discount period",

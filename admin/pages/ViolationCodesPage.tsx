@@ -7,7 +7,7 @@ import { violationCodeEndpoints } from "@shared/schemas/console/violationCodes";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
 
 import { CollectionPage } from "../components/collection/CollectionPage";
-import { NumberField, TextAreaField, TextField } from "../components/form/inputFields";
+import { NumberField, SwitchField, TextAreaField, TextField } from "../components/form/inputFields";
 import { MoneyField } from "../components/form/MoneyField";
 import { MutedText } from "../components/table/cells";
 import type { Column } from "../components/table/ItemTable";
@@ -63,6 +63,8 @@ export function ViolationCodesPage(): ReactNode {
         description: "",
         amountMinor: undefined,
         observationMinutes: null,
+        appliesAtAllTimes: false,
+        appliesWhenAuthorised: false,
       })}
       renderFields={() => (
         <>
@@ -77,6 +79,16 @@ export function ViolationCodesPage(): ReactNode {
             name="observationMinutes"
             label="Observation minutes (optional)"
             description="How long an officer must watch the vehicle before issuing."
+          />
+          <SwitchField
+            name="appliesAtAllTimes"
+            label="Applies at all times"
+            description="Also outside a zone’s controlled hours, and while it is suspended."
+          />
+          <SwitchField
+            name="appliesWhenAuthorised"
+            label="No permit or payment excuses it"
+            description="Such as a disabled bay or yellow lines. Charging an authorised vehicle then needs no review."
           />
         </>
       )}

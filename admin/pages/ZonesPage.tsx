@@ -7,16 +7,18 @@ import { DEFAULT_GRACE_PERIOD_MINUTES } from "@shared/schemas/zones";
 
 import { CollectionPage } from "../components/collection/CollectionPage";
 import { AllOrSomeField } from "../components/form/AllOrSomeField";
-import { NumberField, TagsField, TextField } from "../components/form/inputFields";
+import { NumberField, SwitchField, TagsField, TextField } from "../components/form/inputFields";
 import { MultiSelectField } from "../components/form/MultiSelectField";
 import { MutedText, ShortList } from "../components/table/cells";
 import type { Column } from "../components/table/ItemTable";
 import { StatusBadge } from "../components/ui/StatusBadge";
 import { ArchivedNameNotice } from "../components/zones/ArchivedNameNotice";
+import { ControlledHoursField } from "../components/zones/ControlledHoursField";
 import { ShapeField } from "../components/zones/ShapeField";
 import { ZoneDependentList } from "../components/zones/ZoneDependentList";
 import { ZoneSummary } from "../components/zones/ZoneSummary";
 import { useSession } from "../hooks/useSession";
+import { formatWeeklyPeriod } from "../lib/weeklyHours";
 
 function renderViolationCodes({ allowsAllCodes, violationCodeIds }: ConsoleZone): ReactNode {
   if (allowsAllCodes) return "All codes";
@@ -35,7 +37,20 @@ const COLUMNS: Column<ConsoleZone>[] = [
     renderCell: ({ providerCodes }) =>
       providerCodes.length > 0 ? <ShortList names={providerCodes} /> : <MutedText>None</MutedText>,
   },
-  { header: "Grace period", renderCell: (zone) => `${zone.gracePeriodMinutes} min` },
+  {
+    header: "Controlled",
+    renderCell: ({ controlledHours, maxStayMinutes, gracePeriodMinutes }) => (
+      <>
+        <div>{controlledHours.map(formatWeeklyPeriod).join("; ") || "At all times"}</div>
+        <MutedText>
+          {joinDetails(
+            maxStayMinutes !== null && `Stay ${maxStayMinutes} min`,
+            `Grace ${gracePeriodMinutes} min`,
+          )}
+        </MutedText>
+      </>
+    ),
+  },
 ];
 
 export function ZonesPage(): ReactNode {
@@ -68,6 +83,11 @@ export function ZonesPage(): ReactNode {
         violationCodeIds: [],
         providerCodes: [],
         gracePeriodMinutes: DEFAULT_GRACE_PERIOD_MINUTES,
+        controlledHours: [],
+        maxStayMinutes: null,
+        isStayFree: false,
+        locations: [],
+        dailyVisitTarget: null,
       })}
       renderFields={(zone, closeForm) => (
         <>
@@ -96,6 +116,27 @@ export function ZonesPage(): ReactNode {
             name="gracePeriodMinutes"
             label="Grace period (minutes)"
             description="Officers are warned when a payment ended this recently."
+          />
+          <ControlledHoursField />
+          <NumberField
+            name="maxStayMinutes"
+            label="Maximum stay in minutes (optional)"
+            description="Checking a vehicle without a permit then starts timing it."
+          />
+          <SwitchField
+            name="isStayFree"
+            label="The maximum stay is free"
+            description="Patrol doesn’t stop for an unpaid vehicle within it."
+          />
+          <TagsField
+            name="locations"
+            label="Streets or bays (optional)"
+            description="Officers choose one to print on the ticket. Press Enter after each."
+          />
+          <NumberField
+            name="dailyVisitTarget"
+            label="Visits a day (optional)"
+            description="The target in the coverage report."
           />
         </>
       )}

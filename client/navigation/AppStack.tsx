@@ -9,6 +9,8 @@ import DataCollectionScreen from "@/screens/officer/DataCollectionScreen";
 import FlagScreen from "@/screens/officer/FlagScreen";
 import IssueChargeScreen from "@/screens/officer/IssueChargeScreen";
 import LookupScreen from "@/screens/officer/LookupScreen";
+import ObservationScreen from "@/screens/officer/ObservationScreen";
+import ObservationsScreen from "@/screens/officer/ObservationsScreen";
 import PatrolScreen from "@/screens/officer/PatrolScreen";
 import PhotoViewerScreen from "@/screens/officer/PhotoViewerScreen";
 import PrinterScreen from "@/screens/officer/PrinterScreen";
@@ -21,9 +23,11 @@ import AgentRouteScreen from "@/screens/supervisor/AgentRouteScreen";
 import AgentTimelineScreen from "@/screens/supervisor/AgentTimelineScreen";
 import DisputeDetailScreen from "@/screens/supervisor/DisputeDetailScreen";
 import DisputesScreen from "@/screens/supervisor/DisputesScreen";
+import NewSuspensionScreen from "@/screens/supervisor/NewSuspensionScreen";
 import ReportsScreen from "@/screens/supervisor/ReportsScreen";
 import ReviewDetailScreen from "@/screens/supervisor/ReviewDetailScreen";
 import ReviewsScreen from "@/screens/supervisor/ReviewsScreen";
+import SuspensionsScreen from "@/screens/supervisor/SuspensionsScreen";
 
 import { AppTabs } from "./AppTabs";
 import type { RootRoutes } from "./routes";
@@ -60,6 +64,8 @@ export function AppStack(): ReactNode {
         options={{ animation: "fade" }}
       />
       <Stack.Screen name="Patrol" component={PatrolScreen} options={FULL_SCREEN_FLOW_OPTIONS} />
+      <Stack.Screen name="Observations" component={ObservationsScreen} />
+      <Stack.Screen name="Observation" component={ObservationScreen} />
       <Stack.Screen name="Lookup" component={LookupScreen} />
       <Stack.Screen name="Flag" component={FlagScreen} />
       <Stack.Screen name="ShiftSummary" component={ShiftSummaryScreen} />
@@ -74,6 +80,8 @@ export function AppStack(): ReactNode {
       <Stack.Screen name="Reviews" component={ReviewsScreen} />
       <Stack.Screen name="ReviewDetail" component={ReviewDetailScreen} />
       <Stack.Screen name="Reports" component={ReportsScreen} />
+      <Stack.Screen name="Suspensions" component={SuspensionsScreen} />
+      <Stack.Screen name="NewSuspension" component={NewSuspensionScreen} />
     </Stack.Navigator>
   );
 }

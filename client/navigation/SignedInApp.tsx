@@ -3,7 +3,6 @@ import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation
 import { QueryClientProvider } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
-import { FlagNotificationRouter } from "@/components/queue/FlagNotificationRouter";
 import { IdleShiftGuard } from "@/components/shifts/IdleShiftGuard";
 import { useColourScheme, usePalette } from "@/context/ColourSchemeContext";
 import { SessionContext } from "@/context/SessionContext";
@@ -11,6 +10,7 @@ import type { Session } from "@/lib/session/session";
 import { pollWithoutSocket } from "@/lib/sync/syncTriggers";
 
 import { AppStack } from "./AppStack";
+import { NotificationRouter } from "./NotificationRouter";
 
 export function SignedInApp({ session }: { session: Session }): ReactNode {
   const palette = usePalette();
@@ -39,7 +39,7 @@ export function SignedInApp({ session }: { session: Session }): ReactNode {
               <AppStack />
             </BottomSheetModalProvider>
           </IdleShiftGuard>
-          <FlagNotificationRouter />
+          <NotificationRouter />
         </NavigationContainer>
       </QueryClientProvider>
     </SessionContext>

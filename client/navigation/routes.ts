@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { CapturedPhoto } from "@/lib/charges/chargeStore";
+import type { CapturedPhoto } from "@shared/schemas/chargePhotos";
 
 export type TabRoutes = {
   Home: undefined;
@@ -19,6 +19,8 @@ export interface ChargePrefill {
   queueItemId?: string;
   /** A saved frame, which becomes the first photo. */
   photo?: CapturedPhoto;
+  /** An observation since whose start the officer has confirmed that the vehicle has not moved. */
+  confirmedObservationId?: string;
   /** The officer has already seen the plate and its check, and neither needs a decision. */
   skipsPlateStep?: boolean;
 }
@@ -31,6 +33,8 @@ export type RootRoutes = {
   VoidRequest: { chargeId: string };
   PhotoViewer: { chargeId: string; photoId: string };
   Patrol: undefined;
+  Observations: undefined;
+  Observation: { observationId: string };
   Lookup: { plate?: string; zoneId?: string; opensScanner?: boolean } | undefined;
   Flag: { queueItemId: string };
   ShiftSummary: { startedAt: string; endedAt: string; breakMs: number };
@@ -45,6 +49,8 @@ export type RootRoutes = {
   Reviews: undefined;
   ReviewDetail: { reviewId: string };
   Reports: undefined;
+  Suspensions: undefined;
+  NewSuspension: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

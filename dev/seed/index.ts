@@ -4,7 +4,7 @@ import type { Dependencies } from "@server/dependencies";
 import { seedAuthorisations } from "./authorisations";
 import { seedDecisions } from "./decisions";
 import { seedOpenFlags } from "./flags";
-import { seedObservation } from "./observations";
+import { seedObservations } from "./observations";
 import { OPERATOR_ID, seedOperators } from "./operators";
 import { seedShifts } from "./shifts";
 
@@ -22,6 +22,6 @@ export async function seedDatabase({
   await seedShifts(db, photoStorage);
   await seedDecisions(db);
   await seedOpenFlags(db);
-  await seedObservation(db);
+  await seedObservations({ db, photoStorage });
   return db;
 }

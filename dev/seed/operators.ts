@@ -3,12 +3,13 @@ import { operators, users, violationCodes, zoneAssignments, zones } from "@serve
 import { type ScopedDatabase, scopeToOperator } from "@server/db/ScopedDatabase";
 import { DEFAULT_NOTICE_WORDING } from "@server/features/operators/service";
 import { DAY_MS, toTimestamp } from "@shared/rules/time";
+import type { Zone } from "@shared/schemas/zones";
 
 import { seedConsoleHistory } from "./consoleHistory";
 import { deriveId } from "./random";
 import { getEmail, getUserId, STAFF, TEST_LOGINS } from "./staff";
 import { buildZonePolygon, getZoneId, VIOLATION_CODES, ZONE_NAMES } from "./zones";
-import { ZONE_AREAS } from "../town";
+import { ZONE_AREAS, type ZoneName } from "../town";
 
 export const OPERATOR_ID = deriveId("operator Harbourside");
 export const OPERATOR_SLUG = "harbourside-parking";
@@ -23,6 +24,24 @@ export const OPERATOR_SETTINGS = {
   noticeWording: DEFAULT_NOTICE_WORDING,
 };
 
+const ZONE_RULES: Record<ZoneName, Partial<Zone>> = {
+  "Market Square": {
+    dailyVisitTarget: 4,
+    locations: ["North side", "South side", "Corn Exchange"],
+  },
+  "Station Road": { dailyVisitTarget: 3 },
+  "Quay Garage": {
+    dailyVisitTarget: 2,
+    maxStayMinutes: 120,
+    isStayFree: true,
+    locations: ["Level 1", "Level 2", "Roof"],
+  },
+  "Harbour View": {
+    dailyVisitTarget: 2,
+    controlledHours: [{ days: [1, 2, 3, 4, 5, 6], from: "08:00", to: "18:00" }],
+  },
+};
+
 async function seedHarbourside(db: ScopedDatabase): Promise<void> {
   const assignedAt = toTimestamp(Date.now() - 90 * DAY_MS);
 
@@ -33,6 +52,7 @@ async function seedHarbourside(db: ScopedDatabase): Promise<void> {
       id: getZoneId(name),
       name,
       polygon: buildZonePolygon(ZONE_AREAS[name]),
+      ...ZONE_RULES[name],
       providerCodes: [String(4101 + index)],
     })),
   );

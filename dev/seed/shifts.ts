@@ -3,12 +3,11 @@ import { randomUUID } from "node:crypto";
 import { eq, max } from "drizzle-orm";
 import { randomInt, range } from "es-toolkit";
 import pLimit from "p-limit";
-import sharp from "sharp";
 
 import * as schema from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
+import { storeChargePhoto } from "@server/features/charges/chargePhotos";
 import type { PhotoStorage } from "@server/features/photos/photoStorage";
-import { storePhoto } from "@server/features/photos/service";
 import { recordShiftEvent } from "@server/features/shifts/service";
 import {
   addCalendarDays,
@@ -21,9 +20,9 @@ import {
 import type { ShiftEvent } from "@shared/schemas/shifts";
 
 import { OPERATOR_SETTINGS } from "./operators";
+import { renderVehiclePhoto } from "./photos";
 import { MEAL_BREAK, type SeedCharge, type ShiftRecords, simulateShift } from "./shiftRecords";
 import { getUserId, STAFF, type StaffMember } from "./staff";
-import { drawVehiclePicture } from "../vehiclePicture";
 
 const HISTORY_DAY_COUNT = 14;
 const MINUTES_SINCE_LAST_FIX = { moving: 0, break: 12, stale: 17, ended: 40 };
@@ -35,10 +34,8 @@ async function storeChargePhotos(
   charge: SeedCharge,
 ): Promise<void> {
   for (const [shotIndex, id] of charge.photoIds.entries()) {
-    const content = await sharp(Buffer.from(drawVehiclePicture(charge, shotIndex)))
-      .jpeg()
-      .toBuffer();
-    await storePhoto(db, photoStorage, charge, { id, takenAt: charge.issuedAt, content });
+    const content = await renderVehiclePhoto(charge, shotIndex);
+    await storeChargePhoto({ db, photoStorage }, charge, { id, takenAt: charge.issuedAt, content });
   }
 }
 

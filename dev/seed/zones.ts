@@ -14,16 +14,30 @@ function buildViolationCode(
   code: string,
   description: string,
   pounds: number,
-  observationMinutes: number | null = null,
+  rules: Partial<ViolationCode> = {},
 ): ViolationCode {
   const id = deriveId(`code ${code}`);
-  return { id, code, description, amountMinor: pounds * 100, currency: "GBP", observationMinutes };
+  return {
+    id,
+    code,
+    description,
+    amountMinor: pounds * 100,
+    currency: "GBP",
+    observationMinutes: null,
+    appliesAtAllTimes: false,
+    appliesWhenAuthorised: false,
+    ...rules,
+  };
 }
 
-export const LOADING_BAY_CODE = buildViolationCode("25", "Loading bay, not loading", 100, 5);
+const UNCONDITIONAL = { appliesAtAllTimes: true, appliesWhenAuthorised: true };
+
+export const LOADING_BAY_CODE = buildViolationCode("25", "Loading bay, not loading", 100, {
+  observationMinutes: 5,
+});
 
 export const VIOLATION_CODES = [
-  buildViolationCode("01", "Parked on a yellow line", 100),
+  buildViolationCode("01", "Parked on a yellow line", 100, UNCONDITIONAL),
   buildViolationCode("05", "Paid time expired", 70),
   buildViolationCode("06", "No valid payment", 70),
   buildViolationCode("12", "No permit in a permit bay", 100),
@@ -31,8 +45,11 @@ export const VIOLATION_CODES = [
   buildViolationCode("24", "Not within the bay markings", 60),
   LOADING_BAY_CODE,
   buildViolationCode("27", "Blocking a dropped kerb", 100),
-  buildViolationCode("30", "Stayed longer than permitted", 70, 30),
-  buildViolationCode("40", "Disabled bay without a badge", 100),
+  buildViolationCode("30", "Stayed longer than permitted", 70, {
+    observationMinutes: 30,
+    appliesWhenAuthorised: true,
+  }),
+  buildViolationCode("40", "Disabled bay without a badge", 100, UNCONDITIONAL),
   buildViolationCode("62", "Parked on the footway", 100),
   buildViolationCode("71", "Charging bay, not charging", 70),
 ];

@@ -60,7 +60,10 @@ export const permissions: Permissions = {
 
 const notificationPressEmitter = createEmitter<string>();
 
+const timersByNotificationId = new Map<string, ReturnType<typeof setTimeout>>();
+
 function hideNotification(id: string): void {
+  clearTimeout(timersByNotificationId.get(id));
   if (outputsStore.getState().notification?.id === id) {
     outputsStore.setState({ notification: null });
   }
@@ -72,10 +75,16 @@ export const notifications: Notifications = {
       hideNotification(notification.id);
       void notificationPressEmitter.emitEvent(notification.id);
     }
-    if (controlsStore.getState().notifications === "granted") {
+    function displayNotification(): void {
+      if (controlsStore.getState().notifications !== "granted") return;
       outputsStore.setState({ notification: { ...notification, onPress } });
       setTimeout(() => hideNotification(notification.id), NOTIFICATION_DISPLAY_MS);
     }
+    hideNotification(notification.id);
+    timersByNotificationId.set(
+      notification.id,
+      setTimeout(displayNotification, notification.delayMs),
+    );
     return Promise.resolve();
   },
   dismissNotification: (id) => Promise.resolve(hideNotification(id)),

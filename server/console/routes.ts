@@ -9,6 +9,7 @@ import { operatorRoutes } from "./routes/operator";
 import { overviewRoutes } from "./routes/overview";
 import { paymentSessionRoutes } from "./routes/paymentSessions";
 import { permitRoutes } from "./routes/permits";
+import { consoleSuspensionRoutes } from "./routes/suspensions";
 import { userRoutes } from "./routes/users";
 import { violationCodeRoutes } from "./routes/violationCodes";
 import { whitelistRoutes } from "./routes/whitelist";
@@ -20,6 +21,7 @@ export const consoleRoutes: Route[] = [
   ...overviewRoutes,
   ...userRoutes,
   ...zoneRoutes,
+  ...consoleSuspensionRoutes,
   ...violationCodeRoutes,
   ...permitRoutes,
   ...whitelistRoutes,

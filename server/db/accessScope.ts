@@ -57,6 +57,8 @@ function getOfficerCondition(table: ScopedTable, parameters: ScopeParameters): S
       return coversAssigned(schema.permits);
     case schema.whitelistEntries:
       return coversAssigned(schema.whitelistEntries);
+    case schema.suspensions:
+      return coversAssigned(schema.suspensions);
     case schema.sweepPins:
       return sql`${isOwn(schema.sweepPins.agentId)} or ${isAssigned(schema.sweepPins.zoneId)}`;
     case schema.checks:
@@ -65,8 +67,6 @@ function getOfficerCondition(table: ScopedTable, parameters: ScopeParameters): S
       return sql`${isOwn(schema.observations.agentId)} or ${isAssigned(schema.observations.zoneId)}`;
     case schema.charges:
       return sql`${isOwn(schema.charges.agentId)} or ${isAssigned(schema.charges.zoneId)}`;
-    case schema.chargePhotos:
-      return hasAccessibleCharge(schema.chargePhotos.chargeId);
     case schema.chargePrints:
       return hasAccessibleCharge(schema.chargePrints.chargeId);
     case schema.reviews:

@@ -15,11 +15,17 @@ import { operators } from "../db/schema";
 import { scopeToOperator } from "../db/ScopedDatabase";
 import type { Dependencies } from "../dependencies";
 import { removeCheckPlatesJob } from "../features/checks/checkLog";
+import { deleteUncitedPhotosJob } from "../features/observations/service";
 import { closeShiftsJob } from "../features/shifts/service";
 import { pruneChangeLogJob } from "../features/sync/changes/changeLog";
 import { sendEmailJob } from "../mail/emailQueue";
 
-const SCHEDULED_JOBS: ScheduledJob[] = [pruneChangeLogJob, closeShiftsJob, removeCheckPlatesJob];
+const SCHEDULED_JOBS: ScheduledJob[] = [
+  pruneChangeLogJob,
+  closeShiftsJob,
+  removeCheckPlatesJob,
+  deleteUncitedPhotosJob,
+];
 const JOBS: Job<never>[] = [...SCHEDULED_JOBS, sendEmailJob];
 
 const MAX_CONCURRENT_JOB_COUNT = 3;

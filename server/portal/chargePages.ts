@@ -1,13 +1,13 @@
+import { listReceivedPhotos } from "@shared/rules/chargePhotos";
 import type { Charge } from "@shared/schemas/charges";
 
 import { buildChargeView } from "./chargeView";
 import { MESSAGES } from "./messages";
 import { type PageContext, requirePathId } from "./pageContext";
 import { sendMessagePage, sendPage } from "./sendPage";
-import { findCharge } from "../features/charges/queries";
+import { findCharge, getCharge } from "../features/charges/queries";
 import { getChargePath, getPortalPath } from "../features/operators/portalPaths";
 import { sendPhoto } from "../features/photos/sendPhoto";
-import { readPhotoVariant } from "../features/photos/service";
 
 /** Passes the charge in the path to `handlePage`. A ticket can be scanned before its charge syncs. */
 export function withCharge(
@@ -32,12 +32,12 @@ export function showCharge(context: PageContext, charge: Charge): void {
 
 /** The original is never public, because its metadata can identify the officer's phone. */
 export async function showStampedPhoto(context: PageContext): Promise<void> {
-  const { db, operator, photoStorage, request, response } = context;
-  const file = await readPhotoVariant(db, photoStorage, {
-    chargeId: requirePathId(request, "chargeId"),
+  const { db, operator, request } = context;
+  const charge = await getCharge(db, requirePathId(request, "chargeId"));
+  await sendPhoto(context, listReceivedPhotos(charge), {
     photoId: requirePathId(request, "photoId"),
     variant: "stamped",
     timeZone: operator.timeZone,
+    reference: charge.reference,
   });
-  sendPhoto(response, file);
 }

@@ -5,6 +5,7 @@ import { formatMoney } from "@shared/format/money";
 import { formatObservationPeriod } from "@shared/format/observationPeriod";
 import { formatCount } from "@shared/format/text";
 import { formatDateTime, formatDay } from "@shared/format/time";
+import { listReceivedPhotos } from "@shared/rules/chargePhotos";
 import { formatReference } from "@shared/rules/chargeReference";
 import { isDisputable, isPayable } from "@shared/rules/chargeState";
 import { getDiscount } from "@shared/rules/discount";
@@ -119,7 +120,7 @@ export function buildChargeView({ operator, slug }: PageContext, charge: Charge)
     statusLabel: STATUS_LABELS[charge.status],
     banner: STATUS_BANNERS[charge.status],
     facts: listFacts(charge, timeZone),
-    photoPaths: charge.photos.map(({ id }) => `${path}/photos/${id}`),
+    photoPaths: listReceivedPhotos(charge).map(({ id }) => `${path}/photos/${id}`),
     pendingPhotosLabel: pendingPhotoCount > 0 ? formatCount(pendingPhotoCount, "photo") : null,
     isPayable: isPayable(charge),
     isDisputable: isDisputable(charge),

@@ -13,9 +13,9 @@ import { createTestClient, type TestClient } from "@test/support/testClient";
 
 import { DISPUTE_LIMIT, LOOKUP_LIMIT } from "./rateLimits";
 import { charges, disputes, disputeStatements, operators } from "../db/schema";
+import { storeChargePhoto } from "../features/charges/chargePhotos";
 import { getCharge } from "../features/charges/queries";
 import { getChargePath, getPortalPath } from "../features/operators/portalPaths";
-import { storePhoto } from "../features/photos/service";
 import { RateLimitError } from "../http/HttpError";
 
 const server = setUpTestServer();
@@ -166,7 +166,7 @@ describe("charge page", () => {
   it("serves the stamped copy of a photo whichever variant is requested", async () => {
     const content = await createJpeg({ width: 800, height: 600 });
     const upload = { id: charge.photoIds[0], takenAt: charge.issuedAt, content };
-    await storePhoto(operator.db, server.photoStorage, charge, upload);
+    await storeChargePhoto({ db: operator.db, photoStorage: server.photoStorage }, charge, upload);
 
     const { data } = await http.get(`${chargePath}/photos/${upload.id}?variant=original`, {
       responseType: "arraybuffer",

@@ -11,6 +11,7 @@ export const REVIEW_REASON_LABELS: Record<ChargeReview["reason"], string> = {
   observation_ended: "Observation had ended",
   code_archived: "Violation was no longer in use",
   clock_changed: "Phone's clock was changed",
+  free_parking: "Parking was free",
   unknown: "Other reason",
 };
 

@@ -2,6 +2,7 @@ import { maxBy, minBy } from "es-toolkit";
 
 import { findAuthorisingRecords, getEndMs, hasRecords } from "./authorisation";
 import { isCounted } from "./chargeState";
+import type { UncontrolledPeriod } from "./controlledHours";
 import { getLocalDay, MINUTE_MS } from "./time";
 import type { AuthorisationRecords, PaymentSession } from "../schemas/authorisations";
 import type { VehicleCharge, VehicleRecords } from "../schemas/vehicles";
@@ -9,12 +10,16 @@ import type { Zone } from "../schemas/zones";
 
 const MAX_CACHE_AGE_MS = 60 * MINUTE_MS;
 
+export type FreeParking =
+  UncontrolledPeriod | { reason: "free_stay"; remainingMs: number; maxStayMs: number };
+
 /** A reason to look again before charging. It never changes the verdict. */
 export type Advisory =
   | { type: "near_match"; records: AuthorisationRecords }
   | { type: "unverified"; checkedAt: string | null }
   | { type: "grace_period"; paidUntil: string; zone: Zone }
-  | { type: "duplicate_charge"; charge: VehicleCharge };
+  | { type: "duplicate_charge"; charge: VehicleCharge }
+  | { type: "free_parking"; freeParking: FreeParking };
 
 interface AdvisoryInput {
   records: VehicleRecords;
@@ -23,6 +28,8 @@ interface AdvisoryInput {
   /** Null for a check across all of the user's zones. */
   zone: Zone | null;
   violationCodeId?: string | null;
+  /** Absent if the chosen code applies at all times. */
+  freeParking?: FreeParking | null;
   timeZone: string;
   nowMs: number;
 }
@@ -89,8 +96,13 @@ function findDuplicateCharge(input: AdvisoryInput): Advisory | null {
   return charge ? { type: "duplicate_charge", charge } : null;
 }
 
+function findFreeParking({ freeParking }: AdvisoryInput): Advisory | null {
+  return freeParking ? { type: "free_parking", freeParking } : null;
+}
+
 export function findAdvisories(input: AdvisoryInput): Advisory[] {
   return [
+    findFreeParking(input),
     findNearMatch(input),
     findUnverified(input),
     findGracePeriod(input),

@@ -1,5 +1,5 @@
 import { isCounted, isDisputable, isPayable, isPrintable, isReviewable } from "./chargeState";
-import { chargeStatusSchema } from "../schemas/charges";
+import { CHARGE_STATUS_LABELS } from "../format/charge";
 
 const ACTIVE_STATUSES = ["queued_offline", "issued", "disputed", "upheld"];
 
@@ -10,5 +10,7 @@ it.each([
   ["reviewable", ACTIVE_STATUSES, isReviewable],
   ["disputable", ["issued", "disputed"], isDisputable],
 ])("a charge is %s only with a status in %j", (_name, expectedStatuses, rule) => {
-  expect(chargeStatusSchema.options.filter((status) => rule({ status }))).toEqual(expectedStatuses);
+  expect(Object.keys(CHARGE_STATUS_LABELS).filter((status) => rule({ status }))).toEqual(
+    expectedStatuses,
+  );
 });

@@ -2,6 +2,7 @@ import { area } from "@turf/area";
 import { bbox } from "@turf/bbox";
 import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import { distance } from "@turf/distance";
+import { pointOnFeature } from "@turf/point-on-feature";
 
 import type { Coordinates } from "../schemas/common";
 import type { ZoneGeometry } from "../schemas/zones";
@@ -42,4 +43,9 @@ export function getBounds(polygons: ZoneGeometry[], points: Coordinates[] = []):
     geometries: [...polygons, { type: "MultiPoint", coordinates: points.map(toGeoJsonPosition) }],
   });
   return [west, south, east, north];
+}
+
+export function getInteriorPoint(polygon: ZoneGeometry): Coordinates {
+  const [lng, lat] = pointOnFeature(polygon).geometry.coordinates as [number, number];
+  return { lat, lng };
 }

@@ -1,6 +1,6 @@
 import { TZDate } from "@date-fns/tz";
 
-import { getDayRange, toEpochMs, toTimestamp } from "./time";
+import { getDayRange, resolveTimeZone, toEpochMs, toTimestamp } from "./time";
 
 export type PeriodBoundary = "start" | "end";
 
@@ -30,6 +30,6 @@ export function parseLocalTime(localTime: string, timeZone: string): number {
     fields.getUTCMinutes(),
     fields.getUTCSeconds(),
     fields.getUTCMilliseconds(),
-    timeZone,
+    resolveTimeZone(timeZone),
   ).getTime();
 }

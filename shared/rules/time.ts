@@ -22,7 +22,7 @@ export function toTimestamp(instant: Instant): string {
  * Hermes on iOS rejects some IANA aliases, such as Asia/Kolkata. Undefined then selects the phone's
  * own time zone, which for an officer on patrol is the operator's.
  */
-const resolveTimeZone = memoize((timeZone: string) =>
+export const resolveTimeZone = memoize((timeZone: string) =>
   Number.isNaN(tzOffset(timeZone, new Date())) ? undefined : timeZone,
 );
 

@@ -8,10 +8,11 @@ export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const photoVariantSchema = z.enum(["original", "stamped", "thumbnail"]);
 export type PhotoVariant = z.infer<typeof photoVariantSchema>;
 
-export const chargePhotoSchema = z.object({
-  id: idSchema,
+export const capturedPhotoSchema = z.object({ id: idSchema, takenAt: timestampSchema });
+export type CapturedPhoto = z.infer<typeof capturedPhotoSchema>;
+
+export const chargePhotoSchema = capturedPhotoSchema.extend({
   chargeId: idSchema,
-  takenAt: timestampSchema,
   remoteKey: z.string(),
   /** The hexadecimal SHA-256 digest of the original file. */
   sha256: z.string(),
@@ -24,7 +25,7 @@ export const uploadPhotoEndpoint = defineEndpoint({
   summary: "Upload one of the photos that a charge declared",
   access: "agent",
   params: idParamsSchema,
-  body: chargePhotoSchema.pick({ id: true, takenAt: true }),
+  body: capturedPhotoSchema,
   isMultipart: true,
   response: chargePhotoSchema,
 });

@@ -20,6 +20,7 @@ export const REVIEW_REASONS = [
   "observation_ended",
   "code_archived",
   "clock_changed",
+  "free_parking",
 ] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];
 

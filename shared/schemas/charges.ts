@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { discountDaysSchema, discountPercentSchema } from "./accounts";
-import { chargePhotoSchema } from "./chargePhotos";
+import { capturedPhotoSchema, chargePhotoSchema } from "./chargePhotos";
 import { chargePrintSchema } from "./chargePrints";
 import { chargeReviewSchema } from "./chargeReviews";
 import {
@@ -51,6 +51,7 @@ export const ADVISORY_TYPES = [
   "unverified",
   "grace_period",
   "duplicate_charge",
+  "free_parking",
 ] as const;
 export type AdvisoryType = (typeof ADVISORY_TYPES)[number];
 
@@ -135,6 +136,8 @@ export const chargeSchema = chargeNoticeSchema.extend({
   prints: z.array(chargePrintSchema),
   /** The entries of `photoIds` that the server has received. */
   photos: z.array(chargePhotoSchema),
+  /** The received photos of the observation `observationId`. */
+  observationPhotos: z.array(capturedPhotoSchema),
   reviews: z.array(chargeReviewSchema),
 });
 export type Charge = z.infer<typeof chargeSchema>;

@@ -1,6 +1,8 @@
 import { z } from "zod";
 
+import { capturedPhotoSchema, getPhotoEndpoint, uploadPhotoEndpoint } from "./chargePhotos";
 import {
+  accuracySchema,
   coordinatesSchema,
   createPageSchema,
   idParamsSchema,
@@ -17,14 +19,32 @@ export const createObservationSchema = coordinatesSchema.extend({
   plate: plateSchema,
   region: regionSchema,
   zoneId: idSchema,
-  violationCodeId: idSchema,
+  /** Null for an observation of the zone's maximum stay. */
+  violationCodeId: idSchema.nullable(),
   startedAt: timestampSchema,
+  /** Absent if the position is only an estimate. */
+  accuracyM: accuracySchema.nullish(),
 });
+
+const clockHourSchema = z.int().min(1).max(12);
+
+/** Where the valves of the kerbside wheels pointed, as hours on a clock face. */
+export const valvePositionsSchema = z.object({
+  front: clockHourSchema,
+  rear: clockHourSchema,
+  at: timestampSchema,
+});
+export type ValvePositions = z.infer<typeof valvePositionsSchema>;
 
 export const observationSchema = createObservationSchema.extend({
   agentId: idSchema,
   agentName: z.string(),
+  version: z.int(),
+  /** When the vehicle left or was charged. For a duplicate of an earlier one, its own start. */
   endedAt: timestampSchema.nullable(),
+  /** Oldest first. */
+  photos: z.array(capturedPhotoSchema),
+  valves: valvePositionsSchema.nullable(),
 });
 export type Observation = z.infer<typeof observationSchema>;
 
@@ -49,9 +69,31 @@ export const createObservationEndpoint = defineEndpoint({
 export const endObservationEndpoint = defineEndpoint({
   method: "post",
   path: "/observations/:id/end",
-  summary: "End an observation",
+  summary: "Mark the vehicle as gone, which ends each of its observations in the zone",
   access: "agent",
   params: idParamsSchema,
   body: z.object({ endedAt: timestampSchema }),
   response: observationSchema,
+});
+
+export const recordValvesEndpoint = defineEndpoint({
+  method: "post",
+  path: "/observations/:id/valves",
+  summary: "Record the valve positions of an observed vehicle; the latest `at` wins",
+  access: "agent",
+  params: idParamsSchema,
+  body: valvePositionsSchema,
+  response: observationSchema,
+});
+
+export const uploadObservationPhotoEndpoint = defineEndpoint({
+  ...uploadPhotoEndpoint,
+  path: "/observations/:id/photos",
+  summary: "Add a photo to an observation",
+  response: observationSchema,
+});
+
+export const getObservationPhotoEndpoint = defineEndpoint({
+  ...getPhotoEndpoint,
+  path: "/observations/:id/photos/:photoId",
 });

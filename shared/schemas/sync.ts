@@ -9,6 +9,7 @@ import { observationSchema } from "./observations";
 import { sweepPinSchema } from "./pins";
 import { flagSchema } from "./queue";
 import { shiftSchema } from "./shifts";
+import { suspensionSchema } from "./suspensions";
 import { violationCodeSchema } from "./violationCodes";
 import { zoneSchema } from "./zones";
 
@@ -20,6 +21,7 @@ export const RECORD_SCHEMAS = {
   permits: permitSchema,
   whitelistEntries: whitelistEntrySchema,
   paymentSessions: paymentSessionSchema,
+  suspensions: suspensionSchema,
   flags: flagSchema,
   pins: sweepPinSchema,
   shifts: shiftSchema,

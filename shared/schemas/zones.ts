@@ -26,6 +26,19 @@ export type ZoneGeometry = z.infer<typeof zoneGeometrySchema>;
 
 export const DEFAULT_GRACE_PERIOD_MINUTES = 10;
 
+const localTimeSchema = z.iso.time({ precision: -1, error: "Enter a time such as 08:00" });
+
+/** A period that does not end after `from` on the same day ends on the next. */
+const weeklyPeriodSchema = z.object({
+  /** The days on which the period starts, from 1 for Monday to 7 for Sunday. */
+  days: z.array(z.int().min(1).max(7)).min(1, "Choose at least one day").max(7),
+  from: localTimeSchema,
+  to: localTimeSchema,
+});
+export type WeeklyPeriod = z.infer<typeof weeklyPeriodSchema>;
+
+export const locationSchema = createTextSchema(80);
+
 export const zoneSchema = z.object({
   id: idSchema,
   operatorId: idSchema,
@@ -36,6 +49,15 @@ export const zoneSchema = z.object({
   /** Includes the codes that are added later. */
   allowsAllCodes: z.boolean(),
   gracePeriodMinutes: z.int().min(0).max(240),
+  /** Empty for a zone that is controlled at all times. */
+  controlledHours: z.array(weeklyPeriodSchema).max(21),
+  /** Under a day, which is the longest that an observation lasts. */
+  maxStayMinutes: z.int().min(1).max(1380).nullable(),
+  /** Whether a vehicle needs no payment within `maxStayMinutes`. */
+  isStayFree: z.boolean(),
+  /** The streets or bays that an officer can choose for a ticket. */
+  locations: z.array(locationSchema.min(1)).max(200, "Use at most 200 streets or bays"),
+  dailyVisitTarget: z.int().min(1).max(96).nullable(),
 });
 export type Zone = z.infer<typeof zoneSchema>;
 

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { WebSocket } from "ws";
 
-import { UNDO_INTERVAL_MS } from "@/lib/queue/queueStore";
+import { UNDO_INTERVAL_MS } from "@/lib/outbox/enqueueWithUndo";
 import { createSocketPushChannel } from "@/lib/sync/socketPushChannel";
 import { getFlag } from "@server/features/queue/queries";
 import { flagEndpoints } from "@shared/schemas/console/flags";

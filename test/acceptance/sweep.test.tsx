@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { UNDO_INTERVAL_MS } from "@/lib/queue/queueStore";
+import { UNDO_INTERVAL_MS } from "@/lib/outbox/enqueueWithUndo";
 import { getLocalDay } from "@shared/rules/time";
 import { getTimelineEndpoint } from "@shared/schemas/timeline";
 

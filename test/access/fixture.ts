@@ -2,7 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import { insertRow } from "@server/db/rows";
 import * as schema from "@server/db/schema";
-import { storePhoto } from "@server/features/photos/service";
+import { storeChargePhoto } from "@server/features/charges/chargePhotos";
+import { getObservation } from "@server/features/observations/queries";
+import { storeObservationPhoto } from "@server/features/observations/service";
 
 import { openDispute, openReview } from "../factories/decisions";
 import * as entities from "../factories/entities";
@@ -59,13 +61,26 @@ export async function insertRecords(
     keyHash: apiKeyId,
     createdBy: administrator.id,
   });
-  await storePhoto(db, photoStorage, charge, {
+  await storeChargePhoto({ db, photoStorage }, charge, {
     id: photoId,
     takenAt: charge.issuedAt,
     content: DEFAULT_PICTURE,
   });
 
+  const observationPhoto = { id: randomUUID(), takenAt: charge.issuedAt, content: DEFAULT_PICTURE };
+  await storeObservationPhoto(
+    { db, photoStorage },
+    await getObservation(db, observation.id),
+    observationPhoto,
+  );
+
   return {
+    observationPhotoId: observationPhoto.id,
+    suspensionId: await insertRow(
+      db,
+      schema.suspensions,
+      entities.buildSuspension({ zoneIds: [zone.id], coversAllZones: false }),
+    ),
     officerId: officer.id,
     zoneId: zone.id,
     violationCodeId: violationCode.id,

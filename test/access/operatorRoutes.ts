@@ -92,6 +92,15 @@ export const OPERATOR_ROUTES: AccessTable = {
   "POST /admin/api/auth/start": UNKNOWN_ACCOUNT_ROW,
   "POST /admin/api/auth/verify": UNKNOWN_ACCOUNT_ROW,
   "POST /admin/api/auth/sign-out": { expected: ANY_ADMINISTRATOR },
+  ...omit(
+    buildCollectionRows(
+      "suspensions",
+      "suspensionId",
+      () => entities.buildSuspension(),
+      ANY_ADMINISTRATOR,
+    ),
+    ["POST /admin/api/suspensions/restore"],
+  ),
   "GET /admin/api/me": { expected: ANY_ADMINISTRATOR },
   "GET /admin/api/overview": { expected: ANY_ADMINISTRATOR },
   "GET /admin/api/reference-data": { expected: ANY_ADMINISTRATOR },

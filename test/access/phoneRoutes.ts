@@ -13,6 +13,7 @@ import {
 import { buildDecision } from "../factories/decisions";
 import {
   buildChargeNotice,
+  buildSuspension,
   getTimestampFromNow,
   TEST_PLATE,
   ZONE_CENTRE,
@@ -141,6 +142,34 @@ export const PHONE_ROUTES: AccessTable = {
   "POST /observations/:id/end": {
     expected: ZONE_AGENT,
     buildInput: (ids) => ({ params: { id: ids.observationId }, body: { endedAt: NOW } }),
+  },
+  "POST /observations/:id/valves": {
+    expected: ZONE_AGENT,
+    buildInput: (ids) => ({
+      params: { id: ids.observationId },
+      body: { front: 3, rear: 10, at: NOW },
+    }),
+  },
+  "POST /observations/:id/photos": {
+    expected: ZONE_AGENT,
+    buildInput: (ids) => ({
+      params: { id: ids.observationId },
+      body: { id: randomUUID(), takenAt: NOW },
+      file: new Uint8Array(DEFAULT_PICTURE),
+    }),
+  },
+  "GET /observations/:id/photos/:photoId": {
+    expected: ZONE_AGENT,
+    buildInput: (ids) => ({ params: { id: ids.observationId, photoId: ids.observationPhotoId } }),
+  },
+  "GET /suspensions": { expected: ANY_AGENT },
+  "POST /suspensions": {
+    expected: ANY_SUPERVISOR,
+    buildInput: () => ({ body: buildSuspension() }),
+  },
+  "DELETE /suspensions/:id": {
+    expected: OPERATOR_SUPERVISOR,
+    buildInput: (ids) => ({ params: { id: ids.suspensionId } }),
   },
   "POST /pins": {
     expected: ZONE_AGENT,

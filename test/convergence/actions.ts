@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { setTimeout } from "node:timers/promises";
 
 import { refetchVehicleSources } from "@/lib/checks/vehicleSources";
-import { UNDO_INTERVAL_MS } from "@/lib/queue/queueStore";
+import { UNDO_INTERVAL_MS } from "@/lib/outbox/enqueueWithUndo";
 import type { Session } from "@/lib/session/session";
 import { findOpenShift } from "@/lib/shifts/recentShifts";
 import { HOUR_MS } from "@shared/rules/time";
@@ -175,7 +175,7 @@ export const ACTIONS: Record<string, (context: ActionContext) => unknown> = {
   endObservation: (context) => {
     const { observations } = context.phone.session;
     const observation = pickItem(observations.getState().items, context);
-    return observation && observations.endObservation(observation.id);
+    return observation && observations.markGone(observation);
   },
 
   startShift: async ({ phone, choice }) => {

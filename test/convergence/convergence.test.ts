@@ -2,7 +2,7 @@
 import { mapAsync } from "es-toolkit";
 import fc from "fast-check";
 
-import { UNDO_INTERVAL_MS } from "@/lib/queue/queueStore";
+import { UNDO_INTERVAL_MS } from "@/lib/outbox/enqueueWithUndo";
 import { createSession } from "@server/features/accounts/signIn";
 
 import { ACTIONS, type Phone, PLATES, restoreSignal } from "./actions";

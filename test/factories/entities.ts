@@ -8,6 +8,7 @@ import type { ChargeReview } from "@shared/schemas/chargeReviews";
 import type { Charge, ChargeNotice } from "@shared/schemas/charges";
 import type { Coordinates } from "@shared/schemas/common";
 import type { Flag } from "@shared/schemas/queue";
+import type { Suspension } from "@shared/schemas/suspensions";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
 import type { Zone } from "@shared/schemas/zones";
 
@@ -80,6 +81,11 @@ export function buildZone(overrides: Partial<Zone> = {}, centre = ZONE_CENTRE): 
     violationCodeIds: [],
     allowsAllCodes: false,
     gracePeriodMinutes: 10,
+    controlledHours: [],
+    maxStayMinutes: null,
+    isStayFree: false,
+    locations: [],
+    dailyVisitTarget: null,
     ...overrides,
   };
 }
@@ -92,6 +98,8 @@ export function buildViolationCode(overrides: Partial<ViolationCode> = {}): Viol
     amountMinor: 7000,
     currency: "GBP",
     observationMinutes: null,
+    appliesAtAllTimes: false,
+    appliesWhenAuthorised: false,
     ...overrides,
   };
 }
@@ -215,6 +223,18 @@ export function buildChargeReview(overrides: Partial<ChargeReview> = {}): Charge
     decidedByName: null,
     decidedAt: null,
     note: null,
+    ...overrides,
+  };
+}
+
+export function buildSuspension(overrides: Partial<Suspension> = {}): Suspension {
+  return {
+    id: randomUUID(),
+    zoneIds: [],
+    coversAllZones: true,
+    startsAt: getTimestampFromNow(-HOUR_MS),
+    endsAt: getTimestampFromNow(HOUR_MS),
+    reason: "Pay machine out of order",
     ...overrides,
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import type { ZoneContext } from "@/lib/checks/zoneContext";
 import { type ChargeDraft, createEmptyDraft } from "@/lib/issue/chargeDraft";
 import type { AgentLocation } from "@shared/schemas/locations";
 import type { Observation } from "@shared/schemas/observations";
@@ -25,7 +26,21 @@ export function buildObservation(overrides: Partial<Observation> = {}): Observat
     violationCodeId: randomUUID(),
     ...ZONE_CENTRE,
     startedAt: getTimestampFromNow(0),
+    version: 1,
     endedAt: null,
+    photos: [],
+    valves: null,
+    ...overrides,
+  };
+}
+
+export function buildZoneContext(overrides: Partial<ZoneContext> = {}): ZoneContext {
+  return {
+    zones: [],
+    violationCodes: [],
+    suspensions: [],
+    observations: [],
+    timeZone: "Europe/London",
     ...overrides,
   };
 }

@@ -3,14 +3,7 @@ import { hash } from "node:crypto";
 import { eq } from "drizzle-orm";
 import { compact, difference, keyBy, uniq } from "es-toolkit";
 
-import {
-  activityEvents,
-  chargePhotos,
-  chargePrints,
-  charges,
-  flags,
-  sweepPins,
-} from "@server/db/schema";
+import { activityEvents, chargePrints, charges, flags, photos, sweepPins } from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
 import { chargeFields } from "@server/features/charges/fields";
 import type { PhotoStorage } from "@server/features/photos/photoStorage";
@@ -59,8 +52,8 @@ async function countWrongPhotos(
   photoStorage: PhotoStorage,
   jobs: Job[],
 ): Promise<number> {
-  const { id, sha256, remoteKey } = chargePhotos;
-  const rowsById = keyBy(await db.select({ id, sha256, remoteKey }, chargePhotos), (row) => row.id);
+  const { id, sha256, remoteKey } = photos;
+  const rowsById = keyBy(await db.select({ id, sha256, remoteKey }, photos), (row) => row.id);
 
   let wrongPhotoCount = 0;
   for (const [photoId, content] of jobs.flatMap((job) => [...job.photos])) {

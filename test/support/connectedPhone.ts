@@ -54,16 +54,11 @@ export async function checkPlate(
   query: PlateQuery,
   sources?: VehicleSources,
 ): Promise<VehicleCheck> {
-  const { profile, referenceCache } = session;
+  const { referenceCache, zoneContext } = session;
   const cached = await referenceCache.findPlateRecords(query);
   return buildVehicleCheck(
     query,
     sources ?? { cached, live: undefined, hasLiveCheckFailed: true },
-    {
-      zones: referenceCache.getState().zones,
-      ownCharges: [],
-      timeZone: profile.getState().operator.timeZone,
-      nowMs: Date.now(),
-    },
+    { ...zoneContext.getState(), ownCharges: [], nowMs: Date.now() },
   );
 }

@@ -106,5 +106,5 @@ export function SwitchField(props: FieldProps): ReactNode {
 
 export function TagsField(props: FieldProps): ReactNode {
   const { value = [], ...field } = useField<string[]>(props.name);
-  return <TagsInput {...field} {...props} value={value} />;
+  return <TagsInput splitChars={[]} {...field} {...props} value={value} />;
 }

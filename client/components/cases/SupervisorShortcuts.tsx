@@ -14,12 +14,14 @@ import { formatBadgeCount } from "@/lib/formatBadgeCount";
 import { CASE_ICONS } from "./caseAppearances";
 
 interface ShortcutProps {
-  route: "Disputes" | "Reviews" | "Reports";
+  route: "Disputes" | "Reviews" | "Reports" | "Suspensions";
+  /** By default, the name of `route`. */
+  label?: string;
   icon: IconName;
   openCount?: number;
 }
 
-function Shortcut({ route, icon, openCount = 0 }: ShortcutProps): ReactNode {
+function Shortcut({ route, label = route, icon, openCount = 0 }: ShortcutProps): ReactNode {
   const navigation = useNavigation();
   const hasOpenCases = openCount > 0;
   return (
@@ -36,7 +38,7 @@ function Shortcut({ route, icon, openCount = 0 }: ShortcutProps): ReactNode {
           </Text>
         )}
       </Row>
-      <Text variant="detailStrong">{route}</Text>
+      <Text variant="detailStrong">{label}</Text>
     </Card>
   );
 }
@@ -48,6 +50,7 @@ export function SupervisorShortcuts(): ReactNode {
       <Shortcut route="Disputes" icon={CASE_ICONS.dispute} openCount={openCounts.dispute} />
       <Shortcut route="Reviews" icon={CASE_ICONS.review} openCount={openCounts.review} />
       <Shortcut route="Reports" icon="bar-chart-2" />
+      <Shortcut route="Suspensions" label="Suspend" icon="pause-circle" />
     </Row>
   );
 }
@@ -55,7 +58,7 @@ export function SupervisorShortcuts(): ReactNode {
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    minWidth: "31%",
+    minWidth: "22%",
     justifyContent: "space-between",
     gap: SPACE.xs,
     padding: 10,

@@ -9,7 +9,7 @@ import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { getEvidencePhotos } from "@/lib/charges/chargeSync";
 import type { Charge } from "@shared/schemas/charges";
 
-import { ChargeImage } from "./ChargeImage";
+import { EvidenceImage } from "./EvidenceImage";
 import { UPLOAD_STATE_APPEARANCES, UploadStateLabel } from "./UploadStateLabel";
 
 /** Thumbnails, three in a row, that open the photo viewer. */
@@ -30,7 +30,7 @@ export function ChargePhotos({ charge }: { charge: Charge }): ReactNode {
           style={styles.cell}
         >
           <View style={[styles.thumbnail, { backgroundColor }]}>
-            <ChargeImage photo={photo} variant="thumbnail" />
+            <EvidenceImage photo={photo} variant="thumbnail" />
           </View>
           <UploadStateLabel uploadState={photo.uploadState} />
         </SpringPressable>

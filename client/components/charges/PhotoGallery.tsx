@@ -16,7 +16,7 @@ import { type EvidencePhoto, getEvidencePhotos } from "@/lib/charges/chargeSync"
 import { formatDateTime } from "@shared/format/time";
 import type { Charge } from "@shared/schemas/charges";
 
-import { ChargeImage } from "./ChargeImage";
+import { EvidenceImage } from "./EvidenceImage";
 import { UploadStateLabel } from "./UploadStateLabel";
 
 function PhotoCaption({ photo }: { photo: EvidencePhoto }): ReactNode {
@@ -45,7 +45,7 @@ export function PhotoGallery({ charge, initialPhotoId }: PhotoGalleryProps): Rea
   const { top, bottom } = useSafeAreaInsets();
   const photos = getEvidencePhotos(charge, useOutboxItems());
   const listRef = useRef<FlatList<EvidencePhoto>>(null);
-  const initialIndex = charge.photoIds.indexOf(initialPhotoId);
+  const initialIndex = photos.findIndex(({ id }) => id === initialPhotoId);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
   const currentPhoto = photos[currentIndex];
@@ -74,7 +74,7 @@ export function PhotoGallery({ charge, initialPhotoId }: PhotoGalleryProps): Rea
           }
           renderItem={({ item }) => (
             <ZoomableView size={{ width, height }} isZoomed={isZoomed} onZoomChange={setIsZoomed}>
-              <ChargeImage photo={item} variant="stamped" />
+              <EvidenceImage photo={item} variant="stamped" />
             </ZoomableView>
           )}
           style={StyleSheet.absoluteFill}

@@ -1,14 +1,26 @@
+import { omit } from "es-toolkit";
 import type { ReactNode } from "react";
 
 import { Banner, type BannerProps } from "@/components/ui/Banner";
 import { useProfile } from "@/context/SessionContext";
+import { useNow } from "@/hooks/ui/useNow";
+import { describeFreeParking } from "@/lib/checks/freeParkingText";
 import { formatDateTime, formatTime } from "@shared/format/time";
 import type { Advisory } from "@shared/rules/advisories";
 
 import { NearMatchRows } from "./NearMatchRows";
 
-function describeAdvisory(advisory: Advisory, timeZone: string): Omit<BannerProps, "tone"> {
+function describeAdvisory(
+  advisory: Advisory,
+  nowMs: number,
+  timeZone: string,
+): Omit<BannerProps, "tone"> {
   switch (advisory.type) {
+    case "free_parking":
+      return {
+        icon: "clock",
+        ...omit(describeFreeParking(advisory.freeParking, nowMs, timeZone), ["label"]),
+      };
     case "near_match":
       return {
         icon: "eye",
@@ -45,7 +57,9 @@ function describeAdvisory(advisory: Advisory, timeZone: string): Omit<BannerProp
 
 export function AdvisoryList({ advisories }: { advisories: Advisory[] }): ReactNode {
   const { timeZone } = useProfile().operator;
+  const nowMs = useNow();
+
   return advisories.map((advisory) => (
-    <Banner key={advisory.type} tone="warning" {...describeAdvisory(advisory, timeZone)} />
+    <Banner key={advisory.type} tone="warning" {...describeAdvisory(advisory, nowMs, timeZone)} />
   ));
 }

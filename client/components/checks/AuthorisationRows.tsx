@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { ObservationRow } from "@/components/observations/ObservationRow";
 import { Column } from "@/components/ui/Layout";
 import { ListRow } from "@/components/ui/ListRow";
 import { useProfile } from "@/context/SessionContext";
@@ -10,7 +11,7 @@ import { EarlierCharges } from "./EarlierCharges";
 import { LastSeenRow } from "./LastSeenRow";
 import { buildRecordRows } from "./recordRows";
 
-/** The plate's permits, whitelist entries, payment status and earlier charges. */
+/** The plate's permits, whitelist entries, payment status, observations and earlier charges. */
 export function AuthorisationRows({ check }: { check: VehicleCheck }): ReactNode {
   const { zones } = useReferenceData();
   const { timeZone } = useProfile().operator;
@@ -20,6 +21,9 @@ export function AuthorisationRows({ check }: { check: VehicleCheck }): ReactNode
     <Column gap="md">
       {rows.map(({ id, ...rowProps }) => (
         <ListRow key={id} {...rowProps} />
+      ))}
+      {check.observations.map((observation) => (
+        <ObservationRow key={observation.id} observation={observation} />
       ))}
       <LastSeenRow check={check} />
       <EarlierCharges key={check.plate} records={check.records} />

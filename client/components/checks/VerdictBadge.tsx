@@ -1,18 +1,18 @@
 import type { ReactNode } from "react";
 
 import { Badge } from "@/components/ui/Badge";
-import { useProfile } from "@/context/SessionContext";
 import { useVerdict } from "@/hooks/checks/useVerdict";
+import { useZoneContext } from "@/hooks/checks/useZoneContext";
 import { joinDetails } from "@shared/format/text";
 
-import { formatVerdictLabel, VERDICT_STYLES } from "./verdictText";
+import { getVerdictBadge } from "./verdictText";
 
 export function VerdictBadge({ plate, zoneId }: { plate: string; zoneId: string }): ReactNode {
-  const { timeZone } = useProfile().operator;
+  const zoneContext = useZoneContext();
   const check = useVerdict(plate, zoneId);
   if (!check) return <Badge tone="foregroundMuted" label="Checking…" />;
 
   const isCached = check.source === "cached" && check.verdict !== "unknown";
-  const label = joinDetails(formatVerdictLabel(check, zoneId, timeZone), isCached && "cached");
-  return <Badge {...VERDICT_STYLES[check.verdict]} label={label} />;
+  const badge = getVerdictBadge(check, zoneId, zoneContext);
+  return <Badge {...badge} label={joinDetails(badge.label, isCached && "cached")} />;
 }

@@ -10,16 +10,16 @@ import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
-import { useProfile } from "@/context/SessionContext";
+import { useZoneContext } from "@/hooks/checks/useZoneContext";
 import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
 
-import { formatVerdictLabel, VERDICT_STYLES } from "./verdictText";
+import { getVerdictBadge } from "./verdictText";
 
 const COLLAPSED_ZONE_COUNT = 5;
 
 /** The verdict in each of the user's zones, authorised zones first. Absent for a single zone. */
 export function ZoneVerdictList({ check }: { check: VehicleCheck }): ReactNode {
-  const { timeZone } = useProfile().operator;
+  const zoneContext = useZoneContext();
   const borderColor = usePalette().outline;
   const [visibleCount, setVisibleCount] = useState(COLLAPSED_ZONE_COUNT);
   const rows = orderBy(check.zoneVerdicts, [({ verdict }) => verdict === "authorised"], ["desc"]);
@@ -28,13 +28,13 @@ export function ZoneVerdictList({ check }: { check: VehicleCheck }): ReactNode {
   return (
     <Section title="In each of your zones">
       <Card style={styles.card}>
-        {rows.slice(0, visibleCount).map(({ zone, verdict }, index) => {
-          const label = formatVerdictLabel(check, zone.id, timeZone);
+        {rows.slice(0, visibleCount).map(({ zone }, index) => {
+          const badge = getVerdictBadge(check, zone.id, zoneContext);
           return (
             <Row
               key={zone.id}
               accessible
-              aria-label={`${zone.name}: ${label}`}
+              aria-label={`${zone.name}: ${badge.label}`}
               canWrap
               style={[
                 styles.row,
@@ -42,7 +42,7 @@ export function ZoneVerdictList({ check }: { check: VehicleCheck }): ReactNode {
               ]}
             >
               <Text variant="bodyStrong">{zone.name}</Text>
-              <Badge {...VERDICT_STYLES[verdict]} label={label} />
+              <Badge {...badge} />
             </Row>
           );
         })}

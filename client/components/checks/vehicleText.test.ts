@@ -6,6 +6,7 @@ import {
   buildZone,
   TEST_PLATE,
 } from "@test/factories/entities";
+import { buildZoneContext } from "@test/factories/issuing";
 import { buildVehicleRecords } from "@test/factories/vehicles";
 
 import { buildRecordRows } from "./recordRows";
@@ -15,6 +16,7 @@ const NOW = "2027-01-07T11:42:00.000Z";
 const zone = buildZone();
 const otherZone = buildZone({ name: "Station Road" });
 const context = {
+  ...buildZoneContext(),
   zones: [zone, otherZone],
   zoneId: zone.id,
   ownCharges: [],

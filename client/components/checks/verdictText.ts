@@ -1,8 +1,12 @@
 import { uniq } from "es-toolkit";
 
+import type { BadgeProps } from "@/components/ui/Badge";
 import type { IconName } from "@/components/ui/Icon";
 import type { Tone } from "@/constants/theme";
+import { describeFreeParking } from "@/lib/checks/freeParkingText";
+import { getStayStatus } from "@/lib/checks/stayStatus";
 import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
+import type { ZoneContext } from "@/lib/checks/zoneContext";
 import { formatAge, formatTimeWithDay } from "@shared/format/time";
 import { findLatestPayment } from "@shared/rules/advisories";
 import { findAuthorisingRecords } from "@shared/rules/authorisation";
@@ -60,6 +64,25 @@ export function formatVerdictLabel(check: VehicleCheck, zoneId: string, timeZone
   if (permits.length > 0) return "Valid permit";
   if (whitelistEntries.length > 0 || !payment) return "Whitelisted";
   return formatPaidUntil(payment, nowMs, timeZone);
+}
+
+/** Shows free parking in place of a verdict that would call for a charge. */
+export function getVerdictBadge(
+  check: VehicleCheck,
+  zoneId: string,
+  context: ZoneContext,
+): BadgeProps {
+  const { zone = null, verdict = "unknown" } =
+    check.zoneVerdicts.find((entry) => entry.zone.id === zoneId) ?? {};
+  const { freeParking } = getStayStatus({ ...check, zone }, context, check.nowMs);
+  if (freeParking && verdict !== "authorised") {
+    return {
+      tone: "success",
+      icon: "clock",
+      label: describeFreeParking(freeParking, check.nowMs, context.timeZone).label,
+    };
+  }
+  return { ...VERDICT_STYLES[verdict], label: formatVerdictLabel(check, zoneId, context.timeZone) };
 }
 
 export function formatVerdictTitle({

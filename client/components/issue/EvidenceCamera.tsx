@@ -6,10 +6,10 @@ import { Viewfinder } from "@/components/camera/Viewfinder";
 import { Text } from "@/components/ui/Text";
 import { RADIUS } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
-import type { CapturedPhoto } from "@/lib/charges/chargeStore";
 import { getEvidenceShot } from "@/lib/issue/evidenceShots";
-import { getPhotoPath } from "@/lib/photos/photoPaths";
+import { savePicture } from "@/lib/photos/photoFiles";
 import { playSelectionHaptic } from "@/services/haptics";
+import type { CapturedPhoto } from "@shared/schemas/chargePhotos";
 import { MAX_PHOTO_COUNT } from "@shared/schemas/charges";
 
 import { DraftPhoto } from "./DraftPhoto";
@@ -29,13 +29,12 @@ export function EvidenceCamera({
   onChange,
   onClose,
 }: EvidenceCameraProps): ReactNode {
-  const { services, clock, userId } = useSession();
+  const session = useSession();
   const photoIndex = retakenPhoto ? photos.indexOf(retakenPhoto) : photos.length;
   const thumbnailPhoto = retakenPhoto ?? photos.at(-1);
 
-  async function savePicture(pictureUri: string): Promise<void> {
-    const photo = { id: services.generateUuid(), takenAt: clock.getTimestamp() };
-    await services.photoFiles.savePhoto(pictureUri, getPhotoPath(userId, photo.id));
+  async function keepPicture(uri: string): Promise<void> {
+    const photo = await savePicture(session, { uri, takenAt: session.clock.getTimestamp() });
     playSelectionHaptic();
     const newPhotos = [...photos.slice(0, photoIndex), photo, ...photos.slice(photoIndex + 1)];
     onChange(newPhotos);
@@ -45,7 +44,7 @@ export function EvidenceCamera({
   return (
     <Viewfinder
       title={retakenPhoto ? `Retake photo ${photoIndex + 1}` : `Photo ${photoIndex + 1}`}
-      onPicture={savePicture}
+      onPicture={keepPicture}
       onClose={onClose}
       hasDoneButton={!retakenPhoto && photos.length > 0}
       belowShutter={<ShotChecklist photoIndex={photoIndex} />}

@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { useNow } from "@/hooks/ui/useNow";
-import type { CapturedPhoto } from "@/lib/charges/chargeStore";
 import { formatAge } from "@shared/format/time";
 import { MINUTE_MS } from "@shared/rules/time";
+import type { CapturedPhoto } from "@shared/schemas/chargePhotos";
 
 const MAX_PHOTO_AGE_MS = 30 * MINUTE_MS;
 

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { FullScreenModal } from "@/components/camera/FullScreenModal";
 import { Section } from "@/components/ui/Section";
-import type { CapturedPhoto } from "@/lib/charges/chargeStore";
+import type { CapturedPhoto } from "@shared/schemas/chargePhotos";
 import { MAX_PHOTO_COUNT } from "@shared/schemas/charges";
 
 import { EvidenceCamera } from "./EvidenceCamera";

@@ -7,8 +7,8 @@ import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Text } from "@/components/ui/Text";
 import { getTint, RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/context/ColourSchemeContext";
-import type { CapturedPhoto } from "@/lib/charges/chargeStore";
 import { getEvidenceShot } from "@/lib/issue/evidenceShots";
+import type { CapturedPhoto } from "@shared/schemas/chargePhotos";
 import { MAX_PHOTO_COUNT } from "@shared/schemas/charges";
 
 import { DraftPhoto } from "./DraftPhoto";

@@ -3,7 +3,6 @@ import type { TextInput } from "react-native";
 
 import { PlateField } from "@/components/checks/PlateField";
 import { ScanButton } from "@/components/checks/ScanButton";
-import { ObservationRow } from "@/components/observations/ObservationRow";
 import { ObserveButton } from "@/components/observations/ObserveButton";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
@@ -21,7 +20,6 @@ import {
 } from "@/lib/issue/chargeDraft";
 import { DISCARD_CONFIRMATION } from "@/lib/issue/draftText";
 import { getNextVehicleZone } from "@/lib/issue/zoneSelection";
-import { getRemainingMs } from "@/lib/observations/activeObservations";
 import { isValidPlate } from "@shared/rules/plate";
 
 import { CheckDecisions } from "./CheckDecisions";
@@ -38,7 +36,7 @@ export function PlateStep({ flow }: { flow: IssueFlow }): ReactNode {
   const { defaultRegion } = useProfile().operator;
   const plateInputRef = useRef<TextInput>(null);
   const { draft, updateDraft, check, zone } = flow;
-  const [observation] = flow.observations;
+  const observation = flow.observations.find(({ violationCode }) => violationCode !== null);
   const canCheck = zone !== undefined && isValidPlate(draft.plate);
   const [photo] = draft.photos;
   const markScanned = useCheckLogging(draft.plate, check);
@@ -89,11 +87,6 @@ export function PlateStep({ flow }: { flow: IssueFlow }): ReactNode {
             title={zone ? "Type or scan the plate" : "Choose the zone to check a plate"}
             subtitle="Permits, the whitelist and payments are checked as you type."
           />
-        </Card>
-      )}
-      {observation && (
-        <Card>
-          <ObservationRow observation={observation} remainingMs={getRemainingMs(observation)} />
         </Card>
       )}
       {!observation && zone && check && check.verdict !== "authorised" && (

@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import { Fragment, type ReactNode, useState } from "react";
 import { Keyboard } from "react-native";
 
@@ -25,7 +26,7 @@ export function ViolationField({ flow }: { flow: IssueFlow }): ReactNode {
   const [visibleCount, setVisibleCount] = useState(INITIAL_CODE_COUNT);
   // Fixed when the step opens, so that starting an observation does not reorder the list.
   const [observedCodeIds] = useState(
-    flow.observations.map(({ violationCodeId }) => violationCodeId),
+    compact(flow.observations.map(({ violationCodeId }) => violationCodeId)),
   );
 
   const matchingCodes = rankViolationCodes(zoneCodes, useRecentCharges(), observedCodeIds).filter(

@@ -1,70 +1,31 @@
-import { useIsFocused } from "@react-navigation/native";
-import { type ReactNode, useEffect, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { Column, Row } from "@/components/ui/Layout";
-import { PlateBadge } from "@/components/ui/PlateBadge";
 import { Section } from "@/components/ui/Section";
-import { Text } from "@/components/ui/Text";
-import { useSession } from "@/context/SessionContext";
-import { useStartCharge } from "@/hooks/issue/useStartCharge";
 import { useActiveObservations } from "@/hooks/observations/useObservations";
-import { type ActiveObservation, getRemainingMs } from "@/lib/observations/activeObservations";
 
-import { CountdownBadge } from "./CountdownBadge";
-import { ObservationSheet } from "./ObservationSheet";
+import { ObservationCard } from "./ObservationCard";
 
-const PAGE_SIZE = 5;
+const MAX_LISTED_COUNT = 3;
 
-/** The countdowns on Home. Absent when no vehicle is under observation. */
+/** The observations that are due first, for Home. Absent when there are none. */
 export function ObservationList(): ReactNode {
-  const { refreshItems } = useSession().observations;
+  const navigation = useNavigation();
   const observations = useActiveObservations();
-  const startCharge = useStartCharge();
-  const isFocused = useIsFocused();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const selectedObservation = observations.find(({ id }) => id === selectedId);
-
-  useEffect(() => {
-    if (isFocused) void refreshItems();
-  }, [isFocused, refreshItems]);
-
-  function chargeVehicle({ plate, region, zoneId }: ActiveObservation): void {
-    setSelectedId(null);
-    startCharge({ plate, region, zoneId });
-  }
-
   if (observations.length === 0) return null;
+
   return (
     <Section title="Under observation">
-      {observations.slice(0, visibleCount).map((observation) => (
-        <Card key={observation.id} onPress={() => setSelectedId(observation.id)}>
-          <Column gap="sm">
-            <Row canWrap justify="space-between">
-              <PlateBadge plate={observation.plate} />
-              <CountdownBadge remainingMs={getRemainingMs(observation)} />
-            </Row>
-            <Text variant="detail" colour="foregroundMuted" numberOfLines={2}>
-              {observation.violationCode.description}
-            </Text>
-          </Column>
-        </Card>
+      {observations.slice(0, MAX_LISTED_COUNT).map((observation) => (
+        <ObservationCard key={observation.id} observation={observation} />
       ))}
-      {observations.length > visibleCount && (
+      {observations.length > MAX_LISTED_COUNT && (
         <Button
-          label="Show more"
+          label={`See all ${observations.length}`}
           variant="plain"
           size="small"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
-      {selectedObservation && (
-        <ObservationSheet
-          observation={selectedObservation}
-          onCharge={() => chargeVehicle(selectedObservation)}
-          onClose={() => setSelectedId(null)}
+          onPress={() => navigation.navigate("Observations")}
         />
       )}
     </Section>

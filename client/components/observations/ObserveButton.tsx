@@ -2,14 +2,14 @@ import { type ReactNode, useState } from "react";
 
 import { Button, type ButtonProps } from "@/components/ui/Button";
 import { PickerSheet } from "@/components/ui/PickerSheet";
-import { useProfile } from "@/context/SessionContext";
 import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
-import { useVehicleObservations } from "@/hooks/observations/useObservations";
+import { useActiveObservations } from "@/hooks/observations/useObservations";
 import { useStartObservation } from "@/hooks/observations/useStartObservation";
 import { formatViolationCode } from "@/lib/charges/chargeText";
 import { listZoneCodes } from "@/lib/issue/choiceRanking";
-import { getRemainingMs, getRequiredMs } from "@/lib/observations/activeObservations";
+import { getRequiredMs } from "@/lib/observations/activeObservations";
 import { formatRequiredObservation } from "@/lib/observations/observationText";
+import type { CapturedPhoto } from "@shared/schemas/chargePhotos";
 
 import { CountdownBadge } from "./CountdownBadge";
 
@@ -18,6 +18,8 @@ interface ObserveButtonProps extends Pick<ButtonProps, "flexGrow" | "size"> {
   zoneId: string;
   /** By default, the operator's region. */
   region?: string;
+  photos?: CapturedPhoto[];
+  onStarted?: () => void;
 }
 
 /** Starts an observation, then shows its countdown. Absent if no code of the zone needs one. */
@@ -25,15 +27,18 @@ export function ObserveButton({
   plate,
   zoneId,
   region,
+  photos,
+  onStarted,
   ...layoutProps
 }: ObserveButtonProps): ReactNode {
-  const { defaultRegion } = useProfile().operator;
   const { zones, violationCodes } = useReferenceData();
-  const [observation] = useVehicleObservations(plate, zoneId);
-  const startObservation = useStartObservation();
+  const observation = useActiveObservations({ plate, zoneId }).find(
+    ({ violationCode }) => violationCode !== null,
+  );
+  const startObservation = useStartObservation(onStarted);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  if (observation) return <CountdownBadge remainingMs={getRemainingMs(observation)} />;
+  if (observation) return <CountdownBadge remainingMs={observation.remainingMs} />;
 
   const zone = zones.find(({ id }) => id === zoneId);
   const timedCodes = listZoneCodes(zone, violationCodes).filter((code) => getRequiredMs(code) > 0);
@@ -41,7 +46,7 @@ export function ObserveButton({
   if (!firstCode) return null;
 
   const observeForCode = (violationCodeId: string): void =>
-    startObservation({ plate, zoneId, violationCodeId, region: region ?? defaultRegion });
+    startObservation({ plate, zoneId, violationCodeId, region }, photos);
   const chooseCode = (): void =>
     timedCodes.length === 1 ? observeForCode(firstCode.id) : setIsPickerOpen(true);
 

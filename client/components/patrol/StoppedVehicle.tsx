@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import { type ReactNode, useEffect, useState } from "react";
 
 import { AdvisoryList } from "@/components/checks/AdvisoryList";
@@ -5,16 +6,22 @@ import { AuthorisationRows } from "@/components/checks/AuthorisationRows";
 import { formatCheckSource } from "@/components/checks/verdictText";
 import { PlatePhoto } from "@/components/issue/PlatePhoto";
 import { ObserveButton } from "@/components/observations/ObserveButton";
+import { Sightings } from "@/components/observations/Sightings";
+import { ValveRow } from "@/components/observations/ValveRow";
 import { OpenFlagRow } from "@/components/queue/OpenFlagRow";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Layout";
 import { Screen } from "@/components/ui/Screen";
-import { useProfile } from "@/context/SessionContext";
+import { useProfile, useSession } from "@/context/SessionContext";
 import { useVehicleCheck } from "@/hooks/checks/useVehicleCheck";
 import { useStartCharge } from "@/hooks/issue/useStartCharge";
 import { useOpenFlags } from "@/hooks/queue/useFlags";
+import { useAction } from "@/hooks/ui/useAction";
+import { formatObservationPurpose } from "@/lib/observations/observationText";
 import type { PatrolStop, PatrolStore } from "@/lib/patrol/patrolStore";
+import { joinDetails } from "@shared/format/text";
+import type { Observation } from "@shared/schemas/observations";
 
 import { DecisionCard } from "./DecisionCard";
 import { describeDecision } from "./decisionText";
@@ -28,6 +35,7 @@ interface StoppedVehicleProps {
 
 /** Checks the vehicle live, and waits for the officer unless that check lets it pass. */
 export function StoppedVehicle({ header, patrol, stop }: StoppedVehicleProps): ReactNode {
+  const { observations } = useSession();
   const { timeZone } = useProfile().operator;
   const { check, decision, zoneId, photo } = stop;
   const { plate } = check;
@@ -37,6 +45,13 @@ export function StoppedVehicle({ header, patrol, stop }: StoppedVehicleProps): R
   const startCharge = useStartCharge(({ photos }) =>
     patrol.endStop({ keepsPhoto: photos.some(({ id }) => id === photo?.id) }),
   );
+
+  const observation = decision.reason === "observation_due" ? decision.observation : null;
+  const passPhotoOn = (): void => patrol.endStop({ keepsPhoto: true });
+  const [markMoved] = useAction(async (movedObservation: Observation) => {
+    passPhotoOn();
+    await observations.restartObservation(movedObservation, compact([photo]));
+  });
 
   useEffect(() => {
     if (currentCheck && !isCheckingLive) patrol.updateStop(currentCheck);
@@ -55,10 +70,18 @@ export function StoppedVehicle({ header, patrol, stop }: StoppedVehicleProps): R
 
   const flag = decision.reason === "flagged" ? decision.flag : null;
   const isClearlyUnauthorised = check.verdict === "not_authorised" && check.advisories.length === 0;
+  const needsCharge = isClearlyUnauthorised || observation !== null;
 
   function chargeVehicle(): void {
     const queueItemId = flag?.zoneId === zoneId ? flag.id : undefined;
-    startCharge({ plate, zoneId, queueItemId, photo, skipsPlateStep: isClearlyUnauthorised });
+    startCharge({
+      plate,
+      zoneId,
+      queueItemId,
+      photo,
+      confirmedObservationId: observation?.id,
+      skipsPlateStep: isClearlyUnauthorised,
+    });
   }
 
   const footer = (
@@ -71,18 +94,33 @@ export function StoppedVehicle({ header, patrol, stop }: StoppedVehicleProps): R
           flexGrow={1}
           onPress={() => setIsCorrecting(true)}
         />
-        <ObserveButton plate={plate} zoneId={zoneId} flexGrow={1} />
+        {observation ? (
+          <Button
+            label="It has moved"
+            variant="secondary"
+            flexGrow={1}
+            onPress={() => markMoved(observation)}
+          />
+        ) : (
+          <ObserveButton
+            plate={plate}
+            zoneId={zoneId}
+            photos={compact([photo])}
+            flexGrow={1}
+            onStarted={passPhotoOn}
+          />
+        )}
       </Row>
       <Row canWrap>
         <Button
           label="Next"
-          variant={isClearlyUnauthorised ? "secondary" : "primary"}
+          variant={needsCharge ? "secondary" : "primary"}
           flexGrow={1}
           onPress={() => patrol.endStop()}
         />
         <Button
-          label="Charge"
-          variant={isClearlyUnauthorised ? "primary" : "secondary"}
+          label={observation ? "Not moved: charge" : "Charge"}
+          variant={needsCharge ? "primary" : "secondary"}
           flexGrow={4}
           onPress={chargeVehicle}
         />
@@ -95,12 +133,17 @@ export function StoppedVehicle({ header, patrol, stop }: StoppedVehicleProps): R
       <DecisionCard
         plate={plate}
         text={describeDecision(stop, timeZone)}
-        detail={isCheckingLive ? "Checking live…" : formatCheckSource(check)}
+        detail={joinDetails(
+          observation && formatObservationPurpose(observation),
+          isCheckingLive ? "Checking live…" : formatCheckSource(check),
+        )}
       />
-      {photo && <PlatePhoto photoId={photo.id} plate={check.plate} />}
+      {observation && <Sightings observation={observation} photo={photo} />}
+      {photo && !observation && <PlatePhoto photoId={photo.id} plate={check.plate} />}
       <AdvisoryList advisories={check.advisories} />
       <Card>
         {flag && <OpenFlagRow item={flag} />}
+        {observation?.valves && <ValveRow observation={observation} />}
         <AuthorisationRows check={currentCheck ?? check} />
       </Card>
     </Screen>

@@ -2,6 +2,8 @@ import { formatPermitTitle, formatWhitelistTitle } from "@/components/checks/rec
 import { formatPaidUntil, formatPaymentStart } from "@/components/checks/verdictText";
 import type { IconName } from "@/components/ui/Icon";
 import type { Tone } from "@/constants/theme";
+import { describeFreeParking } from "@/lib/checks/freeParkingText";
+import { formatDueTitle } from "@/lib/observations/observationText";
 import type { PatrolResult } from "@/lib/patrol/patrolStore";
 import { formatAge } from "@shared/format/time";
 
@@ -41,6 +43,12 @@ export function describeDecision(
       const title = formatPaidUntil(decision.payment, nowMs, timeZone);
       return { ...PASS_STYLE, title, label: title };
     }
+    case "free_parking": {
+      const { title, label } = describeFreeParking(decision.freeParking, nowMs, timeZone);
+      return { ...PASS_STYLE, icon: "clock", title, label };
+    }
+    case "observation_due":
+      return { ...CHARGE_STYLE, title: formatDueTitle(decision.observation), label: "Time is up" };
     case "flagged":
       return { tone: "warning", icon: "flag", title: "Flagged by the office", label: "Flagged" };
     case "unknown":

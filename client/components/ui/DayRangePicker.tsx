@@ -29,12 +29,18 @@ function toEndMs(day: string): number {
 /** Days are YYYY-MM-DD. */
 interface DayRangePickerProps {
   range: Partial<DayRange>;
+  minDay?: string;
   maxDay: string;
   /** After a complete `range`, a press starts a new range with only `from`. */
   onChange: (range: Partial<DayRange>) => void;
 }
 
-export function DayRangePicker({ range, maxDay, onChange }: DayRangePickerProps): ReactNode {
+export function DayRangePicker({
+  range,
+  minDay,
+  maxDay,
+  onChange,
+}: DayRangePickerProps): ReactNode {
   const appearance = useCalendarAppearance();
   return (
     <DateTimePicker
@@ -43,6 +49,7 @@ export function DayRangePicker({ range, maxDay, onChange }: DayRangePickerProps)
       allowRangeReset
       startDate={range.from && toStartMs(range.from)}
       endDate={range.to && toEndMs(range.to)}
+      minDate={minDay && toStartMs(minDay)}
       maxDate={toEndMs(maxDay)}
       onChange={({ startDate, endDate }) =>
         onChange({ from: toDay(startDate), to: toDay(endDate) })

@@ -6,8 +6,11 @@ import { useSession } from "@/context/SessionContext";
 import type { EvidencePhoto } from "@/lib/charges/chargeSync";
 import { getPhotoPath } from "@/lib/photos/photoPaths";
 import { getPhotoEndpoint, type PhotoVariant } from "@shared/schemas/chargePhotos";
+import { getObservationPhotoEndpoint } from "@shared/schemas/observations";
 
 import { useRecentCharges } from "./useCharges";
+
+const ENDPOINTS = { charge: getPhotoEndpoint, observation: getObservationPhotoEndpoint };
 
 interface PhotoSource {
   /** Null when neither the phone nor the server can supply the photo. */
@@ -17,12 +20,14 @@ interface PhotoSource {
 }
 
 /**
- * Returns the phone's file for a photo of a queued or recent charge, and otherwise the server's
- * `variant`. The file is absent if another phone issued the charge, which shows as a load error.
+ * Returns the phone's file for a photo of an observation or a recent charge, and otherwise the server's
+ * `variant`. The file is absent if another phone took the photo, which shows as a load error.
  */
 export function usePhotoSource(photo: EvidencePhoto, variant: PhotoVariant): PhotoSource {
   const { api, charges, services, userId } = useSession();
-  const isRecent = useRecentCharges().some(({ id }) => id === photo.chargeId);
+  const { owner } = photo;
+  const isRecent =
+    useRecentCharges().some(({ id }) => id === owner.id) || owner.type === "observation";
   const refreshedAt = useStore(charges, (state) => state.refreshedAt);
   const [isFileAbsent, setIsFileAbsent] = useState(false);
   // A failed download is tried again after the next successful refresh.
@@ -35,9 +40,9 @@ export function usePhotoSource(photo: EvidencePhoto, variant: PhotoVariant): Pho
   }
 
   const canDownload = photo.uploadState === "uploaded" && refreshedAtOnFailure !== refreshedAt;
-  const input = { params: { id: photo.chargeId, photoId: photo.id }, query: { variant } };
+  const input = { params: { id: owner.id, photoId: photo.id }, query: { variant } };
   return {
-    source: canDownload ? api.getDownloadSource(getPhotoEndpoint, input) : null,
+    source: canDownload ? api.getDownloadSource(ENDPOINTS[owner.type], input) : null,
     handleLoadError: () => setRefreshedAtOnFailure(refreshedAt),
     retryDownload,
   };

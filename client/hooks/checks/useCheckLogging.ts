@@ -32,14 +32,17 @@ export function useCheckLogging(
 
   const zoneId = check?.zoneId ?? null;
   const verdict = check?.plate === plate ? check.verdict : null;
+  const needsStayObservation = check?.needsStayObservation ?? false;
+
   useEffect(() => {
     const pendingPlate = pendingCheckRef.current?.plate ?? plate;
     const hasChanged = pendingPlate !== plate;
     if (!isValidPlate(plate) || (hasChanged && source === "scan")) logPendingCheck();
 
     const isBeingDeleted = hasChanged && pendingPlate.startsWith(plate) && !isPlateStable;
-    if (verdict && !isBeingDeleted) pendingCheckRef.current = { plate, zoneId, verdict, source };
-  }, [plate, zoneId, verdict, source, isPlateStable]);
+    if (verdict && !isBeingDeleted)
+      pendingCheckRef.current = { plate, zoneId, verdict, source, needsStayObservation };
+  }, [plate, zoneId, verdict, source, needsStayObservation, isPlateStable]);
 
   useEffect(() => {
     if (!isFocused) return;

@@ -1,6 +1,4 @@
-import { useStore } from "zustand";
-
-import { useProfile, useSession } from "@/context/SessionContext";
+import { useSession } from "@/context/SessionContext";
 import { useRecentCharges } from "@/hooks/charges/useCharges";
 import { useNow } from "@/hooks/ui/useNow";
 import { buildVehicleCheck, type VehicleCheck, type VehicleQuery } from "@/lib/checks/vehicleCheck";
@@ -8,6 +6,7 @@ import { refetchVehicleSources } from "@/lib/checks/vehicleSources";
 import { normalisePlate } from "@shared/rules/plate";
 
 import { useVehicleSources } from "./useVehicleSources";
+import { useZoneContext } from "./useZoneContext";
 
 export interface VehicleCheckResult {
   /** Null for an invalid plate, and until the cache has been read. */
@@ -24,16 +23,15 @@ export function useVehicleCheck(typedQuery: VehicleQuery): VehicleCheckResult {
   const session = useSession();
   const query = { ...typedQuery, plate: normalisePlate(typedQuery.plate) };
   const { sources, isCheckingLive } = useVehicleSources(query, 0);
-  const context = {
-    zones: useStore(session.referenceCache, (state) => state.zones),
-    ownCharges: useRecentCharges(),
-    timeZone: useProfile().operator.timeZone,
-    nowMs: useNow(),
-  };
+  const context = { ...useZoneContext(), ownCharges: useRecentCharges(), nowMs: useNow() };
 
   async function recheckVehicle(): Promise<VehicleCheck> {
     const newSources = await refetchVehicleSources(session, query);
-    return buildVehicleCheck(query, newSources, { ...context, nowMs: session.clock.getEpochMs() });
+    return buildVehicleCheck(query, newSources, {
+      ...context,
+      ...session.zoneContext.getState(),
+      nowMs: session.clock.getEpochMs(),
+    });
   }
 
   function getZoneCheck(zoneId: string | null): VehicleCheck | null {

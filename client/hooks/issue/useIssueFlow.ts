@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 
 import { useSession } from "@/context/SessionContext";
 import { useVehicleCheck } from "@/hooks/checks/useVehicleCheck";
-import { useVehicleObservations } from "@/hooks/observations/useObservations";
+import { useActiveObservations } from "@/hooks/observations/useObservations";
 import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
 import type { ChargeDraft } from "@/lib/issue/chargeDraft";
 import {
@@ -38,7 +38,7 @@ export function useIssueFlow(initialDraft: ChargeDraft): IssueFlow {
   const { plate, region, zoneId, violationCodeId } = draft;
   const vehicle = useVehicleCheck({ plate, region, zoneId, violationCodeId });
   const check = zoneId === null ? null : vehicle.check;
-  const observations = useVehicleObservations(plate, zoneId);
+  const observations = useActiveObservations({ plate, zoneId });
   const observationRequirement = getObservationRequirement(
     draft,
     draftZone.violationCode,

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { compact } from "es-toolkit";
 
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useDuty } from "@/hooks/shifts/useDuty";
@@ -6,6 +7,7 @@ import { useAction } from "@/hooks/ui/useAction";
 import { type ChargeDraft, isDraftOfVehicle } from "@/lib/issue/chargeDraft";
 import { selectUnfinishedDraft } from "@/lib/issue/draftStore";
 import type { ChargePrefill } from "@/navigation/routes";
+import { MAX_PHOTO_COUNT } from "@shared/schemas/charges";
 
 /**
  * Returns the function that opens the issue flow. A draft of the same vehicle is resumed.
@@ -33,7 +35,11 @@ export function useStartCharge(
     const draft = selectUnfinishedDraft(session.draft.getState());
     if (draft && prefill && isDraftOfVehicle(draft, prefill)) {
       const queueItemId = prefill.queueItemId ?? draft.queueItemId;
-      await session.draft.saveDraft({ ...draft, queueItemId }).catch(session.reportError);
+      const confirmedObservationId = prefill.confirmedObservationId ?? draft.confirmedObservationId;
+      const photos = compact([...draft.photos, prefill.photo]).slice(0, MAX_PHOTO_COUNT);
+      await session.draft
+        .saveDraft({ ...draft, queueItemId, confirmedObservationId, photos })
+        .catch(session.reportError);
     } else if (!draft || (await confirmReplacement(draft))) {
       await session.draft.startDraft({
         step: prefill?.skipsPlateStep ? "vehicle" : "plate",
@@ -43,6 +49,7 @@ export function useStartCharge(
         region: prefill?.region ?? defaultRegion,
         zoneId: prefill?.zoneId ?? null,
         queueItemId: prefill?.queueItemId ?? null,
+        confirmedObservationId: prefill?.confirmedObservationId ?? null,
       });
     }
   }

@@ -1,8 +1,6 @@
-import { useStore } from "zustand";
+import { useIsFocused } from "@react-navigation/native";
 
-import { useSession } from "@/context/SessionContext";
-import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
-import { useRecentCharges } from "@/hooks/charges/useCharges";
+import { useZoneContext } from "@/hooks/checks/useZoneContext";
 import { useNow } from "@/hooks/ui/useNow";
 import {
   type ActiveObservation,
@@ -10,16 +8,12 @@ import {
 } from "@/lib/observations/activeObservations";
 import { SECOND_MS } from "@shared/rules/time";
 
-/** Returns the active observations in the user's zones, with the next due first. */
-export function useActiveObservations(): ActiveObservation[] {
-  const { violationCodes } = useReferenceData();
-  const observations = useStore(useSession().observations, (state) => state.items);
-  const nowMs = useNow(observations.length > 0 ? SECOND_MS : undefined);
-  return selectActiveObservations(observations, violationCodes, useRecentCharges(), nowMs);
-}
-
-export function useVehicleObservations(plate: string, zoneId: string | null): ActiveObservation[] {
-  return useActiveObservations().filter(
-    (observation) => observation.plate === plate && observation.zoneId === zoneId,
-  );
+/** Returns the active observations, or those of one `vehicle`, with the next due first. */
+export function useActiveObservations(vehicle?: {
+  plate: string;
+  zoneId: string | null;
+}): ActiveObservation[] {
+  const context = useZoneContext();
+  const showsCountdown = useIsFocused() && context.observations.length > 0;
+  return selectActiveObservations(context, useNow(showsCountdown ? SECOND_MS : undefined), vehicle);
 }

@@ -3,25 +3,23 @@ import { useDuty } from "@/hooks/shifts/useDuty";
 import { useAction } from "@/hooks/ui/useAction";
 import type { NewObservation } from "@/lib/observations/observationStore";
 import { playSuccessHaptic } from "@/services/haptics";
+import type { CapturedPhoto } from "@shared/schemas/chargePhotos";
 
-type ObservedVehicle = Omit<NewObservation, "lat" | "lng">;
-
-/** Returns the function that starts an observation at the last known position. */
-export function useStartObservation(): (vehicle: ObservedVehicle) => void {
-  const { observations, position, toasts } = useSession();
+export function useStartObservation(
+  onStarted?: () => void,
+): (vehicle: NewObservation, photos?: CapturedPhoto[]) => void {
+  const { observations, toasts } = useSession();
   const { ensureOnDuty } = useDuty();
 
-  const [startObservation] = useAction(async (vehicle: ObservedVehicle) => {
-    if (!(await ensureOnDuty())) return;
-    const { fix } = position.getState();
-    if (!fix) {
-      const message = "No position yet. Move into the open and try again.";
-      toasts.showToast({ tone: "warning", message });
-      return;
-    }
-    await observations.startObservation({ ...vehicle, lat: fix.lat, lng: fix.lng });
-    playSuccessHaptic();
-    toasts.showToast({ tone: "success", message: `Observing ${vehicle.plate}` });
-  }, "Couldn't save the observation. Try again.");
+  const [startObservation] = useAction(
+    async (vehicle: NewObservation, photos?: CapturedPhoto[]) => {
+      if (!(await ensureOnDuty())) return;
+      await observations.startObservation(vehicle, photos);
+      playSuccessHaptic();
+      toasts.showToast({ tone: "success", message: `Observing ${vehicle.plate}` });
+      onStarted?.();
+    },
+    "Couldn't save the observation. Try again.",
+  );
   return startObservation;
 }

@@ -5,7 +5,7 @@ import { useSession } from "@/context/SessionContext";
 import { TapGuardContext } from "@/context/TapGuardContext";
 import { useDuty } from "@/hooks/shifts/useDuty";
 import { useAction } from "@/hooks/ui/useAction";
-import { UNDO_INTERVAL_MS } from "@/lib/queue/queueStore";
+import { UNDO_INTERVAL_MS } from "@/lib/outbox/enqueueWithUndo";
 import { NO_FIX_MESSAGE, waitForFreshFix } from "@/lib/sweep/waitForFreshFix";
 import { playSuccessHaptic, playWarningHaptic } from "@/services/haptics";
 import { findZonesContainingPoint } from "@shared/rules/geometry";

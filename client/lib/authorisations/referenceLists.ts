@@ -41,8 +41,15 @@ interface Version1Fields {
 const ADDED_FIELDS: {
   [Name in ReferenceListName]: Omit<ListRecord<Name>, "id" | Version1Fields[Name]>;
 } = {
-  zones: { allowsAllCodes: false },
-  violationCodes: {},
+  zones: {
+    allowsAllCodes: false,
+    controlledHours: [],
+    maxStayMinutes: null,
+    isStayFree: false,
+    locations: [],
+    dailyVisitTarget: null,
+  },
+  violationCodes: { appliesAtAllTimes: false, appliesWhenAuthorised: false },
   permits: { version: 1, coversAllZones: false, number: null },
   whitelistEntries: { version: 1, coversAllZones: false, validFrom: toTimestamp(0) },
   paymentSessions: { version: 1 },

@@ -61,7 +61,7 @@ interface ServerListOptions<Item>
   name: string;
   fetchItems: (currentItems: Item[]) => Promise<Item[]>;
   /** Returns `items` as they will be once the outbox is sent. */
-  applyPendingWrites: (items: Item[], outboxItems: OutboxItem[], user: User) => Item[];
+  applyPendingWrites?: (items: Item[], outboxItems: OutboxItem[], user: User) => Item[];
   /** Returns the newer of two copies of a record, which can arrive in either order. */
   mergeCopies?: (currentItem: Item, receivedItem: Item) => Item;
   /** Keeps a record that the server no longer lists. */
@@ -168,11 +168,8 @@ export async function openServerList<Item extends { id: string }>(
 
   function deriveState(previousState?: ServerListState<Item>): ServerListState<Item> {
     const { items, refreshedAt } = getData();
-    const visibleItems = applyPendingWrites(
-      items,
-      outbox.getState().items,
-      profile.getState().user,
-    );
+    const visibleItems =
+      applyPendingWrites?.(items, outbox.getState().items, profile.getState().user) ?? items;
     return {
       items: reuseEqualArray(previousState?.items, visibleItems),
       refreshedAt,

@@ -24,6 +24,7 @@ export const REVIEW_EXPLANATIONS: Record<ChargeReview["reason"], string> = {
   observation_ended: "The vehicle was marked as gone during the observation on the ticket.",
   code_archived: "The office had archived this violation before the time of issue.",
   clock_changed: "The time of issue, or the observed period, may be wrong.",
+  free_parking: "The zone was suspended or outside its hours, and the officer's phone didn't know.",
   unknown: "Update Kerbline to see why this review was opened.",
 };
 

@@ -1,11 +1,9 @@
-import { difference } from "es-toolkit";
-
 import { fetchAllPages } from "@/lib/api/fetchAllPages";
 import type { ServerList } from "@/lib/cache/serverList";
 import type { Dependencies } from "@/lib/dependencies";
 import { buildWrite, type OutboxWrite } from "@/lib/outbox/outboxEntity";
-import { getPhotoPath } from "@/lib/photos/photoPaths";
 import { DAY_MS } from "@shared/rules/time";
+import type { CapturedPhoto } from "@shared/schemas/chargePhotos";
 import {
   type Charge,
   type ChargeNotice,
@@ -23,10 +21,8 @@ import { voidRequestEntity } from "./voidRequestEntity";
 
 const RECENT_PERIOD_MS = 7 * DAY_MS;
 
-export interface CapturedPhoto {
-  id: string;
-  takenAt: string;
-}
+/** The values with which a charge that version 1.0 stored keeps its meaning. */
+const ADDED_FIELDS = { observationPhotos: [] } satisfies Partial<Charge>;
 
 /** The user's unsent and recent charges, newest first: the last 7 days', and at least one page. */
 export interface ChargeStore extends ServerList<Charge> {
@@ -40,16 +36,10 @@ export interface ChargeStore extends ServerList<Charge> {
   requestVoid: (chargeId: string, reason: string) => Promise<void>;
 }
 
-export function listPhotoIds(charges: Charge[]): string[] {
-  return charges.flatMap((charge) => charge.photoIds);
-}
-
 export async function createChargeStore(
-  dependencies: Dependencies<
-    "api" | "clock" | "openServerList" | "outbox" | "reportError" | "services" | "userId"
-  >,
+  dependencies: Dependencies<"api" | "clock" | "openServerList" | "outbox" | "services" | "userId">,
 ): Promise<ChargeStore> {
-  const { api, clock, openServerList, outbox, reportError, services, userId } = dependencies;
+  const { api, clock, openServerList, outbox, services, userId } = dependencies;
   const isOld = (charge: Charge): boolean =>
     clock.getEpochMs() - Date.parse(charge.issuedAt) > RECENT_PERIOD_MS;
 
@@ -68,20 +58,12 @@ export async function createChargeStore(
   const list = await openServerList({
     name: CHARGES_QUERY_KEY,
     itemSchema: chargeSchema,
+    migrations: [(charge: object) => ({ ...ADDED_FIELDS, ...charge })],
     // With a key for each charge, a confirmation writes only that charge.
     getPartitionName: ({ id }) => id,
     fetchItems: fetchRecentCharges,
     applyPendingWrites: applyPendingCharges,
     mergeCopies: mergeChargeCopies,
-  });
-
-  // A photo stays on the phone until it is uploaded and a refresh has removed its charge.
-  list.subscribe((state, previousState) => {
-    if (state.refreshedAt === previousState.refreshedAt) return;
-    const usedIds = [...listPhotoIds(state.items), ...outbox.getState().items.map(({ id }) => id)];
-    for (const photoId of difference(listPhotoIds(previousState.items), usedIds)) {
-      services.photoFiles.deletePhoto(getPhotoPath(userId, photoId)).catch(reportError);
-    }
   });
 
   return {

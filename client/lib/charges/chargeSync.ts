@@ -5,6 +5,7 @@ import {
   selectPayloads,
 } from "@/lib/outbox/outboxEntity";
 import { formatCount } from "@shared/format/text";
+import { listReceivedPhotos } from "@shared/rules/chargePhotos";
 import type { Charge } from "@shared/schemas/charges";
 
 import { photoEntity } from "./photoEntity";
@@ -14,7 +15,8 @@ export type UploadState = "pending" | "uploaded" | "failed" | "absent";
 
 export interface EvidencePhoto {
   id: string;
-  chargeId: string;
+  /** The record through which the server supplies the photo. */
+  owner: { type: "charge" | "observation"; id: string };
   /** Null for an absent photo. */
   takenAt: string | null;
   uploadState: UploadState;
@@ -24,15 +26,17 @@ export interface EvidencePhoto {
 export function getEvidencePhotos(charge: Charge, outboxItems: OutboxItem[]): EvidencePhoto[] {
   const uploads = selectItems(outboxItems, photoEntity);
 
-  return charge.photoIds.map((id) => {
-    const chargeId = charge.id;
-    const storedPhoto = charge.photos.find((photo) => photo.id === id);
-    if (storedPhoto) return { id, chargeId, takenAt: storedPhoto.takenAt, uploadState: "uploaded" };
+  const owner = { type: "charge", id: charge.id } as const;
+  const receivedPhotos = listReceivedPhotos(charge);
+
+  return [...charge.observationPhotos.map(({ id }) => id), ...charge.photoIds].map((id) => {
+    const storedPhoto = receivedPhotos.find((photo) => photo.id === id);
+    if (storedPhoto) return { id, owner, takenAt: storedPhoto.takenAt, uploadState: "uploaded" };
 
     const upload = uploads.find((item) => item.id === id);
-    if (!upload) return { id, chargeId, takenAt: null, uploadState: "absent" };
+    if (!upload) return { id, owner, takenAt: null, uploadState: "absent" };
     const uploadState = upload.lastError ? "failed" : "pending";
-    return { id, chargeId, takenAt: upload.payload.takenAt, uploadState };
+    return { id, owner, takenAt: upload.payload.takenAt, uploadState };
   });
 }
 

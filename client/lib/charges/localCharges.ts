@@ -27,6 +27,7 @@ export function toQueuedCharge(
     printCount: 0,
     prints: [],
     photos: [],
+    observationPhotos: [],
     reviews: [],
   };
 }

@@ -1,6 +1,6 @@
 import type { Dependencies } from "@/lib/dependencies";
-import { defineOutboxEntity, MissingFileError, requireRecordId } from "@/lib/outbox/outboxEntity";
-import { getPhotoPath } from "@/lib/photos/photoPaths";
+import { defineOutboxEntity, requireRecordId } from "@/lib/outbox/outboxEntity";
+import { appendPhotoFile } from "@/lib/photos/photoFiles";
 import { chargePhotoSchema, uploadPhotoEndpoint } from "@shared/schemas/chargePhotos";
 
 import { type ChargeDependencies, persistChargeRecords } from "./chargeRecords";
@@ -17,15 +17,11 @@ export const photoEntity = defineOutboxEntity({
     { chargeId, ...body },
     dependencies: ChargeDependencies & Dependencies<"services" | "userId">,
   ) {
-    const { api, services, userId } = dependencies;
-    const appendFile = (form: FormData): Promise<void> =>
-      services.photoFiles
-        .appendPhoto(form, getPhotoPath(userId, body.id))
-        .catch((cause: unknown) => {
-          throw new MissingFileError(`Cannot read the file of photo ${body.id}`, { cause });
-        });
-    const input = { params: { id: chargeId }, body };
-    const photo = await api.callEndpoint(uploadPhotoEndpoint, input, { appendFile });
+    const photo = await dependencies.api.callEndpoint(
+      uploadPhotoEndpoint,
+      { params: { id: chargeId }, body },
+      { appendFile: (form) => appendPhotoFile(dependencies, form, body.id) },
+    );
     await persistChargeRecords(dependencies, chargeId, {
       photos: [requireRecordId(body.id, photo)],
     });

@@ -4,11 +4,14 @@ import type { ServerListActions } from "@/lib/cache/serverList";
 import type { Dependencies } from "@/lib/dependencies";
 import { createDerivedStore, type ReadonlyStore } from "@/lib/derivedStore";
 import { isFreshFix, type PositionStore } from "@/lib/locations/positionStore";
+import type { ObservationStore } from "@/lib/observations/observationStore";
 import { selectBatchRecords } from "@/lib/outbox/batchQueue";
+import { deletePhotoFiles } from "@/lib/photos/photoFiles";
 import type { IdleShiftMonitor } from "@/lib/shifts/idleShiftMonitor";
 import type { ShiftStore } from "@/lib/shifts/shiftStore";
 import { getBreakStart } from "@shared/rules/shiftBreaks";
 import { MINUTE_MS } from "@shared/rules/time";
+import type { CapturedPhoto } from "@shared/schemas/chargePhotos";
 import {
   type CheckRecord,
   getCheckCountsEndpoint,
@@ -17,10 +20,12 @@ import {
 } from "@shared/schemas/checks";
 
 import { checkEntity } from "./checkEntity";
+import type { StayStatus } from "./stayStatus";
 
 export const REPEAT_INTERVAL_MS = 10 * MINUTE_MS;
 
-export type NewCheck = Pick<CheckRecord, "plate" | "zoneId" | "verdict" | "source">;
+export type NewCheck = Pick<CheckRecord, "plate" | "zoneId" | "verdict" | "source"> &
+  Pick<StayStatus, "needsStayObservation">;
 
 interface CheckLogState {
   shiftCounts: ShiftCheckCount[];
@@ -29,13 +34,17 @@ interface CheckLogState {
 }
 
 export interface CheckLog extends ReadonlyStore<CheckLogState>, ServerListActions<ShiftCheckCount> {
-  /** Does nothing off duty, or for a repeat of a recent check. Never rejects. */
-  logCheck: (check: NewCheck) => Promise<void>;
+  /**
+   * Logs a check on duty, unless it repeats a recent one, and starts any observation of the stay.
+   * That observation takes `photos`, which are otherwise deleted. Never rejects.
+   */
+  logCheck: (check: NewCheck, photos?: CapturedPhoto[]) => Promise<void>;
 }
 
 interface CheckLogDependencies extends Dependencies<
-  "api" | "clock" | "openServerList" | "outbox" | "services"
+  "api" | "clock" | "openServerList" | "outbox" | "reportError" | "services" | "userId"
 > {
+  observations: ObservationStore;
   idleShiftMonitor: IdleShiftMonitor;
   position: PositionStore;
   shift: ShiftStore;
@@ -66,11 +75,25 @@ export async function createCheckLog(dependencies: CheckLogDependencies): Promis
     name: "checkCounts",
     itemSchema: shiftCheckCountSchema,
     fetchItems: async () => (await api.callEndpoint(getCheckCountsEndpoint, {})).shifts,
-    applyPendingWrites: (items) => items,
   });
   let recentChecks: CheckRecord[] = [];
 
-  async function logCheck({ plate, zoneId, verdict, source }: NewCheck): Promise<void> {
+  async function logCheck(check: NewCheck, photos: CapturedPhoto[] = []): Promise<void> {
+    const { plate, zoneId } = check;
+    const startsStay =
+      check.needsStayObservation && zoneId !== null && shift.getState().shift !== null;
+    await Promise.all([
+      enqueueCheck(check),
+      startsStay
+        ? dependencies.observations.startObservation(
+            { plate, zoneId, violationCodeId: null },
+            photos,
+          )
+        : deletePhotoFiles(dependencies, photos),
+    ]).catch(dependencies.reportError);
+  }
+
+  async function enqueueCheck({ plate, zoneId, verdict, source }: NewCheck): Promise<void> {
     const nowMs = clock.getEpochMs();
     recentChecks = recentChecks.filter((check) => isRecentCheck(check, nowMs));
     const isRepeat = recentChecks.some((check) => check.plate === plate && check.zoneId === zoneId);

@@ -7,6 +7,7 @@ import {
   getTimestampFromNow,
   TEST_PLATE,
 } from "@test/factories/entities";
+import { buildZoneContext } from "@test/factories/issuing";
 import { buildVehicleRecords } from "@test/factories/vehicles";
 
 import { buildVehicleCheck } from "./vehicleCheck";
@@ -27,7 +28,14 @@ function checkPlate(sources, context = {}, query = {}) {
   return buildVehicleCheck(
     { plate: TEST_PLATE, zoneId: zone.id, ...query },
     { hasLiveCheckFailed: false, ...sources },
-    { zones: [zone], ownCharges: [], timeZone: "Europe/London", nowMs: Date.now(), ...context },
+    {
+      ...buildZoneContext(),
+      zones: [zone],
+      ownCharges: [],
+      timeZone: "Europe/London",
+      nowMs: Date.now(),
+      ...context,
+    },
   );
 }
 

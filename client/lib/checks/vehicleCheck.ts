@@ -8,6 +8,9 @@ import type { Verdict } from "@shared/schemas/checks";
 import type { VehicleCharge, VehicleRecords } from "@shared/schemas/vehicles";
 import type { Zone } from "@shared/schemas/zones";
 
+import { getStayStatus, type StayStatus } from "./stayStatus";
+import type { ZoneContext } from "./zoneContext";
+
 export interface VehicleQuery extends PlateQuery {
   region?: string;
   /** The chosen violation, for the `duplicate_charge` advisory. */
@@ -27,16 +30,13 @@ export interface VehicleSources {
   hasLiveCheckFailed: boolean;
 }
 
-interface VehicleCheckContext {
-  /** The user's zones. */
-  zones: Zone[];
+interface VehicleCheckContext extends ZoneContext {
   /** The user's queued and recent charges, of any plate. */
   ownCharges: VehicleCharge[];
-  timeZone: string;
   nowMs: number;
 }
 
-export interface VehicleCheck extends VehicleQuery {
+export interface VehicleCheck extends VehicleQuery, StayStatus {
   /** Without a `zoneId`, `authorised` means in at least one of the user's zones. */
   verdict: Verdict;
   /** The verdict in the zone `zoneId`, or else in each of the user's zones. */
@@ -152,16 +152,22 @@ export function buildVehicleCheck(
     return isComplete(ids) ? "not_authorised" : "unknown";
   }
 
+  const zone = zones.find(({ id }) => id === zoneId) ?? null;
+  const stayStatus = getStayStatus({ plate, zone, records }, context, nowMs);
+  const violationCode = context.violationCodes.find(({ id }) => id === violationCodeId);
+
   return {
     ...query,
+    ...stayStatus,
     verdict: getVerdict(zoneIds),
-    zoneVerdicts: zones.map((zone) => ({ zone, verdict: getVerdict([zone.id]) })),
+    zoneVerdicts: zones.map((userZone) => ({ zone: userZone, verdict: getVerdict([userZone.id]) })),
     isZoneUnassigned:
       zoneId !== null && zones.length === 0 && !isZoneInScope(records.scopeZoneIds, zoneId),
     advisories: findAdvisories({
       records,
       checkedAt,
-      zone: zones.find(({ id }) => id === zoneId) ?? null,
+      zone,
+      freeParking: violationCode?.appliesAtAllTimes ? null : stayStatus.freeParking,
       violationCodeId,
       timeZone: context.timeZone,
       nowMs,

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { Migration } from "@/lib/storage/storedValue";
-import { chargePhotoSchema } from "@shared/schemas/chargePhotos";
+import { capturedPhotoSchema } from "@shared/schemas/chargePhotos";
 import { REVIEW_REASONS } from "@shared/schemas/chargeReviews";
 import { chargeNoticeSchema } from "@shared/schemas/charges";
 import { idSchema } from "@shared/schemas/common";
@@ -41,7 +41,7 @@ export const chargeDraftSchema = z.object({
   bodyType: noticeFields.bodyType,
   violationCodeId: idSchema.nullable(),
   notes: z.string(),
-  photos: z.array(chargePhotoSchema.pick({ id: true, takenAt: true })),
+  photos: z.array(capturedPhotoSchema),
 });
 export type ChargeDraft = z.infer<typeof chargeDraftSchema>;
 export type DraftChanges = Partial<Omit<ChargeDraft, "id">>;
@@ -126,5 +126,8 @@ export function getViolationChanges(draft: ChargeDraft, violationCodeId: string)
   const acknowledgedAdvisories = draft.acknowledgedAdvisories.filter(
     (type) => type !== "duplicate_charge",
   );
-  return { violationCodeId, acknowledgedAdvisories };
+  // The first choice keeps the confirmation with which the charge was started.
+  const confirmedObservationId =
+    draft.violationCodeId === null ? draft.confirmedObservationId : null;
+  return { violationCodeId, acknowledgedAdvisories, confirmedObservationId };
 }

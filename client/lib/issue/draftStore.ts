@@ -1,10 +1,12 @@
 import { differenceBy } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { CapturedPhoto, ChargeStore } from "@/lib/charges/chargeStore";
+import type { ChargeStore } from "@/lib/charges/chargeStore";
 import type { Dependencies } from "@/lib/dependencies";
-import { getPhotoPath } from "@/lib/photos/photoPaths";
+import type { ObservationStore } from "@/lib/observations/observationStore";
+import { deletePhotoFiles } from "@/lib/photos/photoFiles";
 import { createStoredValue } from "@/lib/storage/storedValue";
+import type { CapturedPhoto } from "@shared/schemas/chargePhotos";
 
 import {
   type ChargeDraft,
@@ -27,7 +29,7 @@ export interface DraftStore extends StoreApi<DraftState> {
   startDraft: (initialValues?: DraftChanges) => Promise<void>;
   /** Also deletes the files of removed photos. Does nothing unless `draft` is the open draft. */
   saveDraft: (draft: ChargeDraft) => Promise<void>;
-  /** Removes the draft and deletes its photos. */
+  /** Removes the draft. Its photos pass to its observation, or are deleted. */
   discardDraft: () => Promise<void>;
   /** Removes the draft if its charge has been issued. The charge then owns its photos. */
   closeIssuedDraft: () => Promise<void>;
@@ -46,10 +48,11 @@ interface DraftDependencies extends Dependencies<
   "profile" | "reportError" | "services" | "storage" | "userId"
 > {
   charges: ChargeStore;
+  observations: ObservationStore;
 }
 
 export async function createDraftStore(dependencies: DraftDependencies): Promise<DraftStore> {
-  const { charges, profile, reportError, services, storage, userId } = dependencies;
+  const { charges, observations, profile, reportError, services, storage } = dependencies;
   const storedDraft = createStoredValue(
     storage,
     "chargeDraft",
@@ -60,10 +63,11 @@ export async function createDraftStore(dependencies: DraftDependencies): Promise
   const store = createStore<DraftState>(() => ({ draft: initialDraft, isClosed: false }));
   const getOpenDraft = (): ChargeDraft | null => selectOpenDraft(store.getState());
 
-  async function deletePhotos(photos: CapturedPhoto[]): Promise<void> {
-    for (const { id } of photos) {
-      await services.photoFiles.deletePhoto(getPhotoPath(userId, id)).catch(reportError);
-    }
+  async function releasePhotos(
+    photos: CapturedPhoto[],
+    observationId: string | null,
+  ): Promise<void> {
+    await deletePhotoFiles(dependencies, await observations.addPhotos(observationId, photos));
   }
 
   async function closeIssuedDraft(): Promise<void> {
@@ -79,7 +83,7 @@ export async function createDraftStore(dependencies: DraftDependencies): Promise
     if (!draft) return;
     store.setState({ isClosed: true });
     await storedDraft.removeValue();
-    await deletePhotos(draft.photos);
+    await releasePhotos(draft.photos, draft.observationId);
   }
 
   // The app can be killed between Issue and the draft's removal.
@@ -102,7 +106,9 @@ export async function createDraftStore(dependencies: DraftDependencies): Promise
       if (previousDraft?.id !== draft.id) return;
       store.setState({ draft });
       await storedDraft.writeValue(draft);
-      await deletePhotos(differenceBy(previousDraft.photos, draft.photos, (photo) => photo.id));
+      const removedPhotos = differenceBy(previousDraft.photos, draft.photos, (photo) => photo.id);
+      const isOtherVehicle = draft.detailsPlate !== previousDraft.detailsPlate;
+      await releasePhotos(removedPhotos, isOtherVehicle ? previousDraft.observationId : null);
     },
   };
 }

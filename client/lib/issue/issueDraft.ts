@@ -1,11 +1,10 @@
-import type { ReferenceCache } from "@/lib/authorisations/referenceCache";
 import type { ChargeStore } from "@/lib/charges/chargeStore";
 import { clockChangeEntity } from "@/lib/charges/clockChangeEntity";
 import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
 import { RECHECK_TIMEOUT_MS } from "@/lib/checks/vehicleSources";
+import type { ZoneContextStore } from "@/lib/checks/zoneContext";
 import type { Dependencies } from "@/lib/dependencies";
 import { selectActiveObservations } from "@/lib/observations/activeObservations";
-import type { ObservationStore } from "@/lib/observations/observationStore";
 import { buildWrite } from "@/lib/outbox/outboxEntity";
 import type { QueueStore } from "@/lib/queue/queueStore";
 import type { ListSync } from "@/lib/sync/listSync";
@@ -29,9 +28,8 @@ interface IssueDependencies extends Dependencies<
   charges: ChargeStore;
   clockMonitor: ClockMonitor;
   listSync: ListSync;
-  observations: ObservationStore;
   queue: QueueStore;
-  referenceCache: ReferenceCache;
+  zoneContext: ZoneContextStore;
 }
 
 /** Asks the server for changes, since a socket can be dead for a while before that is noticed. */
@@ -53,21 +51,18 @@ function refreshSources(
 }
 
 function readSources(
-  { charges, clock, clockMonitor, observations, queue, referenceCache }: IssueDependencies,
+  { clock, clockMonitor, queue, zoneContext }: IssueDependencies,
   draft: CompleteDraft,
 ): DraftSources {
-  const { zones, violationCodes } = referenceCache.getState();
+  const { zones, violationCodes } = zoneContext.getState();
   const zone = zones.find(({ id }) => id === draft.zoneId);
   const violationCode = listZoneCodes(zone, violationCodes).find(
     ({ id }) => id === draft.violationCodeId,
   );
   const vehicleObservations = selectActiveObservations(
-    observations
-      .getState()
-      .items.filter(({ plate, zoneId }) => plate === draft.plate && zoneId === draft.zoneId),
-    violationCodes,
-    charges.getState().items,
+    zoneContext.getState(),
     clock.getEpochMs(),
+    draft,
   );
   return {
     zone,

@@ -4,7 +4,7 @@ import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
 import {
   type ActiveObservation,
   findObservationForCode,
-  getRemainingMs,
+  getRequiredMs,
 } from "@/lib/observations/activeObservations";
 import { type AdvisoryType, overrideReasonSchema } from "@shared/schemas/charges";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
@@ -33,17 +33,25 @@ export type ObservationRequirement =
       remainingMs: number;
     };
 
-/** `observations` are those of the draft's plate and zone. Returns null if the code needs none. */
+/**
+ * `observations` are those of the draft's plate and zone. Returns null if the code needs none, unless
+ * the charge was started from one.
+ */
 export function getObservationRequirement(
   draft: ChargeDraft,
   violationCode: ViolationCode | undefined,
   observations: ActiveObservation[],
 ): ObservationRequirement | null {
-  if (!violationCode?.observationMinutes) return null;
-  const observation = findObservationForCode(observations, violationCode);
+  if (!violationCode || (!violationCode.observationMinutes && !draft.confirmedObservationId))
+    return null;
+  const observation =
+    observations.find(({ id }) => id === draft.confirmedObservationId) ??
+    findObservationForCode(observations, violationCode);
   if (!observation) return { status: "not_started" };
 
-  const remainingMs = getRemainingMs(observation, violationCode);
+  const remainingMs = violationCode.observationMinutes
+    ? getRequiredMs(violationCode) - observation.elapsedMs
+    : observation.remainingMs;
   if (remainingMs > 0) return { status: "running", observation, remainingMs };
   const isConfirmed = draft.confirmedObservationId === observation.id;
   return { status: isConfirmed ? "met" : "unconfirmed", observation, remainingMs };

@@ -1,8 +1,10 @@
+import { formatCount } from "@shared/format/text";
 import { formatDuration, formatInstant } from "@shared/format/time";
 import { HOUR_MS, SECOND_MS } from "@shared/rules/time";
+import type { ValvePositions } from "@shared/schemas/observations";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
 
-import { getRequiredMs } from "./activeObservations";
+import { type ActiveObservation, getRequiredMs } from "./activeObservations";
 
 /** `5 min observation`, or undefined for a code that needs none. */
 export function formatRequiredObservation(violationCode: ViolationCode): string | undefined {
@@ -16,4 +18,32 @@ export function formatCountdown(remainingMs: number): string {
   const duration =
     roundedMs < HOUR_MS ? formatInstant(roundedMs, "UTC", "m:ss") : formatDuration(roundedMs);
   return `${duration} left`;
+}
+
+/** `2 hours`, `1h 30m` or `45 min` */
+export function formatStayLength(durationMs: number): string {
+  return durationMs % HOUR_MS === 0
+    ? formatCount(durationMs / HOUR_MS, "hour")
+    : formatDuration(durationMs);
+}
+
+/** `Loading bay, not loading` or `Maximum stay 2 hours` */
+export function formatObservationPurpose({ violationCode, requiredMs }: ActiveObservation): string {
+  return violationCode?.description ?? `Maximum stay ${formatStayLength(requiredMs)}`;
+}
+
+/** `Overstayed by 41 min` or `Observed for 12 min` */
+export function formatDueTitle({
+  violationCode,
+  elapsedMs,
+  remainingMs,
+}: ActiveObservation): string {
+  return violationCode
+    ? `Observed for ${formatDuration(elapsedMs)}`
+    : `Overstayed by ${formatDuration(-remainingMs)}`;
+}
+
+/** `Front 3 o'clock, rear 10 o'clock` */
+export function formatValves({ front, rear }: ValvePositions): string {
+  return `Front ${front} o'clock, rear ${rear} o'clock`;
 }

@@ -1,7 +1,6 @@
 import { range } from "es-toolkit";
 
 import { REQUEST_TIMEOUT_MS } from "@/lib/api/apiClient";
-import { UNDO_INTERVAL_MS } from "@/lib/queue/queueStore";
 import { MINUTE_MS, SECOND_MS } from "@shared/rules/time";
 import { uploadPhotoEndpoint } from "@shared/schemas/chargePhotos";
 import { createPrintEndpoint } from "@shared/schemas/chargePrints";
@@ -14,6 +13,7 @@ import { createFakeApiDevice } from "@test/support/testDevice";
 import { startTestSession } from "@test/support/testRuntime";
 import { waitUntil } from "@test/support/waitUntil";
 
+import { UNDO_INTERVAL_MS } from "./enqueueWithUndo";
 import { MAX_CONCURRENT_UPLOAD_COUNT } from "./outbox";
 import { listPendingEntries, selectPendingItemCount } from "./pendingEntries";
 import { getRetryDelayMs } from "./retrySchedule";

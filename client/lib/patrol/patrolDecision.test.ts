@@ -9,6 +9,7 @@ import {
   getTimestampFromNow,
   TEST_PLATE,
 } from "@test/factories/entities";
+import { buildZoneContext } from "@test/factories/issuing";
 import { buildAuthorisationRecords, buildVehicleRecords } from "@test/factories/vehicles";
 
 import { decidePatrolStop } from "./patrolDecision";
@@ -30,7 +31,7 @@ function decideStop(records: object | null, flags = []) {
   const check = buildVehicleCheck(
     { plate: TEST_PLATE, zoneId: zone.id },
     { cached: undefined, live, hasLiveCheckFailed: false },
-    { zones: [zone], ownCharges: [], timeZone: "UTC", nowMs: Date.now() },
+    { ...buildZoneContext(), zones: [zone], ownCharges: [], timeZone: "UTC", nowMs: Date.now() },
   );
   return decidePatrolStop({ check, zoneId: zone.id, flags });
 }

@@ -1,5 +1,6 @@
 import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
-import { findLatestPayment, findNextPayment } from "@shared/rules/advisories";
+import type { ActiveObservation } from "@/lib/observations/activeObservations";
+import { findLatestPayment, findNextPayment, type FreeParking } from "@shared/rules/advisories";
 import { findAuthorisingRecords } from "@shared/rules/authorisation";
 import { foldPlate } from "@shared/rules/plate";
 import type { PaymentSession, Permit, WhitelistEntry } from "@shared/schemas/authorisations";
@@ -8,9 +9,11 @@ import type { Flag } from "@shared/schemas/queue";
 type PassReason =
   | { reason: "permit"; permit: Permit }
   | { reason: "whitelist"; entry: WhitelistEntry }
-  | { reason: "payment"; payment: PaymentSession };
+  | { reason: "payment"; payment: PaymentSession }
+  | { reason: "free_parking"; freeParking: FreeParking };
 
 type StopReason =
+  | { reason: "observation_due"; observation: ActiveObservation }
   | { reason: "flagged"; flag: Flag }
   | { reason: "payment_expired"; paidUntil: string }
   | { reason: "payment_not_started"; payment: PaymentSession }
@@ -26,14 +29,18 @@ export interface PatrolFacts {
   flags: Flag[];
 }
 
-function findPassReason({ check: { records, nowMs }, zoneId }: PatrolFacts): PassReason | null {
+function findPassReason({
+  check: { records, freeParking, nowMs },
+  zoneId,
+}: PatrolFacts): PassReason | null {
   const authorisingRecords = findAuthorisingRecords(records, zoneId, nowMs);
   const [permit] = authorisingRecords.permits;
   if (permit) return { reason: "permit", permit };
   const [entry] = authorisingRecords.whitelistEntries;
   if (entry) return { reason: "whitelist", entry };
   const payment = findLatestPayment(authorisingRecords.paymentSessions, zoneId, nowMs);
-  return payment ? { reason: "payment", payment } : null;
+  if (payment) return { reason: "payment", payment };
+  return freeParking && { reason: "free_parking", freeParking };
 }
 
 /** A reason for doubt comes before a reason to charge. */
@@ -55,6 +62,9 @@ export function decidePatrolStop(facts: PatrolFacts): PatrolDecision {
   const plateFlags = facts.flags.filter(({ plate }) => foldPlate(plate) === foldedPlate);
   const flag = plateFlags.find(({ zoneId }) => zoneId === facts.zoneId) ?? plateFlags[0];
   if (flag) return { shouldStop: true, reason: "flagged", flag };
+
+  const observation = facts.check.dueObservation;
+  if (observation) return { shouldStop: true, reason: "observation_due", observation };
 
   const passReason = findPassReason(facts);
   return passReason

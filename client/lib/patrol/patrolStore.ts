@@ -1,17 +1,17 @@
-import { isEqual, union } from "es-toolkit";
+import { compact, isEqual, union } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import type { Frame } from "@/lib/camera/frameLoop";
-import type { CapturedPhoto } from "@/lib/charges/chargeStore";
 import { type CachedCheckDependencies, checkCachedVehicle } from "@/lib/checks/cachedCheck";
 import { type CheckLog, isRecentCheck } from "@/lib/checks/checkLog";
 import { rankPlateCandidates } from "@/lib/checks/plateCandidates";
 import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
 import type { Dependencies } from "@/lib/dependencies";
 import type { ReadonlyStore } from "@/lib/derivedStore";
-import { getPhotoPath } from "@/lib/photos/photoPaths";
+import { deletePhotoFiles, savePicture } from "@/lib/photos/photoFiles";
 import type { QueueStore } from "@/lib/queue/queueStore";
 import { MINUTE_MS } from "@shared/rules/time";
+import type { CapturedPhoto } from "@shared/schemas/chargePhotos";
 import type { CheckSource } from "@shared/schemas/checks";
 
 import { decidePatrolStop, type PatrolDecision } from "./patrolDecision";
@@ -60,15 +60,18 @@ export interface PatrolStore extends ReadonlyStore<PatrolState> {
 }
 
 type PatrolDependencies = CachedCheckDependencies &
-  Dependencies<"reportError" | "services" | "userId"> & { checkLog: CheckLog; queue: QueueStore };
+  Dependencies<"profile" | "reportError" | "services" | "userId"> & {
+    checkLog: CheckLog;
+    queue: QueueStore;
+  };
 
 function isSameVehicle(first: PatrolResult, second: PatrolResult): boolean {
   return first.check.plate === second.check.plate && first.zoneId === second.zoneId;
 }
 
 export function createPatrolStore(dependencies: PatrolDependencies): PatrolStore {
-  const { checkLog, clock, profile, queue, reportError, services, userId } = dependencies;
-  const { deviceClock, photoFiles } = services;
+  const { checkLog, clock, profile, queue, reportError } = dependencies;
+  const { deviceClock } = dependencies.services;
   const { setState, ...store } = createStore<PatrolState>(() => ({
     startedAt: clock.getTimestamp(),
     vehicleCount: 0,
@@ -99,7 +102,7 @@ export function createPatrolStore(dependencies: PatrolDependencies): PatrolStore
     return store.getState().results.filter((result) => isRecentCheck(result, nowMs));
   }
 
-  function addResult(result: PatrolResult): void {
+  function addResult(result: PatrolResult, photo?: CapturedPhoto): void {
     const recentResults = listRecentResults();
     const otherResults = recentResults.filter((earlier) => !isSameVehicle(earlier, result));
     const isNewVehicle = otherResults.length === recentResults.length;
@@ -108,29 +111,18 @@ export function createPatrolStore(dependencies: PatrolDependencies): PatrolStore
       vehicleCount: vehicleCount + Number(isNewVehicle),
       stop: null,
     }));
-    void checkLog.logCheck({ ...result.check, source: result.source });
+    void checkLog.logCheck({ ...result.check, source: result.source }, compact([photo]));
     restartIdleTime();
   }
 
-  function deletePhoto(photo: CapturedPhoto | undefined): void {
-    if (photo) photoFiles.deletePhoto(getPhotoPath(userId, photo.id)).catch(reportError);
-  }
-
-  async function saveFrame({ uri, takenAt }: Frame): Promise<CapturedPhoto | undefined> {
-    const id = services.generateUuid();
-    try {
-      await photoFiles.savePhoto(uri, getPhotoPath(userId, id));
-      return { id, takenAt };
-    } catch (error) {
-      reportError(error);
-      return undefined;
-    }
+  function saveFrame(frame: Frame): Promise<CapturedPhoto | undefined> {
+    return savePicture(dependencies, frame).catch((error: unknown) => void reportError(error));
   }
 
   async function startStop(result: PatrolResult, frame: Frame | undefined): Promise<void> {
     const photo = frame && (await saveFrame(frame));
     const { stop, isPaused } = store.getState();
-    if (stop || (frame && isPaused)) return deletePhoto(photo);
+    if (stop || (frame && isPaused)) return deletePhotoFiles(dependencies, compact([photo]));
 
     const { defaultRegion } = profile.getState().operator;
     const readings = rankPlateCandidates(frame?.lines ?? [], defaultRegion);
@@ -155,19 +147,18 @@ export function createPatrolStore(dependencies: PatrolDependencies): PatrolStore
       frame && listRecentResults().find((earlier) => isSameVehicle(earlier, result));
     if (earlierResult?.shownReasons.includes(decision.reason)) {
       const isShown = earlierResult === store.getState().results[0];
-      if (!isShown) addResult({ ...earlierResult, isRepeat: true });
+      if (!isShown) addResult({ ...earlierResult, check, isRepeat: true });
       return;
     }
     misreadPlate = null;
     if (decision.shouldStop) await startStop(result, frame);
+    else if (frame && check.needsStayObservation) addResult(result, await saveFrame(frame));
     else addResult(result);
   }
 
   function endStop({ keepsPhoto } = { keepsPhoto: false }): void {
     const { stop } = store.getState();
-    if (!stop) return;
-    addResult(stop);
-    if (!keepsPhoto) deletePhoto(stop.photo);
+    if (stop) addResult(stop, keepsPhoto ? undefined : stop.photo);
   }
 
   function replaceCheck(stop: PatrolStop, check: VehicleCheck): void {

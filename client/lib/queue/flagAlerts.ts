@@ -1,16 +1,13 @@
 import { differenceBy } from "es-toolkit";
-import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Dependencies } from "@/lib/dependencies";
 import type { PushChannel } from "@/services/push";
-import { MAX_POLLED_ITEM_COUNT, type Flag } from "@shared/schemas/queue";
+import { type Flag, MAX_POLLED_ITEM_COUNT } from "@shared/schemas/queue";
 
-import { type AlertTarget, getAlertTarget, updateNotifications } from "./flagNotifications";
+import { updateNotifications } from "./flagNotifications";
 import type { QueueState, QueueStore } from "./queueStore";
 
-/** `pressedTarget` holds a press until the screens exist, which on a cold start is later. */
-export interface FlagAlerts extends StoreApi<{ pressedTarget: AlertTarget | null }> {
-  clearPressedTarget: () => void;
+export interface FlagAlerts {
   /** Adds the open flags of a `POST /locations` response to the queue, and alerts for new ones. */
   receiveOpenItems: (items: Flag[]) => Promise<void>;
 }
@@ -35,7 +32,6 @@ function isRefreshNeeded({ openItems, resolvedItems }: QueueState, polledItems: 
 export function startFlagAlerts(dependencies: FlagAlertDependencies): FlagAlerts {
   const { onClose, pushChannel, queue, reportError, services, signedInAt } = dependencies;
   const { notifications } = services;
-  const store = createStore<{ pressedTarget: AlertTarget | null }>(() => ({ pressedTarget: null }));
 
   // Updates run in sequence, so that a dismissal never precedes the notification that it removes.
   let lastUpdate = Promise.resolve();
@@ -52,15 +48,12 @@ export function startFlagAlerts(dependencies: FlagAlertDependencies): FlagAlerts
   }
 
   onClose(queue.subscribe(handleQueueChange));
-  onClose(notifications.onPress((id) => store.setState({ pressedTarget: getAlertTarget(id) })));
   // The next user of the phone must not see this user's alerts.
   onClose(() => handleQueueChange({ ...queue.getState(), openItems: [] }, queue.getState()));
 
   if (pushChannel) onClose(pushChannel.onFlag(receiveItems));
 
   return {
-    ...store,
-    clearPressedTarget: () => store.setState({ pressedTarget: null }),
     receiveOpenItems: async (items) => {
       if (isRefreshNeeded(queue.getState(), items)) await queue.refreshItems();
       await receiveItems(items);

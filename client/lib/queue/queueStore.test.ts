@@ -1,13 +1,12 @@
 import { randomUUID } from "node:crypto";
 
+import { UNDO_INTERVAL_MS } from "@/lib/outbox/enqueueWithUndo";
 import { createChargeEndpoint } from "@shared/schemas/charges";
 import { listFlagsEndpoint, resolveFlagEndpoint } from "@shared/schemas/queue";
 import { buildChargeNotice } from "@test/factories/entities";
 import { addFlag, resolveAsOtherUser } from "@test/factories/queue";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { startTestSession } from "@test/support/testRuntime";
-
-import { UNDO_INTERVAL_MS } from "./queueStore";
 
 const REFUSAL = { type: "errorResponse", status: 403, code: "forbidden" };
 

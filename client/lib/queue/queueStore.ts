@@ -5,14 +5,13 @@ import type { ServerList, ServerListActions, ServerListState } from "@/lib/cache
 import type { ChargeStore } from "@/lib/charges/chargeStore";
 import type { Dependencies } from "@/lib/dependencies";
 import { createDerivedStore, type ReadonlyStore, reuseEqualArray } from "@/lib/derivedStore";
+import { enqueueWithUndo } from "@/lib/outbox/enqueueWithUndo";
 import { buildWrite, selectItems } from "@/lib/outbox/outboxEntity";
-import { DAY_MS, SECOND_MS } from "@shared/rules/time";
+import { DAY_MS } from "@shared/rules/time";
 import { type Flag, flagSchema, listFlagsEndpoint, type QueueOutcome } from "@shared/schemas/queue";
 
 import { applyOwnCharges } from "./chargedFlags";
 import { applyPendingResolutions, buildConflictToast, resolutionEntity } from "./resolutionEntity";
-
-export const UNDO_INTERVAL_MS = 5 * SECOND_MS;
 
 /** The outcomes that need no charge. */
 export type OneTapOutcome = Exclude<QueueOutcome, "charged">;
@@ -62,7 +61,7 @@ export async function createQueueStore(
   dependencies: FlagListDependencies &
     Dependencies<"outbox" | "reportError" | "services" | "toasts"> & { charges: ChargeStore },
 ): Promise<QueueStore> {
-  const { charges, clock, outbox, reportError, services, toasts, userId } = dependencies;
+  const { charges, clock, outbox, services, toasts, userId } = dependencies;
   const list = await openFlagList(dependencies);
   const store = createDerivedStore(
     [list, charges, outbox],
@@ -77,13 +76,6 @@ export async function createQueueStore(
       };
     },
   );
-
-  async function undoResolution(resolutionId: string, plate: string): Promise<void> {
-    const isWithdrawn = await outbox.withdrawItem(resolutionId).catch(reportError);
-    if (!isWithdrawn) {
-      toasts.showToast({ tone: "warning", message: `Couldn't undo. ${plate} stays resolved.` });
-    }
-  }
 
   /** A new resolution replaces any of the same item that the server refused. */
   async function withdrawRefusedResolutions(item: Flag): Promise<void> {
@@ -110,12 +102,9 @@ export async function createQueueStore(
       outcome,
       resolvedAt: clock.getTimestamp(),
     });
-    await outbox.enqueueWrites([write], { holdMs: UNDO_INTERVAL_MS });
-    toasts.showToast({
-      tone: "success",
+    await enqueueWithUndo(dependencies, [write], {
       message: `${item.plate} marked as ${outcome}`,
-      durationMs: UNDO_INTERVAL_MS,
-      action: { label: "Undo", onPress: () => void undoResolution(write.payload.id, item.plate) },
+      failureMessage: `Couldn't undo. ${item.plate} stays resolved.`,
     });
   }
 

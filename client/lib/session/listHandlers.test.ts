@@ -2,7 +2,7 @@ import { QueryObserver } from "@tanstack/react-query";
 
 import { CASES_QUERY_KEY } from "@/lib/cases/caseRequests";
 import { getLiveQueryKey } from "@/lib/checks/vehicleSources";
-import { UNDO_INTERVAL_MS } from "@/lib/queue/queueStore";
+import { UNDO_INTERVAL_MS } from "@/lib/outbox/enqueueWithUndo";
 import { REPORTS_QUERY_KEY } from "@/lib/reports/downloadReport";
 import { HOUR_MS } from "@shared/rules/time";
 import { createChargeEndpoint } from "@shared/schemas/charges";

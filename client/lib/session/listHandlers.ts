@@ -17,6 +17,7 @@ import { REPORTS_QUERY_KEY } from "@/lib/reports/downloadReport";
 import type { ShiftStore } from "@/lib/shifts/shiftStore";
 import type { PinStore } from "@/lib/sweep/pinStore";
 import type { ListHandlers, RecordListHandler } from "@/lib/sync/listSync";
+import type { SuspensionList } from "@/lib/zones/suspensionList";
 import type { Profile } from "@shared/schemas/accounts";
 import { getChargeEndpoint } from "@shared/schemas/charges";
 import type { Shift } from "@shared/schemas/shifts";
@@ -29,6 +30,7 @@ interface ListHandlerDependencies extends Dependencies<
   referenceCache: ReferenceCache;
   queue: QueueStore;
   pins: PinStore;
+  suspensions: SuspensionList;
   observations: ObservationStore;
   charges: ChargeStore;
   checkLog: CheckLog;
@@ -126,6 +128,7 @@ export function createListHandlers(dependencies: ListHandlerDependencies): ListH
     permits: referenceCache.createListHandler("permits"),
     whitelistEntries: referenceCache.createListHandler("whitelistEntries"),
     paymentSessions: referenceCache.createListHandler("paymentSessions"),
+    suspensions: createServerListHandler(dependencies.suspensions),
     flags: createServerListHandler(queue),
     pins: createServerListHandler(pins),
     observations: createServerListHandler(observations),

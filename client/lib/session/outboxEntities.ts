@@ -5,7 +5,12 @@ import { printEntity } from "@/lib/charges/printEntity";
 import { voidRequestEntity } from "@/lib/charges/voidRequestEntity";
 import { checkEntity } from "@/lib/checks/checkEntity";
 import { fixEntity } from "@/lib/locations/fixEntity";
-import { observationEndEntity, observationEntity } from "@/lib/observations/observationEntities";
+import {
+  observationEndEntity,
+  observationEntity,
+  observationPhotoEntity,
+  valvesEntity,
+} from "@/lib/observations/observationEntities";
 import { resolutionEntity } from "@/lib/queue/resolutionEntity";
 import { shiftEventEntity } from "@/lib/shifts/shiftEventEntity";
 import { pinEntity } from "@/lib/sweep/pinEntity";
@@ -17,11 +22,13 @@ export const OUTBOX_ENTITIES = {
     clockChangeEntity,
     observationEndEntity,
     observationEntity,
+    observationPhotoEntity,
     photoEntity,
     pinEntity,
     printEntity,
     resolutionEntity,
     shiftEventEntity,
+    valvesEntity,
     voidRequestEntity,
   ],
   batchEntities: [fixEntity, checkEntity],

@@ -1,17 +1,21 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
 import { type ApiCredentials, REQUEST_TIMEOUT_MS } from "@/lib/api/apiClient";
 import { refetchFailedQueries } from "@/lib/api/queryClient";
 import { createReferenceCache, type ReferenceCache } from "@/lib/authorisations/referenceCache";
 import { watchCancellations } from "@/lib/charges/cancellationNotices";
-import { type ChargeStore, createChargeStore, listPhotoIds } from "@/lib/charges/chargeStore";
+import { type ChargeStore, createChargeStore } from "@/lib/charges/chargeStore";
 import { type CheckLog, createCheckLog } from "@/lib/checks/checkLog";
+import { createZoneContext, type ZoneContextStore } from "@/lib/checks/zoneContext";
 import type { AppCore, SessionCore } from "@/lib/dependencies";
 import { createDiagnosticsStore, type DiagnosticsStore } from "@/lib/diagnostics/diagnosticsStore";
 import { type ClockMonitor, startClockMonitor } from "@/lib/issue/clockMonitor";
 import { createDraftStore, type DraftStore } from "@/lib/issue/draftStore";
 import { type LocationSharing, startLocationSharing } from "@/lib/locations/locationSharing";
 import { createPositionStore, type PositionStore } from "@/lib/locations/positionStore";
+import { scheduleDueNotifications } from "@/lib/observations/dueNotifications";
 import { createObservationStore, type ObservationStore } from "@/lib/observations/observationStore";
-import { deleteOrphanedPhotos } from "@/lib/photos/orphanedPhotos";
+import { deleteOrphanedPhotos, watchUsedPhotos } from "@/lib/photos/orphanedPhotos";
 import { createPrinterStore, type PrinterStore } from "@/lib/printer/printerStore";
 import { type FlagAlerts, startFlagAlerts } from "@/lib/queue/flagAlerts";
 import { createQueueStore, type QueueStore } from "@/lib/queue/queueStore";
@@ -21,6 +25,7 @@ import { createShiftStore, type ShiftStore } from "@/lib/shifts/shiftStore";
 import { createPinStore, type PinStore } from "@/lib/sweep/pinStore";
 import { loadRegistration, openPushChannel } from "@/lib/sync/deviceRegistration";
 import { createListSync, type ListSync } from "@/lib/sync/listSync";
+import { openSuspensionList, type SuspensionList } from "@/lib/zones/suspensionList";
 import type { PushChannel } from "@/services/push";
 import type { Profile } from "@shared/schemas/accounts";
 
@@ -45,6 +50,10 @@ export interface Session extends SessionCore {
   checkLog: CheckLog;
   draft: DraftStore;
   observations: ObservationStore;
+  suspensions: SuspensionList;
+  zoneContext: ZoneContextStore;
+  /** Holds a press until the screens exist, which on a cold start is later. */
+  pressedNotification: StoreApi<{ id: string | null }>;
   pins: PinStore;
   printer: PrinterStore;
   diagnostics: DiagnosticsStore;
@@ -66,21 +75,30 @@ export async function createSession(
 
   const recentShifts = await openRecentShifts(core);
   const charges = await createChargeStore(core);
+  const position = await createPositionStore(core);
+  const referenceCache = await createReferenceCache(core);
   const stores = {
     ...core,
     recentShifts,
     shift: await createShiftStore({ ...core, recentShifts }),
-    position: await createPositionStore(core),
+    position,
     queue: await createQueueStore({ ...core, charges }),
-    referenceCache: await createReferenceCache(core),
+    referenceCache,
     charges,
     clockMonitor: await startClockMonitor(core),
-    observations: await createObservationStore(core),
+    observations: await createObservationStore({ ...core, charges, position, referenceCache }),
+    suspensions: await openSuspensionList(core),
+    pressedNotification: createStore<{ id: string | null }>(() => ({ id: null })),
     pins: await createPinStore(core),
     printer: await createPrinterStore(core),
     diagnostics: await createDiagnosticsStore(core),
   };
+  const zoneContext = createZoneContext(stores);
   watchCancellations(stores);
+  scheduleDueNotifications({ ...stores, zoneContext });
+  core.onClose(
+    core.services.notifications.onPress((id) => stores.pressedNotification.setState({ id })),
+  );
   const draft = await createDraftStore(stores);
   const idleShiftMonitor = await startIdleShiftMonitor(stores);
   const checkLog = await createCheckLog({ ...stores, idleShiftMonitor });
@@ -104,6 +122,7 @@ export async function createSession(
     listSync,
     pushChannel,
     syncNow,
+    zoneContext,
     checkLog,
     draft,
     flagAlerts,
@@ -111,10 +130,8 @@ export async function createSession(
     locationSharing,
   };
 
-  await deleteOrphanedPhotos(core, [
-    ...listPhotoIds(stores.charges.getState().items),
-    ...(draft.getState().draft?.photos ?? []).map(({ id }) => id),
-  ]).catch(core.reportError);
+  await deleteOrphanedPhotos(session).catch(core.reportError);
+  watchUsedPhotos(session);
   core.outbox.enableSending(session);
   return session;
 }

@@ -1,4 +1,4 @@
-import { UNDO_INTERVAL_MS } from "@/lib/queue/queueStore";
+import { UNDO_INTERVAL_MS } from "@/lib/outbox/enqueueWithUndo";
 import { resolveFlagEndpoint } from "@shared/schemas/queue";
 import { buildResolution, createFlag } from "@test/factories/queue";
 import { createTestOperator } from "@test/factories/testOperator";

@@ -197,13 +197,12 @@ describe("a code that needs observation", () => {
       buildObservation({ zoneId: zone.id, violationCodeId: violationCode.id, startedAt }),
     );
     await renderOnDuty();
-    await pressControl(/Time is up/);
-    await pressControl("Charge vehicle");
+    await pressControl(/1 min over/);
+    await pressControl("Not moved: charge");
     await continueToViolationStep();
     await continueToCamera();
     await takePhotos();
 
-    await pressControl(/The vehicle has not moved/, "checkbox");
     await issueCharge();
 
     await waitForCharge({ observedFrom: startedAt });

@@ -1,7 +1,16 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { MINUTE_MS } from "@shared/rules/time";
 import { getVehicleEndpoint } from "@shared/schemas/vehicles";
-import { buildCharge, buildPermit, TEST_PLATE } from "@test/factories/entities";
+import {
+  buildCharge,
+  buildPermit,
+  buildSuspension,
+  getTimestampFromNow,
+  TEST_PLATE,
+} from "@test/factories/entities";
+import { buildObservation } from "@test/factories/issuing";
+import { continueToCamera, issueCharge } from "@test/support/issueFlow";
 import { enterText, pressControl, renderApp, scanFrames } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
 
@@ -20,7 +29,77 @@ function createDevice() {
   return { api, services, addPermit, openPatrol };
 }
 
+describe("Patrol in a zone with a free stay of 2 hours", () => {
+  async function scanVehicle({ plate = TEST_PLATE, firstSeenMinutesAgo = 0 } = {}) {
+    const { api, services, openPatrol } = createDevice();
+    Object.assign(api.data.zone, { maxStayMinutes: 120, isStayFree: true });
+    if (firstSeenMinutesAgo > 0) {
+      const startedAt = getTimestampFromNow(-firstSeenMinutesAgo * MINUTE_MS);
+      api.data.observations.push(
+        buildObservation({ zoneId: api.data.zone.id, violationCodeId: null, startedAt }),
+      );
+    }
+    await openPatrol();
+    await scanFrames(services, plate, plate);
+    return api.data;
+  }
+
+  it("starts timing a new vehicle with its frame, without stopping", async () => {
+    const data = await scanVehicle();
+
+    expect(await screen.findByText("Free stay, 2 hours left")).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(data.observations).toMatchObject([{ violationCodeId: null, photos: [{}] }]),
+    );
+  });
+
+  it("does not time a permit holder", async () => {
+    const data = await scanVehicle({ plate: PERMIT_PLATE });
+
+    await screen.findByText("Resident permit");
+    expect(data.observations).toEqual([]);
+  });
+
+  it("charges a vehicle that a colleague first saw, with that time", async () => {
+    const data = await scanVehicle({ firstSeenMinutesAgo: 161.5 });
+    await screen.findByText("Overstayed by 41 min");
+
+    await pressControl("Not moved: charge");
+    await pressControl("Volkswagen");
+    await pressControl("Blue", "radio");
+    await pressControl("Continue");
+    await continueToCamera();
+    await issueCharge();
+
+    const [{ id, startedAt }] = data.observations;
+    await waitFor(() =>
+      expect(data.charges).toMatchObject([{ observationId: id, observedFrom: startedAt }]),
+    );
+  });
+
+  it("times a vehicle again when it has moved", async () => {
+    const data = await scanVehicle({ firstSeenMinutesAgo: 161 });
+
+    await pressControl("It has moved");
+
+    await waitFor(() =>
+      expect(data.observations).toMatchObject([{ endedAt: expect.any(String) }, { endedAt: null }]),
+    );
+  });
+});
+
 describe("Patrol", () => {
+  it("gives the reason of a suspension, without stopping", async () => {
+    const { api, services, openPatrol } = createDevice();
+    api.data.suspensions.push(buildSuspension());
+    await openPatrol();
+
+    await scanFrames(services, TEST_PLATE, TEST_PLATE);
+
+    expect(await screen.findByText("Free: Pay machine out of order")).toBeOnTheScreen();
+    expect(screen.getByText("Move to the next vehicle")).toBeOnTheScreen();
+  });
+
   it("shows an authorised vehicle without a request", async () => {
     const { api, services, openPatrol } = createDevice();
     await openPatrol();

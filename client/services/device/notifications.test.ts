@@ -9,6 +9,7 @@ let mockLastResponse: ExpoNotifications.NotificationResponse | null = null;
 
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: "timeInterval" },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(async () => ({ granted: true })),
@@ -47,11 +48,19 @@ it("posts a notification on its channel, under its own id", async () => {
   );
 });
 
+it("leaves a delayed notification to the system's scheduler", async () => {
+  await createDeviceNotifications().showNotification({ ...NOTIFICATION, delayMs: 90_500 });
+
+  expect(ExpoNotifications.scheduleNotificationAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ trigger: { channelId: "flags", type: "timeInterval", seconds: 91 } }),
+  );
+});
+
 it("creates the channels on Android only", async () => {
   await createDeviceNotifications().showNotification(NOTIFICATION);
 
   const { calls } = jest.mocked(ExpoNotifications.setNotificationChannelAsync).mock;
-  const expectedChannelIds = Platform.OS === "android" ? ["flags", "shift"] : [];
+  const expectedChannelIds = Platform.OS === "android" ? ["flags", "observations", "shift"] : [];
   expect(calls.map(([channelId]) => channelId)).toEqual(expectedChannelIds);
 });
 

@@ -2,9 +2,11 @@ import * as ExpoNotifications from "expo-notifications";
 import { Platform } from "react-native";
 
 import type { LocalNotification, Notifications } from "@/services/notifications";
+import { SECOND_MS } from "@shared/rules/time";
 
 const CHANNEL_NAMES: Record<LocalNotification["channel"], string> = {
   flags: "Flagged vehicles",
+  observations: "Observations that are due",
   shift: "Shift reminders",
 };
 
@@ -32,7 +34,7 @@ export function createDeviceNotifications(): Notifications {
   const channelCreation = createAndroidChannels();
 
   return {
-    showNotification: async ({ id, channel, title, body }) => {
+    showNotification: async ({ id, channel, title, body, delayMs }) => {
       const { granted } = await ExpoNotifications.getPermissionsAsync();
       if (!granted) return;
       await channelCreation;
@@ -40,11 +42,20 @@ export function createDeviceNotifications(): Notifications {
         identifier: id,
         content: { title, body, sound: true },
         // A trigger with only a channel delivers at once.
-        trigger: { channelId: channel },
+        trigger: delayMs
+          ? {
+              channelId: channel,
+              type: ExpoNotifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+              seconds: Math.ceil(delayMs / SECOND_MS),
+            }
+          : { channelId: channel },
       });
     },
 
-    dismissNotification: (id) => ExpoNotifications.dismissNotificationAsync(id),
+    dismissNotification: async (id) => {
+      await ExpoNotifications.cancelScheduledNotificationAsync(id);
+      await ExpoNotifications.dismissNotificationAsync(id);
+    },
 
     onPress: (listener) => {
       function deliverPress(response: ExpoNotifications.NotificationResponse): void {

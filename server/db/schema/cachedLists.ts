@@ -14,7 +14,11 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { PLATE_FOLDS } from "@shared/rules/plate";
-import { DEFAULT_GRACE_PERIOD_MINUTES, type ZoneGeometry } from "@shared/schemas/zones";
+import {
+  DEFAULT_GRACE_PERIOD_MINUTES,
+  type WeeklyPeriod,
+  type ZoneGeometry,
+} from "@shared/schemas/zones";
 
 import {
   createOperatorForeignKey,
@@ -75,6 +79,11 @@ export const zones = pgTable(
     allowsAllCodes: boolean().notNull().default(true),
     providerCodes: text().array().notNull().default([]),
     gracePeriodMinutes: integer().notNull().default(DEFAULT_GRACE_PERIOD_MINUTES),
+    controlledHours: jsonb().$type<WeeklyPeriod[]>().notNull().default([]),
+    maxStayMinutes: integer(),
+    isStayFree: boolean().notNull().default(false),
+    locations: text().array().notNull().default([]),
+    dailyVisitTarget: integer(),
   },
   (table) => [
     check(
@@ -97,6 +106,8 @@ export const violationCodes = pgTable(
     amountMinor: integer().notNull(),
     currency: text().notNull(),
     observationMinutes: integer(),
+    appliesAtAllTimes: boolean().notNull().default(false),
+    appliesWhenAuthorised: boolean().notNull().default(false),
   },
   (table) => [
     unique("violation_codes_operator_key").on(table.operatorId, table.id),

@@ -87,24 +87,6 @@ export const charges = pgTable(
   ],
 );
 
-export const chargePhotos = pgTable(
-  "charge_photos",
-  {
-    ...operatorRowColumns,
-    payloadHash: text(),
-    chargeId: uuid().notNull(),
-    remoteKey: text().notNull(),
-    sha256: text().notNull(),
-    mediaType: text().notNull(),
-    takenAt: isoTimestamp().notNull(),
-    receivedAt: isoTimestamp().notNull().default(CURRENT_TIME),
-  },
-  (table) => [
-    createOperatorForeignKey(table, table.chargeId, charges),
-    index("charge_photos_charge_index").on(table.chargeId),
-  ],
-);
-
 export const chargePrints = pgTable(
   "charge_prints",
   {

@@ -1,4 +1,16 @@
-import { check, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  check,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import type { ValvePositions } from "@shared/schemas/observations";
 
 import { users } from "./accounts";
 import { violationCodes, zones } from "./cachedLists";
@@ -20,11 +32,18 @@ export const observations = pgTable(
     plate: text().notNull(),
     region: text().notNull(),
     zoneId: uuid().notNull(),
-    violationCodeId: uuid().notNull(),
+    violationCodeId: uuid(),
+    accuracyM: doublePrecision(),
+    valves: jsonb().$type<ValvePositions>(),
+    version: integer().notNull().default(1),
     startedAt: isoTimestamp().notNull(),
+    /** When the vehicle was marked as gone. */
     endedAt: isoTimestamp(),
+    /** When it stopped being active, for any reason but its age. `deriveEnds.ts` computes it. */
+    closedAt: isoTimestamp(),
   },
   (table) => [
+    unique("observations_operator_key").on(table.id, table.operatorId),
     createOperatorForeignKey(table, table.agentId, users),
     createOperatorForeignKey(table, table.zoneId, zones),
     createOperatorForeignKey(table, table.violationCodeId, violationCodes),

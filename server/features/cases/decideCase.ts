@@ -4,15 +4,17 @@ import { isReviewable } from "@shared/rules/chargeState";
 import { toTimestamp } from "@shared/rules/time";
 import type { DecisionRequest } from "@shared/schemas/decisions";
 
+import { type DecisionEmailContext, queueDecisionEmail } from "./disputes/decisionEmail";
 import { lockCharge } from "./lockCharge";
 import type { CaseTable } from "./queries";
+import { lockPlate } from "./reviews/locks";
 import { requireRow } from "../../db/requireRow";
 import { charges, disputes, reviews, users } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { createIdConflictError, HttpError } from "../../http/HttpError";
 import type { UserPrincipal } from "../accounts/principals";
-import { type DecisionEmailContext, queueDecisionEmail } from "./disputes/decisionEmail";
 import { publishCases } from "../charges/publishCharges";
+import { updateObservationEnds } from "../observations/service";
 
 interface CaseDecision extends DecisionRequest {
   table: CaseTable;
@@ -83,6 +85,8 @@ async function applyDecision(
   caseDecision: CaseDecision,
 ): Promise<"upheld" | "cancelled" | null> {
   const { chargeId, decision } = caseDecision;
+  const { plate, issuedAt } = await requireRow(transaction, charges, chargeId);
+  await lockPlate(transaction, plate);
   const charge = await lockCharge(transaction, chargeId);
   if (await isReplay(transaction, caseDecision)) return null;
   await requireOpenCase(transaction, caseDecision);
@@ -100,6 +104,7 @@ async function applyDecision(
   await publishCases(transaction, [chargeId]);
   if (decision === "confirmed" || decision === charge.status) return null;
   await transaction.update(charges, { status: decision }, eq(charges.id, chargeId));
+  await updateObservationEnds(transaction, plate, issuedAt);
   return decision;
 }
 

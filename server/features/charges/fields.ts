@@ -3,14 +3,18 @@ import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { omit, pick } from "es-toolkit";
 
 import { aggregateJson } from "../../db/json";
-import { chargePhotos, chargePrints, charges, reviews } from "../../db/schema";
+import { chargePrints, charges, photos, reviews } from "../../db/schema";
 import { selectUserName } from "../accounts/userFields";
 import { reviewFields } from "../cases/reviews/fields";
+import { selectCapturedPhotos } from "../photos/fields";
 
-const photoFields = pick(chargePhotos, ["id", "chargeId", "takenAt", "remoteKey", "sha256"]);
+const photoFields = {
+  ...pick(photos, ["id", "takenAt", "remoteKey", "sha256"]),
+  chargeId: charges.id,
+};
 const printFields = pick(chargePrints, ["id", "chargeId", "printedAt"]);
 
-const photoOrder = sql`array_position(${charges.photoIds}, ${chargePhotos.id})`;
+const photoOrder = sql`array_position(${charges.photoIds}, ${photos.id})`;
 const printOrder = sql`${chargePrints.printedAt}, ${chargePrints.id}`;
 const reviewOrder = sql`${reviews.openedAt}, ${reviews.reason}`;
 
@@ -28,6 +32,7 @@ export const chargeFields = {
   agentName: selectUserName(charges.agentId),
   printCount: aggregateChargeRows(chargePrints, sql<number>`count(*)::int`),
   prints: aggregateChargeRows(chargePrints, aggregateJson(printFields, printOrder)),
-  photos: aggregateChargeRows(chargePhotos, aggregateJson(photoFields, photoOrder)),
+  photos: aggregateChargeRows(photos, aggregateJson(photoFields, photoOrder)),
+  observationPhotos: selectCapturedPhotos(eq(photos.observationId, charges.observationId)),
   reviews: aggregateChargeRows(reviews, aggregateJson(reviewFields, reviewOrder)),
 };

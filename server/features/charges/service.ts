@@ -8,7 +8,7 @@ import { activityEvents, charges, operators, violationCodes } from "../../db/sch
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { lockPlate } from "../cases/reviews/locks";
 import { openNewChargeReviews } from "../cases/reviews/newChargeReviews";
-import { publishChargedObservations } from "../observations/queries";
+import { updateObservationEnds } from "../observations/service";
 import { lockFlagsOfCharge, resolveFlagsByCharge } from "../queue/chargedFlags";
 import { publishListChange, publishRecords } from "../sync/events/publish";
 import { requireWritableZone } from "../zones/assignments";
@@ -58,12 +58,13 @@ export async function createCharge(
     const reviewCount = await openNewChargeReviews(transaction, charge, {
       timeZone: operator.timeZone,
       violationCode,
+      zone,
       wasZoneUnassigned: wasUnassigned,
       flags,
     });
 
     await publishRecords(transaction, "charges", [RECORD_SCHEMAS.charges.parse(row)]);
-    await publishChargedObservations(transaction, charge);
+    await updateObservationEnds(transaction, charge.plate, charge.issuedAt);
     if (reviewCount > 0) await publishListChange(transaction, "cases", "supervisors");
     return true;
   });

@@ -1,18 +1,40 @@
+import { MAX_PHOTO_BYTES } from "@shared/schemas/chargePhotos";
 import {
   createObservationEndpoint,
   endObservationEndpoint,
+  getObservationPhotoEndpoint,
   listObservationsEndpoint,
+  type Observation,
+  recordValvesEndpoint,
+  uploadObservationPhotoEndpoint,
 } from "@shared/schemas/observations";
 
-import { endObservation } from "./endObservation";
 import { getObservation, listActiveObservations } from "./queries";
-import { insertOnce } from "../../db/insertOnce";
+import { insertObservation, markVehicleGone, recordValves, storeObservationPhoto } from "./service";
 import { requireRow } from "../../db/requireRow";
-import { observations, violationCodes } from "../../db/schema";
+import { violationCodes } from "../../db/schema";
+import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineRoute, getWriteStatus } from "../../http/defineRoute";
-import { lockPlate } from "../cases/reviews/locks";
-import { publishRecords } from "../sync/events/publish";
+import { createFileUploadParser, requireUploadedFile } from "../../http/fileUpload";
+import type { UserPrincipal } from "../accounts/principals";
+import { sendPhoto } from "../photos/sendPhoto";
 import { requireWritableZone, requireZoneAccessAt } from "../zones/assignments";
+
+/** Returns the observation if the user started it, or had its zone at the time `actedAt`. */
+async function requireWritableObservation(
+  {
+    db,
+    principal,
+    params,
+  }: { db: ScopedDatabase; principal: UserPrincipal; params: { id: string } },
+  actedAt: string,
+): Promise<Observation> {
+  const observation = await getObservation(db.widenToOperator(), params.id);
+  const { agentId, zoneId, startedAt } = observation;
+  if (agentId !== principal.userId)
+    await requireZoneAccessAt(db, { zoneId, createdAt: startedAt }, actedAt);
+  return observation;
+}
 
 export const observationRoutes = [
   defineRoute(listObservationsEndpoint, ({ db, query }) =>
@@ -21,26 +43,48 @@ export const observationRoutes = [
 
   defineRoute(createObservationEndpoint, async ({ db, principal, body, response }) => {
     await requireWritableZone(db, body.zoneId, body.startedAt);
-    await requireRow(db, violationCodes, body.violationCodeId);
+    if (body.violationCodeId) await requireRow(db, violationCodes, body.violationCodeId);
+
     const observation = { ...body, agentId: principal.userId };
-    return db.runTransaction(async (transaction) => {
-      const isFirstWrite = await insertOnce(transaction, observations, observation);
-      // A charge can have ended the observation already. The lock orders a concurrent one.
-      await lockPlate(transaction, body.plate);
-      const item = await getObservation(transaction, body.id);
-      if (isFirstWrite) await publishRecords(transaction, "observations", [item]);
-      response.status(getWriteStatus(isFirstWrite));
-      return item;
-    });
+    response.status(getWriteStatus(await insertObservation(db.widenToOperator(), observation)));
+    return getObservation(db, body.id);
   }),
 
-  defineRoute(endObservationEndpoint, async ({ db, principal, params, body }) => {
-    const operatorDb = db.widenToOperator();
-    const observation = await requireRow(operatorDb, observations, params.id);
-    const { agentId, zoneId, startedAt } = observation;
-    if (agentId !== principal.userId) {
-      await requireZoneAccessAt(db, { zoneId, createdAt: startedAt }, body.endedAt);
-    }
-    return endObservation(operatorDb, observation, body.endedAt);
+  defineRoute(endObservationEndpoint, async ({ body, ...context }) => {
+    const observation = await requireWritableObservation(context, body.endedAt);
+    const db = context.db.widenToOperator();
+    await markVehicleGone(db, observation, body.endedAt);
+    return getObservation(db, observation.id);
   }),
+
+  defineRoute(recordValvesEndpoint, async ({ body, ...context }) => {
+    const observation = await requireWritableObservation(context, body.at);
+    const db = context.db.widenToOperator();
+    await recordValves(db, observation, body);
+    return getObservation(db, observation.id);
+  }),
+
+  defineRoute(
+    uploadObservationPhotoEndpoint,
+    async ({ body, request, response, ...context }) => {
+      const observation = await requireWritableObservation(context, body.takenAt);
+      const upload = { ...body, content: requireUploadedFile(request) };
+      response.status(getWriteStatus(await storeObservationPhoto(context, observation, upload)));
+      return getObservation(context.db.widenToOperator(), observation.id);
+    },
+    { bodyParser: createFileUploadParser(MAX_PHOTO_BYTES) },
+  ),
+
+  defineRoute(
+    getObservationPhotoEndpoint,
+    async ({
+      principal: { timeZone },
+      params: { id, photoId },
+      query: { variant },
+      ...context
+    }) => {
+      const observation = await getObservation(context.db, id);
+      await sendPhoto(context, observation.photos, { photoId, variant, timeZone });
+    },
+  ),
 ];

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, open, readFile, rename, writeFile } from "node:fs/promises";
+import { mkdir, open, readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 export const MEDIA_DIRECTORY_MODE = 0o750;
@@ -10,6 +10,8 @@ export interface PhotoStorage {
   writePhoto: (key: string, content: Buffer) => Promise<void>;
   /** Returns null when no file has that key. */
   readPhoto: (key: string) => Promise<Buffer | null>;
+  /** Deletes every file whose key starts with `key`, which includes the photo's derived copies. */
+  deletePhoto: (key: string) => Promise<void>;
 }
 
 async function syncDirectory(directory: string): Promise<void> {
@@ -21,6 +23,11 @@ async function syncDirectory(directory: string): Promise<void> {
   }
 }
 
+function ignoreMissingFile(error: NodeJS.ErrnoException): null {
+  if (error.code === "ENOENT") return null;
+  throw error;
+}
+
 /** Keys are relative paths that the server builds from validated ids. */
 export function createFilePhotoStorage(mediaDirectory: string): PhotoStorage {
   return {
@@ -28,8 +35,13 @@ export function createFilePhotoStorage(mediaDirectory: string): PhotoStorage {
       const filePath = path.join(mediaDirectory, key);
       const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
       await mkdir(path.dirname(filePath), { recursive: true, mode: MEDIA_DIRECTORY_MODE });
-      await writeFile(temporaryPath, content, { flush: true, mode: PHOTO_FILE_MODE });
-      await rename(temporaryPath, filePath);
+      try {
+        await writeFile(temporaryPath, content, { flush: true, mode: PHOTO_FILE_MODE });
+        await rename(temporaryPath, filePath);
+      } catch (error) {
+        await rm(temporaryPath, { force: true });
+        throw error;
+      }
 
       // A new directory entry is durable only after its parent directory is synced.
       const segments = key.split("/");
@@ -38,12 +50,12 @@ export function createFilePhotoStorage(mediaDirectory: string): PhotoStorage {
       }
     },
 
-    readPhoto: async (key) => {
-      try {
-        return await readFile(path.join(mediaDirectory, key));
-      } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === "ENOENT") return null;
-        throw error;
+    readPhoto: (key) => readFile(path.join(mediaDirectory, key)).catch(ignoreMissingFile),
+
+    deletePhoto: async (key) => {
+      const { dir, base } = path.parse(path.join(mediaDirectory, key));
+      for (const name of (await readdir(dir).catch(ignoreMissingFile)) ?? []) {
+        if (name.startsWith(base)) await rm(path.join(dir, name), { force: true });
       }
     },
   };

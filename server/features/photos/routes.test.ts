@@ -13,7 +13,8 @@ import { createJpeg } from "@test/factories/images";
 import { createTestOperator, type TestOperator } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
-import { formatStampCaption, storePhoto } from "./service";
+import { formatStampCaption } from "./variants";
+import { storeChargePhoto } from "../charges/chargePhotos";
 import { getCharge } from "../charges/queries";
 
 const server = setUpTestServer();
@@ -167,7 +168,11 @@ describe("storePhoto", () => {
       content: await createJpeg(),
     };
 
-    const result = storePhoto(operator.db, { ...server.photoStorage, writePhoto }, charge, upload);
+    const result = storeChargePhoto(
+      { db: operator.db, photoStorage: { ...server.photoStorage, writePhoto } },
+      charge,
+      upload,
+    );
 
     await expect(result).rejects.toThrow("ENOSPC");
     expect((await getCharge(operator.db, charge.id)).photos).toEqual([]);
@@ -176,11 +181,11 @@ describe("storePhoto", () => {
 
 describe("formatStampCaption", () => {
   it("gives the local date, the local time and the reference", () => {
-    const photo = {
-      chargeId: "00000000-0000-4000-8000-00000000001f",
-      takenAt: "2026-07-01T23:30:05Z",
-    };
+    const caption = formatStampCaption("2026-07-01T23:30:05Z", {
+      timeZone: "Europe/London",
+      reference: "000000000Z",
+    });
 
-    expect(formatStampCaption(photo, "Europe/London")).toBe("2 Jul 2026, 00:30:05 · 00000-0000Z");
+    expect(caption).toBe("2 Jul 2026, 00:30:05 · 00000-0000Z");
   });
 });

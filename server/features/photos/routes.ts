@@ -1,3 +1,4 @@
+import { listReceivedPhotos } from "@shared/rules/chargePhotos";
 import {
   getPhotoEndpoint,
   MAX_PHOTO_BYTES,
@@ -5,12 +6,10 @@ import {
 } from "@shared/schemas/chargePhotos";
 
 import { sendPhoto } from "./sendPhoto";
-import { readPhotoVariant, storePhoto } from "./service";
-import { requireRow } from "../../db/requireRow";
-import { charges } from "../../db/schema";
 import { defineRoute, getWriteStatus } from "../../http/defineRoute";
 import { createFileUploadParser, requireUploadedFile } from "../../http/fileUpload";
-import { requireOwnCharge } from "../charges/queries";
+import { storeChargePhoto } from "../charges/chargePhotos";
+import { getCharge, requireOwnCharge } from "../charges/queries";
 
 export const photoRoutes = [
   defineRoute(
@@ -18,7 +17,7 @@ export const photoRoutes = [
     async ({ db, photoStorage, principal, params, body, request, response }) => {
       const charge = await requireOwnCharge(db, params.id, principal.userId);
       const upload = { ...body, content: requireUploadedFile(request) };
-      const { photo, isFirstWrite } = await storePhoto(db, photoStorage, charge, upload);
+      const { photo, isFirstWrite } = await storeChargePhoto({ db, photoStorage }, charge, upload);
       response.status(getWriteStatus(isFirstWrite));
       return photo;
     },
@@ -27,15 +26,19 @@ export const photoRoutes = [
 
   defineRoute(
     getPhotoEndpoint,
-    async ({ db, photoStorage, principal, params, query, response }) => {
-      await requireRow(db, charges, params.id);
-      const file = await readPhotoVariant(db, photoStorage, {
-        chargeId: params.id,
-        photoId: params.photoId,
-        variant: query.variant,
-        timeZone: principal.timeZone,
+    async ({
+      principal: { timeZone },
+      params: { id, photoId },
+      query: { variant },
+      ...context
+    }) => {
+      const charge = await getCharge(context.db, id);
+      await sendPhoto(context, listReceivedPhotos(charge), {
+        photoId,
+        variant,
+        timeZone,
+        reference: charge.reference,
       });
-      sendPhoto(response, file);
     },
   ),
 ];

@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import sharp from "sharp";
 
 import { createFieldError } from "../../http/HttpError";
@@ -12,7 +13,13 @@ const IMAGE_FORMATS = [
 ];
 type ImageFormat = (typeof IMAGE_FORMATS)[number];
 
-/** Decodes every pixel of `content` and returns its format, or throws 400. */
+/** Decoding the largest image can take 200 MB. */
+export const limitDecoding = pLimit(2);
+
+/** A JPEG decoder reads all of the data for this size too, in half the time. */
+const VALIDATION_SIDE_PIXELS = 32;
+
+/** Decodes `content` and returns its format, or throws 400. */
 export async function validateImage(content: Buffer): Promise<ImageFormat> {
   const format = IMAGE_FORMATS.find(({ signature }) =>
     signature.equals(content.subarray(0, signature.length)),
@@ -20,7 +27,12 @@ export async function validateImage(content: Buffer): Promise<ImageFormat> {
   if (!format) throw createFieldError({ file: "Expected a JPEG or PNG image" });
 
   try {
-    await sharp(content, { limitInputPixels: MAX_PIXEL_COUNT }).extractChannel(0).raw().toBuffer();
+    await limitDecoding(() =>
+      sharp(content, { limitInputPixels: MAX_PIXEL_COUNT })
+        .resize(VALIDATION_SIDE_PIXELS, VALIDATION_SIDE_PIXELS, { fit: "fill" })
+        .raw()
+        .toBuffer(),
+    );
   } catch {
     throw createFieldError({
       file: `Expected a complete image of at most ${MAX_PIXEL_COUNT} pixels`,

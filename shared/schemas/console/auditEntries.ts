@@ -18,6 +18,7 @@ const auditEntrySchema = z.object({
     "whitelist_entry",
     "payment_session",
     "flag",
+    "suspension",
     "operator",
     "api_key",
   ]),

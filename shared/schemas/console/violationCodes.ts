@@ -2,8 +2,8 @@ import { defineCollectionEndpoints } from "./collection";
 import { violationCodeSchema } from "../violationCodes";
 
 const violationCodeValuesSchema = violationCodeSchema
-  .pick({ code: true, description: true, amountMinor: true, observationMinutes: true })
-  .partial({ observationMinutes: true });
+  .omit({ id: true, currency: true })
+  .partial({ observationMinutes: true, appliesAtAllTimes: true, appliesWhenAuthorised: true });
 
 export const violationCodeEndpoints = defineCollectionEndpoints({
   name: "violation-codes",

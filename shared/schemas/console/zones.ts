@@ -11,8 +11,9 @@ export type ConsoleZone = z.infer<typeof consoleZoneSchema>;
 
 const zoneValuesSchema = zoneSchema
   .omit({ id: true, operatorId: true })
-  .partial({ allowsAllCodes: true, gracePeriodMinutes: true })
+  .partial()
   .extend({
+    name: zoneSchema.shape.name,
     violationCodeIds: zoneSchema.shape.violationCodeIds.overwrite(uniq).optional(),
     providerCodes: providerCodesSchema.overwrite(uniq).optional(),
     polygon: zoneGeometrySchema.refine(

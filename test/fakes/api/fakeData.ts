@@ -7,6 +7,7 @@ import type { Observation } from "@shared/schemas/observations";
 import type { SweepPin } from "@shared/schemas/pins";
 import type { Flag } from "@shared/schemas/queue";
 import type { ShiftEvent } from "@shared/schemas/shifts";
+import type { Suspension } from "@shared/schemas/suspensions";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
 import type { Zone } from "@shared/schemas/zones";
 import { buildOperator, buildUser, buildViolationCode, buildZone } from "@test/factories/entities";
@@ -27,6 +28,7 @@ export interface FakeData extends AuthorisationRecords {
   shiftEvents: ShiftEvent[];
   pins: SweepPin[];
   observations: Observation[];
+  suspensions: Suspension[];
   flags: Flag[];
   locations: AgentLocation[];
   checks: CheckRecord[];
@@ -51,6 +53,7 @@ export function createFakeData(): FakeData {
     shiftEvents: [],
     pins: [],
     observations: [],
+    suspensions: [],
     flags: [],
     locations: [],
     checks: [],

@@ -13,6 +13,7 @@ import { listObservationsEndpoint } from "@shared/schemas/observations";
 import { listPinsEndpoint } from "@shared/schemas/pins";
 import { listFlagsEndpoint } from "@shared/schemas/queue";
 import { listShiftsEndpoint, type Shift } from "@shared/schemas/shifts";
+import { listSuspensionsEndpoint } from "@shared/schemas/suspensions";
 import { getChangedListsEndpoint, LIST_NAMES } from "@shared/schemas/sync";
 import { getVehicleEndpoint } from "@shared/schemas/vehicles";
 
@@ -100,6 +101,7 @@ export function addReadHandlers(api: FakeApi): void {
   api.setHandler(cachedLists.listPaymentSessionsEndpoint, () =>
     buildChangePage(data.paymentSessions),
   );
+  api.setHandler(listSuspensionsEndpoint, () => buildPage(data.suspensions));
   api.setHandler(listPinsEndpoint, () => buildPage(data.pins));
   api.setHandler(listObservationsEndpoint, () => buildPage(listObservations()));
   api.setHandler(getChargeEndpoint, ({ params }) => requireRecord(data.charges, params.id));

@@ -3,8 +3,8 @@ import { generateSignInCode, generateToken } from "@server/features/accounts/sec
 import { HttpError } from "@server/http/HttpError";
 import { toTimestamp } from "@shared/rules/time";
 import {
-  signOutEndpoint,
   SIGN_IN_CODE_LENGTH,
+  signOutEndpoint,
   startSignInEndpoint,
   verifySignInEndpoint,
 } from "@shared/schemas/auth";
@@ -14,14 +14,21 @@ import { createVoidRequestEndpoint } from "@shared/schemas/chargeReviews";
 import { createChargeEndpoint, reportClockChangeEndpoint } from "@shared/schemas/charges";
 import { createChecksEndpoint } from "@shared/schemas/checks";
 import { createLocationsEndpoint } from "@shared/schemas/locations";
-import { createObservationEndpoint, endObservationEndpoint } from "@shared/schemas/observations";
+import {
+  createObservationEndpoint,
+  endObservationEndpoint,
+  recordValvesEndpoint,
+  uploadObservationPhotoEndpoint,
+} from "@shared/schemas/observations";
 import { createPinEndpoint } from "@shared/schemas/pins";
 import { resolveFlagEndpoint } from "@shared/schemas/queue";
 import { createShiftEventEndpoint } from "@shared/schemas/shifts";
+import { createSuspensionEndpoint } from "@shared/schemas/suspensions";
 import { buildChargeNotice, buildChargeReview } from "@test/factories/entities";
 
 import type { FakeApi } from "./FakeApi";
 import { listShifts, requireRecord } from "./readHandlers";
+import { buildObservation } from "../../factories/issuing";
 
 export function addWriteHandlers(api: FakeApi): void {
   const { data } = api;
@@ -103,8 +110,17 @@ export function addWriteHandlers(api: FakeApi): void {
   api.setHandler(reportClockChangeEndpoint, ({ params }) => requireRecord(data.charges, params.id));
 
   api.setHandler(createObservationEndpoint, ({ body }) =>
-    insertOnce(data.observations, body, { ...body, ...getAgentFields(), endedAt: null }),
+    insertOnce(data.observations, body, buildObservation({ ...body, ...getAgentFields() })),
   );
+  api.setHandler(uploadObservationPhotoEndpoint, ({ params, body }) => {
+    const observation = requireRecord(data.observations, params.id);
+    insertOnce(observation.photos, body, body);
+    return observation;
+  });
+  api.setHandler(recordValvesEndpoint, ({ params, body }) =>
+    Object.assign(requireRecord(data.observations, params.id), { valves: body }),
+  );
+  api.setHandler(createSuspensionEndpoint, ({ body }) => insertOnce(data.suspensions, body, body));
 
   api.setHandler(endObservationEndpoint, ({ params, body }) => {
     const observation = requireRecord(data.observations, params.id);

@@ -3,21 +3,25 @@ import { and, eq, gte, lt, ne } from "drizzle-orm";
 import { findResolvedSourceFlag, hasEndedBy } from "@shared/rules/chargeSources";
 import { isCounted } from "@shared/rules/chargeState";
 import { MAX_CLOCK_ERROR_MS } from "@shared/rules/clock";
+import { findUncontrolledPeriod } from "@shared/rules/controlledHours";
 import { getLocalDayRange, type TimeRange } from "@shared/rules/time";
 import { REVIEW_REASONS, type ReviewReason } from "@shared/schemas/chargeReviews";
 import type { CreateCharge } from "@shared/schemas/charges";
 import type { Flag } from "@shared/schemas/queue";
+import type { Zone } from "@shared/schemas/zones";
 
 import { charges, observations, reviews, type violationCodes } from "../../../db/schema";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
 import { defineStatement, type Placeholders, selectScoped } from "../../../db/statements";
 import { hasAuthorisation } from "../../authorisations/history";
 import { matchChargeState } from "../../charges/stateCondition";
+import { listSuspensions } from "../../zones/suspensions";
 
 /** What the server knows when it receives a charge. */
 interface ChargeContext {
   timeZone: string;
   violationCode: typeof violationCodes.$inferSelect;
+  zone: Zone;
   wasZoneUnassigned: boolean;
   /** The source flag and the vehicle's open flags, before the charge resolves any. */
   flags: Flag[];
@@ -64,12 +68,23 @@ async function citesEndedObservation(
   return observation !== undefined && hasEndedBy(observation, issuedAt);
 }
 
+async function wasParkingFree(
+  db: ScopedDatabase,
+  { advisories, issuedAt }: CreateCharge,
+  { zone, violationCode, timeZone }: ChargeContext,
+): Promise<boolean> {
+  if (violationCode.appliesAtAllTimes || advisories?.includes("free_parking")) return false;
+  const rules = { zone, timeZone, suspensions: await listSuspensions(db, issuedAt) };
+  return findUncontrolledPeriod(rules, Date.parse(issuedAt)) !== null;
+}
+
 /** Opens the reviews that `charge` needs, and returns their number. The caller holds `lockPlate`. */
 export async function openNewChargeReviews(
   transaction: ScopedDatabase,
   charge: CreateCharge,
-  { timeZone, violationCode, wasZoneUnassigned, flags }: ChargeContext,
+  context: ChargeContext,
 ): Promise<number> {
+  const { timeZone, violationCode, wasZoneUnassigned, flags } = context;
   const { overrideReason, issuedAt } = charge;
   const isNeeded: Partial<Record<ReviewReason, boolean>> = {
     late_authorisation: !overrideReason && (await hasAuthorisation(transaction, charge)),
@@ -81,6 +96,7 @@ export async function openNewChargeReviews(
     observation_ended: await citesEndedObservation(transaction, charge),
     code_archived: violationCode.archivedAt !== null && violationCode.archivedAt <= issuedAt,
     clock_changed: Date.parse(issuedAt) > Date.now() + MAX_CLOCK_ERROR_MS,
+    free_parking: await wasParkingFree(transaction, charge, context),
   };
 
   const newReviews = REVIEW_REASONS.filter((reason) => isNeeded[reason]).map((reason) => ({

@@ -5,6 +5,8 @@ import {
   permitSchema,
   whitelistEntrySchema,
 } from "@shared/schemas/authorisations";
+import { violationCodeSchema } from "@shared/schemas/violationCodes";
+import { zoneSchema } from "@shared/schemas/zones";
 
 import {
   paymentSessions,
@@ -14,24 +16,9 @@ import {
   zones,
 } from "../../../db/schema";
 
-export const zoneFields = {
-  id: zones.id,
-  operatorId: zones.operatorId,
-  name: zones.name,
-  polygon: zones.polygon,
-  violationCodeIds: zones.violationCodeIds,
-  allowsAllCodes: zones.allowsAllCodes,
-  gracePeriodMinutes: zones.gracePeriodMinutes,
-};
+export const zoneFields = pick(zones, zoneSchema.keyof().options);
 
-export const violationCodeFields = {
-  id: violationCodes.id,
-  code: violationCodes.code,
-  description: violationCodes.description,
-  amountMinor: violationCodes.amountMinor,
-  currency: violationCodes.currency,
-  observationMinutes: violationCodes.observationMinutes,
-};
+export const violationCodeFields = pick(violationCodes, violationCodeSchema.keyof().options);
 
 export const permitFields = pick(permits, permitSchema.keyof().options);
 export const whitelistEntryFields = pick(whitelistEntries, whitelistEntrySchema.keyof().options);

@@ -10,13 +10,13 @@ import type { PhotoVariant } from "@shared/schemas/chargePhotos";
 
 import { MissingPhoto, MissingThumbnail } from "./MissingPhotoStates";
 
-interface ChargeImageProps {
+interface EvidenceImageProps {
   photo: EvidencePhoto;
   variant: PhotoVariant;
 }
 
 /** Fills its parent. A thumbnail is cropped to do so. */
-export function ChargeImage({ photo, variant }: ChargeImageProps): ReactNode {
+export function EvidenceImage({ photo, variant }: EvidenceImageProps): ReactNode {
   const { foregroundMuted } = usePalette();
   const { source, handleLoadError, retryDownload } = usePhotoSource(photo, variant);
   const [isLoaded, setIsLoaded] = useState(false);
