@@ -16,6 +16,7 @@ const TRANSFORMED_PACKAGES = [
   "standard-navigation",
   "@gorhom",
   "@shopify/flash-list",
+  "any-ascii",
   "p-limit",
   "yocto-queue",
   "supercluster",

@@ -3,7 +3,7 @@ import { authRoutes } from "./features/accounts/routes";
 import { agentRoutes } from "./features/agents/routes";
 import { disputeRoutes } from "./features/cases/disputes/routes";
 import { reviewRoutes } from "./features/cases/reviews/routes";
-import { printRoutes } from "./features/charges/prints/routes";
+import { attachmentRoutes } from "./features/charges/attachments/routes";
 import { chargeRoutes } from "./features/charges/routes";
 import { checkRoutes } from "./features/checks/routes";
 import { diagnosticRoutes } from "./features/diagnostics/routes";
@@ -35,7 +35,7 @@ export const routes: Route[] = [
   ...shiftRoutes,
   ...chargeRoutes,
   ...photoRoutes,
-  ...printRoutes,
+  ...attachmentRoutes,
   ...observationRoutes,
   ...pinRoutes,
   ...queueRoutes,

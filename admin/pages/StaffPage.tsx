@@ -87,6 +87,13 @@ function renderFields(user: User | undefined): ReactNode {
         description="Their invitation and sign-in codes go here."
       />
       <RoleField />
+      {user && (
+        <TextField
+          name="officerNumber"
+          label="Officer number"
+          description="Printed on their tickets in place of a name."
+        />
+      )}
       <ZonesField description="Officers see only these. Supervisors see every zone." />
       <SwitchField
         name="isAdministrator"

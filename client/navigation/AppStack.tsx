@@ -5,6 +5,7 @@ import {
 import type { ReactNode } from "react";
 
 import ChargeDetailScreen from "@/screens/officer/ChargeDetailScreen";
+import ChargeTextScreen from "@/screens/officer/ChargeTextScreen";
 import DataCollectionScreen from "@/screens/officer/DataCollectionScreen";
 import FlagScreen from "@/screens/officer/FlagScreen";
 import IssueChargeScreen from "@/screens/officer/IssueChargeScreen";
@@ -15,10 +16,10 @@ import PatrolScreen from "@/screens/officer/PatrolScreen";
 import PhotoViewerScreen from "@/screens/officer/PhotoViewerScreen";
 import PrinterScreen from "@/screens/officer/PrinterScreen";
 import PrintTicketScreen from "@/screens/officer/PrintTicketScreen";
+import ServiceScreen from "@/screens/officer/ServiceScreen";
 import SettingsScreen from "@/screens/officer/SettingsScreen";
 import ShiftSummaryScreen from "@/screens/officer/ShiftSummaryScreen";
 import SyncStatusScreen from "@/screens/officer/SyncStatusScreen";
-import VoidRequestScreen from "@/screens/officer/VoidRequestScreen";
 import AgentRouteScreen from "@/screens/supervisor/AgentRouteScreen";
 import AgentTimelineScreen from "@/screens/supervisor/AgentTimelineScreen";
 import DisputeDetailScreen from "@/screens/supervisor/DisputeDetailScreen";
@@ -57,7 +58,8 @@ export function AppStack(): ReactNode {
       />
       <Stack.Screen name="PrintTicket" component={PrintTicketScreen} />
       <Stack.Screen name="ChargeDetail" component={ChargeDetailScreen} />
-      <Stack.Screen name="VoidRequest" component={VoidRequestScreen} />
+      <Stack.Screen name="Service" component={ServiceScreen} />
+      <Stack.Screen name="ChargeText" component={ChargeTextScreen} />
       <Stack.Screen
         name="PhotoViewer"
         component={PhotoViewerScreen}

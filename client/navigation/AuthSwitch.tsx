@@ -16,12 +16,7 @@ export function AuthSwitch(): ReactNode {
     case "startFailed":
       return <FailureScreen title="Kerbline couldn't start" />;
     case "signedOut":
-      return (
-        <SignInScreen
-          hasSessionExpired={state.hasSessionExpired}
-          hasUnsyncedItems={state.hasUnsyncedItems}
-        />
-      );
+      return <SignInScreen {...state} />;
     case "signedIn":
       return <SignedInApp session={state.session} />;
   }

@@ -1,11 +1,12 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 
 import { IdleShiftGuard } from "@/components/shifts/IdleShiftGuard";
 import { useColourScheme, usePalette } from "@/context/ColourSchemeContext";
 import { SessionContext } from "@/context/SessionContext";
+import { settleInterruptedPrint } from "@/lib/printer/printJobs";
 import type { Session } from "@/lib/session/session";
 import { pollWithoutSocket } from "@/lib/sync/syncTriggers";
 
@@ -13,6 +14,8 @@ import { AppStack } from "./AppStack";
 import { NotificationRouter } from "./NotificationRouter";
 
 export function SignedInApp({ session }: { session: Session }): ReactNode {
+  useEffect(() => void settleInterruptedPrint(session).catch(session.reportError), [session]);
+
   const palette = usePalette();
   const navigationTheme: Theme = {
     dark: useColourScheme() === "dark",

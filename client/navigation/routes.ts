@@ -30,7 +30,8 @@ export type RootRoutes = {
   IssueCharge: undefined;
   PrintTicket: { chargeId: string; isJustIssued: boolean };
   ChargeDetail: { chargeId: string };
-  VoidRequest: { chargeId: string };
+  Service: { chargeId: string };
+  ChargeText: { chargeId: string; purpose: "voidRequest" | "note" };
   PhotoViewer: { chargeId: string; photoId: string };
   Patrol: undefined;
   Observations: undefined;

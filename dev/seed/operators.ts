@@ -1,7 +1,7 @@
 import type { Database } from "@server/db/database";
 import { operators, users, violationCodes, zoneAssignments, zones } from "@server/db/schema";
 import { type ScopedDatabase, scopeToOperator } from "@server/db/ScopedDatabase";
-import { DEFAULT_NOTICE_WORDING } from "@server/features/operators/service";
+import { NOTICE_PRESETS } from "@shared/rules/noticePresets";
 import { DAY_MS, toTimestamp } from "@shared/rules/time";
 import type { Zone } from "@shared/schemas/zones";
 
@@ -19,9 +19,7 @@ export const OPERATOR_SETTINGS = {
   timeZone: "Europe/London",
   currency: "GBP",
   defaultRegion: "GB",
-  discountPercent: 40,
-  discountDays: 14,
-  noticeWording: DEFAULT_NOTICE_WORDING,
+  ...NOTICE_PRESETS["Private land"],
 };
 
 const ZONE_RULES: Record<ZoneName, Partial<Zone>> = {

@@ -1,18 +1,23 @@
 import { compact } from "es-toolkit";
 
-import { CHARGE_STATUS_LABELS, formatVehicle } from "@shared/format/charge";
+import {
+  CHARGE_STATUS_LABELS,
+  formatLocation,
+  formatVehicle,
+  SERVICE_METHOD_LABELS,
+} from "@shared/format/charge";
 import { formatMoney } from "@shared/format/money";
 import { formatObservationPeriod } from "@shared/format/observationPeriod";
 import { formatCount } from "@shared/format/text";
 import { formatDateTime, formatDay } from "@shared/format/time";
 import { listReceivedPhotos } from "@shared/rules/chargePhotos";
 import { formatReference } from "@shared/rules/chargeReference";
-import { isDisputable, isPayable } from "@shared/rules/chargeState";
+import { isActive, isDisputable, isPayable } from "@shared/rules/chargeState";
 import { getDiscount } from "@shared/rules/discount";
 import { getLocalDay } from "@shared/rules/time";
 import type { Charge, ChargeStatus } from "@shared/schemas/charges";
 
-import type { Message } from "./messages";
+import { type Message, MESSAGES } from "./messages";
 import type { PageContext } from "./pageContext";
 import { DECISION_MESSAGES } from "../features/cases/disputes/decisionEmail";
 import { getChargePath } from "../features/operators/portalPaths";
@@ -35,6 +40,7 @@ interface ChargeView extends AmountView {
   plate: string;
   violationCode: string;
   violationDescription: string;
+  title: string;
   statusLabel: string;
   banner: Message | undefined;
   facts: Fact[];
@@ -69,13 +75,21 @@ const STATUS_BANNERS: Partial<Record<ChargeStatus, Message>> = {
   },
 };
 
+/** A correction can be for another vehicle, so neither banner reveals anything of it. */
+function getBanner(charge: Charge): Message | undefined {
+  if (charge.isSuspended) return MESSAGES.chargeSuspended;
+  if (charge.kind === "warning" && isActive(charge)) return MESSAGES.warning;
+  if (charge.replacedByChargeId && !isActive(charge)) return MESSAGES.chargeReplaced;
+  return STATUS_BANNERS[charge.status];
+}
+
 /** Describes what the motorist owes at the time `nowMs`. */
 export function buildAmountView(charge: Charge, timeZone: string, nowMs: number): AmountView {
   const fullAmount = formatMoney(charge.amountMinor, charge.currency);
   if (!isPayable(charge)) {
     return {
       amountDue: formatMoney(0, charge.currency),
-      amountExplanation: `The charge of ${fullAmount} no longer applies.`,
+      amountExplanation: isActive(charge) ? null : `The charge of ${fullAmount} no longer applies.`,
     };
   }
 
@@ -100,9 +114,10 @@ function listFacts(charge: Charge, timeZone: string): Fact[] {
   const observationPeriod = formatObservationPeriod(charge, timeZone);
   return compact([
     { label: "Vehicle", value: formatVehicle(charge) },
-    { label: "Location", value: charge.zoneName },
+    { label: "Location", value: formatLocation(charge) },
     observationPeriod ? { label: "Observed", value: observationPeriod } : null,
     { label: "Issued", value: formatDateTime(charge.issuedAt, timeZone) },
+    charge.service && { label: "Notice", value: SERVICE_METHOD_LABELS[charge.service.method] },
   ]);
 }
 
@@ -117,8 +132,9 @@ export function buildChargeView({ operator, slug }: PageContext, charge: Charge)
     plate: charge.plate,
     violationCode: charge.violationCode,
     violationDescription: charge.violationDescription,
-    statusLabel: STATUS_LABELS[charge.status],
-    banner: STATUS_BANNERS[charge.status],
+    statusLabel: charge.isSuspended ? "On hold" : STATUS_LABELS[charge.status],
+    title: charge.kind === "warning" ? "Warning notice" : "Parking charge",
+    banner: getBanner(charge),
     facts: listFacts(charge, timeZone),
     photoPaths: listReceivedPhotos(charge).map(({ id }) => `${path}/photos/${id}`),
     pendingPhotosLabel: pendingPhotoCount > 0 ? formatCount(pendingPhotoCount, "photo") : null,

@@ -19,6 +19,24 @@ export const MESSAGES = {
       "A new notice can take a few hours to reach us if it was issued without signal. " +
       "Keep your notice and try again later. If it still isn’t here tomorrow, contact us.",
   },
+  chargeSuspended: {
+    tone: "warning",
+    icon: "clock",
+    heading: "This notice is on hold",
+    text: "We are checking a correction to it. Don’t pay it for now. The outcome will appear here.",
+  },
+  chargeReplaced: {
+    tone: "success",
+    icon: "check-circle",
+    heading: "This notice was withdrawn",
+    text: "It had an error, so don’t pay it. If you were given a corrected notice, follow that one.",
+  },
+  warning: {
+    tone: "primary",
+    icon: "alert-circle",
+    heading: "This is only a warning",
+    text: "There is nothing to pay. Parking like this again may lead to a charge.",
+  },
   lookupFailed: {
     tone: "warning",
     icon: "clock",

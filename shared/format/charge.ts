@@ -1,7 +1,10 @@
-import { capitalize } from "es-toolkit";
+import { capitalize, compact } from "es-toolkit";
 
+import { formatMoney } from "./money";
 import { joinDetails } from "./text";
+import type { ChargeState } from "../rules/chargeState";
 import type { BodyType, Charge, ChargeNotice, ChargeStatus } from "../schemas/charges";
+import type { ServiceRecord } from "../schemas/chargeService";
 
 export const CHARGE_STATUS_LABELS: Record<ChargeStatus, string> = {
   draft: "Draft",
@@ -37,4 +40,33 @@ export function formatViolation(
   charge: Pick<ChargeNotice, "violationCode" | "violationDescription">,
 ): string {
   return joinDetails(charge.violationCode, charge.violationDescription);
+}
+
+export const SERVICE_METHOD_LABELS: Record<ServiceRecord["method"], string> = {
+  windscreen: "Fixed to the windscreen",
+  handed: "Handed to the driver",
+  drove_away: "Not served: vehicle drove away",
+  prevented: "Not served: officer was prevented",
+  unknown: "Service recorded",
+};
+
+/** `Level 2, Quay Garage` */
+export function formatLocation({
+  location,
+  zoneName,
+}: Pick<Charge, "location" | "zoneName">): string {
+  return compact([location, zoneName]).join(", ");
+}
+
+/** `£70.00` or `Warning` */
+export function formatChargeAmount({
+  kind,
+  amountMinor,
+  currency,
+}: Pick<Charge, "kind" | "amountMinor" | "currency">): string {
+  return kind === "warning" ? "Warning" : formatMoney(amountMinor, currency);
+}
+
+export function formatChargeStatus(charge: ChargeState): string {
+  return charge.isSuspended ? "Suspended" : CHARGE_STATUS_LABELS[charge.status];
 }

@@ -1,3 +1,5 @@
+import { uniq } from "es-toolkit";
+
 import { formatInstant } from "./time";
 import { getLocalDay } from "../rules/time";
 import type { ChargeNotice } from "../schemas/charges";
@@ -9,7 +11,8 @@ export function formatObservationPeriod(
 ): string | null {
   if (observedFrom === null) return null;
   const isSameDay = getLocalDay(observedFrom, timeZone) === getLocalDay(issuedAt, timeZone);
-  return [observedFrom, issuedAt]
-    .map((instant) => formatInstant(instant, timeZone, isSameDay ? "HH:mm" : "d MMM HH:mm"))
-    .join(" to ");
+  const pattern = isSameDay ? "HH:mm" : "d MMM HH:mm";
+  return uniq(
+    [observedFrom, issuedAt].map((instant) => formatInstant(instant, timeZone, pattern)),
+  ).join(" to ");
 }

@@ -12,6 +12,7 @@ export const REVIEW_REASON_LABELS: Record<ChargeReview["reason"], string> = {
   code_archived: "Violation was no longer in use",
   clock_changed: "Phone's clock was changed",
   free_parking: "Parking was free",
+  correction: "Corrected by the officer",
   unknown: "Other reason",
 };
 

@@ -28,6 +28,7 @@ interface AdvisoryInput {
   /** Null for a check across all of the user's zones. */
   zone: Zone | null;
   violationCodeId?: string | null;
+  replacesChargeId?: string | null;
   /** Absent if the chosen code applies at all times. */
   freeParking?: FreeParking | null;
   timeZone: string;
@@ -87,10 +88,11 @@ function findGracePeriod({ records, zone, nowMs }: AdvisoryInput): Advisory | nu
 function findDuplicateCharge(input: AdvisoryInput): Advisory | null {
   const { records, zone, timeZone, nowMs } = input;
   const charge = records.charges.find(
-    ({ zoneId, violationCodeId, status, issuedAt }) =>
+    ({ id, zoneId, violationCodeId, issuedAt, ...state }) =>
+      id !== input.replacesChargeId &&
       zoneId === zone?.id &&
       violationCodeId === input.violationCodeId &&
-      isCounted({ status }) &&
+      isCounted(state) &&
       getLocalDay(issuedAt, timeZone) === getLocalDay(nowMs, timeZone),
   );
   return charge ? { type: "duplicate_charge", charge } : null;

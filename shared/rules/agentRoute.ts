@@ -1,5 +1,6 @@
 import { sumBy, windowed } from "es-toolkit";
 
+import { MAX_USABLE_ACCURACY_M } from "./chargePosition";
 import { getDistanceMetres } from "./geometry";
 import { MINUTE_MS, type TimeRange } from "./time";
 import type { Coordinates } from "../schemas/common";
@@ -10,7 +11,6 @@ export const MIN_GAP_MS = 10 * MINUTE_MS;
 
 /** The first and last fixes of a segment also give the position this long before and after it. */
 const SEGMENT_MARGIN_MS = 2 * MINUTE_MS;
-const MAX_USABLE_ACCURACY_M = 50;
 const MIN_MOVEMENT_M = 15;
 /** An accuracy is a 68% radius, so two fixes of one position often differ by more than their sum. */
 const ACCURACY_MULTIPLIER = 1.5;

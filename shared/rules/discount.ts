@@ -8,15 +8,29 @@ interface Discount {
   lastDay: string;
 }
 
+type DatedCharge = Pick<ChargeNotice, "issuedAt" | "terms">;
+
+function getLastDay({ issuedAt, terms }: DatedCharge, dayCount: number, timeZone: string): string {
+  return addCalendarDays(
+    getLocalDay(issuedAt, timeZone),
+    terms?.countsIssueDay ? dayCount - 1 : dayCount,
+  );
+}
+
+/** Returns the last local day for payment, or null if the ticket states none. */
+export function getDueDay(charge: DatedCharge, timeZone: string): string | null {
+  return charge.terms?.paymentDays ? getLastDay(charge, charge.terms.paymentDays, timeZone) : null;
+}
+
 /** Returns the early-payment offer of `charge`, or null when it has none. */
 export function getDiscount(
-  charge: Pick<ChargeNotice, "amountMinor" | "discountPercent" | "discountDays" | "issuedAt">,
+  charge: DatedCharge & Pick<ChargeNotice, "amountMinor" | "discountPercent" | "discountDays">,
   timeZone: string,
 ): Discount | null {
-  const { amountMinor, discountPercent, discountDays, issuedAt } = charge;
+  const { amountMinor, discountPercent, discountDays } = charge;
   if (discountPercent === null || discountDays === null) return null;
   return {
     amountMinor: Math.floor((amountMinor * (100 - discountPercent)) / 100),
-    lastDay: addCalendarDays(getLocalDay(issuedAt, timeZone), discountDays),
+    lastDay: getLastDay(charge, discountDays, timeZone),
   };
 }

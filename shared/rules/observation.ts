@@ -1,4 +1,4 @@
-import { type ChargeState, isCounted } from "./chargeState";
+import { type ChargeState, isActive } from "./chargeState";
 import { DAY_MS } from "./time";
 import type { Charge } from "../schemas/charges";
 import type { Observation } from "../schemas/observations";
@@ -33,7 +33,7 @@ export function isEndedByCharge(observation: StartedObservation, charge: Observe
   if (
     charge.plate !== observation.plate ||
     charge.issuedAt < observation.startedAt ||
-    !isCounted(charge)
+    !isActive(charge)
   )
     return false;
   return (

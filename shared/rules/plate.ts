@@ -69,3 +69,11 @@ export function buildPlatePattern(searchText: string): string {
     return confusions ? `[${character}${confusions}]` : escapeRegExp(character);
   }).join("");
 }
+
+/** Replaces each Greek or Cyrillic letter that looks like a Latin one, as on a European plate. */
+export function toLatinLookAlikes(plate: string): string {
+  return plate.replace(/[\u0370-\u04FF]/g, (letter) => {
+    const key = PLATE_FOLDS.get(letter) ?? letter;
+    return CONFUSIONS[key]?.match(/[A-Z]/)?.[0] ?? key;
+  });
+}

@@ -1,11 +1,15 @@
+import { compact } from "es-toolkit";
+
 import { formatReference, getChargeReference } from "./chargeReference";
-import { getDiscount } from "./discount";
+import { getDiscount, getDueDay } from "./discount";
+import { getDefaultTerms } from "./noticeTerms";
 import { formatVehicle, formatViolation } from "../format/charge";
 import { formatMoney } from "../format/money";
 import { formatObservationPeriod } from "../format/observationPeriod";
 import { formatDateTime, formatDay, formatTime } from "../format/time";
 import type { Operator } from "../schemas/accounts";
 import type { Charge } from "../schemas/charges";
+import type { NoticeTerms } from "../schemas/noticeFormat";
 
 export type TicketTextStyle = "title" | "plate" | "emphasis" | "body" | "smallPrint";
 
@@ -23,7 +27,14 @@ export type Ticket = TicketBlock[];
 export type TicketCharge = Pick<
   Charge,
   | "id"
+  | "kind"
+  | "terms"
   | "plate"
+  | "region"
+  | "registrationExpiry"
+  | "vinSuffix"
+  | "location"
+  | "officerNumber"
   | "make"
   | "model"
   | "colour"
@@ -51,8 +62,11 @@ function buildTexts(style: TicketTextStyle, ...texts: string[]): TicketBlock[] {
   return texts.filter((text) => text.trim() !== "").map((text) => ({ type: "text", style, text }));
 }
 
-function buildFields(valuesByLabel: Record<string, string>): TicketBlock[] {
-  return Object.entries(valuesByLabel).map(([label, value]) => ({ type: "field", label, value }));
+/** Returns one block for each of `fields` that has a value. */
+function buildFields(
+  ...fields: [label: string, value: string | null | undefined | false][]
+): TicketBlock[] {
+  return fields.flatMap(([label, value]) => (value ? { type: "field", label, value } : []));
 }
 
 function formatDiscountOffer(charge: TicketCharge, timeZone: string): string {
@@ -62,29 +76,45 @@ function formatDiscountOffer(charge: TicketCharge, timeZone: string): string {
   return `${amount} if paid by ${formatDay(discount.lastDay, "d MMMM yyyy")}`;
 }
 
-/** Builds the next ticket of `charge`, which is a copy if one has been printed before. */
-export function buildTicket(charge: TicketCharge, operator: TicketOperator): Ticket {
-  const { timeZone } = operator;
-  const portalUrl = operator.portalUrl.replace(/\/$/, "");
-  const creditor = [operator.name, operator.postalAddress].filter(Boolean).join(", ");
+function buildFacts(charge: TicketCharge, terms: NoticeTerms, timeZone: string): TicketBlock[] {
+  const { hasRegistrationFields, homeRegion } = terms;
+  return buildFields(
+    ["Reference", formatReference(getChargeReference(charge.id))],
+    ["Vehicle", formatVehicle(charge)],
+    ["Registered in", homeRegion !== null && charge.region !== homeRegion && charge.region],
+    ["Registration expires", hasRegistrationFields && (charge.registrationExpiry ?? "Not visible")],
+    ["VIN ends", hasRegistrationFields && (charge.vinSuffix ?? "Not visible")],
+    [terms.zoneLabel, charge.zoneName],
+    ["Location", charge.location],
+    [
+      "Observed",
+      formatObservationPeriod(charge, timeZone) ?? formatTime(charge.issuedAt, timeZone),
+    ],
+    [terms.issueTimeLabel, formatDateTime(charge.issuedAt, timeZone)],
+    [terms.violationLabel, formatViolation(charge)],
+    ["Officer", charge.officerNumber],
+  );
+}
 
+function buildDemand(
+  charge: TicketCharge,
+  terms: NoticeTerms,
+  operator: TicketOperator,
+): TicketBlock[] {
+  const portalUrl = (terms.portalUrl ?? operator.portalUrl).replace(/\/$/, "");
+  const dueDay = getDueDay(charge, operator.timeZone);
   return [
-    ...buildTexts("title", "PARKING CHARGE NOTICE", charge.printCount > 0 ? "COPY" : ""),
-    ...buildTexts("body", operator.name),
-    DIVIDER,
-    ...buildTexts("plate", charge.plate),
-    DIVIDER,
-    ...buildFields({
-      Reference: formatReference(getChargeReference(charge.id)),
-      Vehicle: formatVehicle(charge),
-      Zone: charge.zoneName,
-      Observed: formatObservationPeriod(charge, timeZone) ?? formatTime(charge.issuedAt, timeZone),
-      Issued: formatDateTime(charge.issuedAt, timeZone),
-      Violation: formatViolation(charge),
-    }),
-    DIVIDER,
-    { type: "total", label: "Amount due", value: formatMoney(charge.amountMinor, charge.currency) },
-    ...buildTexts("emphasis", formatDiscountOffer(charge, timeZone)),
+    {
+      type: "total",
+      label: terms.amountLabel,
+      value: formatMoney(charge.amountMinor, charge.currency),
+    },
+    ...buildFields(["Due by", dueDay && formatDay(dueDay, "d MMMM yyyy")]),
+    ...buildTexts(
+      "emphasis",
+      formatDiscountOffer(charge, operator.timeZone),
+      terms.paymentInstructions,
+    ),
     DIVIDER,
     { type: "qrCode", url: `${portalUrl}/charges/${charge.id}` },
     ...buildTexts(
@@ -93,12 +123,42 @@ export function buildTicket(charge: TicketCharge, operator: TicketOperator): Tic
       portalUrl,
     ),
     DIVIDER,
+    ...buildTexts("smallPrint", terms.wording, `${terms.issuerLabel}: ${formatIssuer(terms)}`),
+  ];
+}
+
+function buildWarning(terms: NoticeTerms): TicketBlock[] {
+  return [
+    ...buildTexts("emphasis", "There is nothing to pay."),
+    ...buildTexts("body", "Parking like this again may lead to a charge."),
+    DIVIDER,
+    ...buildTexts("smallPrint", `Issued by ${formatIssuer(terms)}`),
+  ];
+}
+
+function formatIssuer({ operatorName, postalAddress }: NoticeTerms): string {
+  return compact([operatorName, postalAddress]).join(", ");
+}
+
+/** Builds the next ticket of `charge`, which is a copy if one has been printed before. */
+export function buildTicket(charge: TicketCharge, operator: TicketOperator): Ticket {
+  const terms = charge.terms ?? getDefaultTerms(operator);
+  const isWarning = charge.kind === "warning";
+
+  return [
     ...buildTexts(
-      "smallPrint",
-      operator.noticeWording,
-      `Creditor: ${creditor}`,
-      `Charge ID: ${charge.id}`,
+      "title",
+      isWarning ? "WARNING NOTICE" : terms.title,
+      charge.printCount > 0 ? "COPY" : "",
     ),
+    ...buildTexts("body", terms.operatorName),
+    DIVIDER,
+    ...buildTexts("plate", charge.plate),
+    DIVIDER,
+    ...buildFacts(charge, terms, operator.timeZone),
+    DIVIDER,
+    ...(isWarning ? buildWarning(terms) : buildDemand(charge, terms, operator)),
+    ...buildTexts("smallPrint", `${isWarning ? "Notice" : "Charge"} ID: ${charge.id}`),
   ];
 }
 
@@ -107,7 +167,7 @@ export function buildTestTicket(operator: TicketOperator, printedAt: string): Ti
     ...buildTexts("title", "TEST PRINT"),
     ...buildTexts("body", operator.name),
     DIVIDER,
-    ...buildFields({ Printed: formatDateTime(printedAt, operator.timeZone) }),
+    ...buildFields(["Printed", formatDateTime(printedAt, operator.timeZone)]),
     DIVIDER,
     { type: "qrCode", url: operator.portalUrl },
     ...buildTexts("emphasis", "This is not a parking charge notice."),

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { createTextSchema, currencySchema, emailSchema, idSchema, regionSchema } from "./common";
+import { noticeFormatSchema, officerNumberSchema } from "./noticeFormat";
 
 export const ROLES = ["officer", "supervisor"] as const;
 export const roleSchema = z.enum(ROLES);
@@ -14,6 +15,8 @@ export const userSchema = z.object({
   name: nameSchema,
   email: emailSchema,
   role: roleSchema.nullable(),
+  /** Identifies the user on tickets, which never show a name. */
+  officerNumber: officerNumberSchema,
   /** The assigned zones. A supervisor can use every zone, whatever this lists. */
   zoneIds: z.array(idSchema),
   active: z.boolean(),
@@ -37,6 +40,7 @@ export const operatorSchema = z.object({
   discountPercent: discountPercentSchema.nullable(),
   discountDays: discountDaysSchema.nullable(),
   noticeWording: z.string(),
+  noticeFormat: noticeFormatSchema,
 });
 export type Operator = z.infer<typeof operatorSchema>;
 

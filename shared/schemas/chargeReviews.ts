@@ -21,6 +21,7 @@ export const REVIEW_REASONS = [
   "code_archived",
   "clock_changed",
   "free_parking",
+  "correction",
 ] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];
 

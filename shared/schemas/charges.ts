@@ -1,9 +1,11 @@
 import { z } from "zod";
 
 import { discountDaysSchema, discountPercentSchema } from "./accounts";
+import { chargeNoteSchema } from "./chargeNotes";
 import { capturedPhotoSchema, chargePhotoSchema } from "./chargePhotos";
 import { chargePrintSchema } from "./chargePrints";
 import { chargeReviewSchema } from "./chargeReviews";
+import { serviceRecordSchema } from "./chargeService";
 import {
   accuracySchema,
   amountMinorSchema,
@@ -21,8 +23,9 @@ import {
   timestampSchema,
 } from "./common";
 import { defineEndpoint } from "./endpoint";
+import { noticeTermsSchema, officerNumberSchema } from "./noticeFormat";
 import { violationCodeSchema } from "./violationCodes";
-import { zoneSchema } from "./zones";
+import { locationSchema, zoneSchema } from "./zones";
 
 export const MAX_PHOTO_COUNT = 6;
 export const MIN_OVERRIDE_REASON_LENGTH = 10;
@@ -54,6 +57,8 @@ export const ADVISORY_TYPES = [
   "free_parking",
 ] as const;
 export type AdvisoryType = (typeof ADVISORY_TYPES)[number];
+
+export const CHARGE_KINDS = ["charge", "warning"] as const;
 
 export const ZONE_SOURCES = ["gps", "manual"] as const;
 
@@ -99,11 +104,27 @@ const optionalFieldsSchema = z.object({
   accuracyM: accuracySchema.nullable(),
   /** The time of the location fix, which can be long before `issuedAt` in a garage. */
   positionAt: timestampSchema.nullable(),
-  /** The start of the observation that preceded the charge. */
+  /** The start of the observation, or else the check, that led to the charge. */
   observedFrom: timestampSchema.nullable(),
   /** The flag and the observation from which the charge was started. Version 1.0 sent neither. */
   queueItemId: idSchema.nullish(),
   observationId: idSchema.nullish(),
+  /** By default, `warning` if `amountMinor` is 0. */
+  kind: z.enum(CHARGE_KINDS).optional(),
+  /** The street or bay. */
+  location: locationSchema.nullish(),
+  registrationExpiry: z
+    .string()
+    .regex(/^(0[1-9]|1[0-2])\/\d\d$/, "Enter a month and year such as 03/27")
+    .nullish(),
+  vinSuffix: z
+    .string()
+    .regex(/^[A-Z\d]{4}$/, "Enter the last four characters")
+    .nullish(),
+  /** The issuer's charge of the same day that this one corrects. It can share that one's photos. */
+  replacesChargeId: idSchema.nullish(),
+  terms: noticeTermsSchema.nullish(),
+  officerNumber: officerNumberSchema.nullish(),
   // What the ticket says. For a field that is omitted, the server copies its current value.
   violationCode: violationCodeSchema.shape.code,
   violationDescription: violationCodeSchema.shape.description,
@@ -113,7 +134,12 @@ const optionalFieldsSchema = z.object({
   discountDays: discountDaysSchema.nullable(),
 });
 
-export const createChargeSchema = requiredFieldsSchema.extend(optionalFieldsSchema.partial().shape);
+export const createChargeSchema = requiredFieldsSchema
+  .extend(optionalFieldsSchema.partial().shape)
+  .refine(({ kind, amountMinor }) => kind !== "warning" || amountMinor === 0, {
+    path: ["amountMinor"],
+    error: "Expected 0 for a warning",
+  });
 export type CreateCharge = z.infer<typeof createChargeSchema>;
 
 /** Everything that is fixed when the officer taps Issue. The phone sends all of it. */
@@ -129,7 +155,14 @@ export const chargeSchema = chargeNoticeSchema.extend({
   agentId: idSchema,
   agentName: z.string(),
   reference: z.string(),
+  /** Increases with each change to the charge's state or records. */
+  version: z.int(),
+  kind: z.enum(CHARGE_KINDS).catch("charge"),
   status: chargeStatusSchema,
+  /** The correction of this charge. */
+  replacedByChargeId: idSchema.nullable(),
+  /** True while a supervisor has to choose between this charge and its correction. */
+  isSuspended: z.boolean(),
   /** Null on the phone until the server confirms the charge. */
   receivedAt: timestampSchema.nullable(),
   printCount: z.int(),
@@ -138,6 +171,11 @@ export const chargeSchema = chargeNoticeSchema.extend({
   photos: z.array(chargePhotoSchema),
   /** The received photos of the observation `observationId`. */
   observationPhotos: z.array(capturedPhotoSchema),
+  service: serviceRecordSchema.nullable(),
+  /** The entries of `service.photoIds` that the server has received. */
+  servicePhotos: z.array(capturedPhotoSchema),
+  /** Oldest first. */
+  addedNotes: z.array(chargeNoteSchema),
   reviews: z.array(chargeReviewSchema),
 });
 export type Charge = z.infer<typeof chargeSchema>;
@@ -154,13 +192,15 @@ export const createChargeEndpoint = defineEndpoint({
 export const listChargesEndpoint = defineEndpoint({
   method: "get",
   path: "/charges",
-  summary: "List the user's own charges, newest first",
+  summary: "List charges, newest first",
   access: "agent",
   query: pageQuerySchema.extend({
     from: daySchema.optional(),
     to: daySchema.optional(),
     status: z.enum(STORED_CHARGE_STATUSES).optional(),
-    /** Part of a plate or of a reference. */
+    /** `all` adds the other charges that the user can read. */
+    issuer: z.enum(["me", "all"]).optional(),
+    /** Part of a plate or of a reference. With `issuer=all`, the start of one. */
     search: createTextSchema(40).optional(),
   }),
   response: createPageSchema(chargeSchema),

@@ -31,6 +31,8 @@ export const chargeSummarySchema = chargeSchema.pick({
   id: true,
   reference: true,
   status: true,
+  kind: true,
+  isSuspended: true,
   plate: true,
   violationCode: true,
   violationDescription: true,

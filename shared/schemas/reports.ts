@@ -19,6 +19,8 @@ const reportFilterSchema = z
 export type ReportFilter = z.infer<typeof reportFilterSchema>;
 
 const reportSummarySchema = z.object({
+  /** Warnings are in no other figure. */
+  warningCount: z.int(),
   chargeCount: z.int(),
   countsByStatus: z.record(z.string(), z.int()),
   /** The value of the charges that are not cancelled. An operator can change its currency. */

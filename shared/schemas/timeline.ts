@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { chargeSchema } from "./charges";
+import { serviceRecordSchema } from "./chargeService";
 import {
   createOpenEnum,
   daySchema,
@@ -24,6 +25,7 @@ export const ACTIVITY_TYPES = [
   "resolve",
   "break_start",
   "break_end",
+  "service",
 ] as const;
 export type ActivityType = (typeof ACTIVITY_TYPES)[number];
 
@@ -59,6 +61,9 @@ const knownEventSchema = z.discriminatedUnion("type", [
       amountMinor: true,
       currency: true,
       status: true,
+      kind: true,
+      isSuspended: true,
+      replacesChargeId: true,
       overrideReason: true,
     })
     .extend({
@@ -74,6 +79,13 @@ const knownEventSchema = z.discriminatedUnion("type", [
     plate: plateSchema,
     /** 1 for the first print of the charge. */
     printNumber: z.int(),
+  }),
+  z.object({
+    ...eventFields,
+    type: z.literal("service"),
+    chargeId: idSchema,
+    plate: plateSchema,
+    method: serviceRecordSchema.shape.method,
   }),
   flagSchema.pick({ plate: true, reason: true, flaggedAt: true, chargeId: true }).extend({
     ...eventFields,

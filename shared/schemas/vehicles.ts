@@ -25,6 +25,8 @@ export const vehicleChargeSchema = chargeSchema.pick({
   zoneName: true,
   issuedAt: true,
   status: true,
+  kind: true,
+  isSuspended: true,
 });
 export type VehicleCharge = z.infer<typeof vehicleChargeSchema>;
 

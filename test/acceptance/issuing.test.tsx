@@ -41,6 +41,7 @@ async function issueChargeOffline() {
   await openReview();
   await issueCharge();
   await pressControl("Skip");
+  await pressControl("Later");
   return { operator, services, session };
 }
 

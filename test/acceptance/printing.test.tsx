@@ -43,11 +43,12 @@ it("acceptance check 7: Reprint from History with the printer on again gives pri
   const { officer, printer } = await issueAndPrintWithPrinterOff();
   await screen.findByText("Error");
   await pressControl("Skip");
+  await pressControl("Later");
   printer.connectionFault = null;
 
   await pressTab("History");
   await pressControl(new RegExp(TEST_PLATE));
-  await pressControl("Reprint");
+  await pressControl("Print");
   await pressControl("Print");
 
   expect(await screen.findByText("1 print")).toBeOnTheScreen();

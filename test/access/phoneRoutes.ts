@@ -2,11 +2,13 @@ import { randomUUID } from "node:crypto";
 
 import { getLocalDay } from "@shared/rules/time";
 
+import type { RecordIds } from "./fixture";
 import {
   type AccessTable,
   ANY_AGENT,
   ANY_SUPERVISOR,
   ISSUER,
+  OPERATOR_ADMINISTRATOR,
   OPERATOR_SUPERVISOR,
   ZONE_AGENT,
 } from "./outcomes";
@@ -31,6 +33,13 @@ const REPORT_ROW = {
   expected: ANY_SUPERVISOR,
   buildInput: () => ({ query: { from: TODAY, to: TODAY } }),
 };
+
+function buildNoteInput(ids: RecordIds) {
+  return {
+    params: { id: ids.chargeId },
+    body: { id: randomUUID(), text: "The driver returned.", at: NOW },
+  };
+}
 
 export const PHONE_ROUTES: AccessTable = {
   "GET /health": { expected: "allowed" },
@@ -101,6 +110,18 @@ export const PHONE_ROUTES: AccessTable = {
       params: { id: ids.chargeId },
       body: { id: randomUUID(), reason: "Wrong plate" },
     }),
+  },
+  "POST /charges/:id/service": {
+    expected: ISSUER,
+    buildInput: (ids) => ({
+      params: { id: ids.chargeId },
+      body: { id: randomUUID(), method: "handed", at: NOW },
+    }),
+  },
+  "POST /charges/:id/notes": { expected: ZONE_AGENT, buildInput: buildNoteInput },
+  "POST /admin/api/charges/:id/notes": {
+    expected: OPERATOR_ADMINISTRATOR,
+    buildInput: buildNoteInput,
   },
   "POST /charges/:id/clock-change": {
     expected: ISSUER,

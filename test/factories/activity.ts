@@ -55,6 +55,8 @@ export function buildEvent(type: ActivityType, at: string, overrides: object = {
       amountMinor: 7000,
       currency: "GBP",
       status: "issued",
+      kind: "charge",
+      isSuspended: false,
       overrideReason: null,
       isUnderReview: false,
     },

@@ -1,6 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import { cloneDeep } from "es-toolkit";
+
 import { toQueuedCharge } from "@/lib/charges/localCharges";
+import { DEFAULT_NOTICE_FORMAT } from "@shared/rules/noticeTerms";
 import { DAY_MS, HOUR_MS, toTimestamp } from "@shared/rules/time";
 import type { Operator, User } from "@shared/schemas/accounts";
 import type { PaymentSession, Permit, WhitelistEntry } from "@shared/schemas/authorisations";
@@ -54,6 +57,7 @@ export function buildOperator(overrides: Partial<Operator> = {}): Operator {
     discountPercent: 40,
     discountDays: 14,
     noticeWording: "The driver must pay this charge.",
+    noticeFormat: DEFAULT_NOTICE_FORMAT,
     ...overrides,
   };
 }
@@ -65,6 +69,7 @@ export function buildUser(overrides: Partial<User> = {}): User {
     name: "Priya Nair",
     email: `${randomUUID()}@operator.test`,
     role: "officer",
+    officerNumber: "214",
     zoneIds: [],
     active: true,
     isAdministrator: false,
@@ -185,7 +190,12 @@ export function buildChargeNotice(overrides: Partial<ChargeNotice> = {}): Charge
 
 export function buildCharge(overrides: Partial<Charge & ChargeNotice> = {}): Charge {
   const queuedCharge = toQueuedCharge(buildChargeNotice(overrides), buildUser());
-  return { ...queuedCharge, status: "issued", receivedAt: queuedCharge.issuedAt, ...overrides };
+  return {
+    ...cloneDeep(queuedCharge),
+    status: "issued",
+    receivedAt: queuedCharge.issuedAt,
+    ...overrides,
+  };
 }
 
 export function buildFlag(overrides: Partial<Flag> = {}): Flag {

@@ -3,7 +3,17 @@ import { hash } from "node:crypto";
 import { eq } from "drizzle-orm";
 import { compact, difference, keyBy, uniq } from "es-toolkit";
 
-import { activityEvents, chargePrints, charges, flags, photos, sweepPins } from "@server/db/schema";
+import {
+  activityEvents,
+  chargeNotes,
+  chargePrints,
+  charges,
+  flags,
+  observations,
+  photos,
+  serviceRecords,
+  sweepPins,
+} from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
 import { chargeFields } from "@server/features/charges/fields";
 import type { PhotoStorage } from "@server/features/photos/photoStorage";
@@ -17,22 +27,26 @@ export const NO_DISCREPANCIES = {
   duplicatedActivityEvents: 0,
   wrongPhotoHashes: 0,
   wrongPrintCounts: 0,
+  wrongStatuses: 0,
 };
 
-/** Lists the ids of the charges, prints, pins and resolved flags that `jobs` recorded. */
-function listExpectedIds(jobs: Job[]): string[] {
+const NAMES_WITH_EVENTS = ["charge", "print", "pin", "service"];
+const RECORD_NAMES = [...NAMES_WITH_EVENTS, "note", "observation"];
+
+/** Lists the ids of the resolved flags, and of the records of `entityNames`, that `jobs` wrote. */
+function listExpectedIds(jobs: Job[], entityNames: string[]): string[] {
   const recordIds = jobs
     .flatMap((job) => job.writes)
-    .filter(({ entity }) => ["charge", "print", "pin"].includes(entity.name))
+    .filter(({ entity }) => entityNames.includes(entity.name))
     .map(({ payload }) => payload.id);
   return [...recordIds, ...uniq(compact(jobs.map((job) => job.queueItemId)))];
 }
 
 async function listStoredIds(db: ScopedDatabase): Promise<string[]> {
   const rowLists = await Promise.all([
-    db.select({ id: charges.id }, charges),
-    db.select({ id: chargePrints.id }, chargePrints),
-    db.select({ id: sweepPins.id }, sweepPins),
+    ...[charges, chargePrints, sweepPins, serviceRecords, chargeNotes, observations].map((table) =>
+      db.select({ id: table.id }, table),
+    ),
     db.select({ id: flags.id }, flags, eq(flags.status, "resolved")),
   ]);
   return rowLists.flat().map(({ id }) => id);
@@ -72,11 +86,10 @@ export async function countDiscrepancies(
   photoStorage: PhotoStorage,
   jobs: Job[],
 ): Promise<typeof NO_DISCREPANCIES> {
-  const expectedIds = listExpectedIds(jobs);
   const eventRows = await db.select({ refId: activityEvents.refId }, activityEvents);
-  const records = compareIds(expectedIds, await listStoredIds(db));
+  const records = compareIds(listExpectedIds(jobs, RECORD_NAMES), await listStoredIds(db));
   const events = compareIds(
-    expectedIds,
+    listExpectedIds(jobs, NAMES_WITH_EVENTS),
     eventRows.map(({ refId }) => refId),
   );
   const chargesById = keyBy(await db.select(chargeFields, charges), (charge) => charge.id);
@@ -87,6 +100,9 @@ export async function countDiscrepancies(
     lostActivityEvents: events.lost,
     duplicatedActivityEvents: events.duplicated,
     wrongPhotoHashes: await countWrongPhotos(db, photoStorage, jobs),
+    wrongStatuses: jobs.filter(
+      (job) => (chargesById[job.notice.id]?.status === "cancelled") !== job.hasCorrection,
+    ).length,
     wrongPrintCounts: jobs.filter(
       (job) => chargesById[job.notice.id]?.printCount !== job.printCount,
     ).length,

@@ -16,6 +16,8 @@ const planArbitrary = fc.record({
   photoCount: fc.integer({ min: 1, max: 3 }),
   printCount: fc.nat(2),
   hasPin: fc.boolean(),
+  isWarning: fc.boolean(),
+  hasCorrection: fc.boolean(),
   resolvesFlag: fc.boolean(),
 });
 
@@ -59,8 +61,8 @@ it("counts the records of a job that never synced as lost", async () => {
   const job = buildJob(operator, { photoCount: 2, printCount: 1, hasPin: true });
 
   expect(await countDiscrepancies(operator.db, server.photoStorage, [job])).toMatchObject({
-    lostRecords: 3,
-    wrongPhotoHashes: 2,
+    lostRecords: 6,
+    wrongPhotoHashes: 4,
     wrongPrintCounts: 1,
   });
 });

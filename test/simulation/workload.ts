@@ -4,8 +4,11 @@ import { setTimeout } from "node:timers/promises";
 import { range } from "es-toolkit";
 
 import { chargeEntity } from "@/lib/charges/chargeEntity";
+import { noteEntity } from "@/lib/charges/noteEntity";
 import { photoEntity } from "@/lib/charges/photoEntity";
 import { printEntity } from "@/lib/charges/printEntity";
+import { serviceEntity } from "@/lib/charges/serviceEntity";
+import { observationEntity, observationPhotoEntity } from "@/lib/observations/observationEntities";
 import { buildWrite, type OutboxWrite } from "@/lib/outbox/outboxEntity";
 import { resolutionEntity } from "@/lib/queue/resolutionEntity";
 import { pinEntity } from "@/lib/sweep/pinEntity";
@@ -22,6 +25,8 @@ interface JobPlan {
   photoCount: number;
   printCount: number;
   hasPin: boolean;
+  isWarning: boolean;
+  hasCorrection: boolean;
   /** The flag that the charge resolves. Several jobs can compete for one. */
   queueItemId: string | undefined;
 }
@@ -35,10 +40,43 @@ export interface Job extends JobPlan {
 
 export function buildJob(operator: TestOperator, plan: JobPlan): Job {
   const photoIds = range(plan.photoCount).map(() => randomUUID());
-  const notice = operator.buildNotice({ photoIds, plate: randomUUID().slice(0, 8).toUpperCase() });
+  const [observationId, observationPhotoId, serviceId, servicePhotoId] = [
+    randomUUID(),
+    randomUUID(),
+    randomUUID(),
+    randomUUID(),
+  ];
+  const notice = operator.buildNotice({
+    photoIds,
+    plate: randomUUID().slice(0, 8).toUpperCase(),
+    observationId,
+    ...(plan.isWarning && { kind: "warning", amountMinor: 0 }),
+  });
   const { id: chargeId, issuedAt: at, plate, zoneId } = notice;
 
-  const writes: OutboxWrite[] = [buildWrite(chargeEntity, notice)];
+  const writes: OutboxWrite[] = [
+    buildWrite(observationEntity, { ...notice, id: observationId, startedAt: at }),
+    buildWrite(observationPhotoEntity, { id: observationPhotoId, observationId, takenAt: at }),
+    buildWrite(chargeEntity, notice),
+    buildWrite(serviceEntity, {
+      id: serviceId,
+      chargeId,
+      method: "windscreen",
+      at,
+      photoIds: [servicePhotoId],
+    }),
+    buildWrite(photoEntity, { id: servicePhotoId, chargeId, serviceId, takenAt: at }),
+    buildWrite(noteEntity, { id: randomUUID(), chargeId, text: "The driver returned.", at }),
+  ];
+  if (plan.hasCorrection)
+    writes.push(
+      buildWrite(chargeEntity, {
+        ...notice,
+        id: randomUUID(),
+        colour: "red",
+        replacesChargeId: chargeId,
+      }),
+    );
   for (const id of photoIds) {
     writes.push(buildWrite(photoEntity, { id, chargeId, takenAt: at }));
   }
@@ -64,7 +102,10 @@ export function buildJob(operator: TestOperator, plan: JobPlan): Job {
 
   // Bytes after a JPEG's end marker are ignored by decoders, and give each photo its own digest.
   const photos = new Map<string, Buffer>(
-    photoIds.map((id) => [id, Buffer.concat([DEFAULT_PICTURE, Buffer.from(id)])]),
+    [...photoIds, observationPhotoId, servicePhotoId].map((id) => [
+      id,
+      Buffer.concat([DEFAULT_PICTURE, Buffer.from(id)]),
+    ]),
   );
   return { ...plan, notice, photos, writes };
 }

@@ -4,13 +4,8 @@ import type { ReactNode } from "react";
 
 import type { OperatorDetails } from "@shared/schemas/console/operator";
 
-import {
-  NumberField,
-  OptionalTextField,
-  SelectField,
-  TextAreaField,
-  TextField,
-} from "../form/inputFields";
+import { NoticeFields } from "./NoticeFields";
+import { OptionalTextField, SelectField, TextAreaField, TextField } from "../form/inputFields";
 import { BreakableText } from "../ui/BreakableText";
 import { SectionCard } from "../ui/SectionCard";
 
@@ -26,7 +21,7 @@ export function SettingsFields({ operator }: { operator: OperatorDetails }): Rea
         <TextAreaField
           name="postalAddress"
           label="Postal address"
-          description="Printed on each ticket as the creditor's address."
+          description="Printed on each ticket."
         />
         <SelectField
           name="timeZone"
@@ -39,26 +34,7 @@ export function SettingsFields({ operator }: { operator: OperatorDetails }): Rea
           <TextField name="defaultRegion" label="Default plate region" />
         </SimpleGrid>
       </SectionCard>
-      <SectionCard title="Ticket">
-        <SimpleGrid cols={{ base: 1, xs: 2 }}>
-          <NumberField
-            name="discountPercent"
-            label="Discount (optional)"
-            rightSection="%"
-            description="The percentage off for paying early."
-          />
-          <NumberField
-            name="discountDays"
-            label="Discount period (days)"
-            description="How long the discount lasts."
-          />
-        </SimpleGrid>
-        <TextAreaField
-          name="noticeWording"
-          label="Notice wording"
-          description="Check it against the law where you operate."
-        />
-      </SectionCard>
+      <NoticeFields />
       <SectionCard title="Motorists">
         <OptionalTextField
           type="url"

@@ -1,18 +1,22 @@
-import { Paper, Stack } from "@mantine/core";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
+import { getCurrentTerms } from "@shared/rules/noticeTerms";
 import { buildTicket, type TicketCharge } from "@shared/rules/ticket";
 import { toTimestamp } from "@shared/rules/time";
 import { discountDaysSchema, discountPercentSchema } from "@shared/schemas/accounts";
 import type { OperatorDetails, OperatorSettings } from "@shared/schemas/console/operator";
+import { noticeFormatSchema } from "@shared/schemas/noticeFormat";
 
-import { TicketBlockView } from "./TicketBlockView";
 import { useNow } from "../../hooks/useNow";
+import { TicketPaper } from "../charges/TicketPaper";
 
 const SPECIMEN_CHARGE = {
   id: "5d1c7a52-9e04-4b36-8f7d-2a6c90e3b418",
   plate: "SPECIMEN",
+  kind: "charge",
+  location: "Bay 12",
+  officerNumber: "101",
   make: "Ford",
   model: "Focus",
   colour: "blue",
@@ -26,35 +30,32 @@ const SPECIMEN_CHARGE = {
 
 /** A specimen ticket with the values that are in the settings form now. */
 export function TicketPreview({ operator }: { operator: OperatorDetails }): ReactNode {
-  const settings = { ...operator, ...useWatch<OperatorSettings>() };
+  // Without `compute`, the result's type would make every field optional.
+  const values = useWatch({
+    compute: (formValues: OperatorSettings) => structuredClone(formValues),
+  });
+  const paymentDays =
+    noticeFormatSchema.shape.paymentDays.safeParse(values.noticeFormat.paymentDays).data ?? null;
+  const settings = {
+    ...operator,
+    ...values,
+    noticeFormat: { ...values.noticeFormat, paymentDays },
+    portalUrl: values.portalUrl ?? operator.defaultPortalUrl,
+  };
   const ticket = buildTicket(
     {
       ...SPECIMEN_CHARGE,
       issuedAt: toTimestamp(useNow()),
+      region: settings.defaultRegion,
+      terms: getCurrentTerms(settings),
       currency: settings.currency,
       discountPercent: discountPercentSchema.safeParse(settings.discountPercent).data ?? null,
       discountDays: discountDaysSchema.safeParse(settings.discountDays).data ?? null,
     },
-    { ...settings, portalUrl: settings.portalUrl ?? operator.defaultPortalUrl },
+    settings,
   );
 
   return (
-    <Paper
-      component="section"
-      aria-label="Ticket preview"
-      w={340}
-      pos="sticky"
-      top="calc(var(--app-shell-header-offset) + 1rem)"
-      p="lg"
-      radius="sm"
-      bg="var(--paper)"
-      c="var(--on-paper)"
-    >
-      <Stack gap={8} style={{ overflowWrap: "anywhere", whiteSpace: "pre-line" }}>
-        {ticket.map((block, index) => (
-          <TicketBlockView key={index} block={block} />
-        ))}
-      </Stack>
-    </Paper>
+    <TicketPaper ticket={ticket} pos="sticky" top="calc(var(--app-shell-header-offset) + 1rem)" />
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { ChargeFacts } from "@/components/charges/ChargeFacts";
+import { ChargeFollowUp } from "@/components/charges/ChargeFollowUp";
 import { ChargePhotos } from "@/components/charges/ChargePhotos";
 import { ChargeReviewCard } from "@/components/charges/ChargeReviewCard";
 import { Card } from "@/components/ui/Card";
@@ -9,7 +10,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { useProfile } from "@/context/SessionContext";
 import type { CaseDetail } from "@/lib/cases/caseRequests";
-import { CHARGE_STATUS_LABELS, formatViolation } from "@shared/format/charge";
+import { formatChargeStatus, formatViolation } from "@shared/format/charge";
 import { joinDetails } from "@shared/format/text";
 import { formatDateTime, formatTime } from "@shared/format/time";
 
@@ -41,7 +42,7 @@ export function EvidenceSections({ detail }: { detail: CaseDetail }): ReactNode 
                 subtitle={joinDetails(
                   formatDateTime(otherCharge.issuedAt, timeZone),
                   otherCharge.zoneName,
-                  CHARGE_STATUS_LABELS[otherCharge.status],
+                  formatChargeStatus(otherCharge),
                 )}
                 onPress={() => navigation.navigate("ChargeDetail", { chargeId: otherCharge.id })}
               />
@@ -49,6 +50,7 @@ export function EvidenceSections({ detail }: { detail: CaseDetail }): ReactNode 
           </Card>
         </Section>
       )}
+      <ChargeFollowUp charge={charge} />
       <Section title="Charge">
         <ChargeFacts charge={charge} />
       </Section>

@@ -19,11 +19,11 @@ export function ChargeActions({ charge }: { charge: Charge }): ReactNode {
           label="Request void"
           variant="secondary"
           flexGrow={1}
-          onPress={() => navigation.navigate("VoidRequest", { chargeId })}
+          onPress={() => navigation.navigate("ChargeText", { chargeId, purpose: "voidRequest" })}
         />
       )}
       <Button
-        label="Reprint"
+        label={charge.printCount > 0 ? "Reprint" : "Print"}
         icon="printer"
         flexGrow={3}
         onPress={() => navigation.navigate("PrintTicket", { chargeId, isJustIssued: false })}

@@ -7,8 +7,7 @@ import { Column, Row } from "@/components/ui/Layout";
 import { PlateBadge } from "@/components/ui/PlateBadge";
 import { Text } from "@/components/ui/Text";
 import { useProfile } from "@/context/SessionContext";
-import { formatViolation } from "@shared/format/charge";
-import { formatMoney } from "@shared/format/money";
+import { formatChargeAmount, formatViolation } from "@shared/format/charge";
 import { joinDetails } from "@shared/format/text";
 import { formatTime } from "@shared/format/time";
 import { formatReference } from "@shared/rules/chargeReference";
@@ -24,7 +23,7 @@ export function ChargeCard({ charge }: { charge: Charge }): ReactNode {
     <Card onPress={() => navigation.navigate("ChargeDetail", { chargeId: charge.id })}>
       <Row canWrap justify="space-between">
         <PlateBadge plate={charge.plate} />
-        <Text variant="title">{formatMoney(charge.amountMinor, charge.currency)}</Text>
+        <Text variant="title">{formatChargeAmount(charge)}</Text>
       </Row>
       <Column>
         <Text variant="bodyStrong" numberOfLines={2}>

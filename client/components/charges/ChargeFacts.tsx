@@ -3,17 +3,14 @@ import type { ReactNode } from "react";
 import { Card } from "@/components/ui/Card";
 import { DetailRow } from "@/components/ui/DetailRow";
 import { useProfile } from "@/context/SessionContext";
-import { formatGpsAccuracy, formatVehicleWithBodyType } from "@/lib/charges/chargeText";
-import { formatViolation } from "@shared/format/charge";
+import { formatVehicleWithBodyType } from "@/lib/charges/chargeText";
+import { formatLocation, formatViolation } from "@shared/format/charge";
 import { formatObservationPeriod } from "@shared/format/observationPeriod";
+import { joinDetails } from "@shared/format/text";
 import { formatDateTime } from "@shared/format/time";
+import { describePosition } from "@shared/rules/chargePosition";
 import { formatReference } from "@shared/rules/chargeReference";
 import type { Charge } from "@shared/schemas/charges";
-
-function formatPosition({ zoneSource, accuracyM }: Charge): string | null {
-  if (zoneSource === "manual") return "Zone chosen by hand";
-  return accuracyM === null ? null : formatGpsAccuracy(accuracyM);
-}
 
 export function ChargeFacts({ charge }: { charge: Charge }): ReactNode {
   const { user, operator } = useProfile();
@@ -23,10 +20,15 @@ export function ChargeFacts({ charge }: { charge: Charge }): ReactNode {
     Officer: charge.agentId === user.id ? null : charge.agentName,
     Vehicle: formatVehicleWithBodyType(charge),
     Region: charge.region === operator.defaultRegion ? null : charge.region,
+    "Registration expires": charge.registrationExpiry,
+    "VIN ends": charge.vinSuffix,
     Violation: formatViolation(charge),
-    Zone: charge.zoneName,
+    Zone: formatLocation(charge),
     Observed: formatObservationPeriod(charge, operator.timeZone),
-    Position: formatPosition(charge),
+    Position: joinDetails(
+      describePosition(charge),
+      charge.zoneSource === "manual" && "Zone chosen by hand",
+    ),
     "Override reason": charge.overrideReason,
     Notes: charge.notes,
   };

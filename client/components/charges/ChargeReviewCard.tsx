@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Card } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Layout";
-import { ListRow } from "@/components/ui/ListRow";
+import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { useProfile } from "@/context/SessionContext";
 import { REVIEW_REASON_LABELS } from "@shared/format/review";
@@ -19,6 +19,12 @@ const OUTCOMES: Record<ChargeReview["status"], string> = {
   unknown: "Decided",
 };
 
+/** For a void request, a cancellation is the success. */
+const VOID_APPEARANCES: Partial<Record<ChargeReview["status"], Partial<ListRowProps>>> = {
+  cancelled: { tone: "success", icon: "check-circle", title: "Void granted" },
+  confirmed: { tone: "danger", icon: "x-circle", title: "Void refused" },
+};
+
 export function ChargeReviewCard({ review }: { review: ChargeReview }): ReactNode {
   const { timeZone } = useProfile().operator;
 
@@ -28,6 +34,7 @@ export function ChargeReviewCard({ review }: { review: ChargeReview }): ReactNod
         {...REVIEW_APPEARANCES[review.status]}
         title={REVIEW_REASON_LABELS[review.reason]}
         subtitle={OUTCOMES[review.status]}
+        {...(review.reason === "void_request" && VOID_APPEARANCES[review.status])}
       />
       {review.detail !== null && <Text>“{review.detail}”</Text>}
       {review.decidedAt !== null && (

@@ -8,8 +8,10 @@ import { Text } from "@/components/ui/Text";
 import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { getReviewStatus } from "@/lib/charges/chargeRules";
 import { hasRefusedWrite } from "@/lib/charges/chargeSync";
+import { formatChargeStatus } from "@shared/format/charge";
 import { REVIEW_STATUS_LABELS } from "@shared/format/review";
 import { formatCount } from "@shared/format/text";
+import { isActive } from "@shared/rules/chargeState";
 import type { Charge } from "@shared/schemas/charges";
 
 import { ChargeStatusBadge } from "./ChargeStatusBadge";
@@ -20,11 +22,20 @@ export function ChargeStateRow({ charge }: { charge: Charge }): ReactNode {
   const isRefused = hasRefusedWrite(charge.id, useOutboxItems());
   const reviewStatus = getReviewStatus(charge);
   const isStatusReplaced =
-    reviewStatus === "cancelled" || (isRefused && charge.status === "queued_offline");
+    reviewStatus === "cancelled" ||
+    charge.replacedByChargeId !== null ||
+    (isRefused && charge.status === "queued_offline");
 
   return (
     <Row canWrap>
       {!isStatusReplaced && <ChargeStatusBadge status={charge.status} />}
+      {charge.replacedByChargeId !== null && (
+        <Badge
+          tone="foregroundMuted"
+          icon="edit-2"
+          label={isActive(charge) ? formatChargeStatus(charge) : "Replaced"}
+        />
+      )}
       {reviewStatus && (
         <Badge label={REVIEW_STATUS_LABELS[reviewStatus]} {...REVIEW_APPEARANCES[reviewStatus]} />
       )}

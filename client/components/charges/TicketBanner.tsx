@@ -19,7 +19,7 @@ export function TicketBanner({ charge }: { charge: Charge }): ReactNode {
       <Banner
         tone="danger"
         icon="x-circle"
-        title="This charge was cancelled"
+        title={charge.isSuspended ? "This charge is on hold" : "This charge was cancelled"}
         message="There is nothing to pay, so it has no ticket."
         isBlocking
       />
@@ -41,7 +41,9 @@ export function TicketBanner({ charge }: { charge: Charge }): ReactNode {
           label="Request void"
           variant="secondary"
           size="small"
-          onPress={() => navigation.navigate("VoidRequest", { chargeId: charge.id })}
+          onPress={() =>
+            navigation.navigate("ChargeText", { chargeId: charge.id, purpose: "voidRequest" })
+          }
         />
       )}
     </Banner>

@@ -13,8 +13,11 @@ import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
 import { useNow } from "@/hooks/ui/useNow";
 import { formatVehicleWithBodyType, formatViolationCode } from "@/lib/charges/chargeText";
 import type { IssueStep } from "@/lib/issue/chargeDraft";
-import { formatFix } from "@/lib/issue/draftText";
+import { getObservedFrom } from "@/lib/issue/draftFacts";
+import { formatLocation } from "@shared/format/charge";
 import { formatObservationPeriod } from "@shared/format/observationPeriod";
+import { describePosition } from "@shared/rules/chargePosition";
+import { getChargeKind } from "@shared/rules/chargeState";
 import { toTimestamp } from "@shared/rules/time";
 
 interface SummaryRow {
@@ -26,8 +29,15 @@ interface SummaryRow {
 
 function listRows(flow: IssueFlow, nowMs: number, timeZone: string): SummaryRow[] {
   const { draft, violationCode, zone, fix, check, observationRequirement: requirement } = flow;
-  const observedFrom = requirement?.status === "met" ? requirement.observation.startedAt : null;
-  const period = formatObservationPeriod({ observedFrom, issuedAt: toTimestamp(nowMs) }, timeZone);
+  const observedFrom = getObservedFrom(
+    draft,
+    requirement?.status === "met" ? requirement.observation : null,
+    nowMs,
+  );
+  const times = {
+    observedFrom,
+    issuedAt: toTimestamp(Math.max(nowMs, Date.parse(observedFrom ?? "") || 0)),
+  };
   const { colour } = draft;
   const vehicle =
     colour && formatVehicleWithBodyType({ ...draft, colour, model: draft.model.trim() });
@@ -36,9 +46,17 @@ function listRows(flow: IssueFlow, nowMs: number, timeZone: string): SummaryRow[
   return [
     { label: "Vehicle", value: vehicle, step: "vehicle" },
     { label: "Violation", value: violation, step: "violation" },
-    { label: "Zone", value: zone?.name, step: "violation" },
-    { label: "Observed", value: observedFrom && period, step: "violation" },
-    { label: "Position", value: fix && formatFix(fix, nowMs), step: "violation" },
+    {
+      label: "Zone",
+      value: zone && formatLocation({ location: flow.location.trim(), zoneName: zone.name }),
+      step: "violation",
+    },
+    { label: "Observed", value: formatObservationPeriod(times, timeZone), step: "violation" },
+    {
+      label: "Position",
+      value: fix && describePosition({ ...times, ...fix, positionAt: fix.at }),
+      step: "violation",
+    },
     { label: "Notes", value: draft.notes.trim(), step: "violation" },
     { label: "Override", value: overrideReason, step: "plate" },
   ];
@@ -60,7 +78,9 @@ export function ChargeSummary({ flow }: { flow: IssueFlow }): ReactNode {
           <ChargeHero
             charge={{
               plate: draft.plate,
-              status: "draft",
+              status: "issued",
+              isSuspended: false,
+              kind: draft.isWarning ? "warning" : getChargeKind(violationCode),
               amountMinor: violationCode.amountMinor,
               currency: violationCode.currency,
               discountPercent,

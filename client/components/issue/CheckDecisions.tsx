@@ -7,10 +7,14 @@ import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Layout";
+import { Section } from "@/components/ui/Section";
 import { TextField } from "@/components/ui/TextField";
 import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
+import { getViolationChanges } from "@/lib/issue/chargeDraft";
 import { listPendingAdvisories } from "@/lib/issue/issueRequirements";
 import { MIN_OVERRIDE_REASON_LENGTH, overrideReasonSchema } from "@shared/schemas/charges";
+
+import { ViolationOption } from "./ViolationOption";
 
 interface CheckDecisionsProps {
   flow: IssueFlow;
@@ -26,7 +30,10 @@ export function CheckDecisions({
   flow,
   showsEveryVerdict = false,
 }: CheckDecisionsProps): ReactNode {
-  const { check, draft, updateDraft } = flow;
+  const { check, draft, updateDraft, violationCode } = flow;
+  // The violation step lists every code itself.
+  const unexcusedCodes =
+    draft.step === "plate" ? flow.zoneCodes.filter((code) => code.appliesWhenAuthorised) : [];
   if (!check) return null;
 
   const isAuthorised = check.verdict === "authorised";
@@ -55,11 +62,28 @@ export function CheckDecisions({
           <AuthorisationRows check={check} />
         </Card>
       )}
+      {isAuthorised && unexcusedCodes.length > 0 && (
+        <Section title="Not excused by a permit or payment">
+          {unexcusedCodes.map((code) => (
+            <ViolationOption
+              key={code.id}
+              violationCode={code}
+              isSelected={code === violationCode}
+              onSelect={() =>
+                updateDraft({
+                  ...getViolationChanges(draft, code),
+                  detailsPlate: draft.detailsPlate || draft.plate,
+                })
+              }
+            />
+          ))}
+        </Section>
+      )}
       {isAuthorised && (
         <TextField
           label="Override reason"
           placeholder="Why does this vehicle need a charge?"
-          hint={`At least ${MIN_OVERRIDE_REASON_LENGTH} characters. A supervisor will review it.`}
+          hint={`At least ${MIN_OVERRIDE_REASON_LENGTH} characters, in words.${violationCode?.appliesWhenAuthorised ? "" : " A supervisor will review it."}`}
           value={draft.overrideReason}
           onChangeText={(overrideReason) => updateDraft({ overrideReason })}
           maxLength={overrideReasonSchema.maxLength ?? undefined}

@@ -8,9 +8,11 @@ import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
 import { useIssueSubmission } from "@/hooks/issue/useIssueSubmission";
 import { usePermissionStatus } from "@/hooks/permissions/usePermissionStatus";
 import { useLatch } from "@/hooks/ui/useLatch";
+import type { CapturedPhoto } from "@shared/schemas/chargePhotos";
 
 import { ChargeSummary } from "./ChargeSummary";
 import { CheckDecisions } from "./CheckDecisions";
+import { CorrectionBanner } from "./CorrectionBanner";
 import { LocationBanner } from "./LocationBanner";
 import { ObservationPanel } from "./ObservationPanel";
 import { PhotoAgeBanner } from "./PhotoAgeBanner";
@@ -26,6 +28,11 @@ export function EvidenceStep({ flow }: { flow: IssueFlow }): ReactNode {
   const showsObservation = useLatch(flow.observationRequirement?.status !== "met");
   const { draft, errors, check, fix } = flow;
   const hasVerdictAbove = showsCheck && check?.verdict === "authorised";
+
+  function changePhotos(photos: CapturedPhoto[]): void {
+    const firstPhotoFix = draft.photos.length === 0 ? flow.zoneDetection.freshFix : null;
+    flow.updateDraft({ photos, vehicleFix: firstPhotoFix ?? draft.vehicleFix });
+  }
 
   if (isCameraDenied) {
     return (
@@ -66,12 +73,12 @@ export function EvidenceStep({ flow }: { flow: IssueFlow }): ReactNode {
       )}
       {showsCheck && <CheckDecisions flow={flow} />}
       {showsObservation && <ObservationPanel flow={flow} />}
-      <PhotoAgeBanner photos={draft.photos} />
-      <PhotoField
-        photos={draft.photos}
-        error={errors.photos?.message}
-        onChange={(photos) => flow.updateDraft({ photos })}
-      />
+      {draft.replacesChargeId ? (
+        <CorrectionBanner flow={flow} />
+      ) : (
+        <PhotoAgeBanner photos={draft.photos} />
+      )}
+      <PhotoField photos={draft.photos} error={errors.photos?.message} onChange={changePhotos} />
       <ChargeSummary flow={flow} />
       {check && !hasVerdictAbove && <VerdictCard check={check} />}
     </StepLayout>

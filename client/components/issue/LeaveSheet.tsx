@@ -9,10 +9,11 @@ import { useAction } from "@/hooks/ui/useAction";
 
 interface LeaveSheetProps {
   onLeave: () => void;
+  onDrivenAway: () => void;
   onClose: () => void;
 }
 
-export function LeaveSheet({ onLeave, onClose }: LeaveSheetProps): ReactNode {
+export function LeaveSheet({ onLeave, onDrivenAway, onClose }: LeaveSheetProps): ReactNode {
   const { draft } = useSession();
   const [discardAndLeave] = useAction(async () => {
     // The closed draft accepts no more changes, so the flow must end even if its removal fails.
@@ -32,6 +33,12 @@ export function LeaveSheet({ onLeave, onClose }: LeaveSheetProps): ReactNode {
       </Column>
       <Column gap="sm">
         <Button label="Save draft" onPress={onLeave} />
+        <Button
+          label="Vehicle drove away"
+          icon="log-out"
+          variant="secondary"
+          onPress={onDrivenAway}
+        />
         <Button label="Discard" variant="danger" onPress={discardAndLeave} />
         <Button label="Keep editing" variant="plain" onPress={onClose} />
       </Column>

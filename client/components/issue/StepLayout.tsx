@@ -3,6 +3,8 @@ import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
 import { Column, Row } from "@/components/ui/Layout";
 import { PlateBadge } from "@/components/ui/PlateBadge";
 import { Screen } from "@/components/ui/Screen";
@@ -52,6 +54,11 @@ export function StepLayout({
     navigation.goBack();
   }
 
+  function markDrivenAway(): void {
+    setIsLeaveSheetOpen(false);
+    updateDraft({ hasDrivenAway: true });
+  }
+
   function requestLeave(): void {
     if (hasContent(draft)) setIsLeaveSheetOpen(true);
     else leaveFlow();
@@ -83,10 +90,29 @@ export function StepLayout({
           {hasPlateBadge && <PlateBadge plate={draft.plate} size="large" />}
         </Row>
         <IssueWarnings flow={flow} />
+        {draft.hasDrivenAway && (
+          <Banner
+            tone="warning"
+            icon="log-out"
+            title="The vehicle drove away"
+            message="Finish the charge so that the office can post it. A photo of the empty bay will do."
+          >
+            <Button
+              label="It's still here"
+              variant="secondary"
+              size="small"
+              onPress={() => updateDraft({ hasDrivenAway: false })}
+            />
+          </Banner>
+        )}
         {children}
       </Screen>
       {isLeaveSheetOpen && (
-        <LeaveSheet onLeave={leaveFlow} onClose={() => setIsLeaveSheetOpen(false)} />
+        <LeaveSheet
+          onLeave={leaveFlow}
+          onDrivenAway={markDrivenAway}
+          onClose={() => setIsLeaveSheetOpen(false)}
+        />
       )}
     </Column>
   );

@@ -4,6 +4,7 @@ import { Banner } from "@/components/ui/Banner";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
 import { Section } from "@/components/ui/Section";
 import { TextField } from "@/components/ui/TextField";
+import { useProfile } from "@/context/SessionContext";
 import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
 import { hasVehicleDetails } from "@/lib/issue/chargeDraft";
 import { chargeFormSchema } from "@/lib/issue/chargeForm";
@@ -20,6 +21,7 @@ export function VehicleStep({ flow }: { flow: IssueFlow }): ReactNode {
   const { draft, errors, updateDraft } = flow;
   // The same plate from another region is another vehicle.
   const lastCharge = flow.check?.records.charges.find(({ region }) => region === draft.region);
+  const { hasRegistrationFields } = useProfile().operator.noticeFormat;
   const [photo] = draft.photos;
   const isEmpty = !hasVehicleDetails(draft);
 
@@ -43,7 +45,7 @@ export function VehicleStep({ flow }: { flow: IssueFlow }): ReactNode {
   return (
     <StepLayout flow={flow} hasPlateBadge footer={<ContinueButton onPress={flow.submitStep} />}>
       {photo && <PlatePhoto photoId={photo.id} plate={draft.plate} isCompact />}
-      {lastCharge && (
+      {lastCharge && !draft.replacesChargeId && (
         <Banner
           tone="primary"
           icon="rotate-ccw"
@@ -79,6 +81,31 @@ export function VehicleStep({ flow }: { flow: IssueFlow }): ReactNode {
         autoCorrect={false}
         enterKeyHint="done"
       />
+      {hasRegistrationFields && (
+        <>
+          <TextField
+            label="Registration expiry (if visible)"
+            placeholder="MM/YY"
+            value={draft.registrationExpiry}
+            error={errors.registrationExpiry?.message}
+            // The number pad has no slash.
+            onChangeText={(text) =>
+              updateDraft({ registrationExpiry: text.replace(/^(\d\d)(\d)/, "$1/$2") })
+            }
+            maxLength={5}
+            inputMode="numeric"
+          />
+          <TextField
+            label="Last 4 of the VIN (if visible)"
+            value={draft.vinSuffix}
+            error={errors.vinSuffix?.message}
+            onChangeText={(vinSuffix) => updateDraft({ vinSuffix })}
+            maxLength={4}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </>
+      )}
     </StepLayout>
   );
 }

@@ -12,6 +12,7 @@ import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
 import { getViolationChanges } from "@/lib/issue/chargeDraft";
 import { rankViolationCodes, takeWithSelection } from "@/lib/issue/choiceRanking";
 import { matchesSearch } from "@/lib/matchesSearch";
+import type { ViolationCode } from "@shared/schemas/violationCodes";
 
 import { ObservationPanel } from "./ObservationPanel";
 import { ViolationOption } from "./ViolationOption";
@@ -34,11 +35,11 @@ export function ViolationField({ flow }: { flow: IssueFlow }): ReactNode {
   );
   const matchingSelection = matchingCodes.find((code) => code === selectedCode);
 
-  function selectCode(violationCodeId: string): void {
+  function selectCode(code: ViolationCode): void {
     Keyboard.dismiss();
     // Shortening the list brings the notes, and any advisory about this code, into view.
     setVisibleCount(INITIAL_CODE_COUNT);
-    flow.updateDraft(getViolationChanges(draft, violationCodeId));
+    flow.updateDraft(getViolationChanges(draft, code));
   }
 
   return (
@@ -52,7 +53,7 @@ export function ViolationField({ flow }: { flow: IssueFlow }): ReactNode {
           <ViolationOption
             violationCode={code}
             isSelected={code === selectedCode}
-            onSelect={() => selectCode(code.id)}
+            onSelect={() => selectCode(code)}
           />
           {code === selectedCode && <ObservationPanel flow={flow} />}
         </Fragment>

@@ -1,13 +1,17 @@
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/Banner";
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
 import { TextField } from "@/components/ui/TextField";
+import { Toggle } from "@/components/ui/Toggle";
 import type { IssueFlow } from "@/hooks/issue/useIssueFlow";
 import { useLatch } from "@/hooks/ui/useLatch";
 import { chargeFormSchema } from "@/lib/issue/chargeForm";
 
 import { CheckDecisions } from "./CheckDecisions";
 import { ContinueButton } from "./ContinueButton";
+import { LocationField } from "./LocationField";
 import { StartObservationButton } from "./StartObservationButton";
 import { StepLayout } from "./StepLayout";
 import { ViolationField } from "./ViolationField";
@@ -48,9 +52,25 @@ export function ViolationStep({ flow }: { flow: IssueFlow }): ReactNode {
           isBlocking
         />
       )}
+      <Card>
+        <ListRow
+          icon="alert-triangle"
+          tone="warning"
+          title="Warning only"
+          subtitle="The ticket asks for no payment"
+          trailing={
+            <Toggle
+              accessibilityLabel="Warning only"
+              isOn={draft.isWarning || flow.violationCode?.amountMinor === 0}
+              onChange={(isWarning) => flow.updateDraft({ isWarning })}
+            />
+          }
+        />
+      </Card>
+      <LocationField flow={flow} />
       <TextField
         label="Notes (optional)"
-        placeholder="Bay, signs, what the driver said"
+        placeholder="Signs, markings, what the driver said"
         value={draft.notes}
         error={errors.notes?.message}
         onChangeText={(notes) => flow.updateDraft({ notes })}

@@ -1,3 +1,4 @@
+import { capitalize } from "es-toolkit";
 import type { ReactNode } from "react";
 
 import { IconTile } from "@/components/ui/IconTile";
@@ -10,11 +11,12 @@ import type { Charge } from "@shared/schemas/charges";
 
 export function IssuedHeading({ charge }: { charge: Charge }): ReactNode {
   const syncState = formatSyncState(charge, useOutboxItems(), useIsOnline());
+  const isPrinted = charge.printCount > 0;
   return (
     <Column gap="xxs" align="center">
-      <IconTile icon="check" tone="success" size={56} />
+      <IconTile icon={isPrinted ? "printer" : "check"} tone="success" size={56} />
       <Text role="heading" variant="display" align="center">
-        Charge issued
+        {isPrinted ? "Ticket printed" : `${capitalize(charge.kind)} issued`}
       </Text>
       <Text variant="detail" colour="foregroundMuted" align="center" aria-live="polite">
         {syncState}

@@ -48,6 +48,9 @@ export function ReportTotals({ range, summary }: ReportTotalsProps): ReactNode {
             value={(summary.countsByStatus[status] ?? 0).toLocaleString("en")}
           />
         ))}
+        {summary.warningCount > 0 && (
+          <HeroFigure label="Warnings" value={summary.warningCount.toLocaleString("en")} />
+        )}
       </Row>
     </HeroCard>
   );

@@ -17,6 +17,7 @@ const DELETION_DEBOUNCE_MS = 800;
 export function useCheckLogging(
   plate: string,
   check: VehicleCheck | null,
+  { isPlate } = { isPlate: true },
 ): (scannedPlate: string) => void {
   const { checkLog, services } = useSession();
   const isFocused = useIsFocused();
@@ -42,7 +43,8 @@ export function useCheckLogging(
     const isBeingDeleted = hasChanged && pendingPlate.startsWith(plate) && !isPlateStable;
     if (verdict && !isBeingDeleted)
       pendingCheckRef.current = { plate, zoneId, verdict, source, needsStayObservation };
-  }, [plate, zoneId, verdict, source, needsStayObservation, isPlateStable]);
+    if (!isPlate) pendingCheckRef.current = null;
+  }, [plate, zoneId, verdict, source, needsStayObservation, isPlateStable, isPlate]);
 
   useEffect(() => {
     if (!isFocused) return;

@@ -62,7 +62,10 @@ export function useChargeForm(initialDraft: ChargeDraft): ChargeForm {
 
   async function submitStep(): Promise<void> {
     const isValid = await trigger(STEP_FIELDS[draft.step]);
-    const nextStep = ISSUE_STEPS[ISSUE_STEPS.indexOf(draft.step) + 1];
+    // The other steps of a correction are already complete.
+    const nextStep = draft.replacesChargeId
+      ? "evidence"
+      : ISSUE_STEPS[ISSUE_STEPS.indexOf(draft.step) + 1];
     if (!isValid || !nextStep) return reportFailedSubmit();
     clearErrors();
     setValues({ step: nextStep, detailsPlate: draft.plate });

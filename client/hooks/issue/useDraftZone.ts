@@ -1,16 +1,10 @@
 import { useEffect } from "react";
 
 import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
-import { usePosition } from "@/hooks/locations/usePosition";
 import { useNow } from "@/hooks/ui/useNow";
 import { EMPTY_ZONE } from "@/lib/issue/chargeDraft";
 import { listZoneCodes } from "@/lib/issue/choiceRanking";
-import {
-  detectZones,
-  getDetectedZoneChanges,
-  selectChargeFix,
-  type ZoneDetection,
-} from "@/lib/issue/zoneSelection";
+import { detectZones, getDetectedZoneChanges, type ZoneDetection } from "@/lib/issue/zoneSelection";
 import type { AgentLocation } from "@shared/schemas/locations";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
 import type { Zone } from "@shared/schemas/zones";
@@ -23,14 +17,14 @@ export interface DraftZone {
   /** The codes that `zone` allows. */
   zoneCodes: ViolationCode[];
   violationCode: ViolationCode | undefined;
-  /** The position that the charge records. Null if the phone has never had one. */
-  fix: AgentLocation | null;
 }
 
 /** Selects the draft's zone from GPS, and clears a zone that is no longer available. */
-export function useDraftZone({ draft, updateDraft }: ChargeForm): DraftZone {
+export function useDraftZone(
+  { draft, updateDraft }: ChargeForm,
+  lastFix: AgentLocation | null,
+): DraftZone {
   const { zones, violationCodes } = useReferenceData();
-  const lastFix = usePosition();
   const zoneDetection = detectZones(zones, lastFix, useNow());
   const zone = zones.find(({ id }) => id === draft.zoneId);
   const zoneCodes = listZoneCodes(zone, violationCodes);
@@ -42,6 +36,5 @@ export function useDraftZone({ draft, updateDraft }: ChargeForm): DraftZone {
     if (zoneChanges) updateDraft(zoneChanges);
   }, [draft, zone, zoneDetection, updateDraft]);
 
-  const fix = selectChargeFix(draft, zone, lastFix);
-  return { zone, zoneDetection, zoneCodes, violationCode, fix };
+  return { zone, zoneDetection, zoneCodes, violationCode };
 }

@@ -39,7 +39,8 @@ export function useIssueSubmission(flow: IssueFlow): IssueSubmission {
     }
     await session.draft.closeIssuedDraft();
     playSuccessHaptic();
-    navigation.replace("PrintTicket", { chargeId: draft.id, isJustIssued: true });
+    if (draft.hasDrivenAway) navigation.replace("ChargeDetail", { chargeId: draft.id });
+    else navigation.replace("PrintTicket", { chargeId: draft.id, isJustIssued: true });
   }
 
   const [issueCharge, isIssuing] = useAction(

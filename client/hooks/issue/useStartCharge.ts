@@ -6,6 +6,7 @@ import { useDuty } from "@/hooks/shifts/useDuty";
 import { useAction } from "@/hooks/ui/useAction";
 import { type ChargeDraft, isDraftOfVehicle } from "@/lib/issue/chargeDraft";
 import { selectUnfinishedDraft } from "@/lib/issue/draftStore";
+import { buildReplacementQuestion } from "@/lib/issue/draftText";
 import type { ChargePrefill } from "@/navigation/routes";
 import { MAX_PHOTO_COUNT } from "@shared/schemas/charges";
 
@@ -21,16 +22,6 @@ export function useStartCharge(
   const { defaultRegion } = useProfile().operator;
   const { ensureOnDuty } = useDuty();
 
-  function confirmReplacement({ plate, detailsPlate }: ChargeDraft): Promise<boolean> {
-    return session.services.dialogs.askConfirmation({
-      title: "Replace the unfinished charge?",
-      message: `You haven't issued the charge for ${plate || detailsPlate}. Starting a new one discards it.`,
-      confirmLabel: "Start new",
-      cancelLabel: "Resume it",
-      isDestructive: true,
-    });
-  }
-
   async function prepareDraft(prefill: ChargePrefill | undefined): Promise<void> {
     const draft = selectUnfinishedDraft(session.draft.getState());
     if (draft && prefill && isDraftOfVehicle(draft, prefill)) {
@@ -40,7 +31,10 @@ export function useStartCharge(
       await session.draft
         .saveDraft({ ...draft, queueItemId, confirmedObservationId, photos })
         .catch(session.reportError);
-    } else if (!draft || (await confirmReplacement(draft))) {
+    } else if (
+      !draft ||
+      (await session.services.dialogs.askConfirmation(buildReplacementQuestion(draft)))
+    ) {
       await session.draft.startDraft({
         step: prefill?.skipsPlateStep ? "vehicle" : "plate",
         plate: prefill?.plate ?? "",

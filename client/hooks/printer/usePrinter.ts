@@ -26,8 +26,10 @@ export function usePrintCharge(onPrinted?: () => void): (charge: Charge) => void
 
   function reportSuccess(): void {
     playSuccessHaptic();
-    session.toasts.showToast({ tone: "success", message: "Ticket printed" });
     onPrinted?.();
+    // The service step has the same words as its heading.
+    if (navigation.getState()?.routes.at(-1)?.name === "Service") return;
+    session.toasts.showToast({ tone: "success", message: "Ticket printed" });
   }
 
   function reportFailure({ plate }: Charge): void {

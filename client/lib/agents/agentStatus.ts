@@ -19,6 +19,7 @@ const ACTIVITY_LABELS: Record<ActivityType | "unknown", string> = {
   pin: "Pin dropped",
   charge: "Charge issued",
   print: "Ticket printed",
+  service: "Service recorded",
   resolve: "Flag resolved",
   unknown: "Active",
 };

@@ -25,6 +25,8 @@ export const REVIEW_EXPLANATIONS: Record<ChargeReview["reason"], string> = {
   code_archived: "The office had archived this violation before the time of issue.",
   clock_changed: "The time of issue, or the observed period, may be wrong.",
   free_parking: "The zone was suspended or outside its hours, and the officer's phone didn't know.",
+  correction:
+    "The officer issued a correction with another plate or a lower amount, or after this charge had changed. Cancel this charge to accept it. Confirming this charge cancels the correction.",
   unknown: "Update Kerbline to see why this review was opened.",
 };
 

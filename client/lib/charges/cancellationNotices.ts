@@ -1,6 +1,6 @@
 import type { Dependencies } from "@/lib/dependencies";
 import { formatReference } from "@shared/rules/chargeReference";
-import { isCounted } from "@shared/rules/chargeState";
+import { isActive } from "@shared/rules/chargeState";
 import type { Charge } from "@shared/schemas/charges";
 
 import type { ChargeStore } from "./chargeStore";
@@ -32,9 +32,11 @@ export function watchCancellations({
   }
 
   const unsubscribe = charges.subscribe(({ items }, previousState) => {
-    for (const charge of items.filter((item) => !isCounted(item))) {
+    for (const charge of items.filter(
+      (item) => !isActive(item) && item.replacedByChargeId === null,
+    )) {
       const previousCopy = previousState.items.find(({ id }) => id === charge.id);
-      if (previousCopy && isCounted(previousCopy)) addNotice(charge);
+      if (previousCopy && isActive(previousCopy)) addNotice(charge);
     }
   });
   onClose(unsubscribe);

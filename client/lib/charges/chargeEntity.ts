@@ -7,7 +7,11 @@ export const chargeEntity = defineOutboxEntity({
   name: "charge",
   payloadSchema: chargeNoticeSchema,
   isEvidence: true,
-  describePayload: ({ plate }) => ({ title: "Charge", plate }),
+  getDependencyId: ({ replacesChargeId }) => replacesChargeId ?? undefined,
+  describePayload: ({ kind, plate }) => ({
+    title: kind === "warning" ? "Warning" : "Charge",
+    plate,
+  }),
   async deliverPayload(body, { api, charges }: ChargeDependencies) {
     const charge = await api.callEndpoint(createChargeEndpoint, { body });
     await charges.persistItem(requireRecordId(body.id, charge));

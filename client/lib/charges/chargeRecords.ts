@@ -1,4 +1,4 @@
-import { unionBy } from "es-toolkit";
+import { compact, maxBy, unionBy } from "es-toolkit";
 
 import type { ServerListActions } from "@/lib/cache/serverList";
 import type { Dependencies } from "@/lib/dependencies";
@@ -8,7 +8,22 @@ import type { Charge } from "@shared/schemas/charges";
 export const CHARGES_QUERY_KEY = "charges";
 
 /** What is added to a charge after it is issued. */
-type ChargeRecords = Partial<Pick<Charge, "photos" | "prints" | "reviews">>;
+type ChargeRecords = Partial<
+  Pick<Charge, "photos" | "prints" | "reviews" | "service" | "servicePhotos" | "addedNotes">
+>;
+
+export const NO_LATER_RECORDS = {
+  isSuspended: false,
+  replacedByChargeId: null,
+  printCount: 0,
+  prints: [],
+  photos: [],
+  observationPhotos: [],
+  service: null,
+  servicePhotos: [],
+  addedNotes: [],
+  reviews: [],
+} satisfies Partial<Charge>;
 
 /** What the outbox entities of a charge use. */
 export interface ChargeDependencies extends Dependencies<"api" | "queryClient"> {
@@ -29,24 +44,17 @@ export function addChargeRecords(charge: Charge, records: ChargeRecords): Charge
     ...charge,
     photos: addRecords(charge.photos, records.photos),
     reviews: addRecords(charge.reviews, records.reviews),
+    service: maxBy(compact([records.service, charge.service]), ({ at }) => Date.parse(at)) ?? null,
+    servicePhotos: addRecords(charge.servicePhotos, records.servicePhotos),
+    addedNotes: addRecords(charge.addedNotes, records.addedNotes),
     prints,
     printCount: prints.length,
   };
 }
 
-/** A charge moves through these in order. */
-const LATER_STATUSES: Charge["status"][] = ["disputed", "upheld", "cancelled"];
-
-/** Grows with each change of status and each decision, so the newer copy has the larger value. */
-function getRevision({ status, reviews }: Charge): number {
-  return (
-    LATER_STATUSES.indexOf(status) + reviews.filter((review) => review.status !== "open").length
-  );
-}
-
 /** Returns the newer copy of a charge, with the records of both. */
 export function mergeChargeCopies(currentCharge: Charge, receivedCharge: Charge): Charge {
-  return getRevision(receivedCharge) < getRevision(currentCharge)
+  return receivedCharge.version < currentCharge.version
     ? addChargeRecords(currentCharge, receivedCharge)
     : addChargeRecords(receivedCharge, currentCharge);
 }

@@ -34,7 +34,7 @@ describe("hasRefusedWrite", () => {
 });
 
 describe("formatSyncState", () => {
-  const queuedCharge = buildCharge({ ...charge, status: "queued_offline" });
+  const queuedCharge = buildCharge({ ...charge, status: "queued_offline", receivedAt: null });
 
   it.each([
     ["Saved on this phone · waiting to sync", queuedCharge, [items.charge], false],

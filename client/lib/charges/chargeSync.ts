@@ -29,7 +29,11 @@ export function getEvidencePhotos(charge: Charge, outboxItems: OutboxItem[]): Ev
   const owner = { type: "charge", id: charge.id } as const;
   const receivedPhotos = listReceivedPhotos(charge);
 
-  return [...charge.observationPhotos.map(({ id }) => id), ...charge.photoIds].map((id) => {
+  return [
+    ...charge.observationPhotos.map(({ id }) => id),
+    ...charge.photoIds,
+    ...(charge.service?.photoIds ?? []),
+  ].map((id) => {
     const storedPhoto = receivedPhotos.find((photo) => photo.id === id);
     if (storedPhoto) return { id, owner, takenAt: storedPhoto.takenAt, uploadState: "uploaded" };
 
@@ -54,7 +58,7 @@ export function formatSyncState(
   isOnline: boolean,
 ): string {
   if (hasRefusedWrite(charge.id, outboxItems)) return "Saved on this phone · couldn't sync";
-  if (charge.status === "queued_offline") return "Saved on this phone · waiting to sync";
+  if (charge.receivedAt === null) return "Saved on this phone · waiting to sync";
 
   const uploads = selectPayloads(outboxItems, photoEntity).filter(
     ({ chargeId }) => chargeId === charge.id,

@@ -15,8 +15,3 @@ export function formatVehicleWithBodyType(
 export function formatViolationCode({ code, description }: ViolationCode): string {
   return joinDetails(code, description);
 }
-
-/** `GPS, within 6 m` */
-export function formatGpsAccuracy(accuracyM: number): string {
-  return `GPS, within ${Math.ceil(accuracyM)} m`;
-}

@@ -1,14 +1,18 @@
-import { groupBy, unionBy } from "es-toolkit";
+import { groupBy, keyBy, unionBy } from "es-toolkit";
 
 import { type OutboxItem, selectItems, selectPayloads } from "@/lib/outbox/outboxEntity";
 import { getChargeReference } from "@shared/rules/chargeReference";
+import { getChargeKind, isActive } from "@shared/rules/chargeState";
+import { needsApproval } from "@shared/rules/correction";
 import type { User } from "@shared/schemas/accounts";
 import type { ChargeReview } from "@shared/schemas/chargeReviews";
 import type { Charge, ChargeNotice } from "@shared/schemas/charges";
 
 import { chargeEntity } from "./chargeEntity";
-import { addChargeRecords } from "./chargeRecords";
+import { addChargeRecords, NO_LATER_RECORDS } from "./chargeRecords";
+import { noteEntity } from "./noteEntity";
 import { printEntity } from "./printEntity";
+import { serviceEntity } from "./serviceEntity";
 import { voidRequestEntity } from "./voidRequestEntity";
 
 /** The charge as the phone knows it until the server confirms it. */
@@ -18,17 +22,15 @@ export function toQueuedCharge(
 ): Charge {
   return {
     ...notice,
+    ...NO_LATER_RECORDS,
+    version: 0,
+    kind: getChargeKind(notice),
     operatorId: issuer.operatorId,
     agentId: issuer.id,
     agentName: issuer.name,
     reference: getChargeReference(notice.id),
     status: "queued_offline",
     receivedAt: null,
-    printCount: 0,
-    prints: [],
-    photos: [],
-    observationPhotos: [],
-    reviews: [],
   };
 }
 
@@ -62,8 +64,16 @@ function listPendingReviews(outboxItems: OutboxItem[]): ChargeReview[] {
     }));
 }
 
+function applyCorrection(original: Charge, correction: Charge | undefined): Charge {
+  if (!correction || original.replacedByChargeId !== null || !isActive(original)) return original;
+  const replacedCharge = { ...original, replacedByChargeId: correction.id };
+  return needsApproval(original, correction)
+    ? { ...replacedCharge, isSuspended: true }
+    : { ...replacedCharge, status: "cancelled" };
+}
+
 /**
- * Joins the server's charges with the charges, prints and void requests in the outbox, newest
+ * Joins the server's charges with the charges and their records in the outbox, newest
  * first. Of two `serverCharges` with one id, the first is kept.
  */
 export function applyPendingCharges(
@@ -75,10 +85,26 @@ export function applyPendingCharges(
   const printsByChargeId = groupBy(selectPayloads(outboxItems, printEntity), getChargeId);
   const reviewsByChargeId = groupBy(listPendingReviews(outboxItems), getChargeId);
 
-  return unionBy(serverCharges, listQueuedCharges(outboxItems, user), ({ id }) => id)
+  const servicesByChargeId = keyBy(selectPayloads(outboxItems, serviceEntity), getChargeId);
+  const notesByChargeId = groupBy(
+    selectPayloads(outboxItems, noteEntity).map((note) => ({ ...note, userName: user.name })),
+    getChargeId,
+  );
+  const queuedCharges = listQueuedCharges(outboxItems, user);
+  const correctionsByOriginalId = keyBy(
+    queuedCharges,
+    ({ replacesChargeId }) => replacesChargeId ?? "",
+  );
+
+  return unionBy(serverCharges, queuedCharges, ({ id }) => id)
     .map((charge) => {
       const [prints, reviews] = [printsByChargeId[charge.id], reviewsByChargeId[charge.id]];
-      return prints || reviews ? addChargeRecords(charge, { prints, reviews }) : charge;
+      const [service, addedNotes] = [servicesByChargeId[charge.id], notesByChargeId[charge.id]];
+      const hasRecords = prints ?? reviews ?? service ?? addedNotes;
+      return applyCorrection(
+        hasRecords ? addChargeRecords(charge, { prints, reviews, service, addedNotes }) : charge,
+        correctionsByOriginalId[charge.id],
+      );
     })
     .sort(
       (first, second) =>

@@ -1,20 +1,21 @@
 import type { Dependencies } from "@/lib/dependencies";
 import { defineOutboxEntity, requireRecordId } from "@/lib/outbox/outboxEntity";
 import { appendPhotoFile } from "@/lib/photos/photoFiles";
-import { chargePhotoSchema, uploadPhotoEndpoint } from "@shared/schemas/chargePhotos";
+import { capturedPhotoSchema, uploadPhotoEndpoint } from "@shared/schemas/chargePhotos";
+import { idSchema } from "@shared/schemas/common";
 
 import { type ChargeDependencies, persistChargeRecords } from "./chargeRecords";
 
 export const photoEntity = defineOutboxEntity({
   name: "photo",
-  payloadSchema: chargePhotoSchema.pick({ id: true, chargeId: true, takenAt: true }),
+  payloadSchema: capturedPhotoSchema.extend({ chargeId: idSchema, serviceId: idSchema.optional() }),
   isEvidence: true,
   isUpload: true,
   attachmentNoun: "photo",
-  getDependencyId: ({ chargeId }) => chargeId,
+  getDependencyId: ({ chargeId, serviceId }) => serviceId ?? chargeId,
   describePayload: ({ chargeId }) => ({ title: "Charge", chargeId }),
   async deliverPayload(
-    { chargeId, ...body },
+    { chargeId, serviceId, ...body },
     dependencies: ChargeDependencies & Dependencies<"services" | "userId">,
   ) {
     const photo = await dependencies.api.callEndpoint(
@@ -22,8 +23,11 @@ export const photoEntity = defineOutboxEntity({
       { params: { id: chargeId }, body },
       { appendFile: (form) => appendPhotoFile(dependencies, form, body.id) },
     );
-    await persistChargeRecords(dependencies, chargeId, {
-      photos: [requireRecordId(body.id, photo)],
-    });
+    const photos = [requireRecordId(body.id, photo)];
+    await persistChargeRecords(
+      dependencies,
+      chargeId,
+      serviceId ? { servicePhotos: photos } : { photos },
+    );
   },
 });

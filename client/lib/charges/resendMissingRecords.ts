@@ -1,15 +1,17 @@
-import { differenceBy, keyBy } from "es-toolkit";
+import { differenceBy, keyBy, sortBy, uniqBy } from "es-toolkit";
 
 import type { Dependencies } from "@/lib/dependencies";
 import { buildWrite, type OutboxWrite } from "@/lib/outbox/outboxEntity";
 import { getPhotoDirectory, getPhotoPath } from "@/lib/photos/photoPaths";
-import { isCounted } from "@shared/rules/chargeState";
+import { isActive } from "@shared/rules/chargeState";
 import { type Charge, chargeNoticeSchema } from "@shared/schemas/charges";
 
 import { chargeEntity } from "./chargeEntity";
 import { clockChangeEntity } from "./clockChangeEntity";
+import { noteEntity } from "./noteEntity";
 import { photoEntity } from "./photoEntity";
 import { printEntity } from "./printEntity";
+import { serviceEntity } from "./serviceEntity";
 import { voidRequestEntity } from "./voidRequestEntity";
 
 export const LOST_CANCELLATION_REASON = "It was cancelled before the office restored its records.";
@@ -17,8 +19,8 @@ export const LOST_CANCELLATION_REASON = "It was cancelled before the office rest
 const getId = ({ id }: { id: string }): string => id;
 
 /**
- * Queues each of `confirmedCharges` that `serverCharges` lacks, and likewise their photos, prints and
- * void requests. That happens when the database is restored from an older dump.
+ * Queues each of `confirmedCharges` that `serverCharges` lacks, and likewise their photos and other
+ * records. That happens when the database is restored from an older dump.
  */
 export async function resendMissingRecords(
   { outbox, services, userId }: Dependencies<"outbox" | "services" | "userId">,
@@ -39,7 +41,10 @@ export async function resendMissingRecords(
       .map(({ id, detail }) => ({ id, reason: detail ?? LOST_CANCELLATION_REASON }));
 
     // Only a supervisor can cancel, so a lost cancellation becomes a request for another.
-    const isCancellationLost = !isCounted(charge) && (!serverCharge || isCounted(serverCharge));
+    const isCancellationLost =
+      !isActive(charge) &&
+      charge.replacedByChargeId === null &&
+      (!serverCharge || isActive(serverCharge));
     if (isCancellationLost && voidRequests.length === 0) {
       voidRequests.push({ id: services.generateUuid(), reason: LOST_CANCELLATION_REASON });
     }
@@ -47,11 +52,21 @@ export async function resendMissingRecords(
     // A charge with a value that this version lacks is sent again by the phone that issued it.
     const { data: notice } = chargeNoticeSchema.safeParse(charge);
     if (!notice) return [];
+    const { data: service } = serviceEntity.payloadSchema.safeParse({
+      ...charge.service,
+      chargeId: charge.id,
+    });
+    const isServiceLost = service && service.at > (serverCharge?.service?.at ?? "");
+    const ownNotes = differenceBy(charge.addedNotes, serverCharge?.addedNotes ?? [], getId).filter(
+      ({ userName }) => userName === charge.agentName,
+    );
 
     return [
       ...(serverCharge ? [] : [buildWrite(chargeEntity, notice)]),
       ...clockChanges.map(({ id }) => buildWrite(clockChangeEntity, { id, chargeId: charge.id })),
       ...prints.map((print) => buildWrite(printEntity, print)),
+      ...(isServiceLost ? [buildWrite(serviceEntity, service)] : []),
+      ...ownNotes.map((note) => buildWrite(noteEntity, { ...note, chargeId: charge.id })),
       ...voidRequests.map((request) =>
         buildWrite(voidRequestEntity, { ...request, chargeId: charge.id }),
       ),
@@ -60,9 +75,16 @@ export async function resendMissingRecords(
 
   /** A photo that another of the user's phones took has no file here. */
   async function buildPhotoWrites(): Promise<OutboxWrite[]> {
-    const photos = confirmedCharges.flatMap((charge) =>
-      differenceBy(charge.photos, serverChargesById[charge.id]?.photos ?? [], getId),
+    // Oldest first, so that a photo that a correction shares is sent for the original.
+    const missingPhotos = sortBy(confirmedCharges, ["issuedAt"]).flatMap(
+      ({ id: chargeId, photos, service, servicePhotos }) => [
+        ...differenceBy(photos, serverChargesById[chargeId]?.photos ?? [], getId),
+        ...differenceBy(servicePhotos, serverChargesById[chargeId]?.servicePhotos ?? [], getId)
+          .filter(({ id }) => service?.photoIds.includes(id))
+          .map((photo) => ({ ...photo, chargeId, serviceId: service?.id })),
+      ],
     );
+    const photos = uniqBy(missingPhotos, getId);
     if (photos.length === 0) return [];
     const paths = new Set(await services.photoFiles.listPhotos(getPhotoDirectory(userId)));
     return photos

@@ -15,6 +15,7 @@ export interface VehicleQuery extends PlateQuery {
   region?: string;
   /** The chosen violation, for the `duplicate_charge` advisory. */
   violationCodeId?: string | null;
+  replacesChargeId?: string | null;
 }
 
 export interface LiveRecords {
@@ -169,6 +170,7 @@ export function buildVehicleCheck(
       zone,
       freeParking: violationCode?.appliesAtAllTimes ? null : stayStatus.freeParking,
       violationCodeId,
+      replacesChargeId: query.replacesChargeId,
       timeZone: context.timeZone,
       nowMs,
     }),

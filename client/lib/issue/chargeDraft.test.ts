@@ -1,14 +1,17 @@
 import { randomUUID } from "node:crypto";
 
+import { buildViolationCode } from "@test/factories/entities";
 import { buildDraft } from "@test/factories/issuing";
 
 import { getPlateChanges, getViolationChanges, isDraftOfVehicle } from "./chargeDraft";
+import { isOverrideReason } from "./issueRequirements";
 
 const ZONE_ID = randomUUID();
 
 it("resets the override, acknowledgements and observation confirmation for another plate", () => {
   expect(getPlateChanges(buildDraft({ plate: "KL68XRT" }), "MT70WFA")).toEqual({
     plate: "MT70WFA",
+    checkedAt: null,
     overrideReason: "",
     acceptedReviewReasons: [],
     observationId: null,
@@ -32,4 +35,16 @@ it("resets only the duplicate_charge acknowledgement for another violation", () 
   const draft = buildDraft({ acknowledgedAdvisories: ["grace_period", "duplicate_charge"] });
 
   expect(getViolationChanges(draft, randomUUID()).acknowledgedAdvisories).toEqual(["grace_period"]);
+});
+
+it("clears the automatic override reason when a code that a permit excuses is chosen", () => {
+  const draft = buildDraft(
+    getViolationChanges(buildDraft(), buildViolationCode({ appliesWhenAuthorised: true })),
+  );
+
+  expect(getViolationChanges(draft, buildViolationCode()).overrideReason).toBe("");
+});
+
+it.each(["..........", "aaaaaaaaaa", "1234567890"])("refuses %s as an override reason", (text) => {
+  expect(isOverrideReason(text)).toBe(false);
 });

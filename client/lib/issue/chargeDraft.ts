@@ -4,8 +4,9 @@ import type { Migration } from "@/lib/storage/storedValue";
 import { capturedPhotoSchema } from "@shared/schemas/chargePhotos";
 import { REVIEW_REASONS } from "@shared/schemas/chargeReviews";
 import { chargeNoticeSchema } from "@shared/schemas/charges";
-import { idSchema } from "@shared/schemas/common";
+import { idSchema, timestampSchema } from "@shared/schemas/common";
 import { agentLocationSchema } from "@shared/schemas/locations";
+import type { ViolationCode } from "@shared/schemas/violationCodes";
 
 export const ISSUE_STEPS = ["plate", "vehicle", "violation", "evidence"] as const;
 export type IssueStep = (typeof ISSUE_STEPS)[number];
@@ -25,6 +26,12 @@ export const chargeDraftSchema = z.object({
   /** The fix that selected the zone. */
   zoneFix: agentLocationSchema.nullable(),
   queueItemId: idSchema.nullable(),
+  replacesChargeId: idSchema.nullable(),
+  hasDrivenAway: z.boolean(),
+  /** When the plate was first checked in its zone. */
+  checkedAt: timestampSchema.nullable(),
+  /** Where the vehicle was first photographed, or else checked. */
+  vehicleFix: agentLocationSchema.nullable(),
   overrideReason: z.string(),
   acknowledgedAdvisories: noticeFields.advisories,
   /** The reviews that the officer was warned of, and accepted. */
@@ -40,6 +47,11 @@ export const chargeDraftSchema = z.object({
   colour: noticeFields.colour.nullable(),
   bodyType: noticeFields.bodyType,
   violationCodeId: idSchema.nullable(),
+  isWarning: z.boolean(),
+  /** Null repeats the location of the user's last charge in the zone. */
+  location: z.string().nullable(),
+  registrationExpiry: z.string(),
+  vinSuffix: z.string(),
   notes: z.string(),
   photos: z.array(capturedPhotoSchema),
 });
@@ -48,14 +60,15 @@ export type DraftChanges = Partial<Omit<ChargeDraft, "id">>;
 
 export const DRAFT_MIGRATIONS: Migration[] = [
   (draft: { confirmedObservationId: string | null }) => ({
+    ...createEmptyDraft("", ""),
     ...draft,
-    acceptedReviewReasons: [],
     observationId: draft.confirmedObservationId,
   }),
 ];
 
 /** The officer's decisions apply to one plate in one zone, and are reset when either changes. */
 export const EMPTY_DECISIONS = {
+  checkedAt: null,
   overrideReason: "",
   acknowledgedAdvisories: [],
   acceptedReviewReasons: [],
@@ -70,6 +83,13 @@ export const EMPTY_DETAILS = {
   colour: null,
   bodyType: "car",
   violationCodeId: null,
+  isWarning: false,
+  location: null,
+  registrationExpiry: "",
+  vinSuffix: "",
+  hasDrivenAway: false,
+  replacesChargeId: null,
+  vehicleFix: null,
   notes: "",
   photos: [],
 } satisfies DraftChanges;
@@ -105,7 +125,7 @@ export function hasContent(draft: ChargeDraft): boolean {
 
 /** The officer must then say whether the plate was corrected or the vehicle is another one. */
 export function hasDetailsOfOtherPlate(draft: ChargeDraft): boolean {
-  return hasDetails(draft) && draft.detailsPlate !== draft.plate;
+  return draft.replacesChargeId === null && hasDetails(draft) && draft.detailsPlate !== draft.plate;
 }
 
 /** Compares the zone only if `zoneId` is given. */
@@ -120,8 +140,22 @@ export function getPlateChanges(draft: ChargeDraft, plate: string): DraftChanges
   return plate === draft.plate ? {} : { plate, ...EMPTY_DECISIONS };
 }
 
+const UNEXCUSED_REASON = "No permit or payment excuses this violation";
+
+function getOverrideReason(
+  { overrideReason }: ChargeDraft,
+  { appliesWhenAuthorised }: ViolationCode,
+): string {
+  if (overrideReason !== "" && overrideReason !== UNEXCUSED_REASON) return overrideReason;
+  return appliesWhenAuthorised ? UNEXCUSED_REASON : "";
+}
+
 /** `duplicate_charge` is about one violation code, so another code needs a new acknowledgement. */
-export function getViolationChanges(draft: ChargeDraft, violationCodeId: string): DraftChanges {
+export function getViolationChanges(
+  draft: ChargeDraft,
+  violationCode: ViolationCode,
+): DraftChanges {
+  const violationCodeId = violationCode.id;
   if (violationCodeId === draft.violationCodeId) return {};
   const acknowledgedAdvisories = draft.acknowledgedAdvisories.filter(
     (type) => type !== "duplicate_charge",
@@ -129,5 +163,10 @@ export function getViolationChanges(draft: ChargeDraft, violationCodeId: string)
   // The first choice keeps the confirmation with which the charge was started.
   const confirmedObservationId =
     draft.violationCodeId === null ? draft.confirmedObservationId : null;
-  return { violationCodeId, acknowledgedAdvisories, confirmedObservationId };
+  return {
+    violationCodeId,
+    acknowledgedAdvisories,
+    confirmedObservationId,
+    overrideReason: getOverrideReason(draft, violationCode),
+  };
 }

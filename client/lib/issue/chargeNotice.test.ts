@@ -1,6 +1,7 @@
 import { MINUTE_MS } from "@shared/rules/time";
 import {
   buildOperator,
+  buildUser,
   buildViolationCode,
   buildZone,
   getTimestampFromNow,
@@ -12,6 +13,8 @@ import { toChargeNotice } from "./chargeNotice";
 function buildContext(overrides = {}) {
   return {
     operator: buildOperator(),
+    user: buildUser(),
+    ownCharges: [],
     zone: buildZone(),
     violationCode: buildViolationCode(),
     fix: buildFix(),

@@ -1,17 +1,23 @@
 import { pick } from "es-toolkit";
 
+import { getChargeKind } from "@shared/rules/chargeState";
+import { getCurrentTerms } from "@shared/rules/noticeTerms";
 import { toTimestamp } from "@shared/rules/time";
-import type { Operator } from "@shared/schemas/accounts";
-import type { ChargeNotice } from "@shared/schemas/charges";
+import type { Operator, User } from "@shared/schemas/accounts";
+import type { Charge, ChargeNotice } from "@shared/schemas/charges";
 import type { AgentLocation } from "@shared/schemas/locations";
 import type { Observation } from "@shared/schemas/observations";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
 import type { Zone } from "@shared/schemas/zones";
 
 import type { CompleteDraft } from "./chargeForm";
+import { getDraftLocation, getObservedFrom } from "./draftFacts";
 
 interface NoticeContext {
   operator: Operator;
+  user: User;
+  /** Newest first. */
+  ownCharges: Charge[];
   zone: Zone;
   violationCode: ViolationCode;
   fix: AgentLocation;
@@ -21,9 +27,14 @@ interface NoticeContext {
 }
 
 export function toChargeNotice(draft: CompleteDraft, context: NoticeContext): ChargeNotice {
-  const { operator, zone, violationCode, fix, observation, issuedAtMs } = context;
+  const { operator, zone, violationCode, fix, observation, issuedAtMs, ownCharges } = context;
+  const original = ownCharges.find(({ id }) => id === draft.replacesChargeId);
+  const amountMinor = draft.isWarning ? 0 : violationCode.amountMinor;
   return {
-    ...pick(draft, ["id", "plate", "region", "make", "colour", "bodyType"]),
+    ...pick(draft, ["id", "plate", "region", "make", "colour", "bodyType", "replacesChargeId"]),
+    kind: getChargeKind({ amountMinor }),
+    registrationExpiry: draft.registrationExpiry || null,
+    vinSuffix: draft.vinSuffix || null,
     model: draft.model || null,
     notes: draft.notes || null,
     photoIds: draft.photos.map(({ id }) => id),
@@ -33,18 +44,22 @@ export function toChargeNotice(draft: CompleteDraft, context: NoticeContext): Ch
     violationCodeId: violationCode.id,
     violationCode: violationCode.code,
     violationDescription: violationCode.description,
-    ...pick(violationCode, ["amountMinor", "currency"]),
+    amountMinor,
+    currency: violationCode.currency,
+    terms: getCurrentTerms(operator),
+    officerNumber: context.user.officerNumber,
     ...pick(operator, ["discountPercent", "discountDays"]),
 
     zoneId: zone.id,
     zoneName: zone.name,
+    location: getDraftLocation(draft, ownCharges, issuedAtMs) || null,
     zoneSource: draft.zoneSource ?? "manual",
     ...pick(fix, ["lat", "lng", "accuracyM"]),
     positionAt: fix.at,
 
     queueItemId: draft.queueItemId,
-    observationId: observation?.id ?? null,
-    observedFrom: observation?.startedAt ?? null,
+    observationId: observation?.id ?? original?.observationId ?? null,
+    observedFrom: original?.observedFrom ?? getObservedFrom(draft, observation, issuedAtMs),
     issuedAt: toTimestamp(issuedAtMs),
   };
 }

@@ -67,7 +67,10 @@ export async function createDraftStore(dependencies: DraftDependencies): Promise
     photos: CapturedPhoto[],
     observationId: string | null,
   ): Promise<void> {
-    await deletePhotoFiles(dependencies, await observations.addPhotos(observationId, photos));
+    // A correction's draft shares the photos of its original.
+    const issuedIds = new Set(charges.getState().items.flatMap(({ photoIds }) => photoIds));
+    const ownPhotos = photos.filter(({ id }) => !issuedIds.has(id));
+    await deletePhotoFiles(dependencies, await observations.addPhotos(observationId, ownPhotos));
   }
 
   async function closeIssuedDraft(): Promise<void> {

@@ -1,9 +1,5 @@
-import { formatGpsAccuracy } from "@/lib/charges/chargeText";
-import { isFreshFix } from "@/lib/locations/positionStore";
 import type { ConfirmationRequest } from "@/services/system";
 import { formatCount, joinDetails } from "@shared/format/text";
-import { formatAge } from "@shared/format/time";
-import type { AgentLocation } from "@shared/schemas/locations";
 
 import { type ChargeDraft, ISSUE_STEPS, type IssueStep } from "./chargeDraft";
 
@@ -33,10 +29,15 @@ export function formatDraftSummary({ plate, step, photos }: ChargeDraft): string
   return joinDetails(plate, formatStepNumber(step), photoCount);
 }
 
-/** `GPS, within 6 m` or `Last known, 12 min ago` */
-export function formatFix(fix: AgentLocation, nowMs: number): string {
-  const { at, accuracyM } = fix;
-  return isFreshFix(fix, nowMs)
-    ? formatGpsAccuracy(accuracyM)
-    : `Last known, ${formatAge(at, nowMs)}`;
+export function buildReplacementQuestion({
+  plate,
+  detailsPlate,
+}: ChargeDraft): ConfirmationRequest {
+  return {
+    title: "Replace the unfinished charge?",
+    message: `You haven't issued the charge for ${plate || detailsPlate}. Starting a new one discards it.`,
+    confirmLabel: "Start new",
+    cancelLabel: "Resume it",
+    isDestructive: true,
+  };
 }

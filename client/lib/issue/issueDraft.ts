@@ -1,5 +1,8 @@
+import { compact } from "es-toolkit";
+
 import type { ChargeStore } from "@/lib/charges/chargeStore";
 import { clockChangeEntity } from "@/lib/charges/clockChangeEntity";
+import { serviceEntity } from "@/lib/charges/serviceEntity";
 import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
 import { RECHECK_TIMEOUT_MS } from "@/lib/checks/vehicleSources";
 import type { ZoneContextStore } from "@/lib/checks/zoneContext";
@@ -8,6 +11,8 @@ import { selectActiveObservations } from "@/lib/observations/activeObservations"
 import { buildWrite } from "@/lib/outbox/outboxEntity";
 import type { QueueStore } from "@/lib/queue/queueStore";
 import type { ListSync } from "@/lib/sync/listSync";
+import { isCorrectable } from "@shared/rules/correction";
+import type { Charge } from "@shared/schemas/charges";
 import type { AgentLocation } from "@shared/schemas/locations";
 import { getFlagEndpoint } from "@shared/schemas/queue";
 
@@ -53,6 +58,7 @@ function refreshSources(
 function readSources(
   { clock, clockMonitor, queue, zoneContext }: IssueDependencies,
   draft: CompleteDraft,
+  original: Charge | undefined,
 ): DraftSources {
   const { zones, violationCodes } = zoneContext.getState();
   const zone = zones.find(({ id }) => id === draft.zoneId);
@@ -69,7 +75,12 @@ function readSources(
     violationCode,
     resolvedFlags: queue.getState().resolvedItems,
     observations: vehicleObservations,
-    observationRequirement: getObservationRequirement(draft, violationCode, vehicleObservations),
+    observationRequirement: getObservationRequirement(
+      draft,
+      violationCode,
+      vehicleObservations,
+      original,
+    ),
     clockChanges: clockMonitor.getState(),
   };
 }
@@ -89,7 +100,14 @@ export async function issueDraft(
   if (signal.aborted) return "sign in again first";
 
   clockMonitor.checkClock();
-  const sources = readSources(dependencies, draft);
+  const ownCharges = charges.getState().items;
+  const original = ownCharges.find(({ id }) => id === draft.replacesChargeId);
+  const { operator, user } = profile.getState();
+  if (original && !isCorrectable(original, clock.getEpochMs(), operator.timeZone)) {
+    return "the original can no longer be corrected";
+  }
+
+  const sources = readSources(dependencies, draft, original);
   const { zone, violationCode, observationRequirement, clockChanges } = sources;
   const isAuthorised = check.verdict === "authorised";
   if (!zone) return "the zone is no longer yours";
@@ -105,7 +123,9 @@ export async function issueDraft(
 
   const observation = getRequiredObservation(observationRequirement);
   const notice = toChargeNotice(draft, {
-    operator: profile.getState().operator,
+    operator,
+    user,
+    ownCharges,
     zone,
     violationCode,
     fix,
@@ -113,10 +133,25 @@ export async function issueDraft(
     isAuthorised,
     issuedAtMs: clock.getEpochMs(),
   });
-  const clockChangeWrites =
-    observation && clockChanges.affectedObservationIds.includes(observation.id)
-      ? [buildWrite(clockChangeEntity, { id: services.generateUuid(), chargeId: notice.id })]
-      : [];
-  await charges.issueCharge(notice, draft.photos, clockChangeWrites);
+  const buildIds = (): { id: string; chargeId: string } => ({
+    id: services.generateUuid(),
+    chargeId: notice.id,
+  });
+  const hasClockChanged =
+    observation && clockChanges.affectedObservationIds.includes(observation.id);
+  await charges.issueCharge(
+    notice,
+    draft.photos.filter(({ id }) => !original?.photoIds.includes(id)),
+    compact([
+      hasClockChanged && buildWrite(clockChangeEntity, buildIds()),
+      draft.hasDrivenAway &&
+        buildWrite(serviceEntity, {
+          ...buildIds(),
+          method: "drove_away",
+          at: notice.issuedAt,
+          photoIds: [],
+        }),
+    ]),
+  );
   return null;
 }

@@ -6,7 +6,8 @@ import {
   findObservationForCode,
   getRequiredMs,
 } from "@/lib/observations/activeObservations";
-import { type AdvisoryType, overrideReasonSchema } from "@shared/schemas/charges";
+import { getElapsedMs } from "@shared/rules/agentRoute";
+import { type AdvisoryType, type Charge, overrideReasonSchema } from "@shared/schemas/charges";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
 
 import type { ChargeDraft } from "./chargeDraft";
@@ -17,10 +18,19 @@ export function listPendingAdvisories(draft: ChargeDraft, check: CheckResult): A
   return difference(uniq(check.advisories.map(({ type }) => type)), draft.acknowledgedAdvisories);
 }
 
+const MIN_DISTINCT_LETTER_COUNT = 4;
+
+/** Stricter than the server, which must accept any reason that version 1.0 has queued. */
+export function isOverrideReason(text: string): boolean {
+  const distinctLetterCount = new Set(text.toLowerCase().match(/\p{L}/gu)).size;
+  return (
+    overrideReasonSchema.safeParse(text).success && distinctLetterCount >= MIN_DISTINCT_LETTER_COUNT
+  );
+}
+
 /** Whether `check` still needs an override reason or an acknowledgement from the officer. */
 export function isBlockedByCheck(draft: ChargeDraft, check: CheckResult): boolean {
-  const hasOverrideReason = overrideReasonSchema.safeParse(draft.overrideReason).success;
-  if (check.verdict === "authorised" && !hasOverrideReason) return true;
+  if (check.verdict === "authorised" && !isOverrideReason(draft.overrideReason)) return true;
   return listPendingAdvisories(draft, check).length > 0;
 }
 
@@ -35,13 +45,19 @@ export type ObservationRequirement =
 
 /**
  * `observations` are those of the draft's plate and zone. Returns null if the code needs none, unless
- * the charge was started from one.
+ * the charge was started from one. A correction can rely on the observation of its `original`.
  */
 export function getObservationRequirement(
   draft: ChargeDraft,
   violationCode: ViolationCode | undefined,
   observations: ActiveObservation[],
+  original?: Charge,
 ): ObservationRequirement | null {
+  const originalMs =
+    original?.observationId && original.observedFrom
+      ? getElapsedMs(original.observedFrom, original.issuedAt)
+      : -1;
+  if (violationCode && originalMs >= getRequiredMs(violationCode)) return null;
   if (!violationCode || (!violationCode.observationMinutes && !draft.confirmedObservationId))
     return null;
   const observation =

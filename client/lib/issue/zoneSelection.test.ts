@@ -2,12 +2,12 @@ import { MINUTE_MS } from "@shared/rules/time";
 import { buildSquareRing, buildZone, TEST_PLATE, ZONE_CENTRE } from "@test/factories/entities";
 import { buildDraft, buildFix } from "@test/factories/issuing";
 
+import { selectChargeFix } from "./draftFacts";
 import {
   detectZones,
   getDetectedZoneChanges,
   getNextVehicleZone,
   getPickedZoneChanges,
-  selectChargeFix,
 } from "./zoneSelection";
 
 const stationFix = buildFix({ lat: 50.73, lng: -1.97 });

@@ -94,13 +94,3 @@ export function getNextVehicleZone(
   const isElsewhere = detectedZones.length > 0 && !detectedZones.some(({ id }) => id === zoneId);
   return zoneSource === "manual" && !isElsewhere ? { zoneId, zoneSource } : EMPTY_ZONE;
 }
-
-/** Returns the fix that a charge records: the last one, unless the officer has left the zone. */
-export function selectChargeFix(
-  { zoneFix }: ChargeDraft,
-  zone: Zone | undefined,
-  lastFix: AgentLocation | null,
-): AgentLocation | null {
-  const isInZone = zone && lastFix && findZonesContainingPoint([zone], lastFix).length > 0;
-  return isInZone ? lastFix : (zoneFix ?? lastFix);
-}

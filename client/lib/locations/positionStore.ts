@@ -4,11 +4,10 @@ import type { Dependencies } from "@/lib/dependencies";
 import { createStoredValue } from "@/lib/storage/storedValue";
 import type { DeviceFix } from "@/services/location";
 import type { Unsubscribe } from "@/services/system";
+import { MAX_FRESH_FIX_AGE_MS } from "@shared/rules/chargePosition";
 import { MINUTE_MS, toTimestamp } from "@shared/rules/time";
 import { type AgentLocation, agentLocationSchema } from "@shared/schemas/locations";
 
-/** An older fix does not select a zone. */
-const MAX_FRESH_FIX_AGE_MS = 2 * MINUTE_MS;
 const STORAGE_INTERVAL_MS = MINUTE_MS;
 
 export function isFreshFix(fix: AgentLocation | null, nowMs: number): fix is AgentLocation {

@@ -34,7 +34,8 @@ export interface PendingEntry extends ItemDescription {
 }
 
 function getGroupId(item: OutboxItem): string {
-  return (item.entity.attachmentNoun && getDependencyId(item)) ?? item.id;
+  if (!item.entity.attachmentNoun) return item.id;
+  return item.entity.describePayload(item.payload).chargeId ?? getDependencyId(item) ?? item.id;
 }
 
 function buildGroupEntries(items: OutboxItem[]): PendingEntry[] {

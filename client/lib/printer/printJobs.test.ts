@@ -1,9 +1,12 @@
+import { noop } from "es-toolkit";
+
 import { buildCharge } from "@test/factories/entities";
 import { pairFakePrinter } from "@test/factories/printing";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { startTestSession } from "@test/support/testRuntime";
+import { waitUntil } from "@test/support/waitUntil";
 
-import { printCharge } from "./printJobs";
+import { printCharge, settleInterruptedPrint } from "./printJobs";
 
 /** `charge` is the API's own record, so its `printCount` shows what the API received. */
 async function startSessionWithCharge() {
@@ -76,5 +79,28 @@ describe("printCharge", () => {
     services.connectivity.setOnline(false);
 
     expect(await printCharge(session, charge)).toBe(true);
+  });
+});
+
+describe("settleInterruptedPrint", () => {
+  it("records a print that the officer confirms after a restart", async () => {
+    const { services, session, charge } = await startSessionWithCharge();
+    services.printer.printTicket = () => new Promise(noop);
+    void printCharge(session, charge);
+    const restartedSession = await startTestSession(services);
+
+    await settleInterruptedPrint(restartedSession);
+
+    await waitUntil(() => expect(charge.printCount).toBe(1));
+  });
+
+  it("records nothing more after a finished print", async () => {
+    const { session, charge, printAndSync } = await startSessionWithCharge();
+    await printAndSync();
+
+    await settleInterruptedPrint(session);
+
+    expect(session.outbox.getState().items).toEqual([]);
+    expect(charge.printCount).toBe(1);
   });
 });

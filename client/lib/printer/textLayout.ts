@@ -1,13 +1,19 @@
+import anyAscii from "any-ascii";
 import { sumBy } from "es-toolkit";
+
+/** Font 0 draws a box for any other character. */
+const UNPRINTABLE_CHARACTERS = /[^\s -~¡-ÿ€]+/gu;
 
 /** Upper bounds for the widths of font 0's glyphs, as fractions of the font size. */
 const GLYPH_WIDTHS = [
-  { width: 0.28, glyphs: " '/:;Ifijlt{|}" },
-  { width: 0.34, glyphs: '!"(),.[]`r·' },
+  { width: 0.3, glyphs: " '/:;Ifijlt" },
+  { width: 0.34, glyphs: "!(),.[]`r·" },
   { width: 0.45, glyphs: "Jcksvxyz" },
-  { width: 0.51, glyphs: "#$*+0123456789<=>?EFLTZ^_abdeghnopqu~£€" },
+  { width: 0.51, glyphs: '"#$*0123456789?EFLTZ^_abdeghnopqu{|}£€' },
   { width: 0.62, glyphs: "ABCDGHKNOPQRSUVXY" },
-  { width: 0.84, glyphs: "%&-@MWmw" },
+  { width: 0.84, glyphs: "&MWmw" },
+  { width: 0.91, glyphs: "%+-=@" },
+  { width: 1, glyphs: "<>~" },
 ];
 const MAX_GLYPH_WIDTH = 1.12;
 
@@ -15,9 +21,16 @@ function getGlyphWidth(glyph: string): number {
   return GLYPH_WIDTHS.find(({ glyphs }) => glyphs.includes(glyph))?.width ?? MAX_GLYPH_WIDTH;
 }
 
+/** Transliterates the characters that the printer lacks: `Łódź` becomes `Lódz`, and `₹` becomes `Rs`. */
+function toPrintableText(text: string): string {
+  return text
+    .normalize("NFC")
+    .replace(UNPRINTABLE_CHARACTERS, (characters) => anyAscii(characters));
+}
+
 /** Returns a width in dots that `text` does not exceed. */
 export function measureText(text: string, fontSize: number): number {
-  return Math.ceil(sumBy(Array.from(text), getGlyphWidth) * fontSize);
+  return Math.ceil(sumBy(Array.from(toPrintableText(text)), getGlyphWidth) * fontSize);
 }
 
 /** Joins consecutive `parts` with `separator` for as long as `isFitting` accepts the result. */
@@ -49,8 +62,7 @@ function splitWord(word: string, isFitting: (line: string) => boolean): string[]
  */
 export function wrapText(text: string, fontSize: number, maxWidth: number): string[] {
   const isFitting = (line: string): boolean => measureText(line, fontSize) <= maxWidth;
-  return text
-    .normalize("NFC")
+  return toPrintableText(text)
     .split("\n")
     .flatMap((paragraph) => {
       const words = paragraph.split(/\s+/).flatMap((word) => splitWord(word, isFitting));

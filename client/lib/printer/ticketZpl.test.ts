@@ -64,3 +64,26 @@ describe("buildTicketZpl", () => {
     expect(zpl.split("\n")[0]).toBe(`^XA^CI28^PW832^MNN^LL${lengthDots}^LH0,0`);
   });
 });
+
+describe("text that the printer's font lacks", () => {
+  it.each([
+    ["TÖLK418", "T_C3_96LK418"],
+    ["ŠK482AČ", "SK482AC"],
+    ["ΚΗΤ4829", "KHT4829"],
+    ["苏E4K829", "SuE4K829"],
+  ])("prints the plate %s as %s", (text, expectedData) => {
+    expect(buildTicketZpl([{ type: "text", style: "plate", text }], 72).zpl).toContain(
+      `^FD${expectedData}^FS`,
+    );
+  });
+
+  it.each([
+    ["Ąžuolų gatvė", "Azuolu gatve"],
+    ["Οδός Λιμένος", "Odos Limenos"],
+    ["₹500", "Rs500"],
+  ])("prints %s as %s", (text, expectedData) => {
+    expect(buildTicketZpl([{ type: "text", style: "body", text }], 72).zpl).toContain(
+      `^FD${expectedData}^FS`,
+    );
+  });
+});

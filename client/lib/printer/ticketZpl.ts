@@ -1,4 +1,5 @@
 import type { PaperWidthMm } from "@/services/printer";
+import { toLatinLookAlikes } from "@shared/rules/plate";
 import { drawQrCode } from "@shared/rules/qrCode";
 import type { Ticket, TicketBlock, TicketTextStyle } from "@shared/rules/ticket";
 
@@ -106,7 +107,7 @@ function layOutBlock(block: TicketBlock, area: Area): Layout {
   switch (block.type) {
     case "text":
       return block.style === "plate"
-        ? layOutPlate(block.text, area)
+        ? layOutPlate(toLatinLookAlikes(block.text), area)
         : layOutText(block.text, TEXT_FORMATS[block.style], area);
     case "field":
     case "total":

@@ -54,6 +54,15 @@ describe("connectPrinter", () => {
     expect(device.chunks).toContain('! U1 setvar "device.languages" "zpl"\r\n');
   });
 
+  it("cancels an interrupted ticket when its first query gets no reply", async () => {
+    const { printer, device } = await connectSimulatedPrinter();
+    await printer.disconnectPrinter();
+    device.chunks = [];
+    device.transformReply = (fragment) => (device.chunks.includes("~JA") ? fragment : "");
+
+    await expect(runWithTimers(printer.connectPrinter("printer-1"))).resolves.toBeUndefined();
+  });
+
   it.each([
     ["connectionTimeout", "unreachable"],
     ["bluetoothOff", "bluetoothOff"],

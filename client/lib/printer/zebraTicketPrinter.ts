@@ -26,7 +26,14 @@ import { buildTicketZpl } from "./ticketZpl";
 
 /** A printer in line-print mode would print ZPL commands as text. */
 async function selectZplMode(channel: PrinterChannel): Promise<void> {
-  if (await channel.sendQuery(ZPL_MODE_QUERY)) return;
+  let isZplMode = await channel.sendQuery(ZPL_MODE_QUERY);
+  if (isZplMode === null) {
+    // After an interrupted ticket, the printer can read the query as part of that format.
+    await channel.sendCommand(CANCEL_FORMATS_COMMAND);
+    isZplMode = await channel.sendQuery(ZPL_MODE_QUERY);
+  }
+  if (isZplMode) return;
+
   await channel.sendCommand(SELECT_ZPL_COMMAND);
   if (!(await channel.sendQuery(ZPL_MODE_QUERY))) throw new PrinterError("notReady");
 }

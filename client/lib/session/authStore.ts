@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { createApiClient } from "@/lib/api/apiClient";
@@ -8,9 +9,11 @@ import { getPhotoDirectory } from "@/lib/photos/photoPaths";
 import type { PreferencesStore } from "@/lib/settings/preferencesStore";
 import { createStoredValue } from "@/lib/storage/storedValue";
 import { startSyncTriggers } from "@/lib/sync/syncTriggers";
-import { SECOND_MS } from "@shared/rules/time";
+import { DEFAULT_NOTICE_FORMAT } from "@shared/rules/noticeTerms";
+import { MINUTE_MS, SECOND_MS } from "@shared/rules/time";
 import { type Profile, profileSchema } from "@shared/schemas/accounts";
 import {
+  SIGN_IN_CODE_TTL_MINUTES,
   type SignInCredentials,
   signOutEndpoint,
   startSignInEndpoint,
@@ -24,11 +27,27 @@ import { listUnsyncedWork } from "./unsyncedWork";
 export const PROFILE_STORAGE_KEY = "profile";
 const SIGN_OUT_TIMEOUT_MS = 3 * SECOND_MS;
 
+/** Until the first sync after the upgrade, a profile of version 1.0 has these values. */
+export const PROFILE_MIGRATIONS = [
+  ({ user, operator }: { user: object; operator: object }) => ({
+    user: { officerNumber: "", ...user },
+    operator: { noticeFormat: DEFAULT_NOTICE_FORMAT, ...operator },
+  }),
+];
+
+/** The system can kill the app while the user reads the email. */
+const codeRequestSchema = z.object({ email: z.string(), expiresAtMs: z.number() });
+
 export type AuthState =
   | { status: "starting" }
   /** Storage or the keychain could not be read. The stored session is left as it is. */
   | { status: "startFailed" }
-  | { status: "signedOut"; hasSessionExpired: boolean; hasUnsyncedItems: boolean }
+  | {
+      status: "signedOut";
+      hasSessionExpired: boolean;
+      hasUnsyncedItems: boolean; /** The address to which a code that is still valid was sent. */
+      codeEmail: string | null;
+    }
   | { status: "signedIn"; session: Session };
 
 export interface SignOutOptions {
@@ -50,7 +69,13 @@ export interface AuthStore extends StoreApi<AuthState> {
 export function createAuthStore(app: AppCore, preferences: PreferencesStore): AuthStore {
   const { tokenStorage, storage, photoFiles } = app.services;
   const store = createStore<AuthState>(() => ({ status: "starting" }));
-  const storedProfile = createStoredValue(storage, PROFILE_STORAGE_KEY, profileSchema);
+  const storedProfile = createStoredValue(
+    storage,
+    PROFILE_STORAGE_KEY,
+    profileSchema,
+    PROFILE_MIGRATIONS,
+  );
+  const storedCodeRequest = createStoredValue(storage, "codeRequest", codeRequestSchema);
   const publicApi = createApiClient(app);
   let sessionController = new AbortController();
 
@@ -61,7 +86,10 @@ export function createAuthStore(app: AppCore, preferences: PreferencesStore): Au
 
   async function showSignIn({ hasSessionExpired }: { hasSessionExpired: boolean }): Promise<void> {
     const hasUnsyncedItems = await hasStoredWrites(storage, OUTBOX_ENTITIES.batchEntities);
-    store.setState({ status: "signedOut", hasSessionExpired, hasUnsyncedItems }, true);
+    const codeRequest = await storedCodeRequest.readValue();
+    const codeEmail =
+      codeRequest && codeRequest.expiresAtMs > app.clock.getEpochMs() ? codeRequest.email : null;
+    store.setState({ status: "signedOut", hasSessionExpired, hasUnsyncedItems, codeEmail }, true);
   }
 
   async function removeCredentials(): Promise<void> {
@@ -127,10 +155,15 @@ export function createAuthStore(app: AppCore, preferences: PreferencesStore): Au
       }
     },
 
-    requestSignInCode: (email) => publicApi.callEndpoint(startSignInEndpoint, { body: { email } }),
+    requestSignInCode: async (email) => {
+      await publicApi.callEndpoint(startSignInEndpoint, { body: { email } });
+      const expiresAtMs = app.clock.getEpochMs() + SIGN_IN_CODE_TTL_MINUTES * MINUTE_MS;
+      await storedCodeRequest.writeValue({ email, expiresAtMs }).catch(app.reportError);
+    },
 
     signIn: async (body) => {
       const { token, ...profile } = await publicApi.callEndpoint(verifySignInEndpoint, { body });
+      await storedCodeRequest.removeValue();
       // In this order, an interruption never pairs one user's token with another's profile.
       await storedProfile.removeValue();
       await tokenStorage.writeToken(token);

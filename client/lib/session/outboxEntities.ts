@@ -1,7 +1,9 @@
 import { chargeEntity } from "@/lib/charges/chargeEntity";
 import { clockChangeEntity } from "@/lib/charges/clockChangeEntity";
+import { noteEntity } from "@/lib/charges/noteEntity";
 import { photoEntity } from "@/lib/charges/photoEntity";
 import { printEntity } from "@/lib/charges/printEntity";
+import { serviceEntity } from "@/lib/charges/serviceEntity";
 import { voidRequestEntity } from "@/lib/charges/voidRequestEntity";
 import { checkEntity } from "@/lib/checks/checkEntity";
 import { fixEntity } from "@/lib/locations/fixEntity";
@@ -20,6 +22,7 @@ export const OUTBOX_ENTITIES = {
   entities: [
     chargeEntity,
     clockChangeEntity,
+    noteEntity,
     observationEndEntity,
     observationEntity,
     observationPhotoEntity,
@@ -27,6 +30,7 @@ export const OUTBOX_ENTITIES = {
     pinEntity,
     printEntity,
     resolutionEntity,
+    serviceEntity,
     shiftEventEntity,
     valvesEntity,
     voidRequestEntity,

@@ -1,8 +1,11 @@
 import { compact } from "es-toolkit";
 
 import { OUTSIDE_ZONES_LABEL } from "@/lib/agents/agentStatus";
-import { CHARGE_STATUS_LABELS } from "@shared/format/charge";
-import { formatMoney } from "@shared/format/money";
+import {
+  formatChargeAmount,
+  formatChargeStatus,
+  SERVICE_METHOD_LABELS,
+} from "@shared/format/charge";
 import { QUEUE_OUTCOME_LABELS } from "@shared/format/queue";
 import { formatCount, joinDetails } from "@shared/format/text";
 import { formatDay, formatDuration, formatTime } from "@shared/format/time";
@@ -30,13 +33,21 @@ type EventOfType<Type> = Extract<TimelineEvent, { type: Type }>;
 function describeCharge(charge: EventOfType<"charge">): EntryContent {
   const { status, overrideReason } = charge;
   return {
-    icon: "file-text",
-    tone: "danger",
-    title: joinDetails("Charge", formatMoney(charge.amountMinor, charge.currency)),
+    ...(charge.kind === "warning"
+      ? { icon: "alert-triangle", tone: "warning", title: "Warning" }
+      : {
+          icon: "file-text",
+          tone: "danger",
+          title: joinDetails("Charge", formatChargeAmount(charge)),
+        }),
     subtitle: joinDetails(charge.violationDescription, charge.zoneName),
     note: overrideReason === null ? undefined : `Override reason: ${overrideReason}`,
     badges: compact<EntryBadge | false>([
-      status !== "issued" && { label: CHARGE_STATUS_LABELS[status], tone: "foregroundMuted" },
+      (status !== "issued" || charge.isSuspended) && {
+        label: formatChargeStatus(charge),
+        tone: "foregroundMuted",
+      },
+      Boolean(charge.replacesChargeId) && { label: "Correction", tone: "primary" },
       overrideReason !== null && { label: "Override", tone: "warning" },
       charge.isUnderReview && { label: "Under review", tone: "warning" },
     ]),
@@ -110,6 +121,14 @@ function describeAction(event: TimelineEvent, timeZone: string): EntryContent {
       return describeCharge(event);
     case "print":
       return describePrint(event);
+    case "service":
+      return {
+        icon: "clipboard",
+        tone: "foregroundMuted",
+        title: SERVICE_METHOD_LABELS[event.method],
+        subtitle: event.plate,
+        chargeId: event.chargeId,
+      };
     case "resolve":
       return describeResolution(event);
     case "shift_start":

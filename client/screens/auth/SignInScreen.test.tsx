@@ -21,6 +21,16 @@ describe("SignInScreen", () => {
     expect(await screen.findByRole("heading", { name: /, Priya$/ })).toBeOnTheScreen();
   });
 
+  it("still asks for the code after a restart", async () => {
+    const device = createFakeApiDevice({ isSignedIn: false });
+    await submitEmail(device);
+    await screen.findByLabelText("Code");
+
+    await renderApp(device.services);
+
+    expect(screen.getByLabelText("Code")).toBeOnTheScreen();
+  });
+
   it("shows a field error for an invalid email", async () => {
     await submitEmail(createFakeApiDevice({ isSignedIn: false }), "priya");
 

@@ -9,14 +9,19 @@ import { createQueryClient } from "@/lib/api/queryClient";
 interface SignInScreenProps {
   hasSessionExpired: boolean;
   hasUnsyncedItems: boolean;
+  codeEmail: string | null;
 }
 
 export default function SignInScreen({
   hasSessionExpired,
   hasUnsyncedItems,
+  codeEmail,
 }: SignInScreenProps): ReactNode {
   const [queryClient] = useState(createQueryClient);
-  const [{ email, isCodeSent }, setProgress] = useState({ email: "", isCodeSent: false });
+  const [{ email, isCodeSent }, setProgress] = useState({
+    email: codeEmail ?? "",
+    isCodeSent: codeEmail !== null,
+  });
 
   return (
     <QueryClientProvider client={queryClient}>

@@ -115,7 +115,7 @@ describe("a charge", () => {
     await openCharge();
 
     await screen.findByRole("heading", { name: "Details" });
-    expect(screen.queryByRole("button", { name: "Reprint" })).not.toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /^(Rep|P)rint$/ })).not.toBeOnTheScreen();
   });
 
   it("asks for no payment once it is cancelled", async () => {

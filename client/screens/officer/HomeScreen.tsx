@@ -5,6 +5,7 @@ import { HomeCounts } from "@/components/home/HomeCounts";
 import { HomeNotices } from "@/components/home/HomeNotices";
 import { LastCharge } from "@/components/home/LastCharge";
 import { LookupShortcut } from "@/components/home/LookupShortcut";
+import { ServiceReminder } from "@/components/home/ServiceReminder";
 import { ShiftCard } from "@/components/home/ShiftCard";
 import { DraftBanner } from "@/components/issue/DraftBanner";
 import { ObservationList } from "@/components/observations/ObservationList";
@@ -73,6 +74,7 @@ export default function HomeScreen(): ReactNode {
       </Row>
       <DraftBanner />
       <HomeNotices />
+      <ServiceReminder />
       <LookupShortcut />
       <HomeCounts />
       <PrinterCard />

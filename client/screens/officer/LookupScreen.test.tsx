@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { formatReference } from "@shared/rules/chargeReference";
 import { HOUR_MS } from "@shared/rules/time";
 import { listPermitsEndpoint } from "@shared/schemas/cachedLists";
 import { getVehicleEndpoint } from "@shared/schemas/vehicles";
@@ -111,6 +112,26 @@ describe("Lookup", () => {
     await pressControl(/1 earlier charge/);
 
     expect(screen.getByText("05 · Paid time expired")).toBeOnTheScreen();
+  });
+
+  it("says when the vehicle was warned", async () => {
+    const { api, services } = createFakeApiDevice();
+    api.data.charges.push(buildCharge({ amountMinor: 0, issuedAt: "2026-12-12T10:00:00.000Z" }));
+    await renderApp(services);
+
+    await lookUpPlate();
+
+    expect(await screen.findByText("Warned on 12 December 2026")).toBeOnTheScreen();
+  });
+
+  it("recognises a charge's reference", async () => {
+    const { api, services } = createFakeApiDevice();
+    api.data.charges.push(buildCharge());
+    await renderApp(services);
+
+    await lookUpPlate(formatReference(api.data.charges[0].reference));
+
+    expect(await screen.findByText("Charge with this reference")).toBeOnTheScreen();
   });
 
   it("lists a recent lookup after a restart", async () => {

@@ -1,6 +1,7 @@
 import { type ReactNode, useRef, useState } from "react";
 import { Keyboard, type TextInput } from "react-native";
 
+import { ChargeCard } from "@/components/charges/ChargeCard";
 import { LookupResult } from "@/components/checks/LookupResult";
 import { PlateChoices } from "@/components/checks/PlateChoices";
 import { PlateField } from "@/components/checks/PlateField";
@@ -11,8 +12,10 @@ import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
+import { Section } from "@/components/ui/Section";
 import { useProfile } from "@/context/SessionContext";
 import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
+import { useReferencedCharge } from "@/hooks/charges/useReferencedCharge";
 import { useCheckLogging } from "@/hooks/checks/useCheckLogging";
 import { usePlateSuggestions } from "@/hooks/checks/usePlateSuggestions";
 import { useRecentLookups } from "@/hooks/checks/useRecentLookups";
@@ -35,13 +38,14 @@ export default function LookupScreen({ route: { params } }: ScreenProps<"Lookup"
   const startCharge = useStartCharge();
 
   const zoneId = chosenZoneId === undefined ? defaultZoneId : chosenZoneId;
-  const isValid = isValidPlate(plate);
+  const referencedCharge = useReferencedCharge(plate);
+  const isValid = isValidPlate(plate) && !referencedCharge;
   const vehicle = useVehicleCheck({ plate, zoneId: null });
   const check = vehicle.getZoneCheck(zoneId);
   const isAuthorised = check?.verdict === "authorised";
   const isFlagged = useOpenFlags().some((flag) => flag.plate === plate);
   const suggestions = usePlateSuggestions(plate, plate === "" ? null : zoneId);
-  const markScanned = useCheckLogging(plate, check);
+  const markScanned = useCheckLogging(plate, check, { isPlate: !referencedCharge });
 
   function clearPlate(): void {
     setPlate("");
@@ -117,7 +121,12 @@ export default function LookupScreen({ route: { params } }: ScreenProps<"Lookup"
       {isAuthorised && zoneId !== null && (
         <ObserveButton plate={plate} zoneId={zoneId} size="small" />
       )}
-      {!isValid && lookups && (
+      {referencedCharge && (
+        <Section title="Charge with this reference">
+          <ChargeCard charge={referencedCharge} />
+        </Section>
+      )}
+      {!isValid && !referencedCharge && lookups && (
         <RecentLookupList lookups={lookups} onSelect={selectRecentPlate} onClear={clearLookups} />
       )}
     </Screen>

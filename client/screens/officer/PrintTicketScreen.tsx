@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { ChargeHero } from "@/components/charges/ChargeHero";
@@ -15,6 +15,7 @@ import { StackHeader } from "@/components/ui/ScreenHeader";
 import { SPACE } from "@/constants/theme";
 import { useProfile } from "@/context/SessionContext";
 import { usePrinterState, useRefreshPrinterOnMount } from "@/hooks/printer/usePrinter";
+import { useFocusedValue } from "@/hooks/ui/useFocusedValue";
 import { useScrollReset } from "@/hooks/ui/useScrollReset";
 import { listUnexpectedReviews } from "@/lib/charges/chargeRules";
 import type { ScreenProps } from "@/navigation/routes";
@@ -34,7 +35,7 @@ function TicketContent({
   const { operator } = useProfile();
   const { fault, isPrinting } = usePrinterState();
   // Otherwise the recorded print would add COPY to the preview while the screen closes.
-  const [initialCharge] = useState(charge);
+  const shownCharge = useFocusedValue(charge);
   const scrollViewRef = useRef<ScrollView>(null);
   // The banners are above the ticket.
   useScrollReset(scrollViewRef, fault !== null && !isPrinting);
@@ -46,7 +47,7 @@ function TicketContent({
       <TicketBanner charge={charge} />
       <PrinterProblemBanner />
       {isPrintable(charge) ? (
-        <TicketPreview ticket={buildTicket(initialCharge, operator)} />
+        <TicketPreview ticket={buildTicket(shownCharge, operator)} />
       ) : (
         <ChargeHero charge={charge} />
       )}
@@ -61,9 +62,11 @@ export default function PrintTicketScreen({
   const { chargeId, isJustIssued } = route.params;
   useRefreshPrinterOnMount();
 
-  function closeScreen(): void {
+  function closeScreen(charge: Charge): void {
     // A print can finish after the officer has moved to another screen, which must stay open.
-    if (navigation.isFocused()) navigation.goBack();
+    if (!navigation.isFocused()) return;
+    if (isJustIssued && isPrintable(charge)) navigation.replace("Service", { chargeId });
+    else navigation.goBack();
   }
 
   return (
@@ -74,9 +77,14 @@ export default function PrintTicketScreen({
           footer={
             <>
               {isJustIssued && (
-                <Button label="Skip" variant="secondary" flexGrow={1} onPress={closeScreen} />
+                <Button
+                  label="Skip"
+                  variant="secondary"
+                  flexGrow={1}
+                  onPress={() => closeScreen(charge)}
+                />
               )}
-              <PrintButton charge={charge} onPrinted={closeScreen} />
+              <PrintButton charge={charge} onPrinted={() => closeScreen(charge)} />
             </>
           }
         >

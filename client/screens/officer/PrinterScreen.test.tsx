@@ -20,7 +20,7 @@ async function renderAppWithCharge({ isPaired = true } = {}) {
 async function openTicket(): Promise<void> {
   await pressTab("History");
   await pressControl(new RegExp(TEST_PLATE));
-  await pressControl("Reprint");
+  await pressControl("Print");
 }
 
 describe("the Printer screen", () => {

@@ -10,6 +10,7 @@ import { pressControl, pressTab, renderApp } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
 
 const SUMMARY: ReportSummary = {
+  warningCount: 0,
   chargeCount: 3,
   countsByStatus: { issued: 2, cancelled: 1 },
   amounts: [{ currency: "GBP", amountMinor: 14_000 }],

@@ -4,6 +4,7 @@ import {
   check,
   index,
   pgEnum,
+  pgSequence,
   pgTable,
   text,
   unique,
@@ -19,6 +20,8 @@ import { operatorRowColumns } from "./operators";
 
 export const roleEnum = pgEnum("role", ROLES);
 
+export const officerNumbers = pgSequence("officer_numbers", { startWith: 101 });
+
 export const users = pgTable(
   "users",
   {
@@ -27,6 +30,9 @@ export const users = pgTable(
     /** Unique across operators, because sign-in starts from the email alone. */
     email: text().notNull().unique(),
     role: roleEnum(),
+    officerNumber: text()
+      .notNull()
+      .default(sql`nextval('officer_numbers')::text`),
     isAdministrator: boolean().notNull().default(false),
     active: boolean().notNull().default(true),
     /** Whether a sign-in has proved that the user receives mail at the current `email`. */

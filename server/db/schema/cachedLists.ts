@@ -13,7 +13,6 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
-import { PLATE_FOLDS } from "@shared/rules/plate";
 import {
   DEFAULT_GRACE_PERIOD_MINUTES,
   type WeeklyPeriod,
@@ -23,6 +22,7 @@ import {
 import {
   createOperatorForeignKey,
   CURRENT_TIME,
+  FOLDED_PLATE,
   hasValidCoordinates,
   isoTimestamp,
   nullableCoordinateColumns,
@@ -41,18 +41,11 @@ const cachedRowColumns = {
     .default(sql`pg_current_xact_id()::text::bigint`),
 };
 
-const FOLDABLE_CHARACTERS = [...PLATE_FOLDS.keys()].join("");
-const FOLDED_CHARACTERS = [...PLATE_FOLDS.values()].join("");
-
 const authorisationColumns = {
   ...versionColumns,
   plate: text().notNull(),
   /** The result of `foldPlate`, so that one index finds a plate and its near matches. */
-  foldedPlate: text()
-    .notNull()
-    .generatedAlwaysAs(
-      sql.raw(`translate(plate, '${FOLDABLE_CHARACTERS}', '${FOLDED_CHARACTERS}')`),
-    ),
+  foldedPlate: text().notNull().generatedAlwaysAs(FOLDED_PLATE),
   /** The zones that the row has left, whose phones must remove it. A trigger maintains it. */
   formerZoneIds: uuid().array().notNull().default([]),
 };

@@ -1,11 +1,14 @@
 import { sql } from "drizzle-orm";
 import {
+  boolean,
   check,
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
@@ -14,10 +17,13 @@ import {
 import {
   ADVISORY_TYPES,
   BODY_TYPES,
+  CHARGE_KINDS,
   STORED_CHARGE_STATUSES,
   VEHICLE_COLOURS,
   ZONE_SOURCES,
 } from "@shared/schemas/charges";
+import { SERVICE_METHODS } from "@shared/schemas/chargeService";
+import type { NoticeTerms } from "@shared/schemas/noticeFormat";
 
 import { users } from "./accounts";
 import { violationCodes, zones } from "./cachedLists";
@@ -25,6 +31,7 @@ import {
   coordinateColumns,
   createOperatorForeignKey,
   CURRENT_TIME,
+  FOLDED_PLATE,
   hasValidCoordinates,
   isoTimestamp,
 } from "./columns";
@@ -42,6 +49,17 @@ export const charges = pgTable(
     /** Not unique: the phone derives it offline, and a collision must not refuse a charge. */
     reference: text().notNull(),
     status: chargeStatusEnum().notNull().default("issued"),
+    kind: text({ enum: CHARGE_KINDS }).notNull().default("charge"),
+    version: integer().notNull().default(1),
+    isSuspended: boolean().notNull().default(false),
+    replacesChargeId: uuid(),
+    replacedByChargeId: uuid(),
+    /** The key of a `noticeTerms` row. That of version 1.0's charges is empty. */
+    termsHash: text().notNull().default(""),
+    officerNumber: text(),
+    location: text(),
+    registrationExpiry: text(),
+    vinSuffix: text(),
     plate: text().notNull(),
     region: text().notNull(),
     make: text().notNull(),
@@ -80,7 +98,8 @@ export const charges = pgTable(
     index("charges_plate_index").on(table.operatorId, table.plate, table.issuedAt),
     index("charges_issued_index").on(table.operatorId, table.issuedAt),
     index("charges_received_index").on(table.operatorId, table.receivedAt),
-    index("charges_reference_index").on(table.reference),
+    index("charges_reference_prefix_index").on(table.reference.op("text_pattern_ops")),
+    index("charges_plate_prefix_index").on(sql`${FOLDED_PLATE} text_pattern_ops`),
     check("charges_amount_check", sql`${table.amountMinor} >= 0`),
     check("charges_photos_check", sql`cardinality(${table.photoIds}) between 1 and 6`),
     check("charges_coordinates_check", hasValidCoordinates(table)),
@@ -100,5 +119,49 @@ export const chargePrints = pgTable(
     createOperatorForeignKey(table, table.chargeId, charges),
     createOperatorForeignKey(table, table.agentId, users),
     index("charge_prints_charge_index").on(table.chargeId),
+  ],
+);
+
+/** Each distinct `terms` of the operator's charges, stored once. */
+export const noticeTerms = pgTable(
+  "notice_terms",
+  {
+    operatorId: operatorRowColumns.operatorId,
+    hash: text().notNull(),
+    terms: jsonb().$type<NoticeTerms>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.operatorId, table.hash] })],
+);
+
+export const serviceRecords = pgTable(
+  "service_records",
+  {
+    ...operatorRowColumns,
+    payloadHash: text(),
+    chargeId: uuid().notNull(),
+    method: text({ enum: SERVICE_METHODS }).notNull(),
+    at: isoTimestamp().notNull(),
+    photoIds: uuid().array().notNull(),
+  },
+  (table) => [
+    createOperatorForeignKey(table, table.chargeId, charges),
+    index("service_records_charge_index").on(table.chargeId, table.at),
+  ],
+);
+
+export const chargeNotes = pgTable(
+  "charge_notes",
+  {
+    ...operatorRowColumns,
+    payloadHash: text(),
+    chargeId: uuid().notNull(),
+    userId: uuid().notNull(),
+    text: text().notNull(),
+    at: isoTimestamp().notNull(),
+  },
+  (table) => [
+    createOperatorForeignKey(table, table.chargeId, charges),
+    createOperatorForeignKey(table, table.userId, users),
+    index("charge_notes_charge_index").on(table.chargeId),
   ],
 );

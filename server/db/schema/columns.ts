@@ -7,6 +7,8 @@ import {
   type ForeignKeyBuilder,
 } from "drizzle-orm/pg-core";
 
+import { PLATE_FOLDS } from "@shared/rules/plate";
+
 /** A `timestamptz` that is read and written as an ISO 8601 string, as the API sends it. */
 export const isoTimestamp = customType<{ data: string; driverData: string }>({
   dataType: () => "timestamp (3) with time zone",
@@ -38,3 +40,8 @@ export function createOperatorForeignKey(
     foreignColumns: [target.id, target.operatorId],
   });
 }
+
+/** The result of `foldPlate` for a table's `plate` column. */
+export const FOLDED_PLATE = sql.raw(
+  `translate(plate, '${[...PLATE_FOLDS.keys()].join("")}', '${[...PLATE_FOLDS.values()].join("")}')`,
+);

@@ -1,5 +1,8 @@
 import { sql } from "drizzle-orm";
-import { check, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { check, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+
+import { DEFAULT_NOTICE_FORMAT } from "@shared/rules/noticeTerms";
+import type { NoticeFormat } from "@shared/schemas/noticeFormat";
 
 import { CURRENT_TIME, isoTimestamp } from "./columns";
 
@@ -20,6 +23,7 @@ export const operators = pgTable(
     discountPercent: integer(),
     discountDays: integer(),
     noticeWording: text().notNull(),
+    noticeFormat: jsonb().$type<NoticeFormat>().notNull().default(DEFAULT_NOTICE_FORMAT),
     createdAt: isoTimestamp().notNull().default(CURRENT_TIME),
   },
   (table) => [

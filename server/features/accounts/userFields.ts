@@ -18,6 +18,7 @@ export const userFields = {
   name: users.name,
   email: users.email,
   role: users.role,
+  officerNumber: users.officerNumber,
   zoneIds: assignedZoneIds,
   active: users.active,
   isAdministrator: users.isAdministrator,

@@ -1,20 +1,24 @@
 import { and, eq, sql } from "drizzle-orm";
+import { mapAsync } from "es-toolkit";
 
-import { isReviewable } from "@shared/rules/chargeState";
-import { toTimestamp } from "@shared/rules/time";
+import { isActive, isReviewable } from "@shared/rules/chargeState";
+import type { Charge } from "@shared/schemas/charges";
 import type { DecisionRequest } from "@shared/schemas/decisions";
 
+import { cancelCharge } from "./cancelCharge";
 import { type DecisionEmailContext, queueDecisionEmail } from "./disputes/decisionEmail";
 import { lockCharge } from "./lockCharge";
 import type { CaseTable } from "./queries";
 import { lockPlate } from "./reviews/locks";
 import { requireRow } from "../../db/requireRow";
-import { charges, disputes, reviews, users } from "../../db/schema";
+import { charges, users } from "../../db/schema";
+import { CURRENT_TIME } from "../../db/schema/columns";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { createIdConflictError, HttpError } from "../../http/HttpError";
 import type { UserPrincipal } from "../accounts/principals";
+import { listWithCorrections } from "../charges/chargePhotos";
 import { publishCases } from "../charges/publishCharges";
-import { updateObservationEnds } from "../observations/service";
+import { getCharge } from "../charges/queries";
 
 interface CaseDecision extends DecisionRequest {
   table: CaseTable;
@@ -60,22 +64,16 @@ async function requireOpenCase(
   throw new HttpError(409, "already_decided", `Case ${caseId} was ${status} by ${name}`);
 }
 
-/** A cancellation leaves nothing to decide, so it also closes the charge's other open cases. */
-async function closeCases(
+/** Makes a suspended charge payable again, and cancels the `corrections` that would have replaced it. */
+async function rejectCorrections(
   transaction: ScopedDatabase,
-  { table, id, caseId, chargeId, decision, note, decidedBy }: CaseDecision,
+  { chargeId, decidedBy, note }: CaseDecision,
+  corrections: Charge[],
 ): Promise<void> {
-  const values = { note, decidedBy, decidedAt: toTimestamp(Date.now()) };
-  await transaction.update(
-    table,
-    { ...values, status: decision, decisionId: id },
-    eq(table.id, caseId),
-  );
-  if (decision !== "cancelled") return;
-
-  for (const otherTable of [disputes, reviews]) {
-    const isStillOpen = and(eq(otherTable.chargeId, chargeId), eq(otherTable.status, "open"));
-    await transaction.update(otherTable, { ...values, status: decision }, isStillOpen);
+  await transaction.update(charges, { isSuspended: false }, eq(charges.id, chargeId));
+  for (const { id } of corrections) {
+    if (isActive(await lockCharge(transaction, id)))
+      await cancelCharge(transaction, id, { decidedBy, note });
   }
 }
 
@@ -84,9 +82,13 @@ async function applyDecision(
   transaction: ScopedDatabase,
   caseDecision: CaseDecision,
 ): Promise<"upheld" | "cancelled" | null> {
-  const { chargeId, decision } = caseDecision;
-  const { plate, issuedAt } = await requireRow(transaction, charges, chargeId);
-  await lockPlate(transaction, plate);
+  const { table, id: decisionId, caseId, chargeId, decision, decidedBy, note } = caseDecision;
+  const [original, ...corrections] = await mapAsync(
+    await listWithCorrections(transaction, chargeId),
+    (id) => getCharge(transaction, id),
+    { concurrency: 1 },
+  );
+  await lockPlate(transaction, original?.plate, ...corrections.map(({ plate }) => plate));
   const charge = await lockCharge(transaction, chargeId);
   if (await isReplay(transaction, caseDecision)) return null;
   await requireOpenCase(transaction, caseDecision);
@@ -100,12 +102,22 @@ async function applyDecision(
     );
   }
 
-  await closeCases(transaction, caseDecision);
+  await transaction.update(
+    table,
+    { status: decision, decisionId, decidedBy, note, decidedAt: CURRENT_TIME },
+    eq(table.id, caseId),
+  );
+  if (decision === "cancelled") await cancelCharge(transaction, chargeId, { decidedBy, note });
+  if (decision === "upheld")
+    await transaction.update(charges, { status: decision }, eq(charges.id, chargeId));
+  const isAboutCorrection = original?.reviews.some(
+    ({ id, reason }) => id === caseId && reason === "correction",
+  );
+  if (decision === "confirmed" && isAboutCorrection)
+    await rejectCorrections(transaction, caseDecision, corrections);
+
   await publishCases(transaction, [chargeId]);
-  if (decision === "confirmed" || decision === charge.status) return null;
-  await transaction.update(charges, { status: decision }, eq(charges.id, chargeId));
-  await updateObservationEnds(transaction, plate, issuedAt);
-  return decision;
+  return decision === "confirmed" || decision === charge.status ? null : decision;
 }
 
 /**

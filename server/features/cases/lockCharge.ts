@@ -12,7 +12,11 @@ export async function lockCharge(
   chargeId: string,
 ): Promise<ChargeState> {
   const [charge] = await transaction
-    .select({ status: charges.status }, charges, eq(charges.id, chargeId))
+    .select(
+      { status: charges.status, kind: charges.kind, isSuspended: charges.isSuspended },
+      charges,
+      eq(charges.id, chargeId),
+    )
     .for("no key update");
   if (!charge) throw await getMissingRowError(transaction, charges, chargeId);
   return charge;

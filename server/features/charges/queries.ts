@@ -1,7 +1,7 @@
-import { and, eq, gte, lt, type SQL, sql } from "drizzle-orm";
+import { and, eq, gte, lt, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 
 import { normaliseReference } from "@shared/rules/chargeReference";
-import { buildPlatePattern } from "@shared/rules/plate";
+import { buildPlatePattern, foldPlate, normalisePlate } from "@shared/rules/plate";
 import { getDayRange } from "@shared/rules/time";
 import type { Charge, listChargesEndpoint } from "@shared/schemas/charges";
 import type { Page } from "@shared/schemas/common";
@@ -11,6 +11,7 @@ import { chargeFields } from "./fields";
 import { createKeyset } from "../../db/pagination";
 import { getMissingRowError, requireRow } from "../../db/requireRow";
 import { charges } from "../../db/schema";
+import { FOLDED_PLATE } from "../../db/schema/columns";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement, type Placeholders, selectScoped } from "../../db/statements";
 import { HttpError } from "../../http/HttpError";
@@ -68,10 +69,18 @@ function matchesSearch(search: string): SQL {
     or strpos(${charges.reference}, ${normaliseReference(search)}) > 0)`;
 }
 
-export async function listOwnCharges(
+/** Unlike a search for any part, this uses an index, so its cost does not grow with the charges. */
+export function startsWithSearch(search: string): SQL {
+  const matchPrefix = (value: SQLWrapper, prefix: string): SQL =>
+    /^[\p{L}\p{N}]+$/u.test(prefix) ? sql`${value} like ${`${prefix}%`}` : sql`false`;
+  return sql`(${matchPrefix(FOLDED_PLATE, foldPlate(normalisePlate(search)))}
+    or ${matchPrefix(charges.reference, normaliseReference(search))})`;
+}
+
+export async function listCharges(
   db: ScopedDatabase,
   { userId, timeZone }: UserPrincipal,
-  { from, to, status, search, cursor }: ChargeQuery,
+  { from, to, status, issuer, search, cursor }: ChargeQuery,
 ): Promise<Page<Charge>> {
   const keyset = createKeyset({
     columns: [charges.issuedAt, charges.id],
@@ -79,12 +88,13 @@ export async function listOwnCharges(
     pageSize: PAGE_SIZE,
     cursor,
   });
+  const matchSearch = issuer === "all" ? startsWithSearch : matchesSearch;
   const condition = and(
-    eq(charges.agentId, userId),
+    issuer === "all" ? undefined : eq(charges.agentId, userId),
     from ? gte(charges.issuedAt, getDayRange(from, timeZone).start) : undefined,
     to ? lt(charges.issuedAt, getDayRange(to, timeZone).end) : undefined,
     status ? eq(charges.status, status) : undefined,
-    search ? matchesSearch(search) : undefined,
+    search ? matchSearch(search) : undefined,
     keyset.condition,
   );
   const rows = await db

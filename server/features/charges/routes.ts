@@ -6,7 +6,7 @@ import {
   reportClockChangeEndpoint,
 } from "@shared/schemas/charges";
 
-import { getCharge, listOwnCharges, requireOwnCharge } from "./queries";
+import { getCharge, listCharges, requireOwnCharge } from "./queries";
 import { createCharge } from "./service";
 import { defineRoute, getWriteStatus } from "../../http/defineRoute";
 import { insertVoidRequest, openReview } from "../cases/reviews/openReview";
@@ -18,9 +18,7 @@ export const chargeRoutes = [
     return getCharge(db, body.id);
   }),
 
-  defineRoute(listChargesEndpoint, ({ db, principal, query }) =>
-    listOwnCharges(db, principal, query),
-  ),
+  defineRoute(listChargesEndpoint, ({ db, principal, query }) => listCharges(db, principal, query)),
 
   defineRoute(getChargeEndpoint, ({ db, params }) => getCharge(db, params.id)),
 

@@ -1,17 +1,30 @@
+import { sql } from "drizzle-orm";
+
 import { getChargeReference } from "@shared/rules/chargeReference";
+import { getChargeKind } from "@shared/rules/chargeState";
+import { getDefaultTerms } from "@shared/rules/noticeTerms";
 import type { CreateCharge } from "@shared/schemas/charges";
+import type { NoticeTerms } from "@shared/schemas/noticeFormat";
 import { RECORD_SCHEMAS } from "@shared/schemas/sync";
 
-import { insertOnce } from "../../db/insertOnce";
+import { findOriginal, replaceOriginal } from "./corrections";
+import { hashPayload, insertOnce } from "../../db/insertOnce";
 import { requireRow } from "../../db/requireRow";
-import { activityEvents, charges, operators, violationCodes } from "../../db/schema";
+import { activityEvents, charges, noticeTerms, operators, violationCodes } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { defineStatement, type Placeholders, scopeOperatorId } from "../../db/statements";
 import { lockPlate } from "../cases/reviews/locks";
 import { openNewChargeReviews } from "../cases/reviews/newChargeReviews";
 import { updateObservationEnds } from "../observations/service";
 import { lockFlagsOfCharge, resolveFlagsByCharge } from "../queue/chargedFlags";
 import { publishListChange, publishRecords } from "../sync/events/publish";
 import { requireWritableZone } from "../zones/assignments";
+
+const insertTerms = defineStatement(
+  "insert_notice_terms",
+  ({ termsHash, terms }: Placeholders<{ termsHash: string; terms: NoticeTerms }>) =>
+    sql`insert into ${noticeTerms} values (${scopeOperatorId}, ${termsHash}, ${terms}) on conflict do nothing`,
+);
 
 /**
  * Stores `charge` with its activity event and reviews, and resolves its vehicle's flags. Returns
@@ -39,7 +52,15 @@ export async function createCharge(
     advisories: [],
   };
   const payload = { ...charge, agentId };
-  const row = { ...defaults, ...payload, reference: getChargeReference(charge.id) };
+  const terms = charge.terms ?? getDefaultTerms(operator);
+  const row = {
+    ...defaults,
+    ...payload,
+    reference: getChargeReference(charge.id),
+    kind: getChargeKind(charge),
+    termsHash: hashPayload(terms),
+  };
+  const original = await findOriginal(db, charge, agentId);
 
   // The officer may have lost access to the zone's records since issuing the charge.
   return db.widenToOperator().runTransaction(async (transaction) => {
@@ -52,7 +73,9 @@ export async function createCharge(
       refId: charge.id,
       at: charge.issuedAt,
     });
-    await lockPlate(transaction, charge.plate);
+    await transaction.execute(insertTerms, { ...row, terms });
+    await lockPlate(transaction, charge.plate, original?.plate);
+    if (original) await replaceOriginal(transaction, original.id, row, operator.timeZone);
     const flags = await lockFlagsOfCharge(transaction, charge);
     await resolveFlagsByCharge(transaction, flags, row);
     const reviewCount = await openNewChargeReviews(transaction, charge, {

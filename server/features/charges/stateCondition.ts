@@ -1,12 +1,24 @@
-import { inArray, type SQL } from "drizzle-orm";
+import { and, eq, inArray, or, type SQL, sql } from "drizzle-orm";
 
 import type { ChargeState } from "@shared/rules/chargeState";
-import { STORED_CHARGE_STATUSES } from "@shared/schemas/charges";
+import { CHARGE_KINDS, STORED_CHARGE_STATUSES } from "@shared/schemas/charges";
 
 import { charges } from "../../db/schema";
 
 /** Selects the charges that satisfy `rule`, which is a function of `chargeState.ts`. */
 export function matchChargeState(rule: (charge: ChargeState) => boolean): SQL {
-  const statuses = STORED_CHARGE_STATUSES.filter((status) => rule({ status }));
-  return inArray(charges.status, statuses);
+  const conditions = CHARGE_KINDS.flatMap((kind) =>
+    [false, true].flatMap((isSuspended) => {
+      const statuses = STORED_CHARGE_STATUSES.filter((status) =>
+        rule({ status, kind, isSuspended }),
+      );
+      if (statuses.length === 0) return [];
+      return and(
+        eq(charges.kind, kind),
+        eq(charges.isSuspended, isSuspended),
+        inArray(charges.status, statuses),
+      );
+    }),
+  );
+  return or(...conditions) ?? sql`false`;
 }

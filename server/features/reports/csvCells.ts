@@ -39,7 +39,7 @@ export function toAmountCell(amountMinor: SQLWrapper, currency: SQLWrapper): SQL
     case when ${hasDigitCount(0)} then 1 when ${hasDigitCount(3)} then 0.001 else 0.01 end`;
 }
 
-/** Six decimals of a degree are about 0.1 m. */
+/** Six decimals of a degree are about 0.1 m. Unlike a float, a numeric never has an exponent. */
 export function toCoordinateCell(degrees: SQLWrapper): SQL {
-  return sql`round(${degrees} * 1e6) / 1e6`;
+  return sql`trim_scale(round(${degrees}::numeric, 6))`;
 }

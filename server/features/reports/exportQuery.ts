@@ -5,13 +5,17 @@ import type { ReportFilter } from "@shared/schemas/reports";
 
 import { getLocalIssueTime, matchesReportFilter } from "./conditions";
 import { toAmountCell, toCoordinateCell, toIdentifierCell, toTextCell } from "./csvCells";
-import { charges, users } from "../../db/schema";
+import { chargeNotes, charges, serviceRecords, users } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { positionDoubt, selectFromService } from "../charges/fields";
 
 const printedReference = sql`(left(${charges.reference}, 5) || '-' || right(${charges.reference}, 5))`;
 
 /** In a column of its own, a spreadsheet would turn the code `01` into 1. */
 const violation = sql`(${charges.violationCode} || ' · ' || ${charges.violationDescription})`;
+
+const joinedNotes = sql`string_agg(${chargeNotes.text}, chr(10) order by ${chargeNotes.at})`;
+const laterNotes = sql`(select ${toTextCell(joinedNotes)} from ${chargeNotes} where ${eq(chargeNotes.chargeId, charges.id)})`;
 
 function getCellsByHeader(timeZone: string): Record<string, SQLWrapper> {
   return {
@@ -35,6 +39,18 @@ function getCellsByHeader(timeZone: string): Record<string, SQLWrapper> {
     Notes: toTextCell(charges.notes),
     "Override reason": toTextCell(charges.overrideReason),
     "Charge ID": charges.id,
+    Kind: charges.kind,
+    Location: toIdentifierCell(charges.location),
+    "Officer number": toIdentifierCell(charges.officerNumber),
+    Position: positionDoubt,
+    Service: selectFromService(serviceRecords.method),
+    "Served at": selectFromService(
+      sql`to_char(${serviceRecords.at} at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI:SS')`,
+    ),
+    "Later notes": laterNotes,
+    Suspended: sql`case when ${charges.isSuspended} then 'yes' end`,
+    "Replaces charge ID": charges.replacesChargeId,
+    "Replaced by charge ID": charges.replacedByChargeId,
   };
 }
 

@@ -1,7 +1,7 @@
 import { count, sql, sum } from "drizzle-orm";
-import { groupBy, mapValues, orderBy, pick, range, sumBy, uniqBy } from "es-toolkit";
+import { groupBy, mapValues, orderBy, partition, pick, range, sumBy, uniqBy } from "es-toolkit";
 
-import { isCounted } from "@shared/rules/chargeState";
+import { isActive, isCounted } from "@shared/rules/chargeState";
 import { addCalendarDays, countCalendarDays } from "@shared/rules/time";
 import type { ReportFilter, ReportSummary } from "@shared/schemas/reports";
 
@@ -9,7 +9,14 @@ import { getLocalIssueTime, matchesReportFilter } from "./conditions";
 import { charges } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 
-const GROUP_KEYS = ["status", "currency", "violationCode", "violationDescription"] as const;
+const GROUP_KEYS = [
+  "status",
+  "kind",
+  "isSuspended",
+  "currency",
+  "violationCode",
+  "violationDescription",
+] as const;
 
 interface ChargeGroup extends Pick<typeof charges.$inferSelect, (typeof GROUP_KEYS)[number]> {
   day: string;
@@ -67,9 +74,13 @@ export async function getReportSummary(
   filter: ReportFilter,
   timeZone: string,
 ): Promise<ReportSummary> {
-  const groups = await listChargeGroups(db, filter, timeZone);
+  const [warningGroups, groups] = partition(
+    await listChargeGroups(db, filter, timeZone),
+    ({ kind }) => kind === "warning",
+  );
   const groupsByStatus = groupBy(groups, (group) => group.status);
   return {
+    warningCount: countCharges(warningGroups.filter(isActive)),
     chargeCount: countCharges(groups),
     countsByStatus: mapValues(groupsByStatus, countCharges),
     amounts: sumAmounts(groups),

@@ -8,17 +8,24 @@ import {
   charges,
   flags,
   reviews,
+  serviceRecords,
   sweepPins,
   zones,
 } from "../../db/schema";
+import { positionDoubt } from "../charges/fields";
 
 const pinJson = buildJsonObject({ lat: sweepPins.lat, lng: sweepPins.lng, zoneName: zones.name });
 
 const isOpenReview = and(eq(reviews.chargeId, charges.id), eq(reviews.status, "open"));
+const isIssuePosition = sql`${positionDoubt} is null`;
+
 const chargeJson = buildJsonObject({
   chargeId: charges.id,
-  lat: charges.lat,
-  lng: charges.lng,
+  lat: sql`case when ${isIssuePosition} then ${charges.lat} end`,
+  lng: sql`case when ${isIssuePosition} then ${charges.lng} end`,
+  kind: charges.kind,
+  isSuspended: charges.isSuspended,
+  replacesChargeId: charges.replacesChargeId,
   zoneName: charges.zoneName,
   plate: charges.plate,
   violationCode: charges.violationCode,
@@ -41,6 +48,12 @@ const printJson = buildJsonObject({
   printNumber: sql`(select count(*) from ${chargePrints} ${countedPrints} where ${isSameOrEarlierPrint})`,
 });
 
+const serviceJson = buildJsonObject({
+  chargeId: charges.id,
+  plate: charges.plate,
+  method: serviceRecords.method,
+});
+
 const resolutionJson = buildJsonObject({
   chargeId: flags.chargeId,
   zoneName: zones.name,
@@ -61,6 +74,9 @@ export const eventDetails = sql`case ${activityEvents.type}
   when 'print' then (
     select ${printJson} from ${chargePrints} join ${charges} on ${charges.id} = ${chargePrints.chargeId}
     where ${chargePrints.id} = ${activityEvents.refId})
+  when 'service' then (
+    select ${serviceJson} from ${serviceRecords} join ${charges} on ${charges.id} = ${serviceRecords.chargeId}
+    where ${serviceRecords.id} = ${activityEvents.refId})
   when 'resolve' then (
     select ${resolutionJson} from ${flags} join ${zones} on ${zones.id} = ${flags.zoneId}
     where ${flags.id} = ${activityEvents.refId})

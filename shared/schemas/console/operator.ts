@@ -4,6 +4,7 @@ import { CONSOLE_API_PATH } from "./collection";
 import { operatorSchema } from "../accounts";
 import { createTextSchema } from "../common";
 import { defineEndpoint } from "../endpoint";
+import { noticeWordingSchema, postalAddressSchema } from "../noticeFormat";
 
 /** Short enough for a ticket's QR code. */
 const MAX_URL_LENGTH = 200;
@@ -20,10 +21,10 @@ const portalUrlSchema = webUrlSchema
 export const operatorSettingsSchema = operatorSchema
   .omit({ id: true })
   .extend({
-    postalAddress: createTextSchema(300),
+    postalAddress: postalAddressSchema,
     portalUrl: portalUrlSchema.nullable(),
     paymentUrl: webUrlSchema.nullable(),
-    noticeWording: createTextSchema(1000).min(1, "Enter the wording to print"),
+    noticeWording: noticeWordingSchema,
   })
   .refine(
     ({ discountPercent, discountDays }) => (discountPercent === null) === (discountDays === null),

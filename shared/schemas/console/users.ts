@@ -14,7 +14,7 @@ export type ConsoleUser = z.infer<typeof consoleUserSchema>;
 
 const userValuesSchema = userSchema
   .omit({ id: true, operatorId: true })
-  .partial({ active: true, isAdministrator: true });
+  .partial({ active: true, isAdministrator: true, officerNumber: true });
 export type UserValues = z.infer<typeof userValuesSchema>;
 
 export const userEndpoints = defineCollectionEndpoints({

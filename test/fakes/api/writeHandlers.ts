@@ -1,3 +1,5 @@
+import { cloneDeep } from "es-toolkit";
+
 import { toQueuedCharge } from "@/lib/charges/localCharges";
 import { generateSignInCode, generateToken } from "@server/features/accounts/secrets";
 import { HttpError } from "@server/http/HttpError";
@@ -8,10 +10,12 @@ import {
   startSignInEndpoint,
   verifySignInEndpoint,
 } from "@shared/schemas/auth";
+import { addNoteEndpoint } from "@shared/schemas/chargeNotes";
 import { uploadPhotoEndpoint } from "@shared/schemas/chargePhotos";
 import { createPrintEndpoint } from "@shared/schemas/chargePrints";
 import { createVoidRequestEndpoint } from "@shared/schemas/chargeReviews";
 import { createChargeEndpoint, reportClockChangeEndpoint } from "@shared/schemas/charges";
+import { recordServiceEndpoint } from "@shared/schemas/chargeService";
 import { createChecksEndpoint } from "@shared/schemas/checks";
 import { createLocationsEndpoint } from "@shared/schemas/locations";
 import {
@@ -74,20 +78,17 @@ export function addWriteHandlers(api: FakeApi): void {
 
   api.setHandler(createChargeEndpoint, ({ body }) =>
     insertOnce(data.charges, body, {
-      ...toQueuedCharge(buildChargeNotice(body), data.user),
+      ...cloneDeep(toQueuedCharge(buildChargeNotice(body), data.user)),
       status: "issued",
       receivedAt: toTimestamp(api.getEpochMs()),
     }),
   );
 
   api.setHandler(uploadPhotoEndpoint, ({ params, body }) => {
-    const { photos } = requireRecord(data.charges, params.id);
-    return insertOnce(photos, body, {
-      ...body,
-      chargeId: params.id,
-      remoteKey: body.id,
-      sha256: "",
-    });
+    const { photoIds, photos, servicePhotos } = requireRecord(data.charges, params.id);
+    const photo = { ...body, chargeId: params.id, remoteKey: body.id, sha256: "" };
+    insertOnce(photoIds.includes(body.id) ? photos : servicePhotos, body, photo);
+    return photo;
   });
 
   api.setHandler(createPrintEndpoint, ({ params, body }) => {
@@ -97,6 +98,17 @@ export function addWriteHandlers(api: FakeApi): void {
     return print;
   });
 
+  api.setHandler(recordServiceEndpoint, ({ params, body }) => {
+    const service = { photoIds: [], ...body };
+    requireRecord(data.charges, params.id).service = service;
+    return service;
+  });
+  api.setHandler(addNoteEndpoint, ({ params, body }) =>
+    insertOnce(requireRecord(data.charges, params.id).addedNotes, body, {
+      ...body,
+      userName: data.user.name,
+    }),
+  );
   api.setHandler(createVoidRequestEndpoint, ({ params, body }) => {
     const review = buildChargeReview({
       id: body.id,

@@ -5,7 +5,7 @@ import { isReviewable } from "@shared/rules/chargeState";
 import type { AuthorisationList } from "@shared/schemas/authorisations";
 
 import { lockAllPlates } from "./locks";
-import { charges, reviews } from "../../../db/schema";
+import { charges, reviews, violationCodes } from "../../../db/schema";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
 import {
   defineStatement,
@@ -25,7 +25,9 @@ const getInsertStatement = memoize((list: AuthorisationList) => {
   // `offset 0` keeps this an index lookup for each record, whatever the planner estimates.
   const selectCoveredCharges = sql`select ${charges.id} from ${scopeTable(charges)}
     where ${plate} = ${table.plate} and ${issuedAt} >= ${startColumn}
-      and ${overrideReason} is null and ${matchChargeState(isReviewable)}
+      and ${overrideReason} is null and ${matchChargeState(isReviewable)} and ${charges.kind} = 'charge'
+      and not (select ${violationCodes.appliesWhenAuthorised} from ${violationCodes}
+        where ${violationCodes.id} = ${charges.violationCodeId})
       and (${covers(zoneId, issuedAt)} or (${issuedAt} > ${receivedAt} and ${covers(zoneId, receivedAt)}))
     offset 0`;
 

@@ -1,3 +1,5 @@
+import { compact, uniq } from "es-toolkit";
+
 import { acquireExclusiveLock, acquireSharedLock } from "../../../db/advisoryLocks";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
 
@@ -9,10 +11,14 @@ import type { ScopedDatabase } from "../../../db/ScopedDatabase";
 
 const ALL_PLATES_LOCK_NAME = "reviews";
 
-/** For a new charge: excludes other charges of `plate`, and holders of `lockAllPlates`. */
-export async function lockPlate(transaction: ScopedDatabase, plate: string): Promise<void> {
+/** For a change of a charge: excludes others of the same `plates`, and holders of `lockAllPlates`. */
+export async function lockPlate(
+  transaction: ScopedDatabase,
+  ...plates: (string | undefined)[]
+): Promise<void> {
   await acquireSharedLock(transaction, ALL_PLATES_LOCK_NAME);
-  await acquireExclusiveLock(transaction, `reviews:${plate}`);
+  for (const plate of uniq(compact(plates)).sort())
+    await acquireExclusiveLock(transaction, `reviews:${plate}`);
 }
 
 /** For new authorisations. It is one lock, because an import has more plates than lock slots. */

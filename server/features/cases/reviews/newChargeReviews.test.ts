@@ -20,9 +20,9 @@ import { setUpTestServer } from "@test/support/setUpTestServer";
 import {
   flags,
   observations,
-  violationCodes,
   paymentSessions,
   permits,
+  violationCodes,
   whitelistEntries,
   zoneAssignments,
 } from "../../../db/schema";
@@ -302,4 +302,17 @@ describe("clock_changed", () => {
   it("does not open for a drift of 30 seconds", async () => {
     expect(await submitCharge({ issuedAt: getTimestampFromNow(MINUTE_MS / 2) })).toEqual([]);
   });
+});
+
+it("opens no review of an override under a code that applies when authorised", async () => {
+  await operator.db.update(violationCodes, { appliesWhenAuthorised: true }, undefined);
+  await insertPermit();
+
+  expect(await submitCharge({ overrideReason: "Parked in a disabled bay" })).toEqual([]);
+});
+
+it("opens no review of a charge that follows a warning", async () => {
+  await submitCharge({ kind: "warning", amountMinor: 0 });
+
+  expect(await submitCharge()).toEqual([]);
 });

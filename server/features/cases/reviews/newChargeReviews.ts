@@ -1,7 +1,7 @@
 import { and, eq, gte, lt, ne } from "drizzle-orm";
 
 import { findResolvedSourceFlag, hasEndedBy } from "@shared/rules/chargeSources";
-import { isCounted } from "@shared/rules/chargeState";
+import { getChargeKind, isCounted } from "@shared/rules/chargeState";
 import { MAX_CLOCK_ERROR_MS } from "@shared/rules/clock";
 import { findUncontrolledPeriod } from "@shared/rules/controlledHours";
 import { getLocalDayRange, type TimeRange } from "@shared/rules/time";
@@ -86,9 +86,13 @@ export async function openNewChargeReviews(
 ): Promise<number> {
   const { timeZone, violationCode, wasZoneUnassigned, flags } = context;
   const { overrideReason, issuedAt } = charge;
+  if (getChargeKind(charge) === "warning") return 0;
+
+  const isExcusable = !violationCode.appliesWhenAuthorised;
   const isNeeded: Partial<Record<ReviewReason, boolean>> = {
-    late_authorisation: !overrideReason && (await hasAuthorisation(transaction, charge)),
-    override: Boolean(overrideReason),
+    late_authorisation:
+      isExcusable && !overrideReason && (await hasAuthorisation(transaction, charge)),
+    override: isExcusable && Boolean(overrideReason),
     duplicate_charge: await hasDuplicate(transaction, charge, timeZone),
     amount_mismatch: charge.amountMinor !== violationCode.amountMinor,
     zone_unassigned: wasZoneUnassigned,

@@ -1,8 +1,17 @@
-import { Center, Divider, Group, Text, type TextProps } from "@mantine/core";
+import {
+  Center,
+  Divider,
+  Group,
+  Paper,
+  type PaperProps,
+  Stack,
+  Text,
+  type TextProps,
+} from "@mantine/core";
 import type { ReactNode } from "react";
 
 import { drawQrCode } from "@shared/rules/qrCode";
-import type { TicketBlock, TicketTextStyle } from "@shared/rules/ticket";
+import type { Ticket, TicketBlock, TicketTextStyle } from "@shared/rules/ticket";
 
 import { BreakableText } from "../ui/BreakableText";
 
@@ -32,7 +41,7 @@ function QrCode({ url }: { url: string }): ReactNode {
   );
 }
 
-export function TicketBlockView({ block }: { block: TicketBlock }): ReactNode {
+function TicketBlockView({ block }: { block: TicketBlock }): ReactNode {
   switch (block.type) {
     case "text":
       return (
@@ -55,4 +64,26 @@ export function TicketBlockView({ block }: { block: TicketBlock }): ReactNode {
     case "divider":
       return <Divider variant="dashed" color="var(--on-paper)" />;
   }
+}
+
+export function TicketPaper({ ticket, ...paperProps }: { ticket: Ticket } & PaperProps): ReactNode {
+  return (
+    <Paper
+      component="section"
+      aria-label="Ticket preview"
+      w={340}
+      maw="100%"
+      p="lg"
+      radius="sm"
+      bg="var(--paper)"
+      c="var(--on-paper)"
+      {...paperProps}
+    >
+      <Stack gap={8} style={{ overflowWrap: "anywhere", whiteSpace: "pre-line" }}>
+        {ticket.map((block, index) => (
+          <TicketBlockView key={index} block={block} />
+        ))}
+      </Stack>
+    </Paper>
+  );
 }
