@@ -21,6 +21,7 @@ const TRANSFORMED_PACKAGES = [
   "yocto-queue",
   "supercluster",
   "kdbush",
+  "uuid",
 ];
 
 const commonOptions = {

@@ -8,12 +8,17 @@ import { CONSOLE_PATH } from "@shared/schemas/console/collection";
 
 import { SessionGate } from "./components/auth/SessionGate";
 import { StandaloneLayout } from "./components/layout/StandaloneLayout";
+import { getChargePath } from "./lib/charges";
 import { queryClient } from "./lib/queryClient";
 import { NAVIGATION_SECTIONS } from "./navigation";
+import { ChargePage } from "./pages/ChargePage";
 import { ErrorPage } from "./pages/ErrorPage";
 import { resolveCssVariables, theme } from "./theme/theme";
 
-const pageRoutes = NAVIGATION_SECTIONS.flatMap(({ pages }) => pages).map(({ path, Component }) => ({
+const pageRoutes = [
+  ...NAVIGATION_SECTIONS.flatMap(({ pages }) => pages),
+  { path: getChargePath(":id"), Component: ChargePage },
+].map(({ path, Component }) => ({
   path,
   Component,
   // A page's own boundary keeps the navigation available.

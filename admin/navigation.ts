@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import {
   Award,
+  Clipboard,
   Clock,
   CreditCard,
   FileText,
@@ -8,6 +9,7 @@ import {
   Home,
   type Icon,
   Key,
+  Lock,
   Mail,
   Map,
   PauseCircle,
@@ -19,6 +21,8 @@ import {
 
 import { ApiKeysPage } from "./pages/ApiKeysPage";
 import { ChangeLogPage } from "./pages/ChangeLogPage";
+import { ChargesPage } from "./pages/ChargesPage";
+import { DataRequestsPage } from "./pages/DataRequestsPage";
 import { EmailsPage } from "./pages/EmailsPage";
 import { FlagsPage } from "./pages/FlagsPage";
 import { ImportsPage } from "./pages/ImportsPage";
@@ -43,6 +47,7 @@ export const NAVIGATION_SECTIONS: NavigationSection[] = [
     title: "Enforcement",
     pages: [
       { path: "/", label: "Overview", icon: Home, Component: OverviewPage },
+      { path: "/charges", label: "Charges", icon: Clipboard, Component: ChargesPage },
       { path: "/staff", label: "Staff", icon: Users, Component: StaffPage },
       { path: "/zones", label: "Zones", icon: Map, Component: ZonesPage },
       { path: "/suspensions", label: "Suspensions", icon: PauseCircle, Component: SuspensionsPage },
@@ -75,6 +80,7 @@ export const NAVIGATION_SECTIONS: NavigationSection[] = [
       { path: "/emails", label: "Emails", icon: Mail, Component: EmailsPage },
       { path: "/api-keys", label: "API keys", icon: Key, Component: ApiKeysPage },
       { path: "/imports", label: "Imports", icon: Upload, Component: ImportsPage },
+      { path: "/data-requests", label: "Data requests", icon: Lock, Component: DataRequestsPage },
       { path: "/change-log", label: "Change log", icon: Clock, Component: ChangeLogPage },
     ],
   },

@@ -2,7 +2,6 @@ import { useDebouncedValue } from "@mantine/hooks";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { SECOND_MS } from "@shared/rules/time";
 import {
   type ItemState,
   TABLE_PAGE_SIZE,
@@ -12,11 +11,9 @@ import {
 } from "@shared/schemas/console/collection";
 
 import { callEndpoint } from "../lib/api";
+import { REFRESH_INTERVAL_MS } from "../lib/queryClient";
 
-const SEARCH_DELAY_MS = 250;
-
-/** Officers resolve flags, and providers send payments, while a table is open. */
-const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
+export const SEARCH_DELAY_MS = 250;
 
 interface TableState<Item> {
   /** Its data includes the filter that it answers, whose search lags behind `searchText`. */

@@ -1,11 +1,5 @@
 import { getMinorDigitCount } from "@shared/format/money";
 
-/** 7000 GBP becomes `70.00`. */
-export function toAmountInput(amountMinor: number, currency: string): string {
-  const digitCount = getMinorDigitCount(currency);
-  return (amountMinor / 10 ** digitCount).toFixed(digitCount);
-}
-
 /** Reads `70`, `70.5` or `70,50` as minor units. Anything else, such as `1,250` GBP, is null. */
 export function parseAmountInput(text: string, currency: string): number | null {
   const digitCount = getMinorDigitCount(currency);

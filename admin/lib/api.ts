@@ -17,7 +17,7 @@ export class ApiError extends Error {
 
 interface RequestInput {
   params?: Record<string, unknown>;
-  query?: Record<string, string>;
+  query?: Record<string, string | undefined>;
   body?: object;
 }
 
@@ -29,15 +29,24 @@ function buildBody(body: object | undefined, file: File | undefined): RequestIni
   return { body: form };
 }
 
+export function buildUrl<E extends Endpoint>(endpoint: E, input: EndpointInput<E>): string {
+  const { params, query = {} } = input as RequestInput;
+  const entries = Object.entries(query).flatMap(([name, value]) =>
+    value === undefined ? [] : [[name, value]],
+  );
+  return (
+    buildPath(endpoint, params) + (entries.length > 0 ? `?${new URLSearchParams(entries)}` : "")
+  );
+}
+
 /** Resolves to a successful response, and rejects with `ApiError` when the server refuses. */
 export async function sendRequest<E extends Endpoint>(
   endpoint: E,
   input: EndpointInput<E>,
   file?: File,
 ): Promise<Response> {
-  const { params, query, body } = input as RequestInput;
-  const queryString = query ? `?${new URLSearchParams(query)}` : "";
-  const response = await fetch(buildPath(endpoint, params) + queryString, {
+  const { body } = input as RequestInput;
+  const response = await fetch(buildUrl(endpoint, input), {
     method: endpoint.method.toUpperCase(),
     ...buildBody(body, file),
   });

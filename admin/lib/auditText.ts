@@ -7,6 +7,8 @@ const ENTITY_NOUNS: Record<AuditEntity, string> = {
   permit: "a permit for",
   whitelist_entry: "a whitelist entry for",
   payment_session: "a parking session for",
+  charge_payment: "a payment for",
+  vehicle: "the data of",
   flag: "a flag for",
   suspension: "a suspension for",
   operator: "the settings of",
@@ -18,6 +20,7 @@ const ACTION_VERBS: Record<AuditAction, string> = {
   updated: "Changed",
   archived: "Archived",
   restored: "Restored",
+  erased: "Erased",
   imported: "Imported",
   import_undone: "Undid the import of",
 };

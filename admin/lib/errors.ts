@@ -7,6 +7,10 @@ const ERROR_MESSAGES: Record<string, string> = {
   ...SIGN_IN_ERROR_MESSAGES,
   account_not_set_up:
     "This email has no administrator account. Officers and supervisors sign in on the phone app.",
+  already_decided: "Someone has already decided this dispute.",
+  charge_cancelled: "This charge has already been cancelled.",
+  erased: "This charge has been erased, and is no longer held.",
+  new_statement: "The motorist has added a statement. Read it before you decide.",
   already_resolved: "This flag has already been resolved.",
   import_not_current:
     "Someone has already replaced or undone that import. Go back and check again.",

@@ -1,4 +1,5 @@
 import { Button, Text } from "@mantine/core";
+import { capitalize } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { Key, Plus, Slash } from "react-feather";
 import { v4 as generateUuid } from "uuid";
@@ -9,20 +10,27 @@ import {
   listApiKeysEndpoint,
   revokeApiKeyEndpoint,
 } from "@shared/schemas/console/apiKeys";
+import type { ApiKeyScope } from "@shared/schemas/endpoint";
 
 import { LastDeliveryCell, RejectedItemsCell } from "../components/apiKeys/Deliveries";
 import { NewKeyModal } from "../components/apiKeys/NewKeyModal";
 import { ArchiveModal } from "../components/collection/ArchiveModal";
 import { FormDrawer } from "../components/form/FormDrawer";
 import { TextField } from "../components/form/inputFields";
+import { MultiSelectField } from "../components/form/MultiSelectField";
 import { PageLayout } from "../components/layout/PageLayout";
-import { TimeCell } from "../components/table/cells";
+import { MutedText, TimeCell } from "../components/table/cells";
 import type { Column } from "../components/table/ItemTable";
 import { ServerTable } from "../components/table/ServerTable";
 import { DetailText } from "../components/ui/DetailText";
 import { IconButton } from "../components/ui/IconButton";
 import { StatusBadge } from "../components/ui/StatusBadge";
 import { callEndpoint } from "../lib/api";
+
+const SCOPE_OPTIONS: { value: ApiKeyScope; label: string }[] = [
+  { value: "records", label: "Send sessions, permits, flags and disputes" },
+  { value: "charges", label: "Read charges and send their payments" },
+];
 
 const COLUMNS: Column<ApiKey>[] = [
   {
@@ -41,9 +49,12 @@ const COLUMNS: Column<ApiKey>[] = [
   {
     header: "Key",
     renderCell: (key) => (
-      <Text inherit ff="monospace">
-        {key.keyPrefix}…
-      </Text>
+      <>
+        <Text inherit ff="monospace">
+          {key.keyPrefix}…
+        </Text>
+        <MutedText>{capitalize(key.scopes.join(" and "))}</MutedText>
+      </>
     ),
   },
   { header: "Last delivery", renderCell: (key) => <LastDeliveryCell {...key} /> },
@@ -71,7 +82,7 @@ export function ApiKeysPage(): ReactNode {
   return (
     <PageLayout
       title="API keys"
-      description="Let other systems send you payments, permits, flags and disputes."
+      description="Let other systems send you records, or collect your charges."
       actions={
         <Button
           leftSection={<Plus size={18} aria-hidden />}
@@ -107,7 +118,7 @@ export function ApiKeysPage(): ReactNode {
           title="Create key"
           submitLabel="Create key"
           schema={createApiKeyEndpoint.body}
-          defaultValues={{ id: dialog.id, name: "" }}
+          defaultValues={{ id: dialog.id, name: "", scopes: ["records"] }}
           saveValues={(body) => callEndpoint(createApiKeyEndpoint, { body })}
           onSaved={({ key }) => setDialog({ type: "newKey", key })}
           onClose={closeDialog}
@@ -118,6 +129,7 @@ export function ApiKeysPage(): ReactNode {
             description="The system that will use this key."
             data-autofocus
           />
+          <MultiSelectField name="scopes" label="What it can do" options={SCOPE_OPTIONS} />
         </FormDrawer>
       )}
       {dialog?.type === "newKey" && <NewKeyModal apiKey={dialog.key} onClose={closeDialog} />}

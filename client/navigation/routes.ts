@@ -31,7 +31,7 @@ export type RootRoutes = {
   PrintTicket: { chargeId: string; isJustIssued: boolean };
   ChargeDetail: { chargeId: string };
   Service: { chargeId: string };
-  ChargeText: { chargeId: string; purpose: "voidRequest" | "note" };
+  ChargeText: { chargeId: string; purpose: "voidRequest" | "note" | "cancellation" };
   PhotoViewer: { chargeId: string; photoId: string };
   Patrol: undefined;
   Observations: undefined;

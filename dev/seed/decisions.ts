@@ -13,7 +13,6 @@ import {
 } from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
 import { saveAuthorisations } from "@server/features/authorisations/save";
-import { DECISION_MESSAGES } from "@server/features/cases/disputes/decisionEmail";
 import { formatReference } from "@shared/rules/chargeReference";
 import { DAY_MS, HOUR_MS, MINUTE_MS, toTimestamp } from "@shared/rules/time";
 import type { ReviewReason } from "@shared/schemas/chargeReviews";
@@ -87,6 +86,19 @@ function buildDecisionFields(charge: ChargeRow): {
   };
 }
 
+async function markCancelled(
+  db: ScopedDatabase,
+  charge: ChargeRow,
+  cancellationNote: string,
+): Promise<void> {
+  const { decidedAt: cancelledAt, decidedBy: cancelledBy } = buildDecisionFields(charge);
+  await db.update(
+    charges,
+    { status: "cancelled", cancelledAt, cancelledBy, cancellationNote },
+    eq(charges.id, charge.id),
+  );
+}
+
 async function insertPayment(
   db: ScopedDatabase,
   charge: ChargeRow,
@@ -127,7 +139,7 @@ async function insertRefusedEmail(db: ScopedDatabase, charge: ChargeRow): Promis
     chargeId: charge.id,
     recipient: "j.whitfield@motorist.test",
     subject: `Parking charge ${formatReference(charge.reference)} has been cancelled`,
-    body: { paragraphs: [DECISION_MESSAGES.cancelled] },
+    body: { paragraphs: ["We have cancelled this charge. You have nothing to pay."] },
     status: "failed",
     lastError: "The address was refused",
     createdAt: getTimeAfterIssue(charge, 3 * HOUR_MS),
@@ -149,7 +161,10 @@ async function insertDispute(
   });
   await db.insert(disputeStatements, { disputeId, statement, submittedAt });
   await db.update(charges, { status: decision?.status ?? "disputed" }, eq(charges.id, charge.id));
-  if (decision?.status === "cancelled") await insertRefusedEmail(db, charge);
+  if (decision?.status === "cancelled") {
+    await markCancelled(db, charge, decision.note);
+    await insertRefusedEmail(db, charge);
+  }
   if (hasRenewedPermit) await insertRenewedPermit(db, charge);
   if (hasMistypedPayment) await insertPayment(db, charge, `${charge.plate.slice(0, -1)}Q`);
 }
@@ -171,9 +186,7 @@ async function insertReview(
   if (reason === "override") {
     await db.update(charges, { overrideReason: detail }, eq(charges.id, charge.id));
   }
-  if (decision?.status === "cancelled") {
-    await db.update(charges, { status: "cancelled" }, eq(charges.id, charge.id));
-  }
+  if (decision?.status === "cancelled") await markCancelled(db, charge, decision.note);
 }
 
 /** Adds disputes and reviews to recent charges, unless the operator has a dispute. */
@@ -184,7 +197,11 @@ export async function seedDecisions(db: ScopedDatabase): Promise<void> {
   const isOldEnough = lt(charges.issuedAt, toTimestamp(Date.now() - 5 * HOUR_MS));
   const concernsPayment = inArray(charges.violationCode, ["05", "06"]);
   const recentCharges = await db
-    .select(getTableColumns(charges), charges, and(isOldEnough, concernsPayment))
+    .select(
+      getTableColumns(charges),
+      charges,
+      and(isOldEnough, concernsPayment, eq(charges.kind, "charge")),
+    )
     .orderBy(desc(charges.issuedAt))
     .limit(REVIEW_CASES.length + DISPUTE_CASES.length);
 

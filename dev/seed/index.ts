@@ -2,6 +2,7 @@ import { type ScopedDatabase, scopeToOperator } from "@server/db/ScopedDatabase"
 import type { Dependencies } from "@server/dependencies";
 
 import { seedAuthorisations } from "./authorisations";
+import { seedChargePayments } from "./chargePayments";
 import { seedDecisions } from "./decisions";
 import { seedOpenFlags } from "./flags";
 import { seedObservations } from "./observations";
@@ -21,6 +22,7 @@ export async function seedDatabase({
   await seedAuthorisations(db);
   await seedShifts(db, photoStorage);
   await seedDecisions(db);
+  await seedChargePayments(db);
   await seedOpenFlags(db);
   await seedObservations({ db, photoStorage });
   return db;

@@ -109,7 +109,11 @@ export async function seedOperators(database: Database): Promise<void> {
         slug: OPERATOR_SLUG,
         name: "Harbourside Parking",
         postalAddress: "4 Custom House Quay, Westhaven WH1 3QD",
-        paymentUrl: "https://pay.harbourside.test",
+        paymentUrl: "https://pay.harbourside.test/?reference={reference}&amount={amount}",
+        contactPhone: "01632 960 114",
+        contactEmail: "help@harbourside.test",
+        appealInstructions:
+          "You can appeal to the independent appeals service within 28 days, at appeals.example.",
       },
       {
         ...OPERATOR_SETTINGS,

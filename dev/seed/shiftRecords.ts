@@ -4,8 +4,9 @@ import { randomInt, range, sample } from "es-toolkit";
 
 import type * as schema from "@server/db/schema";
 import type { NewRow } from "@server/db/ScopedDatabase";
+import { DEFAULT_PAYMENT_DAYS } from "@shared/rules/balance";
 import { getChargeReference } from "@shared/rules/chargeReference";
-import { MINUTE_MS, SECOND_MS, toTimestamp } from "@shared/rules/time";
+import { DAY_MS, MINUTE_MS, SECOND_MS, toTimestamp } from "@shared/rules/time";
 import type { Coordinates } from "@shared/schemas/common";
 
 import { buildRandomFlag } from "./flags";
@@ -36,6 +37,7 @@ export interface ShiftRecords {
   checks: NewRow<typeof schema.checks>[];
   charges: SeedCharge[];
   prints: NewRow<typeof schema.chargePrints>[];
+  services: NewRow<typeof schema.serviceRecords>[];
   flags: NewRow<typeof schema.flags>[];
 }
 
@@ -85,7 +87,9 @@ function addChecks(records: ShiftRecords, context: ActionContext, chargedPlate: 
 function addCharge(records: ShiftRecords, context: ActionContext): void {
   const { zoneName, position, ...event } = context;
   const { agentId, at, receivedAt } = event;
-  const [id, printId] = [randomUUID(), randomUUID()];
+  const [id, printId, serviceId] = [randomUUID(), randomUUID(), randomUUID()];
+  const isWarning = occursWithProbability(0.08);
+  const servedAt = toTimestamp(Date.parse(at) + 45 * SECOND_MS);
   const violation = sample(occursWithProbability(0.7) ? COMMON_VIOLATION_CODES : VIOLATION_CODES);
   const printedAt = toTimestamp(Date.parse(at) + 20 * SECOND_MS);
   const observedMs = (violation.observationMinutes ?? 0) * MINUTE_MS;
@@ -102,7 +106,9 @@ function addCharge(records: ShiftRecords, context: ActionContext): void {
     violationCodeId: violation.id,
     violationCode: violation.code,
     violationDescription: violation.description,
-    amountMinor: violation.amountMinor,
+    kind: isWarning ? "warning" : "charge",
+    amountMinor: isWarning ? 0 : violation.amountMinor,
+    overdueAt: toTimestamp(Date.parse(at) + DEFAULT_PAYMENT_DAYS * DAY_MS),
     currency: violation.currency,
     discountPercent: OPERATOR_SETTINGS.discountPercent,
     discountDays: OPERATOR_SETTINGS.discountDays,
@@ -118,7 +124,15 @@ function addCharge(records: ShiftRecords, context: ActionContext): void {
     photoIds: [randomUUID(), randomUUID()],
   });
   records.prints.push({ id: printId, chargeId: id, agentId, printedAt });
+  records.services.push({
+    id: serviceId,
+    chargeId: id,
+    method: occursWithProbability(0.9) ? "handed" : "drove_away",
+    at: servedAt,
+    photoIds: [],
+  });
   records.events.push(
+    { ...event, type: "service", refId: serviceId, at: servedAt },
     { ...event, type: "charge", refId: id },
     { ...event, type: "print", refId: printId, at: printedAt },
   );
@@ -158,6 +172,7 @@ export function simulateShift(
     checks: [],
     charges: [],
     prints: [],
+    services: [],
     flags: [],
   };
 

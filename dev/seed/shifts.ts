@@ -51,6 +51,7 @@ async function insertShift(
     await transaction.insert(schema.checks, records.checks);
     await transaction.insert(schema.charges, records.charges);
     await transaction.insert(schema.chargePrints, records.prints);
+    await transaction.insert(schema.serviceRecords, records.services);
     await transaction.insert(schema.flags, records.flags);
   });
   await limitPhotoWork.map(records.charges, (charge) =>

@@ -15,13 +15,17 @@ export interface Inbox {
   smtpUrl: string;
   /** Newest first. */
   emails: ReceivedEmail[];
+  /** While it is unavailable, the server refuses each connection with a temporary error. */
+  setAvailable: (isAvailable: boolean) => void;
   closeInbox: () => Promise<void>;
 }
 
 /** Starts an SMTP server on a free loopback port. It keeps every email and delivers none. */
 export async function startInbox(onEmail?: (email: ReceivedEmail) => void): Promise<Inbox> {
   const emails: ReceivedEmail[] = [];
+  let connectionError: Error | undefined;
   const smtpServer = new SMTPServer({
+    onConnect: (_session, callback) => callback(connectionError),
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
@@ -41,6 +45,11 @@ export async function startInbox(onEmail?: (email: ReceivedEmail) => void): Prom
   return {
     smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     emails,
+    setAvailable: (isAvailable) => {
+      connectionError = isAvailable
+        ? undefined
+        : Object.assign(new Error("Unavailable"), { responseCode: 421 });
+    },
     closeInbox: () => new Promise((resolve) => smtpServer.close(() => resolve())),
   };
 }

@@ -2,6 +2,7 @@ import { apiKeyRoutes } from "./routes/apiKeys";
 import { auditEntryRoutes } from "./routes/auditEntries";
 import { consoleAuthRoutes } from "./routes/auth";
 import { authorisationVersionRoutes } from "./routes/authorisationVersions";
+import { consoleChargeRoutes } from "./routes/charges";
 import { emailRoutes } from "./routes/emails";
 import { flagRoutes } from "./routes/flags";
 import { importHistoryRoutes } from "./routes/imports";
@@ -19,6 +20,7 @@ import type { Route } from "../http/defineRoute";
 export const consoleRoutes: Route[] = [
   ...consoleAuthRoutes,
   ...overviewRoutes,
+  ...consoleChargeRoutes,
   ...userRoutes,
   ...zoneRoutes,
   ...consoleSuspensionRoutes,

@@ -3,11 +3,11 @@ import type { IncomingMessage } from "node:http";
 import { parseCookie } from "cookie";
 import type { Request } from "express";
 
-import type { Access } from "@shared/schemas/endpoint";
+import type { Endpoint } from "@shared/schemas/endpoint";
 
+import { HttpError } from "./HttpError";
 import type { AccessScope } from "../db/accessScope";
 import type { Dependencies } from "../dependencies";
-import { HttpError } from "./HttpError";
 import {
   type ApiKeyPrincipal,
   findApiKeyPrincipal,
@@ -46,13 +46,19 @@ function rejectCrossOriginRequest(request: Request, publicUrl: string): void {
 /** Checks the credential that `access` requires, or throws 401 or 403. */
 export async function authenticateRequest(
   request: Request,
-  access: Exclude<Access, "public">,
+  { access, apiKeyScope = "records" }: Pick<Endpoint, "access" | "apiKeyScope">,
   { database, config }: Dependencies,
 ): Promise<Authentication> {
   if (access === "apiKey") {
     const apiKey = getBearerToken(request);
     const principal = apiKey && (await findApiKeyPrincipal(database, apiKey));
     if (!principal) throw createUnauthenticatedError("API key");
+    if (!principal.scopes.includes(apiKeyScope))
+      throw new HttpError(
+        403,
+        "forbidden",
+        `This route requires a key with the scope ${apiKeyScope}`,
+      );
     return { principal, scope: { operatorId: principal.operatorId, officer: null } };
   }
 

@@ -44,11 +44,11 @@ const parseDefaultBody = json({ limit: "100kb" });
 
 async function getAccessContext(
   request: Request,
-  access: Access,
+  requirement: Pick<Endpoint, "access" | "apiKeyScope">,
   dependencies: Dependencies,
 ): Promise<object> {
-  if (access === "public") return { unscopedDatabase: dependencies.database };
-  const { principal, scope } = await authenticateRequest(request, access, dependencies);
+  if (requirement.access === "public") return { unscopedDatabase: dependencies.database };
+  const { principal, scope } = await authenticateRequest(request, requirement, dependencies);
   return { principal, db: new ScopedDatabase(dependencies.database, scope) };
 }
 
@@ -68,7 +68,11 @@ export function defineRoute<E extends Endpoint>(
     const otherDependencies = omit(dependencies, ["database"]);
 
     return async (request, response) => {
-      const accessContext = await getAccessContext(request, access, dependencies);
+      const accessContext = await getAccessContext(
+        request,
+        { access, apiKeyScope: endpoint.apiKeyScope },
+        dependencies,
+      );
       const params = endpoint.params && parseInput(endpoint.params, request.params, "path");
       const query = endpoint.query && parseInput(endpoint.query, request.query, "query");
       if (endpoint.body) await parseBody(request, response);

@@ -14,6 +14,7 @@ import { readMapFile, readSpreadsheet } from "./files/readTable";
 import { createFileError, type SourceTable } from "./files/sourceTable";
 import { isZipFile, openZipArchive } from "./files/zipArchive";
 import { previewUndo, undoImport } from "./history/undoImport";
+import { chargePaymentImporter } from "./importers/chargePayments";
 import type { Importer, ImportSettings, ImportSource } from "./importers/importer";
 import { permitImporter } from "./importers/permits";
 import { staffImporter } from "./importers/staff";
@@ -54,6 +55,8 @@ function applyImporter<Result>(
       return callback(permitImporter);
     case "whitelist":
       return callback(whitelistImporter);
+    case "charge-payments":
+      return callback(chargePaymentImporter);
     case "staff":
       return callback(staffImporter);
   }

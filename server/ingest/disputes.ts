@@ -1,20 +1,12 @@
 import { sortBy } from "es-toolkit";
 
+import { MAX_STATEMENT_COUNT } from "@shared/schemas/disputes";
 import type { IngestDispute } from "@shared/schemas/ingest";
 
 import type { BatchContext, BatchEntry, ChangeCounts } from "./batch";
 import { storeOnce } from "./replays";
-import type { ScopedDatabase } from "../db/ScopedDatabase";
 import { submitDispute } from "../features/cases/disputes/submitDispute";
-import { findCharge, findChargeId } from "../features/charges/queries";
-
-async function findDisputedChargeId(
-  db: ScopedDatabase,
-  { chargeId, reference, plate }: IngestDispute,
-): Promise<string | undefined> {
-  if (chargeId) return (await findCharge(db, chargeId))?.id;
-  return reference && plate ? findChargeId(db, { reference, plate }) : undefined;
-}
+import { findChargeId } from "../features/charges/queries";
 
 /** Returns the entries that it stored. */
 async function submitDisputes(
@@ -24,7 +16,7 @@ async function submitDisputes(
   const submissions = [];
   for (const { index, item } of entries) {
     const field = item.chargeId ? "chargeId" : "reference";
-    const chargeId = await findDisputedChargeId(db, item);
+    const chargeId = await findChargeId(db, item);
     if (chargeId) submissions.push({ index, item, field, chargeId });
     else rejectItem({ index, field, message: "No charge matches; it may not have synced yet" });
   }
@@ -32,10 +24,14 @@ async function submitDisputes(
   const storedEntries = [];
   // Each submission locks its charge, and a consistent order prevents a deadlock.
   for (const { index, item, field, chargeId } of sortBy(submissions, ["chargeId"])) {
-    if (await submitDispute(db, { ...item, chargeId })) {
+    const result = await submitDispute(db, { ...item, chargeId });
+    if (result === "accepted") {
       storedEntries.push({ index, item });
     } else {
-      const message = "The charge is cancelled or upheld";
+      const message =
+        result === "limit_reached"
+          ? `The dispute has ${MAX_STATEMENT_COUNT} statements`
+          : "The charge is cancelled, upheld or not payable";
       rejectItem({ index, field, message, conflictCode: "not_disputable" });
     }
   }

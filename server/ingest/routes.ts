@@ -10,6 +10,7 @@ import {
 } from "@shared/schemas/ingest";
 
 import { defineBatchRoute } from "./batch";
+import { ingestChargeRoutes } from "./charges";
 import { storeDisputes } from "./disputes";
 import { storeFlags, storePaymentSessions, storePermits } from "./records";
 import { zones } from "../db/schema";
@@ -27,4 +28,5 @@ export const ingestRoutes = [
   defineBatchRoute(ingestPermitsEndpoint, "permit", storePermits),
   defineBatchRoute(ingestFlagsEndpoint, "flag", storeFlags),
   defineBatchRoute(ingestDisputesEndpoint, "dispute", storeDisputes),
+  ...ingestChargeRoutes,
 ];

@@ -16,6 +16,7 @@ import { scopeToOperator } from "../db/ScopedDatabase";
 import type { Dependencies } from "../dependencies";
 import { removeCheckPlatesJob } from "../features/checks/checkLog";
 import { deleteUncitedPhotosJob } from "../features/observations/service";
+import { retentionJob } from "../features/retention/retentionJob";
 import { closeShiftsJob } from "../features/shifts/service";
 import { pruneChangeLogJob } from "../features/sync/changes/changeLog";
 import { sendEmailJob } from "../mail/emailQueue";
@@ -25,6 +26,7 @@ const SCHEDULED_JOBS: ScheduledJob[] = [
   closeShiftsJob,
   removeCheckPlatesJob,
   deleteUncitedPhotosJob,
+  retentionJob,
 ];
 const JOBS: Job<never>[] = [...SCHEDULED_JOBS, sendEmailJob];
 

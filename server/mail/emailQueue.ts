@@ -12,7 +12,7 @@ import { addJob, type Job, type JobContext } from "../jobs/job";
 
 /** The purpose of an email, and the record that it concerns. */
 type EmailTopic<Id = string> =
-  { kind: "invitation"; userId: Id } | { kind: "decision"; chargeId: Id };
+  { kind: "invitation"; userId: Id } | { kind: "acknowledgement" | "decision"; chargeId: Id };
 
 /** Nodemailer's error for a permanent refusal of the address, which no retry can change. */
 const recipientRefusalSchema = z.object({

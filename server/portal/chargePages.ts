@@ -5,6 +5,7 @@ import { buildChargeView } from "./chargeView";
 import { MESSAGES } from "./messages";
 import { type PageContext, requirePathId } from "./pageContext";
 import { sendMessagePage, sendPage } from "./sendPage";
+import { getIds } from "../db/rows";
 import { findCharge, getCharge } from "../features/charges/queries";
 import { getChargePath, getPortalPath } from "../features/operators/portalPaths";
 import { sendPhoto } from "../features/photos/sendPhoto";
@@ -17,6 +18,7 @@ export function withCharge(
     const { db, request, slug } = context;
     const chargeId = requirePathId(request, "chargeId");
     const charge = await findCharge(db, chargeId);
+    if (charge?.erasedAt) return sendMessagePage(context, 410, MESSAGES.chargeErased);
     if (charge) return handlePage(context, charge);
 
     sendMessagePage(context, 404, MESSAGES.chargeNotSynced, [
@@ -34,7 +36,7 @@ export function showCharge(context: PageContext, charge: Charge): void {
 export async function showStampedPhoto(context: PageContext): Promise<void> {
   const { db, operator, request } = context;
   const charge = await getCharge(db, requirePathId(request, "chargeId"));
-  await sendPhoto(context, listReceivedPhotos(charge), {
+  await sendPhoto(context, getIds(listReceivedPhotos(charge)), {
     photoId: requirePathId(request, "photoId"),
     variant: "stamped",
     timeZone: operator.timeZone,

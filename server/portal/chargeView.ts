@@ -6,20 +6,20 @@ import {
   formatVehicle,
   SERVICE_METHOD_LABELS,
 } from "@shared/format/charge";
-import { formatMoney } from "@shared/format/money";
+import { formatMoney, formatPlainAmount } from "@shared/format/money";
 import { formatObservationPeriod } from "@shared/format/observationPeriod";
 import { formatCount } from "@shared/format/text";
-import { formatDateTime, formatDay } from "@shared/format/time";
+import { formatDate, formatDateTime, formatDay } from "@shared/format/time";
+import { getBalance, getDiscountPeriod } from "@shared/rules/balance";
 import { listReceivedPhotos } from "@shared/rules/chargePhotos";
 import { formatReference } from "@shared/rules/chargeReference";
-import { isActive, isDisputable, isPayable } from "@shared/rules/chargeState";
-import { getDiscount } from "@shared/rules/discount";
-import { getLocalDay } from "@shared/rules/time";
-import type { Charge, ChargeStatus } from "@shared/schemas/charges";
+import { isActive, isDisputable } from "@shared/rules/chargeState";
+import type { Operator } from "@shared/schemas/accounts";
+import type { Charge } from "@shared/schemas/charges";
 
 import { type Message, MESSAGES } from "./messages";
 import type { PageContext } from "./pageContext";
-import { DECISION_MESSAGES } from "../features/cases/disputes/decisionEmail";
+import { describeDecision } from "../features/cases/disputes/decisionEmail";
 import { getChargePath } from "../features/operators/portalPaths";
 
 interface AmountView {
@@ -46,7 +46,11 @@ interface ChargeView extends AmountView {
   facts: Fact[];
   photoPaths: string[];
   pendingPhotosLabel: string | null;
-  isPayable: boolean;
+  /** The further paragraphs of a decision. */
+  decisionParagraphs: string[];
+  receipt: Fact[];
+  isOwed: boolean;
+  paymentUrl: string | null;
   isDisputable: boolean;
   hasOpenDispute: boolean;
 }
@@ -54,60 +58,83 @@ interface ChargeView extends AmountView {
 /** A motorist can read "Upheld" as the success of their dispute. */
 const STATUS_LABELS = { ...CHARGE_STATUS_LABELS, upheld: "Charge stands" };
 
-const STATUS_BANNERS: Partial<Record<ChargeStatus, Message>> = {
-  disputed: {
-    tone: "warning",
-    icon: "clock",
-    heading: "We’re looking at your dispute",
-    text: "The decision will appear here. Until then, you can tell us more.",
-  },
-  upheld: {
-    tone: "danger",
-    icon: "alert-circle",
-    heading: "Your dispute was not accepted",
-    text: DECISION_MESSAGES.upheld,
-  },
-  cancelled: {
-    tone: "success",
-    icon: "check-circle",
-    heading: "Charge cancelled",
-    text: DECISION_MESSAGES.cancelled,
-  },
+const DISPUTE_BANNER: Message = {
+  tone: "warning",
+  icon: "clock",
+  heading: "We’re looking at your dispute",
+  text: "The decision will appear here. Until then, you can tell us more.",
 };
 
+const PAID_BANNER: Message = {
+  tone: "success",
+  icon: "check-circle",
+  heading: "Paid in full",
+  text: "Thank you. There is nothing more to pay.",
+};
+
+function listDecisionParagraphs(charge: Charge, operator: Operator): string[] {
+  return charge.status === "upheld" || !isActive(charge) ? describeDecision(charge, operator) : [];
+}
+
 /** A correction can be for another vehicle, so neither banner reveals anything of it. */
-function getBanner(charge: Charge): Message | undefined {
+function getBanner(charge: Charge, text: string | undefined): Message | undefined {
   if (charge.isSuspended) return MESSAGES.chargeSuspended;
   if (charge.kind === "warning" && isActive(charge)) return MESSAGES.warning;
   if (charge.replacedByChargeId && !isActive(charge)) return MESSAGES.chargeReplaced;
-  return STATUS_BANNERS[charge.status];
+  if (text && !isActive(charge))
+    return { tone: "success", icon: "check-circle", heading: "Charge cancelled", text };
+  if (charge.status === "disputed") return DISPUTE_BANNER;
+  if (charge.paidAt) return PAID_BANNER;
+  return text
+    ? { tone: "danger", icon: "alert-circle", heading: "Your dispute was not accepted", text }
+    : undefined;
 }
 
 /** Describes what the motorist owes at the time `nowMs`. */
 export function buildAmountView(charge: Charge, timeZone: string, nowMs: number): AmountView {
   const fullAmount = formatMoney(charge.amountMinor, charge.currency);
-  if (!isPayable(charge)) {
+  const { balanceMinor, refundDueMinor } = getBalance(charge, timeZone, nowMs);
+  const amountDue = formatMoney(balanceMinor, charge.currency);
+  if (!isActive(charge))
+    return { amountDue, amountExplanation: `The charge of ${fullAmount} no longer applies.` };
+  if (refundDueMinor > 0)
     return {
-      amountDue: formatMoney(0, charge.currency),
-      amountExplanation: isActive(charge) ? null : `The charge of ${fullAmount} no longer applies.`,
+      amountDue,
+      amountExplanation: `You overpaid by ${formatMoney(refundDueMinor, charge.currency)}.`,
     };
-  }
 
-  const discount = getDiscount(charge, timeZone);
-  if (!discount) return { amountDue: fullAmount, amountExplanation: null };
+  const discount = getDiscountPeriod(charge, timeZone);
+  if (!discount || balanceMinor === 0) return { amountDue, amountExplanation: null };
+  if (discount.lastDay === null)
+    return {
+      amountDue,
+      amountExplanation: "The discount is on hold until we decide your dispute.",
+    };
 
   const lastDay = formatDay(discount.lastDay, "d MMMM yyyy");
-  if (getLocalDay(nowMs, timeZone) > discount.lastDay) {
-    return {
-      amountDue: fullAmount,
-      amountExplanation: `The discount ended on ${lastDay}.`,
-    };
-  }
+  if (nowMs >= discount.endMs)
+    return { amountDue, amountExplanation: `The discount ended on ${lastDay}.` };
   return {
-    amountDue: formatMoney(discount.amountMinor, charge.currency),
+    amountDue,
     amountExplanation: `Reduced by ${charge.discountPercent}% if you pay by ${lastDay}. After that it is ${fullAmount}.`,
     isDiscounted: true,
   };
+}
+
+/** Fills `{reference}`, `{plate}` and `{amount}` in the operator's `paymentUrl`. */
+function buildPaymentUrl(
+  template: string,
+  { reference, plate, balanceMinor, currency }: Charge,
+): string {
+  return template
+    .replaceAll("{reference}", formatReference(reference))
+    .replaceAll("{plate}", encodeURIComponent(plate))
+    .replaceAll("{amount}", formatPlainAmount(balanceMinor, currency));
+}
+
+function getStatusLabel(charge: Charge): string {
+  if (charge.isSuspended) return "On hold";
+  return charge.paidAt ? "Paid" : STATUS_LABELS[charge.status];
 }
 
 function listFacts(charge: Charge, timeZone: string): Fact[] {
@@ -124,6 +151,7 @@ function listFacts(charge: Charge, timeZone: string): Fact[] {
 export function buildChargeView({ operator, slug }: PageContext, charge: Charge): ChargeView {
   const { timeZone } = operator;
   const path = getChargePath(slug, charge.id);
+  const [decisionText, ...decisionParagraphs] = listDecisionParagraphs(charge, operator);
   const pendingPhotoCount = charge.photoIds.length - charge.photos.length;
   return {
     ...buildAmountView(charge, timeZone, Date.now()),
@@ -132,13 +160,19 @@ export function buildChargeView({ operator, slug }: PageContext, charge: Charge)
     plate: charge.plate,
     violationCode: charge.violationCode,
     violationDescription: charge.violationDescription,
-    statusLabel: charge.isSuspended ? "On hold" : STATUS_LABELS[charge.status],
+    statusLabel: getStatusLabel(charge),
     title: charge.kind === "warning" ? "Warning notice" : "Parking charge",
-    banner: getBanner(charge),
+    banner: getBanner(charge, decisionText),
+    decisionParagraphs,
+    receipt: charge.payments.map(({ amountMinor, paidAt }) => ({
+      label: `${amountMinor > 0 ? "Paid" : "Refunded"} on ${formatDate(paidAt, timeZone)}`,
+      value: formatMoney(Math.abs(amountMinor), charge.currency),
+    })),
     facts: listFacts(charge, timeZone),
     photoPaths: listReceivedPhotos(charge).map(({ id }) => `${path}/photos/${id}`),
     pendingPhotosLabel: pendingPhotoCount > 0 ? formatCount(pendingPhotoCount, "photo") : null,
-    isPayable: isPayable(charge),
+    isOwed: charge.balanceMinor > 0,
+    paymentUrl: operator.paymentUrl && buildPaymentUrl(operator.paymentUrl, charge),
     isDisputable: isDisputable(charge),
     hasOpenDispute: charge.status === "disputed",
   };

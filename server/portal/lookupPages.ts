@@ -1,10 +1,14 @@
+import { and, eq, isNotNull } from "drizzle-orm";
+
 import { lookupFormSchema } from "@shared/schemas/portal";
 
 import { EMPTY_FORM, parseForm } from "./forms";
 import { MESSAGES } from "./messages";
 import type { PageContext } from "./pageContext";
 import { admitSubmission, LOOKUP_LIMIT } from "./rateLimits";
-import { sendPage } from "./sendPage";
+import { sendMessagePage, sendPage } from "./sendPage";
+import { countRows } from "../db/rows";
+import { charges } from "../db/schema";
 import { findChargeId } from "../features/charges/queries";
 import { getChargePath } from "../features/operators/portalPaths";
 
@@ -22,6 +26,9 @@ export async function submitLookupForm(context: PageContext): Promise<void> {
   }
 
   const chargeId = await findChargeId(db, data);
+  const isErased = and(eq(charges.reference, data.reference), isNotNull(charges.erasedAt));
+  if (!chargeId && (await countRows(db, charges, isErased)) > 0)
+    return sendMessagePage(context, 410, MESSAGES.chargeErased);
   if (!chargeId) return sendPage(context, 404, "lookup", { form, banner: MESSAGES.lookupFailed });
 
   response.redirect(303, getChargePath(slug, chargeId));

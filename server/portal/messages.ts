@@ -19,6 +19,18 @@ export const MESSAGES = {
       "A new notice can take a few hours to reach us if it was issued without signal. " +
       "Keep your notice and try again later. If it still isn’t here tomorrow, contact us.",
   },
+  chargeErased: {
+    tone: "primary",
+    icon: "check-circle",
+    heading: "This charge is no longer held",
+    text: "We have deleted our record of it.",
+  },
+  statementLimit: {
+    tone: "warning",
+    icon: "alert-circle",
+    heading: "We can’t take another statement here",
+    text: "This dispute already has many. To add more, contact us.",
+  },
   chargeSuspended: {
     tone: "warning",
     icon: "clock",

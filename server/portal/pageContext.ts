@@ -8,7 +8,7 @@ import type { Dependencies } from "../dependencies";
 import { findOperatorKeys, getOperator } from "../features/operators/queries";
 import { HttpError } from "../http/HttpError";
 
-export interface PageContext extends Pick<Dependencies, "photoStorage" | "rateLimiter"> {
+export interface PageContext extends Pick<Dependencies, "config" | "photoStorage" | "rateLimiter"> {
   request: Request;
   response: Response;
   /** Scoped to the operator in the path. */
@@ -34,5 +34,5 @@ export async function createPageContext(
 
   const db = scopeToOperator(database, keys.id);
   const operator = await getOperator(db, config.PUBLIC_URL);
-  return { request, response, db, operator, slug: keys.slug, photoStorage, rateLimiter };
+  return { request, response, db, operator, slug: keys.slug, config, photoStorage, rateLimiter };
 }

@@ -70,3 +70,20 @@ export function formatChargeAmount({
 export function formatChargeStatus(charge: ChargeState): string {
   return charge.isSuspended ? "Suspended" : CHARGE_STATUS_LABELS[charge.status];
 }
+
+/** Returns null if there is nothing to say, as for an operator that records no payments. */
+export function describePaymentState(
+  charge: Charge,
+): { label: string; tone: "success" | "warning" | "danger" } | null {
+  if (charge.refundDueMinor > 0)
+    return {
+      label: `Refund ${formatMoney(charge.refundDueMinor, charge.currency)}`,
+      tone: "warning",
+    };
+  if (charge.paidAt) return { label: "Paid", tone: "success" };
+  if (charge.arrears === null) return null;
+  return {
+    label: capitalize(charge.arrears),
+    tone: charge.arrears === "overdue" ? "danger" : "warning",
+  };
+}

@@ -25,3 +25,9 @@ const getCurrencyFormat = memoize(
 export function formatMoney(amountMinor: number, currency: string): string {
   return getCurrencyFormat(currency).format(amountMinor / 10 ** getMinorDigitCount(currency));
 }
+
+/** 7000 GBP becomes `70.00`. */
+export function formatPlainAmount(amountMinor: number, currency: string): string {
+  const digitCount = getMinorDigitCount(currency);
+  return (amountMinor / 10 ** digitCount).toFixed(digitCount);
+}

@@ -3,6 +3,7 @@ import { uniq } from "es-toolkit";
 import { formatInstant } from "./time";
 import { getLocalDay } from "../rules/time";
 import type { ChargeNotice } from "../schemas/charges";
+import type { ValvePositions } from "../schemas/observations";
 
 /** `11:31 to 11:42`, with dates if it spans midnight, or null without an observation. */
 export function formatObservationPeriod(
@@ -15,4 +16,9 @@ export function formatObservationPeriod(
   return uniq(
     [observedFrom, issuedAt].map((instant) => formatInstant(instant, timeZone, pattern)),
   ).join(" to ");
+}
+
+/** `Front 3 o'clock, rear 10 o'clock` */
+export function formatValves({ front, rear }: ValvePositions): string {
+  return `Front ${front} o'clock, rear ${rear} o'clock`;
 }

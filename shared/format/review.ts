@@ -1,4 +1,4 @@
-import type { ChargeReview } from "../schemas/chargeReviews";
+import type { ChargeDispute, ChargeReview } from "../schemas/chargeReviews";
 
 export const REVIEW_REASON_LABELS: Record<ChargeReview["reason"], string> = {
   late_authorisation: "Vehicle may have been authorised",
@@ -21,4 +21,11 @@ export const REVIEW_STATUS_LABELS: Record<ChargeReview["status"], string> = {
   confirmed: "Confirmed on review",
   cancelled: "Cancelled on review",
   unknown: "Reviewed",
+};
+
+export const DISPUTE_STATUS_LABELS: Record<ChargeDispute["status"], string> = {
+  open: "Disputed by the motorist",
+  upheld: "Dispute rejected",
+  cancelled: "Dispute closed: charge cancelled",
+  unknown: "Dispute decided",
 };

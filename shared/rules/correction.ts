@@ -5,7 +5,9 @@ import type { Charge } from "../schemas/charges";
 export function isCorrectable(charge: Charge, at: Instant, timeZone: string): boolean {
   const isUndisputed = charge.status === "issued" || charge.status === "queued_offline";
   const isIssueDay = getLocalDay(charge.issuedAt, timeZone) === getLocalDay(at, timeZone);
-  return isUndisputed && isIssueDay && charge.replacedByChargeId === null;
+  return (
+    isUndisputed && isIssueDay && charge.replacedByChargeId === null && charge.payments.length === 0
+  );
 }
 
 /** Whether `correction` could void a ticket unnoticed. `original` is then suspended, not cancelled. */

@@ -8,7 +8,7 @@ interface Discount {
   lastDay: string;
 }
 
-type DatedCharge = Pick<ChargeNotice, "issuedAt" | "terms">;
+export type DatedCharge = Pick<ChargeNotice, "issuedAt" | "terms">;
 
 function getLastDay({ issuedAt, terms }: DatedCharge, dayCount: number, timeZone: string): string {
   return addCalendarDays(

@@ -1,6 +1,13 @@
 import { z } from "zod";
 
-import { createTextSchema, currencySchema, emailSchema, idSchema, regionSchema } from "./common";
+import {
+  createTextSchema,
+  currencySchema,
+  emailSchema,
+  idSchema,
+  regionSchema,
+  timestampSchema,
+} from "./common";
 import { noticeFormatSchema, officerNumberSchema } from "./noticeFormat";
 
 export const ROLES = ["officer", "supervisor"] as const;
@@ -41,6 +48,20 @@ export const operatorSchema = z.object({
   discountDays: discountDaysSchema.nullable(),
   noticeWording: z.string(),
   noticeFormat: noticeFormatSchema,
+  contactPhone: createTextSchema(40),
+  contactEmail: emailSchema.nullable(),
+  /** What a rejection says about appealing further. */
+  appealInstructions: createTextSchema(1000),
+  /** Whether a dispute within the discount period holds the discount, and its rejection restarts it. */
+  holdsDiscountInDispute: z.boolean(),
+  /** Only a charge issued from this time can be unpaid or overdue. The first payment sets it. */
+  paymentsRecordedFrom: timestampSchema.nullable(),
+  /** A check shows `overdueInstruction` for a vehicle with at least this many overdue charges. */
+  overdueThreshold: z.int().min(1).max(100),
+  overdueInstruction: createTextSchema(200),
+  /** Null keeps the records for ever. */
+  locationRetentionDays: z.int().min(7).max(3650).nullable(),
+  chargeRetentionDays: z.int().min(30).max(7300).nullable(),
 });
 export type Operator = z.infer<typeof operatorSchema>;
 

@@ -6,7 +6,7 @@ import { defineEndpoint } from "./endpoint";
 import { violationCodeSchema } from "./violationCodes";
 import { scopeZoneIdsSchema, zoneSchema } from "./zones";
 
-const changePageSchema = z.object({
+export const changePageSchema = z.object({
   /** Records that were archived, or that left the user's zones. */
   deletedIds: z.array(idSchema),
   /** The next page while `hasMore`; after the last page, the start of the next refresh. */

@@ -35,6 +35,8 @@ export const getPhotoEndpoint = defineEndpoint({
   path: "/charges/:id/photos/:photoId",
   summary: "Download a photo",
   access: "agent",
+  additionalAccess: ["administrator", "apiKey"],
+  apiKeyScope: "charges",
   params: idParamsSchema.extend({ photoId: idSchema }),
   query: z.object({ variant: photoVariantSchema.default("original") }),
   responseMediaType: "image/*",

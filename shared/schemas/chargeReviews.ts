@@ -43,6 +43,21 @@ export const chargeReviewSchema = z.object({
 });
 export type ChargeReview = z.infer<typeof chargeReviewSchema>;
 
+export const DISPUTE_STATUSES = ["open", "upheld", "cancelled"] as const;
+
+export const chargeDisputeSchema = chargeReviewSchema
+  .omit({ reason: true, detail: true, openedAt: true })
+  .extend({
+    status: createOpenEnum(DISPUTE_STATUSES),
+    submittedAt: timestampSchema,
+    /** The operator's `holdsDiscountInDispute` at the time of submission. */
+    holdsDiscount: z.boolean(),
+    /** Unlike `note`, these two are for the motorist. */
+    reply: z.string().nullable(),
+    appealCode: z.string().nullable(),
+  });
+export type ChargeDispute = z.infer<typeof chargeDisputeSchema>;
+
 export const voidRequestSchema = z.object({
   id: idSchema,
   reason: createTextSchema(500).min(1, "Say why the charge should be voided"),

@@ -2,9 +2,10 @@ import { z } from "zod";
 
 import { discountDaysSchema, discountPercentSchema } from "./accounts";
 import { chargeNoteSchema } from "./chargeNotes";
+import { chargePaymentSchema } from "./chargePayments";
 import { capturedPhotoSchema, chargePhotoSchema } from "./chargePhotos";
 import { chargePrintSchema } from "./chargePrints";
-import { chargeReviewSchema } from "./chargeReviews";
+import { chargeDisputeSchema, chargeReviewSchema } from "./chargeReviews";
 import { serviceRecordSchema } from "./chargeService";
 import {
   accuracySchema,
@@ -177,6 +178,22 @@ export const chargeSchema = chargeNoticeSchema.extend({
   /** Oldest first. */
   addedNotes: z.array(chargeNoteSchema),
   reviews: z.array(chargeReviewSchema),
+  dispute: chargeDisputeSchema.nullable(),
+  cancelledAt: timestampSchema.nullable(),
+  cancelledBy: idSchema.nullable(),
+  cancelledByName: z.string().nullable(),
+  cancellationNote: z.string().nullable(),
+  /** Oldest first. */
+  payments: z.array(chargePaymentSchema),
+  /** What is payable at the time of the response. */
+  balanceMinor: z.int(),
+  refundDueMinor: z.int(),
+  /** When it was paid in full. */
+  paidAt: timestampSchema.nullable(),
+  /** Null for a charge that owes nothing, or whose payments the operator does not record. */
+  arrears: z.enum(["unpaid", "overdue"]).nullable().catch(null),
+  /** An erased charge keeps only what reports total. */
+  erasedAt: timestampSchema.nullable(),
 });
 export type Charge = z.infer<typeof chargeSchema>;
 
@@ -189,20 +206,29 @@ export const createChargeEndpoint = defineEndpoint({
   response: chargeSchema,
 });
 
+export const CHARGE_CONDITIONS = ["unpaid", "overdue", "paid", "refund_due", "not_served"] as const;
+
+export const chargeFilterSchema = z.object({
+  from: daySchema.optional(),
+  to: daySchema.optional(),
+  status: z.enum(STORED_CHARGE_STATUSES).optional(),
+  condition: z.enum(CHARGE_CONDITIONS).optional(),
+  zoneId: idSchema.optional(),
+  agentId: idSchema.optional(),
+  /** `all` is every charge that the user can read. By default, `me` except in the console. */
+  issuer: z.enum(["me", "all"]).optional(),
+  /** Part of a plate or of a reference. With `issuer=all`, the start of one. */
+  search: createTextSchema(40).optional(),
+});
+export type ChargeQuery = z.infer<typeof chargeFilterSchema>;
+
 export const listChargesEndpoint = defineEndpoint({
   method: "get",
   path: "/charges",
   summary: "List charges, newest first",
   access: "agent",
-  query: pageQuerySchema.extend({
-    from: daySchema.optional(),
-    to: daySchema.optional(),
-    status: z.enum(STORED_CHARGE_STATUSES).optional(),
-    /** `all` adds the other charges that the user can read. */
-    issuer: z.enum(["me", "all"]).optional(),
-    /** Part of a plate or of a reference. With `issuer=all`, the start of one. */
-    search: createTextSchema(40).optional(),
-  }),
+  additionalAccess: ["administrator"],
+  query: pageQuerySchema.extend(chargeFilterSchema.shape),
   response: createPageSchema(chargeSchema),
 });
 
@@ -210,6 +236,7 @@ export const getChargeEndpoint = defineEndpoint({
   method: "get",
   path: "/charges/:id",
   summary: "Get a charge",
+  additionalAccess: ["administrator"],
   access: "agent",
   params: idParamsSchema,
   response: chargeSchema,
@@ -221,5 +248,21 @@ export const reportClockChangeEndpoint = defineEndpoint({
   summary: "Report that the phone's clock was changed around a charge, which opens one review",
   access: "agent",
   params: idParamsSchema,
+  response: chargeSchema,
+});
+
+export const cancellationSchema = z.object({
+  id: idSchema,
+  note: createTextSchema(1000).min(1, "Say why the charge is cancelled"),
+});
+
+export const cancelChargeEndpoint = defineEndpoint({
+  method: "post",
+  path: "/charges/:id/cancel",
+  summary: "Cancel a charge, and close its open dispute and reviews",
+  access: "supervisor",
+  additionalAccess: ["administrator"],
+  params: idParamsSchema,
+  body: cancellationSchema,
   response: chargeSchema,
 });

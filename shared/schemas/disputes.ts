@@ -1,9 +1,11 @@
+import { omit } from "es-toolkit";
 import { z } from "zod";
 
-import { chargeReviewSchema } from "./chargeReviews";
+import { getPhotoEndpoint } from "./chargePhotos";
+import { chargeDisputeSchema, DISPUTE_STATUSES } from "./chargeReviews";
 import {
-  createOpenEnum,
   createPageSchema,
+  createTextSchema,
   idParamsSchema,
   idSchema,
   timestampSchema,
@@ -16,31 +18,23 @@ import {
 } from "./decisions";
 import { defineEndpoint } from "./endpoint";
 
-export const DISPUTE_STATUSES = ["open", "upheld", "cancelled"] as const;
+export const MAX_STATEMENT_COUNT = 20;
+export const MAX_DISPUTE_PHOTO_COUNT = 3;
+export const MAX_REPLY_LENGTH = 3000;
+export const MAX_APPEAL_CODE_LENGTH = 40;
 
-const statementSchema = z.object({
+export const disputeStatementSchema = z.object({
   id: idSchema,
   statement: z.string(),
   submittedAt: timestampSchema,
+  photoIds: z.array(idSchema),
 });
-export type DisputeStatement = z.infer<typeof statementSchema>;
+export type DisputeStatement = z.infer<typeof disputeStatementSchema>;
 
-const disputeSchema = chargeReviewSchema
-  .pick({
-    id: true,
-    chargeId: true,
-    decisionId: true,
-    decidedBy: true,
-    decidedByName: true,
-    decidedAt: true,
-    note: true,
-  })
-  .extend({
-    status: createOpenEnum(DISPUTE_STATUSES),
-    /** The statement that opened the dispute. */
-    statement: z.string(),
-    submittedAt: timestampSchema,
-  });
+const disputeSchema = chargeDisputeSchema.extend({
+  /** The statement that opened the dispute. */
+  statement: z.string(),
+});
 
 const disputeSummarySchema = disputeSchema.extend({ charge: chargeSummarySchema });
 export type DisputeSummary = z.infer<typeof disputeSummarySchema>;
@@ -48,7 +42,7 @@ export type DisputeSummary = z.infer<typeof disputeSummarySchema>;
 const disputeDetailSchema = disputeSchema.extend({
   ...caseEvidenceSchema.shape,
   /** Oldest first. */
-  statements: z.array(statementSchema),
+  statements: z.array(disputeStatementSchema),
 });
 export type DisputeDetail = z.infer<typeof disputeDetailSchema>;
 
@@ -70,12 +64,43 @@ export const getDisputeEndpoint = defineEndpoint({
   response: disputeDetailSchema,
 });
 
+export const getDisputePhotoEndpoint = defineEndpoint({
+  ...omit(getPhotoEndpoint, ["apiKeyScope"]),
+  path: "/disputes/:id/photos/:photoId",
+  summary: "Download a motorist's photo",
+  access: "supervisor",
+  additionalAccess: ["administrator"],
+});
+
+export const disputeDecisionSchema = decisionRequestSchema.extend({
+  decision: z.enum(DISPUTE_STATUSES).exclude(["open"]),
+  reply: createTextSchema(MAX_REPLY_LENGTH).optional(),
+  appealCode: createTextSchema(MAX_APPEAL_CODE_LENGTH).optional(),
+  /** The newest statement that the user has read. A newer one makes the decision 409 `new_statement`. */
+  lastStatementId: idSchema.optional(),
+});
+export type DisputeDecision = z.infer<typeof disputeDecisionSchema>;
+
+/** The forms require a reply, unlike the endpoint, because version 1.0 of the app sends none. */
+export function findReplyError({
+  decision,
+  reply,
+}: Pick<DisputeDecision, "decision" | "reply">): string | undefined {
+  return decision === "upheld" && !reply ? "Choose or write a reason for the motorist" : undefined;
+}
+
+export const reasonedDecisionSchema = disputeDecisionSchema.superRefine((values, context) => {
+  const message = findReplyError(values);
+  if (message) context.addIssue({ code: "custom", path: ["reply"], message });
+});
+
 export const decideDisputeEndpoint = defineEndpoint({
   method: "post",
   path: "/disputes/:id/decide",
   summary: "Uphold or cancel the charge of an open dispute",
   access: "supervisor",
   params: idParamsSchema,
-  body: decisionRequestSchema.extend({ decision: z.enum(DISPUTE_STATUSES).exclude(["open"]) }),
+  additionalAccess: ["administrator"],
+  body: disputeDecisionSchema,
   response: disputeDetailSchema,
 });

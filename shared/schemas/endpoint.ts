@@ -6,6 +6,9 @@ import type { z } from "zod";
  */
 export type Access = "public" | "agent" | "supervisor" | "administrator" | "apiKey";
 
+export const API_KEY_SCOPES = ["records", "charges"] as const;
+export type ApiKeyScope = (typeof API_KEY_SCOPES)[number];
+
 /** The console's cookie is sent only under its own path, and feeds have theirs. */
 export const PATH_PREFIXES = { administrator: "/admin/api", apiKey: "/ingest" } as const;
 type PrefixedAccess = keyof typeof PATH_PREFIXES;
@@ -19,6 +22,8 @@ export interface Endpoint {
   access: Access;
   /** Further kinds of caller that the same handler serves, each through `getCallerEndpoint`. */
   additionalAccess?: readonly PrefixedAccess[];
+  /** The scope that an API key needs. By default, `records`. */
+  apiKeyScope?: ApiKeyScope;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

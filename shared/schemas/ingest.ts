@@ -1,11 +1,15 @@
 import { z } from "zod";
 
+import { changePageSchema } from "./cachedLists";
+import { chargePaymentSchema, paymentTimeSchema } from "./chargePayments";
+import { chargeSchema } from "./charges";
 import {
   createPageSchema,
   createTextSchema,
   emailSchema,
   idSchema,
   nullableCoordinateFields,
+  pageQuerySchema,
   plateSchema,
   timestampSchema,
 } from "./common";
@@ -20,7 +24,13 @@ import { providerCodeSchema, providerCodesSchema, zoneSchema } from "./zones";
 
 export const MAX_BATCH_SIZE = 1000;
 
-export const INGEST_ENTITIES = ["payment_session", "permit", "flag", "dispute"] as const;
+export const INGEST_ENTITIES = [
+  "payment_session",
+  "permit",
+  "flag",
+  "dispute",
+  "charge_payment",
+] as const;
 export type IngestEntity = (typeof INGEST_ENTITIES)[number];
 
 /** The sender's own id for a record. */
@@ -103,7 +113,10 @@ const ingestResultSchema = z.object({
 });
 export type IngestResult = z.infer<typeof ingestResultSchema>;
 
-export type BatchEndpoint<Item, Input = unknown> = Pick<Endpoint, "method" | "path" | "summary"> & {
+export type BatchEndpoint<Item, Input = unknown> = Pick<
+  Endpoint,
+  "method" | "path" | "summary" | "apiKeyScope"
+> & {
   access: "apiKey";
   body: z.ZodObject<{ items: z.ZodArray<z.ZodType<Item, Input>> }>;
   response: typeof ingestResultSchema;
@@ -151,3 +164,38 @@ export const ingestDisputesEndpoint = defineBatchEndpoint(
   "Store a batch of dispute statements from the operator's own portal",
   ingestDisputeSchema,
 );
+
+const ingestChargePaymentSchema = z
+  .object({
+    externalId: externalIdSchema,
+    chargeId: idSchema.optional(),
+    reference: referenceSchema.optional(),
+    amountMinor: chargePaymentSchema.shape.amountMinor,
+    paidAt: paymentTimeSchema,
+  })
+  .refine(({ chargeId, reference }) => chargeId ?? reference, {
+    path: ["chargeId"],
+    error: "Expected chargeId or reference",
+  });
+export type IngestChargePayment = z.infer<typeof ingestChargePaymentSchema>;
+
+export const ingestChargePaymentsEndpoint = defineEndpoint({
+  ...defineBatchEndpoint(
+    "/ingest/charge-payments",
+    "Store a batch of payments and refunds of charges",
+    ingestChargePaymentSchema,
+  ),
+  apiKeyScope: "charges",
+});
+
+export const listChargeChangesEndpoint = defineEndpoint({
+  method: "get",
+  path: "/ingest/charges",
+  summary: "List all charges, or those that changed since a cursor",
+  access: "apiKey",
+  apiKeyScope: "charges",
+  query: pageQuerySchema,
+  response: changePageSchema
+    .omit({ scopeZoneIds: true })
+    .extend({ items: z.array(chargeSchema.extend({ photoUrls: z.array(z.string()) })) }),
+});

@@ -1,3 +1,4 @@
+import { omit } from "es-toolkit";
 import { z } from "zod";
 
 import { capturedPhotoSchema, getPhotoEndpoint, uploadPhotoEndpoint } from "./chargePhotos";
@@ -94,6 +95,7 @@ export const uploadObservationPhotoEndpoint = defineEndpoint({
 });
 
 export const getObservationPhotoEndpoint = defineEndpoint({
-  ...getPhotoEndpoint,
+  ...omit(getPhotoEndpoint, ["apiKeyScope"]),
+  additionalAccess: ["administrator"],
   path: "/observations/:id/photos/:photoId",
 });

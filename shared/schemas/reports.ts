@@ -3,6 +3,7 @@ import { z } from "zod";
 import { chargeSchema } from "./charges";
 import { currencySchema, daySchema, idSchema } from "./common";
 import { defineEndpoint } from "./endpoint";
+import { zoneSchema } from "./zones";
 import { getReportRangeError } from "../rules/reportRange";
 
 const reportFilterSchema = z
@@ -25,6 +26,8 @@ const reportSummarySchema = z.object({
   countsByStatus: z.record(z.string(), z.int()),
   /** The value of the charges that are not cancelled. An operator can change its currency. */
   amounts: z.array(z.object({ currency: currencySchema, amountMinor: z.int() })),
+  /** The zones that were archived during or after the range, which a filter can still name. */
+  archivedZones: z.array(zoneSchema.pick({ id: true, name: true })),
   /** Every day of the range, in order. */
   days: z.array(z.object({ day: daySchema, chargeCount: z.int() })),
   /** Most frequent first. */

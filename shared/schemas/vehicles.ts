@@ -43,6 +43,8 @@ export const vehicleRecordsSchema = authorisationRecordsSchema.extend({
   charges: z.array(vehicleChargeSchema),
   /** The number of the plate's charges, including those too old to be in `charges`. */
   chargeCount: z.int(),
+  /** In any of the operator's zones. */
+  overdueCount: z.int(),
   /** The last two logged checks, newest first. The first can be the caller's current one. */
   sightings: z.array(sightingSchema),
   /** Active observations. */

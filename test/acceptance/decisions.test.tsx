@@ -33,6 +33,7 @@ it("acceptance check 11: cancelling a dispute with a note cancels it and its cha
   await enterText("Decision note", "The receipt is valid.");
 
   await pressControl("Cancel charge");
+  await pressControl("Send decision");
 
   expect(await screen.findByText("Charge cancelled")).toBeOnTheScreen();
   const { body } = await waitFor(() =>

@@ -21,10 +21,12 @@ export async function createCallers(server: TestServer, operator: TestOperator) 
     otherOperatorSupervisor: otherOperator.supervisor,
     otherOperatorAdministrator: otherOperator.administrator,
     otherOperatorApiKey: await otherOperator.createIngestClient(),
+    otherOperatorChargesKey: await otherOperator.createIngestClient(["charges"]),
     otherZoneOfficer: await operator.createUser({ zoneIds: [operator.otherZone.id] }),
     officer: operator.officer,
     supervisor: operator.supervisor,
     apiKey: await operator.createIngestClient(),
+    chargesKey: await operator.createIngestClient(["charges"]),
     administrator: operator.administrator,
   };
 }
@@ -106,7 +108,7 @@ export async function insertRecords(
       entity: "permits",
       addedCount: 0,
     }),
-    disputeId: await openDispute(db, charge.id),
+    disputeId: await openDispute(db, charge.id, null, [photoId]),
     reviewId: await openReview(db, charge.id),
   };
 }

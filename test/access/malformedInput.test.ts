@@ -1,14 +1,20 @@
 import { cloneDeep, flattenObject, union } from "es-toolkit";
 import { set } from "es-toolkit/compat";
 
-import { buildPath } from "@shared/schemas/endpoint";
+import { buildPath, type Endpoint } from "@shared/schemas/endpoint";
 
-import { createCallers, insertRecords } from "./fixture";
+import { type CallerName, createCallers, insertRecords } from "./fixture";
 import { callRoute, ROUTE_CASES } from "./routeCases";
 import { createTestOperator } from "../factories/testOperator";
 import { setUpTestServer } from "../support/setUpTestServer";
 
 const server = setUpTestServer();
+
+function getCallerName({ access, apiKeyScope }: Endpoint): CallerName {
+  return access === "apiKey" && apiKeyScope === "charges"
+    ? "chargesKey"
+    : CALLER_NAMES_BY_ACCESS[access];
+}
 
 const CALLER_NAMES_BY_ACCESS = {
   public: "anonymous",
@@ -57,7 +63,7 @@ function listFieldPaths(endpoint, input) {
 
 /** Sends one request for each field and each of `values`, with the other fields valid. */
 async function sendWithEachValue({ endpoint, buildInput }, values) {
-  const client = callers[CALLER_NAMES_BY_ACCESS[endpoint.access]];
+  const client = callers[getCallerName(endpoint)];
   const results = [];
   for (const path of listFieldPaths(endpoint, buildInput(ids))) {
     for (const value of values) {
@@ -104,7 +110,7 @@ describe("an unreadable request", () => {
         ["JSON nested 40,000 deep", "application/json", "[".repeat(40_000) + "]".repeat(40_000)],
         ["a truncated multipart body", "multipart/form-data; boundary=x", "--x\r\nContent-"],
       ])("returns 400 for %s", async (_description, contentType, text) => {
-        const { status } = await callers[CALLER_NAMES_BY_ACCESS[endpoint.access]].http.request({
+        const { status } = await callers[getCallerName(endpoint)].http.request({
           method: endpoint.method,
           url: buildPath(endpoint, buildInput(ids).params),
           headers: { "Content-Type": contentType },

@@ -37,7 +37,18 @@ export const ANY_ADMINISTRATOR: Outcomes = {
   administrator: "allowed",
   otherOperatorAdministrator: "allowed",
 };
-export const ANY_API_KEY: Outcomes = { apiKey: "allowed", otherOperatorApiKey: "allowed" };
+export const ANY_API_KEY: Outcomes = {
+  apiKey: "allowed",
+  otherOperatorApiKey: "allowed",
+  chargesKey: 403,
+  otherOperatorChargesKey: 403,
+};
+export const ANY_CHARGES_KEY: Outcomes = {
+  apiKey: 403,
+  otherOperatorApiKey: 403,
+  chargesKey: "allowed",
+  otherOperatorChargesKey: "allowed",
+};
 
 export const OPERATOR_SUPERVISOR: Outcomes = { ...ANY_SUPERVISOR, otherOperatorSupervisor: 404 };
 export const ZONE_AGENT: Outcomes = { ...OPERATOR_SUPERVISOR, officer: "allowed" };
@@ -52,4 +63,4 @@ export const ADMINISTRATOR_WITH_OWN_IDS: Outcomes = {
   administrator: "allowed",
   otherOperatorAdministrator: 400,
 };
-export const API_KEY_WITH_OWN_IDS: Outcomes = { apiKey: "allowed", otherOperatorApiKey: 400 };
+export const API_KEY_WITH_OWN_IDS: Outcomes = { ...ANY_API_KEY, otherOperatorApiKey: 400 };

@@ -1,6 +1,7 @@
 import { routes } from "@server/routes";
 import type { Endpoint } from "@shared/schemas/endpoint";
 
+import { CHARGE_ROUTES } from "./chargeRoutes";
 import type { RecordIds } from "./fixture";
 import { OPERATOR_ROUTES } from "./operatorRoutes";
 import type { RouteInput } from "./outcomes";
@@ -8,7 +9,7 @@ import { PHONE_ROUTES } from "./phoneRoutes";
 import { buildImportForm } from "../factories/console";
 import type { TestClient } from "../support/testClient";
 
-export const ACCESS_TABLE = { ...PHONE_ROUTES, ...OPERATOR_ROUTES };
+export const ACCESS_TABLE = { ...PHONE_ROUTES, ...OPERATOR_ROUTES, ...CHARGE_ROUTES };
 
 /** Each registered route, with its row of `ACCESS_TABLE`. */
 export const ROUTE_CASES = routes.map(({ endpoint }) => {

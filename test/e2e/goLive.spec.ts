@@ -1,9 +1,10 @@
 import { expect, type Page, test } from "@playwright/test";
+import { range } from "es-toolkit";
 import jsQR from "jsqr";
 import sharp from "sharp";
 
 import { buildZonePolygon } from "@dev/seed/zones";
-import { ZONE_AREAS } from "@dev/town";
+import { ZONE_AREAS, type ZoneName } from "@dev/town";
 
 import { listAccessibilityViolations } from "./support/accessibility";
 import {
@@ -16,7 +17,7 @@ import {
 } from "./support/console";
 import { startDeployment } from "./support/deployment";
 import { issueAndPrint, pairPrinter } from "./support/issuing";
-import { goOnDuty, pressButton, signIn } from "./support/phone";
+import { goOnDuty, pressButton, setDevControl, signIn } from "./support/phone";
 
 const EMAILS = {
   administrator: "ada@quayside.test",
@@ -24,16 +25,22 @@ const EMAILS = {
   supervisor: "sian@quayside.test",
   motorist: "mo@motorist.test",
 };
-const ZONE_FILE = JSON.stringify({
-  type: "FeatureCollection",
-  features: [
-    {
-      type: "Feature",
-      properties: { name: "Old Town" },
-      geometry: buildZonePolygon(ZONE_AREAS["Market Square"]),
-    },
-  ],
-});
+function buildZoneFile(name: string, areaName: ZoneName): string {
+  const feature = {
+    type: "Feature",
+    properties: { name },
+    geometry: buildZonePolygon(ZONE_AREAS[areaName]),
+  };
+  return JSON.stringify({ type: "FeatureCollection", features: [feature] });
+}
+
+function buildPermitFile(zoneName: string): string {
+  const rows = range(1000, 6000).map(
+    (number) => `P${number},${zoneName},Resident,2020-01-01,2099-12-31`,
+  );
+  return ["Plate,Zone,Type,Valid from,Valid to", ...rows].join("\n");
+}
+
 const CODE_FILE = "Code,Description,Amount\n01,No valid payment,£70.00";
 
 // Each test is one stage of an operator's first day, and needs the stages before it.
@@ -56,11 +63,18 @@ async function openConsole(page: Page): Promise<void> {
   await signInToConsole(page, EMAILS.administrator, deployment.readSignInCode);
 }
 
-async function importFile(page: Page, pageName: string, fileName: string, content: string) {
+async function importFile(
+  page: Page,
+  pageName: string,
+  fileName: string,
+  content: string,
+  buttonName = /^Import 1 /,
+) {
   await openConsolePage(page, pageName);
   await chooseImportFile(page, fileName, content);
   await pressDialogButton(page, "Preview");
-  await pressDialogButton(page, /^Import 1 /);
+  await pressDialogButton(page, buttonName);
+  await expect(page.getByRole("dialog")).toBeHidden();
 }
 
 async function inviteStaff(page: Page, email: string, role: string): Promise<void> {
@@ -92,7 +106,7 @@ test("operator:create lets the first administrator sign in", async ({ page }) =>
 test("the administrator imports a zone", async ({ page }) => {
   await openConsole(page);
 
-  await importFile(page, "Zones", "zones.geojson", ZONE_FILE);
+  await importFile(page, "Zones", "zones.geojson", buildZoneFile("Old Town", "Market Square"));
 
   await expect(getTableRow(page, "Old Town")).toBeVisible();
 });
@@ -103,6 +117,20 @@ test("the administrator imports a violation code", async ({ page }) => {
   await importFile(page, "Violation codes", "codes.csv", CODE_FILE);
 
   await expect(getTableRow(page, "No valid payment")).toContainText("£70.00");
+});
+
+test("the administrator sets a discount and an appeal route", async ({ page }) => {
+  await openConsole(page);
+  await openConsolePage(page, "Settings");
+
+  await page.getByRole("textbox", { name: "Discount (optional)" }).fill("40");
+  await page.getByRole("textbox", { name: "Discount period (days)" }).fill("14");
+  await page
+    .getByRole("textbox", { name: "How to appeal further" })
+    .fill("Appeal at appeals.example.");
+  await pressButton(page, "Save");
+
+  await expect(page.getByText("Saved your settings")).toBeVisible();
 });
 
 test("an invited officer and supervisor each get an email", async ({ page }) => {
@@ -124,7 +152,11 @@ test("the officer prints a ticket whose QR code is a portal address", async ({ p
   await pairPrinter(page);
   const ticketResponse = page.waitForResponse("**/dev/ticket-image", { timeout: 0 });
 
-  await issueAndPrint(page, { plate: "GL71VEE", violation: /No valid payment/ });
+  await issueAndPrint(page, {
+    plate: "GL71VEE",
+    violation: /No valid payment/,
+    hasServicePhoto: true,
+  });
 
   await expect(page.getByRole("button", { name: "Pending sync: 0" })).toBeVisible();
   const ticketImage = sharp(await (await ticketResponse).body())
@@ -138,7 +170,7 @@ test("the officer prints a ticket whose QR code is a portal address", async ({ p
 test("the portal shows the charge's photo", async ({ page }) => {
   await page.goto(ticketUrl);
 
-  const photo = page.getByRole("img", { name: "Evidence photo 1 of 1" });
+  const photo = page.getByRole("img", { name: "Evidence photo 1 of 2" });
   await photo.scrollIntoViewIfNeeded();
 
   await expect(photo).not.toHaveJSProperty("naturalWidth", 0);
@@ -162,31 +194,111 @@ test("the motorist disputes the charge without JavaScript", async ({ browser }) 
   await page.getByRole("link", { name: "Dispute this charge" }).click();
   await page.getByLabel("Why is the charge wrong?").fill("The machine was out of order.");
   await page.getByLabel("Email (optional)").fill(EMAILS.motorist);
+  await page.getByLabel("Photos (optional)").setInputFiles("test/fakes/picture.jpg");
   await pressButton(page, "Send dispute");
 
   await expect(page).toHaveURL(`${ticketUrl}/dispute/sent`);
   await page.close();
 });
 
-test("the supervisor cancels the charge, and the motorist gets an email", async ({
-  page,
-  baseURL,
-}) => {
+test("the supervisor rejects the dispute during an SMTP outage", async ({ page, baseURL }) => {
   await deployment.openPhoneApp(page, baseURL);
   await signIn(page, EMAILS.supervisor, deployment.readSignInCode);
   await page.getByRole("tab", { name: "Supervisor" }).click();
   await pressButton(page, "Disputes, 1 open");
   await pressButton(page, /GL71VEE/);
-  await page.getByRole("textbox", { name: "Decision note" }).fill("The fault log confirms it.");
+  await expect(page.getByRole("button", { name: "Motorist's photo 1" })).toBeVisible();
+  await page.getByRole("textbox", { name: "Decision note" }).fill("The fault log is empty.");
+  await pressButton(page, "Uphold charge");
+  await pressButton(page, "No payment found");
+  await page.getByRole("textbox", { name: "Appeal code (optional)" }).fill("A-77");
+  deployment.setSmtpAvailable(false);
+  await pressButton(page, "Send decision");
 
-  await pressButton(page, "Cancel charge");
-  await page.getByRole("alertdialog").getByRole("button", { name: "Cancel charge" }).click();
-
-  await expect.poll(() => deployment.findLastEmail(EMAILS.motorist)?.text).toMatch(/cancelled/);
+  await expect(page.getByText("Charge upheld")).toBeVisible();
 });
 
-test("the portal shows that the charge is cancelled", async ({ page }) => {
+test("the motorist gets the reasons and the restored discount after the outage", async ({
+  page,
+}) => {
+  deployment.setSmtpAvailable(true);
+
+  await expect
+    .poll(() => deployment.findLastEmail(EMAILS.motorist)?.text, { timeout: 35_000 })
+    .toMatch(/found no payment.*appeals\.example.*A-77.*£42\.00/s);
+  await page.goto(ticketUrl);
+  await expect(page.getByRole("main")).toContainText("A-77");
+});
+
+test("the office finds the charge and records its payment", async ({ page }) => {
+  await openConsole(page);
+  await openConsolePage(page, "Charges");
+  await page.getByRole("searchbox").fill("gl71");
+  await getTableRow(page, "GL71VEE").getByRole("link").click();
+
+  await pressButton(page, "Record payment");
+  await pressDialogButton(page, "Save payment");
+
+  await expect(page.getByRole("main")).toContainText("Paid £42.00");
+  expect(await listAccessibilityViolations(page)).toEqual([]);
+});
+
+test("the portal shows that the charge is paid", async ({ page }) => {
   await page.goto(ticketUrl);
 
-  await expect(page.getByText("Cancelled", { exact: true })).toBeVisible();
+  await expect(page.getByText("Paid", { exact: true }).first()).toBeVisible();
+});
+
+test("the hand-over feed has the charge's whole history", async ({ page }) => {
+  await openConsole(page);
+  const keyResponse = await page.request.post(`${deployment.url}/admin/api/api-keys`, {
+    headers: { Origin: deployment.url },
+    data: { name: "Back office", scopes: ["charges"] },
+  });
+  const headers = { Authorization: `Bearer ${(await keyResponse.json()).key}` };
+
+  const feedResponse = await page.request.get(`${deployment.url}/ingest/charges`, { headers });
+
+  expect((await feedResponse.json()).items).toMatchObject([
+    {
+      status: "upheld",
+      service: { method: "windscreen" },
+      payments: [{ amountMinor: 4200 }],
+      balanceMinor: 0,
+    },
+  ]);
+});
+
+test("an open phone follows an import of 5,000 permits, its replacement and the undo", async ({
+  page,
+  browser,
+  baseURL,
+}) => {
+  const phone = await browser.newPage();
+  await deployment.openPhoneApp(phone, baseURL);
+  await signIn(phone, EMAILS.officer, deployment.readSignInCode);
+  await openConsole(page);
+  await importFile(page, "Zones", "more.geojson", buildZoneFile("New Town", "Quay Garage"));
+  await pressButton(phone, /Look up/);
+  await phone.getByRole("textbox", { name: "Plate" }).fill("P4321");
+  const getVerdict = (text: RegExp) => phone.getByText(text).first();
+
+  await importFile(page, "Permits", "permits.csv", buildPermitFile("Old Town"), /^Import 5,000/);
+  await expect(getVerdict(/^Authorised/)).toBeVisible({ timeout: 60_000 });
+
+  await chooseImportFile(page, "permits.csv", buildPermitFile("New Town"));
+  await pressDialogButton(page, "Preview");
+  await page.getByText("Yes, replace it").click();
+  await pressDialogButton(page, "Save 5,000 changes");
+  await expect(getVerdict(/^Not authorised/)).toBeVisible({ timeout: 60_000 });
+
+  await openConsolePage(page, "Imports");
+  await page.getByRole("button", { name: /^Undo/ }).first().click();
+  await pressDialogButton(page, /^Undo/);
+  await expect(getVerdict(/^Authorised/)).toBeVisible({ timeout: 60_000 });
+
+  await setDevControl(phone, "network", "offline");
+  await phone.getByRole("textbox", { name: "Plate" }).fill("P1234");
+  await expect(getVerdict(/^Authorised/)).toBeVisible();
+  await phone.unrouteAll({ behavior: "ignoreErrors" });
 });

@@ -17,8 +17,9 @@ export async function openDispute(
   db: ScopedDatabase,
   chargeId: string,
   email: string | null = null,
+  photoIds: string[] = [],
 ): Promise<string> {
-  await submitDispute(db, { chargeId, statement: TEST_STATEMENT, email });
+  await submitDispute(db, { chargeId, statement: TEST_STATEMENT, email, photoIds });
   const [dispute] = await db.select({ id: disputes.id }, disputes, eq(disputes.chargeId, chargeId));
   if (!dispute) throw new Error(`Charge ${chargeId} is not disputable`);
   return dispute.id;
@@ -65,7 +66,10 @@ export function buildDisputeDetail(overrides: Partial<DisputeDetail> = {}): Disp
     decidedByName: null,
     decidedAt: null,
     note: null,
-    statements: [{ ...statement, id: randomUUID() }],
+    holdsDiscount: false,
+    reply: null,
+    appealCode: null,
+    statements: [{ ...statement, id: randomUUID(), photoIds: [] }],
     charge,
     records: [],
     otherCharges: [],

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { cloneDeep } from "es-toolkit";
 
 import { toQueuedCharge } from "@/lib/charges/localCharges";
-import { DEFAULT_NOTICE_FORMAT } from "@shared/rules/noticeTerms";
+import { ADDED_OPERATOR_SETTINGS } from "@shared/rules/operatorDefaults";
 import { DAY_MS, HOUR_MS, toTimestamp } from "@shared/rules/time";
 import type { Operator, User } from "@shared/schemas/accounts";
 import type { PaymentSession, Permit, WhitelistEntry } from "@shared/schemas/authorisations";
@@ -57,7 +57,7 @@ export function buildOperator(overrides: Partial<Operator> = {}): Operator {
     discountPercent: 40,
     discountDays: 14,
     noticeWording: "The driver must pay this charge.",
-    noticeFormat: DEFAULT_NOTICE_FORMAT,
+    ...ADDED_OPERATOR_SETTINGS,
     ...overrides,
   };
 }

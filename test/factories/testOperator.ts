@@ -13,10 +13,12 @@ import { type NewRow, type ScopedDatabase, scopeToOperator } from "@server/db/Sc
 import { generateToken, hashSecret } from "@server/features/accounts/secrets";
 import { createSession } from "@server/features/accounts/signIn";
 import { CONSOLE_COOKIE_NAME } from "@server/http/authentication";
+import { getOverdueTime } from "@shared/rules/balance";
 import { getChargeReference } from "@shared/rules/chargeReference";
 import { DAY_MS } from "@shared/rules/time";
 import type { Operator, User } from "@shared/schemas/accounts";
 import type { ChargeNotice } from "@shared/schemas/charges";
+import type { ApiKeyScope } from "@shared/schemas/endpoint";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
 import type { Zone } from "@shared/schemas/zones";
 
@@ -50,7 +52,7 @@ export interface TestOperator extends Operator {
   supervisor: TestUser;
   administrator: TestUser;
   createUser: (overrides?: Partial<User>) => Promise<TestUser>;
-  createIngestClient: () => Promise<TestClient>;
+  createIngestClient: (scopes?: ApiKeyScope[]) => Promise<TestClient>;
   /** Builds a notice for `violationCode` in `zone`. */
   buildNotice: (overrides?: Partial<ChargeNotice>) => ChargeNotice;
   /** Inserts a charge of `officer` directly, without its activity event or reviews. */
@@ -120,10 +122,11 @@ export async function createTestOperator(
     createUser,
     buildNotice,
 
-    createIngestClient: async () => {
+    createIngestClient: async (scopes) => {
       const apiKey = generateToken();
       await db.insert(apiKeys, {
         name: "Payment provider",
+        scopes,
         keyPrefix: apiKey.slice(0, 8),
         keyHash: hashSecret(apiKey),
         createdBy: administrator.id,
@@ -134,7 +137,8 @@ export async function createTestOperator(
     insertCharge: async (chargeOverrides = {}) => {
       const notice = buildNotice(chargeOverrides);
       const reference = getChargeReference(notice.id);
-      await db.insert(charges, { agentId: officer.id, reference, ...notice });
+      const overdueAt = getOverdueTime({ ...notice, dispute: null }, operator.timeZone);
+      await db.insert(charges, { agentId: officer.id, reference, overdueAt, ...notice });
       return notice;
     },
   };

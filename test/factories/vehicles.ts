@@ -14,6 +14,7 @@ export function buildVehicleRecords(overrides: Partial<VehicleRecords> = {}): Ve
     nearMatches: buildAuthorisationRecords(),
     charges: [],
     chargeCount: overrides.charges?.length ?? 0,
+    overdueCount: 0,
     sightings: [],
     observations: [],
     scopeZoneIds: null,

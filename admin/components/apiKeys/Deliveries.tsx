@@ -29,6 +29,7 @@ const ENTITY_NOUNS: Record<IngestEntity, string> = {
   permit: "permit",
   flag: "flag",
   dispute: "dispute",
+  charge_payment: "charge payment",
 };
 
 const REJECTED_ITEM_COLUMNS: Column<RejectedItem>[] = [

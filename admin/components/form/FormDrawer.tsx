@@ -15,6 +15,7 @@ import { ErrorAlert } from "../ui/ErrorAlert";
 interface FormDrawerProps<Values, Result> extends ServerFormOptions<Values, Result> {
   title: string;
   submitLabel: string;
+  closeLabel?: string;
   onClose: () => void;
   children: ReactNode;
 }
@@ -23,6 +24,7 @@ interface FormDrawerProps<Values, Result> extends ServerFormOptions<Values, Resu
 export function FormDrawer<Values extends FieldValues, Result>({
   title,
   submitLabel,
+  closeLabel = "Cancel",
   onClose,
   children,
   ...formOptions
@@ -44,7 +46,7 @@ export function FormDrawer<Values extends FieldValues, Result>({
           <ErrorAlert error={formError} />
           <ButtonRow>
             <Button variant="default" onClick={requestClose}>
-              Cancel
+              {closeLabel}
             </Button>
             <Button type="submit" loading={isSaving}>
               {submitLabel}

@@ -7,7 +7,7 @@ import { type FieldProps, useField } from "./useField";
 interface MultiSelectFieldProps extends FieldProps {
   options: ComboboxItem[];
   /** Replaces `description` when there are no options. */
-  emptyDescription: string;
+  emptyDescription?: string;
 }
 
 /** Holding Backspace to erase the search text would go on to remove the chosen values. */

@@ -7,12 +7,18 @@ import type { ImportEntity } from "@shared/schemas/console/importFields";
 
 import { ImportModal } from "./ImportModal";
 
-export function ImportButton({ entity }: { entity: ImportEntity }): ReactNode {
+export function ImportButton({
+  entity,
+  label = "Import",
+}: {
+  entity: ImportEntity;
+  label?: string;
+}): ReactNode {
   const [isOpen, modal] = useDisclosure();
   return (
     <>
       <Button variant="default" leftSection={<Upload size={18} aria-hidden />} onClick={modal.open}>
-        Import
+        {label}
       </Button>
       {isOpen && <ImportModal entity={entity} onClose={modal.close} />}
     </>

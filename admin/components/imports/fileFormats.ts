@@ -33,6 +33,11 @@ export const FILE_FORMATS: Record<ImportEntity, FileFormat> = {
     ...SPREADSHEET_FORMAT,
     contents: "One row for each vehicle, with its plate, zones, reason and any last day.",
   },
+  "charge-payments": {
+    ...SPREADSHEET_FORMAT,
+    contents:
+      "One row for each payment, with the charge's reference, the amount, the date and any transaction id. A negative amount is a refund.",
+  },
   staff: {
     ...SPREADSHEET_FORMAT,
     contents:

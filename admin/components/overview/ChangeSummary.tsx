@@ -1,6 +1,6 @@
 import { Group } from "@mantine/core";
 import type { ReactNode } from "react";
-import { Archive, Edit2, type Icon, Plus, RotateCcw, Upload } from "react-feather";
+import { Archive, Edit2, type Icon, Plus, RotateCcw, Trash2, Upload } from "react-feather";
 
 import type { AuditAction, AuditEntry } from "@shared/schemas/console/auditEntries";
 
@@ -14,6 +14,7 @@ const ACTION_TILES: Record<AuditAction, { icon: Icon; tone: Tone }> = {
   updated: { icon: Edit2, tone: "primary" },
   archived: { icon: Archive, tone: "danger" },
   restored: { icon: RotateCcw, tone: "success" },
+  erased: { icon: Trash2, tone: "danger" },
   imported: { icon: Upload, tone: "warning" },
   import_undone: { icon: RotateCcw, tone: "warning" },
 };

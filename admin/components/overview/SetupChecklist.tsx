@@ -7,6 +7,7 @@ import {
   FileText,
   type Icon,
   Key,
+  Lock,
   Map,
   Settings,
   Users,
@@ -30,6 +31,13 @@ interface SetupStep {
   icon: Icon;
   isOptional?: true;
   isDone: (overview: Overview, operator: Operator) => boolean;
+}
+
+export function hasRetentionPeriod({
+  locationRetentionDays,
+  chargeRetentionDays,
+}: Operator): boolean {
+  return locationRetentionDays !== null || chargeRetentionDays !== null;
 }
 
 const STEPS: SetupStep[] = [
@@ -62,6 +70,14 @@ const STEPS: SetupStep[] = [
     isDone: ({ agentCount }) => agentCount > 0,
   },
   {
+    title: "Choose how long to keep records",
+    hint: "Optional: until you do, nothing is erased",
+    path: "/settings",
+    icon: Lock,
+    isOptional: true,
+    isDone: (_overview, operator) => hasRetentionPeriod(operator),
+  },
+  {
     title: "Import permits",
     hint: "Optional: if you issue permits",
     path: "/permits",
@@ -79,10 +95,15 @@ const STEPS: SetupStep[] = [
   },
 ];
 
+export function countRemainingSteps(overview: Overview, operator: Operator): number {
+  return STEPS.filter(({ isDone, isOptional }) => !isOptional && !isDone(overview, operator))
+    .length;
+}
+
 export function SetupChecklist({ overview }: { overview: Overview }): ReactNode {
   const { operator } = useSession();
   const steps = STEPS.map((step) => ({ ...step, isDone: step.isDone(overview, operator) }));
-  const remainingCount = steps.filter(({ isDone, isOptional }) => !isDone && !isOptional).length;
+  const remainingCount = countRemainingSteps(overview, operator);
 
   return (
     <SectionCard
@@ -98,7 +119,7 @@ export function SetupChecklist({ overview }: { overview: Overview }): ReactNode 
       <Stack gap={0} m={-8}>
         {steps.map(({ title, hint, path, icon, isDone }) => (
           <NavLink
-            key={path}
+            key={title}
             component={Link}
             to={path}
             p={8}

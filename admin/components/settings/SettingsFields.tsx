@@ -5,7 +5,15 @@ import type { ReactNode } from "react";
 import type { OperatorDetails } from "@shared/schemas/console/operator";
 
 import { NoticeFields } from "./NoticeFields";
-import { OptionalTextField, SelectField, TextAreaField, TextField } from "../form/inputFields";
+import { DateTimeField } from "../form/DateTimeField";
+import {
+  NumberField,
+  OptionalTextField,
+  SelectField,
+  SwitchField,
+  TextAreaField,
+  TextField,
+} from "../form/inputFields";
 import { BreakableText } from "../ui/BreakableText";
 import { SectionCard } from "../ui/SectionCard";
 
@@ -36,11 +44,15 @@ export function SettingsFields({ operator }: { operator: OperatorDetails }): Rea
       </SectionCard>
       <NoticeFields />
       <SectionCard title="Motorists">
+        <SimpleGrid cols={{ base: 1, xs: 2 }}>
+          <TextField type="tel" name="contactPhone" label="Telephone (optional)" />
+          <OptionalTextField type="email" name="contactEmail" label="Contact email (optional)" />
+        </SimpleGrid>
         <OptionalTextField
           type="url"
           name="paymentUrl"
           label="Payment page (optional)"
-          description="Where motorists pay a charge. Without it, the portal asks them to contact you."
+          description="Where motorists pay. The portal fills in {reference}, {plate} and {amount}. Without a page, it asks them to contact you."
         />
         <OptionalTextField
           type="url"
@@ -53,6 +65,52 @@ export function SettingsFields({ operator }: { operator: OperatorDetails }): Rea
           <Anchor href={defaultPortalUrl} target="_blank" underline="always" inherit>
             <BreakableText text={defaultPortalUrl} />
           </Anchor>
+        </Text>
+      </SectionCard>
+      <SectionCard title="Disputes">
+        <TextAreaField
+          name="appealInstructions"
+          label="How to appeal further"
+          description="Every rejection includes this, with any appeal code."
+        />
+        <SwitchField
+          name="holdsDiscountInDispute"
+          label="Hold the discount during a dispute"
+          description="A rejection then restarts the discount period."
+        />
+      </SectionCard>
+      {operator.paymentsRecordedFrom && (
+        <SectionCard title="Unpaid charges">
+          <DateTimeField
+            name="paymentsRecordedFrom"
+            label="Track charges issued from"
+            boundary="start"
+            isRequired
+          />
+          <TextField
+            name="overdueInstruction"
+            label="Instruction to officers (optional)"
+            description="Shown when they check a vehicle with several overdue charges."
+          />
+          <NumberField name="overdueThreshold" label="Overdue charges before it is shown" />
+        </SectionCard>
+      )}
+      <SectionCard title="Retention">
+        <SimpleGrid cols={{ base: 1, xs: 2 }}>
+          <NumberField
+            name="locationRetentionDays"
+            label="Officers' routes (days)"
+            placeholder="For ever"
+          />
+          <NumberField
+            name="chargeRetentionDays"
+            label="Closed charges (days)"
+            placeholder="For ever"
+          />
+        </SimpleGrid>
+        <Text size="sm" c="dimmed">
+          Older records are erased for good, with their photos. Unpaid charges, open disputes and
+          reviews, and report totals are kept.
         </Text>
       </SectionCard>
     </>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { ChargeHero } from "@/components/charges/ChargeHero";
+import { DisputeCard } from "@/components/charges/ChargeOutcomeCards";
 import { ChargeStatusBadge } from "@/components/charges/ChargeStatusBadge";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { ListRow } from "@/components/ui/ListRow";
@@ -55,7 +56,7 @@ export function CaseDetailLayout({
   const { charge, status } = detail;
   const footer =
     status === "open" ? (
-      <DecisionForm kind={kind} detail={detail} />
+      <DecisionForm detail={detail} />
     ) : (
       <NextCaseButton kind={kind} decidedCaseId={caseId} onOpenCase={onOpenCase} />
     );
@@ -76,9 +77,12 @@ export function CaseDetailLayout({
       />
       <CaseOutcome detail={detail} />
       {"reason" in detail ? (
-        <ReviewReasonCard review={detail} />
+        <>
+          <ReviewReasonCard review={detail} />
+          {charge.dispute && <DisputeCard dispute={charge.dispute} />}
+        </>
       ) : (
-        <DisputeStatements statements={detail.statements} />
+        <DisputeStatements dispute={detail} />
       )}
       <EvidenceSections detail={detail} />
     </Screen>

@@ -8,6 +8,7 @@ import { joinDetails } from "@shared/format/text";
 import { formatDateTime } from "@shared/format/time";
 
 import { CASE_STATUS_APPEARANCES } from "./caseAppearances";
+import { Quotation } from "./Quotation";
 
 /** Who decided the case, when and why. An open case has no outcome. */
 export function CaseOutcome({ detail }: { detail: CaseDetail }): ReactNode {
@@ -24,6 +25,9 @@ export function CaseOutcome({ detail }: { detail: CaseDetail }): ReactNode {
       message={joinDetails(decidedByName, formatDateTime(decidedAt, timeZone))}
     >
       <Text selectable>{note ?? "The charge had already been cancelled."}</Text>
+      {"reply" in detail && detail.reply !== null && (
+        <Quotation text={`Reply sent: ${detail.reply}`} />
+      )}
     </Banner>
   );
 }

@@ -14,48 +14,51 @@ import { useDiscardConfirmation } from "@/hooks/ui/useDiscardConfirmation";
 import type { CaseDetail, CaseKind } from "@/lib/cases/caseRequests";
 import {
   buildDecisionConfirmation,
-  formatConflict,
   getCancellationLabel,
   KEEP_CHARGE_LABELS,
 } from "@/lib/cases/caseText";
-import { playSuccessHaptic, playWarningHaptic } from "@/services/haptics";
+import { playWarningHaptic } from "@/services/haptics";
 import { isReviewable } from "@shared/rules/chargeState";
+import { listUnreadStatements } from "@shared/rules/disputeReply";
 import { decisionRequestSchema } from "@shared/schemas/decisions";
+import type { DisputeDetail } from "@shared/schemas/disputes";
+import type { ReviewDetail } from "@shared/schemas/reviews";
+
+import { type Reply, ReplySheet, UnreadStatementsSheet } from "./ReplySheet";
 
 const DISCARD_QUESTION = {
   title: "Discard your note?",
   message: "You haven't made a decision, and the note will be lost.",
 };
 
-export function DecisionForm({ kind, detail }: { kind: CaseKind; detail: CaseDetail }): ReactNode {
-  const { services, toasts } = useSession();
+const EMPTY_REPLY: Reply = { reply: "", appealCode: "" };
+
+interface Choice {
+  isCancellation: boolean;
+  note: string;
+}
+
+interface NoteFormProps {
+  kind: CaseKind;
+  detail: CaseDetail;
+  onChoose: (choice: Choice) => Promise<void> | void;
+}
+
+function NoteForm({ kind, detail, onChoose }: NoteFormProps): ReactNode {
   const borderColor = usePalette().outlineStrong;
   const isOnline = useIsOnline();
-  const decideCase = useDecideCase(kind, detail.id);
   const inputRef = useRef<TextInput>(null);
   const [noteText, setNoteText] = useState("");
   const [lastAttempt, setLastAttempt] = useState<{ isCancellation: boolean }>();
   const note = decisionRequestSchema.shape.note.safeParse(noteText);
+
   useDiscardConfirmation(noteText.trim() !== "", DISCARD_QUESTION);
 
-  const [submitDecision, isSubmitting] = useAction(async (isCancellation: boolean) => {
+  const [submitChoice, isSubmitting] = useAction(async (isCancellation: boolean) => {
     setLastAttempt({ isCancellation });
-    if (!note.success) {
-      playWarningHaptic();
-      inputRef.current?.focus();
-      return;
-    }
-    const confirmation = buildDecisionConfirmation(kind, detail, isCancellation);
-    if (!(await services.dialogs.askConfirmation(confirmation))) return;
-
-    const result = await decideCase({ isCancellation, note: note.data });
-    if (result.isAccepted) {
-      playSuccessHaptic();
-      toasts.showToast({ tone: "success", message: "Decision saved" });
-    } else {
-      const message = formatConflict(result.detail);
-      toasts.showToast({ tone: "warning", message, detail: "Your decision wasn't saved" });
-    }
+    if (note.success) return onChoose({ isCancellation, note: note.data });
+    playWarningHaptic();
+    inputRef.current?.focus();
   });
 
   function renderButton(label: string, isCancellation: boolean): ReactNode {
@@ -66,7 +69,7 @@ export function DecisionForm({ kind, detail }: { kind: CaseKind; detail: CaseDet
         size="small"
         flexGrow={1}
         isLoading={isSubmitting && lastAttempt?.isCancellation === isCancellation}
-        onPress={() => submitDecision(isCancellation)}
+        onPress={() => submitChoice(isCancellation)}
       />
     );
   }
@@ -77,7 +80,7 @@ export function DecisionForm({ kind, detail }: { kind: CaseKind; detail: CaseDet
         ref={inputRef}
         label="Decision note"
         isLabelHidden
-        placeholder="Decision note (required)"
+        placeholder="Internal note (required)"
         hint={isOnline ? undefined : "You're offline. A decision needs a connection."}
         error={lastAttempt && note.error?.issues[0]?.message}
         value={noteText}
@@ -90,6 +93,66 @@ export function DecisionForm({ kind, detail }: { kind: CaseKind; detail: CaseDet
         {isReviewable(detail.charge) && renderButton(KEEP_CHARGE_LABELS[kind], false)}
       </Row>
     </Column>
+  );
+}
+
+function ReviewDecisionForm({ review }: { review: ReviewDetail }): ReactNode {
+  const { dialogs } = useSession().services;
+  const decideCase = useDecideCase("review", review.id);
+
+  async function confirmChoice(choice: Choice): Promise<void> {
+    const confirmation = buildDecisionConfirmation("review", review, choice.isCancellation);
+    if (await dialogs.askConfirmation(confirmation)) await decideCase(choice);
+  }
+
+  return <NoteForm kind="review" detail={review} onChoose={confirmChoice} />;
+}
+
+function DisputeDecisionForm({ dispute }: { dispute: DisputeDetail }): ReactNode {
+  const decideCase = useDecideCase("dispute", dispute.id);
+  const [choice, setChoice] = useState<Choice>();
+  const [replies, setReplies] = useState({ upheld: EMPTY_REPLY, cancelled: EMPTY_REPLY });
+  const newestStatementId = dispute.statements.at(-1)?.id;
+  const [lastStatementId, setLastStatementId] = useState(newestStatementId);
+  const unreadStatements = listUnreadStatements(dispute.statements, lastStatementId);
+  const decision = choice?.isCancellation ? "cancelled" : "upheld";
+  const closeSheet = (): void => setChoice(undefined);
+
+  function markStatementsRead(): void {
+    setLastStatementId(newestStatementId);
+    closeSheet();
+  }
+
+  return (
+    <>
+      <NoteForm kind="dispute" detail={dispute} onChoose={setChoice} />
+      {choice && unreadStatements.length > 0 && (
+        <UnreadStatementsSheet
+          dispute={dispute}
+          statements={unreadStatements}
+          onRead={markStatementsRead}
+          onClose={closeSheet}
+        />
+      )}
+      {choice && unreadStatements.length === 0 && (
+        <ReplySheet
+          dispute={dispute}
+          decision={decision}
+          value={replies[decision]}
+          onChange={(reply) => setReplies({ ...replies, [decision]: reply })}
+          onSubmit={() => decideCase({ ...choice, ...replies[decision], lastStatementId })}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}
+
+export function DecisionForm({ detail }: { detail: CaseDetail }): ReactNode {
+  return "reason" in detail ? (
+    <ReviewDecisionForm review={detail} />
+  ) : (
+    <DisputeDecisionForm dispute={detail} />
   );
 }
 

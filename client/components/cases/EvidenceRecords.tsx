@@ -14,7 +14,7 @@ import {
   formatRecordPeriod,
   formatRecordTitle,
   listLaterChanges,
-} from "@/lib/cases/evidenceText";
+} from "@shared/format/evidence";
 import type { Charge } from "@shared/schemas/charges";
 import type { CaseEvidence, EvidenceRecord } from "@shared/schemas/decisions";
 

@@ -17,7 +17,8 @@ import { ChargeStateRow } from "./ChargeStateRow";
 
 export function ChargeCard({ charge }: { charge: Charge }): ReactNode {
   const navigation = useNavigation();
-  const time = formatTime(charge.issuedAt, useProfile().operator.timeZone);
+  const { user, operator } = useProfile();
+  const time = formatTime(charge.issuedAt, operator.timeZone);
 
   return (
     <Card onPress={() => navigation.navigate("ChargeDetail", { chargeId: charge.id })}>
@@ -31,7 +32,7 @@ export function ChargeCard({ charge }: { charge: Charge }): ReactNode {
         </Text>
         <Row canWrap justify="space-between" style={styles.details}>
           <Text variant="detail" colour="foregroundMuted">
-            {joinDetails(time, charge.zoneName)}
+            {joinDetails(time, charge.zoneName, charge.agentId !== user.id && charge.agentName)}
           </Text>
           <Text variant="detail" colour="foregroundMuted">
             {formatReference(charge.reference)}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/ScreenHeader";
@@ -16,16 +17,22 @@ interface ChargeLoaderProps {
 
 /** Renders the screen that `children` returns once the charge is available. */
 export function ChargeLoader({ chargeId, title, children }: ChargeLoaderProps): ReactNode {
-  const { charge, error, refetchCharge } = useCharge(chargeId);
+  const { charge, isErased, error, refetchCharge } = useCharge(chargeId);
   if (charge) return children(charge, refetchCharge);
 
   return (
     <Screen header={<StackHeader title={title} />}>
-      {error ? (
-        <ErrorState title="Couldn't load this charge" error={error} onRetry={refetchCharge} />
-      ) : (
-        <Skeleton height={140} count={3} />
+      {isErased && (
+        <EmptyState
+          icon="trash-2"
+          title="No longer held"
+          message="The office has erased this charge."
+        />
       )}
+      {error && (
+        <ErrorState title="Couldn't load this charge" error={error} onRetry={refetchCharge} />
+      )}
+      {!isErased && !error && <Skeleton height={140} count={3} />}
     </Screen>
   );
 }

@@ -1,15 +1,12 @@
 import type { ReactNode } from "react";
 
 import { Card } from "@/components/ui/Card";
-import { Column } from "@/components/ui/Layout";
 import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
-import { useProfile } from "@/context/SessionContext";
 import { REVIEW_REASON_LABELS } from "@shared/format/review";
-import { joinDetails } from "@shared/format/text";
-import { formatDateTime } from "@shared/format/time";
 import type { ChargeReview } from "@shared/schemas/chargeReviews";
 
+import { DecisionNote } from "./ChargeOutcomeCards";
 import { REVIEW_APPEARANCES } from "./reviewAppearances";
 
 const OUTCOMES: Record<ChargeReview["status"], string> = {
@@ -26,8 +23,6 @@ const VOID_APPEARANCES: Partial<Record<ChargeReview["status"], Partial<ListRowPr
 };
 
 export function ChargeReviewCard({ review }: { review: ChargeReview }): ReactNode {
-  const { timeZone } = useProfile().operator;
-
   return (
     <Card>
       <ListRow
@@ -37,14 +32,7 @@ export function ChargeReviewCard({ review }: { review: ChargeReview }): ReactNod
         {...(review.reason === "void_request" && VOID_APPEARANCES[review.status])}
       />
       {review.detail !== null && <Text>“{review.detail}”</Text>}
-      {review.decidedAt !== null && (
-        <Column gap="xxs">
-          <Text variant="detailStrong" colour="foregroundMuted">
-            {joinDetails(review.decidedByName, formatDateTime(review.decidedAt, timeZone))}
-          </Text>
-          {review.note !== null && <Text>{review.note}</Text>}
-        </Column>
-      )}
+      <DecisionNote {...review} />
     </Card>
   );
 }

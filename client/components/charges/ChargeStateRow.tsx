@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { useOutboxItems } from "@/hooks/sync/useOutboxItems";
 import { getReviewStatus } from "@/lib/charges/chargeRules";
 import { hasRefusedWrite } from "@/lib/charges/chargeSync";
-import { formatChargeStatus } from "@shared/format/charge";
+import { describePaymentState, formatChargeStatus } from "@shared/format/charge";
 import { REVIEW_STATUS_LABELS } from "@shared/format/review";
 import { formatCount } from "@shared/format/text";
 import { isActive } from "@shared/rules/chargeState";
@@ -21,6 +21,7 @@ import { REVIEW_APPEARANCES } from "./reviewAppearances";
 export function ChargeStateRow({ charge }: { charge: Charge }): ReactNode {
   const isRefused = hasRefusedWrite(charge.id, useOutboxItems());
   const reviewStatus = getReviewStatus(charge);
+  const paymentState = describePaymentState(charge);
   const isStatusReplaced =
     reviewStatus === "cancelled" ||
     charge.replacedByChargeId !== null ||
@@ -39,6 +40,7 @@ export function ChargeStateRow({ charge }: { charge: Charge }): ReactNode {
       {reviewStatus && (
         <Badge label={REVIEW_STATUS_LABELS[reviewStatus]} {...REVIEW_APPEARANCES[reviewStatus]} />
       )}
+      {paymentState && <Badge {...paymentState} icon="credit-card" />}
       {isRefused && <Badge label="Couldn't sync" tone="danger" icon="alert-triangle" />}
       <Row gap="xs" style={styles.printCount}>
         <Icon name="printer" size={14} colour="foregroundMuted" />

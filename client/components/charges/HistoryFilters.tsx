@@ -7,6 +7,7 @@ import { PickerChip } from "@/components/ui/PickerChip";
 import type { PickerOption } from "@/components/ui/PickerSheet";
 import { SearchField } from "@/components/ui/SearchField";
 import { SPACE } from "@/constants/theme";
+import { useProfile } from "@/context/SessionContext";
 import { type ChargeFilter, HISTORY_STATUSES } from "@/lib/charges/chargeHistory";
 import { CHARGE_STATUS_LABELS } from "@shared/format/charge";
 
@@ -17,12 +18,19 @@ const STATUS_OPTIONS: PickerOption<ChargeFilter["status"]>[] = [
   ...HISTORY_STATUSES.map((status) => ({ label: CHARGE_STATUS_LABELS[status], value: status })),
 ];
 
+const ISSUER_OPTIONS = [
+  { label: "All officers", value: false },
+  { label: "Only mine", value: true },
+];
+
 interface HistoryFiltersProps {
   filter: ChargeFilter;
   onChange: (filter: ChargeFilter) => void;
 }
 
 export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactNode {
+  const { role } = useProfile().user;
+
   return (
     <Column gap="xs" style={styles.container}>
       <SearchField
@@ -31,6 +39,16 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
         onChangeText={(searchText) => onChange({ ...filter, searchText })}
       />
       <ChipScroller>
+        {role === "supervisor" && (
+          <PickerChip
+            title="Issued by"
+            icon="users"
+            isSelected={filter.isOwnOnly}
+            options={ISSUER_OPTIONS}
+            selectedValue={filter.isOwnOnly}
+            onSelect={(isOwnOnly) => onChange({ ...filter, isOwnOnly })}
+          />
+        )}
         <DateFilterChip
           dayRange={filter.dayRange}
           onChange={(dayRange) => onChange({ ...filter, dayRange })}

@@ -62,6 +62,20 @@ function WarningRow({ warning }: { warning: VehicleCharge }): ReactNode {
   );
 }
 
+function OverdueRow({ overdueCount }: { overdueCount: number }): ReactNode {
+  const { overdueThreshold, overdueInstruction } = useProfile().operator;
+  if (overdueCount === 0) return null;
+
+  return (
+    <ListRow
+      icon="alert-octagon"
+      tone="danger"
+      title={formatCount(overdueCount, "overdue charge")}
+      subtitle={overdueCount >= overdueThreshold ? overdueInstruction || undefined : undefined}
+    />
+  );
+}
+
 /** The count of a plate's charges, which expands to the most recent ones. */
 export function EarlierCharges({ records }: { records: VehicleRecords }): ReactNode {
   const { timeZone } = useProfile().operator;
@@ -75,6 +89,7 @@ export function EarlierCharges({ records }: { records: VehicleRecords }): ReactN
 
   return (
     <>
+      <OverdueRow overdueCount={records.overdueCount} />
       {warning && <WarningRow warning={warning} />}
       <SpringPressable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
         <ListRow

@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/Text";
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useAction } from "@/hooks/ui/useAction";
 import { useNow } from "@/hooks/ui/useNow";
-import { formatValves } from "@/lib/observations/observationText";
+import { formatValves } from "@shared/format/observationPeriod";
 import { formatTime } from "@shared/format/time";
 import { MINUTE_MS } from "@shared/rules/time";
 import type { Observation } from "@shared/schemas/observations";

@@ -22,10 +22,16 @@ function buildOptions(
 
 interface ReportFiltersProps {
   filter: ReportFilter;
+  /** Those that have charges in the filter's range. */
+  archivedZones?: { id: string; name: string }[];
   onChange: (filter: ReportFilter) => void;
 }
 
-export function ReportFilters({ filter, onChange }: ReportFiltersProps): ReactNode {
+export function ReportFilters({
+  filter,
+  archivedZones = [],
+  onChange,
+}: ReportFiltersProps): ReactNode {
   const { zones } = useReferenceData();
   const { data: agents = [] } = useAgents();
 
@@ -37,7 +43,10 @@ export function ReportFilters({ filter, onChange }: ReportFiltersProps): ReactNo
           title="Zone"
           icon="map"
           isSelected={filter.zoneId !== undefined}
-          options={buildOptions("All zones", zones)}
+          options={buildOptions("All zones", [
+            ...zones,
+            ...archivedZones.map(({ id, name }) => ({ id, name: `${name} (archived)` })),
+          ])}
           selectedValue={filter.zoneId}
           onSelect={(zoneId) => onChange({ ...filter, zoneId })}
         />

@@ -9,7 +9,7 @@ import { useDebouncedValue } from "@/hooks/ui/useDebouncedValue";
 import { type ChargeFilter, filterCharges } from "@/lib/charges/chargeHistory";
 import { CHARGES_QUERY_KEY } from "@/lib/charges/chargeRecords";
 import { applyPendingCharges } from "@/lib/charges/localCharges";
-import { type Charge, listChargesEndpoint } from "@shared/schemas/charges";
+import { type Charge, type ChargeQuery, listChargesEndpoint } from "@shared/schemas/charges";
 
 export const HISTORY_QUERY_KEY = [CHARGES_QUERY_KEY, "history"];
 const SEARCH_DEBOUNCE_MS = 300;
@@ -25,7 +25,7 @@ export interface ChargeHistory {
   refreshHistory: () => Promise<unknown>;
 }
 
-/** Returns the user's charges that match `filter`: the phone's at once, then the server's. */
+/** Returns the charges that match `filter`: the phone's at once, then the server's. */
 export function useChargeHistory(filter: ChargeFilter): ChargeHistory {
   const { api, charges } = useSession();
   const { user, operator } = useProfile();
@@ -36,7 +36,13 @@ export function useChargeHistory(filter: ChargeFilter): ChargeHistory {
 
   const isLocalOnly = filter.status === "queued_offline";
   const storedStatus = filter.status === "queued_offline" ? null : filter.status;
-  const query = { ...filter.dayRange, status: storedStatus ?? undefined, search };
+  const issuer = user.role === "supervisor" && !filter.isOwnOnly ? "all" : undefined;
+  const query: ChargeQuery = {
+    ...filter.dayRange,
+    status: storedStatus ?? undefined,
+    search,
+    issuer,
+  };
   const result = useInfiniteQuery({
     queryKey: [...HISTORY_QUERY_KEY, query],
     queryFn: ({ pageParam }) =>

@@ -18,6 +18,7 @@ export function useRecentCharges(): Charge[] {
 interface ChargeResult {
   /** Undefined while loading, and after an error. */
   charge: Charge | undefined;
+  isErased?: boolean;
   error: Error | null;
   refetchCharge: () => Promise<unknown>;
 }
@@ -47,5 +48,5 @@ export function useCharge(chargeId: string): ChargeResult {
     return { charge: recentCharge, error: null, refetchCharge: charges.refreshItems };
   }
   const charge = data && applyPendingCharges([data], outboxItems, user).find(isRequestedCharge);
-  return { charge, error, refetchCharge: refetch };
+  return { charge, isErased: Boolean(data?.erasedAt), error, refetchCharge: refetch };
 }

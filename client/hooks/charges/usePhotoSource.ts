@@ -6,11 +6,16 @@ import { useSession } from "@/context/SessionContext";
 import type { EvidencePhoto } from "@/lib/charges/chargeSync";
 import { getPhotoPath } from "@/lib/photos/photoPaths";
 import { getPhotoEndpoint, type PhotoVariant } from "@shared/schemas/chargePhotos";
+import { getDisputePhotoEndpoint } from "@shared/schemas/disputes";
 import { getObservationPhotoEndpoint } from "@shared/schemas/observations";
 
 import { useRecentCharges } from "./useCharges";
 
-const ENDPOINTS = { charge: getPhotoEndpoint, observation: getObservationPhotoEndpoint };
+const ENDPOINTS = {
+  charge: getPhotoEndpoint,
+  observation: getObservationPhotoEndpoint,
+  dispute: getDisputePhotoEndpoint,
+};
 
 interface PhotoSource {
   /** Null when neither the phone nor the server can supply the photo. */

@@ -43,6 +43,8 @@ export function getErrorMessage(
   }
   const messages: Record<string, string> = {
     forbidden: "You don't have access to this.",
+    charge_cancelled: "This charge has already been cancelled.",
+    erased: "This charge is no longer held.",
     not_found: "This is no longer available.",
     rate_limited: "Too many attempts. Wait a while and try again.",
     ...messagesByCode,

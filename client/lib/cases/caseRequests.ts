@@ -1,8 +1,9 @@
 import type { ApiClient } from "@/lib/api/apiClient";
 import type { Page } from "@shared/schemas/common";
-import type { CaseListQuery, DecisionRequest } from "@shared/schemas/decisions";
+import type { CaseListQuery } from "@shared/schemas/decisions";
 import {
   decideDisputeEndpoint,
+  type DisputeDecision,
   type DisputeDetail,
   type DisputeSummary,
   getDisputeEndpoint,
@@ -23,7 +24,7 @@ export type CaseKind = "dispute" | "review";
 export type CaseSummary = DisputeSummary | ReviewSummary;
 export type CaseDetail = DisputeDetail | ReviewDetail;
 
-interface CaseDecision extends Omit<DecisionRequest, "decision"> {
+export interface CaseDecision extends Omit<DisputeDecision, "decision"> {
   isCancellation: boolean;
 }
 

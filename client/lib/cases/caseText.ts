@@ -70,7 +70,8 @@ export function buildDecisionConfirmation(
 }
 
 /** Says why a decision was refused, from the case as the server has it now. */
-export function formatConflict({ status, decidedByName }: CaseDetail): string {
+export function formatConflict({ status, decidedByName, charge }: CaseDetail): string {
+  if (status === "open" && isReviewable(charge)) return "The motorist has added a statement";
   return decidedByName === null
     ? "This charge has already been cancelled"
     : `Already ${status} by ${decidedByName}`;

@@ -15,16 +15,13 @@ export function watchCancellations({
 }: Dependencies<"onClose" | "reportError" | "syncNotices" | "userId"> & {
   charges: ChargeStore;
 }): void {
-  function addNotice({ id, plate, reference, reviews }: Charge): void {
-    const cancellation = reviews.find(
-      ({ status, decidedBy }) => status === "cancelled" && decidedBy,
-    );
-    if (cancellation?.decidedBy === userId) return;
+  function addNotice({ id, plate, reference, cancelledBy, cancelledByName }: Charge): void {
+    if (cancelledBy === userId) return;
     syncNotices
       .addNotice({
         id: `cancellation:${id}`,
         tone: "warning",
-        message: `${cancellation?.decidedByName ?? "A supervisor"} cancelled your charge for ${plate}`,
+        message: `${cancelledByName ?? "A supervisor"} cancelled your charge for ${plate}`,
         detail: `There is nothing to pay on ticket ${formatReference(reference)}`,
         chargeId: id,
       })

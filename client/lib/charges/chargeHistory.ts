@@ -13,9 +13,16 @@ export interface ChargeFilter {
   searchText: string;
   status: (typeof HISTORY_STATUSES)[number] | null;
   dayRange: DayRange | null;
+  /** Only a supervisor's History has the charges of others. */
+  isOwnOnly: boolean;
 }
 
-export const EMPTY_CHARGE_FILTER: ChargeFilter = { searchText: "", status: null, dayRange: null };
+export const EMPTY_CHARGE_FILTER: ChargeFilter = {
+  searchText: "",
+  status: null,
+  dayRange: null,
+  isOwnOnly: false,
+};
 
 export function isFilterActive({ searchText, status, dayRange }: ChargeFilter): boolean {
   return searchText.trim() !== "" || status !== null || dayRange !== null;

@@ -23,6 +23,16 @@ export const NO_LATER_RECORDS = {
   servicePhotos: [],
   addedNotes: [],
   reviews: [],
+  dispute: null,
+  cancelledAt: null,
+  cancelledBy: null,
+  cancelledByName: null,
+  cancellationNote: null,
+  payments: [],
+  refundDueMinor: 0,
+  paidAt: null,
+  arrears: null,
+  erasedAt: null,
 } satisfies Partial<Charge>;
 
 /** What the outbox entities of a charge use. */
@@ -52,11 +62,13 @@ export function addChargeRecords(charge: Charge, records: ChargeRecords): Charge
   };
 }
 
-/** Returns the newer copy of a charge, with the records of both. */
+/** Returns the newer copy of a charge, with the records of both unless it has been erased. */
 export function mergeChargeCopies(currentCharge: Charge, receivedCharge: Charge): Charge {
-  return receivedCharge.version < currentCharge.version
-    ? addChargeRecords(currentCharge, receivedCharge)
-    : addChargeRecords(receivedCharge, currentCharge);
+  const [newerCopy, olderCopy] =
+    receivedCharge.version < currentCharge.version
+      ? [currentCharge, receivedCharge]
+      : [receivedCharge, currentCharge];
+  return newerCopy.erasedAt ? newerCopy : addChargeRecords(newerCopy, olderCopy);
 }
 
 /** Adds confirmed records to a recent charge. Any other charge is fetched again. */

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { buildCharge, buildChargeReview, buildUser } from "@test/factories/entities";
 
 import { canRequestVoid, getReviewStatus } from "./chargeRules";
@@ -9,9 +11,17 @@ describe("getReviewStatus", () => {
     ["open", ["confirmed", "open"]],
     ["cancelled", ["open", "cancelled"]],
   ] as const)("returns %s for reviews with statuses %j", (expectedStatus, statuses) => {
-    const reviews = statuses.map((status) => buildChargeReview({ status }));
+    const reviews = statuses.map((status) =>
+      buildChargeReview({ status, decisionId: randomUUID() }),
+    );
 
     expect(getReviewStatus({ reviews })).toBe(expectedStatus);
+  });
+
+  it("ignores a review that a dispute's decision closed", () => {
+    expect(
+      getReviewStatus({ reviews: [buildChargeReview({ status: "cancelled" })] }),
+    ).toBeUndefined();
   });
 });
 

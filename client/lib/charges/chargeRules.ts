@@ -4,13 +4,17 @@ import type { Charge } from "@shared/schemas/charges";
 
 type ReviewStatus = ChargeReview["status"];
 
+function isClosedByCancellation({ status, decisionId }: ChargeReview): boolean {
+  return status === "cancelled" && decisionId === null;
+}
+
 /** A cancellation is final, whatever other reviews are still open. */
 const REVIEW_STATUS_PRECEDENCE: ReviewStatus[] = ["cancelled", "open", "confirmed"];
 
-/** Returns the combined status of all reviews of a charge, or undefined if it has none. */
+/** Returns the combined status of a charge's reviews, except those that a cancellation elsewhere closed. */
 export function getReviewStatus({ reviews }: Pick<Charge, "reviews">): ReviewStatus | undefined {
   return REVIEW_STATUS_PRECEDENCE.find((status) =>
-    reviews.some((review) => review.status === status),
+    reviews.some((review) => review.status === status && !isClosedByCancellation(review)),
   );
 }
 

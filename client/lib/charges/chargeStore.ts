@@ -69,7 +69,9 @@ export async function createChargeStore(
   const list = await openServerList({
     name: CHARGES_QUERY_KEY,
     itemSchema: chargeSchema,
-    migrations: [(charge: object) => ({ ...ADDED_FIELDS, ...charge })],
+    migrations: [
+      (charge: ChargeNotice) => ({ ...ADDED_FIELDS, balanceMinor: charge.amountMinor, ...charge }),
+    ],
     // With a key for each charge, a confirmation writes only that charge.
     getPartitionName: ({ id }) => id,
     fetchItems: fetchRecentCharges,

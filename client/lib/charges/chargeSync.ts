@@ -16,7 +16,7 @@ export type UploadState = "pending" | "uploaded" | "failed" | "absent";
 export interface EvidencePhoto {
   id: string;
   /** The record through which the server supplies the photo. */
-  owner: { type: "charge" | "observation"; id: string };
+  owner: { type: "charge" | "observation" | "dispute"; id: string };
   /** Null for an absent photo. */
   takenAt: string | null;
   uploadState: UploadState;

@@ -30,6 +30,7 @@ export function toQueuedCharge(
     agentName: issuer.name,
     reference: getChargeReference(notice.id),
     status: "queued_offline",
+    balanceMinor: notice.amountMinor,
     receivedAt: null,
   };
 }
@@ -97,6 +98,7 @@ export function applyPendingCharges(
   );
 
   return unionBy(serverCharges, queuedCharges, ({ id }) => id)
+    .filter(({ erasedAt }) => erasedAt === null)
     .map((charge) => {
       const [prints, reviews] = [printsByChargeId[charge.id], reviewsByChargeId[charge.id]];
       const [service, addedNotes] = [servicesByChargeId[charge.id], notesByChargeId[charge.id]];

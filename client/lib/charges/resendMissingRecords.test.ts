@@ -2,15 +2,18 @@ import { randomUUID } from "node:crypto";
 
 import { eq } from "drizzle-orm";
 
+import { getPhotoDirectory } from "@/lib/photos/photoPaths";
 import { charges } from "@server/db/schema";
 import { DAY_MS } from "@shared/rules/time";
 import { listChargesEndpoint } from "@shared/schemas/charges";
+import { eraseVehicleDataEndpoint } from "@shared/schemas/console/dataRequests";
 import { getTimestampFromNow } from "@test/factories/entities";
 import { issueTestCharge } from "@test/factories/issuedCharge";
 import { createTestOperator } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 import { createRealApiDevice } from "@test/support/testDevice";
 import { startTestSession } from "@test/support/testRuntime";
+import { waitUntil } from "@test/support/waitUntil";
 
 import { LOST_CANCELLATION_REASON } from "./resendMissingRecords";
 
@@ -122,5 +125,39 @@ describe("after the database is restored from an older dump", () => {
     await deleteRows();
 
     expect(await listServerChargesAfterSync()).toEqual([]);
+  });
+});
+
+describe("after the office erases the plate", () => {
+  async function syncErasedCharge() {
+    const phone = await syncNewCharge();
+    await phone.operator.administrator.callEndpoint(eraseVehicleDataEndpoint, {
+      params: phone.notice,
+    });
+    return phone;
+  }
+
+  it("the phone drops the charge and sends nothing again", async () => {
+    const { session, listServerChargesAfterSync } = await syncErasedCharge();
+
+    expect(await listServerChargesAfterSync()).toMatchObject([{ plate: "ERASED", photos: [] }]);
+    expect(session.charges.getState().items).toEqual([]);
+  });
+
+  it("the phone deletes the photo file", async () => {
+    const { services, session, listServerChargesAfterSync } = await syncErasedCharge();
+    await listServerChargesAfterSync();
+
+    await waitUntil(async () =>
+      expect(await services.photoFiles.listPhotos(getPhotoDirectory(session.userId))).toEqual([]),
+    );
+  });
+
+  it("a queued note leaves the outbox", async () => {
+    const { session, notice } = await syncErasedCharge();
+    await session.charges.addNote(notice.id, "The driver returned.");
+    await session.outbox.flushOutbox();
+
+    expect(session.outbox.getState().items).toEqual([]);
   });
 });

@@ -28,6 +28,9 @@ export async function resendMissingRecords(
   serverCharges: Charge[],
 ): Promise<void> {
   const serverChargesById = keyBy(serverCharges, getId);
+  const heldCharges = confirmedCharges.filter(
+    ({ id, erasedAt }) => !erasedAt && !serverChargesById[id]?.erasedAt,
+  );
 
   function buildRecordWrites(charge: Charge): OutboxWrite[] {
     const serverCharge = serverChargesById[charge.id];
@@ -76,7 +79,7 @@ export async function resendMissingRecords(
   /** A photo that another of the user's phones took has no file here. */
   async function buildPhotoWrites(): Promise<OutboxWrite[]> {
     // Oldest first, so that a photo that a correction shares is sent for the original.
-    const missingPhotos = sortBy(confirmedCharges, ["issuedAt"]).flatMap(
+    const missingPhotos = sortBy(heldCharges, ["issuedAt"]).flatMap(
       ({ id: chargeId, photos, service, servicePhotos }) => [
         ...differenceBy(photos, serverChargesById[chargeId]?.photos ?? [], getId),
         ...differenceBy(servicePhotos, serverChargesById[chargeId]?.servicePhotos ?? [], getId)
@@ -92,6 +95,6 @@ export async function resendMissingRecords(
       .map((photo) => buildWrite(photoEntity, photo));
   }
 
-  const writes = [...confirmedCharges.flatMap(buildRecordWrites), ...(await buildPhotoWrites())];
+  const writes = [...heldCharges.flatMap(buildRecordWrites), ...(await buildPhotoWrites())];
   if (writes.length > 0) await outbox.enqueueWrites(writes);
 }

@@ -59,6 +59,7 @@ const NO_RECORDS: VehicleRecords = {
   nearMatches: NO_AUTHORISATIONS,
   charges: [],
   chargeCount: 0,
+  overdueCount: 0,
   sightings: [],
   observations: [],
   scopeZoneIds: null,

@@ -1,7 +1,6 @@
 import { formatCount } from "@shared/format/text";
 import { formatDuration, formatInstant } from "@shared/format/time";
 import { HOUR_MS, SECOND_MS } from "@shared/rules/time";
-import type { ValvePositions } from "@shared/schemas/observations";
 import type { ViolationCode } from "@shared/schemas/violationCodes";
 
 import { type ActiveObservation, getRequiredMs } from "./activeObservations";
@@ -41,9 +40,4 @@ export function formatDueTitle({
   return violationCode
     ? `Observed for ${formatDuration(elapsedMs)}`
     : `Overstayed by ${formatDuration(-remainingMs)}`;
-}
-
-/** `Front 3 o'clock, rear 10 o'clock` */
-export function formatValves({ front, rear }: ValvePositions): string {
-  return `Front ${front} o'clock, rear ${rear} o'clock`;
 }

@@ -94,6 +94,11 @@ function getRefusalCode(error: unknown): string | null {
   return isRefusal(error) ? error.code : null;
 }
 
+/** A write about an erased record is complete, because nothing of it may be kept. */
+function ignoreErasure(error: unknown): void {
+  if (!(isRefusal(error) && error.code === "erased")) throw error;
+}
+
 export async function createOutbox<Dependencies extends object>(
   { entities, batchEntities }: OutboxEntities<Dependencies>,
   { storage, clock, deviceClock, signal, reportError }: OutboxDependencies,
@@ -131,7 +136,7 @@ export async function createOutbox<Dependencies extends object>(
   async function attemptDelivery(item: OutboxItem): Promise<void> {
     const flushCountAtStart = flushCount;
     try {
-      await item.entity.deliverPayload(item.payload, dependencies);
+      await item.entity.deliverPayload(item.payload, dependencies).catch(ignoreErasure);
       // A closed session stores no confirmation, so the next session sends the item again.
       if (!signal.aborted) await store.removeItem(item.id);
     } catch (error) {

@@ -9,7 +9,7 @@ import { getPhotoDirectory } from "@/lib/photos/photoPaths";
 import type { PreferencesStore } from "@/lib/settings/preferencesStore";
 import { createStoredValue } from "@/lib/storage/storedValue";
 import { startSyncTriggers } from "@/lib/sync/syncTriggers";
-import { DEFAULT_NOTICE_FORMAT } from "@shared/rules/noticeTerms";
+import { ADDED_OPERATOR_SETTINGS } from "@shared/rules/operatorDefaults";
 import { MINUTE_MS, SECOND_MS } from "@shared/rules/time";
 import { type Profile, profileSchema } from "@shared/schemas/accounts";
 import {
@@ -31,7 +31,7 @@ const SIGN_OUT_TIMEOUT_MS = 3 * SECOND_MS;
 export const PROFILE_MIGRATIONS = [
   ({ user, operator }: { user: object; operator: object }) => ({
     user: { officerNumber: "", ...user },
-    operator: { noticeFormat: DEFAULT_NOTICE_FORMAT, ...operator },
+    operator: { ...ADDED_OPERATOR_SETTINGS, ...operator },
   }),
 ];
 

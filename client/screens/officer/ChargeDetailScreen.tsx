@@ -6,6 +6,7 @@ import { ChargeFacts } from "@/components/charges/ChargeFacts";
 import { ChargeFollowUp } from "@/components/charges/ChargeFollowUp";
 import { ChargeHero } from "@/components/charges/ChargeHero";
 import { ChargeLoader } from "@/components/charges/ChargeLoader";
+import { CancellationCard, DisputeCard } from "@/components/charges/ChargeOutcomeCards";
 import { ChargePhotos } from "@/components/charges/ChargePhotos";
 import { ChargeReviewCard } from "@/components/charges/ChargeReviewCard";
 import { ChargeStateRow } from "@/components/charges/ChargeStateRow";
@@ -62,6 +63,8 @@ export default function ChargeDetailScreen({ route }: ScreenProps<"ChargeDetail"
           <ChargeHero charge={charge} />
           <ChargeStateRow charge={charge} />
           <ChargeSyncBanner charge={charge} />
+          <CancellationCard charge={charge} />
+          {charge.dispute && <DisputeCard dispute={charge.dispute} />}
           {charge.reviews.map((review) => (
             <ChargeReviewCard key={review.id} review={review} />
           ))}

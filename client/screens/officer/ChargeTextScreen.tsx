@@ -10,10 +10,12 @@ import { useSession } from "@/context/SessionContext";
 import { useCharge } from "@/hooks/charges/useCharges";
 import { useAction } from "@/hooks/ui/useAction";
 import { useDiscardConfirmation } from "@/hooks/ui/useDiscardConfirmation";
+import { CHARGES_QUERY_KEY } from "@/lib/charges/chargeRecords";
 import type { Session } from "@/lib/session/session";
 import type { RootRoutes, ScreenProps } from "@/navigation/routes";
 import { noteRequestSchema } from "@shared/schemas/chargeNotes";
 import { voidRequestSchema } from "@shared/schemas/chargeReviews";
+import { cancelChargeEndpoint, cancellationSchema } from "@shared/schemas/charges";
 
 interface TextForm {
   title: string;
@@ -52,6 +54,27 @@ const FORMS: Record<RootRoutes["ChargeText"]["purpose"], TextForm> = {
     button: { label: "Save note" },
     successMessage: "Note saved",
     saveText: ({ charges }, { chargeId, text }) => charges.addNote(chargeId, text),
+  },
+  cancellation: {
+    title: "Cancel charge",
+    field: {
+      label: "Reason",
+      placeholder: "Why is this charge cancelled?",
+      hint: "This is final. The motorist doesn't see the reason.",
+    },
+    schema: cancellationSchema.shape.note,
+    button: { label: "Confirm cancellation", variant: "danger" },
+    successMessage: "Charge cancelled",
+    saveText: async ({ api, charges, queryClient }, { id, chargeId, text }) => {
+      await api.callEndpoint(cancelChargeEndpoint, {
+        params: { id: chargeId },
+        body: { id, note: text },
+      });
+      await Promise.all([
+        charges.refreshItems(),
+        queryClient.invalidateQueries({ queryKey: [CHARGES_QUERY_KEY] }),
+      ]);
+    },
   },
 };
 

@@ -12,6 +12,7 @@ import { createFakeApiDevice } from "@test/support/testDevice";
 const SUMMARY: ReportSummary = {
   warningCount: 0,
   chargeCount: 3,
+  archivedZones: [],
   countsByStatus: { issued: 2, cancelled: 1 },
   amounts: [{ currency: "GBP", amountMinor: 14_000 }],
   days: [

@@ -21,7 +21,11 @@ export default function ReportsScreen(): ReactNode {
       footer={<ExportBar filter={filter} />}
       onRefresh={summaryQuery.refetch}
     >
-      <ReportFilters filter={filter} onChange={setFilter} />
+      <ReportFilters
+        filter={filter}
+        archivedZones={summaryQuery.data?.archivedZones}
+        onChange={setFilter}
+      />
       <ReportContent range={filter} summaryQuery={summaryQuery} />
     </Screen>
   );

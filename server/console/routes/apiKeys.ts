@@ -11,6 +11,7 @@ import {
   REJECTED_ITEM_DAY_COUNT,
   revokeApiKeyEndpoint,
 } from "@shared/schemas/console/apiKeys";
+import type { ApiKeyScope } from "@shared/schemas/endpoint";
 
 import { apiKeys, rejectedItems } from "../../db/schema";
 import { CURRENT_TIME } from "../../db/schema/columns";
@@ -41,6 +42,7 @@ const reader = createTableReader({
   fields: {
     id: apiKeys.id,
     name: apiKeys.name,
+    scopes: apiKeys.scopes,
     keyPrefix: apiKeys.keyPrefix,
     createdByName: selectUserName(apiKeys.createdBy),
     createdAt: apiKeys.createdAt,
@@ -65,9 +67,14 @@ function deriveApiKey(request: Request, sessionId: string, apiKeyId: string): st
 
 async function insertApiKey(
   context: ConsoleContext,
-  { id, name, key }: { id: string; name: string; key: string },
+  {
+    id,
+    name,
+    key,
+    scopes = ["records"],
+  }: { id: string; name: string; key: string; scopes?: ApiKeyScope[] },
 ): Promise<void> {
-  const values = { name, keyPrefix: key.slice(0, KEY_PREFIX_LENGTH) };
+  const values = { name, scopes, keyPrefix: key.slice(0, KEY_PREFIX_LENGTH) };
   await context.db.insert(apiKeys, {
     ...values,
     id,

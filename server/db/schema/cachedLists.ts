@@ -22,6 +22,7 @@ import {
 import {
   createOperatorForeignKey,
   CURRENT_TIME,
+  CURRENT_XID,
   FOLDED_PLATE,
   hasValidCoordinates,
   isoTimestamp,
@@ -36,9 +37,7 @@ const cachedRowColumns = {
   createdAt: isoTimestamp().notNull().default(CURRENT_TIME),
   archivedAt: isoTimestamp(),
   /** The id of the transaction that last wrote the row. A trigger sets it on every update. */
-  changeXid: bigint({ mode: "number" })
-    .notNull()
-    .default(sql`pg_current_xact_id()::text::bigint`),
+  changeXid: bigint({ mode: "number" }).notNull().default(CURRENT_XID),
 };
 
 const authorisationColumns = {

@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import {
+  bigint,
   boolean,
   check,
   doublePrecision,
@@ -31,6 +32,7 @@ import {
   coordinateColumns,
   createOperatorForeignKey,
   CURRENT_TIME,
+  CURRENT_XID,
   FOLDED_PLATE,
   hasValidCoordinates,
   isoTimestamp,
@@ -51,6 +53,17 @@ export const charges = pgTable(
     status: chargeStatusEnum().notNull().default("issued"),
     kind: text({ enum: CHARGE_KINDS }).notNull().default("charge"),
     version: integer().notNull().default(1),
+    changeXid: bigint({ mode: "number" }).notNull().default(CURRENT_XID),
+    cancellationId: uuid(),
+    cancelledAt: isoTimestamp(),
+    cancelledBy: uuid(),
+    cancellationNote: text(),
+    // Results of `shared/rules/balance.ts` that do not depend on the current time, for filters.
+    paidMinor: integer().notNull().default(0),
+    refundDueMinor: integer().notNull().default(0),
+    paidAt: isoTimestamp(),
+    overdueAt: isoTimestamp().notNull(),
+    erasedAt: isoTimestamp(),
     isSuspended: boolean().notNull().default(false),
     replacesChargeId: uuid(),
     replacedByChargeId: uuid(),
@@ -98,6 +111,7 @@ export const charges = pgTable(
     index("charges_plate_index").on(table.operatorId, table.plate, table.issuedAt),
     index("charges_issued_index").on(table.operatorId, table.issuedAt),
     index("charges_received_index").on(table.operatorId, table.receivedAt),
+    index("charges_change_index").on(table.operatorId, table.changeXid, table.id),
     index("charges_reference_prefix_index").on(table.reference.op("text_pattern_ops")),
     index("charges_plate_prefix_index").on(sql`${FOLDED_PLATE} text_pattern_ops`),
     check("charges_amount_check", sql`${table.amountMinor} >= 0`),
@@ -163,5 +177,25 @@ export const chargeNotes = pgTable(
     createOperatorForeignKey(table, table.chargeId, charges),
     createOperatorForeignKey(table, table.userId, users),
     index("charge_notes_charge_index").on(table.chargeId),
+  ],
+);
+
+export const chargePayments = pgTable(
+  "charge_payments",
+  {
+    ...operatorRowColumns,
+    payloadHash: text(),
+    chargeId: uuid().notNull(),
+    amountMinor: integer().notNull(),
+    paidAt: isoTimestamp().notNull(),
+    /** A feed's or a file's id for the transaction. */
+    externalId: text(),
+    /** Set when its import is undone. */
+    archivedAt: isoTimestamp(),
+  },
+  (table) => [
+    createOperatorForeignKey(table, table.chargeId, charges),
+    index("charge_payments_charge_index").on(table.chargeId),
+    index("charge_payments_external_index").on(table.operatorId, table.externalId),
   ],
 );

@@ -45,3 +45,5 @@ export function createOperatorForeignKey(
 export const FOLDED_PLATE = sql.raw(
   `translate(plate, '${[...PLATE_FOLDS.keys()].join("")}', '${[...PLATE_FOLDS.values()].join("")}')`,
 );
+
+export const CURRENT_XID = sql`pg_current_xact_id()::text::bigint`;

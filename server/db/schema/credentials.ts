@@ -1,6 +1,7 @@
 import { bigint, index, integer, jsonb, pgEnum, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import type { Delivery } from "@shared/schemas/console/apiKeys";
+import { API_KEY_SCOPES } from "@shared/schemas/endpoint";
 
 import { users } from "./accounts";
 import { createOperatorForeignKey, CURRENT_TIME, isoTimestamp } from "./columns";
@@ -53,6 +54,7 @@ export const apiKeys = pgTable(
     name: text().notNull(),
     /** The first characters of the key, by which an administrator recognises it. */
     keyPrefix: text().notNull(),
+    scopes: text({ enum: API_KEY_SCOPES }).array().notNull().default(["records"]),
     keyHash: text().notNull().unique("api_keys_hash_key"),
     createdBy: uuid().notNull(),
     createdAt: isoTimestamp().notNull().default(CURRENT_TIME),

@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import {
+  boolean,
   check,
   index,
   pgEnum,
@@ -10,8 +11,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
-import { REVIEW_REASONS, REVIEW_STATUSES } from "@shared/schemas/chargeReviews";
-import { DISPUTE_STATUSES } from "@shared/schemas/disputes";
+import { DISPUTE_STATUSES, REVIEW_REASONS, REVIEW_STATUSES } from "@shared/schemas/chargeReviews";
 
 import { users } from "./accounts";
 import { charges } from "./charges";
@@ -63,6 +63,9 @@ export const disputes = pgTable(
     ...decisionColumns,
     chargeId: uuid().notNull().unique("disputes_charge_key"),
     status: disputeStatusEnum().notNull().default("open"),
+    holdsDiscount: boolean().notNull().default(false),
+    reply: text(),
+    appealCode: text(),
     submittedAt: isoTimestamp().notNull().default(CURRENT_TIME),
   },
   (table) => [
@@ -85,6 +88,7 @@ export const disputeStatements = pgTable(
     ...operatorRowColumns,
     disputeId: uuid().notNull(),
     statement: text().notNull(),
+    photoIds: uuid().array().notNull().default([]),
     /** Kept per statement, so that nobody who scans the ticket can replace the motorist's address. */
     motoristEmail: text(),
     submittedAt: isoTimestamp().notNull().default(CURRENT_TIME),

@@ -15,7 +15,7 @@ export const emails = pgTable(
   "emails",
   {
     ...operatorRowColumns,
-    kind: text({ enum: ["invitation", "decision"] }).notNull(),
+    kind: text({ enum: ["invitation", "acknowledgement", "decision"] }).notNull(),
     userId: uuid(),
     chargeId: uuid(),
     recipient: text().notNull(),

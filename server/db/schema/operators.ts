@@ -1,7 +1,8 @@
 import { sql } from "drizzle-orm";
-import { check, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, check, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { DEFAULT_NOTICE_FORMAT } from "@shared/rules/noticeTerms";
+import { ADDED_OPERATOR_SETTINGS } from "@shared/rules/operatorDefaults";
 import type { NoticeFormat } from "@shared/schemas/noticeFormat";
 
 import { CURRENT_TIME, isoTimestamp } from "./columns";
@@ -24,6 +25,15 @@ export const operators = pgTable(
     discountDays: integer(),
     noticeWording: text().notNull(),
     noticeFormat: jsonb().$type<NoticeFormat>().notNull().default(DEFAULT_NOTICE_FORMAT),
+    contactPhone: text().notNull().default(""),
+    contactEmail: text(),
+    appealInstructions: text().notNull().default(""),
+    holdsDiscountInDispute: boolean().notNull().default(true),
+    paymentsRecordedFrom: isoTimestamp(),
+    overdueThreshold: integer().notNull().default(ADDED_OPERATOR_SETTINGS.overdueThreshold),
+    overdueInstruction: text().notNull().default(""),
+    locationRetentionDays: integer(),
+    chargeRetentionDays: integer(),
     createdAt: isoTimestamp().notNull().default(CURRENT_TIME),
   },
   (table) => [

@@ -2,6 +2,7 @@ import { and, eq, isNull, type SQL, sql } from "drizzle-orm";
 import { memoize } from "es-toolkit";
 
 import type { Role } from "@shared/schemas/accounts";
+import type { ApiKeyScope } from "@shared/schemas/endpoint";
 
 import { hashSecret } from "./secrets";
 import { assignedZoneIds } from "./userFields";
@@ -11,6 +12,7 @@ import { apiKeys, type Audience, operators, sessions, users } from "../../db/sch
 
 export interface UserPrincipal {
   sessionId: string;
+  audience: Audience;
   userId: string;
   userName: string;
   role: Role | null;
@@ -21,6 +23,7 @@ export interface UserPrincipal {
 
 export interface ApiKeyPrincipal {
   apiKeyId: string;
+  scopes: ApiKeyScope[];
   operatorId: string;
   timeZone: string;
 }
@@ -36,6 +39,7 @@ const preparePrincipalQuery = memoize((database: Database) =>
   database
     .select({
       sessionId: sessions.id,
+      audience: sessions.audience,
       userId: users.id,
       userName: users.name,
       role: users.role,
@@ -71,7 +75,12 @@ export async function findApiKeyPrincipal(
   apiKey: string,
 ): Promise<ApiKeyPrincipal | undefined> {
   const [principal] = await database
-    .select({ apiKeyId: apiKeys.id, operatorId: operators.id, timeZone: operators.timeZone })
+    .select({
+      apiKeyId: apiKeys.id,
+      scopes: apiKeys.scopes,
+      operatorId: operators.id,
+      timeZone: operators.timeZone,
+    })
     .from(apiKeys)
     .innerJoin(operators, eq(operators.id, apiKeys.operatorId))
     .where(and(eq(apiKeys.keyHash, hashSecret(apiKey)), isNull(apiKeys.revokedAt)));

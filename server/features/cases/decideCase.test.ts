@@ -9,8 +9,8 @@ import { createTestOperator } from "@test/factories/testOperator";
 import { listQueuedEmails } from "@test/support/jobs";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
-import { getCharge } from "../charges/queries";
 import { getDisputeDetail } from "./disputes/queries";
+import { getCharge } from "../charges/queries";
 
 const server = setUpTestServer();
 
@@ -83,7 +83,9 @@ describe("POST /disputes/:id/decide", () => {
 
     await Promise.all([decideDispute(decision), decideDispute(decision)]);
 
-    expect(await listEmailSubjects()).toEqual([expect.stringContaining("upheld")]);
+    expect(await listEmailSubjects()).toEqual([
+      expect.stringContaining("your dispute was not accepted"),
+    ]);
   });
 
   it("returns id_conflict when the id exists with another decision", async () => {

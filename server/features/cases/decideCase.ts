@@ -4,23 +4,28 @@ import { mapAsync } from "es-toolkit";
 import { isActive, isReviewable } from "@shared/rules/chargeState";
 import type { Charge } from "@shared/schemas/charges";
 import type { DecisionRequest } from "@shared/schemas/decisions";
+import type { DisputeDecision } from "@shared/schemas/disputes";
 
 import { cancelCharge } from "./cancelCharge";
 import { type DecisionEmailContext, queueDecisionEmail } from "./disputes/decisionEmail";
+import { listStatements } from "./disputes/queries";
 import { lockCharge } from "./lockCharge";
 import type { CaseTable } from "./queries";
 import { lockPlate } from "./reviews/locks";
 import { requireRow } from "../../db/requireRow";
-import { charges, users } from "../../db/schema";
+import { charges, disputes, users } from "../../db/schema";
 import { CURRENT_TIME } from "../../db/schema/columns";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { createIdConflictError, HttpError } from "../../http/HttpError";
 import type { UserPrincipal } from "../accounts/principals";
 import { listWithCorrections } from "../charges/chargePhotos";
-import { publishCases } from "../charges/publishCharges";
+import { updateBalance } from "../charges/payments";
 import { getCharge } from "../charges/queries";
+import { publishListChange } from "../sync/events/publish";
 
-interface CaseDecision extends DecisionRequest {
+type DecisionBody = DecisionRequest & Omit<DisputeDecision, "decision">;
+
+interface CaseDecision extends DecisionBody {
   table: CaseTable;
   caseId: string;
   chargeId: string;
@@ -30,7 +35,7 @@ interface CaseDecision extends DecisionRequest {
 interface DecisionContext extends DecisionEmailContext {
   principal: UserPrincipal;
   params: { id: string };
-  body: DecisionRequest;
+  body: DecisionBody;
 }
 
 /** Throws 409 when the decision's id is stored with another payload. */
@@ -64,6 +69,26 @@ async function requireOpenCase(
   throw new HttpError(409, "already_decided", `Case ${caseId} was ${status} by ${name}`);
 }
 
+/** Stores what the motorist will read. Throws 409 if they have added a statement meanwhile. */
+async function saveReply(
+  transaction: ScopedDatabase,
+  { caseId, reply, appealCode, lastStatementId }: CaseDecision,
+): Promise<void> {
+  const lastStatement = (await listStatements(transaction, caseId)).at(-1);
+  if (lastStatementId && lastStatementId !== lastStatement?.id) {
+    throw new HttpError(
+      409,
+      "new_statement",
+      `Dispute ${caseId} has a statement after ${lastStatementId}`,
+    );
+  }
+  await transaction.update(
+    disputes,
+    { reply: reply || null, appealCode: appealCode || null },
+    eq(disputes.id, caseId),
+  );
+}
+
 /** Makes a suspended charge payable again, and cancels the `corrections` that would have replaced it. */
 async function rejectCorrections(
   transaction: ScopedDatabase,
@@ -77,11 +102,11 @@ async function rejectCorrections(
   }
 }
 
-/** Returns the charge's new status, or null if it did not change. */
+/** Returns whether the charge's status changed. */
 async function applyDecision(
   transaction: ScopedDatabase,
   caseDecision: CaseDecision,
-): Promise<"upheld" | "cancelled" | null> {
+): Promise<boolean> {
   const { table, id: decisionId, caseId, chargeId, decision, decidedBy, note } = caseDecision;
   const [original, ...corrections] = await mapAsync(
     await listWithCorrections(transaction, chargeId),
@@ -90,7 +115,7 @@ async function applyDecision(
   );
   await lockPlate(transaction, original?.plate, ...corrections.map(({ plate }) => plate));
   const charge = await lockCharge(transaction, chargeId);
-  if (await isReplay(transaction, caseDecision)) return null;
+  if (await isReplay(transaction, caseDecision)) return false;
   await requireOpenCase(transaction, caseDecision);
 
   // A late authorisation that is saved during the cancellation can still open a review.
@@ -107,6 +132,7 @@ async function applyDecision(
     { status: decision, decisionId, decidedBy, note, decidedAt: CURRENT_TIME },
     eq(table.id, caseId),
   );
+  if (table === disputes) await saveReply(transaction, caseDecision);
   if (decision === "cancelled") await cancelCharge(transaction, chargeId, { decidedBy, note });
   if (decision === "upheld")
     await transaction.update(charges, { status: decision }, eq(charges.id, chargeId));
@@ -116,8 +142,9 @@ async function applyDecision(
   if (decision === "confirmed" && isAboutCorrection)
     await rejectCorrections(transaction, caseDecision, corrections);
 
-  await publishCases(transaction, [chargeId]);
-  return decision === "confirmed" || decision === charge.status ? null : decision;
+  await updateBalance(transaction, chargeId);
+  await publishListChange(transaction, "cases", "supervisors");
+  return decision !== "confirmed" && decision !== charge.status;
 }
 
 /**
@@ -127,9 +154,11 @@ async function applyDecision(
 export async function decideCase(context: DecisionContext, table: CaseTable): Promise<void> {
   const { db, principal, params, body } = context;
   const { id: caseId, chargeId } = await requireRow(db, table, params.id);
+  if (principal.role !== "supervisor")
+    throw new HttpError(403, "forbidden", "A decision requires the supervisor role");
   const caseDecision = { ...body, table, caseId, chargeId, decidedBy: principal.userId };
   await db.runTransaction(async (transaction) => {
-    const newStatus = await applyDecision(transaction, caseDecision);
-    if (newStatus) await queueDecisionEmail({ ...context, db: transaction }, chargeId, newStatus);
+    const hasStatusChanged = await applyDecision(transaction, caseDecision);
+    if (hasStatusChanged) await queueDecisionEmail({ ...context, db: transaction }, chargeId);
   });
 }

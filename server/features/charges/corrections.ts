@@ -5,7 +5,7 @@ import { isActive } from "@shared/rules/chargeState";
 import { isCorrectable, needsApproval } from "@shared/rules/correction";
 import type { Charge, CreateCharge } from "@shared/schemas/charges";
 
-import { publishCharges } from "./publishCharges";
+import { updateBalance } from "./payments";
 import { findCharge, getCharge } from "./queries";
 import { charges } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
@@ -37,7 +37,7 @@ export async function replaceOriginal(
     { replacedByChargeId: correction.id, isSuspended },
     eq(charges.id, originalId),
   );
-  await publishCharges(transaction, [originalId]);
+  await updateBalance(transaction, originalId);
 
   const note = `Replaced by ${formatReference(correction.reference)}`;
   if (isRoutine)

@@ -1,16 +1,24 @@
-import { and, desc, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
+import { and, asc, eq, getTableColumns, isNull, type SQL, sql } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 import { omit, pick } from "es-toolkit";
 
+import { getBalance } from "@shared/rules/balance";
 import { MAX_FRESH_FIX_AGE_MS, MAX_USABLE_ACCURACY_M } from "@shared/rules/chargePosition";
+import type { ChargePayment } from "@shared/schemas/chargePayments";
 import type { ChargePhoto } from "@shared/schemas/chargePhotos";
+import type { ChargeDispute } from "@shared/schemas/chargeReviews";
+import type { Charge } from "@shared/schemas/charges";
 import type { NoticeTerms } from "@shared/schemas/noticeFormat";
 
+import { chargeTimeZone, isOverdue, isUnpaid, selectFromService } from "./conditions";
 import { aggregateJson, buildJsonObject } from "../../db/json";
 import {
   chargeNotes,
+  chargePayments,
   chargePrints,
   charges,
+  disputes,
   noticeTerms,
   photos,
   reviews,
@@ -44,10 +52,15 @@ const noteFields = {
 };
 const serviceFields = pick(serviceRecords, ["id", "method", "at", "photoIds"]);
 
-/** A subquery for `value` in the latest service record of the selected charge. */
-export function selectFromService<Value>(value: SQL<Value> | PgColumn): SQL<Value | null> {
-  return sql`(select ${value} from ${serviceRecords} where ${eq(serviceRecords.chargeId, charges.id)}
-    order by ${desc(serviceRecords.at)} limit 1)`;
+const paymentFields = pick(chargePayments, ["id", "amountMinor", "paidAt"]);
+
+export const chargeDisputeFields = {
+  ...omit(getTableColumns(disputes), ["operatorId"]),
+  decidedByName: selectUserName(disputes.decidedBy),
+};
+
+export function getLocalIssueTime(timeZone: string): SQL {
+  return sql`(${charges.issuedAt} at time zone ${timeZone})`;
 }
 
 // A correction declares photos that were uploaded for the charge that it replaces.
@@ -64,9 +77,29 @@ export const positionDoubt = sql`case
     - ${sql.raw(`interval '${MAX_FRESH_FIX_AGE_MS} ms'`)} then 'old'
   when ${charges.accuracyM} > ${sql.raw(String(MAX_USABLE_ACCURACY_M))} then 'approximate' end`;
 
-/** Selects a `Charge` from `charges`. */
+/** Selects from `charges` what `toCharge` needs. */
 export const chargeFields = {
-  ...omit(getTableColumns(charges), ["payloadHash", "termsHash"]),
+  ...omit(getTableColumns(charges), [
+    "payloadHash",
+    "termsHash",
+    "changeXid",
+    "cancellationId",
+    "paidMinor",
+    "overdueAt",
+  ]),
+  timeZone: chargeTimeZone,
+  cancelledByName: selectUserName(charges.cancelledBy),
+  arrears: sql<
+    Charge["arrears"]
+  >`case when ${isOverdue} then 'overdue' when ${isUnpaid} then 'unpaid' end`,
+  dispute: aggregateChargeRows<ChargeDispute | null>(
+    disputes,
+    buildJsonObject(chargeDisputeFields),
+  ),
+  payments: sql<
+    ChargePayment[]
+  >`(select ${aggregateJson(paymentFields, asc(chargePayments.paidAt))} from ${chargePayments}
+    where ${and(eq(chargePayments.chargeId, charges.id), isNull(chargePayments.archivedAt))})`,
   terms: sql<NoticeTerms | null>`(select ${noticeTerms.terms} from ${noticeTerms} where ${isChargeTerms})`,
   agentName: selectUserName(charges.agentId),
   printCount: aggregateChargeRows(chargePrints, sql<number>`count(*)::int`),
@@ -83,3 +116,7 @@ export const chargeFields = {
   observationPhotos: selectCapturedPhotos(eq(photos.observationId, charges.observationId)),
   reviews: aggregateChargeRows(reviews, aggregateJson(reviewFields, reviewOrder)),
 };
+
+export function toCharge({ timeZone, ...row }: SelectResultFields<typeof chargeFields>): Charge {
+  return { ...row, balanceMinor: getBalance(row, timeZone, Date.now()).balanceMinor };
+}

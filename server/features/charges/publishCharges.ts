@@ -4,6 +4,7 @@ import { pick } from "es-toolkit";
 import { type ListRecord, RECORD_SCHEMAS } from "@shared/schemas/sync";
 
 import { charges } from "../../db/schema";
+import { CURRENT_XID } from "../../db/schema/columns";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement, isInScope, listFields, type Placeholders } from "../../db/statements";
 import { publishListChange, publishRecords } from "../sync/events/publish";
@@ -13,7 +14,7 @@ const pushedChargeFields = pick(charges, RECORD_SCHEMAS.charges.keyof().options)
 const incrementVersions = defineStatement(
   "increment_charge_versions",
   ({ chargeIds }: Placeholders<{ chargeIds: string[] }>) => sql<ListRecord<"charges">>`
-    update ${charges} set version = version + 1
+    update ${charges} set version = version + 1, change_xid = ${CURRENT_XID}
     where ${isInScope(charges)} and ${charges.id} = any(${chargeIds})
     returning ${listFields(pushedChargeFields)}`,
 );

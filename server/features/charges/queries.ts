@@ -1,24 +1,18 @@
-import { and, eq, gte, lt, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 
-import { normaliseReference } from "@shared/rules/chargeReference";
-import { buildPlatePattern, foldPlate, normalisePlate } from "@shared/rules/plate";
-import { getDayRange } from "@shared/rules/time";
-import type { Charge, listChargesEndpoint } from "@shared/schemas/charges";
+import { buildPlatePattern } from "@shared/rules/plate";
+import type { Charge, ChargeQuery } from "@shared/schemas/charges";
 import type { Page } from "@shared/schemas/common";
-import type { EndpointRequest } from "@shared/schemas/endpoint";
 
-import { chargeFields } from "./fields";
+import { isHeldCharge, matchChargeQuery } from "./conditions";
+import { chargeFields, toCharge } from "./fields";
 import { createKeyset } from "../../db/pagination";
 import { getMissingRowError, requireRow } from "../../db/requireRow";
 import { charges } from "../../db/schema";
-import { FOLDED_PLATE } from "../../db/schema/columns";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement, type Placeholders, selectScoped } from "../../db/statements";
 import { HttpError } from "../../http/HttpError";
 import type { UserPrincipal } from "../accounts/principals";
-
-type ChargeRow = typeof charges.$inferSelect;
-type ChargeQuery = EndpointRequest<typeof listChargesEndpoint>["query"];
 
 const PAGE_SIZE = 50;
 
@@ -27,8 +21,8 @@ const selectCharge = defineStatement("select_charge", ({ id }: Placeholders<{ id
 );
 
 export async function findCharge(db: ScopedDatabase, id: string): Promise<Charge | undefined> {
-  const [charge] = await db.execute(selectCharge, { id });
-  return charge;
+  const [row] = await db.execute(selectCharge, { id });
+  return row && toCharge(row);
 }
 
 /** Returns the charge `id`, or throws 403 or 404. */
@@ -38,49 +32,61 @@ export async function getCharge(db: ScopedDatabase, id: string): Promise<Charge>
   return charge;
 }
 
-/** Returns the charge `id` if `agentId` issued it, or throws 403 or 404. */
+export async function selectCharges(
+  db: ScopedDatabase,
+  condition: SQL | undefined,
+): Promise<Charge[]> {
+  return (await db.select(chargeFields, charges, condition).orderBy(charges.issuedAt)).map(
+    toCharge,
+  );
+}
+
+/** Returns the charge `id` for a write, or throws 403, 404 or, once it is erased, 410. */
+export async function requireHeldCharge(
+  db: ScopedDatabase,
+  id: string,
+): Promise<typeof charges.$inferSelect> {
+  const charge = await requireRow(db, charges, id);
+  if (charge.erasedAt) throw new HttpError(410, "erased", `Charge ${id} has been erased`);
+  return charge;
+}
+
+/** `requireHeldCharge` for a write that only the charge's issuer can make. */
 export async function requireOwnCharge(
   db: ScopedDatabase,
   id: string,
   agentId: string,
-): Promise<ChargeRow> {
-  const charge = await requireRow(db, charges, id);
+): Promise<typeof charges.$inferSelect> {
+  const charge = await requireHeldCharge(db, id);
   if (charge.agentId === agentId) return charge;
   throw new HttpError(403, "forbidden", `Charge ${id} was issued by another user`);
 }
 
-/** Finds a charge by what its ticket shows. The reference alone is not unique. */
+/** Finds a charge by its id, or by what its ticket shows. Two charges can share a reference. */
 export async function findChargeId(
   db: ScopedDatabase,
-  { reference, plate }: Pick<Charge, "reference" | "plate">,
+  { chargeId, reference = "", plate }: { chargeId?: string; reference?: string; plate?: string },
 ): Promise<string | undefined> {
-  const platePattern = `^${buildPlatePattern(plate)}$`;
   const matchesTicket = and(
     eq(charges.reference, reference),
-    sql`${charges.plate} ~ ${platePattern}`,
+    plate ? sql`${charges.plate} ~ ${`^${buildPlatePattern(plate)}$`}` : undefined,
   );
-  const [charge] = await db.select({ id: charges.id }, charges, matchesTicket);
-  return charge?.id;
-}
-
-/** Unlike LIKE, `strpos` gives `%` and `_` no special meaning. */
-function matchesSearch(search: string): SQL {
-  return sql`(${charges.plate} ~ ${buildPlatePattern(search)}
-    or strpos(${charges.reference}, ${normaliseReference(search)}) > 0)`;
-}
-
-/** Unlike a search for any part, this uses an index, so its cost does not grow with the charges. */
-export function startsWithSearch(search: string): SQL {
-  const matchPrefix = (value: SQLWrapper, prefix: string): SQL =>
-    /^[\p{L}\p{N}]+$/u.test(prefix) ? sql`${value} like ${`${prefix}%`}` : sql`false`;
-  return sql`(${matchPrefix(FOLDED_PLATE, foldPlate(normalisePlate(search)))}
-    or ${matchPrefix(charges.reference, normaliseReference(search))})`;
+  const rows = await db.select(
+    { id: charges.id },
+    charges,
+    and(isHeldCharge, chargeId ? eq(charges.id, chargeId) : matchesTicket),
+  );
+  return rows.length === 1 ? rows[0]?.id : undefined;
 }
 
 export async function listCharges(
   db: ScopedDatabase,
-  { userId, timeZone }: UserPrincipal,
-  { from, to, status, issuer, search, cursor }: ChargeQuery,
+  principal: UserPrincipal,
+  {
+    cursor,
+    issuer = principal.audience === "phone" ? "me" : "all",
+    ...query
+  }: ChargeQuery & { cursor?: string },
 ): Promise<Page<Charge>> {
   const keyset = createKeyset({
     columns: [charges.issuedAt, charges.id],
@@ -88,18 +94,15 @@ export async function listCharges(
     pageSize: PAGE_SIZE,
     cursor,
   });
-  const matchSearch = issuer === "all" ? startsWithSearch : matchesSearch;
+  // A phone that missed an erased charge of its own would take it for lost, and send it again.
   const condition = and(
-    issuer === "all" ? undefined : eq(charges.agentId, userId),
-    from ? gte(charges.issuedAt, getDayRange(from, timeZone).start) : undefined,
-    to ? lt(charges.issuedAt, getDayRange(to, timeZone).end) : undefined,
-    status ? eq(charges.status, status) : undefined,
-    search ? matchSearch(search) : undefined,
+    matchChargeQuery({ ...query, issuer }, principal),
+    issuer === "me" ? undefined : isHeldCharge,
     keyset.condition,
   );
   const rows = await db
     .select(chargeFields, charges, condition)
     .orderBy(...keyset.order)
     .limit(keyset.limit);
-  return keyset.toPage(rows, (charge) => [charge.issuedAt, charge.id]);
+  return keyset.toPage(rows.map(toCharge), (charge) => [charge.issuedAt, charge.id]);
 }

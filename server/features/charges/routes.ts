@@ -1,5 +1,6 @@
 import { createVoidRequestEndpoint } from "@shared/schemas/chargeReviews";
 import {
+  cancelChargeEndpoint,
   createChargeEndpoint,
   getChargeEndpoint,
   listChargesEndpoint,
@@ -9,6 +10,7 @@ import {
 import { getCharge, listCharges, requireOwnCharge } from "./queries";
 import { createCharge } from "./service";
 import { defineRoute, getWriteStatus } from "../../http/defineRoute";
+import { cancelOnRequest } from "../cases/cancelCharge";
 import { insertVoidRequest, openReview } from "../cases/reviews/openReview";
 import { getReview } from "../cases/reviews/queries";
 
@@ -26,6 +28,11 @@ export const chargeRoutes = [
     await requireOwnCharge(db, params.id, principal.userId);
     response.status(getWriteStatus(await insertVoidRequest(db, params.id, body)));
     return getReview(db, body.id);
+  }),
+
+  defineRoute(cancelChargeEndpoint, async (context) => {
+    await cancelOnRequest(context);
+    return getCharge(context.db, context.params.id);
   }),
 
   defineRoute(reportClockChangeEndpoint, async ({ db, principal, params }) => {

@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 
+import { getOverdueTime } from "@shared/rules/balance";
 import { getChargeReference } from "@shared/rules/chargeReference";
 import { getChargeKind } from "@shared/rules/chargeState";
 import { getDefaultTerms } from "@shared/rules/noticeTerms";
@@ -59,6 +60,7 @@ export async function createCharge(
     reference: getChargeReference(charge.id),
     kind: getChargeKind(charge),
     termsHash: hashPayload(terms),
+    overdueAt: getOverdueTime({ ...defaults, ...charge, dispute: null }, operator.timeZone),
   };
   const original = await findOriginal(db, charge, agentId);
 

@@ -20,5 +20,6 @@ export function matchChargeState(rule: (charge: ChargeState) => boolean): SQL {
       );
     }),
   );
-  return or(...conditions) ?? sql`false`;
+  // With parameters, PostgreSQL would plan a prepared statement again on every call.
+  return (or(...conditions) ?? sql`false`).inlineParams();
 }

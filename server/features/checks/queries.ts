@@ -8,13 +8,19 @@ import { aggregateJson } from "../../db/json";
 import { getMissingRowError } from "../../db/requireRow";
 import { charges, checks, observations, zones } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { defineStatement, type Placeholders, scopeTable } from "../../db/statements";
+import {
+  defineStatement,
+  type Placeholders,
+  scopeOperatorId,
+  scopeTable,
+} from "../../db/statements";
 import { selectUserName } from "../accounts/userFields";
 import {
   getPlatePatterns,
   type PlatePatterns,
   selectCandidateRecords,
 } from "../authorisations/currentRecords";
+import { isHeldCharge, isOverdue } from "../charges/conditions";
 import { isActiveObservation, observationFields } from "../observations/queries";
 
 export const MAX_LISTED_CHARGE_COUNT = 10;
@@ -36,7 +42,7 @@ const selectVehicle = defineStatement("select_vehicle", (query: VehicleQuery) =>
   const zoneId = sql`(select ${query.zoneId}::uuid)`;
   const searchedZoneIds = sql`case when ${zoneId} is null
     then array(${selectZoneIds}) else array[${zoneId}] end`;
-  const fromPlateCharges = sql`from ${scopeTable(charges)} where ${charges.plate} = ${plate}`;
+  const fromPlateCharges = sql`from ${scopeTable(charges)} where ${charges.plate} = ${plate} and ${isHeldCharge}`;
 
   return sql<Omit<VehicleRecords, "nearMatches" | "scopeZoneIds">>`select
       ${selectCandidateRecords(query, searchedZoneIds)},
@@ -45,6 +51,8 @@ const selectVehicle = defineStatement("select_vehicle", (query: VehicleQuery) =>
         order by ${newestFirst} limit ${sql.raw(String(MAX_LISTED_CHARGE_COUNT))}
       ) ${charges}) as "charges",
       (select count(*)::int ${fromPlateCharges}) as "chargeCount",
+      (select count(*)::int from ${charges} where ${charges.operatorId} = ${scopeOperatorId}
+        and ${charges.plate} = ${plate} and ${isOverdue}) as "overdueCount",
       (select ${aggregateJson(sightingFields, desc(checks.at))} from (
         select * from ${scopeTable(checks)} where ${checks.plate} = ${plate}
         order by ${desc(checks.at)} limit 2

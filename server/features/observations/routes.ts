@@ -12,11 +12,14 @@ import {
 import { getObservation, listActiveObservations } from "./queries";
 import { insertObservation, markVehicleGone, recordValves, storeObservationPhoto } from "./service";
 import { requireRow } from "../../db/requireRow";
+import { getIds } from "../../db/rows";
 import { violationCodes } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineRoute, getWriteStatus } from "../../http/defineRoute";
 import { createFileUploadParser, requireUploadedFile } from "../../http/fileUpload";
+import { HttpError } from "../../http/HttpError";
 import type { UserPrincipal } from "../accounts/principals";
+import { ERASED_PLATE } from "../charges/conditions";
 import { sendPhoto } from "../photos/sendPhoto";
 import { requireWritableZone, requireZoneAccessAt } from "../zones/assignments";
 
@@ -30,7 +33,9 @@ async function requireWritableObservation(
   actedAt: string,
 ): Promise<Observation> {
   const observation = await getObservation(db.widenToOperator(), params.id);
-  const { agentId, zoneId, startedAt } = observation;
+  const { agentId, zoneId, startedAt, plate } = observation;
+  if (plate === ERASED_PLATE)
+    throw new HttpError(410, "erased", `Observation ${params.id} has been erased`);
   if (agentId !== principal.userId)
     await requireZoneAccessAt(db, { zoneId, createdAt: startedAt }, actedAt);
   return observation;
@@ -84,7 +89,7 @@ export const observationRoutes = [
       ...context
     }) => {
       const observation = await getObservation(context.db, id);
-      await sendPhoto(context, observation.photos, { photoId, variant, timeZone });
+      await sendPhoto(context, getIds(observation.photos), { photoId, variant, timeZone });
     },
   ),
 ];

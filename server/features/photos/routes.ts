@@ -6,6 +6,7 @@ import {
 } from "@shared/schemas/chargePhotos";
 
 import { sendPhoto } from "./sendPhoto";
+import { getIds } from "../../db/rows";
 import { defineRoute, getWriteStatus } from "../../http/defineRoute";
 import { createFileUploadParser, requireUploadedFile } from "../../http/fileUpload";
 import { storeChargePhoto } from "../charges/chargePhotos";
@@ -33,7 +34,7 @@ export const photoRoutes = [
       ...context
     }) => {
       const charge = await getCharge(context.db, id);
-      await sendPhoto(context, listReceivedPhotos(charge), {
+      await sendPhoto(context, getIds(listReceivedPhotos(charge)), {
         photoId,
         variant,
         timeZone,

@@ -4,19 +4,18 @@ import { DAY_MS, SECOND_MS } from "@shared/rules/time";
 
 import { findPhoto, type PhotoContext } from "./service";
 import { readPhotoVariant, type VariantRequest } from "./variants";
-import { getIds } from "../../db/rows";
 import { HttpError } from "../../http/HttpError";
 
 /** A stored photo never changes, but no shared cache may keep it. */
 const CACHE_CONTROL = `private, max-age=${DAY_MS / SECOND_MS}, immutable`;
 
-/** Sends the photo `request.photoId` if it is one of `visiblePhotos`, and otherwise throws 404. */
+/** Sends the photo `request.photoId` if it is one of `visibleIds`, and otherwise throws 404. */
 export async function sendPhoto(
   { db, photoStorage, response }: PhotoContext & { response: Response },
-  visiblePhotos: { id: string }[],
+  visibleIds: string[],
   { photoId, ...request }: VariantRequest & { photoId: string },
 ): Promise<void> {
-  const photo = getIds(visiblePhotos).includes(photoId) && (await findPhoto(db, photoId));
+  const photo = visibleIds.includes(photoId) && (await findPhoto(db, photoId));
   if (!photo) throw new HttpError(404, "not_found", `The record has no photo with id ${photoId}`);
 
   const { mediaType, content } = await readPhotoVariant(photoStorage, photo, request);

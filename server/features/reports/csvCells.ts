@@ -43,3 +43,7 @@ export function toAmountCell(amountMinor: SQLWrapper, currency: SQLWrapper): SQL
 export function toCoordinateCell(degrees: SQLWrapper): SQL {
   return sql`trim_scale(round(${degrees}::numeric, 6))`;
 }
+
+export function toTimeCell(timestamp: SQLWrapper, timeZone: string): SQL {
+  return sql`to_char(${timestamp} at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI:SS')`;
+}

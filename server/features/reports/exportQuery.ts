@@ -1,13 +1,20 @@
 import { eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { mapValues } from "es-toolkit";
 
-import type { ReportFilter } from "@shared/schemas/reports";
+import type { ChargeQuery } from "@shared/schemas/charges";
 
-import { getLocalIssueTime, matchesReportFilter } from "./conditions";
-import { toAmountCell, toCoordinateCell, toIdentifierCell, toTextCell } from "./csvCells";
+import {
+  toAmountCell,
+  toCoordinateCell,
+  toIdentifierCell,
+  toTextCell,
+  toTimeCell,
+} from "./csvCells";
 import { chargeNotes, charges, serviceRecords, users } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { positionDoubt, selectFromService } from "../charges/fields";
+import type { UserPrincipal } from "../accounts/principals";
+import { matchChargeQuery, selectFromService } from "../charges/conditions";
+import { positionDoubt } from "../charges/fields";
 
 const printedReference = sql`(left(${charges.reference}, 5) || '-' || right(${charges.reference}, 5))`;
 
@@ -20,7 +27,7 @@ const laterNotes = sql`(select ${toTextCell(joinedNotes)} from ${chargeNotes} wh
 function getCellsByHeader(timeZone: string): Record<string, SQLWrapper> {
   return {
     Reference: toIdentifierCell(printedReference),
-    "Issued at": sql`to_char(${getLocalIssueTime(timeZone)}, 'YYYY-MM-DD HH24:MI:SS')`,
+    "Issued at": toTimeCell(charges.issuedAt, timeZone),
     "Time zone": sql`${timeZone}`,
     Status: charges.status,
     Plate: toIdentifierCell(charges.plate),
@@ -44,21 +51,27 @@ function getCellsByHeader(timeZone: string): Record<string, SQLWrapper> {
     "Officer number": toIdentifierCell(charges.officerNumber),
     Position: positionDoubt,
     Service: selectFromService(serviceRecords.method),
-    "Served at": selectFromService(
-      sql`to_char(${serviceRecords.at} at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI:SS')`,
-    ),
+    "Served at": selectFromService(toTimeCell(serviceRecords.at, timeZone)),
     "Later notes": laterNotes,
     Suspended: sql`case when ${charges.isSuspended} then 'yes' end`,
     "Replaces charge ID": charges.replacesChargeId,
     "Replaced by charge ID": charges.replacedByChargeId,
+    "Amount paid": toAmountCell(charges.paidMinor, charges.currency),
+    "Paid at": toTimeCell(charges.paidAt, timeZone),
   };
 }
 
 /** The rows of the CSV, within the scope of `db`. `buildCopyCommand` turns it into text for psql. */
-export function buildExportQuery(db: ScopedDatabase, filter: ReportFilter, timeZone: string): SQL {
-  const fields = mapValues(getCellsByHeader(timeZone), (cell, header) => sql`${cell}`.as(header));
+export function buildExportQuery(
+  db: ScopedDatabase,
+  filter: ChargeQuery,
+  principal: Pick<UserPrincipal, "userId" | "timeZone">,
+): SQL {
+  const fields = mapValues(getCellsByHeader(principal.timeZone), (cell, header) =>
+    sql`${cell}`.as(header),
+  );
   return db
-    .select(fields, charges, matchesReportFilter(filter, timeZone))
+    .select(fields, charges, matchChargeQuery(filter, principal))
     .innerJoin(users, eq(users.id, charges.agentId))
     .orderBy(charges.issuedAt, charges.id)
     .getSQL();

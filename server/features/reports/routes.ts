@@ -16,11 +16,11 @@ export const reportRoutes = [
   })),
 
   defineRoute(getReportSummaryEndpoint, ({ db, principal, query }) =>
-    getReportSummary(db, query, principal.timeZone),
+    getReportSummary(db, query, principal),
   ),
 
   defineRoute(exportChargesEndpoint, ({ db, principal, query: filter, response }) => {
-    const exportQuery = buildExportQuery(db, filter, principal.timeZone);
+    const exportQuery = buildExportQuery(db, filter, principal);
     return sendCsv(db, exportQuery, response, getReportFileName(filter));
   }),
 ];

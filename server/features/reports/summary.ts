@@ -1,13 +1,15 @@
-import { count, sql, sum } from "drizzle-orm";
+import { count, gt, sql, type SQL, sum } from "drizzle-orm";
 import { groupBy, mapValues, orderBy, partition, pick, range, sumBy, uniqBy } from "es-toolkit";
 
 import { isActive, isCounted } from "@shared/rules/chargeState";
-import { addCalendarDays, countCalendarDays } from "@shared/rules/time";
+import { addCalendarDays, countCalendarDays, getDayRange } from "@shared/rules/time";
 import type { ReportFilter, ReportSummary } from "@shared/schemas/reports";
 
-import { getLocalIssueTime, matchesReportFilter } from "./conditions";
-import { charges } from "../../db/schema";
+import { charges, zones } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import type { UserPrincipal } from "../accounts/principals";
+import { matchChargeQuery } from "../charges/conditions";
+import { getLocalIssueTime } from "../charges/fields";
 
 const GROUP_KEYS = [
   "status",
@@ -27,14 +29,14 @@ interface ChargeGroup extends Pick<typeof charges.$inferSelect, (typeof GROUP_KE
 /** One query, so that all totals describe the same charges. The newest day comes first. */
 async function listChargeGroups(
   db: ScopedDatabase,
-  filter: ReportFilter,
+  condition: SQL | undefined,
   timeZone: string,
 ): Promise<ChargeGroup[]> {
   const groupColumns = pick(charges, GROUP_KEYS);
   const day = sql<string>`${getLocalIssueTime(timeZone)}::date`.as("day");
   const totals = { chargeCount: count(), amountMinor: sum(charges.amountMinor).mapWith(Number) };
   const groups = await db
-    .select({ ...groupColumns, ...totals, day }, charges, matchesReportFilter(filter, timeZone))
+    .select({ ...groupColumns, ...totals, day }, charges, condition)
     .groupBy(day, ...Object.values(groupColumns));
   // ORDER BY would make PostgreSQL sort every charge before grouping.
   return orderBy(groups, ["day", ...GROUP_KEYS], ["desc", "asc"]);
@@ -72,10 +74,12 @@ function countByViolation(groups: ChargeGroup[]): ReportSummary["violations"] {
 export async function getReportSummary(
   db: ScopedDatabase,
   filter: ReportFilter,
-  timeZone: string,
+  principal: UserPrincipal,
 ): Promise<ReportSummary> {
+  const { timeZone } = principal;
+  const isArchivedSince = gt(zones.archivedAt, getDayRange(filter.from, timeZone).start);
   const [warningGroups, groups] = partition(
-    await listChargeGroups(db, filter, timeZone),
+    await listChargeGroups(db, matchChargeQuery(filter, principal), timeZone),
     ({ kind }) => kind === "warning",
   );
   const groupsByStatus = groupBy(groups, (group) => group.status);
@@ -84,6 +88,9 @@ export async function getReportSummary(
     chargeCount: countCharges(groups),
     countsByStatus: mapValues(groupsByStatus, countCharges),
     amounts: sumAmounts(groups),
+    archivedZones: await db
+      .select({ id: zones.id, name: zones.name }, zones, isArchivedSince)
+      .orderBy(zones.name),
     days: countByDay(groups, filter),
     violations: countByViolation(groups),
   };

@@ -12,12 +12,13 @@ import {
   sweepPins,
   zones,
 } from "../../db/schema";
+import { isHeldCharge } from "../charges/conditions";
 import { positionDoubt } from "../charges/fields";
 
 const pinJson = buildJsonObject({ lat: sweepPins.lat, lng: sweepPins.lng, zoneName: zones.name });
 
 const isOpenReview = and(eq(reviews.chargeId, charges.id), eq(reviews.status, "open"));
-const isIssuePosition = sql`${positionDoubt} is null`;
+const isIssuePosition = sql`${positionDoubt} is null and ${isHeldCharge}`;
 
 const chargeJson = buildJsonObject({
   chargeId: charges.id,

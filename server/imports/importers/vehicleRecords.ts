@@ -50,12 +50,11 @@ export function createVehicleParsers({
 }
 
 /** Creates the parser for the file's dates, or throws 400 with a question about how to read them. */
-export async function createFilePeriodParser({
-  table,
-  options,
-  operator,
-}: ImportSource): Promise<PeriodParser> {
-  const cells = await listDistinctCells(table, ["validFrom", "validTo"]);
+export async function createFilePeriodParser(
+  { table, options, operator }: ImportSource,
+  fieldNames = ["validFrom", "validTo"],
+): Promise<PeriodParser> {
+  const cells = await listDistinctCells(table, fieldNames);
   const dateOrder = options.dateOrder ?? (await detectDateOrder(table, cells));
   if (!options.utcMidnight) await refuseUtcMidnights(table, cells);
   return createPeriodParser(dateOrder, operator.timeZone, options.utcMidnight);

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { clientIdFields, defineTableEndpoint } from "./collection";
 import { nameSchema } from "../accounts";
 import { idParamsSchema, idSchema, timestampSchema } from "../common";
-import { defineEndpoint } from "../endpoint";
+import { API_KEY_SCOPES, defineEndpoint } from "../endpoint";
 import { INGEST_ENTITIES } from "../ingest";
 
 /** The console lists at most this many rejected items of a key, from this many days. */
@@ -34,6 +34,10 @@ export type RejectedItem = z.infer<typeof rejectedItemSchema>;
 const apiKeySchema = z.object({
   id: idSchema,
   name: nameSchema,
+  scopes: z
+    .array(z.enum(API_KEY_SCOPES))
+    .min(1, "Choose what the key can do")
+    .max(API_KEY_SCOPES.length),
   keyPrefix: z.string(),
   createdByName: z.string(),
   createdAt: timestampSchema,
@@ -50,7 +54,10 @@ export const createApiKeyEndpoint = defineEndpoint({
   path: listApiKeysEndpoint.path,
   summary: "Create a key for the ingest API; only this response and its replay contain it",
   access: "administrator",
-  body: apiKeySchema.pick({ name: true }).extend(clientIdFields),
+  body: apiKeySchema
+    .pick({ name: true, scopes: true })
+    .partial({ scopes: true })
+    .extend(clientIdFields),
   response: apiKeySchema.extend({ key: z.string() }),
 });
 

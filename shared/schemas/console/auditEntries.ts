@@ -19,12 +19,22 @@ const auditEntrySchema = z.object({
     "payment_session",
     "flag",
     "suspension",
+    "charge_payment",
+    "vehicle",
     "operator",
     "api_key",
   ]),
   /** Null for an import. */
   entityId: idSchema.nullable(),
-  action: z.enum(["created", "updated", "archived", "restored", "imported", "import_undone"]),
+  action: z.enum([
+    "created",
+    "updated",
+    "archived",
+    "restored",
+    "imported",
+    "import_undone",
+    "erased",
+  ]),
   /** The record's name or plate at the time of the change. */
   summary: z.string(),
   changedFields: z.array(z.string()),

@@ -6,6 +6,7 @@ export const IMPORT_ENTITIES = [
   "permits",
   "whitelist",
   "staff",
+  "charge-payments",
 ] as const;
 export type ImportEntity = (typeof IMPORT_ENTITIES)[number];
 
@@ -15,6 +16,7 @@ export const IMPORT_NOUNS: Record<ImportEntity, [singular: string, plural: strin
   permits: ["permit", "permits"],
   whitelist: ["whitelist entry", "whitelist entries"],
   staff: ["staff member", "staff members"],
+  "charge-payments": ["payment", "payments"],
 };
 
 /** `1 permit` or `5,000 permits` */
@@ -138,6 +140,33 @@ export const IMPORT_FIELDS: Record<ImportEntity, ImportField[]> = {
     { ...VALID_FROM_FIELD, isOptional: true },
     { ...VALID_TO_FIELD, isOptional: true },
     STATUS_FIELD,
+  ],
+  "charge-payments": [
+    {
+      name: "reference",
+      label: "Reference",
+      aliases: [
+        "charge reference",
+        "pcn",
+        "pcn number",
+        "notice number",
+        "ticket number",
+        "citation number",
+        "ref",
+      ],
+    },
+    { name: "amount", label: "Amount", aliases: ["amount paid", "paid", "value", "total"] },
+    {
+      name: "paidAt",
+      label: "Date paid",
+      aliases: ["payment date", "paid on", "transaction date", "date"],
+    },
+    {
+      name: "transactionId",
+      label: "Transaction ID",
+      isOptional: true,
+      aliases: ["payment id", "receipt number", "transaction"],
+    },
   ],
   staff: [
     { name: "name", label: "Name", aliases: ["full name", "staff name", "employee name"] },

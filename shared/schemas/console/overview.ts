@@ -1,9 +1,13 @@
 import { z } from "zod";
 
 import { CONSOLE_API_PATH } from "./collection";
+import { userSchema } from "../accounts";
+import { daySchema } from "../common";
 import { defineEndpoint } from "../endpoint";
 import { violationCodeSchema } from "../violationCodes";
 import { zoneSchema } from "../zones";
+
+export const OVERVIEW_DAY_COUNT = 30;
 
 const overviewSchema = z.object({
   zoneCount: z.int(),
@@ -16,6 +20,17 @@ const overviewSchema = z.object({
   apiKeyCount: z.int(),
   /** Includes emails that are waiting for a retry. */
   failedEmailCount: z.int(),
+  openDisputeCount: z.int(),
+  /** The charges of each of the last `OVERVIEW_DAY_COUNT` days that has any. */
+  days: z.array(
+    z.object({
+      day: daySchema,
+      chargeCount: z.int(),
+      paidMinor: z.int(),
+      /** Before any discount. */
+      outstandingMinor: z.int(),
+    }),
+  ),
 });
 export type Overview = z.infer<typeof overviewSchema>;
 
@@ -32,6 +47,8 @@ const codeNameSchema = violationCodeSchema.pick({ id: true, code: true, descript
 const referenceDataSchema = z.object({
   /** Includes archived zones, which older records still name. */
   zones: z.array(zoneSchema.pick({ id: true, name: true }).extend({ isArchived: z.boolean() })),
+  /** Includes deactivated users. */
+  users: z.array(userSchema.pick({ id: true, name: true })),
   violationCodes: z.array(codeNameSchema),
   /** The change log still names these. */
   archivedViolationCodes: z.array(codeNameSchema),
@@ -41,7 +58,7 @@ export type ReferenceData = z.infer<typeof referenceDataSchema>;
 export const getReferenceDataEndpoint = defineEndpoint({
   method: "get",
   path: `${CONSOLE_API_PATH}/reference-data`,
-  summary: "List the names of all zones and violation codes",
+  summary: "List the names of all zones, users and violation codes",
   access: "administrator",
   response: referenceDataSchema,
 });

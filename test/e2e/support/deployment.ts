@@ -42,6 +42,7 @@ export async function startDeployment() {
     url,
     runScript,
     findLastEmail,
+    setSmtpAvailable: inbox.setAvailable,
     readSignInCode: async (_page: Page, email: string) => findLastEmail(email)?.signInCode ?? "",
 
     /** Opens the phone app of the server at `previewUrl`, with this deployment as its API. */

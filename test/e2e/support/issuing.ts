@@ -23,6 +23,7 @@ interface ChargeInput {
   violation: RegExp;
   /** The make and colour are then prefilled. */
   wasChargedBefore?: boolean;
+  hasServicePhoto?: boolean;
 }
 
 async function performTaps(page: Page, taps: Tap[]): Promise<void> {
@@ -40,7 +41,7 @@ export async function pairPrinter(page: Page): Promise<void> {
 /** Goes from Home to a printed ticket, and returns the number of taps. */
 export async function issueAndPrint(
   page: Page,
-  { plate, violation, wasChargedBefore }: ChargeInput,
+  { plate, violation, wasChargedBefore, hasServicePhoto = false }: ChargeInput,
 ): Promise<number> {
   await pressButton(page, "Issue charge");
   await expect(page.getByRole("textbox", { name: "Plate" })).toBeFocused();
@@ -59,7 +60,7 @@ export async function issueAndPrint(
   await performTaps(page, laterTaps);
 
   await expect(page.getByRole("heading", { name: "Ticket printed" })).toBeVisible();
-  await pressButton(page, "Later");
+  await finishService(page, { hasPhoto: hasServicePhoto });
   return 1 + laterTaps.length;
 }
 

@@ -130,6 +130,7 @@ export function addReadHandlers(api: FakeApi): void {
       ...matchPlateRecords(data, params.plate, api.getEpochMs()),
       charges,
       chargeCount: charges.length,
+      overdueCount: charges.filter(({ arrears }) => arrears === "overdue").length,
       scopeZoneIds: null,
       sightings: [],
       observations: listObservations().filter(isExact),

@@ -1,9 +1,12 @@
+import { eq } from "drizzle-orm";
+
 import { createTestOperator } from "@test/factories/testOperator";
 import { listQueuedEmails } from "@test/support/jobs";
 import { setUpTestServer } from "@test/support/setUpTestServer";
 
 import { queueDecisionEmail } from "./decisionEmail";
 import { submitDispute } from "./submitDispute";
+import { charges } from "../../../db/schema";
 
 const server = setUpTestServer();
 
@@ -23,7 +26,8 @@ describe("queueDecisionEmail", () => {
   it("queues the decision with a link to the charge", async () => {
     const { chargeId, context } = await createDispute(["driver@motorist.test"]);
 
-    await queueDecisionEmail(context, chargeId, "cancelled");
+    await context.db.update(charges, { status: "cancelled" }, eq(charges.id, chargeId));
+    await queueDecisionEmail(context, chargeId);
 
     expect(await listQueuedEmails(context.db)).toMatchObject([
       {
@@ -37,7 +41,7 @@ describe("queueDecisionEmail", () => {
     const [driver, keeper] = ["driver@motorist.test", "keeper@motorist.test"];
     const { chargeId, context } = await createDispute([driver, null, keeper, driver]);
 
-    await queueDecisionEmail(context, chargeId, "upheld");
+    await queueDecisionEmail(context, chargeId);
 
     const emails = await listQueuedEmails(context.db);
     expect(emails.map(({ recipient }) => recipient).sort()).toEqual([driver, keeper]);
@@ -45,9 +49,10 @@ describe("queueDecisionEmail", () => {
 
   it("replaces an earlier decision that has not been sent", async () => {
     const { chargeId, context } = await createDispute(["driver@motorist.test"]);
-    await queueDecisionEmail(context, chargeId, "upheld");
+    await queueDecisionEmail(context, chargeId);
 
-    await queueDecisionEmail(context, chargeId, "cancelled");
+    await context.db.update(charges, { status: "cancelled" }, eq(charges.id, chargeId));
+    await queueDecisionEmail(context, chargeId);
 
     expect(await listQueuedEmails(context.db)).toMatchObject([
       { subject: expect.stringContaining("cancelled") },

@@ -1,71 +1,89 @@
-import { randomUUID } from "node:crypto";
-
-import { and, eq } from "drizzle-orm";
+import { and, arrayContains, eq } from "drizzle-orm";
 
 import { isDisputable } from "@shared/rules/chargeState";
+import { MAX_STATEMENT_COUNT } from "@shared/schemas/disputes";
 
-import { charges, disputes, disputeStatements } from "../../../db/schema";
+import { listStatements } from "./queries";
+import { requireRow } from "../../../db/requireRow";
+import { countRows, insertRow } from "../../../db/rows";
+import { charges, disputes, disputeStatements, operators } from "../../../db/schema";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
-import { publishCases } from "../../charges/publishCharges";
+import { updateBalance } from "../../charges/payments";
+import { publishListChange } from "../../sync/events/publish";
 import { lockCharge } from "../lockCharge";
 
 interface DisputeSubmission {
   chargeId: string;
   statement: string;
-  /** Where to send the decision. */
+  /** Where to send the acknowledgement and the decision. */
   email: string | null;
+  /** Photos that are already stored for the charge. */
+  photoIds?: string[];
   /** By default, now. */
   submittedAt?: string;
 }
+
+/** A repeated submission is `accepted`, and adds nothing. */
+type SubmissionResult = "accepted" | "not_disputable" | "limit_reached";
 
 /** Returns the id of the charge's dispute, after opening it if there is none. */
 async function ensureDispute(
   transaction: ScopedDatabase,
   { chargeId, submittedAt }: DisputeSubmission,
 ): Promise<string> {
-  const isForCharge = eq(disputes.chargeId, chargeId);
-  const [dispute] = await transaction.select({ id: disputes.id }, disputes, isForCharge);
+  const [dispute] = await transaction.select(
+    { id: disputes.id },
+    disputes,
+    eq(disputes.chargeId, chargeId),
+  );
   if (dispute) return dispute.id;
 
-  const id = randomUUID();
-  await transaction.insert(disputes, { id, chargeId, submittedAt });
+  const operator = await requireRow(transaction, operators, transaction.scope.operatorId);
   await transaction.update(charges, { status: "disputed" }, eq(charges.id, chargeId));
-  return id;
+  return insertRow(transaction, disputes, {
+    chargeId,
+    submittedAt,
+    holdsDiscount: operator.holdsDiscountInDispute,
+  });
 }
 
-async function insertStatementOnce(
+async function isRepeated(
   transaction: ScopedDatabase,
   disputeId: string,
-  { statement, email, submittedAt }: DisputeSubmission,
-): Promise<void> {
+  { statement, email, photoIds = [] }: DisputeSubmission,
+): Promise<boolean> {
   const isIdentical = and(
     eq(disputeStatements.disputeId, disputeId),
     eq(disputeStatements.statement, statement),
     email ? eq(disputeStatements.motoristEmail, email) : undefined,
+    photoIds.length > 0 ? arrayContains(disputeStatements.photoIds, photoIds) : undefined,
   );
-  const [identicalRow] = await transaction.select(
-    { id: disputeStatements.id },
-    disputeStatements,
-    isIdentical,
-  );
-  if (identicalRow) return;
-
-  const row = { disputeId, statement, motoristEmail: email, submittedAt };
-  await transaction.insert(disputeStatements, row);
+  return (await countRows(transaction, disputeStatements, isIdentical)) > 0;
 }
 
-/**
- * Opens the charge's dispute, or adds a statement to it. A repeated submission adds nothing.
- * Returns false, and stores nothing, when the charge is not disputable.
- */
-export function submitDispute(db: ScopedDatabase, submission: DisputeSubmission): Promise<boolean> {
-  const { chargeId } = submission;
+/** Opens the charge's dispute, or adds a statement to it. It stores nothing unless it is `accepted`. */
+export function submitDispute(
+  db: ScopedDatabase,
+  submission: DisputeSubmission,
+): Promise<SubmissionResult> {
+  const { chargeId, email: motoristEmail, statement, photoIds, submittedAt } = submission;
   return db.runTransaction(async (transaction) => {
-    if (!isDisputable(await lockCharge(transaction, chargeId))) return false;
+    if (!isDisputable(await lockCharge(transaction, chargeId))) return "not_disputable";
 
     const disputeId = await ensureDispute(transaction, submission);
-    await insertStatementOnce(transaction, disputeId, submission);
-    await publishCases(transaction, [chargeId]);
-    return true;
+    if (await isRepeated(transaction, disputeId, submission)) return "accepted";
+    if ((await listStatements(transaction, disputeId)).length >= MAX_STATEMENT_COUNT)
+      return "limit_reached";
+
+    await transaction.insert(disputeStatements, {
+      disputeId,
+      statement,
+      motoristEmail,
+      photoIds,
+      submittedAt,
+    });
+    await updateBalance(transaction, chargeId);
+    await publishListChange(transaction, "cases", "supervisors");
+    return "accepted";
   });
 }

@@ -6,10 +6,11 @@ import { MAX_CLOCK_ERROR_MS } from "@shared/rules/clock";
 import { findUncontrolledPeriod } from "@shared/rules/controlledHours";
 import { getLocalDayRange, type TimeRange } from "@shared/rules/time";
 import { REVIEW_REASONS, type ReviewReason } from "@shared/schemas/chargeReviews";
-import type { CreateCharge } from "@shared/schemas/charges";
+import type { Charge, CreateCharge } from "@shared/schemas/charges";
 import type { Flag } from "@shared/schemas/queue";
 import type { Zone } from "@shared/schemas/zones";
 
+import { getIds } from "../../../db/rows";
 import { charges, observations, reviews, type violationCodes } from "../../../db/schema";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
 import { defineStatement, type Placeholders, selectScoped } from "../../../db/statements";
@@ -27,9 +28,11 @@ interface ChargeContext {
   flags: Flag[];
 }
 
+type DuplicateKey = Pick<Charge, "id" | "plate" | "zoneId" | "violationCodeId" | "issuedAt">;
+
 const selectDuplicates = defineStatement(
   "select_duplicate_charges",
-  (values: Placeholders<CreateCharge & TimeRange>) =>
+  (values: Placeholders<DuplicateKey & TimeRange>) =>
     selectScoped(
       { id: charges.id },
       charges,
@@ -45,14 +48,18 @@ const selectDuplicates = defineStatement(
     ),
 );
 
-async function hasDuplicate(
+/** Returns the other counted charges of the same plate, zone, code and day. */
+export async function listDuplicateIds(
   db: ScopedDatabase,
-  charge: CreateCharge,
+  charge: DuplicateKey,
   timeZone: string,
-): Promise<boolean> {
-  const dayRange = getLocalDayRange(charge.issuedAt, timeZone);
-  const duplicates = await db.execute(selectDuplicates, { ...charge, ...dayRange });
-  return duplicates.length > 0;
+): Promise<string[]> {
+  return getIds(
+    await db.execute(selectDuplicates, {
+      ...charge,
+      ...getLocalDayRange(charge.issuedAt, timeZone),
+    }),
+  );
 }
 
 async function citesEndedObservation(
@@ -93,7 +100,7 @@ export async function openNewChargeReviews(
     late_authorisation:
       isExcusable && !overrideReason && (await hasAuthorisation(transaction, charge)),
     override: isExcusable && Boolean(overrideReason),
-    duplicate_charge: await hasDuplicate(transaction, charge, timeZone),
+    duplicate_charge: (await listDuplicateIds(transaction, charge, timeZone)).length > 0,
     amount_mismatch: charge.amountMinor !== violationCode.amountMinor,
     zone_unassigned: wasZoneUnassigned,
     flag_resolved: findResolvedSourceFlag(flags, charge) !== undefined,

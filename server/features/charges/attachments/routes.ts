@@ -5,21 +5,14 @@ import { createPrintEndpoint } from "@shared/schemas/chargePrints";
 import { recordServiceEndpoint } from "@shared/schemas/chargeService";
 
 import { insertOnce } from "../../../db/insertOnce";
-import { requireRow } from "../../../db/requireRow";
 import { countRows } from "../../../db/rows";
-import {
-  activityEvents,
-  chargeNotes,
-  chargePrints,
-  charges,
-  serviceRecords,
-} from "../../../db/schema";
+import { activityEvents, chargeNotes, chargePrints, serviceRecords } from "../../../db/schema";
 import type { NewRow, ScopedDatabase } from "../../../db/ScopedDatabase";
 import { defineRoute, getWriteStatus } from "../../../http/defineRoute";
 import { HttpError } from "../../../http/HttpError";
 import { requireZoneAccessAt } from "../../zones/assignments";
 import { publishCharges } from "../publishCharges";
-import { requireOwnCharge } from "../queries";
+import { requireHeldCharge, requireOwnCharge } from "../queries";
 
 /** Bounds the size of a charge in a response. */
 const MAX_RECORD_COUNT = 100;
@@ -60,7 +53,7 @@ async function requireChargeAccessAt(
   chargeId: string,
   actedAt: string,
 ): Promise<void> {
-  const { agentId, zoneId, issuedAt } = await requireRow(db.widenToOperator(), charges, chargeId);
+  const { agentId, zoneId, issuedAt } = await requireHeldCharge(db.widenToOperator(), chargeId);
   if (agentId !== userId) await requireZoneAccessAt(db, { zoneId, createdAt: issuedAt }, actedAt);
 }
 

@@ -13,6 +13,7 @@ import {
   zoneFields,
 } from "./fields";
 import {
+  type charges,
   paymentSessions,
   permits,
   violationCodes,
@@ -32,6 +33,7 @@ export const PAGE_SIZE = 1000;
 const ZONE_PAGE_SIZE = 50;
 
 type CachedTable =
+  | typeof charges
   | typeof zones
   | typeof violationCodes
   | typeof permits

@@ -106,3 +106,13 @@
   font-size: 0.875rem;
   font-weight: 600;
 }
+
+input::file-selector-button {
+  margin-right: 0.75rem;
+  padding: 0;
+  border: 0;
+  color: var(--primary);
+  background: none;
+  font: inherit;
+  font-weight: 600;
+}

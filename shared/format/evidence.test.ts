@@ -2,7 +2,7 @@ import type { EvidenceRecord } from "@shared/schemas/decisions";
 import { buildEvidenceRecord } from "@test/factories/decisions";
 import { buildChargeNotice } from "@test/factories/entities";
 
-import { formatCoverage, formatRecordPeriod, listLaterChanges } from "./evidenceText";
+import { formatCoverage, formatRecordPeriod, listLaterChanges } from "./evidence";
 
 type TextCase = [expectedText: string, overrides: Partial<EvidenceRecord>];
 
