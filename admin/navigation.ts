@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import {
   Award,
+  BarChart2,
   Clipboard,
   Clock,
   CreditCard,
@@ -29,6 +30,7 @@ import { ImportsPage } from "./pages/ImportsPage";
 import { OverviewPage } from "./pages/OverviewPage";
 import { ParkingSessionsPage } from "./pages/ParkingSessionsPage";
 import { PermitsPage } from "./pages/PermitsPage";
+import { ReportsPage } from "./pages/ReportsPage";
 import { SettingsPage } from "./pages/SettingsPage";
 import { StaffPage } from "./pages/StaffPage";
 import { SuspensionsPage } from "./pages/SuspensionsPage";
@@ -48,6 +50,7 @@ export const NAVIGATION_SECTIONS: NavigationSection[] = [
     pages: [
       { path: "/", label: "Overview", icon: Home, Component: OverviewPage },
       { path: "/charges", label: "Charges", icon: Clipboard, Component: ChargesPage },
+      { path: "/reports", label: "Reports", icon: BarChart2, Component: ReportsPage },
       { path: "/staff", label: "Staff", icon: Users, Component: StaffPage },
       { path: "/zones", label: "Zones", icon: Map, Component: ZonesPage },
       { path: "/suspensions", label: "Suspensions", icon: PauseCircle, Component: SuspensionsPage },

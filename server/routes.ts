@@ -19,6 +19,7 @@ import { cachedListRoutes } from "./features/sync/cachedLists/routes";
 import { changeRoutes } from "./features/sync/changes/routes";
 import { deviceRoutes } from "./features/sync/devices/routes";
 import { timelineRoutes } from "./features/timeline/routes";
+import { coverageRoutes } from "./features/visits/routes";
 import { suspensionRoutes } from "./features/zones/routes";
 import { listCallerRoutes, type Route } from "./http/defineRoute";
 import { importRoutes } from "./imports/routes";
@@ -47,6 +48,7 @@ export const routes: Route[] = [
   ...disputeRoutes,
   ...reviewRoutes,
   ...reportRoutes,
+  ...coverageRoutes,
   ...consoleRoutes,
   ...importRoutes,
   ...ingestRoutes,

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Flag as FlagIcon, XCircle } from "react-feather";
 
 import { QUEUE_OUTCOME_LABELS } from "@shared/format/queue";
+import { joinDetails } from "@shared/format/text";
 import { flagEndpoints } from "@shared/schemas/console/flags";
 import type { Flag, QueueOutcome } from "@shared/schemas/queue";
 
@@ -23,7 +24,13 @@ const OUTCOME_TONES: Record<QueueOutcome, Tone> = {
   authorised: "success",
 };
 
-function renderOutcome({ outcome, resolutionId, resolvedByName, resolvedAt }: Flag): ReactNode {
+function renderOutcome({
+  outcome,
+  outcomeReason,
+  resolutionId,
+  resolvedByName,
+  resolvedAt,
+}: Flag): ReactNode {
   if (outcome === null || resolvedAt === null) return <StatusBadge tone="warning" label="Open" />;
   return (
     <Stack gap={2}>
@@ -33,7 +40,7 @@ function renderOutcome({ outcome, resolutionId, resolvedByName, resolvedAt }: Fl
         <StatusBadge tone={OUTCOME_TONES[outcome]} label={QUEUE_OUTCOME_LABELS[outcome]} />
       )}
       <MutedText>
-        {resolvedByName} · <TimeCell timestamp={resolvedAt} />
+        {joinDetails(outcomeReason, resolvedByName)} · <TimeCell timestamp={resolvedAt} />
       </MutedText>
     </Stack>
   );

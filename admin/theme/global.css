@@ -133,3 +133,19 @@ html,
 .mantine-Notification-root {
   pointer-events: none;
 }
+
+@media print {
+  .screen-only,
+  .mantine-AppShell-header,
+  .mantine-AppShell-navbar {
+    display: none !important;
+  }
+
+  main.mantine-AppShell-main {
+    padding: 0;
+  }
+
+  :root {
+    print-color-adjust: exact;
+  }
+}

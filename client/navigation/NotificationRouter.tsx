@@ -19,7 +19,12 @@ export function NotificationRouter(): ReactNode {
     const flagTarget = getAlertTarget(notificationId);
     if (flagTarget?.queueItemId)
       navigation.navigate("Flag", { queueItemId: flagTarget.queueItemId });
-    else if (flagTarget) navigation.navigate("Tabs", { screen: "Queue" }, { pop: true });
+    else if (flagTarget)
+      navigation.navigate(
+        "Tabs",
+        { screen: "Queue", params: { zoneId: null, view: "nearest" } },
+        { pop: true },
+      );
     else if (notificationId.startsWith(DUE_NOTIFICATION_PREFIX))
       navigation.navigate("Observations");
   }, [notificationId, pressedNotification, navigation]);

@@ -1,12 +1,14 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { QueueOrder } from "@/lib/queue/queueOrder";
 import type { CapturedPhoto } from "@shared/schemas/chargePhotos";
 
 export type TabRoutes = {
   Home: undefined;
   Sweep: undefined;
-  Queue: undefined;
+  /** `zoneId` filters the list. An alert opens the queue without it. */
+  Queue: { zoneId: string | null; view: QueueOrder | "resolved" } | undefined;
   History: undefined;
   Supervisor: undefined;
 };
@@ -43,7 +45,8 @@ export type RootRoutes = {
   SyncStatus: undefined;
   Settings: undefined;
   DataCollection: undefined;
-  AgentTimeline: { agentId: string; agentName: string };
+  /** `at` opens its day, with the entry at that time selected. */
+  AgentTimeline: { agentId: string; agentName: string; at?: string };
   AgentRoute: { agentId: string; agentName: string; day: string; at?: string };
   Disputes: undefined;
   DisputeDetail: { disputeId: string };

@@ -27,7 +27,7 @@ export interface MapMarker {
   tone: Tone;
   /**
    * `dot` is 14 points wide, and `badge` is 32 and shows `label` or `icon`. A `pin` has its tip at
-   * `position`. `self` is a dot above every other marker.
+   * `position`. `self` is a dot below every other marker.
    */
   shape: "dot" | "badge" | "pin" | "self";
   /** At most three characters: a count, an event number, initials or "!". */

@@ -3,10 +3,12 @@ import { sample } from "es-toolkit";
 
 import { flags } from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
+import { isOpenFlag } from "@server/features/queue/queries";
 import { MINUTE_MS, toTimestamp } from "@shared/rules/time";
 import type { Coordinates } from "@shared/schemas/common";
 
 import { generatePlate, pickKerbPosition } from "./random";
+import { getUserId, STAFF } from "./staff";
 import { getZoneId } from "./zones";
 import type { ZoneName } from "../town";
 
@@ -57,4 +59,12 @@ export async function seedOpenFlags(db: ScopedDatabase): Promise<void> {
       flaggedAt: toTimestamp(Date.now() - ageMinutes * MINUTE_MS),
     })),
   );
+  const claimant = STAFF.find(
+    ({ today, zoneNames }) => today === "moving" && zoneNames.includes("Harbour View"),
+  );
+  const claim = {
+    assignedTo: claimant && getUserId(claimant),
+    assignedAt: toTimestamp(Date.now() - 3 * MINUTE_MS),
+  };
+  await db.update(flags, claim, and(isOpenFlag, eq(flags.zoneId, getZoneId("Harbour View"))));
 }

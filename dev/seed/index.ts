@@ -1,5 +1,6 @@
 import { type ScopedDatabase, scopeToOperator } from "@server/db/ScopedDatabase";
 import type { Dependencies } from "@server/dependencies";
+import { refreshVisits } from "@server/features/visits/storedVisits";
 
 import { seedAuthorisations } from "./authorisations";
 import { seedChargePayments } from "./chargePayments";
@@ -25,5 +26,6 @@ export async function seedDatabase({
   await seedChargePayments(db);
   await seedOpenFlags(db);
   await seedObservations({ db, photoStorage });
+  await refreshVisits(db, 1000);
   return db;
 }

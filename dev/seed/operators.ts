@@ -51,6 +51,7 @@ async function seedHarbourside(db: ScopedDatabase): Promise<void> {
       name,
       polygon: buildZonePolygon(ZONE_AREAS[name]),
       ...ZONE_RULES[name],
+      createdAt: toTimestamp(Date.now() - 14 * DAY_MS),
       providerCodes: [String(4101 + index)],
     })),
   );

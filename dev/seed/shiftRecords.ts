@@ -4,6 +4,7 @@ import { randomInt, range, sample } from "es-toolkit";
 
 import type * as schema from "@server/db/schema";
 import type { NewRow } from "@server/db/ScopedDatabase";
+import { findPositionAt } from "@shared/rules/agentRoute";
 import { DEFAULT_PAYMENT_DAYS } from "@shared/rules/balance";
 import { getChargeReference } from "@shared/rules/chargeReference";
 import { DAY_MS, MINUTE_MS, SECOND_MS, toTimestamp } from "@shared/rules/time";
@@ -72,7 +73,7 @@ function addChecks(records: ShiftRecords, context: ActionContext, chargedPlate: 
     const verdict = index === 0 ? "not_authorised" : "authorised";
     const zoneId = getZoneId(zoneName);
     records.checks.push({
-      ...position,
+      ...(findPositionAt([records.locations], at) ?? position),
       agentId,
       zoneId,
       plate,
@@ -154,7 +155,11 @@ function addResolution(
     resolvedBy: event.agentId,
     resolvedAt: event.at,
   });
-  records.events.push({ ...event, type: "resolve", refId: id });
+  const claimedAt = toTimestamp(Date.parse(event.at) - 3 * MINUTE_MS);
+  records.events.push(
+    { ...event, type: "claim", refId: id, at: claimedAt, receivedAt: claimedAt },
+    { ...event, type: "resolve", refId: id },
+  );
 }
 
 /** Simulates `durationMinutes` on patrol from `startMs`, minute by minute. */

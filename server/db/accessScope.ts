@@ -53,6 +53,8 @@ function getOfficerCondition(table: ScopedTable, parameters: ScopeParameters): S
       return isAssigned(schema.paymentSessions.zoneId);
     case schema.flags:
       return isAssigned(schema.flags.zoneId);
+    case schema.zoneVisits:
+      return isAssigned(schema.zoneVisits.zoneId);
     case schema.permits:
       return coversAssigned(schema.permits);
     case schema.whitelistEntries:

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
 import { and, count, isNull, type SQL, sql } from "drizzle-orm";
-import type { PgColumn } from "drizzle-orm/pg-core";
-import { uniq } from "es-toolkit";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import { pick, uniq } from "es-toolkit";
 
 import type { OperatorTable } from "./accessScope";
 import type { NewRow, ScopedDatabase } from "./ScopedDatabase";
@@ -58,4 +58,12 @@ export async function countRows(
 ): Promise<number> {
   const [row] = await db.select({ rowCount: count() }, table, condition);
   return row?.rowCount ?? 0;
+}
+
+/** `pick`, for an argument of `select`, where TypeScript would infer every key. */
+export function pickColumns<Table extends PgTable, Key extends keyof Table>(
+  table: Table,
+  keys: Key[],
+): NoInfer<Pick<Table, Key>> {
+  return pick(table, keys);
 }

@@ -19,6 +19,7 @@ import { deleteUncitedPhotosJob } from "../features/observations/service";
 import { retentionJob } from "../features/retention/retentionJob";
 import { closeShiftsJob } from "../features/shifts/service";
 import { pruneChangeLogJob } from "../features/sync/changes/changeLog";
+import { refreshVisitsJob } from "../features/visits/storedVisits";
 import { sendEmailJob } from "../mail/emailQueue";
 
 const SCHEDULED_JOBS: ScheduledJob[] = [
@@ -27,6 +28,7 @@ const SCHEDULED_JOBS: ScheduledJob[] = [
   removeCheckPlatesJob,
   deleteUncitedPhotosJob,
   retentionJob,
+  refreshVisitsJob,
 ];
 const JOBS: Job<never>[] = [...SCHEDULED_JOBS, sendEmailJob];
 

@@ -6,3 +6,5 @@ export const QUEUE_OUTCOME_LABELS: Record<QueueOutcome | "unknown", string> = {
   authorised: "Authorised",
   unknown: "Resolved",
 };
+
+export const AUTHORISED_REASONS = ["No contravention", "Blue Badge"];

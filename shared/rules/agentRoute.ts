@@ -14,7 +14,9 @@ const SEGMENT_MARGIN_MS = 2 * MINUTE_MS;
 const MIN_MOVEMENT_M = 15;
 /** An accuracy is a 68% radius, so two fixes of one position often differ by more than their sum. */
 const ACCURACY_MULTIPLIER = 1.5;
-const MIN_OUTLIER_DISTANCE_M = 150;
+
+/** A less accurate fix, as from a cell tower, does not show which zone the agent is in. */
+export const MAX_LOCATING_ACCURACY_M = 150;
 
 export function getElapsedMs(start: string, end: string): number {
   return Date.parse(end) - Date.parse(start);
@@ -47,13 +49,6 @@ export function splitRoute(route: AgentLocation[], dutyPeriods: TimeRange[]): Ag
   return segments;
 }
 
-/** A reflected signal puts one fix far from both of its neighbours, whatever accuracy it reports. */
-function isOutlier(fix: AgentLocation, previous?: AgentLocation, next?: AgentLocation): boolean {
-  if (!previous || !next) return false;
-  const offsetM = Math.min(getDistanceMetres(previous, fix), getDistanceMetres(fix, next));
-  return offsetM >= MIN_OUTLIER_DISTANCE_M + getDistanceMetres(previous, next);
-}
-
 function isMovement(from: AgentLocation, to: AgentLocation): boolean {
   const errorM = (from.accuracyM + to.accuracyM) * ACCURACY_MULTIPLIER;
   return getDistanceMetres(from, to) >= Math.max(MIN_MOVEMENT_M, errorM);
@@ -61,9 +56,7 @@ function isMovement(from: AgentLocation, to: AgentLocation): boolean {
 
 /** Keeps the fixes of `segment` that measurement error cannot explain. */
 export function removeJitter(segment: AgentLocation[]): AgentLocation[] {
-  const usableFixes = segment
-    .filter((fix) => fix.accuracyM <= MAX_USABLE_ACCURACY_M)
-    .filter((fix, index, fixes) => !isOutlier(fix, fixes[index - 1], fixes[index + 1]));
+  const usableFixes = segment.filter((fix) => fix.accuracyM <= MAX_USABLE_ACCURACY_M);
 
   const path: AgentLocation[] = [];
   for (const fix of usableFixes) {

@@ -18,8 +18,15 @@ export function isSourceFlag(flag: Flag, charge: Omit<FlagMatchFields, "issuedAt
 
 /** Whether `charge` resolves `flag`, if that is still open. */
 export function isFlagOfCharge(flag: Flag, charge: FlagMatchFields): boolean {
-  const isSameVehicle = flag.plate === charge.plate && flag.zoneId === charge.zoneId;
-  return isSourceFlag(flag, charge) || (isSameVehicle && flag.flaggedAt <= charge.issuedAt);
+  return (
+    isSourceFlag(flag, charge) || (isSameVehicle(flag, charge) && flag.flaggedAt <= charge.issuedAt)
+  );
+}
+
+type ParkedVehicle = Pick<Flag, "plate" | "zoneId">;
+
+export function isSameVehicle(first: ParkedVehicle, second: ParkedVehicle): boolean {
+  return first.plate === second.plate && first.zoneId === second.zoneId;
 }
 
 /** The office withdraws a flag without a resolution. */

@@ -2,7 +2,7 @@ import { memoize, range, sortBy } from "es-toolkit";
 
 import { coversZone } from "./authorisation";
 import { parseLocalTime } from "./localTime";
-import { addCalendarDays, DAY_MS, toTimestamp } from "./time";
+import { addCalendarDays, DAY_MS, type TimeRange, toTimestamp } from "./time";
 import type { Suspension } from "../schemas/suspensions";
 import type { Zone } from "../schemas/zones";
 
@@ -26,6 +26,10 @@ export type UncontrolledPeriod =
 const getLocalTimeParser = memoize((timeZone: string) =>
   memoize((localTime: string) => parseLocalTime(localTime, timeZone)),
 );
+
+export function toInterval({ start, end }: TimeRange): Interval {
+  return { startMs: Date.parse(start), endMs: Date.parse(end) };
+}
 
 function mergeIntervals(intervals: Interval[]): Interval[] {
   const mergedIntervals: Interval[] = [];

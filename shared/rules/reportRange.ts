@@ -1,5 +1,10 @@
-import { countCalendarDays } from "./time";
+import { range } from "es-toolkit";
+
+import { addCalendarDays, countCalendarDays, getDayRange, type TimeRange } from "./time";
 import type { DayRange } from "../format/dayRange";
+
+export const REPORT_NAMES = ["charges", "coverage", "team"] as const;
+export type ReportName = (typeof REPORT_NAMES)[number];
 
 const MAX_REPORT_DAY_COUNT = 92;
 
@@ -13,6 +18,16 @@ export function getReportRangeError({ from, to }: DayRange): string | null {
   return null;
 }
 
-export function getReportFileName({ from, to }: DayRange): string {
-  return `charges-${from}-to-${to}.csv`;
+export function listDays({ from, to }: DayRange): string[] {
+  return range(Math.max(0, countCalendarDays(from, to))).map((index) =>
+    addCalendarDays(from, index),
+  );
+}
+
+export function getReportFileName(name: ReportName, { from, to }: DayRange): string {
+  return `${name}-${from}-to-${to}.csv`;
+}
+
+export function getReportPeriod({ from, to }: DayRange, timeZone: string): TimeRange {
+  return { start: getDayRange(from, timeZone).start, end: getDayRange(to, timeZone).end };
 }

@@ -5,6 +5,7 @@ import {
   accuracySchema,
   createOpenEnum,
   createPageSchema,
+  idParamsSchema,
   idSchema,
   nullableCoordinateFields,
   timestampSchema,
@@ -14,7 +15,7 @@ import { ACTIVITY_TYPES } from "./timeline";
 
 const agentActivitySchema = z.object({
   name: z.string(),
-  lastActivityType: createOpenEnum(ACTIVITY_TYPES).nullable(),
+  lastActivityType: createOpenEnum([...ACTIVITY_TYPES, "checks"]).nullable(),
   lastActivityAt: timestampSchema.nullable(),
   today: z.object({ chargeCount: z.int(), resolutionCount: z.int(), pinCount: z.int() }),
 });
@@ -25,7 +26,7 @@ const agentSchema = userSchema
   .extend(agentActivitySchema.shape);
 export type Agent = z.infer<typeof agentSchema>;
 
-/** The fields of the newest fix, and its zone, are null until the shift has a fix. */
+/** The fields of the newest accurate fix, and its zone, are null until the shift has a fix. */
 const liveAgentSchema = agentActivitySchema.extend({
   agentId: idSchema,
   onDuty: z.literal(true),
@@ -53,4 +54,11 @@ export const listLiveAgentsEndpoint = defineEndpoint({
   summary: "List the agents on duty by name, with their newest fixes, in one page",
   access: "supervisor",
   response: createPageSchema(liveAgentSchema),
+});
+
+export const listAssignableAgentsEndpoint = defineEndpoint({
+  ...listLiveAgentsEndpoint,
+  path: "/queue/:id/agents",
+  summary: "List the agents on duty to whom an item can be assigned",
+  params: idParamsSchema,
 });

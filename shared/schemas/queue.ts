@@ -35,6 +35,18 @@ export const flagSchema = z.object({
   resolvedAt: timestampSchema.nullable(),
   outcome: z.enum(QUEUE_OUTCOMES).nullable().catch(null),
   chargeId: idSchema.nullable(),
+  /** Why the outcome is `authorised`. */
+  outcomeReason: z.string().nullable(),
+  /** Increases with each change while the flag is open. */
+  version: z.int(),
+  /** The latest claim, which may have lapsed. `assignedByName` is null for the officer's own. */
+  assignedTo: idSchema.nullable(),
+  assignedToName: z.string().nullable(),
+  assignedByName: z.string().nullable(),
+  assignedAt: timestampSchema.nullable(),
+  /** The vehicle's latest check, and its latest charge in another zone, since it was flagged. */
+  checkedAt: timestampSchema.nullable(),
+  chargedAt: timestampSchema.nullable(),
 });
 export type Flag = z.infer<typeof flagSchema>;
 
@@ -76,5 +88,34 @@ export const resolveFlagEndpoint = defineEndpoint({
   access: "agent",
   params: idParamsSchema,
   body: resolutionSchema,
+  response: flagSchema,
+});
+
+export const assignmentSchema = z.object({
+  id: idSchema,
+  /** Null releases the flag. */
+  agentId: idSchema.nullable(),
+  /** By default, now. */
+  at: timestampSchema.optional(),
+});
+export type Assignment = z.infer<typeof assignmentSchema>;
+
+export const assignFlagEndpoint = defineEndpoint({
+  method: "post",
+  path: "/queue/:id/assign",
+  summary: "Claim, assign or release an item; an officer can name only themselves",
+  access: "agent",
+  params: idParamsSchema,
+  body: assignmentSchema,
+  response: flagSchema,
+});
+
+export const setOutcomeReasonEndpoint = defineEndpoint({
+  method: "post",
+  path: "/queue/:id/reason",
+  summary: "Say why the user resolved an item as authorised; any other item is unchanged",
+  access: "agent",
+  params: idParamsSchema,
+  body: z.object({ reason: createTextSchema(60).min(1) }),
   response: flagSchema,
 });

@@ -6,7 +6,7 @@ import { defineEndpoint } from "./endpoint";
 import { zoneSchema } from "./zones";
 import { getReportRangeError } from "../rules/reportRange";
 
-const reportFilterSchema = z
+export const reportFilterSchema = z
   .object({
     from: daySchema,
     to: daySchema,

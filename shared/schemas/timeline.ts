@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { chargeSchema } from "./charges";
 import { serviceRecordSchema } from "./chargeService";
+import { VERDICTS } from "./checks";
 import {
   createOpenEnum,
   daySchema,
@@ -26,6 +27,9 @@ export const ACTIVITY_TYPES = [
   "break_start",
   "break_end",
   "service",
+  "claim",
+  "assign",
+  "release",
 ] as const;
 export type ActivityType = (typeof ACTIVITY_TYPES)[number];
 
@@ -87,6 +91,11 @@ const knownEventSchema = z.discriminatedUnion("type", [
     plate: plateSchema,
     method: serviceRecordSchema.shape.method,
   }),
+  z.object({
+    ...eventFields,
+    type: z.enum(["observation", "claim", "assign", "release"]),
+    plate: plateSchema,
+  }),
   flagSchema.pick({ plate: true, reason: true, flaggedAt: true, chargeId: true }).extend({
     ...eventFields,
     type: z.literal("resolve"),
@@ -118,10 +127,15 @@ export type DutyPeriod = z.infer<typeof dutyPeriodSchema>;
 
 /** Time on duty without a location. The position and the zone are those of the fix before it. */
 const locationGapSchema = timeRangeSchema.extend({
+  /** A running gap ends at the time of the request. */
+  isRunning: z.boolean(),
   ...nullableCoordinateFields,
   zoneName: z.string().nullable(),
 });
 export type LocationGap = z.infer<typeof locationGapSchema>;
+
+const zoneVisitSchema = timeRangeSchema.extend({ zoneId: idSchema, zoneName: z.string() });
+export type ZoneVisit = z.infer<typeof zoneVisitSchema>;
 
 const daySummarySchema = z.object({
   /** Without breaks. */
@@ -150,6 +164,7 @@ const timelineSchema = z.object({
   /** The parts of breaks that fall on the day. A running break ends at the time of the request. */
   breaks: z.array(timeRangeSchema.extend({ isRunning: z.boolean() })),
   gaps: z.array(locationGapSchema),
+  visits: z.array(zoneVisitSchema),
   summary: daySummarySchema,
 });
 export type Timeline = z.infer<typeof timelineSchema>;
@@ -162,4 +177,25 @@ export const getTimelineEndpoint = defineEndpoint({
   params: idParamsSchema,
   query: z.object({ day: daySchema }),
   response: timelineSchema,
+});
+
+export const MAX_LISTED_CHECK_COUNT = 120;
+
+const listedCheckSchema = z.object({
+  id: idSchema,
+  plate: z.string().nullable(),
+  verdict: z.enum(VERDICTS).catch("unknown"),
+  at: timestampSchema,
+  ...nullableCoordinateFields,
+});
+export type ListedCheck = z.infer<typeof listedCheckSchema>;
+
+export const listAgentChecksEndpoint = defineEndpoint({
+  method: "get",
+  path: "/agents/:id/checks",
+  summary: "List an agent's checks in a period: at most 120, with authorised vehicles last",
+  access: "agent",
+  params: idParamsSchema,
+  query: timeRangeSchema,
+  response: z.object({ items: z.array(listedCheckSchema) }),
 });

@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { getLocalDay } from "@shared/rules/time";
+import { getLocalDay, HOUR_MS } from "@shared/rules/time";
 
 import type { RecordIds } from "./fixture";
 import {
   type AccessTable,
+  ANY_ADMINISTRATOR,
   ANY_AGENT,
   ANY_SUPERVISOR,
   ISSUER,
@@ -207,6 +208,40 @@ export const PHONE_ROUTES: AccessTable = {
     }),
   },
 
+  "POST /queue/:id/assign": {
+    expected: ZONE_AGENT,
+    buildInput: (ids) => ({
+      params: { id: ids.flagId },
+      body: { id: randomUUID(), agentId: ids.officerId },
+    }),
+  },
+  "POST /queue/:id/reason": {
+    expected: ZONE_AGENT,
+    buildInput: (ids) => ({ params: { id: ids.flagId }, body: { reason: "Blue Badge" } }),
+  },
+  "GET /queue/:id/agents": {
+    expected: OPERATOR_SUPERVISOR,
+    buildInput: (ids) => ({ params: { id: ids.flagId } }),
+  },
+
+  "GET /coverage": { expected: ANY_AGENT },
+  "GET /zones/:id/visits": {
+    expected: OPERATOR_SUPERVISOR,
+    buildInput: (ids) => ({ params: { id: ids.zoneId }, query: { day: TODAY } }),
+  },
+  "GET /agents/:id/checks": {
+    expected: ZONE_AGENT,
+    buildInput: (ids) => ({
+      params: { id: ids.officerId },
+      query: { start: getTimestampFromNow(-HOUR_MS), end: getTimestampFromNow(0) },
+    }),
+  },
+  ...Object.fromEntries(
+    ["coverage", "coverage.csv", "team", "team.csv"].flatMap((name) => [
+      [`GET /reports/${name}`, REPORT_ROW],
+      [`GET /admin/api/reports/${name}`, { ...REPORT_ROW, expected: ANY_ADMINISTRATOR }],
+    ]),
+  ),
   "GET /agents": { expected: ANY_SUPERVISOR },
   "GET /agents/live": { expected: ANY_SUPERVISOR },
   "GET /disputes": { expected: ANY_SUPERVISOR },

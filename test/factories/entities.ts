@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { cloneDeep } from "es-toolkit";
 
 import { toQueuedCharge } from "@/lib/charges/localCharges";
+import { NO_FLAG_ACTIVITY } from "@shared/rules/flagClaim";
 import { ADDED_OPERATOR_SETTINGS } from "@shared/rules/operatorDefaults";
 import { DAY_MS, HOUR_MS, toTimestamp } from "@shared/rules/time";
 import type { Operator, User } from "@shared/schemas/accounts";
@@ -216,6 +217,7 @@ export function buildFlag(overrides: Partial<Flag> = {}): Flag {
     resolvedAt: null,
     outcome: null,
     chargeId: null,
+    ...NO_FLAG_ACTIVITY,
     ...overrides,
   };
 }

@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
 
-import { eq } from "drizzle-orm";
+import { isNotNull, or } from "drizzle-orm";
 import { compact, difference, keyBy, uniq } from "es-toolkit";
 
 import {
@@ -8,6 +8,7 @@ import {
   chargeNotes,
   chargePrints,
   charges,
+  checks,
   flags,
   observations,
   photos,
@@ -39,15 +40,24 @@ function listExpectedIds(jobs: Job[], entityNames: string[]): string[] {
     .flatMap((job) => job.writes)
     .filter(({ entity }) => entityNames.includes(entity.name))
     .map(({ payload }) => payload.id);
-  return [...recordIds, ...uniq(compact(jobs.map((job) => job.queueItemId)))];
+  return [
+    ...recordIds,
+    ...jobs.map((job) => job.releasedFlag.id),
+    ...uniq(compact(jobs.map((job) => job.queueItemId))),
+  ];
 }
 
 async function listStoredIds(db: ScopedDatabase): Promise<string[]> {
   const rowLists = await Promise.all([
-    ...[charges, chargePrints, sweepPins, serviceRecords, chargeNotes, observations].map((table) =>
+    ...[charges, chargePrints, sweepPins, serviceRecords, chargeNotes, checks].map((table) =>
       db.select({ id: table.id }, table),
     ),
-    db.select({ id: flags.id }, flags, eq(flags.status, "resolved")),
+    db.select({ id: observations.id }, observations, isNotNull(observations.valves)),
+    db.select(
+      { id: flags.id },
+      flags,
+      or(isNotNull(flags.chargeId), isNotNull(flags.outcomeReason)),
+    ),
   ]);
   return rowLists.flat().map(({ id }) => id);
 }
@@ -87,9 +97,12 @@ export async function countDiscrepancies(
   jobs: Job[],
 ): Promise<typeof NO_DISCREPANCIES> {
   const eventRows = await db.select({ refId: activityEvents.refId }, activityEvents);
-  const records = compareIds(listExpectedIds(jobs, RECORD_NAMES), await listStoredIds(db));
+  const records = compareIds(
+    [...listExpectedIds(jobs, RECORD_NAMES), ...jobs.map((job) => job.check.id)],
+    await listStoredIds(db),
+  );
   const events = compareIds(
-    listExpectedIds(jobs, NAMES_WITH_EVENTS),
+    [...listExpectedIds(jobs, NAMES_WITH_EVENTS), ...jobs.map((job) => job.releasedFlag.id)],
     eventRows.map(({ refId }) => refId),
   );
   const chargesById = keyBy(await db.select(chargeFields, charges), (charge) => charge.id);

@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 
 import { UPLOAD_TIMEOUT_MS } from "@/lib/api/apiClient";
+import { checkEntity } from "@/lib/checks/checkEntity";
 import type { Outbox } from "@/lib/outbox/outbox";
 import type { OutboxWrite } from "@/lib/outbox/outboxEntity";
 import { getPhotoPath } from "@/lib/photos/photoPaths";
@@ -9,6 +10,7 @@ import { createSession as openPhoneSession } from "@/lib/session/session";
 import { sessions } from "@server/db/schema";
 import { createSession } from "@server/features/accounts/signIn";
 import { DAY_MS } from "@shared/rules/time";
+import type { CheckRecord } from "@shared/schemas/checks";
 
 import { createFaultyHttpClient, type FaultEffects } from "./faultyNetwork";
 import { getTimestampFromNow } from "../factories/entities";
@@ -17,7 +19,11 @@ import { createFakeServices } from "../fakes/fakeServices";
 
 export interface SimulatedPhone {
   /** Saves `photos` and puts `writes` in the outbox, as the app does before it shows success. */
-  recordWrites: (writes: OutboxWrite[], photos: Map<string, Buffer>) => Promise<void>;
+  recordWrites: (
+    writes: OutboxWrite[],
+    photos: Map<string, Buffer>,
+    checks: CheckRecord[],
+  ) => Promise<void>;
   /** Flushes once, and returns the number of items that remain and were not refused. */
   flushOutbox: () => Promise<number>;
 }
@@ -73,17 +79,18 @@ export async function createSimulatedPhone(
   }
 
   return {
-    recordWrites: async (writes, photos) => {
+    recordWrites: async (writes, photos, checks) => {
       const outbox = await openApp();
       for (const [id, content] of photos) {
         services.photoFiles.files.set(getPhotoPath(officer.id, id), content);
       }
-      await outbox.enqueueWrites(writes);
+      await Promise.all([outbox.enqueueRecords(checkEntity, checks), outbox.enqueueWrites(writes)]);
     },
     flushOutbox: async () => {
       const outbox = await openApp();
       await outbox.flushOutbox();
-      return outbox.getState().items.filter((item) => item.refusalCode === null).length;
+      const { items, batches } = outbox.getState();
+      return items.filter((item) => item.refusalCode === null).length + batches.length;
     },
   };
 }

@@ -8,14 +8,23 @@ import { noteEntity } from "@/lib/charges/noteEntity";
 import { photoEntity } from "@/lib/charges/photoEntity";
 import { printEntity } from "@/lib/charges/printEntity";
 import { serviceEntity } from "@/lib/charges/serviceEntity";
-import { observationEntity, observationPhotoEntity } from "@/lib/observations/observationEntities";
+import {
+  observationEntity,
+  observationPhotoEntity,
+  valvesEntity,
+} from "@/lib/observations/observationEntities";
 import { buildWrite, type OutboxWrite } from "@/lib/outbox/outboxEntity";
-import { resolutionEntity } from "@/lib/queue/resolutionEntity";
+import { claimEntity } from "@/lib/queue/claimEntity";
+import { outcomeReasonEntity, resolutionEntity } from "@/lib/queue/resolutionEntity";
 import { pinEntity } from "@/lib/sweep/pinEntity";
+import { flags } from "@server/db/schema";
+import type { ScopedDatabase } from "@server/db/ScopedDatabase";
 import type { ChargeNotice } from "@shared/schemas/charges";
+import type { CheckRecord } from "@shared/schemas/checks";
+import type { Flag } from "@shared/schemas/queue";
 
 import type { SimulatedPhone } from "./simulatedPhone";
-import { ZONE_CENTRE } from "../factories/entities";
+import { buildFlag, ZONE_CENTRE } from "../factories/entities";
 import type { TestOperator } from "../factories/testOperator";
 import { DEFAULT_PICTURE } from "../fakes/FakeFiles";
 
@@ -36,6 +45,9 @@ export interface Job extends JobPlan {
   notice: ChargeNotice;
   photos: Map<string, Buffer>;
   writes: OutboxWrite[];
+  check: CheckRecord;
+  /** Another vehicle's flag, which the officer releases and then resolves with a reason. */
+  releasedFlag: Flag;
 }
 
 export function buildJob(operator: TestOperator, plan: JobPlan): Job {
@@ -54,9 +66,41 @@ export function buildJob(operator: TestOperator, plan: JobPlan): Job {
   });
   const { id: chargeId, issuedAt: at, plate, zoneId } = notice;
 
+  const check: CheckRecord = {
+    id: randomUUID(),
+    plate,
+    zoneId,
+    verdict: "not_authorised",
+    source: "scan",
+    at,
+  };
+  const releasedFlag = buildFlag({ zoneId, plate: randomUUID().slice(0, 8).toUpperCase() });
+  const flagFields = { flagId: releasedFlag.id, plate: releasedFlag.plate };
+  const resolutionId = randomUUID();
   const writes: OutboxWrite[] = [
+    buildWrite(claimEntity, {
+      ...flagFields,
+      id: randomUUID(),
+      agentId: null,
+      agentName: null,
+      at,
+    }),
+    buildWrite(resolutionEntity, {
+      id: resolutionId,
+      queueItemId: releasedFlag.id,
+      plate: releasedFlag.plate,
+      outcome: "authorised",
+      resolvedAt: at,
+    }),
+    buildWrite(outcomeReasonEntity, {
+      ...flagFields,
+      id: randomUUID(),
+      resolutionId,
+      reason: "Blue Badge",
+    }),
     buildWrite(observationEntity, { ...notice, id: observationId, startedAt: at }),
     buildWrite(observationPhotoEntity, { id: observationPhotoId, observationId, takenAt: at }),
+    buildWrite(valvesEntity, { id: randomUUID(), observationId, front: 3, rear: 9, at }),
     buildWrite(chargeEntity, notice),
     buildWrite(serviceEntity, {
       id: serviceId,
@@ -107,13 +151,21 @@ export function buildJob(operator: TestOperator, plan: JobPlan): Job {
       Buffer.concat([DEFAULT_PICTURE, Buffer.from(id)]),
     ]),
   );
-  return { ...plan, notice, photos, writes };
+  return { ...plan, notice, photos, writes, check, releasedFlag };
 }
 
 /** Records each job on `phone`, then flushes until the outbox has nothing more to send. */
-export async function runJobs(phone: SimulatedPhone, jobs: Job[]): Promise<void> {
-  for (const { writes, photos } of jobs) {
-    await phone.recordWrites(writes, photos);
+export async function runJobs(
+  db: ScopedDatabase,
+  phone: SimulatedPhone,
+  jobs: Job[],
+): Promise<void> {
+  await db.insert(
+    flags,
+    jobs.map((job) => job.releasedFlag),
+  );
+  for (const { writes, photos, check } of jobs) {
+    await phone.recordWrites(writes, photos, [check]);
     await phone.flushOutbox();
   }
   while ((await phone.flushOutbox()) > 0) await setTimeout(FLUSH_INTERVAL_MS);

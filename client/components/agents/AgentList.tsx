@@ -1,4 +1,5 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import { partition } from "es-toolkit";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
@@ -46,11 +47,16 @@ function buildItems({ onDutyAgents, offDutyAgents }: AgentRoster, searchText: st
   const onDutyRows = onDutyAgents
     .filter((agent) => matchesSearch(`${agent.name} ${agent.zoneName ?? ""}`, searchText))
     .map((agent): ListItem => ({ key: agent.agentId, type: "onDuty", agent }));
-  const offDutyRows = offDutyAgents
-    .filter((agent) => matchesSearch(agent.name, searchText))
-    .map((agent): ListItem => ({ key: agent.id, type: "offDuty", agent }));
-
-  const items = [...buildSection("On duty", onDutyRows), ...buildSection("Off duty", offDutyRows)];
+  const [currentAgents, formerAgents] = partition(
+    offDutyAgents.filter((agent) => matchesSearch(agent.name, searchText)),
+    ({ active, role }) => active && role !== null,
+  );
+  const toOffDutyRow = (agent: Agent): ListItem => ({ key: agent.id, type: "offDuty", agent });
+  const items = [
+    ...buildSection("On duty", onDutyRows),
+    ...buildSection("Off duty", currentAgents.map(toOffDutyRow)),
+    ...buildSection("Former staff", formerAgents.map(toOffDutyRow)),
+  ];
   if (searchText !== "") return items.length > 0 ? items : [{ key: "noMatch", type: "empty" }];
   return onDutyRows.length > 0 ? items : [{ key: "noneOnDuty", type: "empty" }, ...items];
 }

@@ -6,7 +6,9 @@ import { useWindowDimensions } from "react-native";
 import { MapLayout } from "@/components/map/MapLayout";
 import { IconButton } from "@/components/ui/IconButton";
 import type { AgentRoster } from "@/hooks/agents/useAgents";
+import { useOpenFlags } from "@/hooks/queue/useFlags";
 import { type AgentMarker, buildAgentMarkers } from "@/lib/agents/agentMarkers";
+import { buildFlagMarkers } from "@/lib/queue/flagMarkers";
 import type { MapHandle, MapZone } from "@/services/map";
 import type { Bounds } from "@shared/rules/geometry";
 
@@ -37,6 +39,7 @@ export function AgentMap({ roster, zones, bounds, nowMs }: AgentMapProps): React
 
   const { onDutyAgents = [] } = roster;
   const markers = zoom === null ? [] : buildAgentMarkers(onDutyAgents, zoom, nowMs);
+  const flagMarkers = buildFlagMarkers(useOpenFlags(), zones, nowMs);
   const listedAgents = onDutyAgents.filter(({ agentId }) => listedAgentIds.includes(agentId));
 
   // The map opens on the zones, which can exclude an agent of the first response.
@@ -65,6 +68,8 @@ export function AgentMap({ roster, zones, bounds, nowMs }: AgentMapProps): React
   function handleMarkerPress(markerId: string): void {
     const marker = markers.find(({ id }) => id === markerId);
     if (marker) openMarker(marker);
+    if (flagMarkers.some(({ id }) => id === markerId))
+      navigation.navigate("Flag", { queueItemId: markerId });
   }
 
   return (
@@ -72,7 +77,7 @@ export function AgentMap({ roster, zones, bounds, nowMs }: AgentMapProps): React
       ref={mapRef}
       initialBounds={bounds}
       zones={zones}
-      markers={markers}
+      markers={[...flagMarkers, ...markers]}
       onMarkerPress={handleMarkerPress}
       onViewportChange={(viewport) => setZoom(viewport.zoom)}
       bottomInset={sheetHeight}

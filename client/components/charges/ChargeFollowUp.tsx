@@ -54,7 +54,11 @@ export function ChargeFollowUp({
   children?: ReactNode;
 }): ReactNode {
   const navigation = useNavigation<ScreenProps<"ChargeDetail">["navigation"]>();
-  const { timeZone } = useProfile().operator;
+  const {
+    user,
+    operator: { timeZone },
+  } = useProfile();
+  const { agentId, agentName, issuedAt } = charge;
   const renderLink = (title: string, chargeId: string | null | undefined): ReactNode =>
     chargeId && (
       <ListRow
@@ -71,6 +75,14 @@ export function ChargeFollowUp({
         <ServiceRow charge={charge} />
         {renderLink("Corrects an earlier charge", charge.replacesChargeId)}
         {renderLink("See its correction", charge.replacedByChargeId)}
+        {(user.role === "supervisor" || user.id === agentId) && (
+          <ListRow
+            icon="map"
+            tone="foregroundMuted"
+            title="See it on the timeline"
+            onPress={() => navigation.push("AgentTimeline", { agentId, agentName, at: issuedAt })}
+          />
+        )}
         {charge.addedNotes.map(({ id, text, userName, at }) => (
           <Column key={id} gap="xxs">
             <Text variant="detailStrong" colour="foregroundMuted">

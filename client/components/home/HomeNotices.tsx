@@ -21,6 +21,7 @@ export function HomeNotices(): ReactNode {
   const isOnline = useIsOnline();
   const isLocationOff = useStore(useSession().locationSharing, (state) => state.isSwitchedOff);
   const locationStatus = usePermissionStatus("location");
+  const notificationStatus = usePermissionStatus("notifications");
   const { zones, hasZoneList } = useReferenceData();
   const [latestNotice, ...otherNotices] = useSyncNotices();
   const syncStatusButton = (
@@ -48,6 +49,16 @@ export function HomeNotices(): ReactNode {
           icon="map-pin"
           title="Precise location is off"
           message="You need it to go on duty and issue charges."
+        >
+          <OpenSettingsButton variant="secondary" size="small" />
+        </Banner>
+      )}
+      {notificationStatus === "denied" && (
+        <Banner
+          tone="warning"
+          icon="bell-off"
+          title="Notifications are off"
+          message="You won't be alerted to new flags."
         >
           <OpenSettingsButton variant="secondary" size="small" />
         </Banner>

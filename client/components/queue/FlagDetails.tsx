@@ -17,7 +17,9 @@ import { formatAge, formatDateTime } from "@shared/format/time";
 import { getCoordinates } from "@shared/rules/geometry";
 import type { Flag } from "@shared/schemas/queue";
 
+import { ClaimRow } from "./ClaimRow";
 import { FlagMap } from "./FlagMap";
+import { VehicleActivity } from "./VehicleActivity";
 
 /** The flag, the vehicle's permits, payments and charges, and the flag's map. */
 export function FlagDetails({ item }: { item: Flag }): ReactNode {
@@ -50,6 +52,8 @@ export function FlagDetails({ item }: { item: Flag }): ReactNode {
           subtitle={`Flagged ${formatDateTime(flaggedAt, timeZone)}`}
         />
         <ListRow icon="map-pin" title={zoneName} subtitle={positionText || undefined} />
+        {item.status === "open" && <VehicleActivity item={item} />}
+        {item.status === "open" && <ClaimRow item={item} />}
       </Card>
       <VehicleDetails check={check} />
       <FlagMap

@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { unionBy } from "es-toolkit";
+import { partition, unionBy } from "es-toolkit";
 import { type ReactNode, useRef } from "react";
 import { LayoutAnimation, StyleSheet } from "react-native";
 
@@ -16,13 +16,14 @@ import { useQueueDistances } from "@/hooks/queue/useQueueDistances";
 import { useNow } from "@/hooks/ui/useNow";
 import { formatItemDistance, type QueueOrder, sortFlags } from "@/lib/queue/queueOrder";
 import { formatAge } from "@shared/format/time";
+import { getClaimantId, isFlagOverdue } from "@shared/rules/flagClaim";
 import type { Flag } from "@shared/schemas/queue";
 import type { Zone } from "@shared/schemas/zones";
 
 import { CardTransition } from "./CardTransition";
 import { QueueCard } from "./QueueCard";
 import { QueueEmptyState } from "./QueueEmptyState";
-import { PermissionNotices, SyncNotice } from "./QueueNotices";
+import { LocationNotice, NotificationNotice, SyncNotice } from "./QueueNotices";
 
 interface OpenQueueListProps {
   order: QueueOrder;
@@ -31,7 +32,7 @@ interface OpenQueueListProps {
 }
 
 export function OpenQueueList({ order, zone }: OpenQueueListProps): ReactNode {
-  const { syncNow } = useSession();
+  const { syncNow, userId } = useSession();
   const listRef = useRef<FlashListRef<Flag>>(null);
   const nowMs = useNow();
   const measureDistance = useQueueDistances();
@@ -44,7 +45,9 @@ export function OpenQueueList({ order, zone }: OpenQueueListProps): ReactNode {
   const zoneItems = unionBy(openItems, exitingItems, ({ id }) => id).filter(
     ({ zoneId }) => !zone || zoneId === zone.id,
   );
-  const items = sortFlags(zoneItems, order, measureDistance);
+  const isAssignedToUser = (flag: Flag): boolean =>
+    flag.assignedByName !== null && getClaimantId(flag, nowMs) === userId;
+  const items = partition(sortFlags(zoneItems, order, measureDistance), isAssignedToUser).flat();
   useMovedCardGuard(items);
 
   return (
@@ -53,14 +56,19 @@ export function OpenQueueList({ order, zone }: OpenQueueListProps): ReactNode {
       data={items}
       keyExtractor={({ id }) => id}
       onRefresh={syncNow}
-      ListHeaderComponent={SyncNotice}
-      ListFooterComponent={PermissionNotices}
+      ListHeaderComponent={
+        <>
+          <SyncNotice />
+          <NotificationNotice />
+        </>
+      }
+      ListFooterComponent={LocationNotice}
       ListFooterComponentStyle={styles.listFooter}
       ListEmptyComponent={
         <QueueEmptyState
           icon="check-circle"
           tone="success"
-          title="Queue clear"
+          title={openItems.length === 0 ? "Queue clear" : "None in this zone"}
           message={`No vehicles are flagged in ${zone?.name ?? "your zones"}.`}
         />
       }
@@ -70,6 +78,7 @@ export function OpenQueueList({ order, zone }: OpenQueueListProps): ReactNode {
             <QueueCard
               item={item}
               distanceText={formatItemDistance(item, measureDistance(item))}
+              isOverdue={isFlagOverdue(item, nowMs)}
               ageText={formatAge(item.flaggedAt, nowMs)}
             />
           </TapGroupContext>

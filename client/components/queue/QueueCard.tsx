@@ -10,14 +10,19 @@ import { PlateBadge } from "@/components/ui/PlateBadge";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
+import { usePalette } from "@/context/ColourSchemeContext";
 import { useResolveItem } from "@/hooks/queue/useResolveItem";
 import { joinDetails } from "@shared/format/text";
 import type { Flag } from "@shared/schemas/queue";
+
+import { ClaimRow } from "./ClaimRow";
+import { VehicleActivity } from "./VehicleActivity";
 
 interface QueueCardProps {
   item: Flag;
   distanceText: string | null;
   ageText: string;
+  isOverdue: boolean;
 }
 
 /** Memoised, because the list calls `renderItem` for every visible card when one is resolved. */
@@ -25,13 +30,15 @@ export const QueueCard = memo(function QueueCard({
   item,
   distanceText,
   ageText,
+  isOverdue,
 }: QueueCardProps): ReactNode {
+  const { warning } = usePalette();
   const navigation = useNavigation();
   const resolveItem = useResolveItem(item);
   const { id, plate, zoneId, zoneName, reason } = item;
 
   return (
-    <Card>
+    <Card style={isOverdue && { borderColor: warning }}>
       <SpringPressable
         accessibilityHint="Opens the flag"
         onPress={() => navigation.navigate("Flag", { queueItemId: id })}
@@ -47,9 +54,17 @@ export const QueueCard = memo(function QueueCard({
           </Text>
           <Text variant="detail" colour="foregroundMuted">
             {joinDetails(zoneName, distanceText, ageText)}
+            {isOverdue && (
+              <Text variant="detailStrong" colour="warning">
+                {" "}
+                · Overdue
+              </Text>
+            )}
           </Text>
+          <VehicleActivity item={item} />
         </Column>
       </SpringPressable>
+      <ClaimRow item={item} />
       <Row canWrap style={styles.actions}>
         <Button
           label="Charge"

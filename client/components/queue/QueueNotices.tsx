@@ -45,27 +45,29 @@ function PermissionNotice({ name, ...rowProps }: PermissionNoticeProps): ReactNo
   );
 }
 
-/** Offers each missing permission that alerts or distances need. */
-export function PermissionNotices(): ReactNode {
+export function NotificationNotice(): ReactNode {
   return (
-    <>
-      <PermissionNotice
-        name="notifications"
-        icon="bell"
-        title="Turn on notifications"
-        subtitle="Get alerts for new flags"
-      />
-      <PermissionNotice
-        name="location"
-        icon="navigation"
-        title="Allow precise location"
-        subtitle="See which flag is nearest"
-      />
-    </>
+    <PermissionNotice
+      name="notifications"
+      icon="bell"
+      title="Turn on notifications"
+      subtitle="Get alerts for new flags"
+    />
+  );
+}
+
+export function LocationNotice(): ReactNode {
+  return (
+    <PermissionNotice
+      name="location"
+      icon="navigation"
+      title="Allow precise location"
+      subtitle="See which flag is nearest"
+    />
   );
 }
 
 const styles = StyleSheet.create({
   sync: { marginBottom: SPACE.md },
-  permission: { marginTop: SPACE.md, paddingVertical: SPACE.sm },
+  permission: { marginVertical: SPACE.sm, paddingVertical: SPACE.sm },
 });

@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { usePalette } from "@/context/ColourSchemeContext";
 import { useSession } from "@/context/SessionContext";
 import { useReportExport } from "@/hooks/reports/useReport";
-import { getReportRangeError } from "@shared/rules/reportRange";
+import { getReportRangeError, type ReportName } from "@shared/rules/reportRange";
 import type { ReportFilter } from "@shared/schemas/reports";
 
 const KILOBYTE = 1000;
@@ -21,10 +21,10 @@ function formatProgress(byteCount: number): string {
     : `${(byteCount / MEGABYTE).toFixed(1)} MB received`;
 }
 
-export function ExportBar({ filter }: { filter: ReportFilter }): ReactNode {
+export function ExportBar({ name, filter }: { name: ReportName; filter: ReportFilter }): ReactNode {
   const { primary } = usePalette();
   const { toasts } = useSession();
-  const { isExporting, receivedByteCount, startExport, cancelExport } = useReportExport();
+  const { isExporting, receivedByteCount, startExport, cancelExport } = useReportExport(name);
 
   function exportReport(): void {
     if (getReportRangeError(filter) === null) startExport(filter);

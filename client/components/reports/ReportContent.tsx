@@ -1,52 +1,36 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
-import { Banner } from "@/components/ui/Banner";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Skeleton } from "@/components/ui/Skeleton";
-import { type DayRange, formatDayRange } from "@shared/format/dayRange";
-import { getReportRangeError } from "@shared/rules/reportRange";
-import type { ReportSummary } from "@shared/schemas/reports";
+import { formatDayRange } from "@shared/format/dayRange";
+import type { ReportFilter } from "@shared/schemas/reports";
 
-import { ReportCharts } from "./ReportCharts";
-import { ReportTotals } from "./ReportTotals";
-
-interface ReportContentProps {
-  range: DayRange;
-  summaryQuery: UseQueryResult<ReportSummary>;
+export interface ReportProps {
+  filter: ReportFilter;
 }
 
-export function ReportContent({ range, summaryQuery }: ReportContentProps): ReactNode {
-  const { data: summary, error, refetch } = summaryQuery;
-  const rangeError = getReportRangeError(range);
+interface ReportContentProps<Report> {
+  query: UseQueryResult<Report>;
+  children: (report: Report) => ReactNode;
+}
 
-  if (rangeError) {
-    return (
-      <Banner
-        tone="danger"
-        icon="calendar"
-        title="This range is too long"
-        message={rangeError}
-        isBlocking
-      />
-    );
-  }
+/** Renders the report of `query`, or else its error or a skeleton. */
+export function ReportContent<Report>({
+  query: { data, error, refetch },
+  children,
+}: ReportContentProps<Report>): ReactNode {
   if (error) return <ErrorState title="Couldn't load the report" error={error} onRetry={refetch} />;
-  if (!summary) return <Skeleton height={180} count={3} />;
-  if (summary.chargeCount === 0) {
-    return (
-      <EmptyState
-        icon="bar-chart-2"
-        title="No charges found"
-        message={`Nothing matches for ${formatDayRange(range)}. Try other dates, another zone or another agent.`}
-      />
-    );
-  }
+  return data ? children(data) : <Skeleton height={180} count={3} />;
+}
+
+export function EmptyReport({ title, filter }: ReportProps & { title: string }): ReactNode {
   return (
-    <>
-      <ReportTotals range={range} summary={summary} />
-      <ReportCharts summary={summary} />
-    </>
+    <EmptyState
+      icon="bar-chart-2"
+      title={title}
+      message={`Nothing matches for ${formatDayRange(filter)}. Try other dates, another zone or another agent.`}
+    />
   );
 }

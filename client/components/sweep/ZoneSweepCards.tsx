@@ -6,10 +6,11 @@ import { Icon } from "@/components/ui/Icon";
 import { Column, Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
+import { useDueVisits } from "@/hooks/sweep/useDueVisits";
 import { useNow } from "@/hooks/ui/useNow";
 import { isFreshFix } from "@/lib/locations/positionStore";
 import { listZoneSweeps, type ZoneSweep } from "@/lib/sweep/zoneSweeps";
-import { joinDetails } from "@shared/format/text";
+import { formatCount, joinDetails } from "@shared/format/text";
 import { formatAge } from "@shared/format/time";
 import { HOUR_MS } from "@shared/rules/time";
 import type { AgentLocation } from "@shared/schemas/locations";
@@ -28,17 +29,19 @@ function ZoneSweepCard({
   zone,
   lastSweptAt,
   isCurrent,
+  dueVisitCount,
   nowMs,
   onPress,
 }: ZoneSweepCardProps): ReactNode {
   const isRecent = lastSweptAt !== null && nowMs - Date.parse(lastSweptAt) < RECENT_SWEEP_AGE_MS;
   const tone = isRecent ? "success" : "warning";
   const sweepText = lastSweptAt ? `Swept ${formatAge(lastSweptAt, nowMs)}` : "Not swept today";
+  const dueText = dueVisitCount > 0 && `${formatCount(dueVisitCount, "visit")} due`;
 
   return (
     <Card
       onPress={onPress}
-      accessibilityLabel={joinDetails(zone.name, isCurrent && "You are here", sweepText)}
+      accessibilityLabel={joinDetails(zone.name, isCurrent && "You are here", sweepText, dueText)}
       style={styles.card}
     >
       <Column gap="xxs">
@@ -53,6 +56,11 @@ function ZoneSweepCard({
           <Text variant="badge" colour={tone}>
             {sweepText}
           </Text>
+          {dueText && (
+            <Text variant="badge" colour="primary">
+              · {dueText}
+            </Text>
+          )}
         </Row>
       </Column>
     </Card>
@@ -69,11 +77,12 @@ interface ZoneSweepCardsProps {
 /** The time since each zone was last swept, in one line that scrolls sideways. */
 export function ZoneSweepCards({ zones, pins, fix, onSelect }: ZoneSweepCardsProps): ReactNode {
   const nowMs = useNow();
+  const dueCountsByZoneId = useDueVisits(zones);
   return (
     <FlatList
       horizontal
       showsHorizontalScrollIndicator={false}
-      data={listZoneSweeps(zones, pins, isFreshFix(fix, nowMs) ? fix : null)}
+      data={listZoneSweeps(zones, pins, isFreshFix(fix, nowMs) ? fix : null, dueCountsByZoneId)}
       keyExtractor={({ zone }) => zone.id}
       renderItem={({ item }) => (
         <ZoneSweepCard {...item} nowMs={nowMs} onPress={onSelect && (() => onSelect(item.zone))} />
@@ -87,5 +96,5 @@ export function ZoneSweepCards({ zones, pins, fix, onSelect }: ZoneSweepCardsPro
 const styles = StyleSheet.create({
   list: { flexGrow: 0, marginHorizontal: -SPACE.lg },
   listContent: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
-  card: { maxWidth: 240, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  card: { maxWidth: 280, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
 });

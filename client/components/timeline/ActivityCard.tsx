@@ -28,14 +28,14 @@ function formatGapTotals({ gaps }: Timeline): string {
 
 interface ActivityCardProps {
   timeline: Timeline;
-  selectedHour: TimeRange | null;
+  selectedPeriod: TimeRange | null;
   onHourPress: (hour: TimeRange) => void;
 }
 
 /** The chart of activity by hour, below the totals that open the full summary. */
 export function ActivityCard({
   timeline,
-  selectedHour,
+  selectedPeriod,
   onHourPress,
 }: ActivityCardProps): ReactNode {
   const { timeZone, currency } = useProfile().operator;
@@ -82,7 +82,7 @@ export function ActivityCard({
       <BarChart
         bars={bars}
         height={CHART_HEIGHT}
-        selectedKey={selectedHour?.start}
+        selectedKey={selectedPeriod?.start}
         overflowHint="Swipe the chart for later hours"
         onBarPress={(bar) => onHourPress(bar.hour)}
       />

@@ -7,20 +7,25 @@ import { Column } from "@/components/ui/Layout";
 import { List } from "@/components/ui/List";
 import { Text } from "@/components/ui/Text";
 import { SPACE } from "@/constants/theme";
-import type { AgentDay } from "@/hooks/timeline/useAgentDay";
+import { type AgentDay, useRunChecks } from "@/hooks/timeline/useAgentDay";
 import { useTimelineSelection } from "@/hooks/timeline/useTimelineSelection";
 import { FILTER_NOUNS, TIMELINE_FILTERS, type TimelineEntry } from "@/lib/timeline/timelineEntry";
 import { playSelectionHaptic } from "@/services/haptics";
 import type { TimeRange } from "@shared/rules/time";
 
 import { ActivityCard } from "./ActivityCard";
+import { DayStrip } from "./DayStrip";
+import { RunChecks } from "./RunChecks";
 import { TimelineMap } from "./TimelineMap";
 import { TimelineRow } from "./TimelineRow";
 
 const MAP_HEIGHT_RATIO = 0.22;
 
 interface TimelineContentProps {
+  agentId: string;
   agentName: string;
+  /** The time of the entry to select at first. */
+  initialAt: string | undefined;
   agentDay: AgentDay;
   onRefresh: () => Promise<unknown>;
   /** `at` is the time of the selection, if there is one. */
@@ -29,15 +34,21 @@ interface TimelineContentProps {
 
 /** The map stays in view while the chart and the entries scroll below it. */
 export function TimelineContent({
+  agentId,
   agentName,
+  initialAt,
   agentDay,
   onRefresh,
   onOpenRoute,
 }: TimelineContentProps): ReactNode {
   const { height } = useWindowDimensions();
   const listRef = useRef<FlashListRef<TimelineEntry>>(null);
-  const selection = useTimelineSelection(agentDay.entries);
-  const { visibleEntries, selectedEntry, selectedHour } = selection;
+  const initialEntry = agentDay.entries.findLast(
+    ({ at, type }) => at === initialAt && (type === "charge" || type === "visit"),
+  );
+  const selection = useTimelineSelection(agentDay.entries, initialEntry?.id);
+  const { visibleEntries, selectedEntry, selectedPeriod } = selection;
+  const checksQuery = useRunChecks(agentId, selectedEntry);
 
   function scrollToFirstEntry(isMatch: (entry: TimelineEntry) => boolean): void {
     const item = visibleEntries.find(isMatch);
@@ -49,15 +60,16 @@ export function TimelineContent({
     }
   }
 
-  function handleMarkerPress(entryId: string): void {
+  function showEntry(entryId: string): void {
+    if (!visibleEntries.some(({ id }) => id === entryId)) return;
     selection.selectEntry(entryId);
     scrollToFirstEntry((entry) => entry.id === entryId);
   }
 
-  function handleHourPress(hour: TimeRange): void {
+  function handlePeriodPress(period: TimeRange): void {
     playSelectionHaptic();
-    selection.selectHour(hour);
-    scrollToFirstEntry((entry) => entry.at >= hour.start);
+    selection.selectPeriod(period);
+    scrollToFirstEntry((entry) => entry.at >= period.start);
   }
 
   function showWholeDay(): void {
@@ -80,9 +92,10 @@ export function TimelineContent({
           dayBounds={agentDay.bounds}
           selection={selection}
           height={Math.round(height * MAP_HEIGHT_RATIO)}
-          onMarkerPress={handleMarkerPress}
+          checks={checksQuery.data ?? []}
+          onMarkerPress={showEntry}
           onShowWholeDay={showWholeDay}
-          onExpand={() => onOpenRoute(selectedEntry?.at ?? selectedHour?.start)}
+          onExpand={() => onOpenRoute(selectedEntry?.at ?? selectedPeriod?.start)}
         />
       )}
       <List
@@ -91,14 +104,20 @@ export function TimelineContent({
         keyExtractor={(entry) => entry.id}
         getItemType={(entry) => entry.type}
         onRefresh={onRefresh}
+        onLoad={() => initialEntry && showEntry(initialEntry.id)}
         ItemSeparatorComponent={null}
         ListHeaderComponent={
           <Column gap="sm" style={styles.listHeader}>
+            <DayStrip
+              entries={agentDay.entries}
+              selectedPeriod={selectedPeriod}
+              onSelect={handlePeriodPress}
+            />
             {agentDay.summary.hours.length > 0 && (
               <ActivityCard
                 timeline={agentDay}
-                selectedHour={selectedHour}
-                onHourPress={handleHourPress}
+                selectedPeriod={selectedPeriod}
+                onHourPress={handlePeriodPress}
               />
             )}
             <FilterChips
@@ -119,7 +138,9 @@ export function TimelineContent({
             isSelected={item.id === selectedEntry?.id}
             isLast={index === visibleEntries.length - 1}
             onPress={() => handleRowPress(item.id)}
-          />
+          >
+            {item.type === "checks" && <RunChecks query={checksQuery} />}
+          </TimelineRow>
         )}
       />
     </>

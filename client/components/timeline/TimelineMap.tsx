@@ -15,25 +15,27 @@ import type { MapHandle } from "@/services/map";
 import { joinDetails } from "@shared/format/text";
 import { formatTime } from "@shared/format/time";
 import type { Bounds } from "@shared/rules/geometry";
+import type { ListedCheck } from "@shared/schemas/timeline";
 
-/** Keeps an hour's markers below the selection chip. A selected entry is centred, and needs none. */
+import { buildCheckMarkers } from "./RunChecks";
+
+/** Keeps a period's markers below the selection chip. A selected entry is centred, and needs none. */
 const SELECTION_CHIP_INSET = 36;
 
 /** `10:40` or `10:00–11:00` */
 function formatSelectionTime(
-  { selectedEntry, selectedHour }: TimelineSelection,
+  { selectedEntry, selectedPeriod }: TimelineSelection,
   timeZone: string,
 ): string | null {
-  if (selectedEntry) return formatTime(selectedEntry.at, timeZone);
-  if (!selectedHour) return null;
-  return `${formatTime(selectedHour.start, timeZone)}–${formatTime(selectedHour.end, timeZone)}`;
+  if (!selectedPeriod) return selectedEntry && formatTime(selectedEntry.at, timeZone);
+  return `${formatTime(selectedPeriod.start, timeZone)}–${formatTime(selectedPeriod.end, timeZone)}`;
 }
 
 /** At the scale of a whole day, the markers of pins and resolutions would hide the route. */
 function selectMarkedEntries(selection: TimelineSelection): TimelineEntry[] {
-  const { filter, visibleEntries, selectedEntry, selectedHour } = selection;
-  if (selectedHour) {
-    return visibleEntries.filter(({ at }) => at >= selectedHour.start && at < selectedHour.end);
+  const { filter, visibleEntries, selectedEntry, selectedPeriod } = selection;
+  if (selectedPeriod) {
+    return visibleEntries.filter(({ at }) => at >= selectedPeriod.start && at < selectedPeriod.end);
   }
   if (selectedEntry || filter !== "all") return visibleEntries;
   return visibleEntries.filter(({ type }) => type !== "pin" && type !== "resolve");
@@ -44,18 +46,21 @@ interface TimelineMapProps {
   agentDay: AgentDay;
   dayBounds: Bounds;
   selection: TimelineSelection;
+  /** Those of the selected run. */
+  checks: ListedCheck[];
   height: number;
   onMarkerPress: (entryId: string) => void;
   onShowWholeDay: () => void;
   onExpand: () => void;
 }
 
-/** The map above the timeline. It shows the selected entry or hour, or else the whole day. */
+/** The map above the timeline. It shows the selected entry or period, or else the whole day. */
 export function TimelineMap({
   agentName,
   agentDay,
   dayBounds,
   selection,
+  checks,
   height,
   onMarkerPress,
   onShowWholeDay,
@@ -65,13 +70,15 @@ export function TimelineMap({
   const { timeZone } = useProfile().operator;
   const mapRef = useRef<MapHandle>(null);
   const [zoom, setZoom] = useState<number | null>(null);
-  const { filter, selectedEntry, selectedHour } = selection;
+  const { filter, selectedEntry, selectedPeriod } = selection;
 
-  const paths = getRoutePaths(agentDay.segments, selectedHour);
+  const paths = getRoutePaths(agentDay.segments, selectedPeriod);
   const entries = selectMarkedEntries(selection);
-  const selectionBounds = selectedEntry
-    ? getRouteBounds([], [selectedEntry])
-    : getRouteBounds(paths, entries);
+  const checkMarkers = buildCheckMarkers(checks);
+  const selectionBounds =
+    selectedEntry && !selectedPeriod
+      ? getRouteBounds([], [selectedEntry])
+      : getRouteBounds([...paths, checkMarkers.map(({ position }) => position)], entries);
   const selectionTime = formatSelectionTime(selection, timeZone);
   const markerOptions = { agentName, timeZone, filter, zoom, selectedEntryId: selectedEntry?.id };
 
@@ -86,10 +93,10 @@ export function TimelineMap({
       <MapView
         ref={mapRef}
         initialBounds={dayBounds}
-        insets={{ top: selectedHour ? SELECTION_CHIP_INSET : 0, bottom: 0 }}
+        insets={{ top: selectedPeriod ? SELECTION_CHIP_INSET : 0, bottom: 0 }}
         isInteractive={false}
         lines={buildRouteLines(paths, "primary")}
-        markers={buildEntryMarkers(entries, markerOptions)}
+        markers={[...checkMarkers, ...buildEntryMarkers(entries, markerOptions)]}
         onMarkerPress={onMarkerPress}
         onViewportChange={(viewport) => setZoom(viewport.zoom)}
       />

@@ -36,12 +36,19 @@ function EntryText({ entry }: { entry: TimelineEntry }): ReactNode {
   );
 }
 
-function EntryDetails({ entry: { note, chargeId } }: { entry: TimelineEntry }): ReactNode {
+function EntryDetails({
+  entry: { note, chargeId },
+  children,
+}: {
+  entry: TimelineEntry;
+  children: ReactNode;
+}): ReactNode {
   const navigation = useNavigation();
-  if (note === undefined && chargeId === undefined) return null;
+  if (note === undefined && chargeId === undefined && !children) return null;
   return (
     <Column gap="sm" style={styles.details}>
       {note !== undefined && <Text variant="detail">{note}</Text>}
+      {children}
       {chargeId !== undefined && (
         <Button
           label="View charge and photos"
@@ -60,9 +67,17 @@ interface TimelineRowProps {
   isSelected: boolean;
   isLast: boolean;
   onPress: () => void;
+  /** Shown while the entry is selected. */
+  children?: ReactNode;
 }
 
-export function TimelineRow({ entry, isSelected, isLast, onPress }: TimelineRowProps): ReactNode {
+export function TimelineRow({
+  entry,
+  isSelected,
+  isLast,
+  onPress,
+  children,
+}: TimelineRowProps): ReactNode {
   const { surface, primary } = usePalette();
   return (
     <View style={[styles.row, isSelected && { backgroundColor: surface, borderColor: primary }]}>
@@ -71,7 +86,7 @@ export function TimelineRow({ entry, isSelected, isLast, onPress }: TimelineRowP
           <EntryText entry={entry} />
         </EntryLayout>
       </SpringPressable>
-      {isSelected && <EntryDetails entry={entry} />}
+      {isSelected && <EntryDetails entry={entry}>{children}</EntryDetails>}
     </View>
   );
 }

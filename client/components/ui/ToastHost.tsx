@@ -7,10 +7,11 @@ import { useStore } from "zustand";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE, TAB_BAR_HEIGHT, TOAST_SHADOW } from "@/constants/theme";
 import { ColourSchemeContext, usePalette } from "@/context/ColourSchemeContext";
 import { useRuntime } from "@/context/RuntimeContext";
-import type { ActionToast, Toast } from "@/lib/toasts/toastStore";
+import type { ActionToast, Toast, ToastAction } from "@/lib/toasts/toastStore";
 import { joinDetails } from "@shared/format/text";
 
 import { Button } from "./Button";
+import { Chip, ChipGroup } from "./Chip";
 import type { IconName } from "./Icon";
 import { IconTile } from "./IconTile";
 import { Column, Row } from "./Layout";
@@ -23,7 +24,14 @@ const TOAST_ICONS: Record<Toast["tone"], IconName> = {
   danger: "alert-circle",
 };
 
-function ToastCard({ toast, children }: { toast: Toast; children?: ReactNode }): ReactNode {
+function ToastCard({
+  toast,
+  onPress,
+}: {
+  toast: Toast;
+  onPress?: (choice?: ToastAction) => void;
+}): ReactNode {
+  const { action, choices = [] } = toast;
   const { surfaceRaised, outlineStrong } = usePalette();
   const colourStyle = { backgroundColor: surfaceRaised, borderColor: outlineStrong };
 
@@ -32,26 +40,37 @@ function ToastCard({ toast, children }: { toast: Toast; children?: ReactNode }):
   }, [toast]);
 
   return (
-    <Row gap="md" style={[styles.card, colourStyle]}>
-      <IconTile icon={TOAST_ICONS[toast.tone]} tone={toast.tone} size={32} />
-      <Column isFlexible>
-        <Text variant="bodyStrong" style={styles.message}>
-          {toast.message}
-        </Text>
-        {toast.detail !== undefined && (
-          <Text variant="detail" colour="foregroundMuted">
-            {toast.detail}
+    <Column justify="center" style={[styles.card, colourStyle]}>
+      <Row gap="md">
+        <IconTile icon={TOAST_ICONS[toast.tone]} tone={toast.tone} size={32} />
+        <Column isFlexible>
+          <Text variant="bodyStrong" style={styles.message}>
+            {toast.message}
           </Text>
+          {toast.detail !== undefined && (
+            <Text variant="detail" colour="foregroundMuted">
+              {toast.detail}
+            </Text>
+          )}
+        </Column>
+        {action && (
+          <Button label={action.label} variant="plain" size="small" onPress={() => onPress?.()} />
         )}
-      </Column>
-      {children}
-    </Row>
+      </Row>
+      {choices.length > 0 && (
+        <ChipGroup>
+          {choices.map((choice) => (
+            <Chip key={choice.label} label={choice.label} onPress={() => onPress?.(choice)} />
+          ))}
+        </ChipGroup>
+      )}
+    </Column>
   );
 }
 
 interface ActionToastSlotProps {
   toast: ActionToast | null;
-  onPress: () => void;
+  onPress: (choice?: ToastAction) => void;
 }
 
 /** Keeps its height without a toast, so that those above stay still. A closed one takes touches. */
@@ -65,9 +84,7 @@ function ActionToastSlot({ toast, onPress }: ActionToastSlotProps): ReactNode {
     >
       {toast?.action && !toast.isClosed && (
         <Animated.View entering={FadeInDown} exiting={FadeOut}>
-          <ToastCard toast={toast}>
-            <Button label={toast.action.label} variant="plain" size="small" onPress={onPress} />
-          </ToastCard>
+          <ToastCard toast={toast} onPress={onPress} />
         </Animated.View>
       )}
     </View>
@@ -99,7 +116,7 @@ export function ToastHost(): ReactNode {
           <ActionToastSlot
             key={index}
             toast={actionToast}
-            onPress={() => toasts.pressAction(index)}
+            onPress={(choice) => toasts.pressAction(index, choice)}
           />
         ))}
       </View>

@@ -7,6 +7,7 @@ import { MINUTE_MS, SECOND_MS } from "@shared/rules/time";
 import {
   type Agent,
   listAgentsEndpoint,
+  listAssignableAgentsEndpoint,
   listLiveAgentsEndpoint,
   type LiveAgent,
 } from "@shared/schemas/agents";
@@ -24,9 +25,20 @@ export function useAgents(): UseQueryResult<Agent[]> {
   });
 }
 
+export function useAssignableAgents(flagId: string): UseQueryResult<LiveAgent[]> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: ["assignableAgents", flagId],
+    queryFn: async () =>
+      (await api.callEndpoint(listAssignableAgentsEndpoint, { params: { id: flagId } })).items,
+    gcTime: 0,
+  });
+}
+
 export interface AgentRoster {
   /** Undefined until the first response. */
   onDutyAgents: LiveAgent[] | undefined;
+  /** Includes former agents. */
   offDutyAgents: Agent[];
   /** The error of the last request. The agents of an earlier response remain. */
   error: Error | null;
@@ -48,12 +60,10 @@ export function useAgentRoster(): AgentRoster {
   usePolling(agentsQuery.refetch, MINUTE_MS);
 
   const onDutyIds = new Set(liveQuery.data?.map((agent) => agent.agentId));
-  const isOffDuty = ({ id, active, role }: Agent): boolean =>
-    active && role !== null && !onDutyIds.has(id);
 
   return {
     onDutyAgents: liveQuery.data,
-    offDutyAgents: agentsQuery.data?.filter(isOffDuty) ?? [],
+    offDutyAgents: agentsQuery.data?.filter(({ id }) => !onDutyIds.has(id)) ?? [],
     error: liveQuery.error ?? agentsQuery.error,
     syncedAtMs: clock.correctDeviceTime(liveQuery.dataUpdatedAt),
     refreshRoster: () => Promise.all([liveQuery.refetch(), agentsQuery.refetch()]),

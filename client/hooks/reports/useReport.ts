@@ -4,7 +4,15 @@ import { useEffect, useRef, useState } from "react";
 import { useSession } from "@/context/SessionContext";
 import { useAction } from "@/hooks/ui/useAction";
 import { downloadReport, REPORTS_QUERY_KEY } from "@/lib/reports/downloadReport";
-import { getReportRangeError } from "@shared/rules/reportRange";
+import { getReportRangeError, type ReportName } from "@shared/rules/reportRange";
+import type { EndpointResponse } from "@shared/schemas/endpoint";
+import {
+  type Coverage,
+  getCoverageEndpoint,
+  getTeamReportEndpoint,
+  listZoneVisitsEndpoint,
+  type TeamMember,
+} from "@shared/schemas/patrolReports";
 import {
   getReportSummaryEndpoint,
   type ReportFilter,
@@ -15,9 +23,37 @@ import {
 export function useReportSummary(filter: ReportFilter): UseQueryResult<ReportSummary> {
   const { api } = useSession();
   return useQuery({
-    queryKey: [REPORTS_QUERY_KEY, "summary", filter],
+    queryKey: [REPORTS_QUERY_KEY, "charges", filter],
     queryFn: () => api.callEndpoint(getReportSummaryEndpoint, { query: filter }),
     enabled: getReportRangeError(filter) === null,
+  });
+}
+
+export function useCoverage(query: ReportFilter): UseQueryResult<Coverage> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: [REPORTS_QUERY_KEY, "coverage", query],
+    queryFn: () => api.callEndpoint(getCoverageEndpoint, { query }),
+  });
+}
+
+export function useTeamReport(query: ReportFilter): UseQueryResult<{ items: TeamMember[] }> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: [REPORTS_QUERY_KEY, "team", query],
+    queryFn: () => api.callEndpoint(getTeamReportEndpoint, { query }),
+  });
+}
+
+export function useZoneVisits(
+  zoneId: string,
+  day: string,
+): UseQueryResult<EndpointResponse<typeof listZoneVisitsEndpoint>> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: [REPORTS_QUERY_KEY, "coverage", zoneId, day],
+    queryFn: () =>
+      api.callEndpoint(listZoneVisitsEndpoint, { params: { id: zoneId }, query: { day } }),
   });
 }
 
@@ -30,7 +66,7 @@ interface ReportExport {
 }
 
 /** Leaving the screen cancels the export. */
-export function useReportExport(): ReportExport {
+export function useReportExport(name: ReportName): ReportExport {
   const session = useSession();
   const [receivedByteCount, setReceivedByteCount] = useState(0);
   const controllerRef = useRef<AbortController>(null);
@@ -39,7 +75,7 @@ export function useReportExport(): ReportExport {
   const [startExport, isExporting] = useAction(async (filter: ReportFilter) => {
     controllerRef.current = new AbortController();
     setReceivedByteCount(0);
-    const fileUri = await downloadReport(session, filter, {
+    const fileUri = await downloadReport(session, name, filter, {
       signal: controllerRef.current.signal,
       onProgress: setReceivedByteCount,
     });

@@ -5,11 +5,14 @@ import { useSession } from "@/context/SessionContext";
 import { TapGuardContext } from "@/context/TapGuardContext";
 import { useDuty } from "@/hooks/shifts/useDuty";
 import { useAction } from "@/hooks/ui/useAction";
+import { isFreshFix } from "@/lib/locations/positionStore";
 import { UNDO_INTERVAL_MS } from "@/lib/outbox/enqueueWithUndo";
 import { NO_FIX_MESSAGE, waitForFreshFix } from "@/lib/sweep/waitForFreshFix";
 import { playSuccessHaptic, playWarningHaptic } from "@/services/haptics";
 import { findZonesContainingPoint } from "@shared/rules/geometry";
+import { SECOND_MS } from "@shared/rules/time";
 import type { Coordinates } from "@shared/schemas/common";
+import type { AgentLocation } from "@shared/schemas/locations";
 import type { Zone } from "@shared/schemas/zones";
 
 const FAILURE_MESSAGE = "Couldn't save the pin. Try again.";
@@ -61,15 +64,28 @@ export function useDropPin(zones: Zone[]): PinDrop {
     session.toasts.showToast({ tone: "success", message: `Pin dropped in ${zone.name}` });
   }
 
+  async function offerLastFix(): Promise<AgentLocation | null> {
+    const { fix } = session.position.getState();
+    const nowMs = session.clock.getEpochMs();
+    playWarningHaptic();
+    if (!isFreshFix(fix, nowMs)) {
+      session.toasts.showToast({ tone: "warning", message: NO_FIX_MESSAGE });
+      return null;
+    }
+    const isConfirmed = await session.services.dialogs.askConfirmation({
+      title: "Use your last position?",
+      message: `There is no GPS now. Your last position is ${Math.round((nowMs - Date.parse(fix.at)) / SECOND_MS)} seconds old.`,
+      confirmLabel: "Drop pin there",
+      cancelLabel: "Cancel",
+    });
+    return isConfirmed ? fix : null;
+  }
+
   const [dropPinInZone] = useAction(savePin, FAILURE_MESSAGE);
   const [dropPin, isDropping] = useAction(async () => {
     if (!(await ensureOnDuty())) return;
-    const fix = await waitForFreshFix(session);
-    if (!fix) {
-      playWarningHaptic();
-      session.toasts.showToast({ tone: "warning", message: NO_FIX_MESSAGE });
-      return;
-    }
+    const fix = (await waitForFreshFix(session)) ?? (await offerLastFix());
+    if (!fix) return;
 
     const [zone] = findZonesContainingPoint(zones, fix);
     if (zone) await savePin(zone, fix);

@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useProfile, useSession } from "@/context/SessionContext";
 import { useNow } from "@/hooks/ui/useNow";
@@ -11,10 +11,15 @@ import {
   getRoutePaths,
   type RouteSegment,
 } from "@/lib/timeline/routeLayers";
-import type { TimelineEntry } from "@/lib/timeline/timelineEntry";
+import { TIMELINE_QUERY_KEY, type TimelineEntry } from "@/lib/timeline/timelineEntry";
 import type { Bounds } from "@shared/rules/geometry";
 import { SECOND_MS } from "@shared/rules/time";
-import { getTimelineEndpoint, type Timeline } from "@shared/schemas/timeline";
+import {
+  getTimelineEndpoint,
+  listAgentChecksEndpoint,
+  type ListedCheck,
+  type Timeline,
+} from "@shared/schemas/timeline";
 
 export const TIMELINE_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -58,7 +63,7 @@ export function useAgentDay(agentId: string, day: string): AgentDayResult {
   const isToday = day === useToday();
 
   const { data, error, dataUpdatedAt, refetch } = useQuery({
-    queryKey: ["timeline", agentId, day],
+    queryKey: [TIMELINE_QUERY_KEY, agentId, day],
     queryFn: () =>
       api.callEndpoint(getTimelineEndpoint, { params: { id: agentId }, query: { day } }),
     select: addSegments,
@@ -71,4 +76,22 @@ export function useAgentDay(agentId: string, day: string): AgentDayResult {
     syncedAtMs: clock.correctDeviceTime(dataUpdatedAt),
     refreshDay: refetch,
   };
+}
+
+/** Returns the checks of `entry`, if it is a run of checks. */
+export function useRunChecks(
+  agentId: string,
+  entry: TimelineEntry | null,
+): UseQueryResult<ListedCheck[]> {
+  const { api } = useSession();
+  const query = entry?.type === "checks" ? entry.period : undefined;
+
+  return useQuery({
+    queryKey: ["runChecks", agentId, query],
+    queryFn: query
+      ? async () =>
+          (await api.callEndpoint(listAgentChecksEndpoint, { params: { id: agentId }, query }))
+            .items
+      : skipToken,
+  });
 }

@@ -5,13 +5,12 @@ import { formatCount, joinDetails } from "@shared/format/text";
 import { formatAge } from "@shared/format/time";
 import { MINUTE_MS } from "@shared/rules/time";
 import type { AgentActivity, LiveAgent } from "@shared/schemas/agents";
-import type { ActivityType } from "@shared/schemas/timeline";
 
 export const OUTSIDE_ZONES_LABEL = "Outside zones";
 
 const STALE_AGE_MS = 5 * MINUTE_MS;
 
-const ACTIVITY_LABELS: Record<ActivityType | "unknown", string> = {
+const ACTIVITY_LABELS: Record<NonNullable<AgentActivity["lastActivityType"]>, string> = {
   shift_start: "Shift started",
   shift_end: "Shift ended",
   break_start: "Break started",
@@ -21,6 +20,10 @@ const ACTIVITY_LABELS: Record<ActivityType | "unknown", string> = {
   print: "Ticket printed",
   service: "Service recorded",
   resolve: "Flag resolved",
+  claim: "Flag claimed",
+  assign: "Flag assigned",
+  release: "Flag released",
+  checks: "Vehicle checked",
   unknown: "Active",
 };
 
@@ -57,10 +60,14 @@ export function formatDutyCounts(agents: LiveAgent[], nowMs: number): string {
     agents,
     (agent) => agent.breakStartedAt !== null,
   );
-  const staleCount = countStaleAgents(workingAgents, nowMs);
+  const [silentAgents, activeAgents] = partition(
+    workingAgents.filter(({ at }) => isStale(at, nowMs)),
+    ({ lastActivityAt }) => isStale(lastActivityAt, nowMs),
+  );
   return joinDetails(
     `${agents.length} on duty`,
     agentsOnBreak.length > 0 && `${agentsOnBreak.length} on a break`,
-    staleCount > 0 && `${staleCount} out of touch`,
+    activeAgents.length > 0 && `${activeAgents.length} without GPS`,
+    silentAgents.length > 0 && `${silentAgents.length} out of touch`,
   );
 }

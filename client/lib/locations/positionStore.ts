@@ -10,8 +10,12 @@ import { type AgentLocation, agentLocationSchema } from "@shared/schemas/locatio
 
 const STORAGE_INTERVAL_MS = MINUTE_MS;
 
-export function isFreshFix(fix: AgentLocation | null, nowMs: number): fix is AgentLocation {
-  return fix !== null && Math.abs(nowMs - Date.parse(fix.at)) <= MAX_FRESH_FIX_AGE_MS;
+export function isFreshFix(
+  fix: AgentLocation | null,
+  nowMs: number,
+  maxAgeMs = MAX_FRESH_FIX_AGE_MS,
+): fix is AgentLocation {
+  return fix !== null && Math.abs(nowMs - Date.parse(fix.at)) <= maxAgeMs;
 }
 
 /** The last known position. It is stored, because the system forgets its own after a reboot. */

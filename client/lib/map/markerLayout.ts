@@ -7,7 +7,7 @@ export const MARKER_DIAMETERS = { dot: 14, pin: 20, self: 18, badge: 32 };
 const SELECTED_DIAMETERS = { ...MARKER_DIAMETERS, dot: 22, badge: 40 };
 
 export const HALO_Z_INDEX = 0;
-const Z_INDEXES = { dot: 1, pin: 1, badge: 2, selected: 3, self: 4 };
+const Z_INDEXES = { self: 1, dot: 2, pin: 2, badge: 3, selected: 4 };
 
 export function getMarkerDiameter({ shape, isSelected }: MapMarker): number {
   return isSelected ? SELECTED_DIAMETERS[shape] : MARKER_DIAMETERS[shape];

@@ -1,4 +1,5 @@
 import type { Dependencies } from "@/lib/dependencies";
+import type { Toast } from "@/lib/toasts/toastStore";
 import { SECOND_MS } from "@shared/rules/time";
 
 import type { OutboxWrite } from "./outboxEntity";
@@ -9,7 +10,7 @@ export const UNDO_INTERVAL_MS = 5 * SECOND_MS;
 export async function enqueueWithUndo(
   { outbox, reportError, toasts }: Dependencies<"outbox" | "reportError" | "toasts">,
   writes: OutboxWrite[],
-  { message, failureMessage }: { message: string; failureMessage: string },
+  { failureMessage, ...toast }: Pick<Toast, "message" | "choices"> & { failureMessage: string },
 ): Promise<void> {
   async function withdrawWrites(): Promise<void> {
     const results = await Promise.all(
@@ -20,8 +21,8 @@ export async function enqueueWithUndo(
 
   await outbox.enqueueWrites(writes, { holdMs: UNDO_INTERVAL_MS });
   toasts.showToast({
+    ...toast,
     tone: "success",
-    message,
     durationMs: UNDO_INTERVAL_MS,
     action: { label: "Undo", onPress: () => void withdrawWrites() },
   });

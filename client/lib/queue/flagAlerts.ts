@@ -12,7 +12,9 @@ export interface FlagAlerts {
   receiveOpenItems: (items: Flag[]) => Promise<void>;
 }
 
-interface FlagAlertDependencies extends Dependencies<"onClose" | "reportError" | "services"> {
+interface FlagAlertDependencies extends Dependencies<
+  "onClose" | "reportError" | "services" | "userId"
+> {
   queue: QueueStore;
   pushChannel: PushChannel | undefined;
   /** An earlier flag raises no alert. */
@@ -30,7 +32,7 @@ function isRefreshNeeded({ openItems, resolvedItems }: QueueState, polledItems: 
 
 /** Feeds the queue from the push channel, and keeps one notification for each new open flag. */
 export function startFlagAlerts(dependencies: FlagAlertDependencies): FlagAlerts {
-  const { onClose, pushChannel, queue, reportError, services, signedInAt } = dependencies;
+  const { onClose, pushChannel, queue, reportError, services, signedInAt, userId } = dependencies;
   const { notifications } = services;
 
   // Updates run in sequence, so that a dismissal never precedes the notification that it removes.
@@ -38,7 +40,7 @@ export function startFlagAlerts(dependencies: FlagAlertDependencies): FlagAlerts
   function handleQueueChange(state: QueueState, previousState: QueueState): void {
     if (state.openItems === previousState.openItems) return;
     lastUpdate = lastUpdate
-      .then(() => updateNotifications(notifications, { state, previousState, signedInAt }))
+      .then(() => updateNotifications(notifications, { state, previousState, signedInAt, userId }))
       .catch(reportError);
   }
 

@@ -1,4 +1,4 @@
-import { differenceBy } from "es-toolkit";
+import { differenceBy, unionBy } from "es-toolkit";
 
 import type { LocalNotification, Notifications } from "@/services/notifications";
 import { formatCount, joinDetails } from "@shared/format/text";
@@ -41,6 +41,26 @@ function buildNotifications(items: Flag[]): LocalNotification[] {
   }));
 }
 
+/** The alerts for the flags that a supervisor has just assigned to the user. */
+function buildAssignmentAlerts(
+  state: QueueState,
+  previousState: QueueState,
+  userId: string,
+): LocalNotification[] {
+  return differenceBy(
+    state.openItems,
+    previousState.openItems,
+    ({ id, assignedAt }) => `${id} ${assignedAt}`,
+  )
+    .filter(({ assignedTo, assignedByName }) => assignedTo === userId && assignedByName)
+    .map((item) => ({
+      id: getNotificationId(item),
+      channel: "flags",
+      title: `${item.assignedByName} assigned ${item.plate} to you`,
+      body: joinDetails(item.zoneName, item.reason),
+    }));
+}
+
 /**
  * Alerts for the items that are new in `state`, and dismisses the alerts of those no longer open.
  * The queue is stored, so an item is new only once, however it arrives and across restarts.
@@ -51,7 +71,8 @@ export async function updateNotifications(
     state,
     previousState,
     signedInAt,
-  }: { state: QueueState; previousState: QueueState; signedInAt: string },
+    userId,
+  }: { state: QueueState; previousState: QueueState; signedInAt: string; userId: string },
 ): Promise<void> {
   const knownItems = [...previousState.openItems, ...previousState.resolvedItems];
   const newItems = differenceBy(state.openItems, knownItems, ({ id }) => id).filter(
@@ -63,9 +84,11 @@ export async function updateNotifications(
   if (state.openItems.length === 0) dismissedIds.push(SUMMARY_ID);
 
   await Promise.all([
-    ...buildNotifications(newItems).map((notification) =>
-      notifications.showNotification(notification),
-    ),
+    ...unionBy(
+      buildAssignmentAlerts(state, previousState, userId),
+      buildNotifications(newItems),
+      ({ id }) => id,
+    ).map((notification) => notifications.showNotification(notification)),
     ...dismissedIds.map((id) => notifications.dismissNotification(id)),
   ]);
 }

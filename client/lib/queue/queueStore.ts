@@ -1,4 +1,4 @@
-import { differenceBy, partition } from "es-toolkit";
+import { differenceBy, partition, unionBy } from "es-toolkit";
 
 import { fetchAllPages } from "@/lib/api/fetchAllPages";
 import type { ServerList, ServerListActions, ServerListState } from "@/lib/cache/serverList";
@@ -6,12 +6,22 @@ import type { ChargeStore } from "@/lib/charges/chargeStore";
 import type { Dependencies } from "@/lib/dependencies";
 import { createDerivedStore, type ReadonlyStore, reuseEqualArray } from "@/lib/derivedStore";
 import { enqueueWithUndo } from "@/lib/outbox/enqueueWithUndo";
-import { buildWrite, selectItems } from "@/lib/outbox/outboxEntity";
+import { buildWrite, selectItems, selectPayloads } from "@/lib/outbox/outboxEntity";
+import { AUTHORISED_REASONS } from "@shared/format/queue";
+import { isSameVehicle } from "@shared/rules/chargeSources";
+import { NO_FLAG_ACTIVITY } from "@shared/rules/flagClaim";
 import { DAY_MS } from "@shared/rules/time";
+import type { User } from "@shared/schemas/accounts";
 import { type Flag, flagSchema, listFlagsEndpoint, type QueueOutcome } from "@shared/schemas/queue";
 
 import { applyOwnCharges } from "./chargedFlags";
-import { applyPendingResolutions, buildConflictToast, resolutionEntity } from "./resolutionEntity";
+import { applyPendingClaims, claimEntity } from "./claimEntity";
+import {
+  applyPendingResolutions,
+  buildConflictToast,
+  outcomeReasonEntity,
+  resolutionEntity,
+} from "./resolutionEntity";
 
 /** The outcomes that need no charge. */
 export type OneTapOutcome = Exclude<QueueOutcome, "charged">;
@@ -23,8 +33,12 @@ export interface QueueState extends Omit<ServerListState<Flag>, "items"> {
 
 /** The queue as the user sees it: the server's flags, with the user's resolutions and charges applied. */
 export interface QueueStore extends ReadonlyStore<QueueState>, ServerListActions<Flag> {
-  /** Stores the resolution now, offers Undo in a toast, and sends it when that offer ends. */
+  /** Resolves every open flag of the item's plate and zone, and sends that when the offer of Undo ends. */
   resolveItem: (item: Flag, outcome: OneTapOutcome) => Promise<void>;
+  /** Says why the user resolved `item`, and the flags that closed with it, as authorised. */
+  setOutcomeReason: (item: Flag, reason: string) => Promise<void>;
+  /** A null `agent` releases the flag. */
+  assignItem: (item: Flag, agent: Pick<User, "id" | "name"> | null) => Promise<void>;
 }
 
 type FlagListDependencies = Dependencies<"api" | "clock" | "openServerList" | "userId">;
@@ -42,15 +56,20 @@ function openFlagList({
   return openServerList({
     name: "flags",
     itemSchema: flagSchema,
+    migrations: [(flag: object) => ({ ...NO_FLAG_ACTIVITY, ...flag })],
     fetchItems: async () => {
       // In this order, a flag that is resolved between the requests is in both responses.
       const openFlags = await fetchFlags("open");
       const resolvedFlags = await fetchFlags("resolved");
       return [...differenceBy(openFlags, resolvedFlags, ({ id }) => id), ...resolvedFlags];
     },
-    applyPendingWrites: applyPendingResolutions,
+    applyPendingWrites: (flags, outboxItems, user) =>
+      applyPendingResolutions(applyPendingClaims(flags, outboxItems, user), outboxItems, user),
     mergeCopies: (current, received) =>
-      current.status === "resolved" && received.status === "open" ? current : received,
+      received.version < current.version ||
+      (current.status === "resolved" && received.status === "open")
+        ? current
+        : received,
     // The summary of a shift that crosses midnight counts these.
     isRetained: ({ resolvedBy, resolvedAt }) =>
       resolvedBy === userId && clock.getEpochMs() - Date.parse(resolvedAt ?? "") < DAY_MS,
@@ -94,19 +113,65 @@ export async function createQueueStore(
       return toasts.showToast(buildConflictToast(item.plate, resolvedItem.resolvedByName));
     }
 
-    await withdrawRefusedResolutions(item);
-    const write = buildWrite(resolutionEntity, {
-      id: services.generateUuid(),
-      queueItemId: item.id,
-      plate: item.plate,
-      outcome,
-      resolvedAt: clock.getTimestamp(),
-    });
-    await enqueueWithUndo(dependencies, [write], {
+    const vehicleFlags = unionBy(
+      [item],
+      store.getState().openItems.filter((flag) => isSameVehicle(flag, item)),
+      ({ id }) => id,
+    );
+    for (const flag of vehicleFlags) await withdrawRefusedResolutions(flag);
+    const resolution = { plate: item.plate, outcome, resolvedAt: clock.getTimestamp() };
+    const writes = vehicleFlags.map(({ id }) =>
+      buildWrite(resolutionEntity, { ...resolution, id: services.generateUuid(), queueItemId: id }),
+    );
+    const reasons = outcome === "authorised" ? AUTHORISED_REASONS : [];
+    await enqueueWithUndo(dependencies, writes, {
       message: `${item.plate} marked as ${outcome}`,
       failureMessage: `Couldn't undo. ${item.plate} stays resolved.`,
+      choices: reasons.map((label) => ({
+        label,
+        onPress: () => void setOutcomeReason(item, label).catch(dependencies.reportError),
+      })),
     });
   }
 
-  return { ...list, ...store, resolveItem };
+  function setOutcomeReason(item: Flag, reason: string): Promise<void> {
+    const { resolvedItems } = store.getState();
+    const resolvedAt = resolvedItems.find(({ id }) => id === item.id)?.resolvedAt;
+    const writes = resolvedItems
+      .filter((flag) => isSameVehicle(flag, item) && flag.resolvedAt === resolvedAt)
+      .flatMap(({ id: flagId, plate, resolutionId }) =>
+        resolutionId
+          ? buildWrite(outcomeReasonEntity, {
+              id: services.generateUuid(),
+              flagId,
+              resolutionId,
+              plate,
+              reason,
+            })
+          : [],
+      );
+    return outbox.enqueueWrites(writes);
+  }
+
+  return {
+    ...list,
+    ...store,
+    resolveItem,
+    setOutcomeReason,
+    assignItem: ({ id: flagId, plate }, agent) => {
+      // Claims of one flag are sent in order, whichever of them is waiting for a retry.
+      const previousId = selectPayloads(outbox.getState().items, claimEntity).findLast(
+        (claim) => claim.flagId === flagId,
+      )?.id;
+      const claim = {
+        id: services.generateUuid(),
+        at: clock.getTimestamp(),
+        agentId: agent?.id ?? null,
+        agentName: agent?.name ?? null,
+      };
+      return outbox.enqueueWrites([
+        buildWrite(claimEntity, { ...claim, flagId, plate, previousId }),
+      ]);
+    },
+  };
 }

@@ -12,7 +12,12 @@ import {
 import type { Toast } from "@/lib/toasts/toastStore";
 import type { User } from "@shared/schemas/accounts";
 import { idSchema, plateSchema } from "@shared/schemas/common";
-import { type Flag, resolutionSchema, resolveFlagEndpoint } from "@shared/schemas/queue";
+import {
+  type Flag,
+  resolutionSchema,
+  resolveFlagEndpoint,
+  setOutcomeReasonEndpoint,
+} from "@shared/schemas/queue";
 
 interface ResolutionDependencies extends Dependencies<"api" | "syncNotices" | "toasts"> {
   queue: ServerListActions<Flag>;
@@ -62,6 +67,26 @@ export const resolutionEntity = defineOutboxEntity({
   },
 });
 
+export const outcomeReasonEntity = defineOutboxEntity({
+  name: "outcomeReason",
+  payloadSchema: setOutcomeReasonEndpoint.body.extend({
+    id: idSchema,
+    flagId: idSchema,
+    resolutionId: idSchema,
+    plate: plateSchema,
+  }),
+  getDependencyId: ({ resolutionId }) => resolutionId,
+  describePayload: ({ reason, plate }) => ({ title: `Reason: ${reason}`, plate }),
+
+  async deliverPayload({ flagId, reason }, { api, queue }: ResolutionDependencies) {
+    const flag = await api.callEndpoint(setOutcomeReasonEndpoint, {
+      params: { id: flagId },
+      body: { reason },
+    });
+    await queue.persistItem(requireRecordId(flagId, flag));
+  },
+});
+
 /** A resolution that the server refused, or whose charge it refused, leaves its flag open. */
 export function applyPendingResolutions(
   flags: Flag[],
@@ -75,7 +100,14 @@ export function applyPendingResolutions(
   );
   const resolutionsByFlagId = keyBy(resolutions, ({ queueItemId }) => queueItemId);
 
-  return flags.map((flag) => {
+  const reasonsByFlagId = keyBy(
+    selectPayloads(outboxItems, outcomeReasonEntity),
+    ({ flagId }) => flagId,
+  );
+
+  return flags.map((storedFlag) => {
+    const outcomeReason = reasonsByFlagId[storedFlag.id]?.reason;
+    const flag = outcomeReason ? { ...storedFlag, outcomeReason } : storedFlag;
     const resolution = resolutionsByFlagId[flag.id];
     if (!resolution || flag.status === "resolved") return flag;
     return {

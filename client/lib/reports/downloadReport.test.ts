@@ -22,7 +22,10 @@ async function startStalledDownload() {
     .mockImplementation((_source, options) => rejectOnAbort(options));
   const session = await startTestSession(services);
   const controller = new AbortController();
-  const download = downloadReport(session, FILTER, { signal: controller.signal, onProgress: noop });
+  const download = downloadReport(session, "charges", FILTER, {
+    signal: controller.signal,
+    onProgress: noop,
+  });
   return {
     download,
     controller,

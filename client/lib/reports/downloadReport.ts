@@ -1,11 +1,18 @@
 import { NetworkError } from "@/lib/api/errors";
 import type { Dependencies } from "@/lib/dependencies";
 import type { DownloadOptions } from "@/services/files";
-import { getReportFileName } from "@shared/rules/reportRange";
+import { getReportFileName, type ReportName } from "@shared/rules/reportRange";
 import { SECOND_MS } from "@shared/rules/time";
+import { exportCoverageEndpoint, exportTeamReportEndpoint } from "@shared/schemas/patrolReports";
 import { exportChargesEndpoint, type ReportFilter } from "@shared/schemas/reports";
 
-/** A TanStack Query whose key starts with this is refetched when a charge changes. */
+const EXPORT_ENDPOINTS = {
+  charges: exportChargesEndpoint,
+  coverage: exportCoverageEndpoint,
+  team: exportTeamReportEndpoint,
+};
+
+/** Followed by the report's name in the key of each report query. */
 export const REPORTS_QUERY_KEY = "reports";
 
 /** Longer than a request's timeout, because the server can queue an export behind others. */
@@ -17,6 +24,7 @@ export const DOWNLOAD_IDLE_TIMEOUT_MS = 45 * SECOND_MS;
  */
 export async function downloadReport(
   { api, services }: Dependencies<"api" | "services">,
+  name: ReportName,
   filter: ReportFilter,
   { signal, onProgress }: Omit<DownloadOptions, "fileName">,
 ): Promise<string | null> {
@@ -28,9 +36,9 @@ export async function downloadReport(
   signal.addEventListener("abort", abortDownload);
 
   try {
-    const source = api.getDownloadSource(exportChargesEndpoint, { query: filter });
+    const source = api.getDownloadSource(EXPORT_ENDPOINTS[name], { query: filter });
     const fileUri = await services.fileSharing.downloadFile(source, {
-      fileName: getReportFileName(filter),
+      fileName: getReportFileName(name, filter),
       signal: controller.signal,
       onProgress: (receivedByteCount) => {
         cancelTimeout();

@@ -189,7 +189,7 @@ describe("a connected phone", () => {
 
   it.each([
     ["review list", [CASES_QUERY_KEY, "review", "list"]],
-    ["report", [REPORTS_QUERY_KEY, "summary"]],
+    ["report", [REPORTS_QUERY_KEY, "charges"]],
     ["vehicle", getLiveQueryKey({ plate: TEST_PLATE, zoneId: null })],
   ])(
     "refetches an open %s after a colleague's charge with an override",

@@ -1,5 +1,5 @@
 import type { QueryKey } from "@tanstack/react-query";
-import { throttle } from "es-toolkit";
+import { difference, throttle, uniq } from "es-toolkit";
 
 import { REFETCH_THROTTLE_MS, refetchAfterChange, waitForFetches } from "@/lib/api/queryClient";
 import type { ReferenceCache } from "@/lib/authorisations/referenceCache";
@@ -17,6 +17,7 @@ import { REPORTS_QUERY_KEY } from "@/lib/reports/downloadReport";
 import type { ShiftStore } from "@/lib/shifts/shiftStore";
 import type { PinStore } from "@/lib/sweep/pinStore";
 import type { ListHandlers, RecordListHandler } from "@/lib/sync/listSync";
+import { TIMELINE_QUERY_KEY } from "@/lib/timeline/timelineEntry";
 import type { SuspensionList } from "@/lib/zones/suspensionList";
 import type { Profile } from "@shared/schemas/accounts";
 import { getChargeEndpoint } from "@shared/schemas/charges";
@@ -70,7 +71,7 @@ function createChargeHandler({
   }
 
   const refetchSummaries = throttle(
-    () => refetchQueries([CHARGES_QUERY_KEY, "history"], [REPORTS_QUERY_KEY]),
+    () => refetchQueries([CHARGES_QUERY_KEY, "history"], [REPORTS_QUERY_KEY, "charges"]),
     REFETCH_THROTTLE_MS,
   );
   onClose(refetchSummaries.cancel);
@@ -87,7 +88,11 @@ function createChargeHandler({
     storeRecords: (items) => {
       refetchSummaries();
       for (const { id, agentId, plate } of items) {
-        refetchQueries([CHARGES_QUERY_KEY, "detail", id], [LIVE_VEHICLE_QUERY_KEY, plate]);
+        refetchQueries(
+          [CHARGES_QUERY_KEY, "detail", id],
+          [LIVE_VEHICLE_QUERY_KEY, plate],
+          [TIMELINE_QUERY_KEY, agentId],
+        );
         if (agentId === userId) changedOwnIds.add(id);
       }
       return fetchOwnCharges();
@@ -111,6 +116,35 @@ export function createListHandlers(dependencies: ListHandlerDependencies): ListH
   const pullProfile = (): Promise<void> =>
     refetchAfterChange(queryClient, PROFILE_QUERY_KEY, { throwOnError: true });
 
+  function refetchTimelines(agentIds: (string | null)[]): void {
+    for (const agentId of uniq(agentIds))
+      void refetchAfterChange(queryClient, [TIMELINE_QUERY_KEY, agentId]);
+  }
+
+  /** For a list whose records are on their agent's timeline. */
+  function createActivityHandler<Item extends { agentId: string }>(
+    list: ServerListActions<Item>,
+  ): RecordListHandler<Item> {
+    return {
+      ...createServerListHandler(list),
+      storeRecords: (items) => {
+        list.storeItems(items);
+        refetchTimelines(items.map(({ agentId }) => agentId));
+      },
+    };
+  }
+
+  // Flags arrive through `flagAlerts.ts`.
+  dependencies.onClose(
+    queue.subscribe((state, previousState) =>
+      refetchTimelines(
+        difference(state.resolvedItems, previousState.resolvedItems).map(
+          ({ resolvedBy }) => resolvedBy,
+        ),
+      ),
+    ),
+  );
+
   return {
     user: { pullList: pullProfile },
     operator: {
@@ -130,8 +164,8 @@ export function createListHandlers(dependencies: ListHandlerDependencies): ListH
     paymentSessions: referenceCache.createListHandler("paymentSessions"),
     suspensions: createServerListHandler(dependencies.suspensions),
     flags: createServerListHandler(queue),
-    pins: createServerListHandler(pins),
-    observations: createServerListHandler(observations),
+    pins: createActivityHandler(pins),
+    observations: createActivityHandler(observations),
     shifts: {
       ...createServerListHandler(recentShifts),
       // Another phone can have logged checks only in a shift that has since changed.
@@ -141,9 +175,7 @@ export function createListHandlers(dependencies: ListHandlerDependencies): ListH
         const ownShifts = items.filter(({ agentId }) => agentId === userId);
         recentShifts.storeItems(ownShifts);
         if (ownShifts.some(({ endedAt }) => endedAt !== null)) void checkLog.refreshItems();
-        for (const { agentId } of items) {
-          void refetchAfterChange(queryClient, ["timeline", agentId]);
-        }
+        refetchTimelines(items.map(({ agentId }) => agentId));
       },
     },
     charges: createChargeHandler(dependencies),

@@ -13,7 +13,8 @@ import {
   observationPhotoEntity,
   valvesEntity,
 } from "@/lib/observations/observationEntities";
-import { resolutionEntity } from "@/lib/queue/resolutionEntity";
+import { claimEntity } from "@/lib/queue/claimEntity";
+import { outcomeReasonEntity, resolutionEntity } from "@/lib/queue/resolutionEntity";
 import { shiftEventEntity } from "@/lib/shifts/shiftEventEntity";
 import { pinEntity } from "@/lib/sweep/pinEntity";
 
@@ -21,11 +22,13 @@ import { pinEntity } from "@/lib/sweep/pinEntity";
 export const OUTBOX_ENTITIES = {
   entities: [
     chargeEntity,
+    claimEntity,
     clockChangeEntity,
     noteEntity,
     observationEndEntity,
     observationEntity,
     observationPhotoEntity,
+    outcomeReasonEntity,
     photoEntity,
     pinEntity,
     printEntity,

@@ -6,7 +6,10 @@ import type { AgentLocation } from "@shared/schemas/locations";
 export const FIX_TIMEOUT_MS = 8 * SECOND_MS;
 export const NO_FIX_MESSAGE = "No position yet. Move into the open and try again.";
 
-/** Resolves to a fix at most 2 minutes old, or to null if none arrives within `FIX_TIMEOUT_MS`. */
+/** A walking officer covers 40 m in this time. */
+const MAX_FIX_AGE_MS = 30 * SECOND_MS;
+
+/** Resolves to a fix at most 30 seconds old, or to null if none arrives within `FIX_TIMEOUT_MS`. */
 export function waitForFreshFix({
   position,
   clock,
@@ -26,7 +29,7 @@ export function waitForFreshFix({
 
     function checkFix(): void {
       const { fix } = position.getState();
-      if (isFreshFix(fix, clock.getEpochMs())) finishWait(fix);
+      if (isFreshFix(fix, clock.getEpochMs(), MAX_FIX_AGE_MS)) finishWait(fix);
     }
 
     checkFix();

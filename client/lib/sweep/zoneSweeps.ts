@@ -11,13 +11,15 @@ export interface ZoneSweep {
   lastSweptAt: string | null;
   /** Whether the user is in this zone. */
   isCurrent: boolean;
+  dueVisitCount: number;
 }
 
-/** Returns the user's current zone, and then the others with the longest unswept first. */
+/** Returns the user's current zone, then those that are due a visit, with the longest unswept first. */
 export function listZoneSweeps(
   zones: Zone[],
   pins: SweepPin[],
   position: Coordinates | null,
+  dueCountsByZoneId?: Map<string, number>,
 ): ZoneSweep[] {
   const [currentZone] = position ? findZonesContainingPoint(zones, position) : [];
   const newestPinsByZoneId = new Map(sortBy(pins, ["createdAt"]).map((pin) => [pin.zoneId, pin]));
@@ -25,9 +27,11 @@ export function listZoneSweeps(
     zone,
     lastSweptAt: newestPinsByZoneId.get(zone.id)?.createdAt ?? null,
     isCurrent: zone === currentZone,
+    dueVisitCount: dueCountsByZoneId?.get(zone.id) ?? 0,
   }));
   return sortBy(zoneSweeps, [
     ({ isCurrent }) => !isCurrent,
+    ({ dueVisitCount }) => dueVisitCount === 0,
     ({ lastSweptAt }) => lastSweptAt ?? "",
   ]);
 }

@@ -7,6 +7,7 @@ import {
 } from "@test/factories/activity";
 
 import { buildEntries } from "./buildEntries";
+import { filterEntries } from "./timelineEntry";
 
 const AT = getTimestampAt("09:12");
 
@@ -33,6 +34,19 @@ describe("buildEntries", () => {
       { label: "Override" },
       { label: "Under review" },
     ]);
+  });
+
+  it("folds a first print into its charge, except under the Prints filter", () => {
+    const charge = buildEvent("charge", AT);
+    const entries = buildEventEntries(
+      charge,
+      buildEvent("print", AT, { chargeId: charge.chargeId, printNumber: 1 }),
+    );
+
+    expect(filterEntries(entries, "all")).toMatchObject([
+      { subtitle: expect.stringContaining("Printed") },
+    ]);
+    expect(filterEntries(entries, "print")).toHaveLength(1);
   });
 
   it("distinguishes a reprint", () => {

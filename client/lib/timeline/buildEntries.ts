@@ -1,13 +1,20 @@
-import { sortBy } from "es-toolkit";
+import { groupBy, sortBy } from "es-toolkit";
 
 import { getAgentTone } from "@/lib/agents/agentStatus";
+import { SERVICE_METHOD_LABELS } from "@shared/format/charge";
 import { joinDetails } from "@shared/format/text";
 import { formatAge, formatDuration } from "@shared/format/time";
 import { getElapsedMs, selectFixes } from "@shared/rules/agentRoute";
 import { getCoordinates } from "@shared/rules/geometry";
-import type { TimeRange } from "@shared/rules/time";
+import { MINUTE_MS, type TimeRange } from "@shared/rules/time";
 import { SHIFT_TIMEOUT_HOURS } from "@shared/schemas/shifts";
-import type { DutyPeriod, LocationGap, Timeline, TimelineEvent } from "@shared/schemas/timeline";
+import type {
+  DutyPeriod,
+  LocationGap,
+  Timeline,
+  TimelineEvent,
+  ZoneVisit,
+} from "@shared/schemas/timeline";
 
 import { describeAutomaticEnd, describeEvent } from "./eventContent";
 import type { EntryContent, TimelineEntry } from "./timelineEntry";
@@ -41,10 +48,50 @@ function buildEventEntries(events: TimelineEvent[], timeZone: string): TimelineE
       id: event.id,
       type: event.type,
       at: event.at,
+      period: event.type === "checks" ? { start: event.at, end: event.endedAt } : undefined,
       position: getCoordinates(event),
       sequenceNumber: NUMBERED_TYPES.includes(event.type) ? count : undefined,
     };
   });
+}
+
+/** Moves the first print and the service of each of the day's charges into its entry. */
+function foldIntoCharges(entries: TimelineEntry[], events: TimelineEvent[]): TimelineEntry[] {
+  const chargeIds = new Set(
+    events.flatMap((event) => (event.type === "charge" ? event.chargeId : [])),
+  );
+  const foldedEvents = events
+    .filter((event) => event.type === "service" || event.type === "print")
+    .filter(
+      (event) =>
+        chargeIds.has(event.chargeId) && (event.type === "service" || event.printNumber === 1),
+    );
+  const eventsByChargeId = groupBy(foldedEvents, ({ chargeId }) => chargeId);
+
+  return entries.map((entry) => {
+    const chargeEvents = eventsByChargeId[entry.chargeId ?? ""] ?? [];
+    if (entry.type !== "charge")
+      return { ...entry, isFolded: chargeEvents.some(({ id }) => id === entry.id) };
+    const labels = chargeEvents.map((event) =>
+      event.type === "print" ? "Printed" : SERVICE_METHOD_LABELS[event.method],
+    );
+    return { ...entry, subtitle: joinDetails(entry.subtitle, ...labels) };
+  });
+}
+
+function buildVisitEntry(visit: ZoneVisit): TimelineEntry {
+  return {
+    id: `visit-${visit.zoneId}-${visit.start}`,
+    type: "visit",
+    at: visit.start,
+    period: visit,
+    position: null,
+    icon: "log-in",
+    tone: "primary",
+    title: `Arrived in ${visit.zoneName}`,
+    stripLabel: visit.zoneName,
+    subtitle: `Stayed ${formatDuration(Math.max(MINUTE_MS, getElapsedMs(visit.start, visit.end)))}`,
+  };
 }
 
 function buildGapEntry(gap: LocationGap): TimelineEntry {
@@ -54,10 +101,12 @@ function buildGapEntry(gap: LocationGap): TimelineEntry {
     id: `gap-${gap.start}`,
     type: "gap",
     at: gap.start,
+    period: gap,
+    stripLabel: "No GPS",
     position,
     icon: "wifi-off",
     tone: "warning",
-    title: `No location for ${formatDuration(getElapsedMs(gap.start, gap.end))}`,
+    title: `No location for ${formatDuration(getElapsedMs(gap.start, gap.end))}${gap.isRunning ? " so far" : ""}`,
     subtitle: position ? lastSeenText : "No earlier position",
   };
 }
@@ -67,6 +116,8 @@ function buildBreakEntry({ start, end }: TimeRange): TimelineEntry {
     id: `break-${start}`,
     type: "break",
     at: start,
+    period: { start, end },
+    stripLabel: "Break",
     position: null,
     icon: "coffee",
     tone: "foregroundMuted",
@@ -123,10 +174,15 @@ export function buildEntries(timeline: Timeline, timeZone: string, nowMs: number
     ({ type }) => type !== "break_start" && type !== "break_end",
   );
   const entries = [
-    ...buildEventEntries(events, timeZone),
+    ...foldIntoCharges(buildEventEntries(events, timeZone), events),
+    ...timeline.visits.map(buildVisitEntry),
     ...timeline.breaks.map(buildBreakEntry),
     ...timeline.dutyPeriods.flatMap((period) => buildPeriodEntries(period, timeline, nowMs)),
     ...timeline.gaps.map(buildGapEntry),
   ];
-  return sortBy(entries, ["at"]);
+  // An arrival precedes the action that is the first evidence of it.
+  return sortBy(entries, [
+    "at",
+    ({ type }) => ["checks", "observation", "print", ...NUMBERED_TYPES].includes(type),
+  ]);
 }

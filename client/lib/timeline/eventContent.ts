@@ -25,6 +25,10 @@ const SIMPLE_EVENT_CONTENT = {
   break_start: { icon: "coffee", tone: "foregroundMuted", title: "Break started" },
   break_end: { icon: "play", tone: "foregroundMuted", title: "Break ended" },
   pin: { icon: "map-pin", tone: "primary", title: "Sweep pin" },
+  observation: { icon: "clock", tone: "warning", title: "Observation" },
+  claim: { icon: "navigation", tone: "primary", title: "On the way" },
+  assign: { icon: "user-plus", tone: "primary", title: "Flag assigned" },
+  release: { icon: "corner-up-left", tone: "foregroundMuted", title: "Flag released" },
   unknown: { icon: "help-circle", tone: "foregroundMuted", title: "Other activity" },
 } as const;
 
@@ -135,7 +139,11 @@ function describeAction(event: TimelineEvent, timeZone: string): EntryContent {
     case "shift_end":
       return describeShiftEvent(event);
     default:
-      return { ...SIMPLE_EVENT_CONTENT[event.type], subtitle: formatEventZone(event) };
+      return {
+        ...SIMPLE_EVENT_CONTENT[event.type],
+        subtitle: formatEventZone(event),
+        plate: "plate" in event ? event.plate : undefined,
+      };
   }
 }
 

@@ -5,6 +5,9 @@ import type { TimeRange } from "@shared/rules/time";
 import type { Coordinates } from "@shared/schemas/common";
 import type { TimelineEvent } from "@shared/schemas/timeline";
 
+/** Followed by the agent's id in the key of each timeline query. */
+export const TIMELINE_QUERY_KEY = "timeline";
+
 export interface EntryBadge {
   label: string;
   tone: Tone;
@@ -27,8 +30,14 @@ export interface EntryContent {
 export interface TimelineEntry extends EntryContent {
   id: string;
   /** `shift_note` bounds a duty period without an event, and `last_seen` ends a running one. */
-  type: TimelineEvent["type"] | "break" | "gap" | "shift_note" | "last_seen";
+  type: TimelineEvent["type"] | "visit" | "break" | "gap" | "shift_note" | "last_seen";
   at: string;
+  /** Set for a visit, a break, a gap and a run of checks. */
+  period?: TimeRange;
+  /** Set for an entry whose `period` is a block of the day's strip. */
+  stripLabel?: string;
+  /** Its charge's entry describes it, so only its own filter lists it. */
+  isFolded?: boolean;
   position: Coordinates | null;
   /** Charges, resolutions and pins are each numbered from 1. */
   sequenceNumber?: number;
@@ -38,6 +47,7 @@ export const TIMELINE_FILTERS = [
   { value: "all", label: "All" },
   { value: "charge", label: "Charges" },
   { value: "resolve", label: "Queue" },
+  { value: "checks", label: "Checks" },
   { value: "pin", label: "Pins" },
   { value: "print", label: "Prints" },
   { value: "gap", label: "Gaps" },
@@ -50,13 +60,14 @@ export const FILTER_NOUNS: Record<TimelineFilter, string> = {
   all: "events",
   charge: "charges",
   resolve: "resolved flags",
+  checks: "vehicle checks",
   pin: "sweep pins",
   print: "printed tickets",
   gap: "GPS gaps",
 };
 
 export function filterEntries(entries: TimelineEntry[], filter: TimelineFilter): TimelineEntry[] {
-  return filter === "all" ? entries : entries.filter((entry) => entry.type === filter);
+  return entries.filter(({ type, isFolded }) => (filter === "all" ? !isFolded : type === filter));
 }
 
 /** Returns the times of the first and the last of `entries`, or null when there are none. */

@@ -8,12 +8,19 @@ export const CLOSED_TOAST_MS = 1000;
 
 export const TOAST_TONES = ["primary", "success", "warning", "danger"] as const;
 
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
 export interface Toast {
   message: string;
   /** A second line, in smaller text. */
   detail?: string;
   tone: (typeof TOAST_TONES)[number];
-  action?: { label: string; onPress: () => void };
+  action?: ToastAction;
+  /** Further actions, in a row of their own. */
+  choices?: ToastAction[];
   durationMs?: number;
 }
 
@@ -30,8 +37,8 @@ interface ToastState {
 export interface ToastStore extends StoreApi<ToastState> {
   /** A toast with an action stays for its own duration. Any other replaces the current `toast`. */
   showToast: (toast: Toast) => void;
-  /** Runs the action of `actionToasts[index]` and closes that toast. */
-  pressAction: (index: number) => void;
+  /** Runs `choice`, or else the action of `actionToasts[index]`, and closes that toast. */
+  pressAction: (index: number, choice?: ToastAction) => void;
   hideToasts: () => void;
 }
 
@@ -69,11 +76,11 @@ export function createToastStore(deviceClock: DeviceClock): ToastStore {
     }
   }
 
-  function pressAction(index: number): void {
+  function pressAction(index: number, choice?: ToastAction): void {
     const toast = store.getState().actionToasts[index];
     if (!toast || toast.isClosed) return;
     closeActionToast(index, toast);
-    toast.action?.onPress();
+    (choice ?? toast.action)?.onPress();
   }
 
   function hideToasts(): void {

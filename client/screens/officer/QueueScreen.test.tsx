@@ -5,11 +5,12 @@ import * as resolveItemModule from "@/hooks/queue/useResolveItem";
 import { getNotificationId } from "@/lib/queue/flagNotifications";
 import { TAP_GUARD_MS } from "@/lib/taps/tapGuard";
 import { MINUTE_MS } from "@shared/rules/time";
-import { getFlagEndpoint, listFlagsEndpoint } from "@shared/schemas/queue";
+import { assignFlagEndpoint, getFlagEndpoint, listFlagsEndpoint } from "@shared/schemas/queue";
 import {
   buildPaymentSession,
   buildZone,
   getNoonTimeZone,
+  getTimestampFromNow,
   ZONE_CENTRE,
 } from "@test/factories/entities";
 import { addFlag, attachFakePushChannel, resolveAsOtherUser } from "@test/factories/queue";
@@ -245,4 +246,43 @@ describe("the detail", () => {
 
     expect(await screen.findByText("Resolved: vehicle gone")).toBeOnTheScreen();
   });
+});
+
+describe("claims", () => {
+  it("are shown at once without signal", async () => {
+    const { api, services } = createDevice([NEAR_FLAG]);
+    api.setFault(assignFlagEndpoint, { type: "unreachable" });
+    await openQueue(services);
+
+    await pressControl(`On my way to ${NEAR_FLAG.plate}`);
+
+    expect(await screen.findByText("You're on the way")).toBeOnTheScreen();
+  });
+
+  it("put a flag that a supervisor assigned first", async () => {
+    const { api, services } = createDevice([NEAR_FLAG]);
+    addFlag(api, {
+      ...FAR_FLAG,
+      assignedTo: api.data.user.id,
+      assignedByName: "Sam Okafor",
+      assignedAt: getTimestampFromNow(0),
+    });
+
+    await openQueue(services);
+
+    expect(getListedPlates()).toEqual([FAR_FLAG.plate, NEAR_FLAG.plate]);
+  });
+});
+
+it("resolves every flag of a vehicle with one tap, and gives each the reason", async () => {
+  const { services } = createDevice([NEAR_FLAG, NEAR_FLAG]);
+  const session = await openQueue(services);
+
+  await act(() => session.queue.resolveItem(session.queue.getState().openItems[0], "authorised"));
+  await pressControl("Blue Badge");
+
+  expect(session.queue.getState().resolvedItems).toMatchObject([
+    { outcomeReason: "Blue Badge" },
+    { outcomeReason: "Blue Badge" },
+  ]);
 });

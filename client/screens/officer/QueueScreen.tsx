@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from "react";
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
 
 import { OpenQueueList } from "@/components/queue/OpenQueueList";
-import { QueueFilters, type QueueView } from "@/components/queue/QueueFilters";
+import { QueueFilters } from "@/components/queue/QueueFilters";
 import { ResolvedQueueList } from "@/components/queue/ResolvedQueueList";
 import { Badge } from "@/components/ui/Badge";
 import { ScreenFrame } from "@/components/ui/Screen";
@@ -9,11 +10,14 @@ import { TabHeader } from "@/components/ui/ScreenHeader";
 import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
 import { useOpenFlags } from "@/hooks/queue/useFlags";
 import { useQueueRefresh } from "@/hooks/queue/useQueueRefresh";
+import type { TabRoutes } from "@/navigation/routes";
 
-export default function QueueScreen(): ReactNode {
+export default function QueueScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabRoutes, "Queue">): ReactNode {
   const openCount = useOpenFlags().length;
-  const [view, setView] = useState<QueueView>("nearest");
-  const [zoneId, setZoneId] = useState<string | null>(null);
+  const { view = "nearest", zoneId = null } = route.params ?? {};
   const zone = useReferenceData().zones.find(({ id }) => id === zoneId);
 
   useQueueRefresh();
@@ -23,9 +27,9 @@ export default function QueueScreen(): ReactNode {
     <ScreenFrame header={<TabHeader title="Queue" trailing={openCount > 0 && countBadge} />}>
       <QueueFilters
         view={view}
-        onViewChange={setView}
+        onViewChange={(nextView) => navigation.setParams({ view: nextView })}
         zoneId={zone?.id ?? null}
-        onZoneChange={setZoneId}
+        onZoneChange={(nextZoneId) => navigation.setParams({ zoneId: nextZoneId })}
       />
       {view === "resolved" ? (
         <ResolvedQueueList key={zoneId} zone={zone} />

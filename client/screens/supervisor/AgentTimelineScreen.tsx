@@ -11,16 +11,20 @@ import { StackHeader } from "@/components/ui/ScreenHeader";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { StaleDataNotice } from "@/components/ui/StaleDataNotice";
 import { SPACE } from "@/constants/theme";
+import { useProfile } from "@/context/SessionContext";
 import { useAgentDay } from "@/hooks/timeline/useAgentDay";
 import { useToday } from "@/hooks/ui/useToday";
 import type { ScreenProps } from "@/navigation/routes";
+import { getLocalDay } from "@shared/rules/time";
 
 export default function AgentTimelineScreen({
   route,
   navigation,
 }: ScreenProps<"AgentTimeline">): ReactNode {
-  const { agentId, agentName } = route.params;
-  const [day, setDay] = useState(useToday());
+  const { agentId, agentName, at: initialAt } = route.params;
+  const { timeZone } = useProfile().operator;
+  const today = useToday();
+  const [day, setDay] = useState(initialAt ? getLocalDay(initialAt, timeZone) : today);
   const { agentDay, error, syncedAtMs, refreshDay } = useAgentDay(agentId, day);
 
   return (
@@ -34,6 +38,8 @@ export default function AgentTimelineScreen({
       {agentDay && agentDay.entries.length > 0 ? (
         <TimelineContent
           key={day}
+          agentId={agentId}
+          initialAt={initialAt}
           agentName={agentName}
           agentDay={agentDay}
           onRefresh={refreshDay}

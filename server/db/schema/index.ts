@@ -19,3 +19,4 @@ export * from "./shifts";
 export * from "./suspensions";
 export * from "./sync";
 export * from "./versions";
+export * from "./visits";

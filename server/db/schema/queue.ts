@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { check, index, pgEnum, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
+import { check, index, integer, pgEnum, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 
 import { QUEUE_OUTCOMES, QUEUE_STATUSES } from "@shared/schemas/queue";
 
@@ -34,10 +34,19 @@ export const flags = pgTable(
     resolvedAt: isoTimestamp(),
     outcome: queueOutcomeEnum(),
     chargeId: uuid(),
+    outcomeReason: text(),
+    version: integer().notNull().default(1),
+    assignedTo: uuid(),
+    assignedBy: uuid(),
+    assignedAt: isoTimestamp(),
+    checkedAt: isoTimestamp(),
+    chargedAt: isoTimestamp(),
   },
   (table) => [
     createOperatorForeignKey(table, table.zoneId, zones),
     createOperatorForeignKey(table, table.resolvedBy, users),
+    createOperatorForeignKey(table, table.assignedTo, users),
+    createOperatorForeignKey(table, table.assignedBy, users),
     createOperatorForeignKey(table, table.chargeId, charges),
     unique("queue_items_external_key").on(table.operatorId, table.externalId),
     // A backward scan gives the console's order: open items first, and then newest first.
@@ -48,7 +57,7 @@ export const flags = pgTable(
       table.id,
     ),
     index("queue_items_open_plate_index")
-      .on(table.zoneId, table.plate)
+      .on(table.operatorId, table.plate)
       .where(sql`${table.status} = 'open'`),
     index("queue_items_resolved_index").on(table.operatorId, table.resolvedAt),
     check(

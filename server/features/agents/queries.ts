@@ -1,10 +1,11 @@
 import { type SQL, sql } from "drizzle-orm";
 
+import { MAX_LOCATING_ACCURACY_M } from "@shared/rules/agentRoute";
 import type { TimeRange } from "@shared/rules/time";
 import type { Agent, LiveAgent } from "@shared/schemas/agents";
 import type { Shift } from "@shared/schemas/shifts";
 
-import { activityEvents, agentLocations, shifts, users } from "../../db/schema";
+import { activityEvents, agentLocations, checks, shifts, users } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement, type Placeholders, scopeTable } from "../../db/statements";
 import { isEffectiveEvent } from "../shifts/queries";
@@ -21,10 +22,14 @@ const activityColumns = sql`${users.name}, to_json(today) as today,
 function joinActivity({ start, end, latestValidTime }: Placeholders<ActivityTimes>): SQL {
   return sql`
     left join lateral (
-      select ${activityEvents.type}, ${activityEvents.at} from ${scopeTable(activityEvents)}
-      where ${activityEvents.agentId} = ${users.id}
-        and ${activityEvents.at} <= ${latestValidTime} and ${isEffectiveEvent}
-      order by ${activityEvents.at} desc limit 1
+      (select ${activityEvents.type}::text, ${activityEvents.at} from ${scopeTable(activityEvents)}
+        where ${activityEvents.agentId} = ${users.id}
+          and ${activityEvents.at} <= ${latestValidTime} and ${isEffectiveEvent}
+        order by 2 desc limit 1)
+      union all
+      (select 'checks', ${checks.at} from ${scopeTable(checks)} where ${checks.agentId} = ${users.id}
+        order by 2 desc limit 1)
+      order by 2 desc limit 1
     ) last_activity on true
     cross join lateral (
       select count(*) filter (where ${activityEvents.type} = 'charge') as "chargeCount",
@@ -58,6 +63,7 @@ const selectOnDutyAgents = defineStatement(
     left join lateral (
       select * from ${scopeTable(agentLocations)}
       where ${agentLocations.agentId} = ${users.id} and ${agentLocations.at} >= ${shifts.onDutySince}
+        and ${agentLocations.accuracyM} <= ${MAX_LOCATING_ACCURACY_M}
       order by ${agentLocations.at} desc limit 1
     ) fix on true
     ${joinActivity(values)}

@@ -8,7 +8,7 @@ import {
   type ShiftCheckCount,
 } from "@shared/schemas/checks";
 
-import { checks, shifts } from "../../db/schema";
+import { checks, flags, shifts } from "../../db/schema";
 import { CURRENT_TIME } from "../../db/schema/columns";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import {
@@ -19,12 +19,14 @@ import {
 } from "../../db/statements";
 import { HttpError } from "../../http/HttpError";
 import type { ScheduledJob } from "../../jobs/job";
+import { isOpenFlag, updateFlags } from "../queue/queries";
 import { getLatestValidTime } from "../shifts/service";
 import { requireWritableZone } from "../zones/assignments";
 
 /** Enough for the shifts of one day. */
 const COUNTED_SHIFT_COUNT = 5;
 
+/** Returns the open flags of the checked vehicles. */
 const insertChecks = defineStatement(
   "insert_checks",
   ({
@@ -32,13 +34,22 @@ const insertChecks = defineStatement(
     checksJson,
     latestValidTime,
   }: Placeholders<{ agentId: string; checksJson: string; latestValidTime: string }>) =>
-    sql`insert into ${checks} (id, operator_id, agent_id, zone_id, plate, verdict, source, at, lat, lng)
+    sql<{
+      flagId: string;
+      checkedAt: string;
+    }>`with inserted_checks as (insert into ${checks} (id, operator_id, agent_id, zone_id, plate, verdict, source, at, lat, lng)
       select id, ${scopeOperatorId}::uuid, ${agentId}::uuid, "zoneId", plate, verdict, source,
         case when at > ${latestValidTime} then ${CURRENT_TIME} else at end, lat, lng
       from json_to_recordset(${checksJson}) as new_checks(id uuid, "zoneId" uuid, plate text,
         verdict verdict, source check_source, at timestamptz, lat float8, lng float8)
       order by id
-      on conflict do nothing`,
+      on conflict do nothing
+      returning plate, zone_id, at)
+    select ${flags.id} as "flagId", max(inserted_checks.at) as "checkedAt"
+    from inserted_checks join ${scopeTable(flags)} using (plate)
+    where ${isOpenFlag} and ${flags.flaggedAt} < inserted_checks.at
+      and ${flags.zoneId} = coalesce(inserted_checks.zone_id, ${flags.zoneId})
+    group by 1 order by 1`,
 );
 
 const selectCheckCounts = defineStatement(
@@ -90,11 +101,18 @@ export async function storeChecks(
   const validRecords = records.filter(
     ({ zoneId }) => zoneId === null || !errorsByZoneId.has(zoneId),
   );
-  await db.execute(insertChecks, {
+  const checkedFlags = await db.execute(insertChecks, {
     agentId,
     checksJson: JSON.stringify(validRecords),
     latestValidTime: getLatestValidTime(),
   });
+  for (const { flagId, checkedAt } of checkedFlags) {
+    await updateFlags(
+      db,
+      { checkedAt: sql`greatest(${flags.checkedAt}, ${checkedAt})` },
+      eq(flags.id, flagId),
+    );
+  }
 
   const [error] = errorsByZoneId.values();
   if (error) throw error;

@@ -1,8 +1,10 @@
-import { and, desc, eq, gte, lt, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, gte, lt, type SQL, sql } from "drizzle-orm";
+import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
+import { omit } from "es-toolkit";
 
 import type { TimeRange } from "@shared/rules/time";
 import type { Page } from "@shared/schemas/common";
-import { MAX_POLLED_ITEM_COUNT, type Flag, type Resolution } from "@shared/schemas/queue";
+import { type Flag, MAX_POLLED_ITEM_COUNT, type Resolution } from "@shared/schemas/queue";
 
 import { aggregateJson } from "../../db/json";
 import { createKeyset } from "../../db/pagination";
@@ -22,22 +24,11 @@ const isFlagZone = eq(zones.id, flags.zoneId);
 
 /** Selects a `Flag` from `flags`, without a join. */
 export const flagFields = {
-  id: flags.id,
-  operatorId: flags.operatorId,
-  plate: flags.plate,
-  zoneId: flags.zoneId,
+  ...omit(getTableColumns(flags), ["externalId", "assignedBy"]),
   zoneName: sql<string>`(select ${zones.name} from ${zones} where ${isFlagZone})`,
-  reason: flags.reason,
-  lat: flags.lat,
-  lng: flags.lng,
-  flaggedAt: flags.flaggedAt,
-  status: flags.status,
-  resolutionId: flags.resolutionId,
-  resolvedBy: flags.resolvedBy,
   resolvedByName: selectUserName(flags.resolvedBy),
-  resolvedAt: flags.resolvedAt,
-  outcome: flags.outcome,
-  chargeId: flags.chargeId,
+  assignedToName: selectUserName(flags.assignedTo),
+  assignedByName: selectUserName(flags.assignedBy),
 };
 
 /** A value for a `defineStatement` query: the newest open flags in scope, as a JSON array. */
@@ -86,37 +77,39 @@ export function listResolvedFlags(
   return listFlags(db, isInRange, cursor);
 }
 
+/** Changes and publishes the flags that match `condition`, and returns them. */
+export async function updateFlags(
+  db: ScopedDatabase,
+  values: PgUpdateSetSource<typeof flags>,
+  condition: SQL | undefined,
+): Promise<Flag[]> {
+  const changedFlags = await db
+    .update(flags, { ...values, version: sql`${flags.version} + 1` }, condition)
+    .returning(flagFields);
+  await publishRecords(db, "flags", changedFlags);
+  return changedFlags;
+}
+
 /** Resolves and publishes the flag, or returns undefined if it is not open. */
 export async function saveResolution(
   db: ScopedDatabase,
   flagId: string,
   { id, ...resolution }: Resolution & { resolvedBy: string },
 ): Promise<Flag | undefined> {
-  const [flag] = await db
-    .update(
-      flags,
-      { ...resolution, status: "resolved", resolutionId: id },
-      and(eq(flags.id, flagId), isOpenFlag),
-    )
-    .returning(flagFields);
-  if (flag) await publishRecords(db, "flags", [flag]);
+  const [flag] = await updateFlags(
+    db,
+    { ...resolution, status: "resolved", resolutionId: id },
+    and(eq(flags.id, flagId), isOpenFlag),
+  );
   return flag;
 }
 
 /** Withdraws the open flags that match `condition`, and returns them. */
-export async function withdrawFlags(
-  db: ScopedDatabase,
-  condition: SQL,
-  userId: string,
-): Promise<Flag[]> {
+export function withdrawFlags(db: ScopedDatabase, condition: SQL, userId: string): Promise<Flag[]> {
   // A resolved flag needs an outcome. Clients show one without a resolutionId as "Withdrawn".
-  const withdrawnFlags = await db
-    .update(
-      flags,
-      { status: "resolved", outcome: "gone", resolvedBy: userId, resolvedAt: CURRENT_TIME },
-      and(condition, isOpenFlag),
-    )
-    .returning(flagFields);
-  await publishRecords(db, "flags", withdrawnFlags);
-  return withdrawnFlags;
+  return updateFlags(
+    db,
+    { status: "resolved", outcome: "gone", resolvedBy: userId, resolvedAt: CURRENT_TIME },
+    and(condition, isOpenFlag),
+  );
 }

@@ -10,13 +10,11 @@ import { z } from "zod";
 import { SECOND_MS } from "@shared/rules/time";
 
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
+import { BYTE_ORDER_MARK } from "../../http/csv";
 
 /** An export holds one of the pool's 10 connections for as long as its client takes to read it. */
 export const MAX_CONCURRENT_EXPORT_COUNT = 3;
 const IDLE_TIMEOUT_MS = 30 * SECOND_MS;
-
-/** Without it, Excel does not read the file as UTF-8. */
-const BYTE_ORDER_MARK = "\uFEFF";
 
 const limitExports = pLimit(MAX_CONCURRENT_EXPORT_COUNT);
 

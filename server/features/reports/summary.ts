@@ -1,8 +1,9 @@
 import { count, gt, sql, type SQL, sum } from "drizzle-orm";
-import { groupBy, mapValues, orderBy, partition, pick, range, sumBy, uniqBy } from "es-toolkit";
+import { groupBy, mapValues, orderBy, partition, pick, sumBy, uniqBy } from "es-toolkit";
 
 import { isActive, isCounted } from "@shared/rules/chargeState";
-import { addCalendarDays, countCalendarDays, getDayRange } from "@shared/rules/time";
+import { listDays } from "@shared/rules/reportRange";
+import { getDayRange } from "@shared/rules/time";
 import type { ReportFilter, ReportSummary } from "@shared/schemas/reports";
 
 import { charges, zones } from "../../db/schema";
@@ -56,9 +57,10 @@ function sumAmounts(groups: ChargeGroup[]): ReportSummary["amounts"] {
 
 function countByDay(groups: ChargeGroup[], { from, to }: ReportFilter): ReportSummary["days"] {
   const groupsByDay = groupBy(groups, (group) => group.day);
-  return range(countCalendarDays(from, to))
-    .map((dayIndex) => addCalendarDays(from, dayIndex))
-    .map((day) => ({ day, chargeCount: countCharges(groupsByDay[day]) }));
+  return listDays({ from, to }).map((day) => ({
+    day,
+    chargeCount: countCharges(groupsByDay[day]),
+  }));
 }
 
 /** A code whose description was edited appears once, with the description of its first group. */

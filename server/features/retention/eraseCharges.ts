@@ -21,8 +21,7 @@ import { ERASED_PLATE, isHeldCharge } from "../charges/conditions";
 import { publishCases } from "../charges/publishCharges";
 import { updateObservation } from "../observations/queries";
 import { deletePhotos, type PhotoContext } from "../photos/service";
-import { flagFields } from "../queue/queries";
-import { publishRecords } from "../sync/events/publish";
+import { updateFlags } from "../queue/queries";
 
 const ERASED_TEXT = "Erased";
 
@@ -69,12 +68,14 @@ export async function eraseObservations(context: PhotoContext, condition: SQL): 
 
 /** Erases the resolved flags that satisfy `condition`. */
 export async function eraseFlags(transaction: ScopedDatabase, condition: SQL): Promise<void> {
-  const values = { plate: ERASED_PLATE, reason: ERASED_TEXT, lat: null, lng: null };
-  await publishRecords(
-    transaction,
-    "flags",
-    await transaction.update(flags, values, condition).returning(flagFields),
-  );
+  const values = {
+    plate: ERASED_PLATE,
+    reason: ERASED_TEXT,
+    outcomeReason: null,
+    lat: null,
+    lng: null,
+  };
+  await updateFlags(transaction, values, condition);
 }
 
 /** Removes what identifies the vehicle or the motorist from the charges `ids` and their records. */

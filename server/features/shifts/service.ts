@@ -1,6 +1,7 @@
 import { and, eq, gte, isNull, lt, or } from "drizzle-orm";
 import { isEqual, pick } from "es-toolkit";
 
+import { getBreakStart } from "@shared/rules/shiftBreaks";
 import { MINUTE_MS, type TimeRange, toTimestamp } from "@shared/rules/time";
 import type { Shift, ShiftEvent } from "@shared/schemas/shifts";
 
@@ -21,6 +22,7 @@ import { requireRow } from "../../db/requireRow";
 import { activityEvents, shifts } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import type { ScheduledJob } from "../../jobs/job";
+import { releaseClaims } from "../queue/claims";
 import { publishRecords } from "../sync/events/publish";
 
 const MAX_CLOCK_ERROR_MS = MINUTE_MS;
@@ -57,7 +59,12 @@ async function updateShift(
   const hasChanged = !isEqual(state, pick(shift, ["endedAt", "endReason", "breaks"]));
   const values = { ...state, lastRecordAt, version: shift.version + Number(hasChanged) };
   await transaction.update(shifts, values, eq(shifts.id, shift.id));
-  if (hasChanged) await publishRecords(transaction, "shifts", [toShift({ ...shift, ...values })]);
+  if (!hasChanged) return;
+
+  await publishRecords(transaction, "shifts", [toShift({ ...shift, ...values })]);
+  const stoppedAt = state.endedAt ?? getBreakStart(state.breaks);
+  if (stoppedAt && state.endReason !== "continued")
+    await releaseClaims(transaction, shift.agentId, stoppedAt);
 }
 
 async function insertShift(
@@ -152,23 +159,22 @@ export async function findOpenShift(db: ScopedDatabase, agentId: string): Promis
   return latestShift?.endedAt === null ? latestShift : null;
 }
 
-/** Lists the agent's shifts that overlap `range`, oldest first, with a current `lastRecordAt`. */
+/** Lists the shifts of `agentId`, or of every agent, that overlap `range`, with a current `lastRecordAt`. */
 export async function listShiftsInRange(
   db: ScopedDatabase,
-  agentId: string,
+  agentId: string | undefined,
   range: TimeRange,
 ): Promise<ShiftRow[]> {
-  await closeTimedOutShifts(db, agentId);
   const overlapsRange = and(
     lt(shifts.startedAt, range.end),
     or(isNull(shifts.endedAt), gte(shifts.endedAt, range.start)),
   );
-  const rows = await listShifts(db, and(eq(shifts.agentId, agentId), overlapsRange));
-  return Promise.all(
-    rows.map(async (shift) =>
-      shift.endedAt
-        ? shift
-        : { ...shift, lastRecordAt: await getLastRecordTime(db, shift, getLatestValidTime()) },
-    ),
+  const rows = await listShifts(
+    db,
+    and(agentId ? eq(shifts.agentId, agentId) : undefined, overlapsRange),
   );
+  for (const shift of rows.filter(({ endedAt }) => endedAt === null)) {
+    shift.lastRecordAt = await getLastRecordTime(db, shift, getLatestValidTime());
+  }
+  return rows;
 }

@@ -2,15 +2,16 @@ import { round } from "es-toolkit";
 
 import { findPositionAt, getTotalMs, splitRoute } from "@shared/rules/agentRoute";
 import { getCoordinates } from "@shared/rules/geometry";
-import { subtractBreaks } from "@shared/rules/shiftBreaks";
 import { type TimeRange, toTimestamp } from "@shared/rules/time";
 import type { Coordinates } from "@shared/schemas/common";
 import type { AgentLocation } from "@shared/schemas/locations";
 import type { Timeline, TimelineEvent } from "@shared/schemas/timeline";
 
-import { getDutyPeriods, type TimelineShift } from "./dutyPeriods";
+import { getDutyPeriods, getWorkPeriods, type TimelineShift } from "./dutyPeriods";
 import { getEventTotals, getHourlyActivity } from "./eventMetrics";
+import { selectReliableFixes } from "./reliableFixes";
 import { findGaps, getRouteDistanceM, getZoneTimes } from "./routeMetrics";
+import { findVisits } from "./visits";
 import { createZoneLocator, type FindZoneName, type ZoneArea } from "../zones/zoneLocator";
 
 /** About 0.1 m. Further digits are noise, which does not compress. */
@@ -48,9 +49,18 @@ function locateEvent(
 export function buildTimeline(records: DayRecords, day: TimeRange, nowMs: number): Timeline {
   const { events, fixes, shifts, zones } = records;
   const findZoneName = createZoneLocator(zones);
-  const { dutyPeriods, breaks } = getDutyPeriods(shifts, day, toTimestamp(nowMs));
-  const workPeriods = subtractBreaks(dutyPeriods, breaks);
-  const segments = splitRoute(fixes.map(roundFix), workPeriods);
+  const now = toTimestamp(nowMs);
+  const { dutyPeriods, breaks } = getDutyPeriods(shifts, day, now);
+  const workPeriods = getWorkPeriods({ dutyPeriods, breaks });
+  // Time on duty stops at an open shift's last record, but a gap runs on.
+  const periodsUntilNow = getWorkPeriods(
+    getDutyPeriods(
+      shifts.map((shift) => ({ ...shift, lastRecordAt: now })),
+      day,
+      now,
+    ),
+  );
+  const segments = splitRoute(selectReliableFixes(fixes).map(roundFix), workPeriods);
   const route = segments.flat();
 
   return {
@@ -58,7 +68,11 @@ export function buildTimeline(records: DayRecords, day: TimeRange, nowMs: number
     route,
     dutyPeriods,
     breaks,
-    gaps: findGaps(route, workPeriods, findZoneName),
+    gaps: findGaps(route, periodsUntilNow, findZoneName).map((gap) => ({
+      ...gap,
+      isRunning: gap.end === now,
+    })),
+    visits: findVisits({ route, events, zones }, workPeriods, findZoneName),
     summary: {
       ...getEventTotals(events),
       onDutyMs: getTotalMs(workPeriods),

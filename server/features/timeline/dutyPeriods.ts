@@ -1,4 +1,4 @@
-import { getBreakStart } from "@shared/rules/shiftBreaks";
+import { getBreakStart, subtractBreaks } from "@shared/rules/shiftBreaks";
 import type { TimeRange } from "@shared/rules/time";
 import type { Shift, ShiftEndReason } from "@shared/schemas/shifts";
 import type { DutyPeriod, Timeline } from "@shared/schemas/timeline";
@@ -34,6 +34,20 @@ function clipToDay<Range extends TimeRange>(ranges: Range[], day: TimeRange): Ra
       start: range.start < day.start ? day.start : range.start,
       end: range.end < day.end ? range.end : day.end,
     }));
+}
+
+/** Returns the time on duty without breaks. A change of phone does not divide it. */
+export function getWorkPeriods({
+  dutyPeriods,
+  breaks,
+}: Pick<Timeline, "dutyPeriods" | "breaks">): TimeRange[] {
+  const workPeriods: TimeRange[] = [];
+  for (const period of subtractBreaks(dutyPeriods, breaks)) {
+    const previousPeriod = workPeriods.at(-1);
+    if (previousPeriod?.end === period.start) previousPeriod.end = period.end;
+    else workPeriods.push(period);
+  }
+  return workPeriods;
 }
 
 /** Returns the parts of `shifts`, and of their breaks, that fall on `day`. */

@@ -55,7 +55,7 @@ const serviceJson = buildJsonObject({
   method: serviceRecords.method,
 });
 
-const resolutionJson = buildJsonObject({
+const flagJson = buildJsonObject({
   chargeId: flags.chargeId,
   zoneName: zones.name,
   plate: flags.plate,
@@ -78,7 +78,7 @@ export const eventDetails = sql`case ${activityEvents.type}
   when 'service' then (
     select ${serviceJson} from ${serviceRecords} join ${charges} on ${charges.id} = ${serviceRecords.chargeId}
     where ${serviceRecords.id} = ${activityEvents.refId})
-  when 'resolve' then (
-    select ${resolutionJson} from ${flags} join ${zones} on ${zones.id} = ${flags.zoneId}
+  else (
+    select ${flagJson} from ${flags} join ${zones} on ${zones.id} = ${flags.zoneId}
     where ${flags.id} = ${activityEvents.refId})
   end`;

@@ -4,7 +4,7 @@ import type { AgentLocation } from "@shared/schemas/locations";
 import type { TimelineEvent } from "@shared/schemas/timeline";
 
 import { eventDetails } from "./eventDetails";
-import { activityEvents, agentLocations } from "../../db/schema";
+import { activityEvents, agentLocations, observations, zones } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineStatement, type Placeholders, scopeTable } from "../../db/statements";
 import { type AgentPeriod, isEffectiveEvent, isInAgentPeriod } from "../shifts/queries";
@@ -23,6 +23,20 @@ const selectEvents = defineStatement(
     from ${scopeTable(activityEvents)}
     where ${isInAgentPeriod(activityEvents, agentDay)} and ${isEffectiveEvent}
     order by ${activityEvents.at}, ${activityEvents.receivedAt}, ${activityEvents.type}`,
+);
+
+const selectObservations = defineStatement(
+  "select_timeline_observations",
+  ({
+    agentId,
+    start,
+    end,
+  }: Placeholders<AgentPeriod>) => sql<TimelineEvent>`select ${observations.id}, ${observations.agentId} as "agentId",
+      'observation' as type, ${observations.id} as "refId", ${observations.plate}, ${zones.name} as "zoneName",
+      ${observations.startedAt} as at, ${observations.startedAt} as "receivedAt", null as lat, null as lng
+    from ${scopeTable(observations)} join ${zones} on ${zones.id} = ${observations.zoneId}
+    where ${observations.agentId} = ${agentId}
+      and ${observations.startedAt} >= ${start} and ${observations.startedAt} < ${end}`,
 );
 
 const selectFixes = defineStatement(
@@ -46,6 +60,13 @@ export async function listEvents(
     ({ details, ...event }) =>
       ({ ...event, lat: null, lng: null, zoneName: null, ...details }) as TimelineEvent,
   );
+}
+
+export function listObservationEvents(
+  db: ScopedDatabase,
+  agentDay: AgentPeriod,
+): Promise<TimelineEvent[]> {
+  return db.execute(selectObservations, agentDay);
 }
 
 export function listFixes(db: ScopedDatabase, agentDay: AgentPeriod): Promise<AgentLocation[]> {

@@ -19,7 +19,7 @@ export function findGaps(
   route: AgentLocation[],
   dutyPeriods: TimeRange[],
   findZoneName: FindZoneName,
-): LocationGap[] {
+): Omit<LocationGap, "isRunning">[] {
   return dutyPeriods
     .flatMap((period) =>
       getConsecutivePairs([

@@ -5,11 +5,11 @@ import type { Timeline } from "@shared/schemas/timeline";
 
 import { buildTimeline } from "./buildTimeline";
 import { listCheckRuns } from "./checkRuns";
-import { listEvents, listFixes } from "./queries";
+import { listEvents, listFixes, listObservationEvents } from "./queries";
 import { requireRow } from "../../db/requireRow";
 import { users } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { listShiftsInRange } from "../shifts/service";
+import { closeTimedOutShifts, listShiftsInRange } from "../shifts/service";
 import { listZoneAreas } from "../zones/zoneLocator";
 
 /** An officer can read only their own. */
@@ -19,15 +19,26 @@ export async function getTimeline(
   day: TimeRange,
 ): Promise<Timeline> {
   await requireRow(db, users, agentId);
+  await closeTimedOutShifts(db, agentId);
+  return loadTimeline(db, agentId, day);
+}
+
+/** It writes nothing, and so takes no lock. */
+export async function loadTimeline(
+  db: ScopedDatabase,
+  agentId: string,
+  day: TimeRange,
+): Promise<Timeline> {
   const agentDay = { agentId, ...day };
-  const [actions, checkRuns, fixes, shifts, zones] = await Promise.all([
+  const [actions, observations, checkRuns, fixes, shifts, zones] = await Promise.all([
     listEvents(db, agentDay),
+    listObservationEvents(db, agentDay),
     listCheckRuns(db, agentDay),
     listFixes(db, agentDay),
     listShiftsInRange(db, agentId, day),
     // An officer sees the same zone names as their supervisor.
     listZoneAreas(db.widenToOperator(), day.start),
   ]);
-  const events = sortBy([...actions, ...checkRuns], ["at"]);
+  const events = sortBy([...actions, ...observations, ...checkRuns], ["at"]);
   return buildTimeline({ events, fixes, shifts, zones }, day, Date.now());
 }

@@ -4,10 +4,11 @@ import { findZonesContainingPoint, getBounds } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
 import type { Zone } from "@shared/schemas/zones";
 
+import { pickColumns } from "../../db/rows";
 import { zones } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 
-export type ZoneArea = Pick<Zone, "name" | "polygon">;
+export type ZoneArea = Pick<Zone, "id" | "name" | "polygon">;
 
 /** Returns the name of the smallest zone that contains `position`, or null. */
 export type FindZoneName = (position: Coordinates | null) => string | null;
@@ -34,5 +35,5 @@ export function createZoneLocator(areas: ZoneArea[]): FindZoneName {
 /** Lists the zones that had not been archived at the time `at`. */
 export async function listZoneAreas(db: ScopedDatabase, at: string): Promise<ZoneArea[]> {
   const isInUse = or(isNull(zones.archivedAt), gt(zones.archivedAt, at));
-  return db.select({ name: zones.name, polygon: zones.polygon }, zones, isInUse);
+  return db.select(pickColumns(zones, ["id", "name", "polygon"]), zones, isInUse);
 }

@@ -1,4 +1,3 @@
-import { stringify } from "csv-stringify/sync";
 import { capitalize } from "es-toolkit";
 
 import { listRecordFields } from "@shared/schemas/console/importFields";
@@ -6,15 +5,9 @@ import type { ListedRow } from "@shared/schemas/console/imports";
 
 import { formatChanges, formatRowErrors, formatSkippedRows } from "./listedRows";
 import type { ImportPlan } from "./planImport";
+import { BYTE_ORDER_MARK, formatCsvLine } from "../../http/csv";
 import { forEachYielding } from "../forEachYielding";
 import type { Importer, ImportSource } from "../importers/importer";
-
-/** Without it, Excel does not read the file as UTF-8. */
-const BYTE_ORDER_MARK = "\uFEFF";
-
-function formatCsvLine(cells: (string | undefined)[]): string {
-  return stringify([cells], { escape_formulas: true, quoted_match: /[\r\n]/ });
-}
 
 /** Has the file's own columns, so that it can be corrected and imported. */
 export async function buildInvalidRowsCsv<Values>(

@@ -1,0 +1,93 @@
+import { sortBy } from "es-toolkit";
+
+import { getElapsedMs, MIN_GAP_MS } from "@shared/rules/agentRoute";
+import { MINUTE_MS, type TimeRange } from "@shared/rules/time";
+import type { AgentLocation } from "@shared/schemas/locations";
+import type { TimelineEvent, ZoneVisit } from "@shared/schemas/timeline";
+
+import type { FindZoneName, ZoneArea } from "../zones/zoneLocator";
+
+/** Less time in a zone, without a check or another action, is passing through. */
+const MIN_VISIT_MS = 5 * MINUTE_MS;
+
+/** A visit ends after this long elsewhere, or this long without any record. */
+const MAX_ABSENCE_MS = 10 * MINUTE_MS;
+const MAX_SILENCE_MS = 30 * MINUTE_MS;
+
+/** These happen in their zone, even where there is no GPS. A flag can be resolved from anywhere. */
+const LOCAL_ACTION_TYPES: TimelineEvent["type"][] = ["checks", "charge", "observation", "pin"];
+
+interface Sighting {
+  start: string;
+  end: string;
+  zoneName: string | null;
+  isAction: boolean;
+}
+
+interface Stay extends Sighting {
+  presenceMs: number;
+}
+
+/** Joins each zone's `sightings`, so that GPS drift across a boundary does not divide a stay. */
+function listStays(sightings: Sighting[]): Stay[] {
+  const stays: Stay[] = [];
+  let previous: { stay: Stay; at: string } | undefined;
+  for (const sighting of sightings) {
+    const elapsedMs = previous ? getElapsedMs(previous.at, sighting.start) : 0;
+    if (previous && elapsedMs < MIN_GAP_MS) previous.stay.presenceMs += elapsedMs;
+
+    let stay = stays.findLast(({ zoneName }) => zoneName === sighting.zoneName);
+    const maxPauseMs = stay === previous?.stay ? MAX_SILENCE_MS : MAX_ABSENCE_MS;
+    if (!stay || getElapsedMs(stay.end, sighting.start) >= maxPauseMs) {
+      stay = { ...sighting, presenceMs: 0 };
+      stays.push(stay);
+    }
+    if (sighting.end > stay.end) stay.end = sighting.end;
+    stay.isAction ||= sighting.isAction;
+    previous = { stay, at: sighting.start };
+  }
+  return stays;
+}
+
+interface VisitRecords {
+  route: AgentLocation[];
+  events: TimelineEvent[];
+  zones: ZoneArea[];
+}
+
+/** Returns the agent's visits to zones during `workPeriods`, by their start. */
+export function findVisits(
+  { route, events, zones }: VisitRecords,
+  workPeriods: TimeRange[],
+  findZoneName: FindZoneName,
+): ZoneVisit[] {
+  const sightings: Sighting[] = sortBy(
+    [
+      ...route.map((fix) => ({
+        start: fix.at,
+        end: fix.at,
+        zoneName: findZoneName(fix),
+        isAction: false,
+      })),
+      ...events
+        .filter(({ type }) => LOCAL_ACTION_TYPES.includes(type))
+        .map((event) => ({
+          start: event.at,
+          end: event.type === "checks" ? event.endedAt : event.at,
+          zoneName: event.zoneName,
+          isAction: true,
+        })),
+    ],
+    ["start"],
+  );
+
+  return workPeriods
+    .flatMap((period) =>
+      listStays(sightings.filter(({ start }) => start >= period.start && start <= period.end)),
+    )
+    .filter(({ isAction, presenceMs }) => isAction || presenceMs >= MIN_VISIT_MS)
+    .flatMap(({ start, end, zoneName }) => {
+      const zone = zones.find(({ name }) => name === zoneName);
+      return zone ? { start, end, zoneId: zone.id, zoneName: zone.name } : [];
+    });
+}
