@@ -19,7 +19,7 @@ const config: ExpoConfig = {
   name: "Kerbline",
   slug: "kerbline",
   scheme: "kerbline",
-  version: "1.0.0",
+  version: "1.1.0",
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",

@@ -5,6 +5,7 @@ import { defineConfig } from "@playwright/test";
 
 import { PREVIEW_URL } from "./test/e2e/support/addresses";
 
+const DEPLOYMENT_TESTS = ["goLive.spec.ts", "tls.spec.ts"];
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
 
 /** Undefined selects the browser that `npx playwright install chromium` downloads. */
@@ -23,8 +24,8 @@ export default defineConfig({
   // The phone app's files share a test login, so they run one at a time.
   projects: [
     { name: "console", testMatch: "console*.spec.ts", workers: 1 },
-    { name: "deployment", testMatch: "goLive.spec.ts" },
-    { name: "phone", testIgnore: ["console*.spec.ts", "goLive.spec.ts"], workers: 1 },
+    { name: "deployment", testMatch: DEPLOYMENT_TESTS },
+    { name: "phone", testIgnore: ["console*.spec.ts", ...DEPLOYMENT_TESTS], workers: 1 },
   ],
   retries: process.env.CI ? 1 : 0,
   timeout: 180_000,

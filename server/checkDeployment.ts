@@ -1,14 +1,21 @@
-import { constants } from "node:fs";
-import { access, mkdir } from "node:fs/promises";
+import { attemptAsync, noop } from "es-toolkit";
 
 import { hasPendingMigrations } from "./db/migrate";
+import { photos } from "./db/schema";
 import type { Dependencies } from "./dependencies";
-import { MEDIA_DIRECTORY_MODE } from "./features/photos/photoStorage";
 
-async function ensureMediaDirectory(mediaDirectory: string): Promise<void> {
+async function ensureMediaDirectory({
+  database,
+  photoStorage,
+}: Pick<Dependencies, "database" | "photoStorage">): Promise<void> {
+  const [storageError] = await attemptAsync(photoStorage.checkStorage);
+  const [photo] = await database.select({ remoteKey: photos.remoteKey }).from(photos).limit(1);
+  if (storageError && photo && !(await photoStorage.readPhoto(photo.remoteKey).catch(noop))) {
+    throw new Error("MEDIA_DIRECTORY lacks the photos of DATABASE_URL. Is it mounted?");
+  }
+
   try {
-    await mkdir(mediaDirectory, { recursive: true, mode: MEDIA_DIRECTORY_MODE });
-    await access(mediaDirectory, constants.R_OK | constants.W_OK | constants.X_OK);
+    await photoStorage.initialiseStorage();
   } catch (cause) {
     throw new Error("MEDIA_DIRECTORY is not a writable directory", { cause });
   }
@@ -16,13 +23,13 @@ async function ensureMediaDirectory(mediaDirectory: string): Promise<void> {
 
 /** Throws at start-up for a fault that would otherwise first appear as a 500 response. */
 export async function checkDeployment({
-  config,
   database,
-}: Pick<Dependencies, "config" | "database">): Promise<void> {
+  photoStorage,
+}: Pick<Dependencies, "database" | "photoStorage">): Promise<void> {
   if (await hasPendingMigrations(database)) {
     throw new Error(
       "The database at DATABASE_URL has pending migrations. Run `npm run db:migrate`.",
     );
   }
-  await ensureMediaDirectory(config.MEDIA_DIRECTORY);
+  await ensureMediaDirectory({ database, photoStorage });
 }

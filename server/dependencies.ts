@@ -1,7 +1,7 @@
 import type { Logger } from "pino";
 
 import type { Config } from "./config";
-import { connectDatabase, type Database } from "./db/database";
+import { connectDatabase, type Database, REQUEST_TIMEOUTS } from "./db/database";
 import { createFilePhotoStorage, type PhotoStorage } from "./features/photos/photoStorage";
 import { createRateLimiter, type RateLimiter } from "./http/rateLimiter";
 import { createLogger } from "./logger";
@@ -18,7 +18,7 @@ export interface Dependencies {
 
 export function createDependencies(config: Config): Dependencies {
   const logger = createLogger(config.LOG_LEVEL);
-  const database = connectDatabase(config.DATABASE_URL, logger);
+  const database = connectDatabase(config.DATABASE_URL, logger, REQUEST_TIMEOUTS);
   return {
     config,
     logger,

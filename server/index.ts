@@ -1,5 +1,9 @@
 import { once } from "node:events";
 
+import { withTimeout } from "es-toolkit";
+
+import { SECOND_MS } from "@shared/rules/time";
+
 import { createApp } from "./app";
 import { checkDeployment } from "./checkDeployment";
 import { runCommand } from "./cli/runCommand";
@@ -7,6 +11,9 @@ import { configSchema, parseEnvironment } from "./config";
 import { createDependencies } from "./dependencies";
 import { startJobWorker } from "./jobs/worker";
 import { startServer } from "./startServer";
+
+/** After this, the process exits with status 1, whatever it still waits for. */
+const SHUTDOWN_TIMEOUT_MS = 12 * SECOND_MS;
 
 runCommand(async () => {
   const dependencies = createDependencies(parseEnvironment(configSchema, process.env));
@@ -18,7 +25,6 @@ runCommand(async () => {
 
   // If the worker ends by itself, `stop` rejects and the process exits, so that it gets restarted.
   await Promise.race([stopSignal, jobWorker.promise]);
-  await jobWorker.stop();
-  await stopServer();
+  await withTimeout(() => jobWorker.stop().then(stopServer), SHUTDOWN_TIMEOUT_MS);
   dependencies.logger.info("Server stopped");
 });

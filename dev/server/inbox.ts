@@ -2,7 +2,7 @@ import { once } from "node:events";
 import type { AddressInfo } from "node:net";
 
 import { simpleParser } from "mailparser";
-import { SMTPServer } from "smtp-server";
+import { SMTPServer, type SMTPServerOptions } from "smtp-server";
 
 export interface ReceivedEmail {
   to: string;
@@ -21,7 +21,10 @@ export interface Inbox {
 }
 
 /** Starts an SMTP server on a free loopback port. It keeps every email and delivers none. */
-export async function startInbox(onEmail?: (email: ReceivedEmail) => void): Promise<Inbox> {
+export async function startInbox(
+  onEmail?: (email: ReceivedEmail) => void,
+  options?: SMTPServerOptions,
+): Promise<Inbox> {
   const emails: ReceivedEmail[] = [];
   let connectionError: Error | undefined;
   const smtpServer = new SMTPServer({
@@ -29,6 +32,7 @@ export async function startInbox(onEmail?: (email: ReceivedEmail) => void): Prom
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
+    ...options,
     onData: (stream, { envelope }, callback) => {
       simpleParser(stream).then(({ subject = "", text = "" }) => {
         const to = envelope.rcptTo.map(({ address }) => address).join(", ");

@@ -43,6 +43,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
     }),
   );
   await applyMigrations(dependencies.database);
+  await dependencies.photoStorage.initialiseStorage();
   const db = await seedDatabase(dependencies);
 
   const app = express();

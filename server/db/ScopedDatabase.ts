@@ -25,6 +25,7 @@ import {
 import { buildCopyCommand } from "./copyCommand";
 import { createOrm, type Database } from "./database";
 import type { Statement } from "./statements";
+import { OperatorQueue } from "../http/OperatorQueue";
 
 /** The query types omit `where`, because a second call would replace the scope's condition. */
 type ScopedSelect<Fields extends SelectedFields, Table extends PgTable> = PgSelectWithout<
@@ -34,6 +35,9 @@ type ScopedSelect<Fields extends SelectedFields, Table extends PgTable> = PgSele
 >;
 type ScopedUpdate<Table extends PgTable> = Omit<PgUpdateBase<Table, NodePgQueryResultHKT>, "where">;
 type ScopedDelete<Table extends PgTable> = Omit<PgDeleteBase<Table, NodePgQueryResultHKT>, "where">;
+
+/** Only a transaction waits long for a lock, so one operator's waiting requests cannot take the pool. */
+const transactionQueue = new OperatorQueue({ maxRunningCount: 6, maxWaitingCount: 2000 });
 
 export type NewRow<Table extends OperatorTable> = Omit<InferInsertModel<Table>, "operatorId">;
 
@@ -94,28 +98,31 @@ export class ScopedDatabase {
 
     const client = await pool.connect();
     try {
+      // The statement lasts for as long as the client takes to read the file.
+      await client.query("set statement_timeout = 0");
       await readCsv(client.query(copyTo(buildCopyCommand(query))));
-    } catch (error) {
-      // Destroying the connection stops an unfinished COPY, and keeps it out of the pool.
+    } finally {
+      // Destroying the connection stops an unfinished COPY, and keeps that setting out of the pool.
       client.release(true);
-      throw error;
     }
-    client.release();
   }
 
   /** Runs `callback` in a transaction. Inside a transaction, it joins that transaction. */
   async runTransaction<Result>(callback: (db: ScopedDatabase) => Promise<Result>): Promise<Result> {
-    if (!(this.database.$client instanceof Pool)) return callback(this);
+    const pool = this.database.$client;
+    if (!(pool instanceof Pool)) return callback(this);
 
-    const client = await this.database.$client.connect();
-    try {
-      const connection = createOrm(client);
-      return await connection.transaction(() =>
-        callback(new ScopedDatabase(connection, this.scope)),
-      );
-    } finally {
-      client.release();
-    }
+    return transactionQueue.runTask(this.scope.operatorId, async () => {
+      const client = await pool.connect();
+      try {
+        const connection = createOrm(client);
+        return await connection.transaction(() =>
+          callback(new ScopedDatabase(connection, this.scope)),
+        );
+      } finally {
+        client.release();
+      }
+    });
   }
 
   /** Lifts an officer's limits, for server rules that depend on rows the officer cannot read. */

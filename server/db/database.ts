@@ -2,7 +2,7 @@ import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import { type ClientBase, Pool, type PoolClient, TypeOverrides, types } from "pg";
 import type { Logger } from "pino";
 
-import { SECOND_MS, toTimestamp } from "@shared/rules/time";
+import { MINUTE_MS, SECOND_MS, toTimestamp } from "@shared/rules/time";
 
 /** Unscoped access. Authenticated routes receive a `ScopedDatabase` instead. */
 export type Database<Client = Pool> = NodePgDatabase & { $client: Client };
@@ -13,11 +13,30 @@ export type Database<Client = Pool> = NodePgDatabase & { $client: Client };
  */
 const SESSION_SETTINGS = "set TimeZone = 'UTC'; set DateStyle = 'ISO'";
 
+export const POOL_SIZE = 16;
+
+/** A frozen process loses its locks when its idle transaction is ended. */
+export const REQUEST_TIMEOUTS = {
+  lock_timeout: "15s",
+  idle_in_transaction_session_timeout: "30s",
+  statement_timeout: "60s",
+};
+
 export function createOrm<Client extends Pool | PoolClient>(client: Client): Database<Client> {
   return drizzle({ client, casing: "snake_case" }) as Database<Client>;
 }
 
-export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+/** A migration needs no `timeouts`. */
+export function connectDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  timeouts: Partial<typeof REQUEST_TIMEOUTS> = {},
+): Database {
+  const settings = [
+    SESSION_SETTINGS,
+    ...Object.entries(timeouts).map(([name, value]) => `set ${name} = '${value}'`),
+  ].join("; ");
+
   // Prepared statements then return these types in the same form as Drizzle queries do.
   const typeOverrides = new TypeOverrides();
   typeOverrides.setTypeParser(types.builtins.TIMESTAMPTZ, toTimestamp);
@@ -25,10 +44,13 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
 
   const poolConfig = {
     connectionString: databaseUrl,
+    max: POOL_SIZE,
+    // A new connection has to prepare and plan each statement again.
+    idleTimeoutMillis: 10 * MINUTE_MS,
     connectionTimeoutMillis: 10 * SECOND_MS,
     types: typeOverrides,
     // The pool awaits this promise, although @types/pg declares a void result.
-    onConnect: (client: ClientBase) => client.query(SESSION_SETTINGS),
+    onConnect: (client: ClientBase) => client.query(settings),
   };
   const pool = new Pool(poolConfig);
 

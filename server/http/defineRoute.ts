@@ -13,6 +13,7 @@ import {
 } from "@shared/schemas/endpoint";
 
 import { authenticateRequest } from "./authentication";
+import type { OperatorQueue } from "./OperatorQueue";
 import { parseBodyInput, parseInput } from "./parseInput";
 import type { Database } from "../db/database";
 import { ScopedDatabase } from "../db/ScopedDatabase";
@@ -38,6 +39,8 @@ interface RouteOptions {
   bodyParser?: RequestHandler;
   /** An array of the body. Its valid items are handled before the 400 that names the others. */
   batchField?: string;
+  /** For heavy work. A request waits here, before its body is read. */
+  queue?: OperatorQueue;
 }
 
 const parseDefaultBody = json({ limit: "100kb" });
@@ -46,7 +49,7 @@ async function getAccessContext(
   request: Request,
   requirement: Pick<Endpoint, "access" | "apiKeyScope">,
   dependencies: Dependencies,
-): Promise<object> {
+): Promise<{ unscopedDatabase?: Database; db?: ScopedDatabase; principal?: object }> {
   if (requirement.access === "public") return { unscopedDatabase: dependencies.database };
   const { principal, scope } = await authenticateRequest(request, requirement, dependencies);
   return { principal, db: new ScopedDatabase(dependencies.database, scope) };
@@ -60,19 +63,20 @@ async function getAccessContext(
 export function defineRoute<E extends Endpoint>(
   endpoint: E,
   handleRequest: (context: RouteContext<E>) => Promise<EndpointResponse<E>>,
-  { bodyParser = parseDefaultBody, batchField }: RouteOptions = {},
+  { bodyParser = parseDefaultBody, batchField, queue }: RouteOptions = {},
 ): Route {
   const parseBody = promisify(bodyParser);
 
   function createHandler(dependencies: Dependencies, access: Access): RequestHandler {
     const otherDependencies = omit(dependencies, ["database"]);
 
-    return async (request, response) => {
-      const accessContext = await getAccessContext(
-        request,
-        { access, apiKeyScope: endpoint.apiKeyScope },
-        dependencies,
-      );
+    async function sendResponse(
+      request: Request,
+      response: Response,
+      accessContext: object,
+    ): Promise<void> {
+      // The client can disconnect while the request waits.
+      if (response.destroyed) return;
       const params = endpoint.params && parseInput(endpoint.params, request.params, "path");
       const query = endpoint.query && parseInput(endpoint.query, request.query, "query");
       if (endpoint.body) await parseBody(request, response);
@@ -92,6 +96,18 @@ export function defineRoute<E extends Endpoint>(
 
       if (endpoint.response) response.json(result);
       else if (!endpoint.responseMediaType) response.status(204).end();
+    }
+
+    return async (request, response) => {
+      const accessContext = await getAccessContext(
+        request,
+        { access, apiKeyScope: endpoint.apiKeyScope },
+        dependencies,
+      );
+      const task = (): Promise<void> => sendResponse(request, response, accessContext);
+      await (queue && accessContext.db
+        ? queue.runTask(accessContext.db.scope.operatorId, task)
+        : task());
     };
   }
 

@@ -7,6 +7,15 @@ import { HttpError, RateLimitError } from "./HttpError";
 /** Express and its body parsers mark an invalid request with a 4xx `status`. */
 const requestErrorSchema = z.object({ status: z.int().min(400).max(499), message: z.string() });
 
+const disconnectionErrorSchema = z.object({
+  code: z.enum(["ERR_STREAM_PREMATURE_CLOSE", "ERR_STREAM_UNABLE_TO_PIPE"]),
+});
+
+/** Rethrows `error`, unless the client left during a streamed response. */
+export function ignoreDisconnection(error: unknown): void {
+  if (!disconnectionErrorSchema.safeParse(error).success) throw error;
+}
+
 /** Returns the response for an error that the request caused, or null for an unexpected error. */
 export function toHttpError(error: unknown): HttpError | null {
   if (error instanceof HttpError) return error;

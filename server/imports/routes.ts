@@ -22,10 +22,10 @@ const ROUTE_OPTIONS = { bodyParser: createFileUploadParser(MAX_IMPORT_BYTES) };
 const MAX_FILE_NAME_LENGTH = 200;
 
 function readUpload(request: Request, entity: ImportEntity): Upload {
-  const content = requireUploadedFile(request);
-  const givenName = request.file?.originalname.slice(0, MAX_FILE_NAME_LENGTH);
-  const name = givenName?.replace(/[\p{Control}\p{Surrogate}]/gu, "") || entity;
-  return { entity, file: { name, content } };
+  const file = requireUploadedFile(request);
+  const name =
+    file.name.slice(0, MAX_FILE_NAME_LENGTH).replace(/[\p{Control}\p{Surrogate}]/gu, "") || entity;
+  return { entity, file: { ...file, name } };
 }
 
 async function streamImport(context: RouteContext<typeof streamImportEndpoint>): Promise<void> {

@@ -21,11 +21,8 @@ import { type ImportPlan, planImport } from "./plan/planImport";
 import { imports } from "../db/schema";
 import type { NewRow, ScopedDatabase } from "../db/ScopedDatabase";
 import { recordChange } from "../features/changeLog/auditLog";
-import {
-  type ConsoleContext,
-  lockCollection,
-  runUnqueuedChange,
-} from "../features/changeLog/changes";
+import { type ConsoleContext, lockCollection, runChange } from "../features/changeLog/changes";
+import type { UploadedFile } from "../http/fileUpload";
 import { createFieldError, createIdConflictError } from "../http/HttpError";
 
 const COUNT_NAMES = [
@@ -37,14 +34,9 @@ const COUNT_NAMES = [
   "invalidCount",
 ] as const;
 
-export interface UploadedFile {
-  name: string;
-  content: Buffer;
-}
-
 async function hashRequest(file: UploadedFile, { entity, options }: ImportSource): Promise<string> {
   const hash = createHash("sha256").update(JSON.stringify([entity, omit(options, ["id"])]));
-  for await (const chunk of readChunks(file.content)) hash.update(chunk);
+  for await (const chunk of readChunks(await file.readContent())) hash.update(chunk);
   return hash.digest("base64url");
 }
 
@@ -141,7 +133,7 @@ export async function runImport<Values extends object>(
   const rows = await importer.parseRows(source, outerContext.db);
   const payloadHash = await hashRequest(file, source);
 
-  return runUnqueuedChange(outerContext, async (context) => {
+  return runChange(outerContext, async (context) => {
     // Without the lock, two imports of one file would each find its records missing.
     await lockCollection(context.db, importer.entity);
     const earlierAttempt = await findEarlierAttempt(context.db, options, payloadHash);

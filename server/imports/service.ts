@@ -1,4 +1,5 @@
 import { compact, noop } from "es-toolkit";
+import pLimit from "p-limit";
 
 import { IMPORT_FIELDS, type ImportEntity } from "@shared/schemas/console/importFields";
 import type {
@@ -21,24 +22,34 @@ import { staffImporter } from "./importers/staff";
 import { violationCodeImporter } from "./importers/violationCodes";
 import { whitelistImporter } from "./importers/whitelist";
 import { zoneImporter } from "./importers/zones";
-import { ImportQueue } from "./ImportQueue";
 import { buildChangesCsv, buildInvalidRowsCsv } from "./plan/planCsv";
-import { createPlan, previewImport, runImport, type UploadedFile } from "./runImport";
+import { createPlan, previewImport, runImport } from "./runImport";
 import { requireRow } from "../db/requireRow";
 import { imports } from "../db/schema";
-import { type ConsoleContext, runUnqueuedChange } from "../features/changeLog/changes";
+import { type ConsoleContext, runChange } from "../features/changeLog/changes";
 import { getOperator } from "../features/operators/queries";
 import { listCurrentZoneNames } from "../features/zones/zoneNames";
+import { runUploadTask, type UploadedFile } from "../http/fileUpload";
+import { OperatorQueue } from "../http/OperatorQueue";
 
 const SAMPLE_ROW_COUNT = 3;
 const MAX_SMALL_TASK_BYTES = 2 * 1024 * 1024;
 const MAX_SMALL_TASK_RECORD_COUNT = 20_000;
 
-const queue = new ImportQueue();
+const queue = new OperatorQueue({ maxRunningCount: 1, maxWaitingCount: 5 });
+
+/** A large task holds up to 200,000 records in memory. A small one never waits for it. */
+const limitLargeTasks = pLimit(1);
+const limitSmallTasks = pLimit(2);
 
 export interface Upload {
   entity: ImportEntity;
   file: UploadedFile;
+}
+
+async function measureUnpackedBytes(file: UploadedFile): Promise<number> {
+  const content = await file.readContent();
+  return isZipFile(content) ? (await openZipArchive(content)).unpackedBytes : content.length;
 }
 
 /** A table of importers would lose the type of each one's values. */
@@ -68,26 +79,24 @@ async function enqueueTask<Result>(
   { file, importId }: { file?: UploadedFile; importId?: string },
   task: () => Promise<Result>,
 ): Promise<Result> {
-  const content = file?.content ?? Buffer.alloc(0);
-  const byteCount = isZipFile(content)
-    ? (await openZipArchive(content)).unpackedBytes
-    : content.length;
+  const byteCount = file ? await runUploadTask(db, () => measureUnpackedBytes(file)) : 0;
   const row = importId === undefined ? undefined : await requireRow(db, imports, importId);
   const recordCount = row
     ? row.addedCount + row.changedCount + row.unchangedCount + row.archivedCount
     : 0;
   const isSmall = byteCount <= MAX_SMALL_TASK_BYTES && recordCount <= MAX_SMALL_TASK_RECORD_COUNT;
-  return queue.runTask(db.scope.operatorId, isSmall ? "small" : "large", task);
+  const limitTasks = isSmall ? limitSmallTasks : limitLargeTasks;
+  return queue.runTask(db.scope.operatorId, () => limitTasks(task));
 }
 
-function readTable(
+async function readTable(
   { entity, file }: Upload,
   { sheetName, columnMapping = {} }: Partial<ImportOptions>,
 ): Promise<SourceTable> {
-  if (entity === "zones") return readMapFile(file.content);
+  if (entity === "zones") return readMapFile(await file.readContent());
   const suggestedNames = IMPORT_FIELDS[entity].flatMap(listColumnNames);
   return readSpreadsheet(
-    file.content,
+    await file.readContent(),
     [...suggestedNames, ...compact(Object.values(columnMapping))],
     sheetName,
   );
@@ -196,7 +205,7 @@ export async function revertImport(
     applyImporter(entity, (importer) =>
       dryRun
         ? previewUndo(context, importer, settings, importId)
-        : runUnqueuedChange(context, (changeContext) =>
+        : runChange(context, (changeContext) =>
             undoImport(changeContext, importer, settings, importId),
           ),
     ),

@@ -14,6 +14,7 @@ import { acquireExclusiveLock } from "../db/advisoryLocks";
 import type { ScopedDatabase } from "../db/ScopedDatabase";
 import { defineRoute, type Route } from "../http/defineRoute";
 import { HttpError } from "../http/HttpError";
+import { OperatorQueue } from "../http/OperatorQueue";
 
 /** Bounds the response to an item with a long invalid array. */
 const MAX_ITEM_ERROR_COUNT = 10;
@@ -112,7 +113,10 @@ export function defineBatchRoute<Item>(
       };
     },
     // Fits a full batch of long statements, or of permits for many zones.
-    { bodyParser: json({ limit: "10mb" }) },
+    {
+      bodyParser: json({ limit: "10mb" }),
+      queue: new OperatorQueue({ maxRunningCount: 2, maxWaitingCount: 500 }),
+    },
   );
   return { ...route, endpoint };
 }

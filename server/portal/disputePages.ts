@@ -1,4 +1,4 @@
-import { asyncNoop } from "es-toolkit";
+import { asyncNoop, mapAsync } from "es-toolkit";
 import type { z } from "zod";
 
 import type { Charge } from "@shared/schemas/charges";
@@ -6,7 +6,7 @@ import { MAX_DISPUTE_PHOTO_COUNT } from "@shared/schemas/disputes";
 import { disputeFormSchema } from "@shared/schemas/portal";
 
 import { buildChargeView } from "./chargeView";
-import { findCountError, receivePhotos, toUploads } from "./disputePhotos";
+import { findPhotoError, receivePhotos, toUploads } from "./disputePhotos";
 import { EMPTY_FORM, parseForm } from "./forms";
 import { type Message, MESSAGES } from "./messages";
 import type { PageContext } from "./pageContext";
@@ -17,6 +17,7 @@ import { queueAcknowledgement } from "../features/cases/disputes/decisionEmail";
 import { submitDispute } from "../features/cases/disputes/submitDispute";
 import { getChargePath } from "../features/operators/portalPaths";
 import { findPhoto, type PhotoUpload, storePhoto } from "../features/photos/service";
+import { listUploadedFiles, runUploadTask } from "../http/fileUpload";
 
 export function showDisputeForm(context: PageContext, charge: Charge): void {
   const view = buildChargeView(context, charge);
@@ -52,22 +53,23 @@ function storeStatement(
 export async function submitDisputeForm(context: PageContext, charge: Charge): Promise<void> {
   const view = buildChargeView(context, charge);
   const isAdmitted = await admitSubmission(context, DISPUTE_LIMIT);
-  const { contents, error } = await receivePhotos(
-    context,
-    isAdmitted ? MAX_DISPUTE_PHOTO_COUNT : 0,
-  );
+  const uploadError = await receivePhotos(context, isAdmitted ? MAX_DISPUTE_PHOTO_COUNT : 0);
   const { form, data } = parseForm(disputeFormSchema, { ...context.request.body });
   const sendForm = (status: number, banner?: Message): void =>
     sendPage(context, status, "dispute", { charge: view, form, banner });
   if (!isAdmitted) return sendForm(429, MESSAGES.rateLimited);
 
-  const uploads = toUploads(charge, contents);
-  const photoError = error ?? (await findCountError(context.db, charge, uploads));
-  if (photoError) form.errors.photos = photoError;
-  else if (!data && uploads.length > 0) form.errors.photos = "Choose your photos again";
-  if (!data || photoError) return sendForm(400);
-
-  const result = await storeStatement(context, charge.id, data, uploads);
+  const result = await runUploadTask(context.db, async () => {
+    const uploads = toUploads(
+      charge,
+      await mapAsync(listUploadedFiles(context.request), (file) => file.readContent()),
+    );
+    const photoError = uploadError ?? (await findPhotoError(context.db, charge, uploads));
+    if (photoError) form.errors.photos = photoError;
+    else if (!data && uploads.length > 0) form.errors.photos = "Choose your photos again";
+    return data && !photoError ? storeStatement(context, charge.id, data, uploads) : "invalid";
+  });
+  if (result === "invalid") return sendForm(400);
   if (result === "accepted") return context.response.redirect(303, `${view.path}/dispute/sent`);
   if (result === "limit_reached") return sendForm(409, MESSAGES.statementLimit);
   sendMessagePage(context, 409, MESSAGES.disputeClosed, [

@@ -1,8 +1,7 @@
 import { hash } from "node:crypto";
-import { promisify } from "node:util";
 
 import { union, uniqBy } from "es-toolkit";
-import multer, { MulterError } from "multer";
+import { MulterError } from "multer";
 import { v5 as deriveUuid } from "uuid";
 
 import { toTimestamp } from "@shared/rules/time";
@@ -16,37 +15,28 @@ import type { ScopedDatabase } from "../db/ScopedDatabase";
 import { listStatements } from "../features/cases/disputes/queries";
 import type { PhotoUpload } from "../features/photos/service";
 import { validateImage } from "../features/photos/validation";
-import { createFieldError } from "../http/HttpError";
+import { parseUploads, toUploadError } from "../http/fileUpload";
 const COUNT_MESSAGE = `A dispute can have ${MAX_DISPUTE_PHOTO_COUNT} photos in all`;
 /** Derives a photo's id from its content, so that sending the form again adds no copy. */
 const PHOTO_ID_NAMESPACE = "6f0a2d4e-7c1b-4b8e-9a53-0d6c2f8e41b7";
 
 /**
- * Parses the dispute form into `request.body`, and returns its photos or the reason to refuse them.
- * The text fields precede the files, so they are kept either way.
+ * Parses the dispute form, and returns any reason to refuse its photos. The text fields precede the
+ * files, so they reach `request.body` either way.
  */
 export async function receivePhotos(
   { request, response }: PageContext,
   maxFileCount: number,
-): Promise<{ contents: Buffer[]; error?: string }> {
-  const limits = { fileSize: MAX_PHOTO_BYTES, files: maxFileCount, fields: 5, fieldSize: 100_000 };
+): Promise<string | undefined> {
   try {
-    await promisify(multer({ limits }).array("photos"))(request, response);
+    await parseUploads(request, response, "photos", {
+      fileSize: MAX_PHOTO_BYTES,
+      files: maxFileCount,
+    });
+    return undefined;
   } catch (error) {
-    if (!(error instanceof MulterError))
-      throw createFieldError({ photos: "Expected a complete form" });
-    return {
-      contents: [],
-      error: error.code === "LIMIT_FILE_SIZE" ? "Each photo must be under 10 MB" : COUNT_MESSAGE,
-    };
-  }
-
-  const contents = Array.isArray(request.files) ? request.files.map(({ buffer }) => buffer) : [];
-  try {
-    for (const content of contents) await validateImage(content);
-    return { contents };
-  } catch {
-    return { contents: [], error: "Choose JPEG or PNG photos only" };
+    if (!(error instanceof MulterError)) throw toUploadError(error, "photos");
+    return error.code === "LIMIT_FILE_SIZE" ? "Each photo must be under 10 MB" : COUNT_MESSAGE;
   }
 }
 
@@ -60,12 +50,18 @@ export function toUploads(charge: Charge, contents: Buffer[]): PhotoUpload[] {
   return uniqBy(uploads, ({ id }) => id);
 }
 
-/** Returns the reason to refuse `uploads`, if the dispute has no room for them. */
-export async function findCountError(
+/** Returns the reason to refuse `uploads`, if one is no photo or the dispute has no room for them. */
+export async function findPhotoError(
   db: ScopedDatabase,
   { dispute }: Charge,
   uploads: PhotoUpload[],
 ): Promise<string | undefined> {
+  try {
+    for (const { content } of uploads) await validateImage(content);
+  } catch {
+    return "Choose JPEG or PNG photos only";
+  }
+
   const storedIds = dispute
     ? (await listStatements(db, dispute.id)).flatMap(({ photoIds }) => photoIds)
     : [];

@@ -25,6 +25,14 @@ export function getDistanceMetres(from: Coordinates, to: Coordinates): number {
   return distance(toGeoJsonPosition(from), toGeoJsonPosition(to), { units: "metres" });
 }
 
+const boundsByPolygon = new WeakMap<ZoneGeometry, Bounds>();
+
+export function getPolygonBounds(polygon: ZoneGeometry): Bounds {
+  const bounds = boundsByPolygon.get(polygon) ?? (bbox(polygon) as Bounds);
+  boundsByPolygon.set(polygon, bounds);
+  return bounds;
+}
+
 /** Returns the zones that contain `point`, smallest first. A point in a hole is outside. */
 export function findZonesContainingPoint<Zone extends { polygon: ZoneGeometry }>(
   zones: Zone[],
@@ -48,4 +56,8 @@ export function getBounds(polygons: ZoneGeometry[], points: Coordinates[] = []):
 export function getInteriorPoint(polygon: ZoneGeometry): Coordinates {
   const [lng, lat] = pointOnFeature(polygon).geometry.coordinates as [number, number];
   return { lat, lng };
+}
+
+export function isInBounds({ lat, lng }: Coordinates, bounds: Bounds): boolean {
+  return bounds[0] <= lng && bounds[1] <= lat && lng <= bounds[2] && lat <= bounds[3];
 }

@@ -12,6 +12,8 @@ export interface ApiProcessOptions {
   smtpUrl?: string;
   /** By default, a free port. */
   port?: number;
+  /** Further variables. */
+  environment?: Record<string, string>;
 }
 
 export interface ApiProcess {
@@ -45,6 +47,7 @@ export async function startApiProcess(options: ApiProcessOptions): Promise<ApiPr
       MEDIA_DIRECTORY: options.mediaDirectory,
       HOST: "127.0.0.1",
       PORT: String(port),
+      ...options.environment,
     },
   });
   const exit = once(child, "exit");

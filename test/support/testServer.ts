@@ -30,6 +30,7 @@ export async function startTestServer(
     LOG_LEVEL: "error",
   });
   const dependencies = { ...createDependencies(config), ...overrides, mailer: new FakeMailer() };
+  await dependencies.photoStorage.initialiseStorage();
   const server = await startServer(createApp(dependencies), dependencies);
 
   return {

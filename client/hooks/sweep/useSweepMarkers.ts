@@ -2,6 +2,7 @@ import { useMemo, useState } from "react";
 
 import { useSession } from "@/context/SessionContext";
 import { useNow } from "@/hooks/ui/useNow";
+import { MAX_FITTED_ZOOM } from "@/lib/map/clusterIndex";
 import { buildSweepMarkers, expandBounds } from "@/lib/sweep/sweepMarkers";
 import type { SweepVehicle } from "@/lib/sweep/sweepVehicles";
 import {
@@ -35,7 +36,10 @@ export function useSweepMarkers({ zones, vehicles, pins, fix }: SweepMapContent)
   const nowMs = useNow();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const layers = useMemo(() => buildVehicleLayers(vehicles, zones), [vehicles, zones]);
-  const clusters = viewport ? listClusters(layers, viewport) : [];
+  const clusters = useMemo(
+    () => (viewport ? listClusters(layers, viewport) : []),
+    [layers, viewport],
+  );
 
   return {
     markers: viewport
@@ -44,7 +48,9 @@ export function useSweepMarkers({ zones, vehicles, pins, fix }: SweepMapContent)
     setViewport: ({ bounds, zoom }) => setViewport({ bounds: expandBounds(bounds), zoom }),
     findClusterContents: (markerId) => {
       const cluster = clusters.find(({ id }) => id === markerId);
-      return cluster && getClusterContents(cluster);
+      if (!cluster || !viewport) return undefined;
+      const contents = getClusterContents(cluster);
+      return viewport.zoom < MAX_FITTED_ZOOM ? contents : { ...contents, splitBounds: null };
     },
   };
 }

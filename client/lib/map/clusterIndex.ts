@@ -9,12 +9,12 @@ import type { Coordinates } from "@shared/schemas/common";
 /** Points that are still together at this zoom level stay one cluster at any higher one. */
 const MAX_CLUSTER_ZOOM = 20;
 /** The highest whole zoom level that `MapHandle.fitBounds` reaches on every phone. */
-const MAX_FITTED_ZOOM = 17;
+export const MAX_FITTED_ZOOM = 17;
 
 /** `options.radius` is in screen points. */
 export function buildClusterIndex<Leaf extends AnyProps, Totals extends AnyProps>(
   features: PointFeature<Leaf>[],
-  options: Pick<Options<Leaf, Totals>, "radius" | "map" | "reduce">,
+  options: Pick<Options<Leaf, Totals>, "radius" | "maxZoom" | "map" | "reduce">,
 ): Supercluster<Leaf, Totals> {
   const indexOptions = { extent: TILE_SIZE_POINTS, maxZoom: MAX_CLUSTER_ZOOM, ...options };
   return new Supercluster(indexOptions).load(features);

@@ -1,5 +1,7 @@
+export const PHOTO_ROOT_DIRECTORY = "photos";
+
 export function getPhotoDirectory(userId: string): string {
-  return `photos/${userId}`;
+  return `${PHOTO_ROOT_DIRECTORY}/${userId}`;
 }
 
 /** The path of a photo for `PhotoFiles`, from capture until the phone deletes it. */

@@ -1,4 +1,4 @@
-import { memoize, sortBy } from "es-toolkit";
+import { keyBy, memoize, sortBy } from "es-toolkit";
 
 import { formatDistance } from "@shared/format/text";
 import { getCoordinates, getDistanceMetres } from "@shared/rules/geometry";
@@ -16,8 +16,9 @@ export type MeasureDistance = (item: Flag) => number | null;
 export function createDistanceMeasure(origin: Coordinates | null, zones: Zone[]): MeasureDistance {
   if (origin === null) return () => null;
 
+  const zonesById = keyBy(zones, ({ id }) => id);
   const measureZoneDistance = memoize((zoneId: string): number | null => {
-    const zone = zones.find(({ id }) => id === zoneId);
+    const zone = zonesById[zoneId];
     return zone ? getDistanceToZoneMetres(origin, zone.polygon) : null;
   });
 

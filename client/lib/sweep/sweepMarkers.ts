@@ -3,9 +3,8 @@ import { orderBy } from "es-toolkit";
 import { isFreshFix } from "@/lib/locations/positionStore";
 import type { MapMarker } from "@/services/map";
 import { formatCount } from "@shared/format/text";
-import type { Bounds } from "@shared/rules/geometry";
+import { type Bounds, isInBounds } from "@shared/rules/geometry";
 import { SECOND_MS } from "@shared/rules/time";
-import type { Coordinates } from "@shared/schemas/common";
 import type { AgentLocation } from "@shared/schemas/locations";
 import type { SweepPin } from "@shared/schemas/pins";
 
@@ -83,10 +82,6 @@ function buildSelfMarker(fix: AgentLocation, nowMs: number): MapMarker {
     tone: isFresh ? "primary" : "foregroundMuted",
     accessibilityLabel: isFresh ? "Your position" : "Your last known position",
   };
-}
-
-function isInBounds({ lat, lng }: Coordinates, [west, south, east, north]: Bounds): boolean {
-  return west <= lng && lng <= east && south <= lat && lat <= north;
 }
 
 /** Adds half of the size on every side, so that a pan reveals markers that are already drawn. */

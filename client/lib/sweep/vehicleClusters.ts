@@ -1,14 +1,9 @@
 import { partition } from "es-toolkit";
 import type Supercluster from "supercluster";
 
-import {
-  buildClusterIndex,
-  expandCluster,
-  toClusterZoom,
-  toCoordinates,
-} from "@/lib/map/clusterIndex";
+import { buildClusterIndex, toClusterZoom, toCoordinates } from "@/lib/map/clusterIndex";
 import type { MapViewport } from "@/services/map";
-import type { Bounds } from "@shared/rules/geometry";
+import { type Bounds, getBounds, getDistanceMetres } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
 import type { Zone } from "@shared/schemas/zones";
 
@@ -17,11 +12,15 @@ import { buildVehiclePoints, type ClusterTotals, type VehiclePoint } from "./veh
 
 const CLUSTER_RADIUS_POINTS = 52;
 
+/** Vehicles that are nearer than this stay one marker at the closest fit of the map. */
+const MIN_SPLIT_METRES = 40;
+
 type VehicleIndex = Supercluster<VehiclePoint, ClusterTotals>;
 
 interface VehicleLayer {
   name: string;
-  index: VehicleIndex;
+  vehicles: SweepVehicle[];
+  zones: Zone[];
   maxClusterCount: number;
 }
 
@@ -39,17 +38,6 @@ export interface ClusterContents {
   splitBounds: Bounds | null;
 }
 
-function buildIndex(vehicles: SweepVehicle[], zones: Zone[]): VehicleIndex {
-  return buildClusterIndex<VehiclePoint, ClusterTotals>(buildVehiclePoints(vehicles, zones), {
-    radius: CLUSTER_RADIUS_POINTS,
-    map: ({ vehicleCount, flagCount }) => ({ vehicleCount, flagCount }),
-    reduce: (totals, { vehicleCount, flagCount }) => {
-      totals.vehicleCount += vehicleCount;
-      totals.flagCount += flagCount;
-    },
-  });
-}
-
 /** Flags with a position have their own layer, so that a cluster of permits never absorbs one. */
 export function buildVehicleLayers(vehicles: SweepVehicle[], zones: Zone[]): VehicleLayer[] {
   const [flags, others] = partition(
@@ -57,20 +45,33 @@ export function buildVehicleLayers(vehicles: SweepVehicle[], zones: Zone[]): Veh
     ({ kind, position }) => kind === "flag" && position !== null,
   );
   return [
-    { name: "vehicles", index: buildIndex(others, zones), maxClusterCount: 130 },
-    { name: "flags", index: buildIndex(flags, zones), maxClusterCount: 40 },
+    { name: "vehicles", vehicles: others, zones, maxClusterCount: 130 },
+    { name: "flags", vehicles: flags, zones, maxClusterCount: 40 },
   ];
 }
 
 function listLayerClusters(
-  { name, index, maxClusterCount }: VehicleLayer,
-  { bounds, zoom }: MapViewport,
+  { name, vehicles, zones, maxClusterCount }: VehicleLayer,
+  viewport: MapViewport,
 ): VehicleCluster[] {
-  let clusterZoom = toClusterZoom(zoom);
-  let features = index.getClusters(bounds, clusterZoom);
+  let clusterZoom = toClusterZoom(viewport.zoom);
+  const index = buildClusterIndex<VehiclePoint, ClusterTotals>(
+    buildVehiclePoints(vehicles, zones, viewport),
+    {
+      radius: CLUSTER_RADIUS_POINTS,
+      maxZoom: clusterZoom,
+      map: ({ vehicleCount, flagCount }) => ({ vehicleCount, flagCount }),
+      reduce: (totals, { vehicleCount, flagCount }) => {
+        totals.vehicleCount += vehicleCount;
+        totals.flagCount += flagCount;
+      },
+    },
+  );
+
+  let features = index.getClusters(viewport.bounds, clusterZoom);
   while (features.length > maxClusterCount && clusterZoom > 0) {
     clusterZoom--;
-    features = index.getClusters(bounds, clusterZoom);
+    features = index.getClusters(viewport.bounds, clusterZoom);
   }
 
   return features.map(({ geometry, properties }) => {
@@ -87,8 +88,21 @@ export function listClusters(layers: VehicleLayer[], viewport: MapViewport): Veh
 }
 
 export function getClusterContents(cluster: VehicleCluster): ClusterContents {
-  if ("vehicles" in cluster) return { vehicles: cluster.vehicles, splitBounds: null };
-
-  const { leaves, splitBounds } = expandCluster(cluster.index, cluster.clusterId);
-  return { vehicles: leaves.flatMap((point) => point.vehicles), splitBounds };
+  const points =
+    "vehicles" in cluster
+      ? [cluster]
+      : cluster.index.getLeaves(cluster.clusterId, Infinity).map(({ geometry, properties }) => ({
+          ...properties,
+          position: toCoordinates(geometry),
+        }));
+  const positions = points.flatMap(({ vehicles, position }) =>
+    vehicles.map((vehicle) => vehicle.position ?? position),
+  );
+  const canSplit = positions.some(
+    (position) => getDistanceMetres(position, cluster.position) > MIN_SPLIT_METRES / 2,
+  );
+  return {
+    vehicles: points.flatMap((point) => point.vehicles),
+    splitBounds: canSplit ? getBounds([], positions) : null,
+  };
 }

@@ -3,17 +3,21 @@ import { groupBy } from "es-toolkit";
 import type { Point } from "geojson";
 import type { PointFeature } from "supercluster";
 
-import { toGeoJsonPosition } from "@shared/rules/geometry";
+import { toClusterZoom } from "@/lib/map/clusterIndex";
+import { type MapViewport, TILE_SIZE_POINTS } from "@/services/map";
+import { isInBounds } from "@shared/rules/geometry";
 import type { Zone } from "@shared/schemas/zones";
 
 import type { SweepVehicle } from "./sweepVehicles";
+
+const CELL_SIZE_POINTS = 26;
 
 export interface ClusterTotals {
   vehicleCount: number;
   flagCount: number;
 }
 
-/** One vehicle, or all the vehicles without a position in the zone that `zoneName` names. */
+/** The vehicles of one grid cell, or all the vehicles without a position in the zone that `zoneName` names. */
 export interface VehiclePoint extends ClusterTotals {
   id: string;
   vehicles: SweepVehicle[];
@@ -29,11 +33,30 @@ function buildFeature(
   return { type: "Feature", geometry, properties: { ...point, vehicleCount, flagCount } };
 }
 
-function buildVehicleFeatures(vehicles: SweepVehicle[]): PointFeature<VehiclePoint>[] {
-  return vehicles.flatMap((vehicle) => {
-    if (!vehicle.position) return [];
-    const geometry: Point = { type: "Point", coordinates: toGeoJsonPosition(vehicle.position) };
-    return buildFeature(geometry, { id: vehicle.id, vehicles: [vehicle], zoneName: null });
+/** Gathers the vehicles in view into cells, so that their number does not decide the cost of clustering. */
+function buildVehicleFeatures(
+  vehicles: SweepVehicle[],
+  { bounds, zoom }: MapViewport,
+): PointFeature<VehiclePoint>[] {
+  const cellDegrees = (360 * CELL_SIZE_POINTS) / (TILE_SIZE_POINTS * 2 ** toClusterZoom(zoom));
+  const cells = new Map<string, { vehicles: SweepVehicle[]; latSum: number; lngSum: number }>();
+  for (const vehicle of vehicles) {
+    if (!vehicle.position || !isInBounds(vehicle.position, bounds)) continue;
+    const { lat, lng } = vehicle.position;
+    const key = `${Math.floor(lat / cellDegrees)}:${Math.floor(lng / cellDegrees)}`;
+    const cell = cells.get(key) ?? { vehicles: [], latSum: 0, lngSum: 0 };
+    cell.vehicles.push(vehicle);
+    cell.latSum += lat;
+    cell.lngSum += lng;
+    cells.set(key, cell);
+  }
+
+  return [...cells].map(([key, cell]) => {
+    const coordinates = [cell.lngSum / cell.vehicles.length, cell.latSum / cell.vehicles.length];
+    return buildFeature(
+      { type: "Point", coordinates },
+      { id: cell.vehicles[0]?.id ?? key, vehicles: cell.vehicles, zoneName: null },
+    );
   });
 }
 
@@ -48,10 +71,11 @@ function buildZoneFeatures(vehicles: SweepVehicle[], zones: Zone[]): PointFeatur
   });
 }
 
-/** Returns a point for each vehicle with a position, and one inside each zone for the others. */
+/** Returns the points of the vehicles with a position in `viewport`, and one inside each zone for the others. */
 export function buildVehiclePoints(
   vehicles: SweepVehicle[],
   zones: Zone[],
+  viewport: MapViewport,
 ): PointFeature<VehiclePoint>[] {
-  return [...buildVehicleFeatures(vehicles), ...buildZoneFeatures(vehicles, zones)];
+  return [...buildVehicleFeatures(vehicles, viewport), ...buildZoneFeatures(vehicles, zones)];
 }

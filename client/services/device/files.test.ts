@@ -97,6 +97,13 @@ describe("devicePhotoFiles", () => {
 });
 
 describe("deviceFileSharing", () => {
+  // The library's mock of a task writes no file, unlike its mock of this function.
+  beforeEach(() => {
+    jest.spyOn(File, "createDownloadTask").mockImplementation((...parameters) => ({
+      downloadAsync: () => File.downloadFileAsync(...parameters),
+    }));
+  });
+
   it("downloads with the session's headers", async () => {
     const downloadSpy = jest.spyOn(File, "downloadFileAsync");
 

@@ -57,11 +57,15 @@ export const deviceFileSharing: FileSharing = {
     await deleteIfPresent(directory);
     directory.create();
 
-    const file = await File.downloadFileAsync(uri, new File(directory, fileName), {
+    const file = new File(directory, fileName);
+    // On Android, `File.downloadFileAsync` gives up after 10 seconds without data, and a task after 60.
+    const task = File.createDownloadTask(uri, file, {
+      sessionType: "foreground",
       headers,
       signal,
       onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
     });
+    await task.downloadAsync();
     return file.uri;
   },
   shareCsvFile: (fileUri) =>

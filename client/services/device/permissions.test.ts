@@ -7,6 +7,7 @@ jest.mock("expo-camera", () => ({
   Camera: { requestCameraPermissionsAsync: async () => ({ status: "denied" }) },
 }));
 jest.mock("expo-notifications", () => ({
+  getPermissionsAsync: async () => ({ status: "denied", granted: false, canAskAgain: true }),
   requestPermissionsAsync: async () => ({ status: "granted" }),
 }));
 
@@ -30,4 +31,8 @@ it.each([
   ["notifications", "granted"],
 ] as const)("returns the answer to the %s prompt", async (name, expectedStatus) => {
   expect(await devicePermissions.requestPermission(name)).toBe(expectedStatus);
+});
+
+it("reports notifications as undetermined while Android can still ask", async () => {
+  expect(await devicePermissions.getStatus("notifications")).toBe("undetermined");
 });

@@ -12,6 +12,15 @@ function toStatus(response: PermissionResponse): PermissionStatus {
   return response.status;
 }
 
+/** Android 13 reports notifications as denied before it has asked. */
+function toNotificationStatus({
+  status,
+  granted,
+  canAskAgain,
+}: PermissionResponse): PermissionStatus {
+  return !granted && canAskAgain ? "undetermined" : status;
+}
+
 function toLocationStatus(response: Location.LocationPermissionResponse): PermissionStatus {
   const isPrecise = response.android?.accuracy === "fine" || response.ios?.accuracy === "full";
   return response.granted && !isPrecise ? "approximate" : toStatus(response);
@@ -20,7 +29,7 @@ function toLocationStatus(response: Location.LocationPermissionResponse): Permis
 const STATUS_CALLS: PermissionCalls = {
   location: () => Location.getForegroundPermissionsAsync().then(toLocationStatus),
   camera: () => Camera.getCameraPermissionsAsync().then(toStatus),
-  notifications: () => ExpoNotifications.getPermissionsAsync().then(toStatus),
+  notifications: () => ExpoNotifications.getPermissionsAsync().then(toNotificationStatus),
 };
 
 const REQUEST_CALLS: PermissionCalls = {

@@ -132,6 +132,10 @@ export const permits = pgTable(
       .on(table.operatorId, table.number)
       .where(sql`${table.number} is not null`),
     index("permits_change_index").on(table.operatorId, table.changeXid, table.id),
+    index("permits_zones_index").using("gin", sql`(${table.formerZoneIds} || ${table.zoneIds})`),
+    index("permits_all_zones_index")
+      .on(table.operatorId)
+      .where(sql`${table.coversAllZones} or ${table.wasInAllZones}`),
     index("permits_created_index").on(
       table.operatorId,
       table.createdAt.desc().nullsFirst(),

@@ -1,6 +1,6 @@
 import { getCoordinates } from "@shared/rules/geometry";
 import { getBreakStart } from "@shared/rules/shiftBreaks";
-import { type TimeRange, toTimestamp } from "@shared/rules/time";
+import { SECOND_MS, type TimeRange, toTimestamp } from "@shared/rules/time";
 import type { LiveAgent } from "@shared/schemas/agents";
 
 import { listOnDutyAgents } from "./queries";
@@ -8,7 +8,26 @@ import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { closeTimedOutShifts } from "../shifts/service";
 import { createZoneLocator, listZoneAreas } from "../zones/zoneLocator";
 
+/** A list this long is costly to build, so an operator's supervisors share it for a few seconds. */
+const MIN_SHARED_AGENT_COUNT = 100;
+const SHARING_MS = 5 * SECOND_MS;
+
+const sharedListsByOperatorId = new Map<string, { agents: LiveAgent[]; expiryMs: number }>();
+
+/** For a supervisor. */
 export async function listLiveAgents(db: ScopedDatabase, today: TimeRange): Promise<LiveAgent[]> {
+  const { operatorId } = db.scope;
+  const sharedList = sharedListsByOperatorId.get(operatorId);
+  if (sharedList && Date.now() < sharedList.expiryMs) return sharedList.agents;
+
+  const agents = await loadLiveAgents(db, today);
+  if (agents.length >= MIN_SHARED_AGENT_COUNT) {
+    sharedListsByOperatorId.set(operatorId, { agents, expiryMs: Date.now() + SHARING_MS });
+  }
+  return agents;
+}
+
+async function loadLiveAgents(db: ScopedDatabase, today: TimeRange): Promise<LiveAgent[]> {
   await closeTimedOutShifts(db);
   const [agents, zones] = await Promise.all([
     listOnDutyAgents(db, today),

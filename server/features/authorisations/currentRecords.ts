@@ -3,8 +3,9 @@ import { eq, type SQL, sql } from "drizzle-orm";
 import { PAYMENT_CACHE_WINDOW_MS, PERMIT_CACHE_WINDOW_MS } from "@shared/rules/cacheWindows";
 import { getPlateAffixes } from "@shared/rules/nearMatch";
 import { foldPlate } from "@shared/rules/plate";
+import type { AuthorisationList } from "@shared/schemas/authorisations";
 
-import { endsAfter } from "./kinds";
+import { AUTHORISATION_KINDS, endsAfter } from "./kinds";
 import { aggregateJson } from "../../db/json";
 import { paymentSessions, permits, whitelistEntries } from "../../db/schema";
 import { type Placeholders, scopeTable } from "../../db/statements";
@@ -13,6 +14,9 @@ import {
   permitFields,
   whitelistEntryFields,
 } from "../sync/cachedLists/fields";
+
+/** A vehicle's response has at most this many of its records of each kind. */
+export const MAX_PLATE_RECORD_COUNT = 100;
 
 function getCutoff(windowMs: number): SQL {
   return sql.raw(`now() - interval '${windowMs} milliseconds'`);
@@ -53,20 +57,26 @@ export function matchSimilarPayments(patterns: PlatePatterns | Placeholders<Plat
 
 /** A select list for the `AuthorisationRecords` of a plate, with similar payments in `zoneIds`. */
 export function selectCandidateRecords(patterns: Placeholders<PlatePatterns>, zoneIds: SQL): SQL {
-  const { foldedPlate } = patterns;
-  const isPlatePayment = eq(paymentSessions.foldedPlate, foldedPlate);
+  const isPlatePayment = eq(paymentSessions.foldedPlate, patterns.foldedPlate);
+
+  // Records that authorise the vehicle come first, so that the limit changes no verdict.
+  function selectPlateRows(list: AuthorisationList, isListed: SQL): SQL {
+    const { table, startColumn, covers } = AUTHORISATION_KINDS[list];
+    const isAuthorising = sql`exists (select from unnest(${zoneIds}) checked_zone where ${covers(sql`checked_zone`, sql`now()`)})`;
+    return sql`(select * from ${scopeTable(table)} where ${table.foldedPlate} = ${patterns.foldedPlate} and ${isListed}
+      order by ${isAuthorising} desc, ${startColumn} desc limit ${sql.raw(String(MAX_PLATE_RECORD_COUNT))})`;
+  }
+
   return sql`
-    (select ${aggregateJson(permitFields)} from ${scopeTable(permits)}
-      where ${permits.foldedPlate} = ${foldedPlate} and ${isListedPermit}) as "permits",
-    (select ${aggregateJson(whitelistEntryFields)} from ${scopeTable(whitelistEntries)}
-      where ${whitelistEntries.foldedPlate} = ${foldedPlate}
-        and ${isListedWhitelistEntry}) as "whitelistEntries",
+    (select ${aggregateJson(permitFields)} from ${selectPlateRows("permits", isListedPermit)} ${permits}) as "permits",
+    (select ${aggregateJson(whitelistEntryFields)}
+      from ${selectPlateRows("whitelistEntries", isListedWhitelistEntry)} ${whitelistEntries}) as "whitelistEntries",
     (select ${aggregateJson(paymentSessionFields)} from (
-      select * from ${scopeTable(paymentSessions)} where ${isPlatePayment} and ${isListedPayment}
+      ${selectPlateRows("paymentSessions", isListedPayment)}
       union all
-      select * from ${scopeTable(paymentSessions)}
+      (select * from ${scopeTable(paymentSessions)}
       where ${paymentSessions.zoneId} = any(${zoneIds}) and ${paymentSessions.archivedAt} is null
         and ${endsAfter(paymentSessions.paidUntil, sql`now()`)}
-        and ${matchSimilarPayments(patterns)} and not ${isPlatePayment}
+        and ${matchSimilarPayments(patterns)} and not ${isPlatePayment})
     ) ${paymentSessions}) as "paymentSessions"`;
 }

@@ -1,4 +1,3 @@
-import pLimit from "p-limit";
 import { DatabaseError } from "pg";
 
 import type { AuditEntity } from "@shared/schemas/console/auditEntries";
@@ -13,10 +12,6 @@ export interface ConsoleContext extends Pick<Dependencies, "config" | "logger" |
   db: ScopedDatabase;
   principal: UserPrincipal;
 }
-
-/** A change keeps its database connection while it waits for a lock. */
-const MAX_CONCURRENT_CHANGE_COUNT = 3;
-const limitConcurrency = pLimit(MAX_CONCURRENT_CHANGE_COUNT);
 
 const UNIQUE_CONSTRAINT_FIELDS: Record<string, Record<string, string>> = {
   users_email_unique: { email: "An account with this email already exists" },
@@ -35,8 +30,8 @@ function toDuplicateError(error: unknown): HttpError | undefined {
   return new HttpError(409, "duplicate_value", message, { fields });
 }
 
-/** `runChange` for imports, which have their own queue and would fill this one. */
-export async function runUnqueuedChange<Result>(
+/** Runs `applyChange` in a transaction, and reports a duplicate id, email, name or code as 409. */
+export async function runChange<Result>(
   context: ConsoleContext,
   applyChange: (context: ConsoleContext) => Promise<Result>,
 ): Promise<Result> {
@@ -45,14 +40,6 @@ export async function runUnqueuedChange<Result>(
   } catch (error) {
     throw toDuplicateError(error) ?? error;
   }
-}
-
-/** Runs `applyChange` in a transaction, and reports a duplicate id, email, name or code as 409. */
-export function runChange<Result>(
-  context: ConsoleContext,
-  applyChange: (context: ConsoleContext) => Promise<Result>,
-): Promise<Result> {
-  return limitConcurrency(() => runUnqueuedChange(context, applyChange));
 }
 
 /** Makes other transactions that lock the operator's `entity` records wait until this one ends. */

@@ -9,7 +9,7 @@ import type { NoticeTerms } from "@shared/schemas/noticeFormat";
 import { RECORD_SCHEMAS } from "@shared/schemas/sync";
 
 import { findOriginal, replaceOriginal } from "./corrections";
-import { hashPayload, insertOnce } from "../../db/insertOnce";
+import { hashPayload, insertIfNew, insertOnce } from "../../db/insertOnce";
 import { requireRow } from "../../db/requireRow";
 import { activityEvents, charges, noticeTerms, operators, violationCodes } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
@@ -69,7 +69,7 @@ export async function createCharge(
     const isFirstWrite = await insertOnce(transaction, charges, row, payload);
     if (!isFirstWrite) return false;
 
-    await transaction.insert(activityEvents, {
+    await insertIfNew(transaction, activityEvents, {
       agentId,
       type: "charge",
       refId: charge.id,

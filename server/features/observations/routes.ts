@@ -16,7 +16,7 @@ import { getIds } from "../../db/rows";
 import { violationCodes } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { defineRoute, getWriteStatus } from "../../http/defineRoute";
-import { createFileUploadParser, requireUploadedFile } from "../../http/fileUpload";
+import { createFileUploadParser, withUploadedContent } from "../../http/fileUpload";
 import { HttpError } from "../../http/HttpError";
 import type { UserPrincipal } from "../accounts/principals";
 import { ERASED_PLATE } from "../charges/conditions";
@@ -73,8 +73,10 @@ export const observationRoutes = [
     uploadObservationPhotoEndpoint,
     async ({ body, request, response, ...context }) => {
       const observation = await requireWritableObservation(context, body.takenAt);
-      const upload = { ...body, content: requireUploadedFile(request) };
-      response.status(getWriteStatus(await storeObservationPhoto(context, observation, upload)));
+      const isFirstWrite = await withUploadedContent(context.db, request, (content) =>
+        storeObservationPhoto(context, observation, { ...body, content }),
+      );
+      response.status(getWriteStatus(isFirstWrite));
       return getObservation(context.db.widenToOperator(), observation.id);
     },
     { bodyParser: createFileUploadParser(MAX_PHOTO_BYTES) },

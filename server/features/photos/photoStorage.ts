@@ -1,11 +1,21 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, open, readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
+import { access, mkdir, open, readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
+import type { Readable } from "node:stream";
 
-export const MEDIA_DIRECTORY_MODE = 0o750;
+const MEDIA_DIRECTORY_MODE = 0o750;
 const PHOTO_FILE_MODE = 0o640;
 
+/** An unmounted volume leaves an empty directory, which lacks this file. */
+const MARKER_FILE_NAME = ".kerbline";
+
 export interface PhotoStorage {
+  /** Creates the directory with its marker. `writePhoto` needs it. */
+  initialiseStorage: () => Promise<void>;
+  /** Rejects unless the initialised directory is present. */
+  checkStorage: () => Promise<void>;
+  /** Rejects when no file has that key. */
+  openPhoto: (key: string) => Promise<Readable>;
   /** Resolves once the file would survive a power failure. A reader never sees a partial file. */
   writePhoto: (key: string, content: Buffer) => Promise<void>;
   /** Returns null when no file has that key. */
@@ -30,8 +40,18 @@ function ignoreMissingFile(error: NodeJS.ErrnoException): null {
 
 /** Keys are relative paths that the server builds from validated ids. */
 export function createFilePhotoStorage(mediaDirectory: string): PhotoStorage {
+  const markerPath = path.join(mediaDirectory, MARKER_FILE_NAME);
+  const checkStorage = (): Promise<void> => access(markerPath);
+
   return {
+    checkStorage,
+    initialiseStorage: async () => {
+      await mkdir(mediaDirectory, { recursive: true, mode: MEDIA_DIRECTORY_MODE });
+      await writeFile(markerPath, "");
+    },
+    openPhoto: async (key) => (await open(path.join(mediaDirectory, key))).createReadStream(),
     writePhoto: async (key, content) => {
+      await checkStorage();
       const filePath = path.join(mediaDirectory, key);
       const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
       await mkdir(path.dirname(filePath), { recursive: true, mode: MEDIA_DIRECTORY_MODE });

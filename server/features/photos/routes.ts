@@ -8,7 +8,7 @@ import {
 import { sendPhoto } from "./sendPhoto";
 import { getIds } from "../../db/rows";
 import { defineRoute, getWriteStatus } from "../../http/defineRoute";
-import { createFileUploadParser, requireUploadedFile } from "../../http/fileUpload";
+import { createFileUploadParser, withUploadedContent } from "../../http/fileUpload";
 import { storeChargePhoto } from "../charges/chargePhotos";
 import { getCharge, requireOwnCharge } from "../charges/queries";
 
@@ -17,8 +17,9 @@ export const photoRoutes = [
     uploadPhotoEndpoint,
     async ({ db, photoStorage, principal, params, body, request, response }) => {
       const charge = await requireOwnCharge(db, params.id, principal.userId);
-      const upload = { ...body, content: requireUploadedFile(request) };
-      const { photo, isFirstWrite } = await storeChargePhoto({ db, photoStorage }, charge, upload);
+      const { photo, isFirstWrite } = await withUploadedContent(db, request, (content) =>
+        storeChargePhoto({ db, photoStorage }, charge, { ...body, content }),
+      );
       response.status(getWriteStatus(isFirstWrite));
       return photo;
     },

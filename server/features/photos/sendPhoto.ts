@@ -1,9 +1,12 @@
+import { pipeline } from "node:stream/promises";
+
 import type { Response } from "express";
 
 import { DAY_MS, SECOND_MS } from "@shared/rules/time";
 
 import { findPhoto, type PhotoContext } from "./service";
-import { readPhotoVariant, type VariantRequest } from "./variants";
+import { openPhotoVariant, type VariantRequest } from "./variants";
+import { ignoreDisconnection } from "../../http/errorResponses";
 import { HttpError } from "../../http/HttpError";
 
 /** A stored photo never changes, but no shared cache may keep it. */
@@ -18,6 +21,11 @@ export async function sendPhoto(
   const photo = visibleIds.includes(photoId) && (await findPhoto(db, photoId));
   if (!photo) throw new HttpError(404, "not_found", `The record has no photo with id ${photoId}`);
 
-  const { mediaType, content } = await readPhotoVariant(photoStorage, photo, request);
-  response.type(mediaType).set("Cache-Control", CACHE_CONTROL).send(content);
+  const file = await openPhotoVariant(photoStorage, photo, request);
+  response
+    .type(request.variant === "original" ? photo.mediaType : "image/jpeg")
+    .set("Cache-Control", CACHE_CONTROL);
+  await pipeline(file, response)
+    .catch(ignoreDisconnection)
+    .finally(() => file.destroy());
 }

@@ -1,3 +1,5 @@
+import type { Readable } from "node:stream";
+
 import { compact } from "es-toolkit";
 
 import { joinDetails } from "@shared/format/text";
@@ -17,13 +19,8 @@ export interface VariantRequest {
   reference?: string;
 }
 
-export interface PhotoFile {
-  mediaType: string;
-  content: Buffer;
-}
-
 /** Concurrent first views of a photo share one rendering. */
-const renderingsByKey = new Map<string, Promise<Buffer>>();
+const renderingsByKey = new Map<string, Promise<void>>();
 
 /** `7 Jan 2027, 11:42:07 · 7QK4M-2XD9B` */
 export function formatStampCaption(
@@ -43,20 +40,18 @@ async function readOriginal(photoStorage: PhotoStorage, remoteKey: string): Prom
 }
 
 /** A derived copy is rendered once, on first request. */
-export async function readPhotoVariant(
+export async function openPhotoVariant(
   photoStorage: PhotoStorage,
-  { remoteKey, mediaType, takenAt }: PhotoRow,
+  { remoteKey, takenAt }: PhotoRow,
   request: VariantRequest,
-): Promise<PhotoFile> {
+): Promise<Readable> {
   const { variant, reference } = request;
-  if (variant === "original")
-    return { mediaType, content: await readOriginal(photoStorage, remoteKey) };
+  if (variant === "original") return photoStorage.openPhoto(remoteKey);
 
   const key = compact([remoteKey, variant === "stamped" && reference, variant, "jpg"]).join(".");
 
-  async function readOrRenderCopy(): Promise<Buffer> {
-    const storedCopy = await photoStorage.readPhoto(key);
-    if (storedCopy) return storedCopy;
+  async function ensureCopy(): Promise<void> {
+    if (await photoStorage.readPhoto(key)) return;
     const copy = await limitDecoding(async () => {
       const original = await readOriginal(photoStorage, remoteKey);
       return variant === "thumbnail"
@@ -64,11 +59,11 @@ export async function readPhotoVariant(
         : renderStampedPhoto(original, formatStampCaption(takenAt, request));
     });
     await photoStorage.writePhoto(key, copy);
-    return copy;
   }
 
   const rendering =
-    renderingsByKey.get(key) ?? readOrRenderCopy().finally(() => renderingsByKey.delete(key));
+    renderingsByKey.get(key) ?? ensureCopy().finally(() => renderingsByKey.delete(key));
   renderingsByKey.set(key, rendering);
-  return { mediaType: "image/jpeg", content: await rendering };
+  await rendering;
+  return photoStorage.openPhoto(key);
 }

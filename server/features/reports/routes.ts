@@ -11,6 +11,7 @@ import {
 import { exportChargesEndpoint, getReportSummaryEndpoint } from "@shared/schemas/reports";
 
 import { buildExportQuery } from "./exportQuery";
+import { REPORT_ROUTE_OPTIONS } from "./reportQueue";
 import { sendCsv } from "./sendCsv";
 import { getReportSummary } from "./summary";
 import { getTeamReport } from "./team";
@@ -36,8 +37,10 @@ export const reportRoutes = [
     reviewCount: await countOpenCases(db, reviews),
   })),
 
-  defineRoute(getReportSummaryEndpoint, ({ db, principal, query }) =>
-    getReportSummary(db, query, principal),
+  defineRoute(
+    getReportSummaryEndpoint,
+    ({ db, principal, query }) => getReportSummary(db, query, principal),
+    REPORT_ROUTE_OPTIONS,
   ),
 
   defineRoute(exportChargesEndpoint, ({ db, principal, query: filter, response }) => {
@@ -45,15 +48,23 @@ export const reportRoutes = [
     return sendCsv(db, exportQuery, response, getReportFileName("charges", filter));
   }),
 
-  defineRoute(getTeamReportEndpoint, async ({ db, principal, query }) => ({
-    items: await getTeamReport(db, query, principal.timeZone),
-  })),
+  defineRoute(
+    getTeamReportEndpoint,
+    async ({ db, principal, query }) => ({
+      items: await getTeamReport(db, query, principal.timeZone),
+    }),
+    REPORT_ROUTE_OPTIONS,
+  ),
 
-  defineRoute(exportTeamReportEndpoint, async ({ db, principal, query, response }) => {
-    const members = await getTeamReport(db, query, principal.timeZone);
-    const rows = members.map((member) =>
-      Object.values(TEAM_COLUMNS).map((getCell) => getCell(member)),
-    );
-    sendCsvRows(response, getReportFileName("team", query), [Object.keys(TEAM_COLUMNS), ...rows]);
-  }),
+  defineRoute(
+    exportTeamReportEndpoint,
+    async ({ db, principal, query, response }) => {
+      const members = await getTeamReport(db, query, principal.timeZone);
+      const rows = members.map((member) =>
+        Object.values(TEAM_COLUMNS).map((getCell) => getCell(member)),
+      );
+      sendCsvRows(response, getReportFileName("team", query), [Object.keys(TEAM_COLUMNS), ...rows]);
+    },
+    REPORT_ROUTE_OPTIONS,
+  ),
 ];

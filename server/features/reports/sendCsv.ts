@@ -5,22 +5,18 @@ import { constants, createGzip } from "node:zlib";
 import type { SQL } from "drizzle-orm";
 import type { Response } from "express";
 import pLimit from "p-limit";
-import { z } from "zod";
 
 import { SECOND_MS } from "@shared/rules/time";
 
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { BYTE_ORDER_MARK } from "../../http/csv";
+import { ignoreDisconnection } from "../../http/errorResponses";
 
-/** An export holds one of the pool's 10 connections for as long as its client takes to read it. */
+/** An export holds one of the pool's connections for as long as its client takes to read it. */
 export const MAX_CONCURRENT_EXPORT_COUNT = 3;
 const IDLE_TIMEOUT_MS = 30 * SECOND_MS;
 
 const limitExports = pLimit(MAX_CONCURRENT_EXPORT_COUNT);
-
-const disconnectionErrorSchema = z.object({
-  code: z.enum(["ERR_STREAM_PREMATURE_CLOSE", "ERR_STREAM_UNABLE_TO_PIPE"]),
-});
 
 /** After an error, `pipeline` destroys the socket, so a partial file cannot pass as complete. */
 function writeCsv(csv: Readable, response: Response, fileName: string): Promise<void> {
@@ -42,13 +38,9 @@ export async function sendCsv(
   response: Response,
   fileName: string,
 ): Promise<void> {
-  try {
-    await limitExports(async () => {
-      // The client can disconnect while the export waits in the queue.
-      if (response.destroyed) return;
-      await db.streamCsv(query, (csv) => writeCsv(csv, response, fileName));
-    });
-  } catch (error) {
-    if (!disconnectionErrorSchema.safeParse(error).success) throw error;
-  }
+  await limitExports(async () => {
+    // The client can disconnect while the export waits in the queue.
+    if (response.destroyed) return;
+    await db.streamCsv(query, (csv) => writeCsv(csv, response, fileName));
+  }).catch(ignoreDisconnection);
 }

@@ -1,4 +1,4 @@
-import { round } from "es-toolkit";
+import { memoize, round } from "es-toolkit";
 
 import { findPositionAt, getTotalMs, splitRoute } from "@shared/rules/agentRoute";
 import { getCoordinates } from "@shared/rules/geometry";
@@ -48,7 +48,7 @@ function locateEvent(
 
 export function buildTimeline(records: DayRecords, day: TimeRange, nowMs: number): Timeline {
   const { events, fixes, shifts, zones } = records;
-  const findZoneName = createZoneLocator(zones);
+  const findZoneName = memoize(createZoneLocator(zones));
   const now = toTimestamp(nowMs);
   const { dutyPeriods, breaks } = getDutyPeriods(shifts, day, now);
   const workPeriods = getWorkPeriods({ dutyPeriods, breaks });

@@ -30,15 +30,13 @@ export async function loadTimeline(
   day: TimeRange,
 ): Promise<Timeline> {
   const agentDay = { agentId, ...day };
-  const [actions, observations, checkRuns, fixes, shifts, zones] = await Promise.all([
-    listEvents(db, agentDay),
-    listObservationEvents(db, agentDay),
-    listCheckRuns(db, agentDay),
-    listFixes(db, agentDay),
-    listShiftsInRange(db, agentId, day),
-    // An officer sees the same zone names as their supervisor.
-    listZoneAreas(db.widenToOperator(), day.start),
-  ]);
+  const actions = await listEvents(db, agentDay);
+  const observations = await listObservationEvents(db, agentDay);
+  const checkRuns = await listCheckRuns(db, agentDay);
+  const fixes = await listFixes(db, agentDay);
+  const shifts = await listShiftsInRange(db, agentId, day);
+  // An officer sees the same zone names as their supervisor.
+  const zones = await listZoneAreas(db.widenToOperator(), day.start);
   const events = sortBy([...actions, ...observations, ...checkRuns], ["at"]);
   return buildTimeline({ events, fixes, shifts, zones }, day, Date.now());
 }

@@ -16,6 +16,7 @@ import { zones, zoneVisits } from "../../db/schema";
 import { sendCsvRows } from "../../http/csv";
 import { defineRoute, type RouteContext } from "../../http/defineRoute";
 import { selectUserName } from "../accounts/userFields";
+import { REPORT_ROUTE_OPTIONS } from "../reports/reportQueue";
 
 async function getCurrentCoverage({
   db,
@@ -30,23 +31,27 @@ async function getCurrentCoverage({
 }
 
 export const coverageRoutes = [
-  defineRoute(getCoverageEndpoint, getCurrentCoverage),
+  defineRoute(getCoverageEndpoint, getCurrentCoverage, REPORT_ROUTE_OPTIONS),
 
-  defineRoute(exportCoverageEndpoint, async (context) => {
-    const { days, zones: zoneCoverages } = await getCurrentCoverage(context);
-    const rows = zoneCoverages.flatMap(({ zoneName, dailyVisitTarget, visitCounts }) =>
-      visitCounts.map((visitCount, index) => [
-        days[index],
-        zoneName,
-        visitCount ?? 0,
-        visitCount === null ? null : dailyVisitTarget,
-      ]),
-    );
-    sendCsvRows(context.response, getReportFileName("coverage", context.query), [
-      ["Day", "Zone", "Visits", "Target"],
-      ...rows,
-    ]);
-  }),
+  defineRoute(
+    exportCoverageEndpoint,
+    async (context) => {
+      const { days, zones: zoneCoverages } = await getCurrentCoverage(context);
+      const rows = zoneCoverages.flatMap(({ zoneName, dailyVisitTarget, visitCounts }) =>
+        visitCounts.map((visitCount, index) => [
+          days[index],
+          zoneName,
+          visitCount ?? 0,
+          visitCount === null ? null : dailyVisitTarget,
+        ]),
+      );
+      sendCsvRows(context.response, getReportFileName("coverage", context.query), [
+        ["Day", "Zone", "Visits", "Target"],
+        ...rows,
+      ]);
+    },
+    REPORT_ROUTE_OPTIONS,
+  ),
 
   defineRoute(getTodayCoverageEndpoint, async ({ db, principal: { userId, timeZone } }) => {
     const today = getLocalDay(Date.now(), timeZone);

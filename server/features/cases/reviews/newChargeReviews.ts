@@ -10,6 +10,7 @@ import type { Charge, CreateCharge } from "@shared/schemas/charges";
 import type { Flag } from "@shared/schemas/queue";
 import type { Zone } from "@shared/schemas/zones";
 
+import { insertIfNew } from "../../../db/insertOnce";
 import { getIds } from "../../../db/rows";
 import { charges, observations, reviews, type violationCodes } from "../../../db/schema";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
@@ -115,6 +116,6 @@ export async function openNewChargeReviews(
     reason,
     detail: reason === "override" ? overrideReason : null,
   }));
-  if (newReviews.length > 0) await transaction.insert(reviews, newReviews);
+  for (const review of newReviews) await insertIfNew(transaction, reviews, review);
   return newReviews.length;
 }

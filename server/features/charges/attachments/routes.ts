@@ -4,7 +4,7 @@ import { addNoteEndpoint } from "@shared/schemas/chargeNotes";
 import { createPrintEndpoint } from "@shared/schemas/chargePrints";
 import { recordServiceEndpoint } from "@shared/schemas/chargeService";
 
-import { insertOnce } from "../../../db/insertOnce";
+import { insertIfNew, insertOnce } from "../../../db/insertOnce";
 import { countRows } from "../../../db/rows";
 import { activityEvents, chargeNotes, chargePrints, serviceRecords } from "../../../db/schema";
 import type { NewRow, ScopedDatabase } from "../../../db/ScopedDatabase";
@@ -40,7 +40,7 @@ function insertAttachment<Table extends AttachmentTable>(
         `Charge ${row.chargeId} already has ${MAX_RECORD_COUNT} ${getTableName(table)}`,
       );
     }
-    if (event) await transaction.insert(activityEvents, { ...event, refId: row.id });
+    if (event) await insertIfNew(transaction, activityEvents, { ...event, refId: row.id });
     await publishCharges(transaction, [row.chargeId]);
     return getWriteStatus(true);
   });
