@@ -62,7 +62,9 @@ export async function submitDisputeForm(context: PageContext, charge: Charge): P
   const result = await runUploadTask(context.db, async () => {
     const uploads = toUploads(
       charge,
-      await mapAsync(listUploadedFiles(context.request), (file) => file.readContent()),
+      await mapAsync(uploadError ? [] : listUploadedFiles(context.request), (file) =>
+        file.readContent(),
+      ),
     );
     const photoError = uploadError ?? (await findPhotoError(context.db, charge, uploads));
     if (photoError) form.errors.photos = photoError;

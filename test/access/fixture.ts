@@ -50,6 +50,14 @@ export async function insertRecords(
   await db.insert(schema.whitelistEntries, whitelistEntry);
   await db.insert(schema.paymentSessions, payment);
   await db.insert(schema.flags, flag);
+  await db.insert(schema.checks, {
+    ...observation,
+    id: randomUUID(),
+    plate: charge.plate,
+    verdict: "authorised",
+    source: "scan",
+    at: charge.issuedAt,
+  });
   await db.insert(schema.observations, { ...observation, startedAt: charge.issuedAt });
   await db.insert(schema.sweepPins, {
     ...observation,

@@ -19,7 +19,10 @@ export function buildSweepPin(overrides: Partial<SweepPin> = {}): SweepPin {
 }
 
 /** Returns the vehicles that `records` put in `zones` now. */
-export function buildSweepVehicles(records: Partial<SweepRecords>, zones: Zone[]): SweepVehicle[] {
+export function buildSweepVehicles(
+  records: Partial<SweepRecords>,
+  zones: Zone[],
+): Promise<SweepVehicle[]> {
   return listSweepVehicles(
     { flags: [], paymentSessions: [], permits: [], ...records },
     zones,

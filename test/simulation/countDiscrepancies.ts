@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
 
-import { isNotNull, or } from "drizzle-orm";
+import { isNotNull, ne, or } from "drizzle-orm";
 import { compact, difference, keyBy, uniq } from "es-toolkit";
 
 import {
@@ -96,13 +96,18 @@ export async function countDiscrepancies(
   photoStorage: PhotoStorage,
   jobs: Job[],
 ): Promise<typeof NO_DISCREPANCIES> {
-  const eventRows = await db.select({ refId: activityEvents.refId }, activityEvents);
+  // A release has no event if a retry lets its flag's resolution overtake it.
+  const eventRows = await db.select(
+    { refId: activityEvents.refId },
+    activityEvents,
+    ne(activityEvents.type, "release"),
+  );
   const records = compareIds(
     [...listExpectedIds(jobs, RECORD_NAMES), ...jobs.map((job) => job.check.id)],
     await listStoredIds(db),
   );
   const events = compareIds(
-    [...listExpectedIds(jobs, NAMES_WITH_EVENTS), ...jobs.map((job) => job.releasedFlag.id)],
+    listExpectedIds(jobs, NAMES_WITH_EVENTS),
     eventRows.map(({ refId }) => refId),
   );
   const chargesById = keyBy(await db.select(chargeFields, charges), (charge) => charge.id);

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type QueryStatus, useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useEffect, useState } from "react";
 
 import { useSession } from "@/context/SessionContext";
 import { useReferenceData } from "@/hooks/authorisations/useReferenceData";
@@ -48,7 +48,11 @@ export function useSweepVehicles(filter: SweepFilter): SweepVehicles {
   const { data: permits, status: permitStatus } = useCachedList("permits");
   const { data: payments, status: paymentStatus } = useCachedList("paymentSessions");
 
-  const vehicles = useMemo(() => {
+  const cacheStatus = permitStatus === "success" ? paymentStatus : permitStatus;
+  const [result, setResult] = useState<SweepVehicles>({ vehicles: [], cacheStatus: "pending" });
+
+  useEffect(() => {
+    let isLatest = true;
     const shownRecords = {
       flags: isKindShown("flag", filter) ? flags : [],
       paymentSessions: payments && isKindShown("payment", filter) ? payments.items : [],
@@ -56,8 +60,13 @@ export function useSweepVehicles(filter: SweepFilter): SweepVehicles {
     };
     // `nowMs` lags by up to a minute, which would hide a payment that has only just started.
     const latestMs = Math.max(nowMs, payments?.readAtMs ?? 0, permits?.readAtMs ?? 0);
-    return listSweepVehicles(shownRecords, zones, latestMs);
-  }, [filter, flags, payments, permits, zones, nowMs]);
+    void listSweepVehicles(shownRecords, zones, latestMs).then((vehicles) => {
+      if (isLatest) setResult({ vehicles, cacheStatus });
+    });
+    return () => {
+      isLatest = false;
+    };
+  }, [filter, flags, payments, permits, zones, nowMs, cacheStatus]);
 
-  return { vehicles, cacheStatus: permitStatus === "success" ? paymentStatus : permitStatus };
+  return result;
 }

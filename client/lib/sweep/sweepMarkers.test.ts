@@ -12,7 +12,7 @@ const BOUNDS: Bounds = [-2, 50.7, -1.9, 50.8];
 const FIX = { ...ZONE_CENTRE, accuracyM: 5, at: getTimestampFromNow(0) };
 const NO_SOURCES = { clusters: [], pins: [], fix: null, userId: "user-1", nowMs: Date.now() };
 
-describe("with 20,000 vehicles and 2,000 pins in view", () => {
+describe("with 20,000 vehicles and 2,000 pins in view", async () => {
   const zone = buildZone();
   const pins = range(2000).map(() => buildSweepPin());
   const permits = range(20_000).map((index) =>
@@ -23,7 +23,7 @@ describe("with 20,000 vehicles and 2,000 pins in view", () => {
       lng: ZONE_CENTRE.lng + (index % 200) * 0.0001,
     }),
   );
-  const layers = buildVehicleLayers(buildSweepVehicles({ permits }, [zone]), [zone]);
+  const layers = buildVehicleLayers(await buildSweepVehicles({ permits }, [zone]), [zone]);
   const clustersByZoom = range(23).map((zoom) => listClusters(layers, { bounds: BOUNDS, zoom }));
 
   it("gives the map at most 200 markers at any zoom level", () => {
@@ -59,10 +59,10 @@ it.each([
   },
 );
 
-it("draws one permit as an icon", () => {
+it("draws one permit as an icon", async () => {
   const zone = buildZone();
   const permits = [buildPermit({ zoneIds: [zone.id], ...ZONE_CENTRE })];
-  const layers = buildVehicleLayers(buildSweepVehicles({ permits }, [zone]), [zone]);
+  const layers = buildVehicleLayers(await buildSweepVehicles({ permits }, [zone]), [zone]);
   const clusters = listClusters(layers, { bounds: BOUNDS, zoom: 16 });
 
   expect(buildSweepMarkers({ ...NO_SOURCES, clusters }, BOUNDS)).toMatchObject([{ icon: "award" }]);

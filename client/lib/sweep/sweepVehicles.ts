@@ -1,4 +1,4 @@
-import { orderBy, sortBy, uniqBy } from "es-toolkit";
+import { delay, sortBy } from "es-toolkit";
 
 import { getEndMs, isPaymentValid, isPermitValid } from "@shared/rules/authorisation";
 import { findZonesContainingPoint, getCoordinates } from "@shared/rules/geometry";
@@ -7,6 +7,9 @@ import type { PaymentSession, Permit } from "@shared/schemas/authorisations";
 import type { Coordinates } from "@shared/schemas/common";
 import type { Flag } from "@shared/schemas/queue";
 import type { Zone } from "@shared/schemas/zones";
+
+/** The interface can respond between two tasks. */
+const RECORDS_PER_TASK = 2000;
 
 type VehicleSource =
   | { kind: "flag"; record: Flag }
@@ -57,35 +60,50 @@ function findSourceZones(
   return [...findZonesContainingPoint(coveredZones, position), ...coveredZones].slice(0, 1);
 }
 
+function isPaidLonger(first: VehicleSource, second: VehicleSource): boolean {
+  return (
+    first.kind === "payment" &&
+    second.kind === "payment" &&
+    getEndMs(first.record.paidUntil) > getEndMs(second.record.paidUntil)
+  );
+}
+
 function buildVehicle(source: VehicleSource, { id: zoneId, name: zoneName }: Zone): SweepVehicle {
   const { plate } = source.record;
   const position = getCoordinates(source.record);
   return { ...source, id: `${zoneId}:${plate}`, plate, zoneId, zoneName, position };
 }
 
+function isCurrent({ kind, record }: VehicleSource, nowMs: number): boolean {
+  if (kind === "flag") return true;
+  return kind === "permit" ? isPermitValid(record, nowMs) : isPaymentValid(record, nowMs);
+}
+
 /** Of several records for one plate and zone, a flag takes precedence, then the longest payment. */
-export function listSweepVehicles(
+export async function listSweepVehicles(
   { flags, paymentSessions, permits }: SweepRecords,
   zones: Zone[],
   nowMs: number,
-): SweepVehicle[] {
-  const validPayments = orderBy(
-    paymentSessions.filter((payment) => isPaymentValid(payment, nowMs)),
-    [({ paidUntil }) => getEndMs(paidUntil)],
-    ["desc"],
-  );
-  const validPermits = permits.filter((permit) => isPermitValid(permit, nowMs));
+): Promise<SweepVehicle[]> {
   const sources = [
     ...flags.map((record): VehicleSource => ({ kind: "flag", record })),
-    ...validPayments.map((record): VehicleSource => ({ kind: "payment", record })),
-    ...validPermits.map((record): VehicleSource => ({ kind: "permit", record })),
+    ...paymentSessions.map((record): VehicleSource => ({ kind: "payment", record })),
+    ...permits.map((record): VehicleSource => ({ kind: "permit", record })),
   ];
-
   const zonesById = new Map(zones.map((zone) => [zone.id, zone]));
-  const vehicles = sources.flatMap((source) =>
-    findSourceZones(source, zones, zonesById).map((zone) => buildVehicle(source, zone)),
-  );
-  return uniqBy(vehicles, ({ id }) => id);
+  const vehiclesById = new Map<string, SweepVehicle>();
+
+  for (const [index, source] of sources.entries()) {
+    if ((index + 1) % RECORDS_PER_TASK === 0) await delay(0);
+    if (!isCurrent(source, nowMs)) continue;
+    for (const zone of findSourceZones(source, zones, zonesById)) {
+      const vehicle = buildVehicle(source, zone);
+      const listedVehicle = vehiclesById.get(vehicle.id);
+      if (!listedVehicle || isPaidLonger(vehicle, listedVehicle))
+        vehiclesById.set(vehicle.id, vehicle);
+    }
+  }
+  return [...vehiclesById.values()];
 }
 
 export function isKindShown(kind: Exclude<SweepFilter, "all">, filter: SweepFilter): boolean {

@@ -5,7 +5,7 @@ import * as resolveItemModule from "@/hooks/queue/useResolveItem";
 import { getNotificationId } from "@/lib/queue/flagNotifications";
 import { TAP_GUARD_MS } from "@/lib/taps/tapGuard";
 import { MINUTE_MS } from "@shared/rules/time";
-import { assignFlagEndpoint, getFlagEndpoint, listFlagsEndpoint } from "@shared/schemas/queue";
+import { getFlagEndpoint, listFlagsEndpoint } from "@shared/schemas/queue";
 import {
   buildPaymentSession,
   buildZone,
@@ -251,8 +251,8 @@ describe("the detail", () => {
 describe("claims", () => {
   it("are shown at once without signal", async () => {
     const { api, services } = createDevice([NEAR_FLAG]);
-    api.setFault(assignFlagEndpoint, { type: "unreachable" });
     await openQueue(services);
+    await act(async () => services.connectivity.setOnline(false));
 
     await pressControl(`On my way to ${NEAR_FLAG.plate}`);
 

@@ -187,6 +187,10 @@ export const paymentSessions = pgTable(
     unique("payment_sessions_external_key").on(table.operatorId, table.externalId),
     index("payment_sessions_plate_index").on(table.operatorId, table.foldedPlate, table.paidUntil),
     index("payment_sessions_zone_index").on(table.zoneId, table.paidUntil),
+    index("payment_sessions_zones_index").using(
+      "gin",
+      sql`(${table.formerZoneIds} || ${table.zoneId})`,
+    ),
     index("payment_sessions_expiry_index").on(table.operatorId, table.paidUntil),
     index("payment_sessions_change_index").on(table.operatorId, table.changeXid, table.id),
     check("payment_sessions_period_check", sql`${table.startedAt} <= ${table.paidUntil}`),

@@ -70,11 +70,8 @@ export async function findUserPrincipal(
   return principal;
 }
 
-export async function findApiKeyPrincipal(
-  database: Database,
-  apiKey: string,
-): Promise<ApiKeyPrincipal | undefined> {
-  const [principal] = await database
+const prepareApiKeyQuery = memoize((database: Database) =>
+  database
     .select({
       apiKeyId: apiKeys.id,
       scopes: apiKeys.scopes,
@@ -83,7 +80,15 @@ export async function findApiKeyPrincipal(
     })
     .from(apiKeys)
     .innerJoin(operators, eq(operators.id, apiKeys.operatorId))
-    .where(and(eq(apiKeys.keyHash, hashSecret(apiKey)), isNull(apiKeys.revokedAt)));
+    .where(and(eq(apiKeys.keyHash, sql.placeholder("keyHash")), isNull(apiKeys.revokedAt)))
+    .prepare("select_api_key_principal"),
+);
+
+export async function findApiKeyPrincipal(
+  database: Database,
+  apiKey: string,
+): Promise<ApiKeyPrincipal | undefined> {
+  const [principal] = await prepareApiKeyQuery(database).execute({ keyHash: hashSecret(apiKey) });
   return principal;
 }
 

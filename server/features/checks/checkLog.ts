@@ -1,5 +1,5 @@
 import { and, desc, eq, isNotNull, lt, sql } from "drizzle-orm";
-import { compact, uniq } from "es-toolkit";
+import { compact, difference, uniq } from "es-toolkit";
 
 import { DAY_MS, toTimestamp } from "@shared/rules/time";
 import {
@@ -74,7 +74,7 @@ async function findZoneErrors(
   zoneIds: string[],
 ): Promise<Map<string, HttpError>> {
   const errorsByZoneId = new Map<string, HttpError>();
-  for (const zoneId of zoneIds) {
+  for (const zoneId of difference(zoneIds, db.scope.officer?.zoneIds ?? [])) {
     try {
       await requireWritableZone(db, zoneId, toTimestamp(Date.now()));
     } catch (error) {

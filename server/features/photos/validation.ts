@@ -13,6 +13,9 @@ const IMAGE_FORMATS = [
 ];
 type ImageFormat = (typeof IMAGE_FORMATS)[number];
 
+// No photo is decoded twice in a row, so a cache would only hold memory.
+sharp.cache(false);
+
 /** Decoding the largest image can take 200 MB. */
 export const limitDecoding = pLimit(2);
 

@@ -4,7 +4,8 @@ import { memoize } from "es-toolkit";
 import { isReviewable } from "@shared/rules/chargeState";
 import type { AuthorisationList } from "@shared/schemas/authorisations";
 
-import { lockAllPlates } from "./locks";
+import { lockAllPlates, lockPlate } from "./locks";
+import { requireRow } from "../../../db/requireRow";
 import { charges, reviews, violationCodes } from "../../../db/schema";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
 import {
@@ -49,7 +50,13 @@ export async function openLateAuthorisationReviews(
   list: AuthorisationList,
   recordIds: string[],
 ): Promise<void> {
-  await lockAllPlates(transaction);
+  const { table } = AUTHORISATION_KINDS[list];
+  const [onlyId] = recordIds;
+  // A feed's single payment then makes no charge of another vehicle wait.
+  if (onlyId && recordIds.length === 1)
+    await lockPlate(transaction, (await requireRow(transaction, table, onlyId)).plate);
+  else await lockAllPlates(transaction);
+
   const newReviews = await transaction.execute(getInsertStatement(list), { recordIds });
   const chargeIds = newReviews.map(({ chargeId }) => chargeId);
   await publishCases(transaction, chargeIds);

@@ -11,7 +11,7 @@ import type { ScopedDatabase } from "../../../db/ScopedDatabase";
 
 const ALL_PLATES_LOCK_NAME = "reviews";
 
-/** For a change of a charge: excludes others of the same `plates`, and holders of `lockAllPlates`. */
+/** Excludes others of the same `plates`, and holders of `lockAllPlates`. */
 export async function lockPlate(
   transaction: ScopedDatabase,
   ...plates: (string | undefined)[]
@@ -21,7 +21,7 @@ export async function lockPlate(
     await acquireExclusiveLock(transaction, `reviews:${plate}`);
 }
 
-/** For new authorisations. It is one lock, because an import has more plates than lock slots. */
+/** For a batch of authorisations. It is one lock, because an import has more plates than lock slots. */
 export function lockAllPlates(transaction: ScopedDatabase): Promise<void> {
   return acquireExclusiveLock(transaction, ALL_PLATES_LOCK_NAME);
 }

@@ -1,2 +1,3 @@
+CREATE INDEX "payment_sessions_zones_index" ON "payment_sessions" USING gin (("former_zone_ids" || "zone_id"));--> statement-breakpoint
 CREATE INDEX "permits_zones_index" ON "permits" USING gin (("former_zone_ids" || "zone_ids"));--> statement-breakpoint
 CREATE INDEX "permits_all_zones_index" ON "permits" USING btree ("operator_id") WHERE "permits"."covers_all_zones" or "permits"."was_in_all_zones";
