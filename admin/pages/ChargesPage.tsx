@@ -79,8 +79,9 @@ export function ChargesPage(): ReactNode {
 
   function changeFilter(name: keyof ChargeQuery, value: string): void {
     const nextFilter = { ...omit(filter, [name]), ...(value && { [name]: value }) };
-    if (chargeFilterSchema.safeParse(nextFilter).success)
+    if (chargeFilterSchema.safeParse(nextFilter).success) {
       setSearchParams(nextFilter, { replace: true });
+    }
   }
 
   return (

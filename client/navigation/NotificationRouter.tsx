@@ -17,16 +17,17 @@ export function NotificationRouter(): ReactNode {
     pressedNotification.setState({ id: null });
 
     const flagTarget = getAlertTarget(notificationId);
-    if (flagTarget?.queueItemId)
+    if (flagTarget?.queueItemId) {
       navigation.navigate("Flag", { queueItemId: flagTarget.queueItemId });
-    else if (flagTarget)
+    } else if (flagTarget) {
       navigation.navigate(
         "Tabs",
         { screen: "Queue", params: { zoneId: null, view: "nearest" } },
         { pop: true },
       );
-    else if (notificationId.startsWith(DUE_NOTIFICATION_PREFIX))
+    } else if (notificationId.startsWith(DUE_NOTIFICATION_PREFIX)) {
       navigation.navigate("Observations");
+    }
   }, [notificationId, pressedNotification, navigation]);
 
   return null;

@@ -21,8 +21,9 @@ export class OperatorQueue {
 
   async runTask<Result>(operatorId: string, task: () => Promise<Result>): Promise<Result> {
     const limit = this.getLimit(operatorId);
-    if (limit.pendingCount >= this.limits.maxWaitingCount)
+    if (limit.pendingCount >= this.limits.maxWaitingCount) {
       throw new RateLimitError(RETRY_AFTER_SECONDS);
+    }
     return limit(task);
   }
 }

@@ -53,12 +53,13 @@ export async function authenticateRequest(
     const apiKey = getBearerToken(request);
     const principal = apiKey && (await findApiKeyPrincipal(database, apiKey));
     if (!principal) throw createUnauthenticatedError("API key");
-    if (!principal.scopes.includes(apiKeyScope))
+    if (!principal.scopes.includes(apiKeyScope)) {
       throw new HttpError(
         403,
         "forbidden",
         `This route requires a key with the scope ${apiKeyScope}`,
       );
+    }
     return { principal, scope: { operatorId: principal.operatorId, officer: null } };
   }
 

@@ -51,8 +51,9 @@ async function insertPayments(
       eq(chargePayments.externalId, item.externalId),
       isNull(chargePayments.archivedAt),
     );
-    if ((await countRows(db, chargePayments, isImported)) === 0)
+    if ((await countRows(db, chargePayments, isImported)) === 0) {
       await db.insert(chargePayments, { ...item, chargeId });
+    }
     storedEntries.push({ index, item, chargeId });
   }
   await applyPayments(

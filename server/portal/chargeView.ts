@@ -81,8 +81,9 @@ function getBanner(charge: Charge, text: string | undefined): Message | undefine
   if (charge.isSuspended) return MESSAGES.chargeSuspended;
   if (charge.kind === "warning" && isActive(charge)) return MESSAGES.warning;
   if (charge.replacedByChargeId && !isActive(charge)) return MESSAGES.chargeReplaced;
-  if (text && !isActive(charge))
+  if (text && !isActive(charge)) {
     return { tone: "success", icon: "check-circle", heading: "Charge cancelled", text };
+  }
   if (charge.status === "disputed") return DISPUTE_BANNER;
   if (charge.paidAt) return PAID_BANNER;
   return text
@@ -95,25 +96,29 @@ export function buildAmountView(charge: Charge, timeZone: string, nowMs: number)
   const fullAmount = formatMoney(charge.amountMinor, charge.currency);
   const { balanceMinor, refundDueMinor } = getBalance(charge, timeZone, nowMs);
   const amountDue = formatMoney(balanceMinor, charge.currency);
-  if (!isActive(charge))
+  if (!isActive(charge)) {
     return { amountDue, amountExplanation: `The charge of ${fullAmount} no longer applies.` };
-  if (refundDueMinor > 0)
+  }
+  if (refundDueMinor > 0) {
     return {
       amountDue,
       amountExplanation: `You overpaid by ${formatMoney(refundDueMinor, charge.currency)}.`,
     };
+  }
 
   const discount = getDiscountPeriod(charge, timeZone);
   if (!discount || balanceMinor === 0) return { amountDue, amountExplanation: null };
-  if (discount.lastDay === null)
+  if (discount.lastDay === null) {
     return {
       amountDue,
       amountExplanation: "The discount is on hold until we decide your dispute.",
     };
+  }
 
   const lastDay = formatDay(discount.lastDay, "d MMMM yyyy");
-  if (nowMs >= discount.endMs)
+  if (nowMs >= discount.endMs) {
     return { amountDue, amountExplanation: `The discount ended on ${lastDay}.` };
+  }
   return {
     amountDue,
     amountExplanation: `Reduced by ${charge.discountPercent}% if you pay by ${lastDay}. After that it is ${fullAmount}.`,

@@ -42,8 +42,9 @@ function storeStatement(
     if (result !== "accepted") return result;
 
     for (const upload of uploads) {
-      if (!(await findPhoto(db, upload.id)))
+      if (!(await findPhoto(db, upload.id))) {
         await storePhoto({ ...context, db }, { chargeId }, upload, asyncNoop);
+      }
     }
     if (email) await queueAcknowledgement({ ...context, db }, chargeId, email);
     return result;

@@ -27,8 +27,9 @@ export async function submitLookupForm(context: PageContext): Promise<void> {
 
   const chargeId = await findChargeId(db, data);
   const isErased = and(eq(charges.reference, data.reference), isNotNull(charges.erasedAt));
-  if (!chargeId && (await countRows(db, charges, isErased)) > 0)
+  if (!chargeId && (await countRows(db, charges, isErased)) > 0) {
     return sendMessagePage(context, 410, MESSAGES.chargeErased);
+  }
   if (!chargeId) return sendPage(context, 404, "lookup", { form, banner: MESSAGES.lookupFailed });
 
   response.redirect(303, getChargePath(slug, chargeId));

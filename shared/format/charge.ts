@@ -75,11 +75,12 @@ export function formatChargeStatus(charge: ChargeState): string {
 export function describePaymentState(
   charge: Charge,
 ): { label: string; tone: "success" | "warning" | "danger" } | null {
-  if (charge.refundDueMinor > 0)
+  if (charge.refundDueMinor > 0) {
     return {
       label: `Refund ${formatMoney(charge.refundDueMinor, charge.currency)}`,
       tone: "warning",
     };
+  }
   if (charge.paidAt) return { label: "Paid", tone: "success" };
   if (charge.arrears === null) return null;
   return {

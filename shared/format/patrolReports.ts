@@ -19,8 +19,9 @@ export function listCoverageCells(
 ): CoverageCell[] {
   return days.map((day, index): CoverageCell => {
     const visitCount = visitCounts[index] ?? null;
-    if (visitCount === null || dailyVisitTarget === null)
+    if (visitCount === null || dailyVisitTarget === null) {
       return { day, text: String(visitCount ?? "–"), state: "none" };
+    }
     if (visitCount >= dailyVisitTarget) return { day, text: String(visitCount), state: "met" };
     const text = `${visitCount}/${dailyVisitTarget}`;
     if (day === today) return { day, text, state: "due" };
@@ -48,8 +49,9 @@ export function describeCoverage(coverage: Coverage): { title: string; detail: s
   const totals = coverage.zones.map((zone) => countVisits(coverage, zone));
   const madeCount = sumBy(totals, (zone) => zone.madeCount);
   const missedCount = sumBy(totals, (zone) => zone.missedCount);
-  if (madeCount + missedCount === 0)
+  if (madeCount + missedCount === 0) {
     return { title: "No visits were due", detail: "A zone's daily target is set in the console" };
+  }
 
   const zoneCount = totals.filter((zone) => zone.missedCount > 0).length;
   return {

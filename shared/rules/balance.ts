@@ -40,8 +40,9 @@ export function getDiscountPeriod(
 
   const { dispute } = charge;
   const endMs = getDayEndMs(discount.lastDay, timeZone);
-  if (!dispute?.holdsDiscount || Date.parse(dispute.submittedAt) >= endMs)
+  if (!dispute?.holdsDiscount || Date.parse(dispute.submittedAt) >= endMs) {
     return { ...discount, endMs };
+  }
   if (dispute.decidedAt === null) return { ...discount, lastDay: null, endMs: Infinity };
   return getDiscountPeriod({ ...charge, issuedAt: dispute.decidedAt, dispute: null }, timeZone);
 }

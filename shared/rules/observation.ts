@@ -34,8 +34,9 @@ export function isEndedByCharge(observation: StartedObservation, charge: Observe
     charge.plate !== observation.plate ||
     charge.issuedAt < observation.startedAt ||
     !isActive(charge)
-  )
+  ) {
     return false;
+  }
   return (
     charge.observationId === observation.id || getSubjectKey(charge) === getSubjectKey(observation)
   );

@@ -1,5 +1,7 @@
+import { eq } from "drizzle-orm";
 import { mapValues, omit } from "es-toolkit";
 
+import { zones } from "@server/db/schema";
 import { MINUTE_MS } from "@shared/rules/time";
 import { permitEndpoints } from "@shared/schemas/console/authorisations";
 
@@ -85,12 +87,16 @@ describe("a route that callers outside the zone or the operator may also use", (
     callers = await createCallers(server, operator);
     ids = { zoneId: operator.zone.id };
     for (const readCase of readCases) {
-      for (const callerName of [readCase.outsider, INSIDERS[readCase.outsider]])
+      for (const callerName of [readCase.outsider, INSIDERS[readCase.outsider]]) {
         earlierTexts.set(readCase.name + callerName, await readText(readCase, callerName));
+      }
     }
-    for (const agent of [operator.officer, operator.supervisor])
+    for (const agent of [operator.officer, operator.supervisor]) {
       await postShiftEvent(agent, "shift_start", getTimestampFromNow(-MINUTE_MS));
+    }
     ids = await insertRecords(server, operator);
+    await operator.insertCharge({ agentId: operator.supervisor.id });
+    await operator.db.update(zones, { dailyVisitTarget: 1 }, eq(zones.id, ids.zoneId));
     await operator.administrator.callEndpoint(permitEndpoints.update, {
       params: { id: ids.permitId },
       body: { type: "Trade" },

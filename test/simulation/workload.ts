@@ -112,7 +112,7 @@ export function buildJob(operator: TestOperator, plan: JobPlan): Job {
     buildWrite(photoEntity, { id: servicePhotoId, chargeId, serviceId, takenAt: at }),
     buildWrite(noteEntity, { id: randomUUID(), chargeId, text: "The driver returned.", at }),
   ];
-  if (plan.hasCorrection)
+  if (plan.hasCorrection) {
     writes.push(
       buildWrite(chargeEntity, {
         ...notice,
@@ -121,6 +121,7 @@ export function buildJob(operator: TestOperator, plan: JobPlan): Job {
         replacesChargeId: chargeId,
       }),
     );
+  }
   for (const id of photoIds) {
     writes.push(buildWrite(photoEntity, { id, chargeId, takenAt: at }));
   }

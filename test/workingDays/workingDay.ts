@@ -46,8 +46,9 @@ export async function workShift(operator: TestOperator, startedAt: string, activ
   }
 
   function followPath(offsets: number[]) {
-    for (const metres of offsets)
+    for (const metres of offsets) {
       fixes.push(buildFix(advanceTime(FIX_INTERVAL_MS), getPositionNorth(metres)));
+    }
   }
 
   const actions: Record<Activity, () => unknown> = {
@@ -96,8 +97,9 @@ export async function workShift(operator: TestOperator, startedAt: string, activ
   };
 
   await postShiftEvent(officer, "shift_start", startedAt, { id: shiftId });
-  for (const activity of ["stand", ...activities.flatMap((name) => [name, "stand"])])
+  for (const activity of ["stand", ...activities.flatMap((name) => [name, "stand"])]) {
     await actions[activity]();
+  }
   await postShiftEvent(officer, "shift_end", toTimestamp(nowMs), { shiftId });
 
   return {

@@ -11,8 +11,9 @@ function PresetButtons(): ReactNode {
   const { setValue } = useFormContext();
 
   function applyPreset(preset: object): void {
-    for (const [name, value] of Object.entries(preset))
+    for (const [name, value] of Object.entries(preset)) {
       setValue(name, value, { shouldDirty: true });
+    }
   }
 
   return (

@@ -68,8 +68,9 @@ export function AgentMap({ roster, zones, bounds, nowMs }: AgentMapProps): React
   function handleMarkerPress(markerId: string): void {
     const marker = markers.find(({ id }) => id === markerId);
     if (marker) openMarker(marker);
-    if (flagMarkers.some(({ id }) => id === markerId))
+    if (flagMarkers.some(({ id }) => id === markerId)) {
       navigation.navigate("Flag", { queueItemId: markerId });
+    }
   }
 
   return (

@@ -43,8 +43,9 @@ async function showDispute(overrides: Partial<DisputeDetail> = {}) {
   api.setHandler(
     decideDisputeEndpoint,
     ({ body: { id, decision, note, reply, lastStatementId } }) => {
-      if (lastStatementId !== dispute.statements.at(-1)?.id)
+      if (lastStatementId !== dispute.statements.at(-1)?.id) {
         throw new HttpError(409, "new_statement", "The dispute has a newer statement");
+      }
       if (dispute.status !== "open" && dispute.decisionId !== id) {
         throw new HttpError(409, "already_decided", "The dispute has a decision");
       }

@@ -7,8 +7,9 @@ import { formatDuration } from "@shared/format/time";
 import { MINUTE_MS } from "@shared/rules/time";
 
 export function CountdownBadge({ remainingMs }: { remainingMs: number }): ReactNode {
-  if (!isDue({ remainingMs }))
+  if (!isDue({ remainingMs })) {
     return <Badge tone="primary" icon="clock" label={formatCountdown(remainingMs)} />;
+  }
   const label = -remainingMs < MINUTE_MS ? "Time is up" : `${formatDuration(-remainingMs)} over`;
   return <Badge tone="danger" icon="alert-circle" label={label} />;
 }

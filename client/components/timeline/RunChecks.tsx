@@ -42,10 +42,11 @@ export function buildCheckMarkers(checks: ListedCheck[]): MapMarker[] {
 export function RunChecks({ query }: { query: UseQueryResult<ListedCheck[]> }): ReactNode {
   const { timeZone } = useProfile().operator;
   const { data: checks, error, refetch } = query;
-  if (error)
+  if (error) {
     return (
       <ErrorState title="Couldn't load the checks" error={error} isCompact onRetry={refetch} />
     );
+  }
   if (!checks) return <Skeleton height={60} count={1} />;
 
   return (

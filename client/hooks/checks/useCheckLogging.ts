@@ -41,8 +41,9 @@ export function useCheckLogging(
     if (!isValidPlate(plate) || (hasChanged && source === "scan")) logPendingCheck();
 
     const isBeingDeleted = hasChanged && pendingPlate.startsWith(plate) && !isPlateStable;
-    if (verdict && !isBeingDeleted)
+    if (verdict && !isBeingDeleted) {
       pendingCheckRef.current = { plate, zoneId, verdict, source, needsStayObservation };
+    }
     if (!isPlate) pendingCheckRef.current = null;
   }, [plate, zoneId, verdict, source, needsStayObservation, isPlateStable, isPlate]);
 

@@ -26,8 +26,9 @@ export function useStartCorrection(charge: Charge): (() => void) | null {
       draft &&
       (draft.replacesChargeId === charge.id ||
         !(await session.services.dialogs.askConfirmation(buildReplacementQuestion(draft))));
-    if (!isResumed)
+    if (!isResumed) {
       await session.draft.startDraft(buildCorrectionDraft(charge, session.outbox.getState().items));
+    }
     navigation.replace("IssueCharge");
   });
   return charge.agentId === session.userId && isCorrectable(charge, nowMs, timeZone)

@@ -58,8 +58,9 @@ export function getObservationRequirement(
       ? getElapsedMs(original.observedFrom, original.issuedAt)
       : -1;
   if (violationCode && originalMs >= getRequiredMs(violationCode)) return null;
-  if (!violationCode || (!violationCode.observationMinutes && !draft.confirmedObservationId))
+  if (!violationCode || (!violationCode.observationMinutes && !draft.confirmedObservationId)) {
     return null;
+  }
   const observation =
     observations.find(({ id }) => id === draft.confirmedObservationId) ??
     findObservationForCode(observations, violationCode);

@@ -33,6 +33,7 @@ export async function deletePhotoFiles(
   { reportError, services, userId }: PhotoDependencies & Dependencies<"reportError">,
   photos: { id: string }[],
 ): Promise<void> {
-  for (const { id } of photos)
+  for (const { id } of photos) {
     await services.photoFiles.deletePhoto(getPhotoPath(userId, id)).catch(reportError);
+  }
 }

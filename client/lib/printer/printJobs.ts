@@ -73,8 +73,9 @@ export async function settleInterruptedPrint(dependencies: PrintDependencies): P
   const print = await startedPrint.readValue();
   if (!print || printer.getState().isPrinting) return;
 
-  if (await services.dialogs.askConfirmation(buildOutcomeQuestion(print.plate)))
+  if (await services.dialogs.askConfirmation(buildOutcomeQuestion(print.plate))) {
     await charges.recordPrint(print.chargeId, print);
+  }
   await startedPrint.removeValue();
 }
 

@@ -117,8 +117,9 @@ export function createListHandlers(dependencies: ListHandlerDependencies): ListH
     refetchAfterChange(queryClient, PROFILE_QUERY_KEY, { throwOnError: true });
 
   function refetchTimelines(agentIds: (string | null)[]): void {
-    for (const agentId of uniq(agentIds))
+    for (const agentId of uniq(agentIds)) {
       void refetchAfterChange(queryClient, [TIMELINE_QUERY_KEY, agentId]);
+    }
   }
 
   /** For a list whose records are on their agent's timeline. */

@@ -99,8 +99,9 @@ export async function listSweepVehicles(
     for (const zone of findSourceZones(source, zones, zonesById)) {
       const vehicle = buildVehicle(source, zone);
       const listedVehicle = vehiclesById.get(vehicle.id);
-      if (!listedVehicle || isPaidLonger(vehicle, listedVehicle))
+      if (!listedVehicle || isPaidLonger(vehicle, listedVehicle)) {
         vehiclesById.set(vehicle.id, vehicle);
+      }
     }
   }
   return [...vehiclesById.values()];

@@ -70,8 +70,9 @@ function foldIntoCharges(entries: TimelineEntry[], events: TimelineEvent[]): Tim
 
   return entries.map((entry) => {
     const chargeEvents = eventsByChargeId[entry.chargeId ?? ""] ?? [];
-    if (entry.type !== "charge")
+    if (entry.type !== "charge") {
       return { ...entry, isFolded: chargeEvents.some(({ id }) => id === entry.id) };
+    }
     const labels = chargeEvents.map((event) =>
       event.type === "print" ? "Printed" : SERVICE_METHOD_LABELS[event.method],
     );

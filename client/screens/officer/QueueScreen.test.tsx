@@ -250,7 +250,7 @@ describe("the detail", () => {
 
 describe("claims", () => {
   it("are shown at once without signal", async () => {
-    const { api, services } = createDevice([NEAR_FLAG]);
+    const { services } = createDevice([NEAR_FLAG]);
     await openQueue(services);
     await act(async () => services.connectivity.setOnline(false));
 

@@ -53,8 +53,9 @@ export default function NewSuspensionScreen({
   const [reasonError, setReasonError] = useState<string>();
 
   function getTimes(): Pick<Suspension, "startsAt" | "endsAt"> {
-    if (period === "twoHours")
+    if (period === "twoHours") {
       return { startsAt: openedAt, endsAt: toTimestamp(Date.parse(openedAt) + 2 * HOUR_MS) };
+    }
     const { from = today, to = from } = period === "days" ? days : {};
     return {
       startsAt: from === today ? openedAt : getDayRange(from, timeZone).start,

@@ -101,8 +101,9 @@ export async function cancelOnRequest(
     }
 
     const { cancellationId, cancellationNote } = await requireRow(db, charges, id);
-    if (cancellationId !== body.id)
+    if (cancellationId !== body.id) {
       throw new HttpError(409, "charge_cancelled", `Charge ${id} is already cancelled`);
+    }
     if (cancellationNote !== body.note) throw createIdConflictError(body.id);
   });
 }

@@ -97,8 +97,9 @@ async function rejectCorrections(
 ): Promise<void> {
   await transaction.update(charges, { isSuspended: false }, eq(charges.id, chargeId));
   for (const { id } of corrections) {
-    if (isActive(await lockCharge(transaction, id)))
+    if (isActive(await lockCharge(transaction, id))) {
       await cancelCharge(transaction, id, { decidedBy, note });
+    }
   }
 }
 
@@ -134,13 +135,15 @@ async function applyDecision(
   );
   if (table === disputes) await saveReply(transaction, caseDecision);
   if (decision === "cancelled") await cancelCharge(transaction, chargeId, { decidedBy, note });
-  if (decision === "upheld")
+  if (decision === "upheld") {
     await transaction.update(charges, { status: decision }, eq(charges.id, chargeId));
+  }
   const isAboutCorrection = original?.reviews.some(
     ({ id, reason }) => id === caseId && reason === "correction",
   );
-  if (decision === "confirmed" && isAboutCorrection)
+  if (decision === "confirmed" && isAboutCorrection) {
     await rejectCorrections(transaction, caseDecision, corrections);
+  }
 
   await updateBalance(transaction, chargeId);
   await publishListChange(transaction, "cases", "supervisors");
@@ -154,8 +157,9 @@ async function applyDecision(
 export async function decideCase(context: DecisionContext, table: CaseTable): Promise<void> {
   const { db, principal, params, body } = context;
   const { id: caseId, chargeId } = await requireRow(db, table, params.id);
-  if (principal.role !== "supervisor")
+  if (principal.role !== "supervisor") {
     throw new HttpError(403, "forbidden", "A decision requires the supervisor role");
+  }
   const caseDecision = { ...body, table, caseId, chargeId, decidedBy: principal.userId };
   await db.runTransaction(async (transaction) => {
     const hasStatusChanged = await applyDecision(transaction, caseDecision);

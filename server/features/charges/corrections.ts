@@ -40,9 +40,9 @@ export async function replaceOriginal(
   await updateBalance(transaction, originalId);
 
   const note = `Replaced by ${formatReference(correction.reference)}`;
-  if (isRoutine)
+  if (isRoutine) {
     await cancelCharge(transaction, originalId, { decidedBy: correction.agentId, note });
-  else await openReview(transaction, originalId, "correction");
+  } else await openReview(transaction, originalId, "correction");
 }
 
 /** Returns the charge that `correction` replaces, unless a restored database lacks it. */

@@ -34,10 +34,12 @@ async function requireWritableObservation(
 ): Promise<Observation> {
   const observation = await getObservation(db.widenToOperator(), params.id);
   const { agentId, zoneId, startedAt, plate } = observation;
-  if (plate === ERASED_PLATE)
+  if (plate === ERASED_PLATE) {
     throw new HttpError(410, "erased", `Observation ${params.id} has been erased`);
-  if (agentId !== principal.userId)
+  }
+  if (agentId !== principal.userId) {
     await requireZoneAccessAt(db, { zoneId, createdAt: startedAt }, actedAt);
+  }
   return observation;
 }
 

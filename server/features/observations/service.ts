@@ -116,8 +116,9 @@ export function recordValves(
   return db.runTransaction(async (transaction) => {
     await lockPlate(transaction, plate);
     const stored = await requireRow(transaction, observations, id);
-    if (!stored.valves || stored.valves.at < valves.at)
+    if (!stored.valves || stored.valves.at < valves.at) {
       await updateObservation(transaction, id, { valves });
+    }
   });
 }
 

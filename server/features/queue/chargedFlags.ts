@@ -35,8 +35,9 @@ export async function lockFlagsOfCharge(
   const candidates = await transaction.execute(lockCandidateFlags, { ...charge, sourceFlagId });
   const [ownFlags, otherFlags] = partition(candidates, (flag) => isFlagOfCharge(flag, charge));
   for (const { id, plate, flaggedAt } of otherFlags) {
-    if (plate === charge.plate && flaggedAt <= charge.issuedAt)
+    if (plate === charge.plate && flaggedAt <= charge.issuedAt) {
       await updateFlags(transaction, { chargedAt: charge.issuedAt }, eq(flags.id, id));
+    }
   }
   return ownFlags;
 }

@@ -31,16 +31,18 @@ async function requireAssignableAgent(
   agentId: string,
   zoneId: string,
 ): Promise<void> {
-  if (db.scope.officer)
+  if (db.scope.officer) {
     throw new HttpError(403, "forbidden", "An officer's agentId must be their own id");
+  }
   const isAssignable = and(
     eq(users.id, agentId),
     users.active,
     isNotNull(users.role),
     canWorkInZone(zoneId),
   );
-  if ((await countRows(db, users, isAssignable)) === 0)
+  if ((await countRows(db, users, isAssignable)) === 0) {
     throw createFieldError({ agentId: "Expected an agent of the flag's zone" });
+  }
 }
 
 /**
@@ -66,12 +68,14 @@ export async function assignFlag({
     if (
       flag.status !== "open" ||
       !(await insertOnce(transaction, activityEvents, event, { ...body, flagId, userId }))
-    )
+    ) {
       return flag;
+    }
 
     const claimantId = getClaimantId(flag, Date.now()) ?? userId;
-    if (claimantId !== userId && type === "claim")
+    if (claimantId !== userId && type === "claim") {
       throw new HttpError(409, "already_assigned", `Flag ${flagId} is assigned to ${claimantId}`);
+    }
     if (claimantId !== userId && db.scope.officer) return flag;
 
     const claim = {

@@ -123,8 +123,9 @@ export async function getTeamReport(
   const query = { ...filter, period: getReportPeriod(filter, timeZone) };
   const totalsById = new Map<string | null, Totals>();
   for (const listTotals of [listDutyTotals, listCheckTotals, listFlagTotals, listChargeTotals]) {
-    for (const totals of await listTotals(db, query))
+    for (const totals of await listTotals(db, query)) {
       totalsById.set(totals.id, { ...totalsById.get(totals.id), ...totals });
+    }
   }
 
   const members = await db

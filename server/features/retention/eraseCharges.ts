@@ -49,8 +49,9 @@ async function eraseCases(transaction: ScopedDatabase, chargeIds: string[]): Pro
     inArray(disputes.chargeId, chargeIds),
   );
   await transaction.delete(disputeStatements, inArray(disputeStatements.disputeId, disputeIds));
-  for (const table of [disputes, reviews, chargeNotes, emails])
+  for (const table of [disputes, reviews, chargeNotes, emails]) {
     await transaction.delete(table, inArray(table.chargeId, chargeIds));
+  }
 }
 
 /** Erases and closes the observations that satisfy `condition`. */

@@ -66,9 +66,11 @@ export const retentionJob: ScheduledJob = {
       operators,
       context.db.scope.operatorId,
     );
-    if (locationRetentionDays !== null)
+    if (locationRetentionDays !== null) {
       await deleteOldPositions(context.db, getCutoff(locationRetentionDays));
-    if (chargeRetentionDays !== null)
+    }
+    if (chargeRetentionDays !== null) {
       await eraseOldCharges(context, getCutoff(chargeRetentionDays));
+    }
   },
 };

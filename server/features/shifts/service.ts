@@ -63,8 +63,9 @@ async function updateShift(
 
   await publishRecords(transaction, "shifts", [toShift({ ...shift, ...values })]);
   const stoppedAt = state.endedAt ?? getBreakStart(state.breaks);
-  if (stoppedAt && state.endReason !== "continued")
+  if (stoppedAt && state.endReason !== "continued") {
     await releaseClaims(transaction, shift.agentId, stoppedAt);
+  }
 }
 
 async function insertShift(

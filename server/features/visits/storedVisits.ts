@@ -79,8 +79,9 @@ export async function refreshVisits(
   if (agentDays.length === 0) return;
 
   const { timeZone } = await requireRow(db, operators, db.scope.operatorId);
-  for (const agentDay of agentDays)
+  for (const agentDay of agentDays) {
     await db.runTransaction((transaction) => storeVisits(transaction, agentDay, timeZone));
+  }
 }
 
 export const refreshVisitsJob: ScheduledJob = {

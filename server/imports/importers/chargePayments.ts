@@ -145,8 +145,9 @@ export const chargePaymentImporter: Importer<ImportedPayment> = {
       affectedValues.map(({ reference }) => reference),
     );
 
-    for (const { id } of archived)
+    for (const { id } of archived) {
       await db.update(chargePayments, { archivedAt: CURRENT_TIME }, eq(chargePayments.id, id));
+    }
     for (const { id, values } of savedPayments) {
       const chargeId = chargeIds.get(values.reference);
       if (!chargeId) continue;

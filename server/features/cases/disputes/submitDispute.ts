@@ -72,8 +72,9 @@ export function submitDispute(
 
     const disputeId = await ensureDispute(transaction, submission);
     if (await isRepeated(transaction, disputeId, submission)) return "accepted";
-    if ((await listStatements(transaction, disputeId)).length >= MAX_STATEMENT_COUNT)
+    if ((await listStatements(transaction, disputeId)).length >= MAX_STATEMENT_COUNT) {
       return "limit_reached";
+    }
 
     await transaction.insert(disputeStatements, {
       disputeId,

@@ -53,9 +53,9 @@ export async function openLateAuthorisationReviews(
   const { table } = AUTHORISATION_KINDS[list];
   const [onlyId] = recordIds;
   // A feed's single payment then makes no charge of another vehicle wait.
-  if (onlyId && recordIds.length === 1)
+  if (onlyId && recordIds.length === 1) {
     await lockPlate(transaction, (await requireRow(transaction, table, onlyId)).plate);
-  else await lockAllPlates(transaction);
+  } else await lockAllPlates(transaction);
 
   const newReviews = await transaction.execute(getInsertStatement(list), { recordIds });
   const chargeIds = newReviews.map(({ chargeId }) => chargeId);

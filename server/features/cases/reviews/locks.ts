@@ -17,8 +17,9 @@ export async function lockPlate(
   ...plates: (string | undefined)[]
 ): Promise<void> {
   await acquireSharedLock(transaction, ALL_PLATES_LOCK_NAME);
-  for (const plate of uniq(compact(plates)).sort())
+  for (const plate of uniq(compact(plates)).sort()) {
     await acquireExclusiveLock(transaction, `reviews:${plate}`);
+  }
 }
 
 /** For a batch of authorisations. It is one lock, because an import has more plates than lock slots. */

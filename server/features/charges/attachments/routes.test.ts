@@ -72,10 +72,11 @@ describe("POST /charges/:id/service", () => {
     const operator = await createTestOperator(server);
     const params = await operator.insertCharge();
     const statuses = [];
-    for (const body of records)
+    for (const body of records) {
       statuses.push(
         (await operator.officer.callEndpoint(recordServiceEndpoint, { params, body })).status,
       );
+    }
     return { operator, statuses, charge: await getCharge(operator.db, params.id) };
   }
 
