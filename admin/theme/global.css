@@ -141,6 +141,12 @@ html,
     display: none !important;
   }
 
+  table,
+  th {
+    min-width: 0 !important;
+    white-space: normal !important;
+  }
+
   main.mantine-AppShell-main {
     padding: 0;
   }
