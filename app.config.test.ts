@@ -69,6 +69,7 @@ describe("Android", () => {
       "FOREGROUND_SERVICE",
       "FOREGROUND_SERVICE_LOCATION",
       "INTERNET",
+      "SCHEDULE_EXACT_ALARM",
       "VIBRATE",
     ]);
   });

@@ -39,6 +39,8 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/adaptive-icon-monochrome.png",
       backgroundColor: NAVY,
     },
+    // Without it, the notification of a due observation can be minutes late.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",

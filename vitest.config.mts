@@ -21,8 +21,8 @@ export default defineConfig({
     setupFiles: "test/setup/vitestSetup.ts",
     // A worker loads the server and the app once, and not again for each test file.
     isolate: false,
-    // More than six workers could exhaust PostgreSQL's connections.
-    maxWorkers: Math.min(availableParallelism(), 6),
+    // Each worker has a pool of `POOL_SIZE`, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(availableParallelism(), 4),
     restoreMocks: true,
     testTimeout: 120_000,
     hookTimeout: 120_000,

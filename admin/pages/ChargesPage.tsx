@@ -1,9 +1,15 @@
 import { Anchor, Button, Paper, Stack } from "@mantine/core";
 import { keepPreviousData, useInfiniteQuery, useMutation } from "@tanstack/react-query";
 import { omit } from "es-toolkit";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { Download, Search } from "react-feather";
-import { Link, useSearchParams } from "react-router";
+import {
+  Link,
+  NavigationType,
+  useLocation,
+  useNavigationType,
+  useSearchParams,
+} from "react-router";
 
 import { formatChargeAmount, formatViolation } from "@shared/format/charge";
 import { joinDetails } from "@shared/format/text";
@@ -63,7 +69,7 @@ const COLUMNS: Column<Charge>[] = [
 
 export function ChargesPage(): ReactNode {
   const { paymentsRecordedFrom } = useSession().operator;
-  // The address holds the filter, so that it survives a visit to a charge.
+  // The filter is the URL's query, so that it persists across navigation.
   const [searchParams, setSearchParams] = useSearchParams();
   const filter = chargeFilterSchema.safeParse(Object.fromEntries(searchParams)).data ?? {};
   const query = useInfiniteQuery({
@@ -75,6 +81,10 @@ export function ChargesPage(): ReactNode {
     select: ({ pages }) => pages.flatMap((page) => page.items),
     placeholderData: keepPreviousData,
   });
+  // The page's own changes replace the history entry. Any other navigation resets the inputs.
+  const { key } = useLocation();
+  const [inputsKey, setInputsKey] = useState(key);
+  if (useNavigationType() !== NavigationType.Replace && key !== inputsKey) setInputsKey(key);
   const download = useMutation({ mutationFn: downloadCharges, onError: showError });
 
   function changeFilter(name: keyof ChargeQuery, value: string): void {
@@ -103,7 +113,7 @@ export function ChargesPage(): ReactNode {
       }
     >
       <Paper style={{ overflow: "clip" }}>
-        <ChargeFilters filter={filter} onChange={changeFilter} />
+        <ChargeFilters key={inputsKey} filter={filter} onChange={changeFilter} />
         <QueryContent query={query}>
           {(charges) =>
             charges.length > 0 ? (

@@ -19,6 +19,7 @@ import { NoOptions } from "../form/NoOptions";
 
 const CONDITION_LABELS: Record<(typeof CHARGE_CONDITIONS)[number], string> = {
   unpaid: "Unpaid",
+  recoverable: "Unpaid, no open dispute",
   overdue: "Overdue",
   paid: "Paid",
   refund_due: "Refund due",

@@ -3,7 +3,12 @@ import type { ReactNode } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 
 import { formatCount, joinDetails } from "@shared/format/text";
-import { listUnreadStatements, REPLY_TEMPLATES, toggleReason } from "@shared/rules/disputeReply";
+import {
+  listUnreadStatements,
+  removeReasons,
+  REPLY_TEMPLATES,
+  toggleReason,
+} from "@shared/rules/disputeReply";
 import {
   type DisputeDecision,
   type DisputeStatement,
@@ -45,7 +50,13 @@ function DecisionFields({ statements }: { statements: DisputeStatement[] }): Rea
           </Button>
         </Alert>
       )}
-      <SelectField name="decision" label="Decision" data={DECISION_OPTIONS} searchable={false} />
+      <SelectField
+        name="decision"
+        label="Decision"
+        data={DECISION_OPTIONS}
+        searchable={false}
+        onOptionSubmit={(value) => value !== decision && setValue("reply", removeReasons(reply))}
+      />
       {decision && (
         <Group gap="xs">
           {Object.entries(REPLY_TEMPLATES[decision]).map(([label, reason]) => (

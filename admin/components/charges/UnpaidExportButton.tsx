@@ -20,7 +20,7 @@ export function UnpaidExportButton(): ReactNode {
 
   function downloadUnpaidCharges({ dayCount }: z.infer<typeof formSchema>): Promise<void> {
     const to = addCalendarDays(getLocalDay(Date.now(), timeZone), -dayCount);
-    return downloadCharges({ condition: "unpaid", to });
+    return downloadCharges({ condition: "recoverable", to });
   }
 
   return (
@@ -41,7 +41,7 @@ export function UnpaidExportButton(): ReactNode {
           <NumberField
             name="dayCount"
             label="Unpaid after (days)"
-            description="The file lists each charge of at least this age that is still unpaid, with its status and balance."
+            description="The file lists each charge of at least this age that is still unpaid and has no open dispute, with its status and any part payment."
             data-autofocus
           />
         </FormDrawer>

@@ -34,7 +34,7 @@ export function DailyCharges({ days }: Pick<Overview, "days">): ReactNode {
       formatDay(day),
       formatCount(chargeCount, "charge"),
       operator.paymentsRecordedFrom &&
-        `${formatMoney(paidMinor, operator.currency)} paid, ${formatMoney(outstandingMinor, operator.currency)} outstanding`,
+        `${formatMoney(paidMinor, operator.currency)} paid, ${formatMoney(outstandingMinor, operator.currency)} outstanding at full rate`,
     );
 
     return (

@@ -36,7 +36,7 @@ function listOperationFigures(
   const paymentFigures = [
     { label: "Paid on these", value: formatTotal("paidMinor"), path: "/charges?condition=paid" },
     {
-      label: "Outstanding on these",
+      label: "Outstanding, at full rate",
       value: formatTotal("outstandingMinor"),
       path: "/charges?condition=unpaid",
     },

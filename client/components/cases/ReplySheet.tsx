@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ComponentProps, type ReactNode, useState } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -8,6 +8,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { useAction } from "@/hooks/ui/useAction";
+import { useMirroredText } from "@/hooks/ui/useMirroredText";
 import { buildDecisionConfirmation } from "@/lib/cases/caseText";
 import { REPLY_TEMPLATES, toggleReason } from "@shared/rules/disputeReply";
 import {
@@ -23,6 +24,12 @@ import { DisputeStatements } from "./DisputeStatements";
 
 export type Reply = Required<Pick<DisputeDecision, "reply" | "appealCode">>;
 
+function SheetTextField(
+  props: ComponentProps<typeof TextField> & Parameters<typeof useMirroredText>[0],
+): ReactNode {
+  return <TextField {...props} {...useMirroredText(props)} />;
+}
+
 interface ReplySheetProps {
   dispute: DisputeDetail;
   decision: DisputeDecision["decision"];
@@ -33,7 +40,7 @@ interface ReplySheetProps {
   onClose: () => void;
 }
 
-/** Takes what the motorist will read, and confirms the decision. */
+/** Edits `reply` and `appealCode`, and confirms the decision. */
 export function ReplySheet({
   dispute,
   decision,
@@ -79,7 +86,7 @@ export function ReplySheet({
           />
         ))}
       </ChipGroup>
-      <TextField
+      <SheetTextField
         label="Reply"
         hint="The motorist sees this, but not your note."
         error={hasSubmitted ? error : undefined}
@@ -89,7 +96,7 @@ export function ReplySheet({
         multiline
       />
       {!isCancellation && (
-        <TextField
+        <SheetTextField
           label="Appeal code (optional)"
           value={value.appealCode}
           onChangeText={(appealCode) => onChange({ ...value, appealCode })}

@@ -25,7 +25,7 @@ import { type ZoneDay, ZoneVisitsSheet } from "./ZoneVisitsSheet";
 
 const DAYS_PER_ROW = 7;
 
-/** More cells at once would stall a phone. */
+/** More cells at once would block the JavaScript thread. */
 const PAGE_CELL_COUNT = 200;
 
 const CELL_TONES: Record<CoverageCell["state"], Tone> = {

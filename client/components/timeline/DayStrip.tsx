@@ -15,7 +15,7 @@ import { toInterval } from "@shared/rules/controlledHours";
 import { MINUTE_MS, type TimeRange } from "@shared/rules/time";
 
 /** A narrower block has no room for a label. */
-const MIN_LABELLED_SHARE = 0.12;
+const MIN_LABEL_WIDTH_RATIO = 0.12;
 
 interface DayStripProps {
   entries: TimelineEntry[];
@@ -40,10 +40,10 @@ export function DayStrip({ entries, selectedPeriod, onSelect }: DayStripProps): 
       <View style={styles.track}>
         {blocks.map(({ id, tone, period, stripLabel, ...block }, index) => {
           // A gap, or a visit to a neighbouring zone, can lie within a visit.
-          const labelShare =
+          const labelWidthRatio =
             (Math.min(block.endMs, blocks[index + 1]?.startMs ?? Infinity) - block.startMs) /
             durationMs;
-          const share = (block.endMs - block.startMs) / durationMs;
+          const widthRatio = (block.endMs - block.startMs) / durationMs;
           const isSelected = period.start === selectedPeriod?.start;
           return (
             <SpringPressable
@@ -54,7 +54,7 @@ export function DayStrip({ entries, selectedPeriod, onSelect }: DayStripProps): 
                 styles.block,
                 {
                   start: `${(100 * (block.startMs - startMs)) / durationMs}%`,
-                  width: `${100 * share}%`,
+                  width: `${100 * widthRatio}%`,
                   backgroundColor: palette.surface,
                 },
               ]}
@@ -65,13 +65,13 @@ export function DayStrip({ entries, selectedPeriod, onSelect }: DayStripProps): 
                   { backgroundColor: palette[tone], opacity: isSelected ? 1 : 0.2 },
                 ]}
               />
-              {labelShare >= MIN_LABELLED_SHARE && (
+              {labelWidthRatio >= MIN_LABEL_WIDTH_RATIO && (
                 <Text
                   variant="caption"
                   align="center"
                   colour={isSelected ? "onPrimary" : "foreground"}
                   numberOfLines={2}
-                  style={{ width: `${(100 * labelShare) / share}%` }}
+                  style={{ width: `${(100 * labelWidthRatio) / widthRatio}%` }}
                 >
                   {stripLabel}
                 </Text>

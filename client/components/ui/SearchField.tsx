@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 
+import { useMirroredText } from "@/hooks/ui/useMirroredText";
+
 import { IconButton } from "./IconButton";
 import { TextField } from "./TextField";
 
@@ -11,7 +13,9 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
+export function SearchField({ label, ...textState }: SearchFieldProps): ReactNode {
+  const { value, onChangeText } = useMirroredText(textState);
+
   return (
     <TextField
       label={label}

@@ -7,6 +7,7 @@ import {
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADIUS, SPACE } from "@/constants/theme";
@@ -83,7 +84,8 @@ interface SheetProps extends SheetFrameProps {
 /** A sheet whose content scrolls when it exceeds the screen. */
 export function Sheet({ children, footer, ...frameProps }: SheetProps): ReactNode {
   const backgroundColor = usePalette().surface;
-  const bottomPadding = useSafeAreaInsets().bottom + SPACE.lg;
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottomPadding = Math.max(useSafeAreaInsets().bottom, keyboardHeight) + SPACE.lg;
   const [footerHeight, setFooterHeight] = useState(0);
   // The library sizes a sheet by its scrollable's content, so the footer overlaps a spacer there.
   const spacerStyle = { height: footer ? footerHeight : bottomPadding };

@@ -31,15 +31,22 @@ export function useDecideCase(kind: CaseKind, caseId: string): DecideCase {
 
   function showResult(
     detail: CaseDetail,
-    { isCancellation, note }: Omit<CaseDecision, "id">,
+    { isCancellation, note, reply = "", appealCode = "" }: Omit<CaseDecision, "id">,
   ): void {
+    const hasSameReply =
+      !("reply" in detail) ||
+      ((detail.reply ?? "") === reply.trim() && (detail.appealCode ?? "") === appealCode.trim());
     if (detail.decisionId !== decisionId) {
       toasts.showToast({
         tone: "warning",
         message: formatConflict(detail),
         detail: "Your decision wasn't saved",
       });
-    } else if (detail.note === note && (detail.status === "cancelled") === isCancellation) {
+    } else if (
+      detail.note === note &&
+      hasSameReply &&
+      (detail.status === "cancelled") === isCancellation
+    ) {
       playSuccessHaptic();
       toasts.showToast({ tone: "success", message: "Decision saved" });
     } else {

@@ -28,7 +28,7 @@ export async function resendMissingRecords(
   serverCharges: Charge[],
 ): Promise<void> {
   const serverChargesById = keyBy(serverCharges, getId);
-  const heldCharges = confirmedCharges.filter(
+  const unerasedCharges = confirmedCharges.filter(
     ({ id, erasedAt }) => !erasedAt && !serverChargesById[id]?.erasedAt,
   );
 
@@ -79,7 +79,7 @@ export async function resendMissingRecords(
   /** A photo that another of the user's phones took has no file here. */
   async function buildPhotoWrites(): Promise<OutboxWrite[]> {
     // Oldest first, so that a photo that a correction shares is sent for the original.
-    const missingPhotos = sortBy(heldCharges, ["issuedAt"]).flatMap(
+    const missingPhotos = sortBy(unerasedCharges, ["issuedAt"]).flatMap(
       ({ id: chargeId, photos, service, servicePhotos }) => [
         ...differenceBy(photos, serverChargesById[chargeId]?.photos ?? [], getId),
         ...differenceBy(servicePhotos, serverChargesById[chargeId]?.servicePhotos ?? [], getId)
@@ -95,6 +95,6 @@ export async function resendMissingRecords(
       .map((photo) => buildWrite(photoEntity, photo));
   }
 
-  const writes = [...heldCharges.flatMap(buildRecordWrites), ...(await buildPhotoWrites())];
+  const writes = [...unerasedCharges.flatMap(buildRecordWrites), ...(await buildPhotoWrites())];
   if (writes.length > 0) await outbox.enqueueWrites(writes);
 }

@@ -43,7 +43,7 @@ export const claimEntity = defineOutboxEntity({
   ) {
     const params = { id: flagId };
 
-    async function fetchWinningClaim(error: unknown): Promise<Flag> {
+    async function fetchFlagAfterConflict(error: unknown): Promise<Flag> {
       if (!(isRefusal(error) && error.code === "already_assigned")) throw error;
       const flag = await api.callEndpoint(getFlagEndpoint, { params });
       await syncNotices.addNotice({
@@ -57,7 +57,7 @@ export const claimEntity = defineOutboxEntity({
 
     const flag = await api
       .callEndpoint(assignFlagEndpoint, { params, body: { id, agentId, at } })
-      .catch(fetchWinningClaim);
+      .catch(fetchFlagAfterConflict);
     await queue.persistItem(requireRecordId(flagId, flag));
   },
 });

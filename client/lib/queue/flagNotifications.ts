@@ -49,7 +49,7 @@ function buildAssignmentAlerts(
 ): LocalNotification[] {
   return differenceBy(
     state.openItems,
-    previousState.openItems,
+    [...previousState.openItems, ...previousState.resolvedItems],
     ({ id, assignedAt }) => `${id} ${assignedAt}`,
   )
     .filter(({ assignedTo, assignedByName }) => assignedTo === userId && assignedByName)

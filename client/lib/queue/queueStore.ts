@@ -35,7 +35,7 @@ export interface QueueState extends Omit<ServerListState<Flag>, "items"> {
 export interface QueueStore extends ReadonlyStore<QueueState>, ServerListActions<Flag> {
   /** Resolves every open flag of the item's plate and zone, and sends that when the offer of Undo ends. */
   resolveItem: (item: Flag, outcome: OneTapOutcome) => Promise<void>;
-  /** Says why the user resolved `item`, and the flags that closed with it, as authorised. */
+  /** Stores `reason` for `item`, and for the flags that were resolved with it. */
   setOutcomeReason: (item: Flag, reason: string) => Promise<void>;
   /** A null `agent` releases the flag. */
   assignItem: (item: Flag, agent: Pick<User, "id" | "name"> | null) => Promise<void>;
@@ -160,9 +160,10 @@ export async function createQueueStore(
     setOutcomeReason,
     assignItem: ({ id: flagId, plate }, agent) => {
       // Claims of one flag are sent in order, whichever of them is waiting for a retry.
-      const previousId = selectPayloads(outbox.getState().items, claimEntity).findLast(
-        (claim) => claim.flagId === flagId,
-      )?.id;
+      const previousId = selectPayloads(
+        outbox.getState().items.filter(({ refusalCode }) => refusalCode === null),
+        claimEntity,
+      ).findLast((claim) => claim.flagId === flagId)?.id;
       const claim = {
         id: services.generateUuid(),
         at: clock.getTimestamp(),

@@ -40,6 +40,7 @@ function formatClusterDescription(cluster: VehicleCluster): string {
     vehicles: [vehicle],
     zoneName,
   } = cluster;
+  if (zoneName === null && cluster.vehicleCount > 1) return `${vehicleCountText}${flagSuffix}`;
   if (vehicle && zoneName === null) return `${vehicle.plate}, ${KIND_DESCRIPTIONS[vehicle.kind]}`;
   return `${vehicleCountText} without a position in ${zoneName}${flagSuffix}`;
 }

@@ -8,7 +8,7 @@ import type { Coordinates } from "@shared/schemas/common";
 import type { Flag } from "@shared/schemas/queue";
 import type { Zone } from "@shared/schemas/zones";
 
-/** The interface can respond between two tasks. */
+/** The number of records between two yields to the event loop. */
 const RECORDS_PER_TASK = 2000;
 
 type VehicleSource =

@@ -1,5 +1,5 @@
 import { partition } from "es-toolkit";
-import type Supercluster from "supercluster";
+import type { default as Supercluster, PointFeature } from "supercluster";
 
 import { buildClusterIndex, toClusterZoom, toCoordinates } from "@/lib/map/clusterIndex";
 import type { MapViewport } from "@/services/map";
@@ -8,7 +8,12 @@ import type { Coordinates } from "@shared/schemas/common";
 import type { Zone } from "@shared/schemas/zones";
 
 import type { SweepVehicle } from "./sweepVehicles";
-import { buildVehiclePoints, type ClusterTotals, type VehiclePoint } from "./vehiclePoints";
+import {
+  buildVehicleFeatures,
+  buildZoneFeatures,
+  type ClusterTotals,
+  type VehiclePoint,
+} from "./vehiclePoints";
 
 const CLUSTER_RADIUS_POINTS = 52;
 
@@ -20,7 +25,7 @@ type VehicleIndex = Supercluster<VehiclePoint, ClusterTotals>;
 interface VehicleLayer {
   name: string;
   vehicles: SweepVehicle[];
-  zones: Zone[];
+  zoneFeatures: PointFeature<VehiclePoint>[];
   maxClusterCount: number;
 }
 
@@ -45,18 +50,23 @@ export function buildVehicleLayers(vehicles: SweepVehicle[], zones: Zone[]): Veh
     ({ kind, position }) => kind === "flag" && position !== null,
   );
   return [
-    { name: "vehicles", vehicles: others, zones, maxClusterCount: 130 },
-    { name: "flags", vehicles: flags, zones, maxClusterCount: 40 },
+    {
+      name: "vehicles",
+      vehicles: others,
+      zoneFeatures: buildZoneFeatures(others, zones),
+      maxClusterCount: 130,
+    },
+    { name: "flags", vehicles: flags, zoneFeatures: [], maxClusterCount: 40 },
   ];
 }
 
 function listLayerClusters(
-  { name, vehicles, zones, maxClusterCount }: VehicleLayer,
+  { name, vehicles, zoneFeatures, maxClusterCount }: VehicleLayer,
   viewport: MapViewport,
 ): VehicleCluster[] {
   let clusterZoom = toClusterZoom(viewport.zoom);
   const index = buildClusterIndex<VehiclePoint, ClusterTotals>(
-    buildVehiclePoints(vehicles, zones, viewport),
+    [...buildVehicleFeatures(vehicles, viewport), ...zoneFeatures],
     {
       radius: CLUSTER_RADIUS_POINTS,
       maxZoom: clusterZoom,
@@ -78,7 +88,16 @@ function listLayerClusters(
     const position = toCoordinates(geometry);
     if (!("cluster" in properties)) return { ...properties, position };
     const { cluster_id: clusterId, vehicleCount, flagCount } = properties;
-    return { id: `${name}:${clusterId}`, index, clusterId, vehicleCount, flagCount, position };
+    // Unlike `clusterId`, a member's id is the same after a pan, so the marker is not drawn again.
+    const [member] = index.getLeaves(clusterId, 1);
+    return {
+      id: `${name}:${member?.properties.id}`,
+      index,
+      clusterId,
+      vehicleCount,
+      flagCount,
+      position,
+    };
   });
 }
 

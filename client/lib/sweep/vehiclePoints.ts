@@ -34,7 +34,7 @@ function buildFeature(
 }
 
 /** Gathers the vehicles in view into cells, so that their number does not decide the cost of clustering. */
-function buildVehicleFeatures(
+export function buildVehicleFeatures(
   vehicles: SweepVehicle[],
   { bounds, zoom }: MapViewport,
 ): PointFeature<VehiclePoint>[] {
@@ -60,7 +60,11 @@ function buildVehicleFeatures(
   });
 }
 
-function buildZoneFeatures(vehicles: SweepVehicle[], zones: Zone[]): PointFeature<VehiclePoint>[] {
+/** Returns one point inside each zone, for its vehicles without a position. */
+export function buildZoneFeatures(
+  vehicles: SweepVehicle[],
+  zones: Zone[],
+): PointFeature<VehiclePoint>[] {
   const unpositionedVehicles = vehicles.filter(({ position }) => position === null);
   const vehiclesByZoneId = groupBy(unpositionedVehicles, ({ zoneId }) => zoneId);
   return zones.flatMap(({ id, name, polygon }) => {
@@ -69,13 +73,4 @@ function buildZoneFeatures(vehicles: SweepVehicle[], zones: Zone[]): PointFeatur
     const { geometry } = pointOnFeature(polygon);
     return buildFeature(geometry, { id, vehicles: zoneVehicles, zoneName: name });
   });
-}
-
-/** Returns the points of the vehicles with a position in `viewport`, and one inside each zone for the others. */
-export function buildVehiclePoints(
-  vehicles: SweepVehicle[],
-  zones: Zone[],
-  viewport: MapViewport,
-): PointFeature<VehiclePoint>[] {
-  return [...buildVehicleFeatures(vehicles, viewport), ...buildZoneFeatures(vehicles, zones)];
 }

@@ -56,22 +56,25 @@ function buildEventEntries(events: TimelineEvent[], timeZone: string): TimelineE
 }
 
 /** Moves the first print and the service of each of the day's charges into its entry. */
-function foldIntoCharges(entries: TimelineEntry[], events: TimelineEvent[]): TimelineEntry[] {
+function mergeIntoChargeEntries(
+  entries: TimelineEntry[],
+  events: TimelineEvent[],
+): TimelineEntry[] {
   const chargeIds = new Set(
     events.flatMap((event) => (event.type === "charge" ? event.chargeId : [])),
   );
-  const foldedEvents = events
+  const mergedEvents = events
     .filter((event) => event.type === "service" || event.type === "print")
     .filter(
       (event) =>
         chargeIds.has(event.chargeId) && (event.type === "service" || event.printNumber === 1),
     );
-  const eventsByChargeId = groupBy(foldedEvents, ({ chargeId }) => chargeId);
+  const eventsByChargeId = groupBy(mergedEvents, ({ chargeId }) => chargeId);
 
   return entries.map((entry) => {
     const chargeEvents = eventsByChargeId[entry.chargeId ?? ""] ?? [];
     if (entry.type !== "charge") {
-      return { ...entry, isFolded: chargeEvents.some(({ id }) => id === entry.id) };
+      return { ...entry, isMerged: chargeEvents.some(({ id }) => id === entry.id) };
     }
     const labels = chargeEvents.map((event) =>
       event.type === "print" ? "Printed" : SERVICE_METHOD_LABELS[event.method],
@@ -175,7 +178,7 @@ export function buildEntries(timeline: Timeline, timeZone: string, nowMs: number
     ({ type }) => type !== "break_start" && type !== "break_end",
   );
   const entries = [
-    ...foldIntoCharges(buildEventEntries(events, timeZone), events),
+    ...mergeIntoChargeEntries(buildEventEntries(events, timeZone), events),
     ...timeline.visits.map(buildVisitEntry),
     ...timeline.breaks.map(buildBreakEntry),
     ...timeline.dutyPeriods.flatMap((period) => buildPeriodEntries(period, timeline, nowMs)),

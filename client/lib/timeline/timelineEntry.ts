@@ -37,7 +37,7 @@ export interface TimelineEntry extends EntryContent {
   /** Set for an entry whose `period` is a block of the day's strip. */
   stripLabel?: string;
   /** Its charge's entry describes it, so only its own filter lists it. */
-  isFolded?: boolean;
+  isMerged?: boolean;
   position: Coordinates | null;
   /** Charges, resolutions and pins are each numbered from 1. */
   sequenceNumber?: number;
@@ -67,7 +67,7 @@ export const FILTER_NOUNS: Record<TimelineFilter, string> = {
 };
 
 export function filterEntries(entries: TimelineEntry[], filter: TimelineFilter): TimelineEntry[] {
-  return entries.filter(({ type, isFolded }) => (filter === "all" ? !isFolded : type === filter));
+  return entries.filter(({ type, isMerged }) => (filter === "all" ? !isMerged : type === filter));
 }
 
 /** Returns the times of the first and the last of `entries`, or null when there are none. */

@@ -14,7 +14,7 @@ import { SECOND_MS } from "@shared/rules/time";
 
 import { resizePicture } from "./resizePicture";
 
-/** Android reports no error for a camera that another app holds; it just never opens. */
+/** Android reports no error for a camera that another app holds, and never calls `onCameraReady`. */
 const START_TIMEOUT_MS = 6 * SECOND_MS;
 /** A preset of iOS. Android selects its nearest size. */
 const SCAN_PICTURE_SIZE = "1920x1080";

@@ -58,14 +58,18 @@ export const deviceFileSharing: FileSharing = {
     directory.create();
 
     const file = new File(directory, fileName);
-    // On Android, `File.downloadFileAsync` gives up after 10 seconds without data, and a task after 60.
+    // On Android, `File.downloadFileAsync` times out after 10 seconds without data, and a task after 60.
     const task = File.createDownloadTask(uri, file, {
       sessionType: "foreground",
       headers,
       signal,
       onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
     });
-    await task.downloadAsync();
+    // On Android, the promise of a task that is cancelled during a read never settles.
+    await new Promise((resolve, reject) => {
+      signal.addEventListener("abort", () => reject(new Error("The download was aborted")));
+      task.downloadAsync().then(resolve, reject);
+    });
     return file.uri;
   },
   shareCsvFile: (fileUri) =>
