@@ -26,7 +26,7 @@ import type { ScopedDatabase } from "../db/ScopedDatabase";
 import { describeDecision } from "../features/cases/disputes/decisionEmail";
 import { listStatements } from "../features/cases/disputes/queries";
 import { getCaseEvidence } from "../features/cases/evidence";
-import { requireHeldCharge } from "../features/charges/queries";
+import { requireUnerasedCharge } from "../features/charges/queries";
 import { observationFields } from "../features/observations/queries";
 import { renderTemplate } from "../renderTemplate";
 
@@ -34,7 +34,7 @@ export async function getChargeEvidence(
   db: ScopedDatabase,
   chargeId: string,
 ): Promise<ChargeEvidence> {
-  await requireHeldCharge(db, chargeId);
+  await requireUnerasedCharge(db, chargeId);
   const evidence = await getCaseEvidence(db, chargeId);
   const { dispute, observationId } = evidence.charge;
   const [observation = null] = observationId

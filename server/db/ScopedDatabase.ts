@@ -36,7 +36,7 @@ type ScopedSelect<Fields extends SelectedFields, Table extends PgTable> = PgSele
 type ScopedUpdate<Table extends PgTable> = Omit<PgUpdateBase<Table, NodePgQueryResultHKT>, "where">;
 type ScopedDelete<Table extends PgTable> = Omit<PgDeleteBase<Table, NodePgQueryResultHKT>, "where">;
 
-/** Only a transaction waits long for a lock, so one operator's waiting requests cannot take the pool. */
+/** Only a transaction waits long for a lock, so one operator's waiting requests cannot exhaust the pool. */
 const transactionQueue = new OperatorQueue({ maxRunningCount: 6, maxWaitingCount: 2000 });
 
 export type NewRow<Table extends OperatorTable> = Omit<InferInsertModel<Table>, "operatorId">;

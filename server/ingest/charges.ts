@@ -15,7 +15,7 @@ import { type BatchContext, type BatchEntry, defineBatchRoute } from "./batch";
 import { storeOnce } from "./replays";
 import { countRows } from "../db/rows";
 import { chargePayments, charges } from "../db/schema";
-import { isHeldCharge } from "../features/charges/conditions";
+import { isUnerasedCharge } from "../features/charges/conditions";
 import { applyPayments } from "../features/charges/payments";
 import { findChargeId, selectCharges } from "../features/charges/queries";
 import type { CachedList } from "../features/sync/cachedLists/lists";
@@ -24,7 +24,7 @@ import { defineRoute } from "../http/defineRoute";
 
 const CHARGE_LIST: CachedList<Charge> = {
   table: charges,
-  isListed: isHeldCharge,
+  isListed: isUnerasedCharge,
   pageSize: 200,
   selectItems: selectCharges,
 };
@@ -45,10 +45,11 @@ async function insertPayments(
       });
       continue;
     }
-    // A file may have brought the same transaction.
+    // An import may have stored the same transaction.
     const isImported = and(
       eq(chargePayments.chargeId, chargeId),
       eq(chargePayments.externalId, item.externalId),
+      eq(chargePayments.amountMinor, item.amountMinor),
       isNull(chargePayments.archivedAt),
     );
     if ((await countRows(db, chargePayments, isImported)) === 0) {

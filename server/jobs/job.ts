@@ -17,6 +17,8 @@ export interface JobContext extends Omit<Dependencies, "database"> {
 export interface Job<Payload = void> {
   /** Stored with each queued job, as is the payload in JSON, so both must outlast an upgrade. */
   name: string;
+  /** A waiting job with a lower number runs first. By default, 0. */
+  priority?: number;
   runJob: (context: JobContext, payload: Payload) => Promise<void>;
 }
 
@@ -40,6 +42,7 @@ interface JobOptions {
 
 interface NewJob {
   name: string;
+  priority: number;
   argumentsJson: string;
   key: string | null;
   runAt: string | null;
@@ -47,21 +50,22 @@ interface NewJob {
 
 const addJobStatement = defineStatement(
   "add_job",
-  ({ name, argumentsJson, key, runAt }: Placeholders<NewJob>) =>
+  ({ name, priority, argumentsJson, key, runAt }: Placeholders<NewJob>) =>
     sql`select from graphile_worker.add_job(${name}, ${argumentsJson},
-      job_key => ${key}, run_at => ${runAt}, max_attempts => ${MAX_ATTEMPT_COUNT})`,
+      job_key => ${key}, run_at => ${runAt}, priority => ${priority}, max_attempts => ${MAX_ATTEMPT_COUNT})`,
 );
 
 /** Call it in the transaction that causes the job, which then runs only if that one commits. */
 export async function addJob<Payload>(
   transaction: ScopedDatabase,
-  { name }: Job<Payload>,
+  { name, priority = 0 }: Job<Payload>,
   payload: Payload,
   { key, runAt }: JobOptions = {},
 ): Promise<void> {
   const { operatorId } = transaction.scope;
   await transaction.execute(addJobStatement, {
     name,
+    priority,
     argumentsJson: JSON.stringify({ operatorId, payload } satisfies JobArguments<Payload>),
     key: key === undefined ? null : `${name}:${operatorId}:${key}`,
     runAt: runAt ?? null,

@@ -19,7 +19,7 @@ import { deleteUncitedPhotosJob } from "../features/observations/service";
 import { retentionJob } from "../features/retention/retentionJob";
 import { closeShiftsJob } from "../features/shifts/service";
 import { pruneChangeLogJob } from "../features/sync/changes/changeLog";
-import { refreshVisitsJob } from "../features/visits/storedVisits";
+import { refreshVisitsJob, storeVisitsJob } from "../features/visits/storedVisits";
 import { sendEmailJob } from "../mail/emailQueue";
 
 const SCHEDULED_JOBS: ScheduledJob[] = [
@@ -30,7 +30,7 @@ const SCHEDULED_JOBS: ScheduledJob[] = [
   retentionJob,
   refreshVisitsJob,
 ];
-const JOBS: Job<never>[] = [...SCHEDULED_JOBS, sendEmailJob];
+const JOBS: Job<never>[] = [...SCHEDULED_JOBS, sendEmailJob, storeVisitsJob];
 
 const MAX_CONCURRENT_JOB_COUNT = 3;
 /** Applies to retries and delayed jobs. A new job starts at once, through LISTEN. */

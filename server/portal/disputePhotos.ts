@@ -50,7 +50,7 @@ export function toUploads(charge: Charge, contents: Buffer[]): PhotoUpload[] {
   return uniqBy(uploads, ({ id }) => id);
 }
 
-/** Returns the reason to refuse `uploads`, if one is no photo or the dispute has no room for them. */
+/** Returns the reason to refuse `uploads`, if one is no photo or they exceed the dispute's limit. */
 export async function findPhotoError(
   db: ScopedDatabase,
   { dispute }: Charge,

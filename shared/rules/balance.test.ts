@@ -104,7 +104,7 @@ describe("for any payments, refunds, dispute and cancellation", () => {
     ).toBeNull();
   });
 
-  it("is settled for good by a payment of its balance", () => {
+  it("stays 0 after a payment of its balance", () => {
     expect(
       checkProperty((history) => {
         fc.pre(sumBy(history.payments, ({ amountMinor }) => amountMinor) >= 0);

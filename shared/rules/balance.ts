@@ -70,10 +70,14 @@ export function getBalance(charge: BalanceCharge, timeZone: string, nowMs: numbe
     const discount = getDiscountPeriod(charge, timeZone);
     if (!discount) return charge.amountMinor;
 
-    const earlyCount = totals.filter(({ paidAt }) => Date.parse(paidAt) < discount.endMs).length;
+    const discountedPaymentCount = totals.filter(
+      ({ paidAt }) => Date.parse(paidAt) < discount.endMs,
+    ).length;
     const hasStayedPaid =
-      earlyCount > 0 &&
-      totals.slice(earlyCount - 1).every(({ totalMinor }) => totalMinor >= discount.amountMinor);
+      discountedPaymentCount > 0 &&
+      totals
+        .slice(discountedPaymentCount - 1)
+        .every(({ totalMinor }) => totalMinor >= discount.amountMinor);
     return nowMs < discount.endMs || hasStayedPaid ? discount.amountMinor : charge.amountMinor;
   }
 

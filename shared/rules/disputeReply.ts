@@ -32,3 +32,9 @@ export function listUnreadStatements(
 export function toggleReason(reply: string, reason: string): string {
   return (reply.includes(reason) ? reply.replace(reason, "") : `${reply} ${reason}`).trim();
 }
+
+/** Removes every template from `reply`, because each suits only one decision. */
+export function removeReasons(reply: string): string {
+  const reasons = Object.values(REPLY_TEMPLATES).flatMap((templates) => Object.values(templates));
+  return reasons.reduce((text, reason) => text.replace(reason, ""), reply).trim();
+}

@@ -206,7 +206,14 @@ export const createChargeEndpoint = defineEndpoint({
   response: chargeSchema,
 });
 
-export const CHARGE_CONDITIONS = ["unpaid", "overdue", "paid", "refund_due", "not_served"] as const;
+export const CHARGE_CONDITIONS = [
+  "unpaid",
+  "recoverable",
+  "overdue",
+  "paid",
+  "refund_due",
+  "not_served",
+] as const;
 
 export const chargeFilterSchema = z.object({
   from: daySchema.optional(),

@@ -5,7 +5,7 @@ import { flagSchema } from "./queue";
 import { listNameSchema, recordListNameSchema } from "./sync";
 import { SECOND_MS } from "../rules/time";
 
-/** The WebSocket that carries changes to phones. docs/alerts.md describes its protocol. */
+/** The WebSocket that carries changes to phones. docs/api.md describes its protocol. */
 export const EVENTS_PATH = "/events";
 export const HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;
 

@@ -24,6 +24,8 @@ const coverageSchema = z.object({
   /** The days of the range, up to today. */
   days: z.array(daySchema),
   today: daySchema,
+  /** False while the visits of an earlier day are still being computed. */
+  isComplete: z.boolean(),
   /** Those with a target or a visit, by name. */
   zones: z.array(zoneCoverageSchema),
 });

@@ -9,20 +9,20 @@ import { closeTimedOutShifts } from "../shifts/service";
 import { createZoneLocator, listZoneAreas } from "../zones/zoneLocator";
 
 /** A list this long is costly to build, so an operator's supervisors share it for a few seconds. */
-const MIN_SHARED_AGENT_COUNT = 100;
-const SHARING_MS = 5 * SECOND_MS;
+const MIN_CACHED_AGENT_COUNT = 100;
+const CACHE_TTL_MS = 5 * SECOND_MS;
 
-const sharedListsByOperatorId = new Map<string, { agents: LiveAgent[]; expiryMs: number }>();
+const cachedListsByOperatorId = new Map<string, { agents: LiveAgent[]; expiryMs: number }>();
 
 /** For a supervisor. */
 export async function listLiveAgents(db: ScopedDatabase, today: TimeRange): Promise<LiveAgent[]> {
   const { operatorId } = db.scope;
-  const sharedList = sharedListsByOperatorId.get(operatorId);
-  if (sharedList && Date.now() < sharedList.expiryMs) return sharedList.agents;
+  const cachedList = cachedListsByOperatorId.get(operatorId);
+  if (cachedList && Date.now() < cachedList.expiryMs) return cachedList.agents;
 
   const agents = await loadLiveAgents(db, today);
-  if (agents.length >= MIN_SHARED_AGENT_COUNT) {
-    sharedListsByOperatorId.set(operatorId, { agents, expiryMs: Date.now() + SHARING_MS });
+  if (agents.length >= MIN_CACHED_AGENT_COUNT) {
+    cachedListsByOperatorId.set(operatorId, { agents, expiryMs: Date.now() + CACHE_TTL_MS });
   }
   return agents;
 }

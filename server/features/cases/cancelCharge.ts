@@ -16,7 +16,7 @@ import type { RouteContext } from "../../http/defineRoute";
 import { createIdConflictError, HttpError } from "../../http/HttpError";
 import { updateBalance } from "../charges/payments";
 import { publishCharges } from "../charges/publishCharges";
-import { getCharge, requireHeldCharge } from "../charges/queries";
+import { getCharge, requireUnerasedCharge } from "../charges/queries";
 import { updateObservationEnds } from "../observations/service";
 import { publishListChange } from "../sync/events/publish";
 
@@ -90,7 +90,7 @@ export async function cancelOnRequest(
   context: RouteContext<typeof cancelChargeEndpoint>,
 ): Promise<void> {
   const { params, body, principal } = context;
-  const { id, plate } = await requireHeldCharge(context.db, params.id);
+  const { id, plate } = await requireUnerasedCharge(context.db, params.id);
 
   await context.db.runTransaction(async (db) => {
     await lockPlate(db, plate);

@@ -13,6 +13,7 @@ import { lockCharge } from "./lockCharge";
 import type { CaseTable } from "./queries";
 import { lockPlate } from "./reviews/locks";
 import { requireRow } from "../../db/requireRow";
+import { getIds } from "../../db/rows";
 import { charges, disputes, users } from "../../db/schema";
 import { CURRENT_TIME } from "../../db/schema/columns";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
@@ -103,11 +104,11 @@ async function rejectCorrections(
   }
 }
 
-/** Returns whether the charge's status changed. */
+/** Returns the ids of the charges whose status changed. */
 async function applyDecision(
   transaction: ScopedDatabase,
   caseDecision: CaseDecision,
-): Promise<boolean> {
+): Promise<string[]> {
   const { table, id: decisionId, caseId, chargeId, decision, decidedBy, note } = caseDecision;
   const [original, ...corrections] = await mapAsync(
     await listWithCorrections(transaction, chargeId),
@@ -116,7 +117,7 @@ async function applyDecision(
   );
   await lockPlate(transaction, original?.plate, ...corrections.map(({ plate }) => plate));
   const charge = await lockCharge(transaction, chargeId);
-  if (await isReplay(transaction, caseDecision)) return false;
+  if (await isReplay(transaction, caseDecision)) return [];
   await requireOpenCase(transaction, caseDecision);
 
   // A late authorisation that is saved during the cancellation can still open a review.
@@ -147,7 +148,9 @@ async function applyDecision(
 
   await updateBalance(transaction, chargeId);
   await publishListChange(transaction, "cases", "supervisors");
-  return decision !== "confirmed" && decision !== charge.status;
+  if (decision === "confirmed")
+    return isAboutCorrection ? getIds(corrections.filter(isActive)) : [];
+  return decision === charge.status ? [] : [chargeId];
 }
 
 /**
@@ -162,7 +165,7 @@ export async function decideCase(context: DecisionContext, table: CaseTable): Pr
   }
   const caseDecision = { ...body, table, caseId, chargeId, decidedBy: principal.userId };
   await db.runTransaction(async (transaction) => {
-    const hasStatusChanged = await applyDecision(transaction, caseDecision);
-    if (hasStatusChanged) await queueDecisionEmail({ ...context, db: transaction }, chargeId);
+    for (const changedId of await applyDecision(transaction, caseDecision))
+      await queueDecisionEmail({ ...context, db: transaction }, changedId);
   });
 }

@@ -25,10 +25,10 @@ import { charges, operators, serviceRecords } from "../../db/schema";
 import { FOLDED_PLATE } from "../../db/schema/columns";
 import type { UserPrincipal } from "../accounts/principals";
 
-/** Takes the place of each erased plate. */
+/** Replaces each erased plate. */
 export const ERASED_PLATE = "ERASED";
 
-export const isHeldCharge = isNull(charges.erasedAt);
+export const isUnerasedCharge = isNull(charges.erasedAt);
 
 function selectOperatorValue<Column extends PgColumn>(column: Column): SQL<GetColumnData<Column>> {
   return sql`(select ${column} from ${operators} where ${eq(operators.id, charges.operatorId)})`;
@@ -36,10 +36,12 @@ function selectOperatorValue<Column extends PgColumn>(column: Column): SQL<GetCo
 
 export const chargeTimeZone = selectOperatorValue(operators.timeZone);
 
-export const isUnpaid = sql`(${matchChargeState(isPayable)} and ${charges.paidAt} is null and ${isHeldCharge}
+export const isUnpaid = sql`(${matchChargeState(isPayable)} and ${charges.paidAt} is null and ${isUnerasedCharge}
   and ${charges.issuedAt} >= ${selectOperatorValue(operators.paymentsRecordedFrom)})`;
 
-export const isOverdue = sql`(${isUnpaid} and ${charges.status} <> 'disputed' and ${charges.overdueAt} <= now())`;
+const isRecoverable = sql`(${isUnpaid} and ${charges.status} <> 'disputed')`;
+
+export const isOverdue = sql`(${isRecoverable} and ${charges.overdueAt} <= now())`;
 
 /** A subquery for `value` in the latest service record of the selected charge. */
 export function selectFromService<Value>(value: SQL<Value> | PgColumn): SQL<Value | null> {
@@ -49,6 +51,7 @@ export function selectFromService<Value>(value: SQL<Value> | PgColumn): SQL<Valu
 
 const CONDITIONS: Record<NonNullable<ChargeQuery["condition"]>, SQL> = {
   unpaid: isUnpaid,
+  recoverable: isRecoverable,
   overdue: isOverdue,
   paid: isNotNull(charges.paidAt),
   refund_due: gt(charges.refundDueMinor, 0),

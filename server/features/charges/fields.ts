@@ -72,7 +72,7 @@ const isChargeTerms = and(
 );
 
 /** `old` or `approximate` by the limits of `describePosition`, and otherwise NULL. */
-export const positionDoubt = sql`case
+export const positionQuality = sql`case
   when ${charges.positionAt} < coalesce(${charges.observedFrom}, ${charges.issuedAt})
     - ${sql.raw(`interval '${MAX_FRESH_FIX_AGE_MS} ms'`)} then 'old'
   when ${charges.accuracyM} > ${sql.raw(String(MAX_USABLE_ACCURACY_M))} then 'approximate' end`;

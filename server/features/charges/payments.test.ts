@@ -121,9 +121,10 @@ describe("arrears", () => {
 
   it("select the rows of the hand-over file", async () => {
     const unpaidCharge = await operator.insertCharge({ plate: "UN21PAD" });
+    await openDispute(operator.db, (await operator.insertCharge()).id);
     await recordPayment(10_000);
     const { body } = await operator.administrator.callEndpoint(exportFilteredChargesEndpoint, {
-      query: { condition: "unpaid" },
+      query: { condition: "recoverable" },
     });
 
     expect(body.trim().split("\n").slice(1)).toEqual([expect.stringContaining(unpaidCharge.plate)]);
@@ -231,6 +232,13 @@ describe("a payment file", () => {
     await importPayments("30,T1", "20,T2");
 
     expect((await fetchCharge()).balanceMinor).toBe(5000);
+  });
+
+  it("keeps a payment whose id a later refund quotes", async () => {
+    await importPayments("30,T1");
+    await importPayments("-10,T1");
+
+    expect((await fetchCharge()).balanceMinor).toBe(8000);
   });
 
   it("can be undone", async () => {

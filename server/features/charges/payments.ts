@@ -7,7 +7,7 @@ import { formatReference } from "@shared/rules/chargeReference";
 import type { ChargePayment } from "@shared/schemas/chargePayments";
 
 import { publishCharges } from "./publishCharges";
-import { getCharge, requireHeldCharge } from "./queries";
+import { getCharge, requireUnerasedCharge } from "./queries";
 import { insertOnce } from "../../db/insertOnce";
 import { requireRow } from "../../db/requireRow";
 import { chargePayments, charges, operators } from "../../db/schema";
@@ -59,7 +59,7 @@ export async function recordPayment(
   chargeId: string,
   payment: ChargePayment,
 ): Promise<boolean> {
-  const { reference, currency } = await requireHeldCharge(context.db, chargeId);
+  const { reference, currency } = await requireUnerasedCharge(context.db, chargeId);
   if (!(await insertOnce(context.db, chargePayments, { ...payment, chargeId }))) return false;
 
   await applyPayments(context.db, [chargeId]);

@@ -4,7 +4,7 @@ import { buildPlatePattern } from "@shared/rules/plate";
 import type { Charge, ChargeQuery } from "@shared/schemas/charges";
 import type { Page } from "@shared/schemas/common";
 
-import { isHeldCharge, matchChargeQuery } from "./conditions";
+import { isUnerasedCharge, matchChargeQuery } from "./conditions";
 import { chargeFields, toCharge } from "./fields";
 import { createKeyset } from "../../db/pagination";
 import { getMissingRowError, requireRow } from "../../db/requireRow";
@@ -42,7 +42,7 @@ export async function selectCharges(
 }
 
 /** Returns the charge `id` for a write, or throws 403, 404 or, once it is erased, 410. */
-export async function requireHeldCharge(
+export async function requireUnerasedCharge(
   db: ScopedDatabase,
   id: string,
 ): Promise<typeof charges.$inferSelect> {
@@ -51,13 +51,13 @@ export async function requireHeldCharge(
   return charge;
 }
 
-/** `requireHeldCharge` for a write that only the charge's issuer can make. */
+/** `requireUnerasedCharge` for a write that only the charge's issuer can make. */
 export async function requireOwnCharge(
   db: ScopedDatabase,
   id: string,
   agentId: string,
 ): Promise<typeof charges.$inferSelect> {
-  const charge = await requireHeldCharge(db, id);
+  const charge = await requireUnerasedCharge(db, id);
   if (charge.agentId === agentId) return charge;
   throw new HttpError(403, "forbidden", `Charge ${id} was issued by another user`);
 }
@@ -74,7 +74,7 @@ export async function findChargeId(
   const rows = await db.select(
     { id: charges.id },
     charges,
-    and(isHeldCharge, chargeId ? eq(charges.id, chargeId) : matchesTicket),
+    and(isUnerasedCharge, chargeId ? eq(charges.id, chargeId) : matchesTicket),
   );
   return rows.length === 1 ? rows[0]?.id : undefined;
 }
@@ -94,10 +94,10 @@ export async function listCharges(
     pageSize: PAGE_SIZE,
     cursor,
   });
-  // A phone that missed an erased charge of its own would take it for lost, and send it again.
+  // A phone that missed an erased charge of its own would treat it as lost, and send it again.
   const condition = and(
     matchChargeQuery({ ...query, issuer }, principal),
-    issuer === "me" ? undefined : isHeldCharge,
+    issuer === "me" ? undefined : isUnerasedCharge,
     keyset.condition,
   );
   const rows = await db

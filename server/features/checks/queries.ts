@@ -20,7 +20,7 @@ import {
   type PlatePatterns,
   selectCandidateRecords,
 } from "../authorisations/currentRecords";
-import { isHeldCharge, isOverdue } from "../charges/conditions";
+import { isOverdue, isUnerasedCharge } from "../charges/conditions";
 import { isActiveObservation, observationFields } from "../observations/queries";
 
 export const MAX_LISTED_CHARGE_COUNT = 10;
@@ -42,7 +42,7 @@ const selectVehicle = defineStatement("select_vehicle", (query: VehicleQuery) =>
   const zoneId = sql`(select ${query.zoneId}::uuid)`;
   const searchedZoneIds = sql`case when ${zoneId} is null
     then array(${selectZoneIds}) else array[${zoneId}] end`;
-  const fromPlateCharges = sql`from ${scopeTable(charges)} where ${charges.plate} = ${plate} and ${isHeldCharge}`;
+  const fromPlateCharges = sql`from ${scopeTable(charges)} where ${charges.plate} = ${plate} and ${isUnerasedCharge}`;
 
   return sql<Omit<VehicleRecords, "nearMatches" | "scopeZoneIds">>`select
       ${selectCandidateRecords(query, searchedZoneIds)},

@@ -10,7 +10,7 @@ const PHOTO_FILE_MODE = 0o640;
 const MARKER_FILE_NAME = ".kerbline";
 
 export interface PhotoStorage {
-  /** Creates the directory with its marker. `writePhoto` needs it. */
+  /** Creates the directory with its marker. Writing and deleting need it. */
   initialiseStorage: () => Promise<void>;
   /** Rejects unless the initialised directory is present. */
   checkStorage: () => Promise<void>;
@@ -73,6 +73,7 @@ export function createFilePhotoStorage(mediaDirectory: string): PhotoStorage {
     readPhoto: (key) => readFile(path.join(mediaDirectory, key)).catch(ignoreMissingFile),
 
     deletePhoto: async (key) => {
+      await checkStorage();
       const { dir, base } = path.parse(path.join(mediaDirectory, key));
       for (const name of (await readdir(dir).catch(ignoreMissingFile)) ?? []) {
         if (name.startsWith(base)) await rm(path.join(dir, name), { force: true });

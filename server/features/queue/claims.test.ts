@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { countBy, mapAsync, range } from "es-toolkit";
 
 import { CLAIM_DURATION_MS } from "@shared/rules/flagClaim";
-import { SECOND_MS } from "@shared/rules/time";
+import { MINUTE_MS, SECOND_MS } from "@shared/rules/time";
 import { createChargeEndpoint } from "@shared/schemas/charges";
 import { createChecksEndpoint } from "@shared/schemas/checks";
 import {
@@ -126,6 +126,13 @@ describe("an assignment", () => {
     const { id: agentId } = await operator.createUser({ zoneIds: [operator.otherZone.id] });
 
     expect((await assignFlag(operator.supervisor, { agentId })).status).toBe(400);
+  });
+
+  it("that was made offline keeps a later claim", async () => {
+    await assignFlag(operator.officer);
+    await assignFlag(operator.supervisor, { agentId: null, at: getTimestampFromNow(-MINUTE_MS) });
+
+    expect((await fetchFlag()).assignedTo).toBe(operator.officer.id);
   });
 
   it("is forbidden to an officer", async () => {

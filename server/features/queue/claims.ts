@@ -76,7 +76,8 @@ export async function assignFlag({
     if (claimantId !== userId && type === "claim") {
       throw new HttpError(409, "already_assigned", `Flag ${flagId} is assigned to ${claimantId}`);
     }
-    if (claimantId !== userId && db.scope.officer) return flag;
+    const isOutdated = flag.assignedAt !== null && flag.assignedAt > at;
+    if (claimantId !== userId && (db.scope.officer || isOutdated)) return flag;
 
     const claim = {
       assignedTo: agentId,

@@ -14,7 +14,7 @@ import { chargeNotes, charges, serviceRecords, users } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import type { UserPrincipal } from "../accounts/principals";
 import { matchChargeQuery, selectFromService } from "../charges/conditions";
-import { positionDoubt } from "../charges/fields";
+import { positionQuality } from "../charges/fields";
 
 const printedReference = sql`(left(${charges.reference}, 5) || '-' || right(${charges.reference}, 5))`;
 
@@ -49,7 +49,7 @@ function getCellsByHeader(timeZone: string): Record<string, SQLWrapper> {
     Kind: charges.kind,
     Location: toIdentifierCell(charges.location),
     "Officer number": toIdentifierCell(charges.officerNumber),
-    Position: positionDoubt,
+    Position: positionQuality,
     Service: selectFromService(serviceRecords.method),
     "Served at": selectFromService(toTimeCell(serviceRecords.at, timeZone)),
     "Later notes": laterNotes,

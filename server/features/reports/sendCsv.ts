@@ -11,12 +11,17 @@ import { SECOND_MS } from "@shared/rules/time";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { BYTE_ORDER_MARK } from "../../http/csv";
 import { ignoreDisconnection } from "../../http/errorResponses";
+import { OperatorQueue } from "../../http/OperatorQueue";
 
-/** An export holds one of the pool's connections for as long as its client takes to read it. */
-export const MAX_CONCURRENT_EXPORT_COUNT = 3;
+/** For each operator. An export holds one of the pool's connections for as long as its client takes to read it. */
+export const MAX_CONCURRENT_EXPORT_COUNT = 2;
 const IDLE_TIMEOUT_MS = 30 * SECOND_MS;
 
-const limitExports = pLimit(MAX_CONCURRENT_EXPORT_COUNT);
+const exportQueue = new OperatorQueue({
+  maxRunningCount: MAX_CONCURRENT_EXPORT_COUNT,
+  maxWaitingCount: 50,
+});
+const limitExports = pLimit(2 * MAX_CONCURRENT_EXPORT_COUNT);
 
 /** After an error, `pipeline` destroys the socket, so a partial file cannot pass as complete. */
 function writeCsv(csv: Readable, response: Response, fileName: string): Promise<void> {
@@ -38,9 +43,12 @@ export async function sendCsv(
   response: Response,
   fileName: string,
 ): Promise<void> {
-  await limitExports(async () => {
+  async function streamRows(): Promise<void> {
     // The client can disconnect while the export waits in the queue.
-    if (response.destroyed) return;
-    await db.streamCsv(query, (csv) => writeCsv(csv, response, fileName));
-  }).catch(ignoreDisconnection);
+    if (!response.destroyed) await db.streamCsv(query, (csv) => writeCsv(csv, response, fileName));
+  }
+
+  await exportQueue
+    .runTask(db.scope.operatorId, () => limitExports(streamRows))
+    .catch(ignoreDisconnection);
 }

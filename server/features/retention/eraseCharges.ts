@@ -3,6 +3,8 @@ import { mapAsync } from "es-toolkit";
 
 import { toTimestamp } from "@shared/rules/time";
 
+import { requireRow } from "../../db/requireRow";
+import { countRows, getIds } from "../../db/rows";
 import {
   chargeNotes,
   charges,
@@ -17,7 +19,7 @@ import {
 import { CURRENT_TIME } from "../../db/schema/columns";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import { listWithCorrections } from "../charges/chargePhotos";
-import { ERASED_PLATE, isHeldCharge } from "../charges/conditions";
+import { ERASED_PLATE, isUnerasedCharge } from "../charges/conditions";
 import { publishCases } from "../charges/publishCharges";
 import { updateObservation } from "../observations/queries";
 import { deletePhotos, type PhotoContext } from "../photos/service";
@@ -79,24 +81,49 @@ export async function eraseFlags(transaction: ScopedDatabase, condition: SQL): P
   await updateFlags(transaction, values, condition);
 }
 
-/** Removes what identifies the vehicle or the motorist from the charges `ids` and their records. */
-export function eraseCharges({ db, photoStorage }: PhotoContext, ids: string[]): Promise<void> {
+async function listCorrectionChain(db: ScopedDatabase, id: string): Promise<string[]> {
+  const { replacesChargeId } = await requireRow(db, charges, id);
+  const isOriginalStored =
+    replacesChargeId && (await countRows(db, charges, eq(charges.id, replacesChargeId))) > 0;
+  return [
+    ...(await listWithCorrections(db, id)),
+    ...(isOriginalStored ? await listCorrectionChain(db, replacesChargeId) : []),
+  ];
+}
+
+/** Removes what identifies the vehicle or the motorist from the charges that match `condition`. */
+export function eraseCharges(
+  { db, photoStorage }: PhotoContext,
+  condition: SQL | undefined,
+): Promise<void> {
   return db.runTransaction(async (transaction) => {
+    const selectIds = async (): Promise<string[]> =>
+      getIds(
+        await transaction
+          .select({ id: charges.id }, charges, condition)
+          .orderBy(charges.id)
+          .for("update"),
+      );
+    // The second query sees a dispute that committed while the first waited for its lock.
+    await selectIds();
+    const ids = await selectIds();
     const context = { db: transaction, photoStorage };
     const observationIds = transaction.select(
       { id: charges.observationId },
       charges,
       inArray(charges.id, ids),
     );
-    const keptCharges = sql`from ${charges} where ${and(eq(charges.operatorId, db.scope.operatorId), isHeldCharge, notInArray(charges.id, ids))}`;
-    // A correction that is still held shares the evidence of its original.
-    const corrections = sql`${keptCharges} and ${inArray(charges.id, (await mapAsync(ids, (id) => listWithCorrections(transaction, id), { concurrency: 1 })).flat())}`;
+    const keptCharges = sql`from ${charges} where ${and(eq(charges.operatorId, db.scope.operatorId), isUnerasedCharge, notInArray(charges.id, ids))}`;
+    // A correction and its original share evidence, which stays while either does.
+    const corrections = sql`${keptCharges} and ${inArray(charges.id, (await mapAsync(ids, (id) => listCorrectionChain(transaction, id), { concurrency: 1 })).flat())}`;
     const ownPhotoIds = transaction.select(
       { id: sql`unnest(${charges.photoIds})` },
       charges,
       inArray(charges.id, ids),
     );
 
+    await eraseFlags(transaction, inArray(flags.chargeId, ids));
+    await eraseCases(transaction, ids);
     await eraseObservations(
       context,
       sql`${inArray(observations.id, observationIds)} and not exists (select ${corrections} and ${charges.observationId} = ${observations.id})`,
@@ -105,8 +132,6 @@ export function eraseCharges({ db, photoStorage }: PhotoContext, ids: string[]):
       context,
       sql`(${inArray(photos.chargeId, ids)} or ${photos.id} = any(array${ownPhotoIds})) and not exists (select ${corrections} and ${photos.id} = any(${charges.photoIds}))`,
     );
-    await eraseFlags(transaction, inArray(flags.chargeId, ids));
-    await eraseCases(transaction, ids);
     await transaction.update(charges, ERASED_VALUES, inArray(charges.id, ids));
     await publishCases(transaction, ids);
   });

@@ -12,9 +12,10 @@ import {
   exportVehicleDataEndpoint,
 } from "@shared/schemas/console/dataRequests";
 import { updateOperatorEndpoint } from "@shared/schemas/console/operator";
+import { decideDisputeEndpoint } from "@shared/schemas/disputes";
 import { getReportSummaryEndpoint } from "@shared/schemas/reports";
 import { insertRecords } from "@test/access/fixture";
-import { openDispute, TEST_STATEMENT } from "@test/factories/decisions";
+import { buildDecision, openDispute, TEST_STATEMENT } from "@test/factories/decisions";
 import { getTimestampFromNow, TEST_PLATE, ZONE_CENTRE } from "@test/factories/entities";
 import { createTestOperator, type TestOperator } from "@test/factories/testOperator";
 import { setUpTestServer } from "@test/support/setUpTestServer";
@@ -25,6 +26,7 @@ import { requireRow } from "../../db/requireRow";
 import { countRows } from "../../db/rows";
 import { agentLocations, charges } from "../../db/schema";
 import { getChargePath } from "../operators/portalPaths";
+import { findPhoto } from "../photos/service";
 const server = setUpTestServer();
 
 let operator: TestOperator;
@@ -72,6 +74,26 @@ describe("the retention job", () => {
     await applyRetention({ chargeRetentionDays: 90 });
 
     expect(await isErased(charge)).toBe(false);
+  });
+
+  it("keeps a charge whose dispute was decided within the period", async () => {
+    const charge = await operator.insertCharge({ issuedAt });
+    const params = { id: await openDispute(operator.db, charge.id) };
+    await operator.supervisor.callEndpoint(decideDisputeEndpoint, {
+      params,
+      body: buildDecision("upheld"),
+    });
+    await applyRetention({ chargeRetentionDays: 90 });
+
+    expect(await isErased(charge)).toBe(false);
+  });
+
+  it("keeps the photo that an erased correction shares with its original", async () => {
+    const { chargeId, photoId } = await insertRecords(server, operator);
+    await operator.insertCharge({ issuedAt, replacesChargeId: chargeId, photoIds: [photoId] });
+    await applyRetention({ chargeRetentionDays: 90 });
+
+    expect(await findPhoto(operator.db, photoId)).toBeDefined();
   });
 
   it("deletes only the fixes that are older than the period", async () => {

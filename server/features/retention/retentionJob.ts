@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, lt, type SQL, sql } from "drizzle-orm";
+import { and, eq, gte, inArray, isNotNull, lt, type SQL, sql } from "drizzle-orm";
 
 import { DAY_MS, toTimestamp } from "@shared/rules/time";
 
@@ -17,7 +17,7 @@ import {
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import type { ScheduledJob } from "../../jobs/job";
 import type { CaseTable } from "../cases/queries";
-import { isHeldCharge, isUnpaid } from "../charges/conditions";
+import { isUnerasedCharge, isUnpaid } from "../charges/conditions";
 import type { PhotoContext } from "../photos/service";
 
 const BATCH_SIZE = 200;
@@ -49,10 +49,16 @@ async function deleteOldPositions(db: ScopedDatabase, cutoff: string): Promise<v
 }
 
 async function eraseOldCharges(context: PhotoContext, cutoff: string): Promise<void> {
-  const isExpired = and(lt(charges.issuedAt, cutoff), isHeldCharge, isClosedCharge);
+  const hasNoLaterDecision = sql`not exists (select from ${disputes} where ${and(eq(disputes.chargeId, charges.id), gte(disputes.decidedAt, cutoff))})`;
+  const isExpired = and(
+    lt(charges.issuedAt, cutoff),
+    isUnerasedCharge,
+    isClosedCharge,
+    hasNoLaterDecision,
+  );
   const rows = await context.db.select({ id: charges.id }, charges, isExpired).limit(BATCH_SIZE);
   if (rows.length === 0) return;
-  await eraseCharges(context, getIds(rows));
+  await eraseCharges(context, and(inArray(charges.id, getIds(rows)), isExpired));
   return eraseOldCharges(context, cutoff);
 }
 

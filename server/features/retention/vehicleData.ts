@@ -35,7 +35,7 @@ import { listStatements } from "../cases/disputes/queries";
 import { lockAllPlates } from "../cases/reviews/locks";
 import { recordChange } from "../changeLog/auditLog";
 import type { ConsoleContext } from "../changeLog/changes";
-import { ERASED_PLATE, isHeldCharge } from "../charges/conditions";
+import { ERASED_PLATE, isUnerasedCharge } from "../charges/conditions";
 import { selectCharges } from "../charges/queries";
 import { observationFields } from "../observations/queries";
 import type { PhotoContext } from "../photos/service";
@@ -86,7 +86,7 @@ export async function exportVehicleData(
 
   return {
     charges: await mapAsync(
-      await selectCharges(db, and(eq(charges.plate, plate), isHeldCharge)),
+      await selectCharges(db, and(eq(charges.plate, plate), isUnerasedCharge)),
       exportCharge,
       { concurrency: 1 },
     ),
@@ -180,13 +180,20 @@ export async function eraseVehicleData(
   plate: string,
 ): Promise<void> {
   const { db, principal } = context;
+  // `saveAuthorisations` also locks its rows before any plate.
+  for (const { table } of Object.values(AUTHORISATION_KINDS)) {
+    await db
+      .select({ id: table.id }, table, eq(table.plate, plate))
+      .orderBy(table.id)
+      .for("update");
+  }
   await lockAllPlates(db);
   await eraseAuthorisations(context, plate);
 
   const chargeIds = getIds(
-    await db.select({ id: charges.id }, charges, and(eq(charges.plate, plate), isHeldCharge)),
+    await db.select({ id: charges.id }, charges, and(eq(charges.plate, plate), isUnerasedCharge)),
   );
-  await eraseCharges(context, chargeIds);
+  await eraseCharges(context, inArray(charges.id, chargeIds));
   await eraseObservations(context, eq(observations.plate, plate));
   await withdrawFlags(db, eq(flags.plate, plate), principal.userId);
   await eraseFlags(db, eq(flags.plate, plate));

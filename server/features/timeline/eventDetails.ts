@@ -12,13 +12,13 @@ import {
   sweepPins,
   zones,
 } from "../../db/schema";
-import { isHeldCharge } from "../charges/conditions";
-import { positionDoubt } from "../charges/fields";
+import { isUnerasedCharge } from "../charges/conditions";
+import { positionQuality } from "../charges/fields";
 
 const pinJson = buildJsonObject({ lat: sweepPins.lat, lng: sweepPins.lng, zoneName: zones.name });
 
 const isOpenReview = and(eq(reviews.chargeId, charges.id), eq(reviews.status, "open"));
-const isIssuePosition = sql`${positionDoubt} is null and ${isHeldCharge}`;
+const isIssuePosition = sql`${positionQuality} is null and ${isUnerasedCharge}`;
 
 const chargeJson = buildJsonObject({
   chargeId: charges.id,
@@ -27,7 +27,7 @@ const chargeJson = buildJsonObject({
   kind: charges.kind,
   isSuspended: charges.isSuspended,
   replacesChargeId: charges.replacesChargeId,
-  zoneName: charges.zoneName,
+  zoneName: zones.name,
   plate: charges.plate,
   violationCode: charges.violationCode,
   violationDescription: charges.violationDescription,
@@ -71,7 +71,8 @@ export const eventDetails = sql`case ${activityEvents.type}
     select ${pinJson} from ${sweepPins} join ${zones} on ${zones.id} = ${sweepPins.zoneId}
     where ${sweepPins.id} = ${activityEvents.refId})
   when 'charge' then (
-    select ${chargeJson} from ${charges} where ${charges.id} = ${activityEvents.refId})
+    select ${chargeJson} from ${charges} join ${zones} on ${zones.id} = ${charges.zoneId}
+    where ${charges.id} = ${activityEvents.refId})
   when 'print' then (
     select ${printJson} from ${chargePrints} join ${charges} on ${charges.id} = ${chargePrints.chargeId}
     where ${chargePrints.id} = ${activityEvents.refId})

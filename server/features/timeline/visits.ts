@@ -12,41 +12,41 @@ const MIN_VISIT_MS = 5 * MINUTE_MS;
 
 /** A visit ends after this long elsewhere, or this long without any record. */
 const MAX_ABSENCE_MS = 10 * MINUTE_MS;
-const MAX_SILENCE_MS = 30 * MINUTE_MS;
+const MAX_RECORD_GAP_MS = 30 * MINUTE_MS;
 
 /** These happen in their zone, even where there is no GPS. A flag can be resolved from anywhere. */
 const LOCAL_ACTION_TYPES: TimelineEvent["type"][] = ["checks", "charge", "observation", "pin"];
 
-interface Sighting {
+interface PresenceRecord {
   start: string;
   end: string;
   zoneName: string | null;
   isAction: boolean;
 }
 
-interface Stay extends Sighting {
+interface PresenceInterval extends PresenceRecord {
   presenceMs: number;
 }
 
-/** Joins each zone's `sightings`, so that GPS drift across a boundary does not divide a stay. */
-function listStays(sightings: Sighting[]): Stay[] {
-  const stays: Stay[] = [];
-  let previous: { stay: Stay; at: string } | undefined;
-  for (const sighting of sightings) {
-    const elapsedMs = previous ? getElapsedMs(previous.at, sighting.start) : 0;
-    if (previous && elapsedMs < MIN_GAP_MS) previous.stay.presenceMs += elapsedMs;
+/** Joins each zone's `records`, so that GPS drift across a boundary does not divide an interval. */
+function listPresenceIntervals(records: PresenceRecord[]): PresenceInterval[] {
+  const intervals: PresenceInterval[] = [];
+  let previous: { interval: PresenceInterval; at: string } | undefined;
+  for (const record of records) {
+    const elapsedMs = previous ? getElapsedMs(previous.at, record.start) : 0;
+    if (previous && elapsedMs < MIN_GAP_MS) previous.interval.presenceMs += elapsedMs;
 
-    let stay = stays.findLast(({ zoneName }) => zoneName === sighting.zoneName);
-    const maxPauseMs = stay === previous?.stay ? MAX_SILENCE_MS : MAX_ABSENCE_MS;
-    if (!stay || getElapsedMs(stay.end, sighting.start) >= maxPauseMs) {
-      stay = { ...sighting, presenceMs: 0 };
-      stays.push(stay);
+    let interval = intervals.findLast(({ zoneName }) => zoneName === record.zoneName);
+    const maxPauseMs = interval === previous?.interval ? MAX_RECORD_GAP_MS : MAX_ABSENCE_MS;
+    if (!interval || getElapsedMs(interval.end, record.start) >= maxPauseMs) {
+      interval = { ...record, presenceMs: 0 };
+      intervals.push(interval);
     }
-    if (sighting.end > stay.end) stay.end = sighting.end;
-    stay.isAction ||= sighting.isAction;
-    previous = { stay, at: sighting.start };
+    if (record.end > interval.end) interval.end = record.end;
+    interval.isAction ||= record.isAction;
+    previous = { interval, at: record.start };
   }
-  return stays;
+  return intervals;
 }
 
 interface VisitRecords {
@@ -61,7 +61,7 @@ export function findVisits(
   workPeriods: TimeRange[],
   findZoneName: FindZoneName,
 ): ZoneVisit[] {
-  const sightings: Sighting[] = sortBy(
+  const records: PresenceRecord[] = sortBy(
     [
       ...route.map((fix) => ({
         start: fix.at,
@@ -83,7 +83,9 @@ export function findVisits(
 
   return workPeriods
     .flatMap((period) =>
-      listStays(sightings.filter(({ start }) => start >= period.start && start <= period.end)),
+      listPresenceIntervals(
+        records.filter(({ start }) => start >= period.start && start <= period.end),
+      ),
     )
     .filter(({ isAction, presenceMs }) => isAction || presenceMs >= MIN_VISIT_MS)
     .flatMap(({ start, end, zoneName }) => {

@@ -1,4 +1,4 @@
-import { and, between, count, eq, gt, isNull, or, type SQL } from "drizzle-orm";
+import { and, between, count, eq, gt, isNull, lt, or, type SQL } from "drizzle-orm";
 
 import { listControlledIntervals, toInterval } from "@shared/rules/controlledHours";
 import { getReportPeriod, listDays } from "@shared/rules/reportRange";
@@ -73,6 +73,13 @@ export async function getCoverage(
       )
       .groupBy(zoneVisits.day, zoneVisits.zoneId),
   ]);
+  const isEarlierDay = and(
+    between(staleVisitDays.day, filter.from, filter.to),
+    lt(staleVisitDays.day, today),
+  );
+  const staleDays = await db
+    .select({ day: staleVisitDays.day }, staleVisitDays, isEarlierDay)
+    .limit(1);
   const countsByZoneDay = new Map(
     groups.map(({ zoneId, day, visitCount }) => [zoneId + day, visitCount]),
   );
@@ -99,6 +106,7 @@ export async function getCoverage(
   return {
     days,
     today,
+    isComplete: staleDays.length === 0,
     zones: zoneCoverages.filter(
       (zone) => zone.dailyVisitTarget !== null || zone.visitCounts.some(Boolean),
     ),

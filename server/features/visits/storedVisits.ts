@@ -1,4 +1,5 @@
 import { and, desc, eq, inArray, type SQL } from "drizzle-orm";
+import { chunk } from "es-toolkit";
 
 import { listControlledIntervals } from "@shared/rules/controlledHours";
 import { getDayRange } from "@shared/rules/time";
@@ -8,9 +9,12 @@ import { requireRow } from "../../db/requireRow";
 import { pickColumns } from "../../db/rows";
 import { operators, staleVisitDays, zones, zoneVisits } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import type { ScheduledJob } from "../../jobs/job";
+import { addJob, type Job, type ScheduledJob } from "../../jobs/job";
 import { loadTimeline } from "../timeline/service";
 import { listSuspensions } from "../zones/suspensions";
+
+const MAX_SCHEDULED_DAY_COUNT = 10_000;
+const DAYS_PER_JOB = 50;
 
 interface AgentDay {
   agentId: string;
@@ -64,28 +68,49 @@ async function storeVisits(
   await transaction.insert(zoneVisits, rows);
 }
 
-/** Computes the visits of at most `maxDayCount` stale days that match `condition`, newest first. */
-export async function refreshVisits(
-  scopedDb: ScopedDatabase,
+async function listStaleDays(
+  db: ScopedDatabase,
   maxDayCount: number,
   condition?: SQL,
-): Promise<void> {
-  const db = scopedDb.widenToOperator();
-  const agentDays = await db
+): Promise<AgentDay[]> {
+  return db
     .select(pickColumns(staleVisitDays, ["agentId", "day"]), staleVisitDays, condition)
     .groupBy(staleVisitDays.day, staleVisitDays.agentId)
     .orderBy(desc(staleVisitDays.day))
     .limit(maxDayCount);
-  if (agentDays.length === 0) return;
-
-  const { timeZone } = await requireRow(db, operators, db.scope.operatorId);
-  for (const agentDay of agentDays) {
-    await db.runTransaction((transaction) => storeVisits(transaction, agentDay, timeZone));
-  }
 }
+
+async function storeDays(db: ScopedDatabase, agentDays: AgentDay[]): Promise<void> {
+  const { timeZone } = await requireRow(db, operators, db.scope.operatorId);
+  for (const agentDay of agentDays)
+    await db.runTransaction((transaction) => storeVisits(transaction, agentDay, timeZone));
+}
+
+/** Computes the visits of at most `maxDayCount` stale days that match `condition`, newest first. */
+export async function refreshVisits(
+  db: ScopedDatabase,
+  maxDayCount: number,
+  condition?: SQL,
+): Promise<void> {
+  await storeDays(
+    db.widenToOperator(),
+    await listStaleDays(db.widenToOperator(), maxDayCount, condition),
+  );
+}
+
+/** Each job is short, and emails run before it. */
+export const storeVisitsJob: Job<AgentDay[]> = {
+  name: "store_visits",
+  priority: 1,
+  runJob: ({ db }, agentDays) => storeDays(db, agentDays),
+};
 
 export const refreshVisitsJob: ScheduledJob = {
   name: "refresh_visits",
   schedule: "*/15 * * * *",
-  runJob: ({ db }) => refreshVisits(db, 10_000),
+  runJob: async ({ db }) => {
+    const batches = chunk(await listStaleDays(db, MAX_SCHEDULED_DAY_COUNT), DAYS_PER_JOB);
+    for (const [index, agentDays] of batches.entries())
+      await addJob(db, storeVisitsJob, agentDays, { key: String(index) });
+  },
 };

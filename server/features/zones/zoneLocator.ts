@@ -1,4 +1,4 @@
-import { gt, isNull, or } from "drizzle-orm";
+import { desc, gt, isNull, or } from "drizzle-orm";
 
 import { findZonesContainingPoint, getBounds } from "@shared/rules/geometry";
 import type { Coordinates } from "@shared/schemas/common";
@@ -32,8 +32,10 @@ export function createZoneLocator(areas: ZoneArea[]): FindZoneName {
   };
 }
 
-/** Lists the zones that had not been archived at the time `at`. */
+/** Lists the zones that had not been archived at the time `at`, current ones first. */
 export async function listZoneAreas(db: ScopedDatabase, at: string): Promise<ZoneArea[]> {
   const isInUse = or(isNull(zones.archivedAt), gt(zones.archivedAt, at));
-  return db.select(pickColumns(zones, ["id", "name", "polygon"]), zones, isInUse);
+  return db
+    .select(pickColumns(zones, ["id", "name", "polygon"]), zones, isInUse)
+    .orderBy(desc(zones.archivedAt));
 }

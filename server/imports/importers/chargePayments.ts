@@ -13,7 +13,7 @@ import { createFilePeriodParser } from "./vehicleRecords";
 import { chargePayments, charges } from "../../db/schema";
 import { CURRENT_TIME } from "../../db/schema/columns";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
-import { isHeldCharge } from "../../features/charges/conditions";
+import { isUnerasedCharge } from "../../features/charges/conditions";
 import { applyPayments } from "../../features/charges/payments";
 import { createConflictCheck, parseRows } from "../parseRows";
 import { createAmountParser } from "../values/amounts";
@@ -40,7 +40,7 @@ async function loadChargeIds(
     .select(
       { reference: charges.reference, id: sql<string>`min(${charges.id}::text)` },
       charges,
-      sql`${charges.reference} = any(${sql.param(references)}) and ${isHeldCharge}`,
+      sql`${charges.reference} = any(${sql.param(references)}) and ${isUnerasedCharge}`,
     )
     .groupBy(charges.reference)
     .having(eq(count(), 1));
@@ -101,8 +101,13 @@ export const chargePaymentImporter: Importer<ImportedPayment> = {
       },
     }),
 
+  // A refund can quote the id of its payment, and two systems can use the same id.
   getIdentity: ({ reference, amount, paidAt, transactionId }) =>
-    transactionId || JSON.stringify([reference, amount, paidAt]),
+    JSON.stringify(
+      transactionId
+        ? [reference, transactionId, Math.sign(amount ?? 0)]
+        : [reference, amount, paidAt],
+    ),
   idColumn: chargePayments.id,
 
   selectRecords: (db, condition) =>

@@ -27,7 +27,9 @@ export function describeDecision(charge: Charge, operator: Operator): string[] {
   const { dispute, currency, refundDueMinor } = charge;
   if (!isActive(charge)) {
     return compact([
-      "We have cancelled this charge. You have nothing to pay.",
+      charge.replacesChargeId
+        ? "We have cancelled this corrected notice. If you also received the earlier one, check whether it is still payable."
+        : "We have cancelled this charge. You have nothing to pay.",
       dispute?.status === "cancelled" && dispute.reply,
       refundDueMinor > 0 && `We owe you a refund of ${formatMoney(refundDueMinor, currency)}.`,
     ]);

@@ -27,7 +27,12 @@ export const disputeRoutes = [
       const photoIds = (await listStatements(context.db, id)).flatMap(
         (statement) => statement.photoIds,
       );
-      await sendPhoto(context, photoIds, { photoId, variant, timeZone });
+      // Only the time of upload is known, and a stamp would present it as the time of capture.
+      await sendPhoto(context, photoIds, {
+        photoId,
+        variant: variant === "stamped" ? "original" : variant,
+        timeZone,
+      });
     },
   ),
 

@@ -9,6 +9,7 @@ import { countRows, insertRow } from "../../../db/rows";
 import { charges, disputes, disputeStatements, operators } from "../../../db/schema";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
 import { updateBalance } from "../../charges/payments";
+import { requireUnerasedCharge } from "../../charges/queries";
 import { publishListChange } from "../../sync/events/publish";
 import { lockCharge } from "../lockCharge";
 
@@ -70,6 +71,7 @@ export function submitDispute(
   return db.runTransaction(async (transaction) => {
     if (!isDisputable(await lockCharge(transaction, chargeId))) return "not_disputable";
 
+    await requireUnerasedCharge(transaction, chargeId);
     const disputeId = await ensureDispute(transaction, submission);
     if (await isRepeated(transaction, disputeId, submission)) return "accepted";
     if ((await listStatements(transaction, disputeId)).length >= MAX_STATEMENT_COUNT) {

@@ -12,7 +12,7 @@ import { defineRoute, getWriteStatus } from "../../../http/defineRoute";
 import { HttpError } from "../../../http/HttpError";
 import { requireZoneAccessAt } from "../../zones/assignments";
 import { publishCharges } from "../publishCharges";
-import { requireHeldCharge, requireOwnCharge } from "../queries";
+import { requireOwnCharge, requireUnerasedCharge } from "../queries";
 
 /** Bounds the size of a charge in a response. */
 const MAX_RECORD_COUNT = 100;
@@ -53,7 +53,7 @@ async function requireChargeAccessAt(
   chargeId: string,
   actedAt: string,
 ): Promise<void> {
-  const { agentId, zoneId, issuedAt } = await requireHeldCharge(db.widenToOperator(), chargeId);
+  const { agentId, zoneId, issuedAt } = await requireUnerasedCharge(db.widenToOperator(), chargeId);
   if (agentId !== userId) await requireZoneAccessAt(db, { zoneId, createdAt: issuedAt }, actedAt);
 }
 
