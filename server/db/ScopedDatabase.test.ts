@@ -1,4 +1,5 @@
 import { eq, getTableColumns, sql } from "drizzle-orm";
+import { range } from "es-toolkit";
 
 import { buildPermit } from "@test/factories/entities";
 import { createTestOperator } from "@test/factories/testOperator";
@@ -7,7 +8,7 @@ import { setUpTestServer } from "@test/support/setUpTestServer";
 import { requireRow } from "./requireRow";
 import { apiKeys, permits, zones } from "./schema";
 import { ScopedDatabase } from "./ScopedDatabase";
-import { defineStatement, scopeTable, selectScoped } from "./statements";
+import { defineStatement, MAX_PREPARED_ARRAY_LENGTH, scopeTable, selectScoped } from "./statements";
 
 const server = setUpTestServer();
 
@@ -33,6 +34,23 @@ describe("ScopedDatabase", () => {
     );
 
     expect(await scopeToOfficer(officer).execute(statement, {})).toEqual([{ id: zone.id }]);
+  });
+
+  it.each([
+    [MAX_PREPARED_ARRAY_LENGTH, true],
+    [MAX_PREPARED_ARRAY_LENGTH + 1, false],
+  ])("reuses a plan for an array of length %i: %s", async (length, isPrepared) => {
+    const { db } = await createTestOperator(server);
+    const name = `select_array_of_${length}`;
+    const statement = defineStatement(
+      name,
+      ({ numbers }) => sql`select cardinality(${numbers}::int[]) as length,
+        exists (select from pg_prepared_statements where name = ${name}) as "isPrepared"`,
+    );
+
+    expect(await db.execute(statement, { numbers: range(length) })).toEqual([
+      { length, isPrepared },
+    ]);
   });
 
   it("refuses to prepare a statement that reads a table without the scope", () => {

@@ -16,6 +16,9 @@ import { type AccessScope, getScopeCondition, type ScopedTable } from "./accessS
 
 const dialect = new PgDialect({ casing: "snake_case" });
 
+/** A reused plan compares each row with every element of an array, so a longer one gets its own plan. */
+export const MAX_PREPARED_ARRAY_LENGTH = 1000;
+
 export type Placeholders<Values> = { [Name in keyof Values]: Placeholder<string, Values[Name]> };
 
 /** Run it with `ScopedDatabase.execute`, which supplies `client` and `scope`. */
@@ -89,7 +92,14 @@ export function defineStatement<Row, Values extends object = object>(
       scopeUserId: officer?.userId ?? null,
       scopeZoneIds: officer?.zoneIds ?? null,
     });
-    const { rows } = await client.query({ name, text, values: parameterValues });
+    const isBulk = parameterValues.some(
+      (value) => Array.isArray(value) && value.length > MAX_PREPARED_ARRAY_LENGTH,
+    );
+    const { rows } = await client.query({
+      name: isBulk ? undefined : name,
+      text,
+      values: parameterValues,
+    });
     return rows as Row[];
   };
 }

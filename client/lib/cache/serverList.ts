@@ -1,5 +1,5 @@
 import { type QueryClient, QueryObserver, replaceEqualDeep } from "@tanstack/react-query";
-import { throttle, unionBy, uniqBy } from "es-toolkit";
+import { delay, throttle, unionBy, uniqBy } from "es-toolkit";
 
 import type { ServerClock } from "@/lib/api/serverClock";
 import { coalesceRuns } from "@/lib/coalesceRuns";
@@ -14,6 +14,8 @@ import type { Profile, User } from "@shared/schemas/accounts";
 import { timestampSchema } from "@shared/schemas/common";
 
 const WRITE_THROTTLE_MS = SECOND_MS;
+/** The number of fetched items that are compared between two yields to the event loop. */
+const ITEMS_PER_TASK = 250;
 /** Further items are in memory only. */
 const MAX_STORED_ITEM_COUNT = 2000;
 
@@ -124,7 +126,11 @@ export async function openServerList<Item extends { id: string }>(
     changesDuringFetch = [];
     const fetchedItems = await fetchItems(getData().items);
     const itemsById = indexItems(getData().items);
-    const items = fetchedItems.map((item) => replaceEqualDeep(itemsById.get(item.id), item));
+    const items: Item[] = [];
+    for (const item of fetchedItems) {
+      items.push(replaceEqualDeep(itemsById.get(item.id), item));
+      if (items.length % ITEMS_PER_TASK === 0) await delay(0);
+    }
     return {
       items: unionBy(items, getData().items.filter(isRetained), getId),
       refreshedAt: clock.getTimestamp(),

@@ -1,4 +1,4 @@
-import { compact, maxBy, unionBy } from "es-toolkit";
+import { unionBy } from "es-toolkit";
 
 import type { ServerListActions } from "@/lib/cache/serverList";
 import type { Dependencies } from "@/lib/dependencies";
@@ -47,6 +47,14 @@ function addRecords<Item extends { id: string }>(
   return newItems ? unionBy(items, newItems, ({ id }) => id) : items;
 }
 
+export function isLaterService(
+  service: Charge["service"] | undefined,
+  otherService: Charge["service"] | undefined,
+): service is NonNullable<Charge["service"]> {
+  if (!service) return false;
+  return !otherService || Date.parse(service.at) > Date.parse(otherService.at);
+}
+
 /** Adds records to `charge`. A record that the charge already has counts once. */
 export function addChargeRecords(charge: Charge, records: ChargeRecords): Charge {
   const prints = addRecords(charge.prints, records.prints);
@@ -54,7 +62,7 @@ export function addChargeRecords(charge: Charge, records: ChargeRecords): Charge
     ...charge,
     photos: addRecords(charge.photos, records.photos),
     reviews: addRecords(charge.reviews, records.reviews),
-    service: maxBy(compact([records.service, charge.service]), ({ at }) => Date.parse(at)) ?? null,
+    service: isLaterService(records.service, charge.service) ? records.service : charge.service,
     servicePhotos: addRecords(charge.servicePhotos, records.servicePhotos),
     addedNotes: addRecords(charge.addedNotes, records.addedNotes),
     prints,

@@ -7,6 +7,7 @@ import { isActive } from "@shared/rules/chargeState";
 import { type Charge, chargeNoticeSchema } from "@shared/schemas/charges";
 
 import { chargeEntity } from "./chargeEntity";
+import { isLaterService } from "./chargeRecords";
 import { clockChangeEntity } from "./clockChangeEntity";
 import { noteEntity } from "./noteEntity";
 import { photoEntity } from "./photoEntity";
@@ -53,22 +54,20 @@ export async function resendMissingRecords(
     }
 
     // A charge with a value that this version lacks is sent again by the phone that issued it.
-    const { data: notice } = chargeNoticeSchema.safeParse(charge);
-    if (!notice) return [];
-    const { data: service } = serviceEntity.payloadSchema.safeParse({
-      ...charge.service,
-      chargeId: charge.id,
-    });
-    const isServiceLost = service && service.at > (serverCharge?.service?.at ?? "");
+    const notice = serverCharge ? undefined : chargeNoticeSchema.safeParse(charge).data;
+    if (!serverCharge && !notice) return [];
+    const service = isLaterService(charge.service, serverCharge?.service)
+      ? serviceEntity.payloadSchema.safeParse({ ...charge.service, chargeId: charge.id }).data
+      : undefined;
     const ownNotes = differenceBy(charge.addedNotes, serverCharge?.addedNotes ?? [], getId).filter(
       ({ userName }) => userName === charge.agentName,
     );
 
     return [
-      ...(serverCharge ? [] : [buildWrite(chargeEntity, notice)]),
+      ...(notice ? [buildWrite(chargeEntity, notice)] : []),
       ...clockChanges.map(({ id }) => buildWrite(clockChangeEntity, { id, chargeId: charge.id })),
       ...prints.map((print) => buildWrite(printEntity, print)),
-      ...(isServiceLost ? [buildWrite(serviceEntity, service)] : []),
+      ...(service ? [buildWrite(serviceEntity, service)] : []),
       ...ownNotes.map((note) => buildWrite(noteEntity, { ...note, chargeId: charge.id })),
       ...voidRequests.map((request) =>
         buildWrite(voidRequestEntity, { ...request, chargeId: charge.id }),

@@ -113,8 +113,9 @@ export function addReadHandlers(api: FakeApi): void {
   api.setHandler(listChargesEndpoint, ({ query }) => {
     const searchText = normalisePlate(query.search ?? "");
     const charges = listCharges().filter(({ issuedAt, status, plate, reference }) => {
-      const day = getLocalDay(issuedAt, data.operator.timeZone);
-      const isInRange = day >= (query.from ?? day) && day <= (query.to ?? day);
+      const getDay = (): string => getLocalDay(issuedAt, data.operator.timeZone);
+      const isInRange =
+        (!query.from || getDay() >= query.from) && (!query.to || getDay() <= query.to);
       const isMatch = plate.includes(searchText) || reference.includes(searchText);
       return isInRange && isMatch && status === (query.status ?? status);
     });
