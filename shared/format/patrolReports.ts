@@ -46,8 +46,9 @@ function countVisits(
 
 /** `93% of visits made` and `5 missed, in 2 zones` */
 export function describeCoverage(coverage: Coverage): { title: string; detail: string } {
-  if (!coverage.isComplete)
+  if (!coverage.isComplete) {
     return { title: "Still counting visits", detail: "Some days are incomplete. Look again later" };
+  }
 
   const totals = coverage.zones.map((zone) => countVisits(coverage, zone));
   const madeCount = sumBy(totals, (zone) => zone.madeCount);

@@ -148,8 +148,9 @@ async function applyDecision(
 
   await updateBalance(transaction, chargeId);
   await publishListChange(transaction, "cases", "supervisors");
-  if (decision === "confirmed")
+  if (decision === "confirmed") {
     return isAboutCorrection ? getIds(corrections.filter(isActive)) : [];
+  }
   return decision === charge.status ? [] : [chargeId];
 }
 
@@ -165,7 +166,8 @@ export async function decideCase(context: DecisionContext, table: CaseTable): Pr
   }
   const caseDecision = { ...body, table, caseId, chargeId, decidedBy: principal.userId };
   await db.runTransaction(async (transaction) => {
-    for (const changedId of await applyDecision(transaction, caseDecision))
+    for (const changedId of await applyDecision(transaction, caseDecision)) {
       await queueDecisionEmail({ ...context, db: transaction }, changedId);
+    }
   });
 }

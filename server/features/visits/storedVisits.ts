@@ -82,8 +82,9 @@ async function listStaleDays(
 
 async function storeDays(db: ScopedDatabase, agentDays: AgentDay[]): Promise<void> {
   const { timeZone } = await requireRow(db, operators, db.scope.operatorId);
-  for (const agentDay of agentDays)
+  for (const agentDay of agentDays) {
     await db.runTransaction((transaction) => storeVisits(transaction, agentDay, timeZone));
+  }
 }
 
 /** Computes the visits of at most `maxDayCount` stale days that match `condition`, newest first. */
@@ -110,7 +111,8 @@ export const refreshVisitsJob: ScheduledJob = {
   schedule: "*/15 * * * *",
   runJob: async ({ db }) => {
     const batches = chunk(await listStaleDays(db, MAX_SCHEDULED_DAY_COUNT), DAYS_PER_JOB);
-    for (const [index, agentDays] of batches.entries())
+    for (const [index, agentDays] of batches.entries()) {
       await addJob(db, storeVisitsJob, agentDays, { key: String(index) });
+    }
   },
 };
