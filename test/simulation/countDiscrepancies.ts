@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
 
-import { isNotNull, ne, or } from "drizzle-orm";
+import { inArray, isNotNull, notInArray, or } from "drizzle-orm";
 import { compact, difference, keyBy, uniq } from "es-toolkit";
 
 import {
@@ -18,6 +18,7 @@ import {
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
 import { chargeFields } from "@server/features/charges/fields";
 import type { PhotoStorage } from "@server/features/photos/photoStorage";
+import { shiftEventSchema } from "@shared/schemas/shifts";
 
 import type { Job } from "./workload";
 
@@ -28,11 +29,13 @@ export const NO_DISCREPANCIES = {
   duplicatedActivityEvents: 0,
   wrongPhotoHashes: 0,
   wrongPrintCounts: 0,
+  wrongReviewCounts: 0,
   wrongStatuses: 0,
 };
 
+const SHIFT_EVENT_TYPES = shiftEventSchema.shape.type.options;
 const NAMES_WITH_EVENTS = ["charge", "print", "pin", "service"];
-const RECORD_NAMES = [...NAMES_WITH_EVENTS, "note", "observation"];
+const RECORD_NAMES = [...NAMES_WITH_EVENTS, "note", "observation", "shiftEvent"];
 
 /** Lists the ids of the resolved flags, and of the records of `entityNames`, that `jobs` wrote. */
 function listExpectedIds(jobs: Job[], entityNames: string[]): string[] {
@@ -51,6 +54,11 @@ async function listStoredIds(db: ScopedDatabase): Promise<string[]> {
   const rowLists = await Promise.all([
     ...[charges, chargePrints, sweepPins, serviceRecords, chargeNotes, checks].map((table) =>
       db.select({ id: table.id }, table),
+    ),
+    db.select(
+      { id: activityEvents.id },
+      activityEvents,
+      inArray(activityEvents.type, SHIFT_EVENT_TYPES),
     ),
     db.select({ id: observations.id }, observations, isNotNull(observations.valves)),
     db.select(
@@ -100,7 +108,7 @@ export async function countDiscrepancies(
   const eventRows = await db.select(
     { refId: activityEvents.refId },
     activityEvents,
-    ne(activityEvents.type, "release"),
+    notInArray(activityEvents.type, ["release", ...SHIFT_EVENT_TYPES]),
   );
   const records = compareIds(
     [...listExpectedIds(jobs, RECORD_NAMES), ...jobs.map((job) => job.check.id)],
@@ -120,6 +128,9 @@ export async function countDiscrepancies(
     wrongPhotoHashes: await countWrongPhotos(db, photoStorage, jobs),
     wrongStatuses: jobs.filter(
       (job) => (chargesById[job.notice.id]?.status === "cancelled") !== job.hasCorrection,
+    ).length,
+    wrongReviewCounts: jobs.filter(
+      (job) => chargesById[job.notice.id]?.reviews.length !== (job.hasCorrection ? 0 : 1),
     ).length,
     wrongPrintCounts: jobs.filter(
       (job) => chargesById[job.notice.id]?.printCount !== job.printCount,

@@ -4,6 +4,7 @@ import { setTimeout } from "node:timers/promises";
 import { range } from "es-toolkit";
 
 import { chargeEntity } from "@/lib/charges/chargeEntity";
+import { clockChangeEntity } from "@/lib/charges/clockChangeEntity";
 import { noteEntity } from "@/lib/charges/noteEntity";
 import { photoEntity } from "@/lib/charges/photoEntity";
 import { printEntity } from "@/lib/charges/printEntity";
@@ -16,6 +17,7 @@ import {
 import { buildWrite, type OutboxWrite } from "@/lib/outbox/outboxEntity";
 import { claimEntity } from "@/lib/queue/claimEntity";
 import { outcomeReasonEntity, resolutionEntity } from "@/lib/queue/resolutionEntity";
+import { shiftEventEntity } from "@/lib/shifts/shiftEventEntity";
 import { pinEntity } from "@/lib/sweep/pinEntity";
 import { flags } from "@server/db/schema";
 import type { ScopedDatabase } from "@server/db/ScopedDatabase";
@@ -29,6 +31,7 @@ import type { TestOperator } from "../factories/testOperator";
 import { DEFAULT_PICTURE } from "../fakes/FakeFiles";
 
 const FLUSH_INTERVAL_MS = 20;
+const SHIFT_EVENT_ORDER = ["shift_start", "break_start", "break_end", "shift_end"] as const;
 
 interface JobPlan {
   photoCount: number;
@@ -48,6 +51,16 @@ export interface Job extends JobPlan {
   check: CheckRecord;
   /** Another vehicle's flag, which the officer releases and then resolves with a reason. */
   releasedFlag: Flag;
+}
+
+function buildShiftWrites(at: string): OutboxWrite[] {
+  const shiftId = randomUUID();
+  return SHIFT_EVENT_ORDER.map((type) =>
+    buildWrite(
+      shiftEventEntity,
+      type === "shift_start" ? { id: shiftId, type, at } : { id: randomUUID(), shiftId, type, at },
+    ),
+  );
 }
 
 export function buildJob(operator: TestOperator, plan: JobPlan): Job {
@@ -111,6 +124,7 @@ export function buildJob(operator: TestOperator, plan: JobPlan): Job {
     }),
     buildWrite(photoEntity, { id: servicePhotoId, chargeId, serviceId, takenAt: at }),
     buildWrite(noteEntity, { id: randomUUID(), chargeId, text: "The driver returned.", at }),
+    ...buildShiftWrites(at),
   ];
   if (plan.hasCorrection) {
     writes.push(
@@ -121,7 +135,7 @@ export function buildJob(operator: TestOperator, plan: JobPlan): Job {
         replacesChargeId: chargeId,
       }),
     );
-  }
+  } else writes.push(buildWrite(clockChangeEntity, { id: randomUUID(), chargeId }));
   for (const id of photoIds) {
     writes.push(buildWrite(photoEntity, { id, chargeId, takenAt: at }));
   }
