@@ -43,7 +43,7 @@ export async function openConsolePage(page: Page, name: string): Promise<void> {
   const link = page.getByRole("navigation").getByRole("link", { name, exact: true });
   await link.click();
   await expect(link).toHaveAttribute("aria-current", "page");
-  await expect(page.getByRole("status", { name: "Loading" })).toBeHidden();
+  await expect(page.getByRole("status", { name: "Loading" })).toHaveCount(0);
 }
 
 export async function pressDialogButton(page: Page, name: string | RegExp): Promise<void> {
