@@ -1,3 +1,7 @@
+import { constants, deflateSync, inflateSync } from "node:zlib";
+
+import { range } from "es-toolkit";
+
 import { formatCount } from "@shared/format/text";
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from "@shared/schemas/console/imports";
 
@@ -9,6 +13,7 @@ export const SPREADSHEET_TERMS = { row: "Row", column: "column" };
 
 /** A workbook's cells can all refer to one long string, so its own size does not limit theirs. */
 const MAX_SERIALIZED_LENGTH = 3 * MAX_IMPORT_BYTES;
+const ROWS_PER_BLOCK = 1000;
 
 export interface SourceRow {
   /** As a spreadsheet numbers it, or the position of the feature, from 1. */
@@ -43,15 +48,18 @@ export function createRowLimitError(): HttpError {
 }
 
 /**
- * Applies the limits that every format shares. It holds each row as JSON, because a string for each
- * cell takes up to ten times the memory.
+ * Applies the limits that every format shares. It holds the rows as compressed blocks of JSON lines,
+ * because a string for each cell would take most of the process's memory.
  */
 export class RowList {
-  private readonly serializedRows: string[] = [];
+  private readonly fullBlocks: Buffer[] = [];
+  private readonly lastLines: string[] = [];
+  /** Rows are read in order, so each block is decompressed once. */
+  private openBlock?: { block: Buffer; lines: string[] };
   private serializedLength = 0;
 
   get length(): number {
-    return this.serializedRows.length;
+    return this.fullBlocks.length * ROWS_PER_BLOCK + this.lastLines.length;
   }
 
   addRow(row: SourceRow): void {
@@ -61,17 +69,30 @@ export class RowList {
     if (this.serializedLength > MAX_SERIALIZED_LENGTH) {
       throw createFileError("The file holds too much text. Remove unused columns, or split it");
     }
-    this.serializedRows.push(serializedRow);
+    if (this.lastLines.push(serializedRow) < ROWS_PER_BLOCK) return;
+    const text = this.lastLines.splice(0).join("\n");
+    this.fullBlocks.push(deflateSync(text, { level: constants.Z_BEST_SPEED }));
   }
 
   getRow(index: number): SourceRow {
-    const serializedRow = this.serializedRows[index];
+    const serializedRow = this.readLines(Math.floor(index / ROWS_PER_BLOCK))[
+      index % ROWS_PER_BLOCK
+    ];
     if (!serializedRow) throw new RangeError(`index ${index} is not below ${this.length}`);
     return JSON.parse(serializedRow) as SourceRow;
   }
 
   listFirstRows(maxCount: number): SourceRow[] {
-    return this.serializedRows.slice(0, maxCount).map((_row, index) => this.getRow(index));
+    return range(Math.min(maxCount, this.length)).map((index) => this.getRow(index));
+  }
+
+  private readLines(blockIndex: number): string[] {
+    const block = this.fullBlocks[blockIndex];
+    if (!block) return blockIndex === this.fullBlocks.length ? this.lastLines : [];
+    if (this.openBlock?.block !== block) {
+      this.openBlock = { block, lines: String(inflateSync(block)).split("\n") };
+    }
+    return this.openBlock.lines;
   }
 
   *[Symbol.iterator](): Generator<SourceRow> {

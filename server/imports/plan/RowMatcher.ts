@@ -1,3 +1,5 @@
+import { hash } from "node:crypto";
+
 import { forEachYielding } from "../forEachYielding";
 import type { FileRow, KeyFunction, StoredRecord } from "../importers/importer";
 
@@ -21,9 +23,14 @@ export class RowMatcher<Values> {
     isCandidate: (record: StoredRecord<Values>) => boolean,
   ): Promise<void> {
     if (this.unmatchedRows.length === 0) return;
+    // A digest takes a fraction of the memory of a concatenated key.
+    const getDigest: KeyFunction<Values> = (values) => {
+      const key = getKey(values);
+      return key && hash("sha256", key, "base64");
+    };
     const recordsByKey = new Map<string | undefined, StoredRecord<Values>[]>();
     await forEachYielding(this.unmatchedRecords, (record) => {
-      const key = isCandidate(record) ? getKey(record.values) : undefined;
+      const key = isCandidate(record) ? getDigest(record.values) : undefined;
       if (key === undefined) return;
       const records = recordsByKey.get(key);
       if (records) records.push(record);
@@ -33,7 +40,7 @@ export class RowMatcher<Values> {
 
     const remainingRows: FileRow<Values>[] = [];
     await forEachYielding(this.unmatchedRows, (row) => {
-      const record = recordsByKey.get(getKey(row.values))?.pop();
+      const record = recordsByKey.get(getDigest(row.values))?.pop();
       if (record) {
         this.matches.push({ row, record });
         this.unmatchedRecords.delete(record);
