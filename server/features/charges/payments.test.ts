@@ -241,6 +241,18 @@ describe("a payment file", () => {
     expect((await fetchCharge()).balanceMinor).toBe(8000);
   });
 
+  it("refuses equal rows without a transaction id, which can be one payment or two", async () => {
+    const { error } = await importPayments("30,", "30,");
+
+    expect(JSON.stringify(error)).toMatch(/Row 3.*give each a transaction ID/);
+  });
+
+  it("counts equal amounts with different transaction ids", async () => {
+    await importPayments("30,T1", "30,T2");
+
+    expect((await fetchCharge()).balanceMinor).toBe(4000);
+  });
+
   it("can be undone", async () => {
     const { body } = await importPayments("100,T1");
     await operator.administrator.callEndpoint(undoImportEndpoint, {

@@ -8,7 +8,7 @@ import { chargePaymentSchema, paymentTimeSchema } from "@shared/schemas/chargePa
 import { createTextSchema } from "@shared/schemas/common";
 import { referenceSchema } from "@shared/schemas/portal";
 
-import type { Importer } from "./importer";
+import type { Importer, RowError } from "./importer";
 import { createFilePeriodParser } from "./vehicleRecords";
 import { chargePayments, charges } from "../../db/schema";
 import { CURRENT_TIME } from "../../db/schema/columns";
@@ -31,6 +31,9 @@ interface ImportedPayment {
 /** `-70.00`, `£-70.00`, `70.00-` or `(70.00)` */
 const NEGATIVE_AMOUNT = /^\(.*\)$|^\D*[-−]|[-−]$/;
 
+const REPEATED_PAYMENT_MESSAGE =
+  "An earlier row has the same reference, amount and date. If these are two payments, give each a transaction ID. Otherwise remove one";
+
 /** Omits a reference that two charges share. */
 async function loadChargeIds(
   db: ScopedDatabase,
@@ -45,6 +48,19 @@ async function loadChargeIds(
     .groupBy(charges.reference)
     .having(eq(count(), 1));
   return new Map(rows.map(({ reference, id }) => [reference, id]));
+}
+
+/** Equal rows without a `transactionId` can be two part payments or one that is listed twice. */
+function createPaymentCheck(): (payment: ImportedPayment) => RowError | undefined {
+  const findConflict = createConflictCheck(chargePaymentImporter, "transactionId");
+  const serializedPayments = new Set<string>();
+  return (payment) => {
+    if (payment.transactionId) return findConflict(payment);
+    const serializedPayment = chargePaymentImporter.serializeValues(payment);
+    if (serializedPayments.has(serializedPayment)) return { message: REPEATED_PAYMENT_MESSAGE };
+    serializedPayments.add(serializedPayment);
+    return undefined;
+  };
 }
 
 export const chargePaymentImporter: Importer<ImportedPayment> = {
@@ -83,7 +99,7 @@ export const chargePaymentImporter: Importer<ImportedPayment> = {
         paidAt: (text) => validateTime(parseStart(text)),
         transactionId: createSchemaParser(createTextSchema(200)),
       },
-      createConflictCheck(chargePaymentImporter, "transactionId"),
+      createPaymentCheck(),
     );
   },
 
