@@ -1,3 +1,5 @@
+import { clearTimeout, setTimeout } from "node:timers";
+
 import { minBy } from "es-toolkit";
 
 import type { DeviceClock } from "@/services/system";
@@ -13,12 +15,14 @@ export class FakeClock implements DeviceClock {
   private readonly timers = new Set<Timer>();
   private skippedMs = 0;
   private wallClockOffsetMs = 0;
+  private isStopped = false;
 
   getEpochMs = (): number => Date.now() + Math.round(this.skippedMs) + this.wallClockOffsetMs;
 
   getMonotonicMs = (): number => process.uptime() * 1000 + this.skippedMs;
 
   startTimer = (callback: () => void, delayMs: number): (() => void) => {
+    if (this.isStopped) return () => {};
     const timer = { dueMs: this.getMonotonicMs() + delayMs, callback };
     this.timers.add(timer);
     this.scheduleTimer(timer);
@@ -47,6 +51,16 @@ export class FakeClock implements DeviceClock {
     for (const timer of this.timers) this.removeTimer(timer);
   }
 
+  /** Also ignores later timers, which a request that outlives its test could start. */
+  stopClock(): void {
+    this.cancelTimers();
+    this.isStopped = true;
+  }
+
+  countTimers(): number {
+    return this.timers.size;
+  }
+
   private skipTo(monotonicMs: number): void {
     this.skippedMs += Math.max(0, monotonicMs - this.getMonotonicMs());
   }
@@ -54,9 +68,7 @@ export class FakeClock implements DeviceClock {
   private scheduleTimer(timer: Timer): void {
     timer.cancelTimeout?.();
     const delayMs = Math.max(0, timer.dueMs - this.getMonotonicMs());
-    // React Native's declaration of setTimeout hides Node's, which returns an object.
-    const timeout = setTimeout(() => this.fireTimer(timer), delayMs) as unknown as NodeJS.Timeout;
-    timeout.unref();
+    const timeout = setTimeout(() => this.fireTimer(timer), delayMs).unref();
     timer.cancelTimeout = () => clearTimeout(timeout);
   }
 

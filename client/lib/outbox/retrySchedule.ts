@@ -32,6 +32,7 @@ export function createItemDelays(
     clearDelays,
 
     delayItem: (id, delayMs) => {
+      if (signal.aborted) return;
       delays.get(id)?.cancelTimer();
       const cancelTimer = deviceClock.startTimer(() => {
         delays.delete(id);
