@@ -46,14 +46,12 @@ const BOTH_PLATFORMS_TESTS = [
 ];
 
 function createNativeProject(platform, testMatch) {
-  // The preset's Babel caller, with the React Compiler that the phone builds use.
-  const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
   return {
     ...commonOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver",
-    transform: { "\\.[jt]sx?$": ["babel-jest", { caller }] },
+    transform: { "\\.[jt]sx?$": ["<rootDir>/test/setup/nativeTransformer.js", { platform }] },
     setupFilesAfterEnv: ["<rootDir>/test/setup/nativeMocks.ts"],
     testMatch,
   };

@@ -6,13 +6,20 @@ import { defineConfig } from "@playwright/test";
 import { PREVIEW_URL } from "./test/e2e/support/addresses";
 
 const DEPLOYMENT_TESTS = ["goLive.spec.ts", "tls.spec.ts"];
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+/** In order of preference. The headless shell opens a page in a fraction of the time. */
+const CHROMIUM_COMMANDS = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 
 /** Undefined selects the browser that `npx playwright install chromium` downloads. */
 function findChromium(): string | undefined {
-  const candidatePaths = (process.env.PATH ?? "")
-    .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => path.join(directory, command)));
+  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const candidatePaths = CHROMIUM_COMMANDS.flatMap((command) =>
+    directories.map((directory) => path.join(directory, command)),
+  );
   return process.env.CHROMIUM_PATH ?? candidatePaths.find((candidate) => existsSync(candidate));
 }
 
@@ -20,11 +27,12 @@ export default defineConfig({
   testDir: "test/e2e",
   testMatch: "*.spec.ts",
   tsconfig: "./tsconfig.json",
-  workers: 2,
+  workers: 3,
   // The phone app's files share a test login, so they run one at a time.
   projects: [
-    { name: "console", testMatch: "console*.spec.ts", workers: 1 },
-    { name: "deployment", testMatch: DEPLOYMENT_TESTS },
+    // A reused context keeps the console's compiled code. Its cookies and storage are cleared.
+    { name: "console", testMatch: "console*.spec.ts", workers: 1, use: { reuseContext: true } },
+    { name: "deployment", testMatch: DEPLOYMENT_TESTS, workers: 1 },
     { name: "phone", testIgnore: ["console*.spec.ts", ...DEPLOYMENT_TESTS], workers: 1 },
   ],
   retries: process.env.CI ? 1 : 0,
@@ -36,7 +44,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
   },
   webServer: {
     command: "npm run build && npm run build:preview && tsx test/e2e/support/previewServer.ts",

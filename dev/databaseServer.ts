@@ -42,6 +42,16 @@ export async function ensureDatabase(databaseName: string): Promise<string> {
   return getDatabaseUrl(databaseName);
 }
 
+/** Creates an empty database whose commits do not wait for the disk, and returns its URL. */
+export async function createTemporaryDatabase(databaseName: string): Promise<string> {
+  await dropDatabase(databaseName);
+  const databaseUrl = await ensureDatabase(databaseName);
+  await queryServer(
+    `alter database ${escapeIdentifier(databaseName)} set synchronous_commit = off`,
+  );
+  return databaseUrl;
+}
+
 export async function dropDatabase(databaseName: string): Promise<void> {
   await queryServer(`drop database if exists ${escapeIdentifier(databaseName)} with (force)`);
 }

@@ -61,6 +61,7 @@ runCommand(async () => {
   const server = await startDevServer({
     databaseName: "kerbline_dev",
     mediaDirectory: ".data/media",
+    historyDayCount: 14,
     url,
     pageRouter,
     onEmail: ({ to, subject, signInCode }) =>

@@ -14,14 +14,14 @@ import { seedShifts } from "./shifts";
  * Brings the invented data up to the present, and keeps whatever a developer has entered.
  * Returns the database of the main operator.
  */
-export async function seedDatabase({
-  database,
-  photoStorage,
-}: Dependencies): Promise<ScopedDatabase> {
+export async function seedDatabase(
+  { database, photoStorage }: Dependencies,
+  historyDayCount: number,
+): Promise<ScopedDatabase> {
   await seedOperators(database);
   const db = scopeToOperator(database, OPERATOR_ID);
   await seedAuthorisations(db);
-  await seedShifts(db, photoStorage);
+  await seedShifts(db, photoStorage, historyDayCount);
   await seedDecisions(db);
   await seedChargePayments(db);
   await seedOpenFlags(db);

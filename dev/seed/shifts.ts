@@ -24,7 +24,6 @@ import { renderVehiclePhoto } from "./photos";
 import { MEAL_BREAK, type SeedCharge, type ShiftRecords, simulateShift } from "./shiftRecords";
 import { getUserId, STAFF, type StaffMember } from "./staff";
 
-const HISTORY_DAY_COUNT = 14;
 const MINUTES_SINCE_LAST_FIX = { moving: 0, break: 12, stale: 17, ended: 40 };
 const limitPhotoWork = pLimit(4);
 
@@ -69,13 +68,14 @@ async function getLastRecordMs(db: ScopedDatabase, agentId: string): Promise<num
   return Math.max(...rows.flat().map(({ at }) => (at ? Date.parse(at) : 0)));
 }
 
-/** Lists the member's shifts of the last two weeks, oldest first. Every third day is a rest day. */
+/** Lists the member's shifts of the last `dayCount` days, oldest first. Every third day is a rest day. */
 function planShifts(
   member: StaffMember,
+  dayCount: number,
 ): { startMs: number; durationMinutes: number; isOpen: boolean }[] {
   const { timeZone } = OPERATOR_SETTINGS;
   const today = getLocalDay(Date.now(), timeZone);
-  const pastShifts = range(-HISTORY_DAY_COUNT, 0)
+  const pastShifts = range(-dayCount, 0)
     .filter((dayOffset) => (dayOffset + STAFF.indexOf(member)) % 3 !== 0)
     .map((dayOffset) => {
       const midnightMs = Date.parse(getDayRange(addCalendarDays(today, dayOffset), timeZone).start);
@@ -93,6 +93,7 @@ async function seedAgentShifts(
   db: ScopedDatabase,
   photoStorage: PhotoStorage,
   member: StaffMember,
+  dayCount: number,
 ): Promise<void> {
   const agentId = getUserId(member);
   async function addShiftEvent(type: ShiftEvent["type"], atMs: number): Promise<void> {
@@ -103,7 +104,9 @@ async function seedAgentShifts(
   }
 
   const lastRecordMs = await getLastRecordMs(db, agentId);
-  const newShifts = planShifts(member).filter(({ startMs }) => startMs > lastRecordMs + MINUTE_MS);
+  const newShifts = planShifts(member, dayCount).filter(
+    ({ startMs }) => startMs > lastRecordMs + MINUTE_MS,
+  );
 
   for (const { startMs, durationMinutes, isOpen } of newShifts) {
     await addShiftEvent("shift_start", startMs);
@@ -117,7 +120,11 @@ async function seedAgentShifts(
 }
 
 /** Adds the shifts that each officer would have worked since their last record. */
-export async function seedShifts(db: ScopedDatabase, photoStorage: PhotoStorage): Promise<void> {
+export async function seedShifts(
+  db: ScopedDatabase,
+  photoStorage: PhotoStorage,
+  dayCount: number,
+): Promise<void> {
   const officers = STAFF.filter(({ zoneNames }) => zoneNames.length > 0);
-  await Promise.all(officers.map((member) => seedAgentShifts(db, photoStorage, member)));
+  await Promise.all(officers.map((member) => seedAgentShifts(db, photoStorage, member, dayCount)));
 }

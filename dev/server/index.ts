@@ -18,6 +18,8 @@ import { seedDatabase } from "../seed";
 interface DevServerOptions {
   databaseName: string;
   mediaDirectory: string;
+  /** The number of past days for which shifts are seeded. */
+  historyDayCount: number;
   /** The server listens on this URL's host and port. */
   url: string;
   /** Serves the browser's pages, before the API's routes. */
@@ -44,7 +46,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
   );
   await applyMigrations(dependencies.database);
   await dependencies.photoStorage.initialiseStorage();
-  const db = await seedDatabase(dependencies);
+  const db = await seedDatabase(dependencies, options.historyDayCount);
 
   const app = express();
   // The preview comes from Metro's port. A phone needs no CORS.

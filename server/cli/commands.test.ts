@@ -11,9 +11,11 @@ import { findAccount } from "../features/accounts/credentials";
 
 const server = setUpTestServer();
 
+beforeAll(() => promisify(execFile)("npm", ["run", "build:server"]));
+
 /** Runs `script` with the test server's settings. The promise rejects unless it exits with 0. */
 function runScript(script: string, scriptArguments: string[], variables = {}) {
-  return promisify(execFile)(process.execPath, ["--import=tsx", script, ...scriptArguments], {
+  return promisify(execFile)(process.execPath, [script, ...scriptArguments], {
     env: { ...server.config, ...variables },
   });
 }
@@ -23,7 +25,7 @@ function buildFailure(message: string) {
 }
 
 describe("the server", () => {
-  const runServer = (variables: object) => runScript("server/index.ts", [], variables);
+  const runServer = (variables: object) => runScript("dist/server.js", [], variables);
 
   it("exits with status 0 on SIGTERM", async () => {
     const result = runServer({ LOG_LEVEL: "info" });
@@ -59,8 +61,8 @@ describe("the server", () => {
 });
 
 it.each([
-  ["operator:create", "server/cli/createOperator.ts"],
-  ["db:migrate", "server/cli/migrate.ts"],
+  ["operator:create", "dist/createOperator.js"],
+  ["db:migrate", "dist/migrate.js"],
 ])("%s --help prints the usage without a database", async (name, script) => {
   const { stdout } = await runScript(script, ["--help"], { DATABASE_URL: "" });
 
@@ -79,7 +81,7 @@ describe("operator:create", () => {
       ...overrides,
     };
     const scriptArguments = Object.entries(options).map(([name, value]) => `--${name}=${value}`);
-    return runScript("server/cli/createOperator.ts", scriptArguments);
+    return runScript("dist/createOperator.js", scriptArguments);
   }
 
   it("creates an administrator who can use the console", async () => {
@@ -91,7 +93,7 @@ describe("operator:create", () => {
   });
 
   it("names the missing options", async () => {
-    const result = runScript("server/cli/createOperator.ts", []);
+    const result = runScript("dist/createOperator.js", []);
 
     await expect(result).rejects.toMatchObject(buildFailure("--admin-email is required"));
   });

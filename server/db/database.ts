@@ -9,9 +9,10 @@ export type Database<Client = Pool> = NodePgDatabase & { $client: Client };
 
 /**
  * Overrides the server's defaults. `Date` parses only the ISO style, and east of UTC a `validTo` at
- * the end of the year 9999 would be written with a five-digit year.
+ * the end of the year 9999 would be written with a five-digit year. JIT compilation takes longer than
+ * these queries do.
  */
-const SESSION_SETTINGS = "set TimeZone = 'UTC'; set DateStyle = 'ISO'";
+const SESSION_SETTINGS = "set TimeZone = 'UTC'; set DateStyle = 'ISO'; set jit = off";
 
 export const POOL_SIZE = 16;
 

@@ -5,7 +5,7 @@ import { zones } from "@server/db/schema";
 import { MINUTE_MS } from "@shared/rules/time";
 import { permitEndpoints } from "@shared/schemas/console/authorisations";
 
-import { createCallers, insertRecords } from "./fixture";
+import { createCallers, createFixtureFactory, insertRecords } from "./fixture";
 import { ACCESS_TABLE, callRoute, ROUTE_CASES } from "./routeCases";
 import { getTimestampFromNow, TEST_PLATE } from "../factories/entities";
 import { postShiftEvent } from "../factories/locations";
@@ -13,6 +13,7 @@ import { createTestOperator } from "../factories/testOperator";
 import { setUpTestServer } from "../support/setUpTestServer";
 
 const server = setUpTestServer();
+const getFixture = createFixtureFactory(server);
 
 it("has one row for each registered route", () => {
   expect(Object.keys(ACCESS_TABLE).sort()).toEqual(ROUTE_CASES.map(({ name }) => name).sort());
@@ -21,16 +22,16 @@ it("has one row for each registered route", () => {
 it.each(ROUTE_CASES)(
   "$name admits only its callers",
   async ({ endpoint, expected, buildInput }) => {
-    const operator = await createTestOperator(server);
-    const callers = await createCallers(server, operator);
-    let ids = await insertRecords(server, operator);
+    const { operator, callers, ...fixture } = await getFixture(endpoint);
+    let { ids } = fixture;
 
     const outcomes = {};
     for (const [callerName, client] of Object.entries(callers)) {
       const { status, error } = await callRoute(client, endpoint, buildInput(ids));
       outcomes[callerName] = error ? status : "allowed";
       // The supervisor comes next, and needs records that the officer has not changed.
-      if (callerName === "officer" && !error) ids = await insertRecords(server, operator);
+      const hasChangedRecords = callerName === "officer" && !error && endpoint.method !== "get";
+      if (hasChangedRecords) ids = await insertRecords(server, operator);
     }
 
     expect(outcomes).toEqual(

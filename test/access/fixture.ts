@@ -1,10 +1,14 @@
 import { randomUUID } from "node:crypto";
 
+import { once } from "es-toolkit";
+
 import { insertRow } from "@server/db/rows";
 import * as schema from "@server/db/schema";
 import { storeChargePhoto } from "@server/features/charges/chargePhotos";
 import { getObservation } from "@server/features/observations/queries";
 import { storeObservationPhoto } from "@server/features/observations/service";
+
+import type { Endpoint } from "@shared/schemas/endpoint";
 
 import { openDispute, openReview } from "../factories/decisions";
 import * as entities from "../factories/entities";
@@ -121,3 +125,15 @@ export async function insertRecords(
   };
 }
 export type RecordIds = Awaited<ReturnType<typeof insertRecords>>;
+
+export async function createFixture(server: TestServer) {
+  const operator = await createTestOperator(server);
+  const callers = await createCallers(server, operator);
+  return { operator, callers, ids: await insertRecords(server, operator) };
+}
+
+/** The returned function gives each write its own fixture. Reads share one. */
+export function createFixtureFactory(server: TestServer) {
+  const getReadFixture = once(() => createFixture(server));
+  return ({ method }: Endpoint) => (method === "get" ? getReadFixture() : createFixture(server));
+}

@@ -3,12 +3,12 @@ import { set } from "es-toolkit/compat";
 
 import { buildPath, type Endpoint } from "@shared/schemas/endpoint";
 
-import { type CallerName, createCallers, insertRecords } from "./fixture";
+import { type CallerName, createFixture, createFixtureFactory } from "./fixture";
 import { callRoute, ROUTE_CASES } from "./routeCases";
-import { createTestOperator } from "../factories/testOperator";
 import { setUpTestServer } from "../support/setUpTestServer";
 
 const server = setUpTestServer();
+const getFixture = createFixtureFactory(server);
 
 function getCallerName({ access, apiKeyScope }: Endpoint): CallerName {
   return access === "apiKey" && apiKeyScope === "charges"
@@ -44,12 +44,6 @@ const BOUNDARY_VALUES = [
 
 let callers, ids;
 
-async function createFixture() {
-  const operator = await createTestOperator(server);
-  callers = await createCallers(server, operator);
-  ids = await insertRecords(server, operator);
-}
-
 /** Lists the endpoint's declared fields, and the fields of the items in `input`'s arrays. */
 function listFieldPaths(endpoint, input) {
   const declaredPaths = ["params", "query", "body"].flatMap((part) =>
@@ -84,7 +78,9 @@ const inputCases = ROUTE_CASES.filter(
 
 describe.each(inputCases)("$name", (routeCase) => {
   // A request with a boundary value can succeed, and so change the records.
-  beforeAll(createFixture);
+  beforeAll(async () => {
+    ({ callers, ids } = await getFixture(routeCase.endpoint));
+  });
 
   it("returns 400 for a NUL byte or an overlong value in any field", async () => {
     const results = await sendWithEachValue(routeCase, INVALID_VALUES);
@@ -100,7 +96,9 @@ describe.each(inputCases)("$name", (routeCase) => {
 });
 
 describe("an unreadable request", () => {
-  beforeAll(createFixture);
+  beforeAll(async () => {
+    ({ callers, ids } = await createFixture(server));
+  });
 
   describe.each(ROUTE_CASES.filter(({ endpoint }) => endpoint.body))(
     "$name",

@@ -2,7 +2,7 @@ import { expect, test } from "@playwright/test";
 
 import { TEST_LOGINS } from "@dev/seed/staff";
 
-import { listAccessibilityViolations } from "./support/accessibility";
+import { COLOUR_RULES, listAccessibilityViolations } from "./support/accessibility";
 import {
   chooseImportFile,
   getTableRow,
@@ -146,16 +146,18 @@ test("another administrator does not get the form of an ended session", async ({
   await expect(page.getByText("Lifeboat crew")).toHaveCount(0);
 });
 
-for (const colorScheme of ["light", "dark"] as const) {
-  test(`axe finds no WCAG violation on any page in the ${colorScheme} theme`, async ({ page }) => {
-    await page.emulateMedia({ colorScheme });
-    await page.goto("/admin/");
-    const links = page.getByRole("navigation").getByRole("link");
-    await links.first().waitFor();
+test("axe finds no WCAG violation on any page, in either theme", async ({ page }) => {
+  await page.goto("/admin/");
+  const links = page.getByRole("navigation").getByRole("link");
+  await links.first().waitFor();
 
-    for (const name of await links.allInnerTexts()) {
-      await openConsolePage(page, name);
-      expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
-    }
-  });
-}
+  for (const name of await links.allInnerTexts()) {
+    await page.emulateMedia({ colorScheme: "light" });
+    await openConsolePage(page, name);
+    expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
+
+    await page.emulateMedia({ colorScheme: "dark" });
+    await expect(page.locator("html")).toHaveAttribute("data-mantine-color-scheme", "dark");
+    expect.soft(await listAccessibilityViolations(page, COLOUR_RULES), `${name}, dark`).toEqual([]);
+  }
+});

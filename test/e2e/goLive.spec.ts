@@ -1,4 +1,4 @@
-import { expect, type Page, test } from "@playwright/test";
+import { type Cookie, expect, type Page, test } from "@playwright/test";
 import { range } from "es-toolkit";
 import jsQR from "jsqr";
 import sharp from "sharp";
@@ -47,6 +47,7 @@ const CODE_FILE = "Code,Description,Amount\n01,No valid payment,£70.00";
 test.describe.configure({ mode: "serial" });
 
 let deployment: Awaited<ReturnType<typeof startDeployment>>;
+let consoleCookies: Cookie[];
 let ticketUrl: string;
 
 test.beforeAll(async () => {
@@ -59,8 +60,8 @@ test.afterAll(() => deployment.stopDeployment());
 
 async function openConsole(page: Page): Promise<void> {
   await page.setViewportSize(CONSOLE_VIEWPORT);
+  await page.context().addCookies(consoleCookies);
   await page.goto(`${deployment.url}/admin`);
-  await signInToConsole(page, EMAILS.administrator, deployment.readSignInCode);
 }
 
 async function importFile(
@@ -98,7 +99,10 @@ test("operator:create lets the first administrator sign in", async ({ page }) =>
     region: "GB",
   });
 
-  await openConsole(page);
+  await page.setViewportSize(CONSOLE_VIEWPORT);
+  await page.goto(`${deployment.url}/admin`);
+  await signInToConsole(page, EMAILS.administrator, deployment.readSignInCode);
+  consoleCookies = await page.context().cookies();
 
   await expect(page.getByRole("main")).toContainText("Quayside Parking");
 });

@@ -12,7 +12,7 @@ import { noop, range } from "es-toolkit";
 import { generate } from "selfsigned";
 import { WebSocket } from "ws";
 
-import { dropDatabase, ensureDatabase } from "@dev/databaseServer";
+import { createTemporaryDatabase, dropDatabase } from "@dev/databaseServer";
 import { startInbox } from "@dev/server/inbox";
 import { connectDatabase, type Database } from "@server/db/database";
 import { applyMigrations } from "@server/db/migrate";
@@ -46,7 +46,7 @@ test.beforeAll(async () => {
   credentials = { key: certificate.private, cert: certificate.cert };
   directory = await mkdtemp(path.join(tmpdir(), "kerbline-tls-"));
   await writeFile(path.join(directory, "ca.pem"), certificate.cert);
-  databaseUrl = await ensureDatabase(DATABASE_NAME);
+  databaseUrl = await createTemporaryDatabase(DATABASE_NAME);
   database = connectDatabase(databaseUrl, createLogger("error"));
   await applyMigrations(database);
 });

@@ -45,6 +45,7 @@ export function createTestClient(
     axios.create({
       baseURL,
       proxy: false,
+      maxRedirects: 0,
       headers: { "X-Forwarded-For": generateForwardedAddress(), ...headers },
     }),
   );

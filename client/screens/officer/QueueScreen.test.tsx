@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { intersection, noop, range } from "es-toolkit";
 
-import * as resolveItemModule from "@/hooks/queue/useResolveItem";
+import { useResolveItem } from "@/hooks/queue/useResolveItem";
 import { getNotificationId } from "@/lib/queue/flagNotifications";
 import { TAP_GUARD_MS } from "@/lib/taps/tapGuard";
 import { MINUTE_MS } from "@shared/rules/time";
@@ -17,6 +17,11 @@ import { addFlag, attachFakePushChannel, resolveAsOtherUser } from "@test/factor
 import { pressControl, pressTab, renderApp } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { getSession } from "@test/support/testRuntime";
+
+jest.mock("@/hooks/queue/useResolveItem", () => {
+  const actualModule = jest.requireActual("@/hooks/queue/useResolveItem");
+  return { ...actualModule, useResolveItem: jest.fn(actualModule.useResolveItem) };
+});
 
 // As in FlashList's own Jest set-up. Without sizes, the list would render every item.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
@@ -186,7 +191,7 @@ describe("one-tap resolution", () => {
   it("renders no other card again when one of 500 items is resolved", async () => {
     const { services } = createDevice(range(500).map((index) => ({ plate: `AB${index}` })));
     // A card calls this hook once in each render.
-    const hookSpy = jest.spyOn(resolveItemModule, "useResolveItem");
+    const hookSpy = jest.mocked(useResolveItem);
     const { queue } = await openQueue(services);
     await act(queue.refreshItems);
     await screen.findAllByText(/In this zone/);

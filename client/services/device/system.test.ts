@@ -2,6 +2,8 @@ import { Alert, Appearance, AppState } from "react-native";
 
 import { applyNativeAppearance, deviceAppLifecycle, deviceDialogs } from "./system";
 
+jest.mock("react-native/Libraries/Utilities/Appearance", () => ({ setColorScheme: jest.fn() }));
+
 function openConfirmation() {
   const alertSpy = jest.spyOn(Alert, "alert").mockImplementation();
   const answer = deviceDialogs.askConfirmation({
@@ -52,10 +54,8 @@ describe("applyNativeAppearance", () => {
     ["dark", "dark"],
     ["system", "unspecified"],
   ] as const)("sets the %s preference as the %s scheme", (appearance, expectedScheme) => {
-    const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
-
     applyNativeAppearance({ appearance });
 
-    expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
+    expect(Appearance.setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
   });
 });

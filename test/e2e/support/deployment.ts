@@ -6,7 +6,7 @@ import { promisify } from "node:util";
 
 import type { Page } from "@playwright/test";
 
-import { dropDatabase, ensureDatabase } from "@dev/databaseServer";
+import { createTemporaryDatabase, dropDatabase } from "@dev/databaseServer";
 import { startInbox } from "@dev/server/inbox";
 import { startApiProcess } from "@test/support/apiProcess";
 
@@ -16,8 +16,7 @@ const DATABASE_NAME = `kerbline_test_deployment_${PREVIEW_PORT}`;
 
 /** Runs the production build on an empty, migrated database, with a local SMTP inbox. */
 export async function startDeployment() {
-  await dropDatabase(DATABASE_NAME);
-  const databaseUrl = await ensureDatabase(DATABASE_NAME);
+  const databaseUrl = await createTemporaryDatabase(DATABASE_NAME);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), "kerbline-media-"));
   const inbox = await startInbox();
 
@@ -47,7 +46,7 @@ export async function startDeployment() {
 
     /** Opens the phone app of the server at `previewUrl`, with this deployment as its API. */
     openPhoneApp: async (page: Page, previewUrl: string | undefined) => {
-      const isPreviewPath = ({ pathname }: URL) => /^\/($|_expo\/|assets\/|dev\/)/.test(pathname);
+      const isPreviewPath = ({ pathname }: URL) => /^\/($|assets\/|dev\/)/.test(pathname);
       await page.route(isPreviewPath, async (route) => {
         const response = await route.fetch({
           url: route.request().url().replace(url, `${previewUrl}`),

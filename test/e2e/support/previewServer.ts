@@ -1,32 +1,31 @@
 import { once } from "node:events";
-import { rm } from "node:fs/promises";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
 
 import { Router, static as serveFiles } from "express";
 
-import { dropDatabase } from "@dev/databaseServer";
+import { createTemporaryDatabase, dropDatabase } from "@dev/databaseServer";
 import { startDevServer } from "@dev/server";
 import { runCommand } from "@server/cli/runCommand";
 
 import { PREVIEW_PORT, PREVIEW_URL } from "./addresses";
 
 const DATABASE_NAME = `kerbline_test_e2e_${PREVIEW_PORT}`;
-const MEDIA_DIRECTORY = ".data/e2e-media";
-
-async function deleteData(): Promise<void> {
-  await dropDatabase(DATABASE_NAME);
-  await rm(MEDIA_DIRECTORY, { recursive: true, force: true });
-}
 
 runCommand(async () => {
-  await deleteData();
+  await createTemporaryDatabase(DATABASE_NAME);
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), "kerbline-media-"));
   const server = await startDevServer({
     databaseName: DATABASE_NAME,
-    mediaDirectory: MEDIA_DIRECTORY,
+    mediaDirectory,
+    historyDayCount: 2,
     url: PREVIEW_URL,
     pageRouter: Router().use(serveFiles("dist/preview")),
   });
 
   await once(process, "SIGTERM");
   await server.stopServer();
-  await deleteData();
+  await dropDatabase(DATABASE_NAME);
+  await rm(mediaDirectory, { recursive: true });
 });
