@@ -118,35 +118,47 @@ export async function listShiftEvents(
 
 export function isInAgentPeriod(
   table: AgentRecordTable,
-  { agentId, start, end }: Placeholders<AgentPeriod>,
+  { agentId, start, end }: Record<keyof AgentPeriod, SQLWrapper>,
 ): SQL {
   return sql`${table.agentId} = ${agentId} and ${table.at} >= ${start} and ${table.at} < ${end}`;
 }
 
-function selectRecordTimes(table: AgentRecordTable, period: Placeholders<AgentPeriod>): SQL {
-  return sql`select ${table.at} from ${scopeTable(table)} where ${isInAgentPeriod(table, period)}`;
+/** A subquery for the agent's last record time, from `records.at` until its timeout or `end`. */
+function selectLastTime(table: AgentRecordTable, end: SQLWrapper, condition?: SQL): SQL {
+  const isBeforeTimeout = isInAgentPeriod(table, {
+    agentId: sql`records.agent_id`,
+    start: sql`records.at`,
+    end: sql`least(records.at + ${SHIFT_TIMEOUT}, ${end})`,
+  });
+  return sql`(select ${table.at} from ${scopeTable(table)} where ${and(isBeforeTimeout, condition)}
+    order by ${table.at} desc limit 1)`;
 }
 
-const selectLastRecordTime = defineStatement(
-  "select_last_shift_record_time",
-  (period: Placeholders<AgentPeriod>) => sql<{ at: string }>`select at from (
-      select at, lead(at, 1, 'infinity') over (order by at) as next_at
-      from (
-        ${selectRecordTimes(agentLocations, period)}
-        union all ${selectRecordTimes(checks, period)}
-        union all ${selectRecordTimes(activityEvents, period)} and ${isEffectiveEvent}
-      ) record_times
-    ) records
-    where next_at >= at + ${SHIFT_TIMEOUT}
-    order by at limit 1`,
+/** Each step of the recursion advances by up to one timeout, so it reads few of a shift's records. */
+const selectLastRecordTimes = defineStatement(
+  "select_last_shift_record_times",
+  ({ shiftIds, end }: Placeholders<{ shiftIds: string[]; end: string }>) => sql<{
+    id: string;
+    at: string;
+  }>`with recursive records as (
+      select ${shifts.id}, ${shifts.agentId}, ${shifts.startedAt}::timestamptz as at
+      from ${scopeTable(shifts)} where ${shifts.id} = any(${shiftIds})
+      union
+      select id, agent_id, greatest(at,
+        ${selectLastTime(agentLocations, end)},
+        ${selectLastTime(checks, end)},
+        ${selectLastTime(activityEvents, end, isEffectiveEvent)})
+      from records
+    )
+    select id, max(at) as at from records group by id`,
 );
 
-/** Returns the time of the last fix, check or event of `shift` before `end` and before any timeout. */
-export async function getLastRecordTime(
+/** Returns, by shift id, the time of the last fix, check or event before `end` and any timeout. */
+export async function getLastRecordTimes(
   db: ScopedDatabase,
-  { agentId, startedAt }: ShiftRow,
+  shiftIds: string[],
   end: string,
-): Promise<string> {
-  const [record] = await db.execute(selectLastRecordTime, { agentId, start: startedAt, end });
-  return record?.at ?? startedAt;
+): Promise<Map<string, string>> {
+  const rows = await db.execute(selectLastRecordTimes, { shiftIds, end });
+  return new Map(rows.map(({ id, at }) => [id, at]));
 }

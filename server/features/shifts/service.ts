@@ -8,7 +8,7 @@ import type { Shift, ShiftEvent } from "@shared/schemas/shifts";
 import { deriveShift, findEndEvent } from "./deriveShift";
 import {
   findNextShift,
-  getLastRecordTime,
+  getLastRecordTimes,
   listLatestShifts,
   listShiftEvents,
   listShifts,
@@ -19,6 +19,7 @@ import {
 import { acquireExclusiveLock } from "../../db/advisoryLocks";
 import { insertOnce } from "../../db/insertOnce";
 import { requireRow } from "../../db/requireRow";
+import { getIds } from "../../db/rows";
 import { activityEvents, shifts } from "../../db/schema";
 import type { ScopedDatabase } from "../../db/ScopedDatabase";
 import type { ScheduledJob } from "../../jobs/job";
@@ -53,7 +54,8 @@ async function updateShift(
   const nextShift = await findNextShift(transaction, shift);
   const events = await listShiftEvents(transaction, shift, nextShift);
   const latestEnd = findEndEvent(events)?.at ?? nextShift?.startedAt ?? getLatestValidTime();
-  const lastRecordAt = await getLastRecordTime(transaction, shift, latestEnd);
+  const lastRecordTimes = await getLastRecordTimes(transaction, [shift.id], latestEnd);
+  const lastRecordAt = lastRecordTimes.get(shift.id) ?? shift.startedAt;
   const state = deriveShift({ shift, nextShift, events, lastRecordAt }, checkedAt);
 
   const hasChanged = !isEqual(state, pick(shift, ["endedAt", "endReason", "breaks"]));
@@ -174,8 +176,10 @@ export async function listShiftsInRange(
     db,
     and(agentId ? eq(shifts.agentId, agentId) : undefined, overlapsRange),
   );
-  for (const shift of rows.filter(({ endedAt }) => endedAt === null)) {
-    shift.lastRecordAt = await getLastRecordTime(db, shift, getLatestValidTime());
-  }
-  return rows;
+  const openIds = getIds(rows.filter(({ endedAt }) => endedAt === null));
+  const lastRecordTimes = await getLastRecordTimes(db, openIds, getLatestValidTime());
+  return rows.map((shift) => ({
+    ...shift,
+    lastRecordAt: lastRecordTimes.get(shift.id) ?? shift.lastRecordAt,
+  }));
 }
