@@ -1,9 +1,11 @@
 import { once } from "node:events";
-import { createServer, type RequestListener } from "node:http";
 import type { AddressInfo } from "node:net";
+
+import type { Express } from "express";
 
 import { closeDependencies, type Dependencies } from "./dependencies";
 import { startEventServer } from "./features/sync/events/eventServer";
+import { createHttpServer } from "./http/createHttpServer";
 import { createGracefulClose } from "./http/gracefulClose";
 
 export interface RunningServer {
@@ -13,10 +15,10 @@ export interface RunningServer {
 }
 
 export async function startServer(
-  app: RequestListener,
+  app: Express,
   dependencies: Dependencies,
 ): Promise<RunningServer> {
-  const server = createServer(app);
+  const server = createHttpServer(app);
   const closeServer = createGracefulClose(server);
   server.listen(dependencies.config.PORT, dependencies.config.HOST);
   await once(server, "listening");
