@@ -47,6 +47,8 @@ export async function startDeployment() {
     /** Opens the phone app of the server at `previewUrl`, with this deployment as its API. */
     openPhoneApp: async (page: Page, previewUrl: string | undefined) => {
       const isPreviewPath = ({ pathname }: URL) => /^\/($|assets\/|dev\/)/.test(pathname);
+      // Chromium treats an intercepted page as public, and would refuse its socket to loopback.
+      await page.context().grantPermissions(["local-network-access"]);
       await page.route(isPreviewPath, async (route) => {
         const response = await route.fetch({
           url: route.request().url().replace(url, `${previewUrl}`),
