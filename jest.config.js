@@ -46,12 +46,21 @@ const BOTH_PLATFORMS_TESTS = [
 ];
 
 function createNativeProject(platform, testMatch) {
+  const getTransformer = (syntax, isProjectSource) => [
+    "<rootDir>/test/setup/nativeTransformer.js",
+    { platform, syntax, isProjectSource },
+  ];
   return {
     ...commonOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver",
-    transform: { "\\.[jt]sx?$": ["<rootDir>/test/setup/nativeTransformer.js", { platform }] },
+    // The first match applies. The last pattern replaces the preset's.
+    transform: {
+      "/node_modules/.+\\.tsx?$": getTransformer("typescript", false),
+      "\\.tsx?$": getTransformer("typescript", true),
+      "\\.[jt]sx?$": getTransformer("flow", false),
+    },
     setupFilesAfterEnv: ["<rootDir>/test/setup/nativeMocks.ts"],
     testMatch,
   };

@@ -6,6 +6,7 @@ import { defineConfig } from "@playwright/test";
 import { PREVIEW_URL } from "./test/e2e/support/addresses";
 
 const DEPLOYMENT_TESTS = ["goLive.spec.ts", "tls.spec.ts"];
+
 /** In order of preference. The headless shell opens a page in a fraction of the time. */
 const CHROMIUM_COMMANDS = [
   "chromium-headless-shell",

@@ -22,7 +22,7 @@ export default defineConfig({
     // A worker loads the server and the app once, and not again for each test file.
     isolate: false,
     // Each worker has a pool of `POOL_SIZE`, and PostgreSQL allows 100 connections by default.
-    maxWorkers: Math.min(availableParallelism(), 4),
+    maxWorkers: Math.min(availableParallelism() + 1, 4),
     restoreMocks: true,
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -1,10 +1,9 @@
 import { type Cookie, expect, type Page, test } from "@playwright/test";
 import { range } from "es-toolkit";
-import jsQR from "jsqr";
-import sharp from "sharp";
 
 import { buildZonePolygon } from "@dev/seed/zones";
 import { ZONE_AREAS, type ZoneName } from "@dev/town";
+import { readQrCode } from "@test/support/readImage";
 
 import { listAccessibilityViolations } from "./support/accessibility";
 import {
@@ -163,11 +162,7 @@ test("the officer prints a ticket whose QR code is a portal address", async ({ p
   });
 
   await expect(page.getByRole("button", { name: "Pending sync: 0" })).toBeVisible();
-  const ticketImage = sharp(await (await ticketResponse).body())
-    .toColourspace("srgb")
-    .ensureAlpha();
-  const { data, info } = await ticketImage.raw().toBuffer({ resolveWithObject: true });
-  ticketUrl = jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data ?? "";
+  ticketUrl = (await readQrCode(await (await ticketResponse).body())) ?? "";
   expect(ticketUrl).toContain(`${deployment.url}/portal/`);
 });
 

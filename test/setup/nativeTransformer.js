@@ -1,42 +1,49 @@
-// Babel needs about 100 s for each platform's modules, so SWC compiles all that it can.
+// Expo's Babel preset needs about 100 s for each platform's modules, so SWC compiles them instead.
+const { transformSync } = require("@babel/core");
 const { createTransformer: createSwcTransformer } = require("@swc/jest");
-const { createTransformer: createBabelTransformer } = require("babel-jest").default;
 
 /** React Native and several of its libraries publish Flow source. */
 const FLOW_PARSER = { syntax: "flow", jsx: true, all: true, components: true, enums: true };
 
-function createTransformer({ platform }) {
-  const createSwc = (parser, reactCompiler = false) =>
-    createSwcTransformer({
-      module: { type: "commonjs", lazy: true },
-      jsc: {
-        parser,
-        transform: {
-          reactCompiler,
-          react: { runtime: "automatic" },
-          useDefineForClassFields: false,
-          optimizer: { simplify: false, globals: { envs: { EXPO_OS: `"${platform}"` } } },
-        },
+function createCompiler({ platform, parser, isProjectSource }) {
+  return createSwcTransformer({
+    // A module then loads at its first use, so a test loads only the screens that it opens.
+    module: { type: "commonjs", lazy: true },
+    sourceMaps: true,
+    inlineSourcesContent: false,
+    jsc: {
+      parser,
+      transform: {
+        reactCompiler: isProjectSource,
+        react: { runtime: "automatic" },
+        useDefineForClassFields: false,
+        optimizer: { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
       },
-    });
-  const flowTransformer = createSwc(FLOW_PARSER);
-  const typeScriptTransformer = createSwc({ syntax: "typescript" });
-  const appTransformer = createSwc({ syntax: "typescript" }, true);
-  const workletTransformer = createBabelTransformer({
-    caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true },
+    },
   });
+}
 
-  function selectTransformer(source, filePath) {
-    if (!/\.tsx?$/.test(filePath)) return flowTransformer;
-    if (filePath.includes("node_modules")) return typeScriptTransformer;
-    return source.includes('from "react-native-reanimated"') ? workletTransformer : appTransformer;
-  }
+/** Reanimated finds the dependencies of an animation through its Babel plugin. */
+function addWorklets({ code, map }, filename) {
+  return transformSync(code, {
+    filename,
+    configFile: false,
+    inputSourceMap: JSON.parse(map),
+    sourceMaps: true,
+    plugins: ["react-native-worklets/plugin"],
+  });
+}
 
+function createTransformer({ platform, syntax, isProjectSource }) {
+  const parser = syntax === "flow" ? FLOW_PARSER : { syntax };
+  const { getCacheKey, process } = createCompiler({ platform, parser, isProjectSource });
   return {
-    process: (source, filePath, options) =>
-      selectTransformer(source, filePath).process(source, filePath, options),
-    getCacheKey: (source, filePath, options) =>
-      selectTransformer(source, filePath).getCacheKey(source, filePath, options),
+    getCacheKey,
+    process: (source, filename, options) => {
+      const output = process(source, filename, options);
+      const hasWorklets = isProjectSource && source.includes('from "react-native-reanimated"');
+      return hasWorklets ? addWorklets(output, filename) : output;
+    },
   };
 }
 

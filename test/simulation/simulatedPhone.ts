@@ -26,6 +26,7 @@ export interface SimulatedPhone {
   ) => Promise<void>;
   /** Flushes once, and returns the number of items that remain and were not refused. */
   flushOutbox: () => Promise<number>;
+  stopPhone: () => void;
 }
 
 function rethrowError(error: unknown): never {
@@ -91,6 +92,10 @@ export async function createSimulatedPhone(
       await outbox.flushOutbox();
       const { items, batches } = outbox.getState();
       return items.filter((item) => item.refusalCode === null).length + batches.length;
+    },
+    stopPhone: () => {
+      killApp();
+      services.deviceClock.stopClock();
     },
   };
 }

@@ -184,4 +184,5 @@ export async function runJobs(
     await phone.flushOutbox();
   }
   while ((await phone.flushOutbox()) > 0) await setTimeout(FLUSH_INTERVAL_MS);
+  phone.stopPhone();
 }

@@ -45,7 +45,6 @@ export function createTestClient(
     axios.create({
       baseURL,
       proxy: false,
-      maxRedirects: 0,
       headers: { "X-Forwarded-For": generateForwardedAddress(), ...headers },
     }),
   );
@@ -61,6 +60,7 @@ export function wrapHttpClient(httpClient: AxiosInstance): TestClient {
         url: buildPath(endpoint, params),
         params: query,
         data: body,
+        maxRedirects: 0,
       });
       const error = status >= 400 ? errorResponseSchema.parse(data).error : undefined;
       const parsedBody = error ? undefined : (endpoint.response?.parse(data) ?? data);

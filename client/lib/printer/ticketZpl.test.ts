@@ -1,6 +1,7 @@
+import { renderTicketImage } from "@dev/server/ticketImage";
 import { buildTicket, type Ticket } from "@shared/rules/ticket";
 import { buildCharge, buildOperator } from "@test/factories/entities";
-import { renderZpl } from "@test/support/renderZpl";
+import { countDarkPixels, readQrCode } from "@test/support/readImage";
 
 import { buildTicketZpl } from "./ticketZpl";
 
@@ -19,8 +20,7 @@ const worstCaseCharge = buildCharge({
 const worstCaseTicket = buildTicket(worstCaseCharge, operator);
 
 function renderTicket(ticket: Ticket) {
-  const { zpl, lengthDots } = buildTicketZpl(ticket, 72);
-  return renderZpl(zpl, PAPER_WIDTH_DOTS, lengthDots);
+  return renderTicketImage(buildTicketZpl(ticket, 72).zpl);
 }
 
 /** Renders each field in its own row of a wide image, where none can overlap or be clipped. */
@@ -30,20 +30,23 @@ function renderFieldsSeparately(ticket: Ticket) {
     field.replace(/\^FO[\d,]+/, `^FO16,${(index + 1) * FIELD_PITCH_DOTS}`).replace(/\^FB[^^]+/, ""),
   );
   const lengthDots = (rows.length + 1) * FIELD_PITCH_DOTS;
-  return renderZpl(`^XA^CI28${rows.join("")}^XZ`, 1.25 * PAPER_WIDTH_DOTS, lengthDots);
+  const size = `^PW${1.25 * PAPER_WIDTH_DOTS}^LL${lengthDots}`;
+  return renderTicketImage(`^XA^CI28${size}${rows.join("")}^XZ`);
 }
 
 describe("buildTicketZpl", () => {
-  it("prints a QR code that decodes to the charge's portal address", () => {
-    const { qrCodeText } = renderTicket(worstCaseTicket);
+  it("prints a QR code that decodes to the charge's portal address", async () => {
+    const qrCodeText = await readQrCode(await renderTicket(worstCaseTicket));
 
     expect(qrCodeText).toBe(`${operator.portalUrl}/charges/${worstCaseCharge.id}`);
   });
 
-  it("loses no pixel of wide letters or a long description to overlap or clipping", () => {
-    const expectedPixelCount = renderFieldsSeparately(worstCaseTicket).darkPixelCount;
+  it("loses no pixel of wide letters or a long description to overlap or clipping", async () => {
+    const expectedPixelCount = await countDarkPixels(await renderFieldsSeparately(worstCaseTicket));
 
-    expect(renderTicket(worstCaseTicket).darkPixelCount).toBeGreaterThanOrEqual(expectedPixelCount);
+    const pixelCount = await countDarkPixels(await renderTicket(worstCaseTicket));
+
+    expect(pixelCount).toBeGreaterThanOrEqual(expectedPixelCount);
   });
 
   it("sends command prefixes and non-ASCII characters as escaped text", () => {
