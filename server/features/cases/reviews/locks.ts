@@ -1,6 +1,6 @@
 import { compact, uniq } from "es-toolkit";
 
-import { acquireExclusiveLock, acquireSharedLock } from "../../../db/advisoryLocks";
+import { acquireExclusiveLock, acquireMemberLock } from "../../../db/advisoryLocks";
 import type { ScopedDatabase } from "../../../db/ScopedDatabase";
 
 // Two concurrent transactions cannot see each other's rows, so neither would open the review that
@@ -16,9 +16,8 @@ export async function lockPlate(
   transaction: ScopedDatabase,
   ...plates: (string | undefined)[]
 ): Promise<void> {
-  await acquireSharedLock(transaction, ALL_PLATES_LOCK_NAME);
   for (const plate of uniq(compact(plates)).sort()) {
-    await acquireExclusiveLock(transaction, `reviews:${plate}`);
+    await acquireMemberLock(transaction, ALL_PLATES_LOCK_NAME, plate);
   }
 }
 
