@@ -1,3 +1,4 @@
+import { createRequire } from "node:module";
 import { availableParallelism } from "node:os";
 
 import { defineConfig } from "vitest/config";
@@ -9,6 +10,11 @@ process.env.TZ = "Asia/Tokyo";
 export default defineConfig({
   resolve: {
     alias: [
+      // Vite would otherwise transform the 9 MB of this package's ES module build.
+      {
+        find: "zpl-renderer-js",
+        replacement: createRequire(import.meta.url).resolve("zpl-renderer-js"),
+      },
       { find: /^@\//, replacement: `${import.meta.dirname}/client/` },
       { find: /^@(shared|server|dev|test)\//, replacement: `${import.meta.dirname}/$1/` },
     ],
