@@ -32,7 +32,7 @@ const commonOptions = {
     "^axios$": require.resolve("axios"),
     "^ws$": require.resolve("ws"),
   },
-  modulePathIgnorePatterns: ["<rootDir>/dist", "<rootDir>/.data"],
+  roots: ["<rootDir>/client", "<rootDir>/test"],
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
     "/node_modules/react-native-(reanimated|worklets)/plugin/",

@@ -29,10 +29,9 @@ export default defineConfig({
   testMatch: "*.spec.ts",
   tsconfig: "./tsconfig.json",
   workers: 3,
-  // The phone app's files share a test login, so they run one at a time.
+  // A project's files share a test login, so they run one at a time.
   projects: [
-    // A reused context keeps the console's compiled code. Its cookies and storage are cleared.
-    { name: "console", testMatch: "console*.spec.ts", workers: 1, use: { reuseContext: true } },
+    { name: "console", testMatch: "console*.spec.ts", workers: 1 },
     { name: "deployment", testMatch: DEPLOYMENT_TESTS, workers: 1 },
     { name: "phone", testIgnore: ["console*.spec.ts", ...DEPLOYMENT_TESTS], workers: 1 },
   ],
@@ -43,13 +42,16 @@ export default defineConfig({
   use: {
     baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },
+    contextOptions: { reducedMotion: "reduce" },
+    // A reused context keeps its compiled code. Its cookies and storage are cleared.
+    reuseContext: true,
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
     launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
   },
   webServer: {
-    command: "npm run build && npm run build:preview && tsx test/e2e/support/previewServer.ts",
-    url: `${PREVIEW_URL}/health`,
+    command: "tsx test/e2e/support/previewServer.ts",
+    wait: { stdout: /Preview ready/ },
     timeout: 900_000,
     gracefulShutdown: { signal: "SIGTERM", timeout: 20_000 },
   },

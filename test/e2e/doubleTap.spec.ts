@@ -4,6 +4,9 @@ import { TEST_LOGINS } from "@dev/seed/staff";
 
 import { goOnDuty, pressButton, signIn } from "./support/phone";
 
+// The second tap must land during the first one's transition.
+test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
 /** Long enough for the first tap's result to render under the second. */
 const TAP_GAP_MS = 150;
 

@@ -25,7 +25,6 @@ export function setUpConsoleSession(email: string): void {
   test.use({
     viewport: CONSOLE_VIEWPORT,
     timezoneId: "Asia/Tokyo",
-    contextOptions: { reducedMotion: "reduce" },
   });
 
   let sessionCookies: Cookie[];
