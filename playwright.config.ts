@@ -43,8 +43,6 @@ export default defineConfig({
     baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },
     contextOptions: { reducedMotion: "reduce" },
-    // A reused context keeps its compiled code. Its cookies and storage are cleared.
-    reuseContext: true,
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
     launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },

@@ -85,13 +85,19 @@ function addChecks(records: ShiftRecords, context: ActionContext, chargedPlate: 
   }
 }
 
+/** Each common code in turn, then any code. The common ones therefore top every officer's list. */
+function selectViolation(chargeIndex: number): (typeof VIOLATION_CODES)[number] {
+  const cycleIndex = chargeIndex % (COMMON_VIOLATION_CODES.length + 1);
+  return COMMON_VIOLATION_CODES[cycleIndex] ?? sample(VIOLATION_CODES);
+}
+
 function addCharge(records: ShiftRecords, context: ActionContext): void {
   const { zoneName, position, ...event } = context;
   const { agentId, at, receivedAt } = event;
   const [id, printId, serviceId] = [randomUUID(), randomUUID(), randomUUID()];
   const isWarning = occursWithProbability(0.08);
   const servedAt = toTimestamp(Date.parse(at) + 45 * SECOND_MS);
-  const violation = sample(occursWithProbability(0.7) ? COMMON_VIOLATION_CODES : VIOLATION_CODES);
+  const violation = selectViolation(records.charges.length);
   const printedAt = toTimestamp(Date.parse(at) + 20 * SECOND_MS);
   const observedMs = (violation.observationMinutes ?? 0) * MINUTE_MS;
 

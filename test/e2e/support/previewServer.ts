@@ -22,7 +22,7 @@ runCommand(async () => {
   const server = await startDevServer({
     databaseName: DATABASE_NAME,
     mediaDirectory,
-    historyDayCount: 2,
+    historyDayCount: 3,
     url: PREVIEW_URL,
     pageRouter: Router().use(serveFiles("dist/preview")),
   });
