@@ -7,7 +7,6 @@ import * as schema from "@server/db/schema";
 import { storeChargePhoto } from "@server/features/charges/chargePhotos";
 import { getObservation } from "@server/features/observations/queries";
 import { storeObservationPhoto } from "@server/features/observations/service";
-
 import type { Endpoint } from "@shared/schemas/endpoint";
 
 import { openDispute, openReview } from "../factories/decisions";

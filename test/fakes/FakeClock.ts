@@ -68,7 +68,9 @@ export class FakeClock implements DeviceClock {
   private scheduleTimer(timer: Timer): void {
     timer.cancelTimeout?.();
     const delayMs = Math.max(0, timer.dueMs - this.getMonotonicMs());
-    const timeout = setTimeout(() => this.fireTimer(timer), delayMs).unref();
+    // React Native's declaration of setTimeout hides Node's, which returns an object.
+    const timeout = setTimeout(() => this.fireTimer(timer), delayMs) as unknown as NodeJS.Timeout;
+    timeout.unref();
     timer.cancelTimeout = () => clearTimeout(timeout);
   }
 
