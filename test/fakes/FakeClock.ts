@@ -1,6 +1,6 @@
 import { clearTimeout, setTimeout } from "node:timers";
 
-import { minBy } from "es-toolkit";
+import { minBy, sortBy } from "es-toolkit";
 
 import type { DeviceClock } from "@/services/system";
 
@@ -40,6 +40,14 @@ export class FakeClock implements DeviceClock {
     }
     this.skipTo(endMs);
     for (const timer of this.timers) this.scheduleTimer(timer);
+  }
+
+  /** Fires the timers that are due within `durationMs`, without letting that time pass. */
+  expireTimers(durationMs: number): void {
+    const endMs = this.getMonotonicMs() + durationMs;
+    for (const timer of sortBy([...this.timers], ["dueMs"])) {
+      if (timer.dueMs <= endMs && this.timers.has(timer)) this.fireTimer(timer);
+    }
   }
 
   /** The user changes the phone's date and time. Timers and the monotonic clock are unaffected. */

@@ -20,7 +20,7 @@ export interface FaultEffects {
   /** Chooses what happens to the next request. Null lets it through. */
   pickFault: () => Fault | null;
   expireToken: () => Promise<void>;
-  /** Advances the phone's clock beyond the request timeout. */
+  /** Fires the phone's request timeout. */
   exceedTimeout: () => void;
   killApp: () => void;
 }

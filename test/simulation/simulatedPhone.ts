@@ -56,7 +56,8 @@ export async function createSimulatedPhone(
   const httpClient = createFaultyHttpClient(getApiUrl, {
     pickFault,
     killApp,
-    exceedTimeout: () => services.deviceClock.advanceTime(UPLOAD_TIMEOUT_MS),
+    // The server's time cannot skip, and a phone whose time did would report a changed clock.
+    exceedTimeout: () => services.deviceClock.expireTimers(UPLOAD_TIMEOUT_MS),
     expireToken: async () => {
       const expiresAt = getTimestampFromNow(-DAY_MS);
       await operator.db.update(sessions, { expiresAt }, eq(sessions.userId, officer.id));
