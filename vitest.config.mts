@@ -29,6 +29,7 @@ export default defineConfig({
     isolate: false,
     // Each worker has a pool of `POOL_SIZE`, and PostgreSQL allows 100 connections by default.
     maxWorkers: Math.min(availableParallelism() + 1, 4),
+    execArgv: ["--max-semi-space-size=64"],
     restoreMocks: true,
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -2,8 +2,10 @@ import { omit } from "es-toolkit";
 
 import {
   apiKeys,
+  type Audience,
   charges,
   operators,
+  sessions,
   users,
   violationCodes,
   zoneAssignments,
@@ -11,7 +13,7 @@ import {
 } from "@server/db/schema";
 import { type NewRow, type ScopedDatabase, scopeToOperator } from "@server/db/ScopedDatabase";
 import { generateToken, hashSecret } from "@server/features/accounts/secrets";
-import { createSession } from "@server/features/accounts/signIn";
+import { SESSION_TTL_MS } from "@server/features/accounts/signIn";
 import { CONSOLE_COOKIE_NAME } from "@server/http/authentication";
 import { getOverdueTime } from "@shared/rules/balance";
 import { getChargeReference } from "@shared/rules/chargeReference";
@@ -59,6 +61,33 @@ export interface TestOperator extends Operator {
   insertCharge: (overrides?: Partial<NewRow<typeof charges>>) => Promise<ChargeNotice>;
 }
 
+function buildTestUser(url: string, user: User): TestUser {
+  const token = generateToken();
+  const headers: Record<string, string> = user.isAdministrator
+    ? { Cookie: `${CONSOLE_COOKIE_NAME}=${token}` }
+    : { Authorization: `Bearer ${token}` };
+  return { ...user, token, ...createTestClient(url, headers) };
+}
+
+async function insertSignedInUsers(db: ScopedDatabase, testUsers: TestUser[]): Promise<void> {
+  const assignedAt = getTimestampFromNow(-365 * DAY_MS);
+  const assignments = testUsers.flatMap(({ id, zoneIds }) =>
+    zoneIds.map((zoneId) => ({ userId: id, zoneId, assignedAt })),
+  );
+  const userSessions = testUsers.map(({ id, isAdministrator, token }) => {
+    const audience: Audience = isAdministrator ? "console" : "phone";
+    const expiresAt = getTimestampFromNow(SESSION_TTL_MS[audience]);
+    return { userId: id, audience, tokenHash: hashSecret(token), expiresAt };
+  });
+
+  await db.insert(
+    users,
+    testUsers.map((user) => ({ ...user, hasSignedIn: true })),
+  );
+  await db.insert(sessions, userSessions);
+  if (assignments.length > 0) await db.insert(zoneAssignments, assignments);
+}
+
 /** With the `id` of an existing operator, it adds the zones, code and users to that operator. */
 export async function createTestOperator(
   { database, url }: Pick<TestServer, "database" | "url">,
@@ -80,25 +109,20 @@ export async function createTestOperator(
   await db.insert(violationCodes, violationCode);
   await db.insert(zones, [zone, otherZone]);
 
-  async function createUser(userOverrides: Partial<User> = {}): Promise<TestUser> {
-    const user = buildUser({ operatorId: operator.id, zoneIds: [zone.id], ...userOverrides });
-    await db.insert(users, user);
-    for (const zoneId of user.zoneIds) {
-      const assignedAt = getTimestampFromNow(-365 * DAY_MS);
-      await db.insert(zoneAssignments, { userId: user.id, zoneId, assignedAt });
-    }
-    const token = await createSession(db, user.id, user.isAdministrator ? "console" : "phone");
-    const headers: Record<string, string> = user.isAdministrator
-      ? { Cookie: `${CONSOLE_COOKIE_NAME}=${token}` }
-      : { Authorization: `Bearer ${token}` };
-    return { ...user, token, ...createTestClient(url, headers) };
-  }
-
-  const [officer, supervisor, administrator] = await Promise.all([
-    createUser(),
-    createUser({ name: "Sam Okafor", role: "supervisor", zoneIds: [] }),
-    createUser({ name: "Helen Marsh", role: null, isAdministrator: true, zoneIds: [] }),
-  ]);
+  const buildOwnUser = (userOverrides: Partial<User> = {}): TestUser =>
+    buildTestUser(
+      url,
+      buildUser({ operatorId: operator.id, zoneIds: [zone.id], ...userOverrides }),
+    );
+  const officer = buildOwnUser();
+  const supervisor = buildOwnUser({ name: "Sam Okafor", role: "supervisor", zoneIds: [] });
+  const administrator = buildOwnUser({
+    name: "Helen Marsh",
+    role: null,
+    isAdministrator: true,
+    zoneIds: [],
+  });
+  await insertSignedInUsers(db, [officer, supervisor, administrator]);
 
   function buildNotice(noticeOverrides: Partial<ChargeNotice> = {}): ChargeNotice {
     return buildChargeNotice({
@@ -119,8 +143,13 @@ export async function createTestOperator(
     officer,
     supervisor,
     administrator,
-    createUser,
     buildNotice,
+
+    createUser: async (userOverrides) => {
+      const user = buildOwnUser(userOverrides);
+      await insertSignedInUsers(db, [user]);
+      return user;
+    },
 
     createIngestClient: async (scopes) => {
       const apiKey = generateToken();
