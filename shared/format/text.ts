@@ -8,6 +8,11 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(" · ");
 }
 
+/** `A`, `A and B` or `A, B and C`. Hermes has no `Intl.ListFormat`. */
+export function formatList(items: string[]): string {
+  return [items.slice(0, -1).join(", "), items.at(-1)].filter(Boolean).join(" and ");
+}
+
 /** `80 m` or `1.2 km` */
 export function formatDistance(metres: number): string {
   const roundedMetres = Math.round(metres / 10) * 10;

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { getRetryDelayMs } from "@/lib/outbox/retrySchedule";
 import { permits } from "@server/db/schema";
+import { MINUTE_MS } from "@shared/rules/time";
 import { listChargesEndpoint } from "@shared/schemas/charges";
 
 import { buildPermit } from "../factories/entities";
@@ -86,7 +87,9 @@ it("acceptance check 4: Issue without a photo shows an error that requires one",
 });
 
 it("acceptance check 5: a charge issued offline is pending on Home and queued in History", async () => {
-  await issueChargeOffline();
+  const { services } = await issueChargeOffline();
+
+  await act(async () => services.deviceClock.advanceTime(MINUTE_MS));
 
   expect(await screen.findByLabelText("Pending sync: 1")).toBeOnTheScreen();
   await pressTab("History");

@@ -2,7 +2,7 @@ import { compact, orderBy } from "es-toolkit";
 
 import type { ListRowProps } from "@/components/ui/ListRow";
 import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
-import { formatCount, joinDetails } from "@shared/format/text";
+import { formatCount, formatList, joinDetails } from "@shared/format/text";
 import { formatDate, formatDuration } from "@shared/format/time";
 import { findLatestPayment, findNextPayment } from "@shared/rules/advisories";
 import {
@@ -42,7 +42,7 @@ function formatZoneNames(zoneIds: string[], zones: Zone[]): string {
   if (names.length === 0) return "other zones";
   return names.length > MAX_NAMED_ZONE_COUNT
     ? formatCount(names.length, "zone")
-    : names.join(" and ");
+    : formatList(names);
 }
 
 function describeValidity(

@@ -7,6 +7,7 @@ import { describeFreeParking } from "@/lib/checks/freeParkingText";
 import { getStayStatus } from "@/lib/checks/stayStatus";
 import type { VehicleCheck } from "@/lib/checks/vehicleCheck";
 import type { ZoneContext } from "@/lib/checks/zoneContext";
+import { formatList } from "@shared/format/text";
 import { formatAge, formatTimeWithDay } from "@shared/format/time";
 import { findLatestPayment } from "@shared/rules/advisories";
 import { findAuthorisingRecords } from "@shared/rules/authorisation";
@@ -105,5 +106,5 @@ export function formatRegionMismatch(check: VehicleCheck): string | null {
     return [...permits, ...whitelistEntries].map((record) => record.region);
   });
   if (!region || recordRegions.length === 0 || recordRegions.includes(region)) return null;
-  return `Registered in ${uniq(recordRegions).join(" and ")}, not ${region}`;
+  return `Registered in ${formatList(uniq(recordRegions))}, not ${region}`;
 }

@@ -1,5 +1,7 @@
 import type { FeatherIconName } from "@react-native-vector-icons/feather";
+import { capitalize, compact } from "es-toolkit";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import type { Tone } from "@/constants/theme";
 import { useSession } from "@/context/SessionContext";
@@ -7,7 +9,7 @@ import { useDebouncedValue } from "@/hooks/ui/useDebouncedValue";
 import { UnreadableResponseError } from "@/lib/api/errors";
 import type { OutboxState } from "@/lib/outbox/outbox";
 import { selectPendingItemCount } from "@/lib/outbox/pendingEntries";
-import { formatCount } from "@shared/format/text";
+import { formatCount, formatList } from "@shared/format/text";
 import { SECOND_MS } from "@shared/rules/time";
 
 import { useIsOnline } from "./useIsOnline";
@@ -16,6 +18,7 @@ import { useIsOnline } from "./useIsOnline";
 const BATCH_DISPLAY_DELAY_MS = 2 * SECOND_MS;
 
 interface SyncSummary {
+  /** Excludes the batches, so that a charge adds exactly 1 whatever was logged on the way to it. */
   pendingItemCount: number;
   /** `failed` needs the user's attention, and Home shows it as a banner. */
   status: "synced" | "pending" | "failed";
@@ -59,18 +62,26 @@ const LISTS_OUTDATED: SyncDescription = {
   tone: "warning",
 };
 
+function selectBatchTitles({ batches }: OutboxState): string[] {
+  return batches.map(({ entity }) => entity.title);
+}
+
 function selectHasFailedItems({ items, unreadableItemCount }: OutboxState): boolean {
   return unreadableItemCount > 0 || items.some((item) => item.refusalCode !== null);
 }
 
+/** `1 item, route and vehicle checks waiting to sync` */
+function formatPendingTitle(itemCount: number, batchTitles: string[]): string {
+  const subjects = compact([itemCount > 0 && formatCount(itemCount, "item"), ...batchTitles]);
+  return capitalize(`${formatList(subjects)} waiting to sync`);
+}
+
 export function useSyncSummary(): SyncSummary {
   const { listSync, outbox, referenceCache } = useSession();
-  const batchCount = useStore(outbox, (state) => state.batches.length);
-  const shownBatchCount = Math.min(
-    batchCount,
-    useDebouncedValue(batchCount, BATCH_DISPLAY_DELAY_MS),
-  );
-  const pendingItemCount = useStore(outbox, selectPendingItemCount) + shownBatchCount;
+  const pendingItemCount = useStore(outbox, selectPendingItemCount);
+  const batchTitles = useStore(outbox, useShallow(selectBatchTitles));
+  const hasDelayedBatch =
+    useDebouncedValue(batchTitles.length > 0, BATCH_DISPLAY_DELAY_MS) && batchTitles.length > 0;
   const hasFailedItems = useStore(outbox, selectHasFailedItems);
   const syncError = useStore(listSync, (state) => state.syncError);
   const areListsComplete = useStore(referenceCache, (state) => state.lastSyncedAt !== null);
@@ -94,11 +105,11 @@ export function useSyncSummary(): SyncSummary {
       pendingItemCount,
     };
   }
-  if (pendingItemCount > 0) {
+  if (pendingItemCount > 0 || hasDelayedBatch) {
     return {
       pendingItemCount,
       status: "pending",
-      title: `${formatCount(pendingItemCount, "item")} waiting to sync`,
+      title: formatPendingTitle(pendingItemCount, batchTitles),
       message: isOnline
         ? "Saved on this phone. Keep Kerbline open to finish syncing."
         : "No signal. Your work is saved, and syncs when Kerbline is open with signal.",

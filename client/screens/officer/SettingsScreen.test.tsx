@@ -3,6 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { PALETTES } from "@/constants/theme";
 import { getPhotoDirectory } from "@/lib/photos/photoPaths";
 import { formatReference } from "@shared/rules/chargeReference";
+import { MINUTE_MS } from "@shared/rules/time";
 import { createVoidRequestEndpoint } from "@shared/schemas/chargeReviews";
 import { createChargeEndpoint } from "@shared/schemas/charges";
 import { issueTestCharge } from "@test/factories/issuedCharge";
@@ -100,6 +101,18 @@ describe("sign-out with an unsynced charge", () => {
 
 describe("Sync status", () => {
   const chargeFault = { type: "errorResponse", status: 403, code: "forbidden" };
+
+  it("is not synced while only the route is unsent", async () => {
+    const { services } = await openSettings();
+    await act(async () => {
+      services.connectivity.setOnline(false);
+      await services.location.emitFix();
+    });
+
+    await act(async () => services.deviceClock.advanceTime(MINUTE_MS));
+
+    expect(await screen.findByText("Route waiting to sync")).toBeOnTheScreen();
+  });
 
   it("shows the reason for a refusal", async () => {
     await openSettings({ chargeFault });

@@ -36,6 +36,18 @@ describe("the shift summary", () => {
     expect(screen.getByText("1 sweep pin dropped")).toBeOnTheScreen();
   });
 
+  it("names an unsent route, which is not an item", async () => {
+    const { services } = await renderOnDuty();
+    await act(async () => {
+      services.connectivity.setOnline(false);
+      await services.location.emitFix();
+    });
+
+    await pressControl("On duty", "switch");
+
+    expect(await screen.findByText("1 item and route waiting to sync")).toBeOnTheScreen();
+  });
+
   it("counts a synced pin that today's list no longer has", async () => {
     const { api, session } = await renderOnDuty();
     await act(async () => {
