@@ -1,11 +1,13 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { AxiosError, type AxiosInstance } from "axios";
 
 import { getRetryDelayMs } from "@/lib/outbox/retrySchedule";
-import { permits } from "@server/db/schema";
+import { activityEvents, charges, permits } from "@server/db/schema";
 import { MINUTE_MS } from "@shared/rules/time";
-import { listChargesEndpoint } from "@shared/schemas/charges";
+import { createChargeEndpoint, listChargesEndpoint } from "@shared/schemas/charges";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { buildPermit } from "../factories/entities";
+import { buildPermit, TEST_PLATE } from "../factories/entities";
+import { pairFakePrinter } from "../factories/printing";
 import { createTestOperator } from "../factories/testOperator";
 import {
   continueToCamera,
@@ -18,7 +20,8 @@ import {
 import { enterText, pressControl, pressTab, renderApp } from "../support/renderApp";
 import { setUpTestServer } from "../support/setUpTestServer";
 import { createRealApiDevice } from "../support/testDevice";
-import { getSession } from "../support/testRuntime";
+import { getSession, startTestSession } from "../support/testRuntime";
+import { waitUntil } from "../support/waitUntil";
 
 const server = setUpTestServer();
 
@@ -46,6 +49,7 @@ async function issueChargeOffline() {
   return { operator, services, session };
 }
 
+/** Also waits for the photo, so that the server does not stop during its upload. */
 function waitForServerCharge({ officer }, expectedFields) {
   return waitFor(async () => {
     const { items } = (await officer.callEndpoint(listChargesEndpoint)).body;
@@ -124,4 +128,73 @@ it("acceptance check 5: reconnection syncs at once during the 10-minute backoff"
   await act(async () => services.connectivity.setOnline(true));
 
   await waitForServerCharge(operator, { status: "issued" });
+});
+
+/** Returns a list that receives the status of each POST /charges, the dropped one included. */
+function dropFirstChargeResponse(httpClient: AxiosInstance): number[] {
+  const statuses: number[] = [];
+  httpClient.interceptors.response.use((response) => {
+    const { method, url } = response.config;
+    if (method !== createChargeEndpoint.method || url !== createChargeEndpoint.path) {
+      return response;
+    }
+    statuses.push(response.status);
+    if (statuses.length === 1) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK);
+    return response;
+  });
+  return statuses;
+}
+
+it("acceptance check 6: an outbox item that is sent twice makes exactly one charge", async () => {
+  const operator = await createTestOperator(server);
+  const services = createRealApiDevice(server, operator, operator.officer);
+  const statuses = dropFirstChargeResponse(services.httpClient);
+  const session = await startTestSession(services);
+  const notice = operator.buildNotice();
+  await session.charges.issueCharge(notice, []);
+  await waitUntil(() => expect(session.outbox.getState().items).toMatchObject([{ attempts: 1 }]));
+
+  await session.syncNow();
+
+  await waitUntil(() => expect(session.outbox.getState().items).toEqual([]));
+  expect(statuses).toEqual([201, 200]);
+  expect(await operator.db.select({ id: charges.id }, charges)).toEqual([{ id: notice.id }]);
+  expect(await operator.db.select({ refId: activityEvents.refId }, activityEvents)).toEqual([
+    { refId: notice.id },
+  ]);
+});
+
+async function issueAndPrintWithPrinterOff() {
+  const operator = await createTestOperator(server);
+  const services = createRealApiDevice(server, operator, operator.officer);
+  pairFakePrinter(services);
+  services.printer.connectionFault = "unreachable";
+  await renderApp(services, { isOnDuty: true });
+  await openReview();
+  await issueCharge();
+  await pressControl("Print");
+  return { operator, printer: services.printer };
+}
+
+it("acceptance check 7: Print with the printer off shows an error, and the charge stays issued", async () => {
+  const { operator } = await issueAndPrintWithPrinterOff();
+
+  expect(await screen.findByText("Error")).toBeOnTheScreen();
+  await waitForServerCharge(operator, { status: "issued", printCount: 0 });
+});
+
+it("acceptance check 7: Reprint from History with the printer on again gives printCount 1", async () => {
+  const { operator, printer } = await issueAndPrintWithPrinterOff();
+  await screen.findByText("Error");
+  await pressControl("Skip");
+  await pressControl("Later");
+  printer.connectionFault = null;
+
+  await pressTab("History");
+  await pressControl(new RegExp(TEST_PLATE));
+  await pressControl("Print");
+  await pressControl("Print");
+
+  expect(await screen.findByText("1 print")).toBeOnTheScreen();
+  await waitForServerCharge(operator, { status: "issued", printCount: 1 });
 });
