@@ -2,6 +2,7 @@ import { Exo2_400Regular } from "@expo-google-fonts/exo-2/400Regular";
 import { Exo2_600SemiBold } from "@expo-google-fonts/exo-2/600SemiBold";
 import { Exo2_700Bold } from "@expo-google-fonts/exo-2/700Bold";
 import { JetBrainsMono_700Bold } from "@expo-google-fonts/jetbrains-mono/700Bold";
+import type { InitialState } from "@react-navigation/native";
 import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
@@ -24,7 +25,13 @@ import FailureScreen from "./screens/FailureScreen";
 
 const FONT_FILES = { Exo2_400Regular, Exo2_600SemiBold, Exo2_700Bold, JetBrainsMono_700Bold };
 
-export function App({ runtime }: { runtime: Runtime }): ReactNode {
+interface AppProps {
+  runtime: Runtime;
+  /** The screens that are open when a session starts. The default is Home. */
+  initialState?: InitialState;
+}
+
+export function App({ runtime, initialState }: AppProps): ReactNode {
   const systemColourScheme = useSystemColourScheme() === "dark" ? "dark" : "light";
   const appearance = useStore(runtime.preferences, (state) => state.appearance);
   const colourScheme = appearance === "system" ? systemColourScheme : appearance;
@@ -51,7 +58,7 @@ export function App({ runtime }: { runtime: Runtime }): ReactNode {
                   fallback={<FailureScreen title="Something went wrong" />}
                   onError={runtime.reportError}
                 >
-                  <AuthSwitch />
+                  <AuthSwitch initialState={initialState} />
                   <ToastHost />
                   <TapGuardOverlay />
                 </RenderErrorBoundary>

@@ -1,3 +1,4 @@
+import type { InitialState } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
@@ -7,7 +8,7 @@ import FailureScreen from "@/screens/FailureScreen";
 
 import { SignedInApp } from "./SignedInApp";
 
-export function AuthSwitch(): ReactNode {
+export function AuthSwitch({ initialState }: { initialState?: InitialState }): ReactNode {
   const state = useStore(useRuntime().auth);
 
   switch (state.status) {
@@ -18,6 +19,6 @@ export function AuthSwitch(): ReactNode {
     case "signedOut":
       return <SignInScreen {...state} />;
     case "signedIn":
-      return <SignedInApp session={state.session} />;
+      return <SignedInApp session={state.session} initialState={initialState} />;
   }
 }

@@ -1,5 +1,10 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
-import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+  type Theme,
+} from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { type ReactNode, useEffect } from "react";
 
@@ -13,7 +18,12 @@ import { pollWithoutSocket } from "@/lib/sync/syncTriggers";
 import { AppStack } from "./AppStack";
 import { NotificationRouter } from "./NotificationRouter";
 
-export function SignedInApp({ session }: { session: Session }): ReactNode {
+interface SignedInAppProps {
+  session: Session;
+  initialState?: InitialState;
+}
+
+export function SignedInApp({ session, initialState }: SignedInAppProps): ReactNode {
   useEffect(() => void settleInterruptedPrint(session).catch(session.reportError), [session]);
 
   const palette = usePalette();
@@ -34,6 +44,7 @@ export function SignedInApp({ session }: { session: Session }): ReactNode {
     <SessionContext value={session}>
       <QueryClientProvider client={session.queryClient}>
         <NavigationContainer
+          initialState={initialState}
           theme={navigationTheme}
           onStateChange={() => void pollWithoutSocket(session)}
         >

@@ -8,6 +8,15 @@ import type { ChargeNotice } from "@shared/schemas/charges";
 
 import { buildChargeNotice } from "./entities";
 
+export async function savePhotoFiles(session: Session, photoIds: string[]): Promise<void> {
+  for (const photoId of photoIds) {
+    await session.services.photoFiles.savePhoto(
+      `file:///cache/${photoId}.jpg`,
+      getPhotoPath(session.userId, photoId),
+    );
+  }
+}
+
 /** Saves photo files and puts a charge in the session's outbox, as the issue flow does. */
 export async function issueTestCharge(
   session: Session,
@@ -17,12 +26,7 @@ export async function issueTestCharge(
     photoIds: range(photoCount).map(() => randomUUID()),
     ...overrides,
   });
-  for (const photoId of notice.photoIds) {
-    await session.services.photoFiles.savePhoto(
-      `file:///cache/${photoId}.jpg`,
-      getPhotoPath(session.userId, photoId),
-    );
-  }
+  await savePhotoFiles(session, notice.photoIds);
   await session.charges.issueCharge(
     notice,
     notice.photoIds.map((id) => ({ id, takenAt: notice.issuedAt })),

@@ -1,7 +1,44 @@
+import { randomUUID } from "node:crypto";
+
 import { screen } from "@testing-library/react-native";
 
-import { enterText, pressControl } from "./renderApp";
-import { TEST_PLATE } from "../factories/entities";
+import type { DraftChanges, IssueStep } from "@/lib/issue/chargeDraft";
+
+import { enterText, pressControl, renderApp } from "./renderApp";
+import { getTimestampFromNow, TEST_PLATE } from "../factories/entities";
+import { savePhotoFiles } from "../factories/issuedCharge";
+import type { FakeApi } from "../fakes/api/FakeApi";
+import type { FakeServices } from "../fakes/fakeServices";
+
+/** Returns what the officer has entered on reaching `step`. The review has one photo. */
+function buildStepValues({ data }: FakeApi, step: IssueStep): DraftChanges {
+  const plate = { plate: TEST_PLATE };
+  const vehicle = { ...plate, detailsPlate: TEST_PLATE, zoneId: data.zone.id };
+  const violation = { ...vehicle, make: "Volkswagen", colour: "blue" };
+  const evidence = {
+    ...violation,
+    violationCodeId: data.violationCode.id,
+    photos: [{ id: randomUUID(), takenAt: getTimestampFromNow(0) }],
+  };
+  return { step, ...{ plate, vehicle, violation, evidence }[step] };
+}
+
+/** Starts the app on duty at `step` of the issue flow. */
+export function renderIssueStep(
+  { api, services }: { api: FakeApi; services: FakeServices },
+  step: IssueStep,
+  overrides: DraftChanges = {},
+) {
+  const values = { ...buildStepValues(api, step), ...overrides };
+  return renderApp(services, {
+    isOnDuty: true,
+    route: { name: "IssueCharge" },
+    seedSession: async (session) => {
+      await session.draft.startDraft(values);
+      await savePhotoFiles(session, values.photos?.map(({ id }) => id) ?? []);
+    },
+  });
+}
 
 /** From Home, on duty. */
 export async function openPlateStep(plate = TEST_PLATE): Promise<void> {

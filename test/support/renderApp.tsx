@@ -2,7 +2,8 @@ import { act, cleanup, fireEvent, render, screen, waitFor } from "@testing-libra
 import { Platform } from "react-native";
 
 import { App } from "@/App";
-import type { TabRoutes } from "@/navigation/routes";
+import type { Session } from "@/lib/session/session";
+import type { RootRoutes, TabRoutes } from "@/navigation/routes";
 import type { Services } from "@/services";
 
 import { getSession, startTestRuntime } from "./testRuntime";
@@ -13,6 +14,10 @@ import { fakeCamera, FakeCameraView, FakeMapView } from "../fakes/FakeViews";
 interface RenderOptions {
   isOnDuty?: boolean;
   MapView?: Services["MapView"];
+  /** Runs after the first sync and before the first render. */
+  seedSession?: (session: Session) => Promise<void>;
+  /** The only screen in the stack. The default is Home. */
+  route?: { name: keyof RootRoutes; params?: object };
 }
 
 /**
@@ -21,16 +26,23 @@ interface RenderOptions {
  */
 export async function renderApp(
   services: FakeServices,
-  { isOnDuty = false, MapView = FakeMapView }: RenderOptions = {},
+  { isOnDuty = false, MapView = FakeMapView, seedSession, route }: RenderOptions = {},
 ) {
   cleanup();
   const runtime = await startTestRuntime({ ...services, CameraView: FakeCameraView, MapView });
   if (isOnDuty) await getSession(runtime).shift.startShift();
   if (runtime.auth.getState().status === "signedIn") await getSession(runtime).syncNow();
+  await seedSession?.(getSession(runtime));
 
-  render(<App runtime={runtime} />);
-  await screen.findAllByRole("heading");
+  render(<App runtime={runtime} initialState={route && { routes: [route] }} />);
+  // The app renders nothing until its fonts have loaded.
+  await waitFor(() => expect(screen.root).toBeDefined());
   return runtime;
+}
+
+/** Starts the app on a tab, without rendering Home. */
+export function renderTab(services: FakeServices, name: keyof TabRoutes, options?: RenderOptions) {
+  return renderApp(services, { ...options, route: { name: "Tabs", params: { screen: name } } });
 }
 
 /** Waits for an enabled control and presses it. */

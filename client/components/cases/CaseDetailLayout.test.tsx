@@ -23,15 +23,13 @@ import {
 } from "@test/factories/entities";
 import { buildPage } from "@test/fakes/api/readHandlers";
 import type { FakeServices } from "@test/fakes/fakeServices";
-import { enterText, pressControl, pressTab, renderApp } from "@test/support/renderApp";
+import { enterText, pressControl, renderApp, renderTab } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
 
 const NOTE = "The sign is visible.";
 
-async function openFirstCase(services: FakeServices, listName: RegExp): Promise<void> {
-  await renderApp(services);
-  await pressTab("Supervisor");
-  await pressControl(listName);
+async function openFirstCase(services: FakeServices, name: "Disputes" | "Reviews"): Promise<void> {
+  await renderApp(services, { route: { name } });
   await pressControl(new RegExp(TEST_PLATE));
 }
 
@@ -58,7 +56,7 @@ async function showDispute(overrides: Partial<DisputeDetail> = {}) {
       });
     },
   );
-  await openFirstCase(services, /^Disputes/);
+  await openFirstCase(services, "Disputes");
   return { api, services, dispute };
 }
 
@@ -70,7 +68,7 @@ async function showReview(charge = buildCharge()): Promise<void> {
   api.setHandler(decideReviewEndpoint, ({ body }) =>
     Object.assign(review, { status: body.decision, decidedAt: getTimestampFromNow(0) }),
   );
-  await openFirstCase(services, /^Reviews/);
+  await openFirstCase(services, "Reviews");
 }
 
 async function prepareRejection(): Promise<void> {
@@ -157,7 +155,7 @@ describe("a dispute", () => {
       throw new HttpError(404, "not_found", "No dispute has this id");
     });
 
-    await openFirstCase(services, /^Disputes/);
+    await openFirstCase(services, "Disputes");
 
     await screen.findByText("This is no longer available.");
     expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
@@ -198,6 +196,17 @@ describe("a dispute", () => {
 });
 
 describe("a review", () => {
+  it("is listed from the Supervisor tab", async () => {
+    const { api, services } = createFakeApiDevice({ user: { role: "supervisor" } });
+    const review = { ...buildChargeReview(), charge: buildCharge() };
+    api.setHandler(listReviewsEndpoint, () => buildPage([review]));
+    await renderTab(services, "Supervisor");
+
+    await pressControl(/^Reviews/);
+
+    expect(await screen.findByText(TEST_PLATE)).toBeOnTheScreen();
+  });
+
   it("links to its charge's dispute", async () => {
     await showReview(buildCharge({ status: "disputed", dispute: buildDisputeDetail() }));
 

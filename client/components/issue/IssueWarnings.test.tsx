@@ -1,18 +1,13 @@
 import { randomUUID } from "node:crypto";
 
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createChargeEndpoint } from "@shared/schemas/charges";
-import {
-  buildCharge,
-  buildChargeReview,
-  getTimestampFromNow,
-  TEST_PLATE,
-} from "@test/factories/entities";
+import { buildCharge, buildChargeReview } from "@test/factories/entities";
 import { addFlag, resolveAsOtherUser } from "@test/factories/queue";
-import { pressControl, renderApp } from "@test/support/renderApp";
+import { renderIssueStep } from "@test/support/issueFlow";
+import { pressControl } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
-import { getSession } from "@test/support/testRuntime";
 
 let api;
 let services;
@@ -21,28 +16,14 @@ beforeEach(() => {
   ({ api, services } = createFakeApiDevice());
 });
 
-async function resumeAtReview(overrides = {}) {
-  const { draft } = getSession(await renderApp(services, { isOnDuty: true }));
-  await act(() =>
-    draft.startDraft({
-      step: "evidence",
-      plate: TEST_PLATE,
-      detailsPlate: TEST_PLATE,
-      zoneId: api.data.zone.id,
-      make: "Ford",
-      colour: "red",
-      violationCodeId: api.data.violationCode.id,
-      photos: [{ id: randomUUID(), takenAt: getTimestampFromNow(0) }],
-      ...overrides,
-    }),
-  );
-  await pressControl(/^Resume/);
+function renderReview(overrides = {}) {
+  return renderIssueStep({ api, services }, "evidence", overrides);
 }
 
 describe("a flag that a colleague resolved during the review", () => {
   beforeEach(async () => {
     const flag = addFlag(api);
-    await resumeAtReview({ queueItemId: flag.id });
+    await renderReview({ queueItemId: flag.id });
     resolveAsOtherUser(api, flag);
     await pressControl("Issue");
   });
@@ -62,7 +43,7 @@ describe("a flag that a colleague resolved during the review", () => {
 });
 
 it("returns to the violation step to replace an archived code", async () => {
-  await resumeAtReview({ violationCodeId: randomUUID() });
+  await renderReview({ violationCodeId: randomUUID() });
 
   await pressControl("Choose another");
 
@@ -73,7 +54,7 @@ it("shows on the Ticket screen a review that the server opened", async () => {
   api.setHandler(createChargeEndpoint, ({ body }) =>
     buildCharge({ ...body, reviews: [buildChargeReview({ reason: "duplicate_charge" })] }),
   );
-  await resumeAtReview();
+  await renderReview();
 
   await pressControl("Issue");
 

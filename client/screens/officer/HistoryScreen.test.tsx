@@ -9,7 +9,7 @@ import {
   TEST_PLATE,
 } from "@test/factories/entities";
 import { issueTestCharge } from "@test/factories/issuedCharge";
-import { enterText, pressControl, pressTab, renderApp } from "@test/support/renderApp";
+import { enterText, pressControl, pressTab, renderTab } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { getSession } from "@test/support/testRuntime";
 
@@ -18,8 +18,7 @@ const oldCharge = buildCharge({ plate: "OLD123", issuedAt: getTimestampFromNow(-
 async function openHistory(charges: Charge[] = []) {
   const { api, services } = createFakeApiDevice();
   api.data.charges.push(...charges.map((charge) => ({ ...charge, agentId: api.data.user.id })));
-  const session = getSession(await renderApp(services));
-  await pressTab("History");
+  const session = getSession(await renderTab(services, "History"));
   return { api, services, session };
 }
 

@@ -16,15 +16,18 @@ import { enterText, pressControl, renderApp } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { getSession } from "@test/support/testRuntime";
 
-async function lookUpPlate(plate = TEST_PLATE): Promise<void> {
-  await pressControl("Look up a plate");
-  await enterText("Plate", plate);
+function openLookup(services, { isOnDuty = false } = {}) {
+  return renderApp(services, { isOnDuty, route: { name: "Lookup" } });
+}
+
+function lookUpPlate(plate = TEST_PLATE): Promise<void> {
+  return enterText("Plate", plate);
 }
 
 describe("Lookup", () => {
   it("replaces the cached verdict with the live one", async () => {
     const { api, services } = createFakeApiDevice();
-    await renderApp(services);
+    await openLookup(services);
     api.data.permits.push(buildPermit({ zoneIds: [api.data.zone.id] }));
 
     await lookUpPlate();
@@ -36,7 +39,7 @@ describe("Lookup", () => {
   it("opens the flag of a flagged plate", async () => {
     const { api, services } = createFakeApiDevice();
     addFlag(api, { plate: TEST_PLATE });
-    await renderApp(services);
+    await openLookup(services);
     await lookUpPlate();
 
     await pressControl(/^Flagged/);
@@ -47,7 +50,7 @@ describe("Lookup", () => {
   it("labels an offline result as cached", async () => {
     const { api, services } = createFakeApiDevice();
     api.data.permits.push(buildPermit({ plate: "GÖAB12", zoneIds: [api.data.zone.id] }));
-    await renderApp(services);
+    await openLookup(services);
     act(() => services.connectivity.setOnline(false));
 
     await lookUpPlate("go\u0308-ab 12");
@@ -58,7 +61,7 @@ describe("Lookup", () => {
 
   it("warns when the cache is older than 60 minutes", async () => {
     const { services } = createFakeApiDevice();
-    await renderApp(services);
+    await openLookup(services);
     act(() => services.connectivity.setOnline(false));
     await act(async () => services.deviceClock.advanceTime(1.5 * HOUR_MS));
 
@@ -71,7 +74,7 @@ describe("Lookup", () => {
     const { api, services } = createFakeApiDevice();
     api.setFault(listPermitsEndpoint, { type: "unreachable" });
     api.setFault(getVehicleEndpoint, { type: "unreachable" });
-    await renderApp(services);
+    await openLookup(services);
 
     await lookUpPlate();
 
@@ -83,7 +86,7 @@ describe("Lookup", () => {
     const otherZone = buildZone({ name: "Station Road" });
     api.data.zones.push(otherZone);
     api.data.permits.push(buildPermit({ zoneIds: [otherZone.id] }));
-    await renderApp(services);
+    await openLookup(services);
 
     await lookUpPlate();
 
@@ -96,7 +99,7 @@ describe("Lookup", () => {
     api.data.paymentSessions.push(
       buildPaymentSession({ plate: "A012XYZ", zoneId: api.data.zone.id }),
     );
-    await renderApp(services);
+    await openLookup(services);
 
     await lookUpPlate("AO12XYZ");
 
@@ -106,7 +109,7 @@ describe("Lookup", () => {
   it("expands the count of earlier charges into a list", async () => {
     const { api, services } = createFakeApiDevice();
     api.data.charges.push(buildCharge());
-    await renderApp(services);
+    await openLookup(services);
     await lookUpPlate();
 
     await pressControl(/1 earlier charge/);
@@ -117,7 +120,7 @@ describe("Lookup", () => {
   it("says when the vehicle was warned", async () => {
     const { api, services } = createFakeApiDevice();
     api.data.charges.push(buildCharge({ amountMinor: 0, issuedAt: "2026-12-12T10:00:00.000Z" }));
-    await renderApp(services);
+    await openLookup(services);
 
     await lookUpPlate();
 
@@ -127,7 +130,7 @@ describe("Lookup", () => {
   it("recognises a charge's reference", async () => {
     const { api, services } = createFakeApiDevice();
     api.data.charges.push(buildCharge());
-    await renderApp(services);
+    await openLookup(services);
 
     await lookUpPlate(formatReference(api.data.charges[0].reference));
 
@@ -136,7 +139,7 @@ describe("Lookup", () => {
 
   it("lists a recent lookup after a restart", async () => {
     const { services } = createFakeApiDevice();
-    await renderApp(services);
+    await openLookup(services);
     await lookUpPlate();
     await waitFor(() => expect([...services.storage.values.values()].join()).toContain(TEST_PLATE));
 
@@ -149,7 +152,7 @@ describe("Lookup", () => {
   it("logs one check for a typed plate, on Next vehicle", async () => {
     const { api, services } = createFakeApiDevice();
     api.data.permits.push(buildPermit({ zoneIds: [api.data.zone.id] }));
-    const session = getSession(await renderApp(services, { isOnDuty: true }));
+    const session = getSession(await openLookup(services, { isOnDuty: true }));
     await lookUpPlate("KL68");
     await screen.findByText("Not authorised in Market Square");
     await enterText("Plate", "kl68 xrt");
@@ -162,7 +165,7 @@ describe("Lookup", () => {
   });
 
   it("leaves the typed text as it is", async () => {
-    await renderApp(createFakeApiDevice().services);
+    await openLookup(createFakeApiDevice().services);
 
     await lookUpPlate("kl68 x");
 
@@ -171,7 +174,7 @@ describe("Lookup", () => {
 
   it("opens the issue flow with the plate", async () => {
     const { services } = createFakeApiDevice();
-    await renderApp(services, { isOnDuty: true });
+    await openLookup(services, { isOnDuty: true });
     await lookUpPlate();
 
     await pressControl("Issue charge");

@@ -23,8 +23,7 @@ function createDevice() {
   addPermit(PERMIT_PLATE);
 
   async function openPatrol(): Promise<void> {
-    await renderApp(services, { isOnDuty: true });
-    await pressControl("Patrol");
+    await renderApp(services, { isOnDuty: true, route: { name: "Patrol" } });
   }
   return { api, services, addPermit, openPatrol };
 }

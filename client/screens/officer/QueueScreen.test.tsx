@@ -14,7 +14,7 @@ import {
   ZONE_CENTRE,
 } from "@test/factories/entities";
 import { addFlag, attachFakePushChannel, resolveAsOtherUser } from "@test/factories/queue";
-import { pressControl, pressTab, renderApp } from "@test/support/renderApp";
+import { pressControl, pressTab, renderApp, renderTab } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
 import { getSession } from "@test/support/testRuntime";
 
@@ -51,8 +51,7 @@ function addPayment(api, { plate, zoneId }) {
 }
 
 async function openQueue(services) {
-  const session = getSession(await renderApp(services, { isOnDuty: true }));
-  await pressTab("Queue");
+  const session = getSession(await renderTab(services, "Queue", { isOnDuty: true }));
   // The first fix sorts the cards by distance, and those that move ignore presses.
   await act(async () => services.deviceClock.advanceTime(TAP_GUARD_MS));
   return session;

@@ -3,10 +3,9 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildCharge, buildPermit, getNoonTimeZone, ZONE_CENTRE } from "@test/factories/entities";
 import {
   continueToCamera,
-  continueToViolationStep,
   issueCharge,
-  openPlateStep,
   openReview,
+  renderIssueStep,
   takePhotos,
 } from "@test/support/issueFlow";
 import { pressControl, renderApp } from "@test/support/renderApp";
@@ -79,27 +78,26 @@ describe("the service step", () => {
 
 describe("the issue flow", () => {
   it("issues a warning without an amount", async () => {
-    const { data } = await openApp();
-    await openPlateStep();
-    await continueToViolationStep();
+    const device = createFakeApiDevice();
+    await renderIssueStep(device, "violation");
 
     await pressControl("Warning only", "switch");
     await continueToCamera();
     await takePhotos();
     await pressControl("Issue");
 
-    await waitForCharges(data, [{ kind: "warning", amountMinor: 0 }]);
+    await waitForCharges(device.api.data, [{ kind: "warning", amountMinor: 0 }]);
   });
 
   it("records a vehicle that drove away before Issue", async () => {
-    const { data } = await openApp();
-    await openReview();
+    const device = createFakeApiDevice();
+    await renderIssueStep(device, "evidence");
 
     await pressControl("Close");
     await pressControl("Vehicle drove away");
     await pressControl("Issue");
 
-    await waitForCharges(data, [{ service: { method: "drove_away" } }]);
+    await waitForCharges(device.api.data, [{ service: { method: "drove_away" } }]);
   });
 
   it("stores where the vehicle was photographed, not where the officer went", async () => {
@@ -115,11 +113,11 @@ describe("the issue flow", () => {
   });
 
   it("continues for an authorised vehicle after one tap on a code that no permit excuses", async () => {
-    await openApp(({ permits, violationCode, zone }) => {
-      violationCode.appliesWhenAuthorised = true;
-      permits.push(buildPermit({ zoneIds: [zone.id] }));
-    });
-    await openPlateStep();
+    const device = createFakeApiDevice();
+    const { permits, violationCode, zone } = device.api.data;
+    violationCode.appliesWhenAuthorised = true;
+    permits.push(buildPermit({ zoneIds: [zone.id] }));
+    await renderIssueStep(device, "plate");
 
     await pressControl(/Paid time expired/, "radio");
 

@@ -4,12 +4,11 @@ import { range } from "es-toolkit";
 import { FIX_TIMEOUT_MS, NO_FIX_MESSAGE } from "@/lib/sweep/waitForFreshFix";
 import { buildPermit, buildFlag, ZONE_CENTRE } from "@test/factories/entities";
 import { fakeMap } from "@test/fakes/FakeViews";
-import { enterText, pressControl, pressTab, renderApp } from "@test/support/renderApp";
+import { enterText, pressControl, pressTab, renderApp, renderTab } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
 
-async function openSweep(...renderArguments: Parameters<typeof renderApp>): Promise<void> {
-  await renderApp(...renderArguments);
-  await pressTab("Sweep");
+function openSweep(services, options?) {
+  return renderTab(services, "Sweep", options);
 }
 
 function createDeviceWithVehicles() {
@@ -149,7 +148,7 @@ describe("Drop pin", () => {
     );
   });
 
-  it("says so when no fix arrives", async () => {
+  it("shows an error when the fix times out", async () => {
     const { services } = createFakeApiDevice();
     services.location.lastKnownFix = null;
     await openSweep(services, { isOnDuty: true });

@@ -8,11 +8,10 @@ import { buildAgent, buildLiveAgent, getPositionNorth } from "@test/factories/ac
 import { createSupervisorDevice } from "@test/factories/supervisorDevice";
 import { buildPage } from "@test/fakes/api/readHandlers";
 import { fakeMap, getMapProps } from "@test/fakes/FakeViews";
-import { enterText, pressControl, pressTab, renderApp } from "@test/support/renderApp";
+import { enterText, pressControl, pressTab, renderTab } from "@test/support/renderApp";
 
 async function openLiveMap(device = createSupervisorDevice(), renderOptions = {}) {
-  await renderApp(device.services, renderOptions);
-  await pressTab("Supervisor");
+  await renderTab(device.services, "Supervisor", renderOptions);
   await screen.findByText("Tom Reilly");
   return device;
 }

@@ -6,7 +6,7 @@ import {
   getReportSummaryEndpoint,
   type ReportSummary,
 } from "@shared/schemas/reports";
-import { pressControl, pressTab, renderApp } from "@test/support/renderApp";
+import { pressControl, renderApp } from "@test/support/renderApp";
 import { createFakeApiDevice } from "@test/support/testDevice";
 
 const SUMMARY: ReportSummary = {
@@ -26,9 +26,7 @@ async function showReports() {
   const { api, services } = createFakeApiDevice({ user: { role: "supervisor" } });
   api.setHandler(getReportSummaryEndpoint, () => SUMMARY);
   api.setHandler(exportChargesEndpoint, ({ query }) => `Charges of zone ${query.zoneId}`);
-  await renderApp(services);
-  await pressTab("Supervisor");
-  await pressControl("Reports");
+  await renderApp(services, { route: { name: "Reports" } });
   return { api, services };
 }
 
