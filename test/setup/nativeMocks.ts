@@ -12,6 +12,9 @@ configure({ asyncUtilTimeout: 20_000 });
 // React captures a stack trace for every element, which is slow at Jest's depth of 100 frames.
 Error.stackTraceLimit = 15;
 
+// The preset's mock function would record the call that React makes for every component.
+performance.now = Date.now;
+
 // The whole app runs, with timers and requests that update it between a test's steps. The tests
 // await what they assert, so React's warning about each such update is noise.
 beforeEach(() => {
