@@ -10,6 +10,8 @@ export async function signInToConsole(
   email: string,
   readCode = readSignInCode,
 ): Promise<void> {
+  // The form of an ended session can still be visible, with an email field of its own.
+  await page.getByRole("heading", { name: "Sign in" }).waitFor();
   await page.getByRole("textbox", { name: "Email" }).fill(email);
   await pressButton(page, "Continue");
   const codeField = page.getByRole("textbox", { name: "Code" });
