@@ -1,3 +1,4 @@
+import { useInViewport } from "@mantine/hooks";
 import axios from "axios";
 import { type ReactNode, useEffect, useState } from "react";
 import { useStore } from "zustand";
@@ -28,24 +29,26 @@ const CONTROL_FIELDS: { name: keyof Controls; label: string; options: readonly s
 /** The panel is not part of the phone, so the network switch does not apply to its requests. */
 const devApi = axios.create({ baseURL: `${API_URL}/dev` });
 
-function LastTicket(): ReactNode {
+/** An image takes the server about a second, so it is requested only while the panel is visible. */
+function LastTicket({ isVisible }: { isVisible: boolean }): ReactNode {
   const zpl = useStore(outputsStore, (outputs) => outputs.ticketZpl);
   const [imageUrl, setImageUrl] = useState<string>();
 
   useEffect(() => {
-    if (zpl === null) return;
+    if (zpl === null || !isVisible) return;
     void devApi
       .post<Blob>("/ticket-image", { zpl }, { responseType: "blob" })
       .then(({ data }) => setImageUrl(URL.createObjectURL(data)));
-  }, [zpl]);
+  }, [zpl, isVisible]);
 
   return imageUrl ? <img src={imageUrl} alt="Last printed ticket" /> : <p>None yet.</p>;
 }
 
 export function DevPanel(): ReactNode {
   const controls = useStore(controlsStore);
+  const { ref, inViewport } = useInViewport();
   return (
-    <aside className="panel">
+    <aside ref={ref} className="panel">
       <h2>Simulated phone</h2>
       {CONTROL_FIELDS.map(({ name, label, options }) => (
         <label key={name}>
@@ -65,7 +68,7 @@ export function DevPanel(): ReactNode {
       <button onClick={() => void devApi.post("/flags")}>Flag a plate in Market Square</button>
       <iframe title="Test logins and inbox" src={`${API_URL}/dev/inbox`} loading="lazy" />
       <h2>Last printed ticket</h2>
-      <LastTicket />
+      <LastTicket isVisible={inViewport} />
     </aside>
   );
 }

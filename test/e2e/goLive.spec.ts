@@ -1,4 +1,4 @@
-import { type Cookie, expect, type Page, test } from "@playwright/test";
+import { expect, type Page, test } from "@playwright/test";
 import { range } from "es-toolkit";
 
 import { buildZonePolygon } from "@dev/seed/zones";
@@ -46,22 +46,23 @@ const CODE_FILE = "Code,Description,Amount\n01,No valid payment,£70.00";
 test.describe.configure({ mode: "serial" });
 
 let deployment: Awaited<ReturnType<typeof startDeployment>>;
-let consoleCookies: Cookie[];
+/** The administrator keeps the console open all day. */
+let consolePage: Page;
 let ticketUrl: string;
 
-test.beforeAll(async () => {
+test.beforeAll(async ({ browser }) => {
   deployment = await startDeployment();
+  consolePage = await browser.newPage({ viewport: CONSOLE_VIEWPORT });
 });
 
-test.afterEach(({ page }) => page.unrouteAll({ behavior: "ignoreErrors" }));
+test.afterEach(({ context }) =>
+  Promise.all(context.pages().map((page) => page.unrouteAll({ behavior: "ignoreErrors" }))),
+);
 
-test.afterAll(() => deployment.stopDeployment());
-
-async function openConsole(page: Page): Promise<void> {
-  await page.setViewportSize(CONSOLE_VIEWPORT);
-  await page.context().addCookies(consoleCookies);
-  await page.goto(`${deployment.url}/admin`);
-}
+test.afterAll(async () => {
+  await consolePage.close();
+  await deployment.stopDeployment();
+});
 
 async function importFile(
   page: Page,
@@ -88,7 +89,7 @@ async function inviteStaff(page: Page, email: string, role: string): Promise<voi
   await expect(page.getByRole("dialog")).toBeHidden();
 }
 
-test("operator:create lets the first administrator sign in", async ({ page }) => {
+test("operator:create lets the first administrator sign in", async () => {
   await deployment.runScript("operator:create", {
     name: "Quayside Parking",
     "admin-email": EMAILS.administrator,
@@ -98,50 +99,47 @@ test("operator:create lets the first administrator sign in", async ({ page }) =>
     region: "GB",
   });
 
-  await page.setViewportSize(CONSOLE_VIEWPORT);
-  await page.goto(`${deployment.url}/admin`);
-  await signInToConsole(page, EMAILS.administrator, deployment.readSignInCode);
-  consoleCookies = await page.context().cookies();
+  await consolePage.goto(`${deployment.url}/admin`);
+  await signInToConsole(consolePage, EMAILS.administrator, deployment.readSignInCode);
 
-  await expect(page.getByRole("main")).toContainText("Quayside Parking");
+  await expect(consolePage.getByRole("main")).toContainText("Quayside Parking");
 });
 
-test("the administrator imports a zone", async ({ page }) => {
-  await openConsole(page);
+test("the administrator imports a zone", async () => {
+  await importFile(
+    consolePage,
+    "Zones",
+    "zones.geojson",
+    buildZoneFile("Old Town", "Market Square"),
+  );
 
-  await importFile(page, "Zones", "zones.geojson", buildZoneFile("Old Town", "Market Square"));
-
-  await expect(getTableRow(page, "Old Town")).toBeVisible();
+  await expect(getTableRow(consolePage, "Old Town")).toBeVisible();
 });
 
-test("the administrator imports a violation code", async ({ page }) => {
-  await openConsole(page);
+test("the administrator imports a violation code", async () => {
+  await importFile(consolePage, "Violation codes", "codes.csv", CODE_FILE);
 
-  await importFile(page, "Violation codes", "codes.csv", CODE_FILE);
-
-  await expect(getTableRow(page, "No valid payment")).toContainText("£70.00");
+  await expect(getTableRow(consolePage, "No valid payment")).toContainText("£70.00");
 });
 
-test("the administrator sets a discount and an appeal route", async ({ page }) => {
-  await openConsole(page);
-  await openConsolePage(page, "Settings");
+test("the administrator sets a discount and an appeal route", async () => {
+  await openConsolePage(consolePage, "Settings");
 
-  await page.getByRole("textbox", { name: "Discount (optional)" }).fill("40");
-  await page.getByRole("textbox", { name: "Discount period (days)" }).fill("14");
-  await page
+  await consolePage.getByRole("textbox", { name: "Discount (optional)" }).fill("40");
+  await consolePage.getByRole("textbox", { name: "Discount period (days)" }).fill("14");
+  await consolePage
     .getByRole("textbox", { name: "How to appeal further" })
     .fill("Appeal at appeals.example.");
-  await pressButton(page, "Save");
+  await pressButton(consolePage, "Save");
 
-  await expect(page.getByText("Saved your settings")).toBeVisible();
+  await expect(consolePage.getByText("Saved your settings")).toBeVisible();
 });
 
-test("an invited officer and supervisor each get an email", async ({ page }) => {
-  await openConsole(page);
-  await openConsolePage(page, "Staff");
+test("an invited officer and supervisor each get an email", async () => {
+  await openConsolePage(consolePage, "Staff");
 
-  await inviteStaff(page, EMAILS.officer, "Officer");
-  await inviteStaff(page, EMAILS.supervisor, "Supervisor");
+  await inviteStaff(consolePage, EMAILS.officer, "Officer");
+  await inviteStaff(consolePage, EMAILS.supervisor, "Supervisor");
 
   await expect
     .poll(() => [EMAILS.officer, EMAILS.supervisor].every(deployment.findLastEmail))
@@ -153,7 +151,6 @@ test("the officer prints a ticket whose QR code is a portal address", async ({ p
   await signIn(page, EMAILS.officer, deployment.readSignInCode);
   await goOnDuty(page);
   await pairPrinter(page);
-  const ticketResponse = page.waitForResponse("**/dev/ticket-image", { timeout: 0 });
 
   await issueAndPrint(page, {
     plate: "GL71VEE",
@@ -162,6 +159,8 @@ test("the officer prints a ticket whose QR code is a portal address", async ({ p
   });
 
   await expect(page.getByRole("button", { name: "Pending sync: 0" })).toBeVisible();
+  const ticketResponse = page.waitForResponse("**/dev/ticket-image");
+  await pressButton(page, "Dev panel");
   ticketUrl = (await readQrCode(await (await ticketResponse).body())) ?? "";
   expect(ticketUrl).toContain(`${deployment.url}/portal/`);
 });
@@ -229,17 +228,16 @@ test("the motorist gets the reasons and the restored discount after the outage",
   await expect(page.getByRole("main")).toContainText("A-77");
 });
 
-test("the office finds the charge and records its payment", async ({ page }) => {
-  await openConsole(page);
-  await openConsolePage(page, "Charges");
-  await page.getByRole("searchbox").fill("gl71");
-  await getTableRow(page, "GL71VEE").getByRole("link").click();
+test("the office finds the charge and records its payment", async () => {
+  await openConsolePage(consolePage, "Charges");
+  await consolePage.getByRole("searchbox").fill("gl71");
+  await getTableRow(consolePage, "GL71VEE").getByRole("link").click();
 
-  await pressButton(page, "Record payment");
-  await pressDialogButton(page, "Save payment");
+  await pressButton(consolePage, "Record payment");
+  await pressDialogButton(consolePage, "Save payment");
 
-  await expect(page.getByRole("main")).toContainText("Paid £42.00");
-  expect(await listAccessibilityViolations(page)).toEqual([]);
+  await expect(consolePage.getByRole("main")).toContainText("Paid £42.00");
+  expect(await listAccessibilityViolations(consolePage)).toEqual([]);
 });
 
 test("the portal shows that the charge is paid", async ({ page }) => {
@@ -248,15 +246,16 @@ test("the portal shows that the charge is paid", async ({ page }) => {
   await expect(page.getByText("Paid", { exact: true }).first()).toBeVisible();
 });
 
-test("the hand-over feed has the charge's whole history", async ({ page }) => {
-  await openConsole(page);
-  const keyResponse = await page.request.post(`${deployment.url}/admin/api/api-keys`, {
+test("the hand-over feed has the charge's whole history", async () => {
+  const keyResponse = await consolePage.request.post(`${deployment.url}/admin/api/api-keys`, {
     headers: { Origin: deployment.url },
     data: { name: "Back office", scopes: ["charges"] },
   });
   const headers = { Authorization: `Bearer ${(await keyResponse.json()).key}` };
 
-  const feedResponse = await page.request.get(`${deployment.url}/ingest/charges`, { headers });
+  const feedResponse = await consolePage.request.get(`${deployment.url}/ingest/charges`, {
+    headers,
+  });
 
   expect((await feedResponse.json()).items).toMatchObject([
     {
@@ -269,35 +268,37 @@ test("the hand-over feed has the charge's whole history", async ({ page }) => {
 });
 
 test("an open phone follows an import of 5,000 permits, its replacement and the undo", async ({
-  page,
-  browser,
+  page: phone,
   baseURL,
 }) => {
-  const phone = await browser.newPage();
   await deployment.openPhoneApp(phone, baseURL);
   await signIn(phone, EMAILS.officer, deployment.readSignInCode);
-  await openConsole(page);
-  await importFile(page, "Zones", "more.geojson", buildZoneFile("New Town", "Quay Garage"));
+  await importFile(consolePage, "Zones", "more.geojson", buildZoneFile("New Town", "Quay Garage"));
   await pressButton(phone, /Look up/);
   await phone.getByRole("textbox", { name: "Plate" }).fill("P4321");
   const getVerdict = (text: RegExp) => phone.getByText(text).first();
 
-  await importFile(page, "Permits", "permits.csv", buildPermitFile("Old Town"), /^Import 5,000/);
+  await importFile(
+    consolePage,
+    "Permits",
+    "permits.csv",
+    buildPermitFile("Old Town"),
+    /^Import 5,000/,
+  );
   await expect(getVerdict(/has valid authorisation/)).toBeVisible({ timeout: 60_000 });
 
-  await chooseImportFile(page, "permits.csv", buildPermitFile("New Town"));
-  await pressDialogButton(page, "Preview");
-  await page.getByText("Yes, replace it").click();
-  await pressDialogButton(page, "Save 5,000 changes");
+  await chooseImportFile(consolePage, "permits.csv", buildPermitFile("New Town"));
+  await pressDialogButton(consolePage, "Preview");
+  await consolePage.getByText("Yes, replace it").click();
+  await pressDialogButton(consolePage, "Save 5,000 changes");
   await expect(getVerdict(/^Not authorised/)).toBeVisible({ timeout: 60_000 });
 
-  await openConsolePage(page, "Imports");
-  await page.getByRole("button", { name: /^Undo/ }).first().click();
-  await pressDialogButton(page, /^Undo/);
+  await openConsolePage(consolePage, "Imports");
+  await consolePage.getByRole("button", { name: /^Undo/ }).first().click();
+  await pressDialogButton(consolePage, /^Undo/);
   await expect(getVerdict(/has valid authorisation/)).toBeVisible({ timeout: 60_000 });
 
   await setDevControl(phone, "network", "offline");
   await phone.getByRole("textbox", { name: "Plate" }).fill("P1234");
   await expect(getVerdict(/has valid authorisation/)).toBeVisible();
-  await phone.unrouteAll({ behavior: "ignoreErrors" });
 });
