@@ -103,6 +103,15 @@ body {
   transform: translate(-50%, -50%);
 }
 
+/* Mantine's `respectReducedMotion` covers transitions, but not these endless animations. */
+@media (prefers-reduced-motion: reduce) {
+  .mantine-Loader-root::after,
+  .mantine-Progress-section,
+  .mantine-Skeleton-root::after {
+    animation: none;
+  }
+}
+
 /* A focused field must not scroll under a sticky header or footer. */
 html,
 [role="dialog"] {
