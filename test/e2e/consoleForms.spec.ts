@@ -1,6 +1,8 @@
 import { expect, type Page, test } from "@playwright/test";
 
 import { TEST_LOGINS } from "@dev/seed/staff";
+import { buildZonePolygon } from "@dev/seed/zones";
+import { ZONE_AREAS } from "@dev/town";
 
 import {
   getTableRow,
@@ -36,8 +38,13 @@ async function addZone(page: Page, name: string): Promise<void> {
   await getTableRow(page, name).waitFor();
 }
 
+async function createZone(page: Page, name: string): Promise<void> {
+  const data = { name, polygon: buildZonePolygon(ZONE_AREAS["Market Square"]) };
+  await expect(await page.request.post("/admin/api/zones", { data })).toBeOK();
+}
+
 async function fillPermitForm(page: Page, plate: string, zoneName: string): Promise<void> {
-  await openConsolePage(page, "Permits");
+  await page.goto("/admin/permits");
   await pressButton(page, "Add permit");
   await page.getByRole("textbox", { name: "Plate" }).fill(plate);
   await page.getByRole("combobox", { name: "Zones" }).fill(zoneName);
@@ -98,7 +105,7 @@ test("the sidebar works after a session has ended with a form open", async ({ pa
 });
 
 test("an edited retry after a lost response leaves one permit", async ({ page }) => {
-  await addZone(page, "Retry Road");
+  await createZone(page, "Retry Road");
   await fillPermitForm(page, "RT11ONE", "Retry Road");
   await dropNextResponse(page, "/admin/api/permits");
   await pressDialogButton(page, "Add permit");
@@ -111,12 +118,12 @@ test("an edited retry after a lost response leaves one permit", async ({ page })
 });
 
 test("a permit's status follows the archiving and restoring of its zone", async ({ page }) => {
-  await addZone(page, "Mill Yard");
+  await createZone(page, "Mill Yard");
   await fillPermitForm(page, "MY11ARC", "Mill Yard");
   await pressDialogButton(page, "Add permit");
   await getTableRow(page, "MY11ARC").waitFor();
 
-  await page.goto("/admin/zones");
+  await openConsolePage(page, "Zones");
   await page.getByRole("checkbox", { name: "Select Mill Yard" }).check();
   await pressButton(page, "Archive 1");
   await expect(page.getByRole("dialog")).toContainText("1 permit");
