@@ -1,4 +1,5 @@
 import { AxiosError, type AxiosInstance } from "axios";
+import { omit } from "es-toolkit";
 
 import { getRetryDelayMs } from "@/lib/outbox/retrySchedule";
 import { activityEvents, charges, permits } from "@server/db/schema";
@@ -7,17 +8,18 @@ import { createChargeEndpoint, listChargesEndpoint } from "@shared/schemas/charg
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { buildPermit, TEST_PLATE } from "../factories/entities";
+import { issueTestCharge } from "../factories/issuedCharge";
 import { pairFakePrinter } from "../factories/printing";
 import { createTestOperator } from "../factories/testOperator";
 import {
   continueToCamera,
   continueToViolationStep,
   issueCharge,
-  openPlateStep,
   openReview,
+  renderIssueStep,
   takePhotos,
 } from "../support/issueFlow";
-import { enterText, pressControl, pressTab, renderApp } from "../support/renderApp";
+import { enterText, pressControl, pressTab, renderApp, renderTab } from "../support/renderApp";
 import { setUpTestServer } from "../support/setUpTestServer";
 import { createRealApiDevice } from "../support/testDevice";
 import { getSession, startTestSession } from "../support/testRuntime";
@@ -25,28 +27,27 @@ import { waitUntil } from "../support/waitUntil";
 
 const server = setUpTestServer();
 
-async function renderOfficerApp(operator) {
-  const services = createRealApiDevice(server, operator, operator.officer);
-  return { services, session: getSession(await renderApp(services, { isOnDuty: true })) };
-}
-
 async function enterPlateWithPermit() {
   const operator = await createTestOperator(server);
   await operator.db.insert(permits, buildPermit({ zoneIds: [operator.zone.id] }));
-  await renderOfficerApp(operator);
-  await openPlateStep();
+  const services = createRealApiDevice(server, operator, operator.officer);
+  await renderIssueStep(services, operator, "plate", { plate: "" });
+  await enterText("Plate", TEST_PLATE);
+  await screen.findByText("Vehicle has valid authorisation");
   return operator;
 }
 
-async function issueChargeOffline() {
+/** Opens History, which lists a charge that was issued without signal. */
+async function renderQueuedCharge() {
   const operator = await createTestOperator(server);
-  const { services, session } = await renderOfficerApp(operator);
-  await act(async () => services.connectivity.setOnline(false));
-  await openReview();
-  await issueCharge();
-  await pressControl("Skip");
-  await pressControl("Later");
-  return { operator, services, session };
+  const services = createRealApiDevice(server, operator, operator.officer);
+  const runtime = await renderTab(services, "History", {
+    seedSession: async (session) => {
+      services.connectivity.setOnline(false);
+      await issueTestCharge(session, omit(operator.buildNotice(), ["photoIds"]));
+    },
+  });
+  return { operator, services, session: getSession(runtime) };
 }
 
 /** Also waits for the photo, so that the server does not stop during its upload. */
@@ -79,10 +80,9 @@ it("acceptance check 3: an override reason of 10 characters allows Issue", async
 });
 
 it("acceptance check 4: Issue without a photo shows an error that requires one", async () => {
-  await renderOfficerApp(await createTestOperator(server));
-  await openPlateStep();
-  await continueToViolationStep();
-  await continueToCamera();
+  const operator = await createTestOperator(server);
+  const services = createRealApiDevice(server, operator, operator.officer);
+  await renderIssueStep(services, operator, "evidence", { photos: [] });
   await pressControl("Close camera");
 
   await pressControl("Issue");
@@ -91,8 +91,15 @@ it("acceptance check 4: Issue without a photo shows an error that requires one",
 });
 
 it("acceptance check 5: a charge issued offline is pending on Home and queued in History", async () => {
-  const { services } = await issueChargeOffline();
+  const operator = await createTestOperator(server);
+  const services = createRealApiDevice(server, operator, operator.officer);
+  await renderApp(services, { isOnDuty: true });
+  await act(async () => services.connectivity.setOnline(false));
 
+  await openReview();
+  await issueCharge();
+  await pressControl("Skip");
+  await pressControl("Later");
   await act(async () => services.deviceClock.advanceTime(MINUTE_MS));
 
   expect(await screen.findByLabelText("Pending sync: 1")).toBeOnTheScreen();
@@ -103,8 +110,7 @@ it("acceptance check 5: a charge issued offline is pending on Home and queued in
 });
 
 it("acceptance check 5: on reconnection the charge becomes issued and its photo uploads", async () => {
-  const { operator, services } = await issueChargeOffline();
-  await pressTab("History");
+  const { operator, services } = await renderQueuedCharge();
 
   await act(async () => services.connectivity.setOnline(true));
 
@@ -113,7 +119,7 @@ it("acceptance check 5: on reconnection the charge becomes issued and its photo 
 });
 
 it("acceptance check 5: reconnection syncs at once during the 10-minute backoff", async () => {
-  const { operator, services, session } = await issueChargeOffline();
+  const { operator, services, session } = await renderQueuedCharge();
   for (const failedAttemptCount of [1, 2, 3]) {
     await act(async () => {
       services.deviceClock.advanceTime(getRetryDelayMs(failedAttemptCount));
@@ -164,31 +170,35 @@ it("acceptance check 6: an outbox item that is sent twice makes exactly one char
   ]);
 });
 
-async function issueAndPrintWithPrinterOff() {
+async function createDeviceWithPrinterOff() {
   const operator = await createTestOperator(server);
   const services = createRealApiDevice(server, operator, operator.officer);
   pairFakePrinter(services);
   services.printer.connectionFault = "unreachable";
-  await renderApp(services, { isOnDuty: true });
-  await openReview();
-  await issueCharge();
-  await pressControl("Print");
-  return { operator, printer: services.printer };
+  return { operator, services };
 }
 
 it("acceptance check 7: Print with the printer off shows an error, and the charge stays issued", async () => {
-  const { operator } = await issueAndPrintWithPrinterOff();
+  const { operator, services } = await createDeviceWithPrinterOff();
+  await renderIssueStep(services, operator, "evidence");
+  await issueCharge();
+
+  await pressControl("Print");
 
   expect(await screen.findByText("Error")).toBeOnTheScreen();
   await waitForServerCharge(operator, { status: "issued", printCount: 0 });
 });
 
 it("acceptance check 7: Reprint from History with the printer on again gives printCount 1", async () => {
-  const { operator, printer } = await issueAndPrintWithPrinterOff();
+  const { operator, services } = await createDeviceWithPrinterOff();
+  await renderApp(services, { isOnDuty: true });
+  await openReview();
+  await issueCharge();
+  await pressControl("Print");
   await screen.findByText("Error");
   await pressControl("Skip");
   await pressControl("Later");
-  printer.connectionFault = null;
+  services.printer.connectionFault = null;
 
   await pressTab("History");
   await pressControl(new RegExp(TEST_PLATE));

@@ -1,11 +1,14 @@
 import "react-native-gesture-handler/jestSetup";
 
 import { timeoutManager } from "@tanstack/react-query";
-import { configure } from "@testing-library/react-native";
+import { cleanup, configure } from "@testing-library/react-native";
 
 import { stopTestRuntimes } from "../support/testRuntime";
 
-afterEach(stopTestRuntimes);
+afterEach(() => {
+  cleanup();
+  stopTestRuntimes();
+});
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -7,17 +7,20 @@ import type { DraftChanges, IssueStep } from "@/lib/issue/chargeDraft";
 import { enterText, pressControl, renderApp } from "./renderApp";
 import { getTimestampFromNow, TEST_PLATE } from "../factories/entities";
 import { savePhotoFiles } from "../factories/issuedCharge";
-import type { FakeApi } from "../fakes/api/FakeApi";
+import type { TestOperator } from "../factories/testOperator";
 import type { FakeServices } from "../fakes/fakeServices";
 
+/** The zone and code of the charge. A fake API's data and a test operator both have them. */
+type ChargeSetting = Pick<TestOperator, "zone" | "violationCode">;
+
 /** Returns what the officer has entered on reaching `step`. The review has one photo. */
-function buildStepValues({ data }: FakeApi, step: IssueStep): DraftChanges {
+function buildStepValues({ zone, violationCode }: ChargeSetting, step: IssueStep): DraftChanges {
   const plate = { plate: TEST_PLATE };
-  const vehicle = { ...plate, detailsPlate: TEST_PLATE, zoneId: data.zone.id };
+  const vehicle = { ...plate, detailsPlate: TEST_PLATE, zoneId: zone.id };
   const violation = { ...vehicle, make: "Volkswagen", colour: "blue" };
   const evidence = {
     ...violation,
-    violationCodeId: data.violationCode.id,
+    violationCodeId: violationCode.id,
     photos: [{ id: randomUUID(), takenAt: getTimestampFromNow(0) }],
   };
   return { step, ...{ plate, vehicle, violation, evidence }[step] };
@@ -25,11 +28,12 @@ function buildStepValues({ data }: FakeApi, step: IssueStep): DraftChanges {
 
 /** Starts the app on duty at `step` of the issue flow. */
 export function renderIssueStep(
-  { api, services }: { api: FakeApi; services: FakeServices },
+  services: FakeServices,
+  setting: ChargeSetting,
   step: IssueStep,
   overrides: DraftChanges = {},
 ) {
-  const values = { ...buildStepValues(api, step), ...overrides };
+  const values = { ...buildStepValues(setting, step), ...overrides };
   return renderApp(services, {
     isOnDuty: true,
     route: { name: "IssueCharge" },

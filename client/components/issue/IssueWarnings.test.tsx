@@ -17,7 +17,7 @@ beforeEach(() => {
 });
 
 function renderReview(overrides = {}) {
-  return renderIssueStep({ api, services }, "evidence", overrides);
+  return renderIssueStep(services, api.data, "evidence", overrides);
 }
 
 describe("a flag that a colleague resolved during the review", () => {

@@ -26,8 +26,10 @@ beforeEach(() => {
   ({ api, services } = createFakeApiDevice());
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 const renderOnDuty = () => renderApp(services, { isOnDuty: true });
-const renderStep = (step, overrides?) => renderIssueStep({ api, services }, step, overrides);
+const renderStep = (step, overrides?) => renderIssueStep(services, api.data, step, overrides);
 const listPhotoPaths = () => [...services.photoFiles.files.keys()];
 
 function addPayment(overrides = {}) {
@@ -271,7 +273,7 @@ describe("Issue", () => {
   });
 
   it("succeeds on a second attempt after a failed save", async () => {
-    jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
+    jest.spyOn(console, "warn").mockReturnValue();
     await renderStep("evidence");
     services.storage.capacityBytes = 0;
     await pressControl("Issue");

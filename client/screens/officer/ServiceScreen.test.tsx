@@ -79,7 +79,7 @@ describe("the service step", () => {
 describe("the issue flow", () => {
   it("issues a warning without an amount", async () => {
     const device = createFakeApiDevice();
-    await renderIssueStep(device, "violation");
+    await renderIssueStep(device.services, device.api.data, "violation");
 
     await pressControl("Warning only", "switch");
     await continueToCamera();
@@ -91,7 +91,7 @@ describe("the issue flow", () => {
 
   it("records a vehicle that drove away before Issue", async () => {
     const device = createFakeApiDevice();
-    await renderIssueStep(device, "evidence");
+    await renderIssueStep(device.services, device.api.data, "evidence");
 
     await pressControl("Close");
     await pressControl("Vehicle drove away");
@@ -117,7 +117,7 @@ describe("the issue flow", () => {
     const { permits, violationCode, zone } = device.api.data;
     violationCode.appliesWhenAuthorised = true;
     permits.push(buildPermit({ zoneIds: [zone.id] }));
-    await renderIssueStep(device, "plate");
+    await renderIssueStep(device.services, device.api.data, "plate");
 
     await pressControl(/Paid time expired/, "radio");
 

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 
+import { UNDO_INTERVAL_MS } from "@/lib/outbox/enqueueWithUndo";
 import { FIX_TIMEOUT_MS, NO_FIX_MESSAGE } from "@/lib/sweep/waitForFreshFix";
 import { buildPermit, buildFlag, ZONE_CENTRE } from "@test/factories/entities";
 import { fakeMap } from "@test/fakes/FakeViews";
@@ -142,6 +143,8 @@ describe("Drop pin", () => {
     await pressControl("Drop pin");
 
     await pressControl("Market Square", "radio");
+    await screen.findByRole("button", { name: "Undo pin" });
+    await act(async () => services.deviceClock.advanceTime(UNDO_INTERVAL_MS));
 
     await waitFor(() =>
       expect(api.data.pins).toMatchObject([{ zoneId: api.data.zone.id, ...outsidePosition }]),
