@@ -5,8 +5,6 @@ import { defineConfig } from "@playwright/test";
 
 import { PREVIEW_URL } from "./test/e2e/support/addresses";
 
-const DEPLOYMENT_TESTS = ["goLive.spec.ts", "tls.spec.ts"];
-
 /** In order of preference. The headless shell opens a page in a fraction of the time. */
 const CHROMIUM_COMMANDS = [
   "chromium-headless-shell",
@@ -28,12 +26,12 @@ export default defineConfig({
   testDir: "test/e2e",
   testMatch: "*.spec.ts",
   tsconfig: "./tsconfig.json",
-  workers: 4,
-  // Files that share a test login run one at a time. A deployment file has its own database.
+  workers: 3,
+  // A project's files share a test login, so they run one at a time.
   projects: [
     { name: "console", testMatch: "console*.spec.ts", workers: 1 },
-    { name: "phone", testIgnore: ["console*.spec.ts", ...DEPLOYMENT_TESTS], workers: 1 },
-    { name: "deployment", testMatch: DEPLOYMENT_TESTS },
+    { name: "phone", testIgnore: ["console*.spec.ts", "goLive.spec.ts"], workers: 1 },
+    { name: "deployment", testMatch: "goLive.spec.ts" },
   ],
   retries: process.env.CI ? 1 : 0,
   timeout: 180_000,

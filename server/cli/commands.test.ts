@@ -11,8 +11,6 @@ import { findAccount } from "../features/accounts/credentials";
 
 const server = setUpTestServer();
 
-beforeAll(() => promisify(execFile)("npm", ["run", "build:server"]));
-
 /** Runs `script` with the test server's settings. The promise rejects unless it exits with 0. */
 function runScript(script: string, scriptArguments: string[], variables = {}) {
   return promisify(execFile)(process.execPath, [script, ...scriptArguments], {

@@ -6,7 +6,6 @@ import { type AddressInfo, connect } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { expect, test } from "@playwright/test";
 import axios from "axios";
 import { memoize, noop, range } from "es-toolkit";
 import { generate } from "selfsigned";
@@ -25,12 +24,12 @@ import { createChargeEndpoint } from "@shared/schemas/charges";
 import { startConsoleSignInEndpoint } from "@shared/schemas/console/auth";
 import { EVENTS_PATH } from "@shared/schemas/events";
 
-import { PREVIEW_PORT } from "./support/addresses";
 import { createTestOperator } from "../factories/testOperator";
 import { type ApiProcess, startApiProcess } from "../support/apiProcess";
 import { createTestClient, wrapHttpClient } from "../support/testClient";
+import { waitUntil } from "../support/waitUntil";
 
-const DATABASE_NAME = `kerbline_test_tls_${PREVIEW_PORT}`;
+const DATABASE_NAME = `kerbline_test_tls_${process.pid}`;
 
 let credentials: { key: string; cert: string };
 let directory: string;
@@ -38,7 +37,7 @@ let database: Database;
 let databaseUrl: string;
 const cleanUps: (() => unknown)[] = [];
 
-test.beforeAll(async () => {
+beforeAll(async () => {
   const certificate = await generate([{ name: "commonName", value: "127.0.0.1" }], {
     algorithm: "sha256",
     extensions: [{ name: "subjectAltName", altNames: [{ type: 7, ip: "127.0.0.1" }] }],
@@ -51,7 +50,7 @@ test.beforeAll(async () => {
   await applyMigrations(database);
 });
 
-test.afterAll(async () => {
+afterAll(async () => {
   for (const cleanUp of cleanUps.reverse()) await cleanUp();
   await database.$client.end();
   await dropDatabase(DATABASE_NAME);
@@ -123,22 +122,20 @@ function createProxyClient(baseURL: string, localAddress = "127.0.0.1") {
   );
 }
 
-for (const [name, isImplicitTls] of [
+it.each([
   ["TLS", true],
   ["STARTTLS", false],
-] as const) {
-  test(`a sign-in code is emailed over ${name}`, async () => {
-    const { api, inbox, operator } = await setUpOperator({ isImplicitTls });
+])("a sign-in code is emailed over %s", async (_name, isImplicitTls) => {
+  const { api, inbox, operator } = await setUpOperator({ isImplicitTls });
 
-    await createTestClient(api.url).callEndpoint(startSignInEndpoint, {
-      body: { email: operator.officer.email },
-    });
-
-    expect(inbox.emails[0]).toMatchObject({ to: operator.officer.email });
+  await createTestClient(api.url).callEndpoint(startSignInEndpoint, {
+    body: { email: operator.officer.email },
   });
-}
 
-test("the console's cookie is Secure behind a TLS proxy", async () => {
+  expect(inbox.emails[0]).toMatchObject({ to: operator.officer.email });
+});
+
+it("the console's cookie is Secure behind a TLS proxy", async () => {
   const { api, inbox, operator } = await setUpOperator();
   const client = createProxyClient(await startProxy(api));
   const { email } = operator.administrator;
@@ -152,7 +149,7 @@ test("the console's cookie is Secure behind a TLS proxy", async () => {
   expect(String(headers["set-cookie"])).toMatch(/; Secure/);
 });
 
-test("the event socket connects through a TLS proxy", async () => {
+it("the event socket connects through a TLS proxy", async () => {
   const { api, operator } = await setUpOperator();
   const socket = new WebSocket((await startProxy(api)) + EVENTS_PATH, { ca: credentials.cert });
   await once(socket, "open");
@@ -162,8 +159,8 @@ test("the event socket connects through a TLS proxy", async () => {
   expect(String((await once(socket, "message"))[0])).toContain("ready");
 });
 
-test("a rate limit counts each client's address behind a TLS proxy", async () => {
-  test.skip(process.platform !== "linux", "Other systems have only one loopback address");
+it("a rate limit counts each client's address behind a TLS proxy", async ({ skip }) => {
+  skip(process.platform !== "linux", "Other systems have only one loopback address");
   const { api, operator } = await setUpOperator();
   const proxyUrl = await startProxy(api);
   const lookUp = async (address: string) =>
@@ -179,7 +176,7 @@ test("a rate limit counts each client's address behind a TLS proxy", async () =>
   expect([await lookUp("127.0.0.2"), await lookUp("127.0.0.3")]).toEqual([429, 404]);
 });
 
-test("SIGTERM ends a process whose request waits for a lock", async () => {
+it("SIGTERM ends a process whose request waits for a lock", async () => {
   const { api } = await startApi(true);
   const operator = await createTestOperator({ database, url: api.url });
 
@@ -188,16 +185,12 @@ test("SIGTERM ends a process whose request waits for a lock", async () => {
     operator.officer
       .callEndpoint(createChargeEndpoint, { body: operator.buildNotice() })
       .catch(noop);
-    await expect
-      .poll(
-        async () =>
-          (
-            await database.$client.query(
-              "select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'",
-            )
-          ).rowCount,
-      )
-      .toBe(1);
+    await waitUntil(async () => {
+      const { rowCount } = await database.$client.query(
+        "select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'",
+      );
+      expect(rowCount).toBe(1);
+    });
     await api.stopProcess();
   });
 
