@@ -11,6 +11,7 @@
     sans-serif;
 }
 .phone {
+  user-select: none;
   position: relative;
   display: flex;
   width: 390px;
