@@ -1,3 +1,4 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { AxiosError, type AxiosInstance } from "axios";
 import { omit } from "es-toolkit";
 
@@ -5,7 +6,6 @@ import { getRetryDelayMs } from "@/lib/outbox/retrySchedule";
 import { activityEvents, charges, permits } from "@server/db/schema";
 import { MINUTE_MS } from "@shared/rules/time";
 import { createChargeEndpoint, listChargesEndpoint } from "@shared/schemas/charges";
-import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { buildPermit, TEST_PLATE } from "../factories/entities";
 import { issueTestCharge } from "../factories/issuedCharge";

@@ -1,3 +1,4 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { WebSocket } from "ws";
 
 import { UNDO_INTERVAL_MS } from "@/lib/outbox/enqueueWithUndo";
@@ -6,7 +7,6 @@ import { getFlag } from "@server/features/queue/queries";
 import { getLocalDay } from "@shared/rules/time";
 import { flagEndpoints } from "@shared/schemas/console/flags";
 import { getTimelineEndpoint } from "@shared/schemas/timeline";
-import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createTestOperator, type TestOperator } from "../factories/testOperator";
 import { getMapProps } from "../fakes/FakeViews";

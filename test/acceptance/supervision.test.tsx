@@ -1,8 +1,9 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
 import { formatDay } from "@shared/format/time";
 import { addCalendarDays, getLocalDay, HOUR_MS, MINUTE_MS } from "@shared/rules/time";
 import { getDisputeEndpoint } from "@shared/schemas/disputes";
 import { createLocationsEndpoint } from "@shared/schemas/locations";
-import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildFix, insertShift } from "../factories/activity";
 import { openDispute } from "../factories/decisions";
